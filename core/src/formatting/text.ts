@@ -1,0 +1,20 @@
+import { formatDecimal } from './numbers';
+
+/** `A, B and C` */
+export function joinList(items: readonly string[], conjunction = 'and'): string {
+  if (items.length < 2) return items.join('');
+  return `${items.slice(0, -1).join(', ')} ${conjunction} ${items.at(-1)}`;
+}
+
+/** `1 holding`, `2,000 holdings` */
+export function formatCountWithNoun(
+  count: number,
+  singular: string,
+  plural = `${singular}s`,
+): string {
+  return `${formatDecimal(count)} ${count === 1 ? singular : plural}`;
+}
+
+export function capitalizeFirst(text: string): string {
+  return text.charAt(0).toUpperCase() + text.slice(1);
+}
