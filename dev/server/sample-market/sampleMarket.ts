@@ -1,0 +1,7 @@
+// SCAFFOLD(market)
+import type { Clock } from '@keelson/server/clock';
+import type { MarketDataProvider } from '@keelson/server/providers/market-data/marketDataProvider';
+
+export function createSampleMarket(_clock: Clock): MarketDataProvider {
+  return {};
+}

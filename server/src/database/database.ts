@@ -1,0 +1,89 @@
+import { drizzle, type NodePgDatabase } from 'drizzle-orm/node-postgres';
+import pg from 'pg';
+
+import { ConfigurationError } from '../config/environment';
+import type { Logger } from '../logger';
+import { appRole } from './policies';
+
+const CONNECTION_TIMEOUT_MS = 15_000;
+
+/** What query functions take as their first parameter. */
+export type Executor = NodePgDatabase;
+
+type Operation<Result> = (executor: Executor) => Promise<Result>;
+
+export type Database = {
+  /**
+   * Runs `operation` in one transaction under row-level security. It holds a pooled connection, so
+   * it must not wait for an upstream or for another service, which would need a second one.
+   */
+  runAsUser: <Result>(userId: string, operation: Operation<Result>) => Promise<Result>;
+  /** Runs `operation` in one transaction as the schema owner: sign-in, jobs and operator commands. */
+  runAsSystem: <Result>(operation: Operation<Result>) => Promise<Result>;
+  /** Runs single statements as the schema owner. */
+  system: Executor;
+  /** For migrations, the job runner and shutdown. */
+  pool: pg.Pool;
+};
+
+export async function connectDatabase(databaseUrl: string, logger: Logger): Promise<Database> {
+  const pool = new pg.Pool({
+    connectionString: databaseUrl,
+    connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    keepAlive: true,
+  });
+  // Without these listeners, a restart of PostgreSQL would end the process.
+  const logConnectionError = (error: Error): void =>
+    logger.warn({ err: error }, 'database connection lost');
+  pool.on('error', logConnectionError);
+  pool.on('connect', (client) => client.on('error', logConnectionError));
+  await verifyConnection(pool, databaseUrl);
+
+  return {
+    runAsUser: (userId, operation) =>
+      runTransaction(
+        pool,
+        `begin; set local role ${appRole.name}; set local app.user_id = ${pg.escapeLiteral(userId)}`,
+        operation,
+      ),
+    runAsSystem: (operation) => runTransaction(pool, 'begin', operation),
+    system: drizzle(pool),
+    pool,
+  };
+}
+
+// Drizzle's own transaction() cannot send `begin` and the role in one round trip.
+async function runTransaction<Result>(
+  pool: pg.Pool,
+  beginStatements: string,
+  operation: Operation<Result>,
+): Promise<Result> {
+  const client = await pool.connect();
+  let isConnectionBroken = false;
+  try {
+    await client.query(beginStatements);
+    const result = await operation(drizzle(client));
+    await client.query('commit');
+    return result;
+  } catch (error) {
+    await client.query('rollback').catch(() => (isConnectionBroken = true));
+    throw error;
+  } finally {
+    client.release(isConnectionBroken);
+  }
+}
+
+async function verifyConnection(pool: pg.Pool, databaseUrl: string): Promise<void> {
+  try {
+    await pool.query('select 1');
+  } catch (error) {
+    await pool.end();
+    const { host, pathname } = new URL(databaseUrl);
+    const { message, code } = error as NodeJS.ErrnoException;
+    throw new ConfigurationError(
+      `Cannot connect to PostgreSQL at ${host}${pathname} (${message || code}). ` +
+        'Start the server, or correct the address, user and password in DATABASE_URL.',
+      { cause: error },
+    );
+  }
+}

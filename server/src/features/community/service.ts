@@ -1,0 +1,6 @@
+// SCAFFOLD(community)
+export type CommunityService = object;
+
+export function createCommunityService(_dependencies: object): CommunityService {
+  return {};
+}

@@ -1,0 +1,6 @@
+// SCAFFOLD(portfolio)
+export type PortfolioService = object;
+
+export function createPortfolioService(_dependencies: object): PortfolioService {
+  return {};
+}

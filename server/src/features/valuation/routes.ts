@@ -1,0 +1,5 @@
+// SCAFFOLD(filings)
+import type { Router } from '../../http/router';
+import type { Services } from '../../services';
+
+export function registerValuationRoutes(_router: Router, _services: Services): void {}

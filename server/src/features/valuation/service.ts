@@ -1,0 +1,6 @@
+// SCAFFOLD(filings)
+export type ValuationService = object;
+
+export function createValuationService(_dependencies: object): ValuationService {
+  return {};
+}

@@ -1,0 +1,60 @@
+import helmet from '@fastify/helmet';
+import rateLimit from '@fastify/rate-limit';
+import swagger from '@fastify/swagger';
+import Fastify, { type FastifyBaseLogger } from 'fastify';
+import {
+  jsonSchemaTransform,
+  serializerCompiler,
+  validatorCompiler,
+  type ZodTypeProvider,
+} from 'fastify-type-provider-zod';
+
+import type { ServerSettings } from '../config/serverSettings';
+import { handleError } from './errorHandler';
+import { HttpError, NotFoundError } from './httpError';
+import type { Router } from './router';
+
+const BODY_LIMIT_BYTES = 100 * 1024;
+
+/** Creates the Fastify instance with validation, error replies, rate limits and OpenAPI. */
+export async function createRouter(
+  logger: FastifyBaseLogger,
+  settings: ServerSettings,
+): Promise<Router> {
+  const router = Fastify({
+    loggerInstance: logger,
+    bodyLimit: BODY_LIMIT_BYTES,
+    trustProxy: settings.TRUSTED_PROXIES,
+    frameworkErrors: handleError,
+  }).withTypeProvider<ZodTypeProvider>();
+  router.setValidatorCompiler(validatorCompiler);
+  router.setSerializerCompiler(serializerCompiler);
+  router.setErrorHandler(handleError);
+  router.setNotFoundHandler((request) => {
+    throw new NotFoundError(`No route matches ${request.method} ${request.url}`);
+  });
+
+  await router.register(helmet);
+  // A route opts in with `config: { rateLimit: { max } }`, counted per user or else per address.
+  await router.register(rateLimit, {
+    global: false,
+    hook: 'preValidation',
+    timeWindow: '1 minute',
+    keyGenerator: (request) => request.userId || request.ip,
+    errorResponseBuilder: (_request, { max, after }) =>
+      new HttpError(429, 'rate_limited', `The limit is ${max} a minute. Try again in ${after}.`),
+  });
+  await router.register(swagger, {
+    openapi: {
+      openapi: '3.1.0',
+      info: { title: 'Keelson API', version: '1.0.0' },
+      components: { securitySchemes: { bearerToken: { type: 'http', scheme: 'bearer' } } },
+    },
+    transform: (document) => {
+      const { schema, url } = jsonSchemaTransform(document);
+      const security = document.route.config?.isPublic ? [] : [{ bearerToken: [] }];
+      return { schema: { ...schema, security }, url };
+    },
+  });
+  return router;
+}

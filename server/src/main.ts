@@ -1,0 +1,25 @@
+import { buildServer } from './buildServer';
+import { runEntryPoint } from './config/environment';
+import { readServerSettings } from './config/serverSettings';
+import type { ServerDependencies } from './dependencies';
+import { configureLanguageModel } from './providers/coach-model/configure';
+import { configureFilings } from './providers/filings/configure';
+import { configureIdentity } from './providers/identity/configure';
+import { configureMarketData } from './providers/market-data/configure';
+import { configurePush } from './providers/push/configure';
+import { openRuntime } from './runtime';
+import { startServer } from './startServer';
+
+await runEntryPoint(async (environment) => {
+  const runtime = await openRuntime(environment);
+  const dependencies: ServerDependencies = {
+    ...runtime,
+    settings: readServerSettings(environment),
+    identity: configureIdentity(environment, runtime),
+    marketData: configureMarketData(environment, runtime),
+    filings: configureFilings(environment, runtime),
+    languageModel: configureLanguageModel(environment, runtime),
+    push: configurePush(environment, runtime),
+  };
+  await startServer(await buildServer(dependencies), dependencies);
+});

@@ -1,0 +1,2 @@
+// SCAFFOLD(coach)
+export type CoachModel = object;

@@ -1,0 +1,2 @@
+// SCAFFOLD(filings)
+export type FilingsProvider = object;

@@ -1,0 +1,2 @@
+// SCAFFOLD(market)
+export type MarketDataProvider = object;

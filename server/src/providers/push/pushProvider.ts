@@ -1,0 +1,2 @@
+// SCAFFOLD(community)
+export type PushProvider = object;

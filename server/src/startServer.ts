@@ -1,0 +1,28 @@
+import closeWithGrace from 'close-with-grace';
+
+import type { Server } from './buildServer';
+import { ConfigurationError } from './config/environment';
+import type { ServerDependencies } from './dependencies';
+import { startJobRunner } from './jobs/jobQueue';
+
+const SHUTDOWN_TIMEOUT_MS = 25_000;
+
+/** Serves requests and runs jobs until a signal, then lets work in progress finish. */
+export async function startServer(
+  { router, jobs }: Server,
+  { database, logger, settings }: ServerDependencies,
+): Promise<void> {
+  await router.ready();
+  await router.listen({ host: settings.HOST, port: settings.PORT }).catch((error: Error) => {
+    throw new ConfigurationError(
+      `Cannot listen on ${settings.HOST}:${settings.PORT} (${error.message}). Set HOST and PORT to a free address.`,
+    );
+  });
+  const jobRunner = await startJobRunner(database, logger, jobs);
+
+  closeWithGrace({ delay: SHUTDOWN_TIMEOUT_MS, logger }, async ({ signal, err }) => {
+    logger[err ? 'error' : 'info']({ signal, err }, 'shutting down');
+    await Promise.all([router.close(), jobRunner.stop()]);
+    await database.pool.end();
+  });
+}
