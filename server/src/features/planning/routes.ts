@@ -1,5 +1,16 @@
-// SCAFFOLD(planning)
+import { situationSchema, situationUpdateSchema } from '@keelson/core/api/situation';
+
 import type { Router } from '../../http/router';
 import type { Services } from '../../services';
 
-export function registerPlanningRoutes(_router: Router, _services: Services): void {}
+export function registerPlanningRoutes(router: Router, { planning }: Services): void {
+  router.get('/profile/situation', { schema: { response: { 200: situationSchema } } }, (request) =>
+    planning.getSituation(request.userId),
+  );
+
+  router.put(
+    '/profile/situation',
+    { schema: { body: situationUpdateSchema, response: { 200: situationSchema } } },
+    (request) => planning.saveSituation(request.userId, request.body),
+  );
+}
