@@ -1,9 +1,10 @@
 // SCAFFOLD(market)
-/** The part of the service that takes no user ID; the coach's tools receive only this. */
-export type MarketReader = object;
+import type { MarketReader } from './marketReader';
+
+export type { MarketReader };
 
 export type MarketService = MarketReader;
 
 export function createMarketService(_dependencies: object): MarketService {
-  return {};
+  return {} as MarketService;
 }

@@ -1,0 +1,29 @@
+import { Decimal } from '../math/decimal';
+
+/** From `execution_date` on, every `split_from` old shares trade as `split_to` new ones. */
+export type Split = { execution_date: string; split_from: number; split_to: number };
+
+/** New shares per old share, over the splits after `afterDate` and up to `throughDate`. */
+export function calculateSplitFactor(
+  splits: readonly Split[],
+  afterDate: string,
+  throughDate?: string,
+): Decimal {
+  return splits
+    .filter(({ execution_date }) => execution_date > afterDate)
+    .filter(({ execution_date }) => throughDate === undefined || execution_date <= throughDate)
+    .reduce((factor, split) => factor.times(split.split_to).div(split.split_from), new Decimal(1));
+}
+
+/**
+ * On the day of a split, an upstream may or may not have adjusted the previous close yet. It is
+ * taken as unadjusted when dividing it by `splitFactor` brings it nearer to `postSplitPrice`.
+ */
+export function isPreSplitPrice(
+  price: number,
+  postSplitPrice: number,
+  splitFactor: number,
+): boolean {
+  const logRatio = Math.log(price / postSplitPrice);
+  return Math.abs(logRatio - Math.log(splitFactor)) < Math.abs(logRatio);
+}
