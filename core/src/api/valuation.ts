@@ -17,6 +17,7 @@ export const notComputableReasonSchema = z.enum([
   'capex_missing',
   'latest_fcf_not_positive',
   'share_count_missing',
+  'price_missing',
 ]);
 export type NotComputableReason = z.infer<typeof notComputableReasonSchema>;
 
