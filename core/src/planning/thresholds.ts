@@ -1,0 +1,35 @@
+import type { RiskBand } from '../api/profile';
+
+/** When the planning figures were last compared with their sources. */
+export const FIGURES_REVIEW_DATE = '2027-01-08';
+
+export const FUNDING_ORDER_SOURCE = {
+  title: 'Order of priorities, after the Bogleheads wiki',
+  as_of: FIGURES_REVIEW_DATE,
+  url: 'https://www.bogleheads.org/wiki/Prioritizing_investments',
+};
+
+// whitecoatinvestor.com/hrf_faq/what-order-should-i-fund-my-accounts-in
+export const HIGH_INTEREST_APR_PCT = 8;
+export const LOW_INTEREST_APR_PCT = 4;
+
+// thecrunch.co/newsletter/prioritizing-your-money
+export const STARTER_FUND_MONTHS = 1;
+export const EMERGENCY_FUND_MONTHS = { steadyIncome: 3, variableIncome: 6 };
+
+// Vanguard, Best Practices for Portfolio Rebalancing (2010); second-hand.
+export const DRIFT_THRESHOLD_PCT = 5;
+
+/**
+ * The largest weight of one stock or narrow fund. A design choice around T. Rowe Price's "review
+ * above 5%, act above 10%"; second-hand.
+ */
+export const SINGLE_STOCK_LIMIT_PCT: Record<RiskBand, number> = {
+  conservative: 3,
+  balanced: 5,
+  aggressive: 10,
+};
+
+// Bengen (1994) and the Trinity study (1998); second-hand.
+export const STANDARD_RETIREMENT_YEARS = 30;
+export const WITHDRAWAL_RATE_PCT = { standardRetirement: 4, longRetirement: 3.5 };
