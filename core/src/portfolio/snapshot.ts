@@ -1,0 +1,88 @@
+import type { Quote } from '../api/market';
+import { calculateSplitFactor } from '../market/splits';
+import { Decimal, sumDecimals } from '../math/decimal';
+import { roundAmount } from './lots';
+import { findDueSplit, type SplitsBySymbol } from './splitAdjustment';
+import type { StoredHolding } from './storedHolding';
+
+type HeldShares = Pick<StoredHolding, 'symbol' | 'quantity' | 'split_adjusted_through'>;
+
+export type Position = HeldShares & { price: string };
+export type Positions = Position[];
+
+export type Snapshot = {
+  /** In New York. */
+  date: string;
+  total_value: string;
+  /** The market value of the shares added on `date`, less that of the shares removed. */
+  net_flow: string;
+  /** Time-weighted price growth since the first holding, from 1. A flow leaves it unchanged. */
+  return_index: number;
+  /** Dividends that went ex after `date`, up to and including the next snapshot's date. */
+  dividend_income: string;
+  /** What `total_value` is made of; null once the snapshot has been set to closing prices. */
+  positions: Positions | null;
+};
+
+export type SnapshotPrices = {
+  quotes: ReadonlyMap<string, Pick<Quote, 'price'>>;
+  splits: SplitsBySymbol;
+};
+
+/**
+ * The snapshot of `holdings` on `date`. The move in the value of the previous positions is return,
+ * and any other difference is a flow, so a holding enters as a flow when it first has a price.
+ */
+export function advanceSnapshot(
+  previous: Snapshot | undefined,
+  holdings: readonly HeldShares[],
+  date: string,
+  { quotes, splits }: SnapshotPrices,
+): Snapshot {
+  const previousPositions = restatePositions(previous?.positions ?? [], splits);
+  const lastPrices = new Map(previousPositions.map(({ symbol, price }) => [symbol, price]));
+  const priceShares = (shares: HeldShares): Position[] => {
+    const { symbol, quantity, split_adjusted_through } = shares;
+    const price = quotes.get(symbol)?.price ?? lastPrices.get(symbol);
+    return price === undefined ? [] : [{ symbol, quantity, split_adjusted_through, price }];
+  };
+
+  const positions = holdings.flatMap(priceShares);
+  const totalValue = sumPositionValues(positions);
+  const valueBeforeFlow = sumPositionValues(previousPositions.flatMap(priceShares));
+  const earlierFlow = previous?.date === date ? previous.net_flow : 0;
+  return {
+    date,
+    total_value: totalValue.toFixed(),
+    net_flow: totalValue.minus(valueBeforeFlow).plus(earlierFlow).toFixed(),
+    return_index: previous ? calculateReturnIndex(previous, valueBeforeFlow) : 1,
+    dividend_income: '0',
+    positions,
+  };
+}
+
+/** The index after price moves alone take the positions of `snapshot` to `value`. */
+export function calculateReturnIndex(snapshot: Snapshot, value: Decimal): number {
+  const previousValue = Number(snapshot.total_value);
+  return snapshot.return_index * (previousValue > 0 ? value.toNumber() / previousValue : 1);
+}
+
+/** Expresses positions in today's shares, as quotes and split-adjusted history are. */
+export function restatePositions(positions: Positions, splits: SplitsBySymbol): Positions {
+  return positions.map((position) => {
+    const dueSplit = findDueSplit(position, splits);
+    if (!dueSplit) return position;
+    const { symbol, quantity, price, split_adjusted_through } = position;
+    const factor = calculateSplitFactor(splits.get(symbol) ?? [], split_adjusted_through);
+    return {
+      symbol,
+      quantity: roundAmount(factor.times(quantity)),
+      price: roundAmount(new Decimal(price).div(factor)),
+      split_adjusted_through: dueSplit.execution_date,
+    };
+  });
+}
+
+function sumPositionValues(positions: Positions): Decimal {
+  return sumDecimals(positions.map(({ quantity, price }) => new Decimal(quantity).times(price)));
+}
