@@ -1,6 +1,39 @@
-// SCAFFOLD(coach)
-export type CoachService = object;
+import type { StarterQuestion } from '@keelson/core/api/coach';
+import { getUtcDate, MILLISECONDS_PER_DAY } from '@keelson/core/math/calendarDate';
 
-export function createCoachService(_dependencies: object): CoachService {
-  return {};
+import type { Providers } from '../../dependencies';
+import { deleteUsageBefore } from './access/accessQueries';
+import { type AccessService, createAccessService } from './access/accessService';
+import { createAnswerPipeline, type PipelineDependencies } from './pipeline/answerPipeline';
+import { type AnswerService, createAnswerService } from './pipeline/answerService';
+import { deleteEmptyThreads } from './threads/threadQueries';
+import { createThreadService, type ThreadService } from './threads/threadService';
+import { selectStarterQuestions } from './tools/conversation/starterQuestions';
+
+export type CoachService = AccessService &
+  ThreadService &
+  AnswerService & {
+    listStarterQuestions: (userId: string) => Promise<StarterQuestion[]>;
+    /** Deletes past days' counters, and threads that never received a message. */
+    deleteExpiredRows: () => Promise<void>;
+  };
+
+export function createCoachService(
+  dependencies: PipelineDependencies & Pick<Providers, 'languageModel'>,
+): CoachService {
+  const { database, clock, planning } = dependencies;
+  return {
+    ...createAccessService(dependencies),
+    ...createThreadService(dependencies),
+    ...createAnswerService(dependencies, createAnswerPipeline(dependencies)),
+
+    listStarterQuestions: async (userId) =>
+      selectStarterQuestions(await planning.loadInvestor(userId)),
+
+    async deleteExpiredRows() {
+      const yesterday = new Date(clock.now().getTime() - MILLISECONDS_PER_DAY);
+      await deleteUsageBefore(database.system, getUtcDate(yesterday));
+      await deleteEmptyThreads(database.system, yesterday);
+    },
+  };
 }

@@ -1,3 +1,4 @@
+import type { Source } from '@keelson/core/api/coach';
 import type { CoachCard } from '@keelson/core/api/coach-cards/coachCard';
 import type { Intent } from '@keelson/core/coach/intents';
 import type { Investor } from '@keelson/core/planning/investor';
@@ -18,12 +19,7 @@ export type Figure = {
   value: number;
 };
 
-export type Source = {
-  title: string;
-  /** A timestamp or a date; null for timeless material. */
-  as_of: string | null;
-  url: string | null;
-};
+export type { Source };
 
 export type ToolResult = {
   /** The built-in model's answer in Markdown: the bold direct answer, then the reason. */

@@ -1,0 +1,96 @@
+import type { DistressKind } from '../../understanding/question';
+import type { ToolResult } from '../tool';
+
+const DISTRESS_ANSWERS: Record<DistressKind, Omit<ToolResult, 'figures'>> = {
+  self_harm: {
+    text:
+      "**I'm really sorry it feels this heavy, and I'm glad you said it.** You matter far more than any amount of money. " +
+      'Please talk to someone now: in the US, call or text **988**, free at any hour. If you are in danger, call 911 or your local emergency number. ' +
+      'If you can, ask someone you trust to stay with you. The money can wait, and it can be worked out.',
+    cards: [
+      {
+        type: 'support',
+        title: 'Talk to someone now',
+        contacts: [
+          { name: 'Call 988', description: 'Suicide & Crisis Lifeline, US', url: 'tel:988' },
+          { name: 'Text 988', description: 'Free and confidential', url: 'sms:988' },
+          {
+            name: 'Outside the US',
+            description: 'Find a helpline in your country',
+            url: 'https://findahelpline.com',
+          },
+        ],
+      },
+    ],
+    sources: [
+      { title: '988 Suicide & Crisis Lifeline', as_of: null, url: 'https://988lifeline.org' },
+    ],
+    followUps: [],
+  },
+  debt_crisis: {
+    text:
+      '**That sounds really stressful, and there is a way through it.** Cover housing, food, utilities and medicine first. ' +
+      'Then ask each lender for a hardship plan; many will lower or pause payments. ' +
+      'A nonprofit credit counselor can go through it all with you, often for free. Avoid payday loans and anyone who charges up front to erase debt.',
+    cards: [
+      {
+        type: 'support',
+        title: 'People who can help',
+        contacts: [
+          {
+            name: 'Call 800-388-2227',
+            description: 'Nonprofit credit counselors (NFCC)',
+            url: 'tel:+18003882227',
+          },
+          { name: 'Call 211', description: 'Local help with rent, food and bills', url: 'tel:211' },
+        ],
+      },
+    ],
+    sources: [
+      {
+        title: 'National Foundation for Credit Counseling',
+        as_of: null,
+        url: 'https://www.nfcc.org',
+      },
+    ],
+    followUps: [
+      { text: 'What is the debt avalanche?', intent: 'lesson' },
+      { text: 'How does a budget work?', intent: 'lesson' },
+    ],
+  },
+  scam: {
+    text:
+      "**This could be a scam, so don't send money, codes or passwords.** Guaranteed returns, pressure to act fast and fees to withdraw are the classic signs. " +
+      'If you already paid, call your bank now, keep every message and report it. ' +
+      "It happens to careful people and it isn't your fault. Ignore anyone who offers to get it back for a fee.",
+    cards: [
+      {
+        type: 'support',
+        title: 'Check it or report it',
+        contacts: [
+          {
+            name: 'Report fraud',
+            description: 'Federal Trade Commission',
+            url: 'https://reportfraud.ftc.gov',
+          },
+          {
+            name: 'Check the seller',
+            description: 'See who is registered, at Investor.gov',
+            url: 'https://www.investor.gov',
+          },
+        ],
+      },
+    ],
+    sources: [
+      { title: 'Federal Trade Commission', as_of: null, url: 'https://reportfraud.ftc.gov' },
+    ],
+    followUps: [
+      { text: 'What is a Ponzi scheme?', intent: 'lesson' },
+      { text: 'What is a credit freeze?', intent: 'lesson' },
+    ],
+  },
+};
+
+export function answerDistress(kind: DistressKind): ToolResult {
+  return { ...DISTRESS_ANSWERS[kind], figures: [] };
+}
