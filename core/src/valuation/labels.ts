@@ -21,7 +21,7 @@ export const NOT_COMPUTABLE_MESSAGES: Record<NotComputableReason, string> = {
   depositary_receipt:
     'This is a US receipt for a foreign company’s shares, and its filings don’t tell us how many shares one receipt stands for.',
   no_cik: 'We can’t find this company’s reports at the SEC.',
-  too_few_years: 'We need at least three years of annual reports, and this company has fewer.',
+  too_few_years: 'We need at least three years of cash flow figures, and we found fewer.',
   non_usd_currency:
     'This company reports in another currency, so its figures can’t be compared with a dollar price.',
   cash_flow_missing: 'Its latest annual report has no operating cash flow figure that we can read.',

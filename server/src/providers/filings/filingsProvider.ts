@@ -1,2 +1,30 @@
-// SCAFFOLD(filings)
-export type FilingsProvider = object;
+import type { HoldingsFiling } from '@keelson/core/funds/reportedHoldings';
+import type { Fundamentals } from '@keelson/core/valuation/fundamentals';
+
+/** A 13F holdings report or an amendment to one. */
+export type FilingReference = {
+  accessionNumber: string;
+  period: string;
+  filedOn: string;
+  isAmendment: boolean;
+};
+
+export type Filer = {
+  name: string;
+  /** By period, oldest first, and in order of acceptance within a period. */
+  filings: FilingReference[];
+};
+
+export type FetchedFiling = HoldingsFiling & { url: string | null };
+
+/** The provider refuses requests, so a caller with more to fetch should stop. */
+export class FilingsAccessError extends Error {}
+
+/** Each method returns null when the provider has no such data, and rejects on any other failure. */
+export type FilingsProvider = {
+  isSampleData: boolean;
+  fetchFundamentals: (cik: string) => Promise<Fundamentals | null>;
+  /** Lists the filings of the filer's latest `periodCount` periods, however old they are. */
+  fetchFiler: (cik: string, periodCount: number) => Promise<Filer | null>;
+  fetchHoldingsFiling: (cik: string, reference: FilingReference) => Promise<FetchedFiling | null>;
+};
