@@ -1,9 +1,10 @@
-// SCAFFOLD(learn)
-/** The part of the service that takes no user ID; the coach's tools receive only this. */
-export type LessonLibrary = object;
+import type { Runtime } from '../../dependencies';
+import { createLessonLibrary, type LessonLibrary } from './lessonLibrary';
+
+export type { LessonLibrary };
 
 export type LessonsService = LessonLibrary;
 
-export function createLessonsService(_dependencies: object): LessonsService {
-  return {};
+export function createLessonsService({ clock }: Pick<Runtime, 'clock'>): LessonsService {
+  return createLessonLibrary(clock);
 }
