@@ -1,6 +1,7 @@
 import * as z from 'zod';
 
 import { dateSchema, decimalSchema, timestampSchema } from './common';
+import { instrumentTypeSchema, sectorSchema } from './market';
 
 export const VALUATION_LABELS = ['undervalued', 'fair', 'overvalued', 'not_computable'] as const;
 export const valuationLabelSchema = z.enum(VALUATION_LABELS);
@@ -73,7 +74,8 @@ export type Multiples = z.infer<typeof multiplesSchema>;
 export const valuationSchema = z.object({
   symbol: z.string(),
   name: z.string(),
-  sector: z.string().nullable(),
+  type: instrumentTypeSchema,
+  sector: sectorSchema.nullable(),
   /** The price that `margin_of_safety`, `label` and `multiples` follow. */
   price: decimalSchema.nullable(),
   price_as_of: timestampSchema.nullable(),

@@ -47,7 +47,10 @@ function findSecurityReason(security: Security, currency: string): NotComputable
   return security.is_depositary_receipt ? 'depositary_receipt' : null;
 }
 
-function adjustShareCount({ share_count }: Fundamentals, splits: readonly Split[]): string | null {
+export function adjustShareCount(
+  { share_count }: Fundamentals,
+  splits: readonly Split[],
+): string | null {
   if (!share_count) return null;
   const splitFactor = calculateSplitFactor(splits, share_count.split_adjusted_through);
   return splitFactor.times(share_count.shares).toDecimalPlaces(6).toFixed();

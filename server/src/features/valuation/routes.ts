@@ -1,5 +1,24 @@
-// SCAFFOLD(filings)
+import { symbolInputSchema } from '@keelson/core/api/common';
+import { valuationSchema } from '@keelson/core/api/valuation';
+import * as z from 'zod';
+
+import { NotFoundError } from '../../http/httpError';
 import type { Router } from '../../http/router';
 import type { Services } from '../../services';
 
-export function registerValuationRoutes(_router: Router, _services: Services): void {}
+export function registerValuationRoutes(router: Router, services: Services): void {
+  router.get(
+    '/tickers/:symbol/valuation',
+    {
+      schema: {
+        params: z.object({ symbol: symbolInputSchema }),
+        response: { 200: valuationSchema },
+      },
+    },
+    async ({ params }) => {
+      const valuation = await services.valuation.getValuation(params.symbol);
+      if (!valuation) throw new NotFoundError("We can't find that ticker.", 'unknown_symbol');
+      return valuation;
+    },
+  );
+}

@@ -1,0 +1,79 @@
+import type { FundPosition } from '@keelson/core/api/funds';
+import { formatIssuerName } from '@keelson/core/funds/labels';
+import { buildPositions, type IdentifiedHolding } from '@keelson/core/funds/positionChanges';
+import { getPreviousQuarterEnd } from '@keelson/core/funds/quarters';
+import type { ReportedHolding } from '@keelson/core/funds/reportedHoldings';
+import { calculateSplitFactor, type Split } from '@keelson/core/market/splits';
+import { compact, uniq } from 'es-toolkit';
+
+import type { MarketReader } from '../market/marketReader';
+import type { PeriodHoldings } from './periodImport';
+
+/** What the market data says about a fund's CUSIPs. A failed lookup leaves its key out. */
+export type SecurityLookup = {
+  symbolsByCusip: ReadonlyMap<string, string | null>;
+  namesBySymbol: ReadonlyMap<string, string>;
+  splitsBySymbol: ReadonlyMap<string, readonly Split[]>;
+};
+
+/** `knownPositions` supply the symbols and names that `market` cannot. */
+export async function lookUpSecurities(
+  cusips: string[],
+  knownPositions: FundPosition[],
+  market: MarketReader | null,
+): Promise<SecurityLookup> {
+  const symbolsByCusip = new Map(await market?.findSymbolsByCusip(cusips));
+  const namesBySymbol = new Map<string, string>();
+  for (const { cusip, symbol, name } of knownPositions) {
+    if (!symbolsByCusip.has(cusip)) symbolsByCusip.set(cusip, symbol);
+    if (symbol !== null) namesBySymbol.set(symbol, name);
+  }
+  const symbols = uniq(compact([...symbolsByCusip.values()]));
+  for (const { symbol, short_name } of (await market?.listActiveInstruments()) ?? []) {
+    namesBySymbol.set(symbol, short_name);
+  }
+  return {
+    symbolsByCusip,
+    namesBySymbol,
+    splitsBySymbol: new Map(await market?.getSplits(symbols)),
+  };
+}
+
+/** Whether labels computed with `lookup` would be as well informed as those of `positions`. */
+export function hasSplitData(positions: FundPosition[], lookup: SecurityLookup): boolean {
+  return positions.every(({ symbol }) => symbol === null || lookup.splitsBySymbol.has(symbol));
+}
+
+/** Compares `current` with the quarter before it, if `allPeriods` has both in full. */
+export function buildPeriodPositions(
+  current: PeriodHoldings,
+  allPeriods: PeriodHoldings[],
+  lookup: SecurityLookup,
+): FundPosition[] {
+  const { period, is_complete } = current.source;
+  const previousPeriod = getPreviousQuarterEnd(period);
+  const previous = allPeriods.find(({ source }) => source.period === previousPeriod);
+  const isComparable = is_complete && previous?.source.is_complete;
+  const splitRatios = new Map(
+    [...lookup.splitsBySymbol].map(([symbol, splits]) => [
+      symbol,
+      calculateSplitFactor(splits, previousPeriod, period).toNumber(),
+    ]),
+  );
+  return buildPositions(
+    identifyHoldings(current.holdings, lookup),
+    isComparable ? identifyHoldings(previous.holdings, lookup) : null,
+    splitRatios,
+  );
+}
+
+function identifyHoldings(
+  holdings: ReportedHolding[],
+  lookup: SecurityLookup,
+): IdentifiedHolding[] {
+  return holdings.map(({ issuer, cusip, value_usd, shares }) => {
+    const symbol = lookup.symbolsByCusip.get(cusip) ?? null;
+    const name = (symbol && lookup.namesBySymbol.get(symbol)) ?? formatIssuerName(issuer);
+    return { issuer, cusip, value_usd, shares, symbol, name };
+  });
+}
