@@ -1,0 +1,40 @@
+import { formatPct, formatUsd } from '../formatting/numbers';
+import { formatCountWithNoun } from '../formatting/text';
+import { Decimal } from '../math/decimal';
+import { convertYearsToMonths, MONTHS_PER_YEAR } from './growth';
+
+const MAX_PRINTED_AMOUNT = 1e12;
+const MAX_AMOUNT_WITH_CENTS = 100;
+
+/** Whole dollars, except that a small amount keeps its cents: `$1,896`, `$82.50`, `$75`. */
+export function formatAmount(amount: number): string {
+  if (amount > MAX_PRINTED_AMOUNT) return 'over $1 trillion';
+  return Math.abs(amount) < MAX_AMOUNT_WITH_CENTS
+    ? formatExactAmount(amount)
+    : formatUsd(amount, 0);
+}
+
+/** Cents unless they are zero: `$1,896.20`, `$75`. */
+export function formatExactAmount(amount: number): string {
+  return formatUsd(amount).replace(/\.00$/, '');
+}
+
+/** Up to three decimals and no trailing zeros: `7%`, `6.125%`. */
+export function formatRate(ratePct: number, maxFractionDigits = 3): string {
+  const rounded = new Decimal(ratePct).toDecimalPlaces(maxFractionDigits);
+  return formatPct(rounded, rounded.isFinite() ? rounded.decimalPlaces() : 0);
+}
+
+/** `8 months`, `2 years`, `3 years 8 months` */
+export function formatMonthCount(monthCount: number): string {
+  const yearCount = Math.floor(monthCount / MONTHS_PER_YEAR);
+  const remainingMonthCount = monthCount % MONTHS_PER_YEAR;
+  const yearsText = formatCountWithNoun(yearCount, 'year');
+  const monthsText = formatCountWithNoun(remainingMonthCount, 'month');
+  if (yearCount === 0) return monthsText;
+  return remainingMonthCount === 0 ? yearsText : `${yearsText} ${monthsText}`;
+}
+
+export function formatYears(years: number): string {
+  return formatMonthCount(convertYearsToMonths(years));
+}
