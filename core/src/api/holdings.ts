@@ -72,3 +72,7 @@ export type UndoableReply = z.infer<typeof undoableReplySchema>;
 /** US dollars per unit, by currency code. */
 export const usdRatesReplySchema = z.record(z.string(), decimalSchema);
 export type UsdRatesReply = z.infer<typeof usdRatesReplySchema>;
+
+function normalizeDecimal(text: string): string {
+  return new Decimal(text).toFixed();
+}

@@ -61,6 +61,21 @@ export function advanceSnapshot(
   };
 }
 
+/** `snapshot` at newer prices, with no change in what is held. */
+export function repriceSnapshot(snapshot: Snapshot, quotes: SnapshotPrices['quotes']): Snapshot {
+  const positions = (snapshot.positions ?? []).map((position) => ({
+    ...position,
+    price: quotes.get(position.symbol)?.price ?? position.price,
+  }));
+  const value = sumPositionValues(positions);
+  return {
+    ...snapshot,
+    total_value: value.toFixed(),
+    return_index: calculateReturnIndex(snapshot, value),
+    positions,
+  };
+}
+
 /** The index after price moves alone take the positions of `snapshot` to `value`. */
 export function calculateReturnIndex(snapshot: Snapshot, value: Decimal): number {
   const previousValue = Number(snapshot.total_value);

@@ -21,15 +21,18 @@ export function getRangeStartDate(range: ValueRange, currentDate: string): strin
   return addMonths(currentDate, range === '1M' ? -1 : -12);
 }
 
-/** Accumulates gain and time-weighted return over consecutive `snapshots`, oldest first. */
+/** Accumulates gain and time-weighted return over consecutive snapshots, oldest first. */
 export function calculateReturnPoints(
-  snapshots: readonly Snapshot[],
+  allSnapshots: readonly Snapshot[],
   { startDate, benchmark, includesDividends }: ReturnOptions,
 ): ReturnPoint[] {
+  const dates = allSnapshots.map(({ date }) => date);
+  const baseIndex = startDate === null ? -1 : findDateIndex(dates, startDate);
+  const snapshots = allSnapshots.slice(Math.max(baseIndex, 0));
   const [first] = snapshots;
   if (!first) return [];
   // A portfolio that began inside the range also counts its first day, from the moment of entry.
-  const countsFirstDay = startDate === null || first.date > startDate;
+  const countsFirstDay = baseIndex === -1;
   let gain = countsFirstDay ? Number(first.total_value) - Number(first.net_flow) : 0;
   let growth = countsFirstDay ? first.return_index : 1;
   const findLevel = (date: string): number | undefined =>

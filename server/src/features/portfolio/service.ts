@@ -1,13 +1,87 @@
-// SCAFFOLD(portfolio)
-import type { Portfolio } from '@keelson/core/api/portfolio';
+import type { UsdRatesReply } from '@keelson/core/api/holdings';
+import type { Portfolio, Sparklines, Visibility } from '@keelson/core/api/portfolio';
+import { MILLISECONDS_PER_DAY } from '@keelson/core/math/calendarDate';
+import { CURRENCY_CODES } from '@keelson/core/portfolio/currencies';
+import { calculatePortfolioFigures } from '@keelson/core/portfolio/portfolioFigures';
 
-export type PortfolioService = {
-  /** The user's portfolio at current prices. The first call of a day writes its snapshot. */
-  getPortfolio: (userId: string) => Promise<Portfolio>;
-  /** Brings the stored holdings of `ownerId` up to date with splits. It returns none of them. */
-  applyDueSplits: (ownerId: string) => Promise<void>;
-};
+import { PortfolioNotFoundError } from './errors';
+import { createHistoryService, type HistoryService } from './historyService';
+import { createHoldingService, type HoldingService } from './holdingService';
+import { createImportService, type ImportService } from './importService';
+import {
+  createPortfolioStore,
+  listCurrencies,
+  listSymbols,
+  type PortfolioDependencies,
+} from './portfolioStore';
+import { deleteEditRecordsBefore, updateVisibility } from './queries';
 
-export function createPortfolioService(_dependencies: object): PortfolioService {
-  return {} as PortfolioService;
+// Each one needs a price history, which costs an upstream call for a symbol that is not cached.
+const MAX_SPARKLINE_COUNT = 100;
+const EDIT_RECORD_RETENTION_MS = 7 * MILLISECONDS_PER_DAY;
+
+export type PortfolioService = HoldingService &
+  HistoryService &
+  ImportService & {
+    /** The user's portfolio at current prices. The first call of a day writes its snapshot. */
+    getPortfolio: (userId: string) => Promise<Portfolio>;
+    setVisibility: (userId: string, portfolioId: string, visibility: Visibility) => Promise<void>;
+    /** For the largest holdings. */
+    getSparklines: (userId: string, portfolioId: string) => Promise<Sparklines>;
+    getUsdRates: () => Promise<UsdRatesReply>;
+    /** Brings the stored holdings of `ownerId` up to date with splits. It returns none of them. */
+    applyDueSplits: (ownerId: string) => Promise<void>;
+    /** Deletes old undo records and idempotency keys. */
+    deleteExpiredEditRecords: () => Promise<void>;
+  };
+
+export function createPortfolioService(dependencies: PortfolioDependencies): PortfolioService {
+  const { database, clock, market } = dependencies;
+  const store = createPortfolioStore(dependencies);
+
+  async function getPortfolio(userId: string): Promise<Portfolio> {
+    const { id, name, visibility, base_currency, holdings } = await store.readPortfolio(userId);
+    const symbols = listSymbols(holdings);
+    const [quotes, instruments, usdRates] = await Promise.all([
+      market.getQuotes(symbols),
+      market.getInstruments(symbols),
+      market.getUsdRates(listCurrencies(holdings)),
+    ]);
+    const figures = calculatePortfolioFigures(holdings, { quotes, instruments, usdRates });
+    return { id, name, visibility, base_currency, ...figures };
+  }
+
+  return {
+    ...createHoldingService(dependencies, store),
+    ...createHistoryService(dependencies, store),
+    ...createImportService(dependencies, store),
+    getPortfolio,
+
+    async setVisibility(userId, portfolioId, visibility) {
+      const isFound = await database.runAsUser(userId, (executor) =>
+        updateVisibility(executor, portfolioId, visibility),
+      );
+      if (!isFound) throw new PortfolioNotFoundError();
+    },
+
+    async getSparklines(userId, portfolioId) {
+      const { id, holdings } = await getPortfolio(userId);
+      if (id !== portfolioId) throw new PortfolioNotFoundError();
+      const symbols = listSymbols(holdings.slice(0, MAX_SPARKLINE_COUNT));
+      return Object.fromEntries(await market.getSparklines(symbols));
+    },
+
+    async getUsdRates() {
+      return Object.fromEntries(await market.getUsdRates(CURRENCY_CODES));
+    },
+
+    async applyDueSplits(ownerId) {
+      await store.readPortfolio(ownerId);
+    },
+
+    deleteExpiredEditRecords() {
+      const cutoff = new Date(clock.now().getTime() - EDIT_RECORD_RETENTION_MS);
+      return deleteEditRecordsBefore(database.system, cutoff);
+    },
+  };
 }

@@ -1,0 +1,39 @@
+import type { ImportOptions, SkippedRow } from '@keelson/core/api/holdingImport';
+
+import { CsvError } from './csvError';
+import { createNumberReader } from './csvNumbers';
+import { parseCsv } from './csvRows';
+import { findSections, listsTransactions } from './csvSections';
+import { getRowLabel, type PositionRow, readPosition } from './positionRow';
+
+export type PositionsFile = { positions: PositionRow[]; skippedRows: SkippedRow[] };
+
+/** Reads one position for each line. Symbols are as the file spells them. */
+export function readPositionsFile(fileText: string, options: ImportOptions): PositionsFile {
+  const table = parseCsv(fileText);
+  const sections = findSections(table.rows, options);
+  if (sections.every(listsTransactions)) {
+    throw new CsvError(
+      'transaction_history',
+      'This file is a transaction history, not a list of what you own now. ' +
+        "Export your broker's Positions or Holdings page instead.",
+    );
+  }
+
+  const readNumber = createNumberReader(table, options.decimal_separator);
+  const file: PositionsFile = { positions: [], skippedRows: [] };
+  for (const section of sections) {
+    const context = { section, readNumber, defaultCurrency: options.currency ?? 'USD' };
+    const isTransactionSection = listsTransactions(section);
+    for (const row of section.rows) {
+      const result = isTransactionSection ? 'transaction_section' : readPosition(row, context);
+      if (typeof result === 'string') {
+        const label = getRowLabel(row, section);
+        file.skippedRows.push({ line_number: row.lineNumber, label, reason: result });
+      } else {
+        file.positions.push(result);
+      }
+    }
+  }
+  return file;
+}

@@ -1,0 +1,65 @@
+import {
+  importColumnsSchema,
+  importInputSchema,
+  importOptionsSchema,
+  importPreviewSchema,
+  importResultSchema,
+  MAX_IMPORT_BYTES,
+} from '@keelson/core/api/holdingImport';
+import * as z from 'zod';
+
+import type { Router } from '../../http/router';
+import { parseCsv } from './csv/csvRows';
+import { describeColumns } from './csv/csvSections';
+import { formatHoldingsCsv } from './csv/holdingsExport';
+import type { PortfolioService } from './service';
+
+const fileSchema = z.string('Send the file as text/csv');
+
+export function registerFileRoutes(router: Router, portfolio: PortfolioService): void {
+  // Parsing as a string would refuse a file with bytes that are not UTF-8, such as a ® in a name.
+  router.addContentTypeParser('text/csv', { parseAs: 'buffer' }, (_request, body, done) =>
+    done(null, body.toString()),
+  );
+
+  router.post(
+    '/holdings/import/preview',
+    {
+      bodyLimit: MAX_IMPORT_BYTES,
+      schema: {
+        consumes: ['text/csv'],
+        querystring: importOptionsSchema,
+        body: fileSchema,
+        response: { 200: importPreviewSchema },
+      },
+    },
+    ({ userId, body, query }) => portfolio.previewImport(userId, body, query),
+  );
+
+  router.post(
+    '/holdings/import/columns',
+    {
+      bodyLimit: MAX_IMPORT_BYTES,
+      schema: { consumes: ['text/csv'], body: fileSchema, response: { 200: importColumnsSchema } },
+    },
+    ({ body }) => describeColumns(parseCsv(body).rows),
+  );
+
+  router.post(
+    '/holdings/import',
+    {
+      bodyLimit: MAX_IMPORT_BYTES,
+      schema: { body: importInputSchema, response: { 200: importResultSchema } },
+    },
+    ({ userId, body }) => portfolio.applyImport(userId, body.rows),
+  );
+
+  router.get(
+    '/holdings/export',
+    { schema: { produces: ['text/csv'], response: { 200: z.string() } } },
+    async ({ userId }, reply) => {
+      const { holdings } = await portfolio.getPortfolio(userId);
+      return reply.type('text/csv; charset=utf-8').send(formatHoldingsCsv(holdings));
+    },
+  );
+}

@@ -1,0 +1,159 @@
+import type { Instrument } from '@keelson/core/api/market';
+import type { ValueHistory, ValuePoint, ValueRange } from '@keelson/core/api/portfolio';
+import { getPreviousTradingDate } from '@keelson/core/market/tradingCalendar';
+import { addMonths } from '@keelson/core/math/calendarDate';
+import { closeSnapshot, type ClosingPrices } from '@keelson/core/portfolio/closingSnapshots';
+import { repriceSnapshot, type Snapshot } from '@keelson/core/portfolio/snapshot';
+import {
+  type Benchmark,
+  calculateReturnPoints,
+  estimatePastValues,
+  getRangeStartDate,
+} from '@keelson/core/portfolio/valueHistory';
+import { uniq } from 'es-toolkit';
+
+import { getNewYorkDate } from '../../calendar/newYorkTime';
+import { PortfolioNotFoundError } from './errors';
+import { listSymbols, type PortfolioDependencies, type PortfolioStore } from './portfolioStore';
+import { findPortfolio, type StoredPortfolio } from './queries';
+import { listSnapshots, upsertSnapshots } from './snapshotQueries';
+
+const BENCHMARK_SYMBOL = 'SPY';
+const ALL_TIME_ESTIMATE_MONTHS = 12;
+
+export type HistoryService = {
+  /** Also sets earlier snapshots, and the days missed between them, to closing prices. */
+  getValueHistory: (
+    userId: string,
+    portfolioId: string,
+    range: ValueRange,
+  ) => Promise<ValueHistory>;
+};
+
+type HistoryRequest = { userId: string; portfolioId: string; startDate: string | null };
+type ClosingData = ClosingPrices & { instruments: ReadonlyMap<string, Instrument> };
+
+export function createHistoryService(
+  { database, clock, market }: PortfolioDependencies,
+  store: PortfolioStore,
+): HistoryService {
+  function querySnapshots({
+    userId,
+    portfolioId,
+    startDate,
+  }: HistoryRequest): Promise<{ portfolio: StoredPortfolio; snapshots: Snapshot[] }> {
+    return database.runAsUser(userId, async (executor) => {
+      const portfolio = await findPortfolio(executor, userId);
+      if (portfolio?.id !== portfolioId) throw new PortfolioNotFoundError();
+      return { portfolio, snapshots: await listSnapshots(executor, portfolioId, startDate) };
+    });
+  }
+
+  /** The last snapshot is today's. */
+  async function readSnapshots(request: HistoryRequest): Promise<Snapshot[]> {
+    const { portfolio, snapshots } = await querySnapshots(request);
+    if (await store.isUpToDate(portfolio)) return snapshots;
+    await store.readPortfolio(request.userId);
+    return (await querySnapshots(request)).snapshots;
+  }
+
+  async function loadClosingData(symbols: string[]): Promise<ClosingData> {
+    const [histories, dividends, splits, instruments] = await Promise.all([
+      market.getHistories(symbols),
+      market.getDividends(symbols),
+      market.getSplits(symbols),
+      market.getInstruments(symbols),
+    ]);
+    return { histories, dividends, splits, instruments };
+  }
+
+  /** Values that rest on incomplete data are shown but not saved, so a later request corrects them. */
+  async function closePastSnapshots(
+    { userId, portfolioId }: HistoryRequest,
+    pastSnapshots: Snapshot[],
+    currentDate: string,
+  ): Promise<{ snapshots: Snapshot[]; hasDividends: boolean }> {
+    const symbols = uniq(listSymbols(pastSnapshots.flatMap(({ positions }) => positions ?? [])));
+    const data = await loadClosingData(symbols);
+    const finalSnapshots: Snapshot[] = [];
+    const snapshots = pastSnapshots.flatMap((snapshot, index) => {
+      if (!snapshot.positions) return snapshot;
+      const nextDate = pastSnapshots[index + 1]?.date ?? currentDate;
+      const closed = closeSnapshot(snapshot, nextDate, data);
+      if (hasClosingData(snapshot, nextDate, data)) finalSnapshots.push(...closed);
+      return closed;
+    });
+    if (finalSnapshots.length > 0) {
+      await database.runAsUser(userId, (executor) =>
+        upsertSnapshots(executor, portfolioId, finalSnapshots),
+      );
+    }
+    return { snapshots, hasDividends: symbols.every((symbol) => data.dividends.has(symbol)) };
+  }
+
+  async function loadBenchmark(): Promise<Benchmark | null> {
+    const [histories, quotes] = await Promise.all([
+      market.getHistories([BENCHMARK_SYMBOL]),
+      market.getQuotes([BENCHMARK_SYMBOL]),
+    ]);
+    const history = histories.get(BENCHMARK_SYMBOL);
+    const quote = quotes.get(BENCHMARK_SYMBOL);
+    return history && quote ? { history, quote } : null;
+  }
+
+  async function estimateEarlierValues(
+    current: Snapshot,
+    startDate: string | null,
+    firstDate: string,
+  ): Promise<ValuePoint[]> {
+    const estimateStartDate = startDate ?? addMonths(current.date, -ALL_TIME_ESTIMATE_MONTHS);
+    if (firstDate <= estimateStartDate) return [];
+    const positions = current.positions ?? [];
+    const histories = await market.getHistories(listSymbols(positions));
+    return estimatePastValues(positions, estimateStartDate, firstDate, histories);
+  }
+
+  return {
+    async getValueHistory(userId, portfolioId, range) {
+      const startDate = getRangeStartDate(range, getNewYorkDate(clock.now()));
+      const request = { userId, portfolioId, startDate };
+      const stored = await readSnapshots(request);
+      const [first] = stored;
+      const latest = stored.at(-1);
+      if (!first || !latest) {
+        return { range, estimated_points: [], points: [], includes_dividends: true };
+      }
+
+      const [past, quotes, benchmark, estimatedPoints] = await Promise.all([
+        closePastSnapshots(request, stored.slice(0, -1), latest.date),
+        market.getQuotes(listSymbols(latest.positions ?? [])),
+        loadBenchmark(),
+        estimateEarlierValues(latest, startDate, first.date),
+      ]);
+      const includesDividends = past.hasDividends && (benchmark?.history.includesDividends ?? true);
+      const options = { startDate, benchmark, includesDividends };
+      return {
+        range,
+        estimated_points: estimatedPoints,
+        points: calculateReturnPoints(
+          [...past.snapshots, repriceSnapshot(latest, quotes)],
+          options,
+        ),
+        includes_dividends: includesDividends,
+      };
+    },
+  };
+}
+
+function hasClosingData(
+  { positions }: Snapshot,
+  nextDate: string,
+  { histories, dividends, instruments }: ClosingData,
+): boolean {
+  const lastTradingDate = getPreviousTradingDate(nextDate);
+  return listSymbols(positions ?? []).every((symbol) => {
+    if (instruments.get(symbol)?.is_active === false) return true;
+    const lastCloseDate = histories.get(symbol)?.dates.at(-1) ?? '';
+    return lastCloseDate >= lastTradingDate && dividends.has(symbol);
+  });
+}

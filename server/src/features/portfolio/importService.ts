@@ -1,0 +1,187 @@
+import type {
+  ImportOptions,
+  ImportPreview,
+  ImportResult,
+  ImportRow,
+  SkipReason,
+} from '@keelson/core/api/holdingImport';
+import { MAX_HOLDING_COUNT, quantityInputSchema } from '@keelson/core/api/holdings';
+import type { InstrumentSummary } from '@keelson/core/api/market';
+import type { UsdRates } from '@keelson/core/portfolio/currencies';
+import { getImportStatus, resolveImportConflict } from '@keelson/core/portfolio/importPlan';
+import { mergeLots } from '@keelson/core/portfolio/lots';
+import type { StoredHolding } from '@keelson/core/portfolio/storedHolding';
+import { uniq } from 'es-toolkit';
+
+import type { HoldingChange } from '../../database/schema/portfolio';
+import { HttpError, ValidationError } from '../../http/httpError';
+import type { PositionRow } from './csv/positionRow';
+import { type PositionsFile, readPositionsFile } from './csv/positionsFile';
+import { HoldingLimitError, MissingExchangeRateError, UnknownSymbolError } from './errors';
+import { changeHolding, createHolding } from './holdingChanges';
+import { recordUndo } from './holdingService';
+import {
+  type EditContext,
+  listCurrencies,
+  listSymbols,
+  type PortfolioDependencies,
+  type PortfolioStore,
+} from './portfolioStore';
+
+export type ImportService = {
+  /** Changes nothing and keeps nothing of the file. */
+  previewImport: (
+    userId: string,
+    fileText: string,
+    options: ImportOptions,
+  ) => Promise<ImportPreview>;
+  /** Applies all of `rows` or none of them. */
+  applyImport: (userId: string, rows: ImportRow[]) => Promise<ImportResult>;
+};
+
+type ImportedInstrument = Pick<InstrumentSummary, 'symbol' | 'name' | 'type' | 'logo_url'>;
+
+type ImportLookups = {
+  /** By the symbol as the file spells it. */
+  instruments: Map<string, ImportedInstrument>;
+  holdings: Map<string, StoredHolding>;
+  usdRates: UsdRates;
+};
+
+export function createImportService(
+  { market }: PortfolioDependencies,
+  store: PortfolioStore,
+): ImportService {
+  async function loadLookups(
+    userId: string,
+    rows: Pick<ImportRow, 'symbol' | 'currency'>[],
+  ): Promise<ImportLookups> {
+    const typedSymbols = uniq(listSymbols(rows));
+    if (typedSymbols.length > MAX_HOLDING_COUNT) throw new HoldingLimitError();
+    const portfolio = await store.readPortfolio(userId);
+    const [listed, usdRates] = await Promise.all([
+      market.resolveSymbols(typedSymbols),
+      market.getUsdRates(listCurrencies(rows)),
+    ]);
+    const holdings = new Map(portfolio.holdings.map((holding) => [holding.symbol, holding]));
+    const delistedHoldings = await market.getInstruments(
+      typedSymbols.filter((symbol) => holdings.has(symbol) && !listed.has(symbol)),
+    );
+    const instruments = new Map<string, ImportedInstrument>([...listed, ...delistedHoldings]);
+    return { instruments, holdings, usdRates };
+  }
+
+  return {
+    async previewImport(userId, fileText, options) {
+      const file = readPositionsFile(fileText, options);
+      const lookups = await loadLookups(userId, file.positions);
+      const preview = buildPreview(file, lookups);
+      const newCount = preview.rows.filter(({ status }) => status === 'new').length;
+      if (lookups.holdings.size + newCount > MAX_HOLDING_COUNT) throw new HoldingLimitError();
+      return preview;
+    },
+
+    async applyImport(userId, rows) {
+      const { instruments } = await loadLookups(userId, rows);
+      const entries = rows.map((row) => {
+        const instrument = instruments.get(row.symbol);
+        if (!instrument) throw new UnknownSymbolError(row.symbol);
+        return { row, instrument };
+      });
+      const additions = entries.map(({ row, instrument }) => ({ ...row, ...instrument }));
+      if (uniq(listSymbols(additions)).length < rows.length) {
+        throw new ValidationError({ rows: 'List each ticker once' });
+      }
+
+      return store.editHoldings(userId, additions, async (context) => {
+        const changes = entries.flatMap(
+          ({ row, instrument }) => importRow(context, row, instrument) ?? [],
+        );
+        const addedCount = changes.filter(({ previous }) => previous === null).length;
+        return {
+          ...(await recordUndo(context, changes)),
+          added_count: addedCount,
+          updated_count: changes.length - addedCount,
+          unchanged_count: rows.length - changes.length,
+        };
+      });
+    },
+  };
+}
+
+function buildPreview(
+  { positions, skippedRows }: PositionsFile,
+  { instruments, holdings, usdRates }: ImportLookups,
+): ImportPreview {
+  const preview: ImportPreview = { rows: [], skipped_rows: [...skippedRows] };
+  const skipPositions = (skipped: PositionRow[], reason: SkipReason): void => {
+    for (const { lineNumber, symbol } of skipped) {
+      preview.skipped_rows.push({ line_number: lineNumber, label: symbol, reason });
+    }
+  };
+
+  for (const lots of groupBySymbol(positions, instruments)) {
+    const instrument = instruments.get(lots[0].symbol);
+    const merged = mergeLots(lots, usdRates);
+    if (!instrument) skipPositions(lots, 'unknown_symbol');
+    else if (!merged) skipPositions(lots, 'missing_exchange_rate');
+    else if (!quantityInputSchema.safeParse(merged.quantity).success) {
+      skipPositions(lots, 'invalid_quantity');
+    } else {
+      const held = holdings.get(instrument.symbol);
+      preview.rows.push({
+        symbol: instrument.symbol,
+        name: instrument.name,
+        logo_url: instrument.logo_url,
+        ...merged,
+        note: lots.find(({ note }) => note)?.note ?? '',
+        status: getImportStatus(merged, held),
+        held_quantity: held?.quantity ?? null,
+      });
+    }
+  }
+  preview.skipped_rows.sort((first, second) => first.line_number - second.line_number);
+  return preview;
+}
+
+/** Joins the lines of one symbol, which come from different accounts or purchases. */
+function groupBySymbol(
+  positions: PositionRow[],
+  instruments: ImportLookups['instruments'],
+): [PositionRow, ...PositionRow[]][] {
+  const groups = new Map<string, [PositionRow, ...PositionRow[]]>();
+  for (const position of positions) {
+    const symbol = instruments.get(position.symbol)?.symbol ?? position.symbol;
+    const group = groups.get(symbol);
+    if (group) group.push(position);
+    else groups.set(symbol, [position]);
+  }
+  return [...groups.values()];
+}
+
+function importRow(
+  context: EditContext,
+  { resolution, note, ...row }: ImportRow,
+  instrument: ImportedInstrument,
+): HoldingChange | null {
+  const { symbol } = instrument;
+  const held = context.holdings.get(symbol);
+  if (!held) {
+    const { id, version } = createHolding(context, instrument, { ...row, note: note ?? '' });
+    return { symbol, previous: null, result: { id, version } };
+  }
+  if (getImportStatus(row, held) === 'unchanged') return null;
+  if (!resolution) {
+    const message = `You already hold ${symbol}. Choose whether to replace it or add to it.`;
+    throw new HttpError(409, 'resolution_required', message);
+  }
+
+  const lot = resolveImportConflict(row, held, resolution, context.usdRates);
+  if (!lot) throw new MissingExchangeRateError(symbol, held.currency);
+  const { id, version } = changeHolding(context, held, {
+    ...lot,
+    note: held.note || (note ?? ''),
+    imported_quantity: resolution === 'add' ? row.quantity : null,
+  });
+  return { symbol, previous: held, result: { id, version } };
+}

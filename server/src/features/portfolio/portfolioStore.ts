@@ -1,0 +1,171 @@
+import { MAX_HOLDING_COUNT } from '@keelson/core/api/holdings';
+import type { UsdRates } from '@keelson/core/portfolio/currencies';
+import { advanceSnapshot, type SnapshotPrices } from '@keelson/core/portfolio/snapshot';
+import {
+  adjustForSplits,
+  findDueSplit,
+  type SplitsBySymbol,
+} from '@keelson/core/portfolio/splitAdjustment';
+import type { StoredHolding } from '@keelson/core/portfolio/storedHolding';
+import { uniq } from 'es-toolkit';
+
+import { getNewYorkDate } from '../../calendar/newYorkTime';
+import type { Executor } from '../../database/database';
+import type { Runtime } from '../../dependencies';
+import type { MarketReader } from '../market/marketReader';
+import { ProfileNotFoundError } from '../profile/service';
+import { HoldingLimitError } from './errors';
+import {
+  deleteHoldings,
+  findPortfolio,
+  listHoldings,
+  lockPortfolio,
+  type StoredPortfolio,
+  upsertHoldings,
+} from './queries';
+import { findLatestSnapshot, upsertSnapshots } from './snapshotQueries';
+
+export type PortfolioDependencies = Runtime & { market: MarketReader };
+
+export type EditContext = {
+  executor: Executor;
+  portfolioId: string;
+  /** By symbol. What the edit sets or deletes here is what gets saved. */
+  holdings: Map<string, StoredHolding>;
+  usdRates: UsdRates;
+  now: Date;
+  currentDate: string;
+};
+
+type Edit<Result> = (context: EditContext) => Result | Promise<Result>;
+
+/** Every change to holdings passes through here, so splits and snapshots cannot fall behind. */
+export type PortfolioStore = {
+  /** Writes only if a split or the day's snapshot is due. */
+  readPortfolio: (userId: string) => Promise<StoredPortfolio>;
+  /** Whether `portfolio` reflects every split and has today's snapshot. */
+  isUpToDate: (portfolio: StoredPortfolio) => Promise<boolean>;
+  /** Runs `edit` in one transaction. Prices and rates are loaded first, also for `additions`. */
+  editHoldings: <Result>(
+    userId: string,
+    additions: Pick<StoredHolding, 'symbol' | 'currency'>[],
+    edit: Edit<Result>,
+  ) => Promise<Result>;
+};
+
+export function createPortfolioStore({
+  database,
+  clock,
+  market,
+}: PortfolioDependencies): PortfolioStore {
+  async function loadPortfolio(userId: string): Promise<StoredPortfolio> {
+    const portfolio = await database.runAsUser(userId, (executor) =>
+      findPortfolio(executor, userId),
+    );
+    if (!portfolio) throw new ProfileNotFoundError();
+    return portfolio;
+  }
+
+  async function loadPrices(symbols: string[]): Promise<SnapshotPrices> {
+    const [quotes, splits] = await Promise.all([
+      market.getQuotes(symbols),
+      market.getSplits(symbols),
+    ]);
+    return { quotes, splits };
+  }
+
+  async function isUpToDate({ holdings, latest_snapshot }: StoredPortfolio): Promise<boolean> {
+    const { quotes, splits } = await loadPrices(listSymbols(holdings));
+    if (holdings.some((holding) => findDueSplit(holding, splits))) return false;
+    if (!latest_snapshot) return quotes.size === 0;
+    const hasNewlyPricedHolding = quotes.size > latest_snapshot.position_count;
+    return latest_snapshot.date >= getNewYorkDate(clock.now()) && !hasNewlyPricedHolding;
+  }
+
+  const editHoldings: PortfolioStore['editHoldings'] = async (userId, additions, edit) => {
+    const portfolio = await loadPortfolio(userId);
+    const involved = [...portfolio.holdings, ...additions];
+    const [prices, usdRates] = await Promise.all([
+      loadPrices(uniq(listSymbols(involved))),
+      market.getUsdRates(listCurrencies(involved)),
+    ]);
+
+    return database.runAsUser(userId, async (executor) => {
+      if (!(await lockPortfolio(executor, portfolio.id))) throw new ProfileNotFoundError();
+      const storedHoldings = await listHoldings(executor, portfolio.id);
+      const now = clock.now();
+      const context: EditContext = {
+        executor,
+        portfolioId: portfolio.id,
+        holdings: new Map(storedHoldings.map((holding) => [holding.symbol, holding])),
+        usdRates,
+        now,
+        currentDate: getNewYorkDate(now),
+      };
+      applySplits(context, prices.splits);
+      const result = await edit(context);
+      // An undo can restore a holding from before a split.
+      applySplits(context, prices.splits);
+      await saveHoldings(context, storedHoldings);
+      await saveSnapshot(context, prices);
+      return result;
+    });
+  };
+
+  return {
+    isUpToDate,
+    editHoldings,
+
+    async readPortfolio(userId) {
+      const portfolio = await loadPortfolio(userId);
+      if (await isUpToDate(portfolio)) return portfolio;
+      await editHoldings(userId, [], () => {});
+      return loadPortfolio(userId);
+    },
+  };
+}
+
+export function listSymbols(rows: readonly { symbol: string }[]): string[] {
+  return rows.map(({ symbol }) => symbol);
+}
+
+export function listCurrencies(rows: readonly { currency: string }[]): string[] {
+  return uniq(rows.map(({ currency }) => currency));
+}
+
+function applySplits({ holdings }: EditContext, splits: SplitsBySymbol): void {
+  for (const holding of holdings.values()) {
+    const split = findDueSplit(holding, splits);
+    if (!split) continue;
+    holdings.set(holding.symbol, {
+      ...adjustForSplits(holding, splits),
+      split_notice: split,
+      version: holding.version + 1,
+    });
+  }
+}
+
+async function saveHoldings(
+  { executor, portfolioId, holdings, now }: EditContext,
+  storedHoldings: StoredHolding[],
+): Promise<void> {
+  if (holdings.size > MAX_HOLDING_COUNT) throw new HoldingLimitError();
+  const unchanged = new Set(storedHoldings);
+  const changed = [...holdings.values()].filter((holding) => !unchanged.has(holding));
+  const deletedIds = storedHoldings.flatMap(({ id, symbol }) => (holdings.has(symbol) ? [] : id));
+  await deleteHoldings(executor, deletedIds);
+  await upsertHoldings(executor, portfolioId, changed, now);
+}
+
+async function saveSnapshot(
+  { executor, portfolioId, holdings, currentDate }: EditContext,
+  prices: SnapshotPrices,
+): Promise<void> {
+  const previous = await findLatestSnapshot(executor, portfolioId);
+  // Around midnight, another process's clock may already be on the next day.
+  const date = previous && previous.date > currentDate ? previous.date : currentDate;
+  const snapshot = advanceSnapshot(previous, [...holdings.values()], date, prices);
+  if (previous || snapshot.positions?.length) {
+    await upsertSnapshots(executor, portfolioId, [snapshot]);
+  }
+}
