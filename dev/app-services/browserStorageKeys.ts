@@ -1,0 +1,4 @@
+export const SESSION_STORAGE_KEY = 'keelson.session';
+
+/** A localStorage entry under this key points the browser preview at another API address. */
+export const API_URL_STORAGE_KEY = 'keelson.apiUrl';

@@ -1,0 +1,92 @@
+import { Children, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { colors, radii, spacing, type ColorName } from '@/theme/tokens';
+
+import { FittedText } from './FittedText';
+import { TERM_HINT, termUnderline } from './Term';
+import { openTerm } from './termStore';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+type LabeledValueProps = {
+  label: string;
+  value: string;
+  valueColor?: ColorName;
+  caption?: string;
+  /** A glossary name; tapping the tile then opens its definition. */
+  term?: string;
+  onPress?: () => void;
+};
+
+type TileGridProps = { children: ReactNode; columnCount?: number };
+
+const TILE_GAP = 6;
+
+/** A tile with an uppercase label over a figure. Lay tiles out with TileGrid. */
+export function LabeledValue({
+  label,
+  value,
+  valueColor,
+  caption,
+  term,
+  onPress,
+}: LabeledValueProps): ReactElement {
+  const content = (
+    <>
+      <Text variant="label" style={term !== undefined && termUnderline}>
+        {label}
+      </Text>
+      <View>
+        <FittedText variant="subheading" color={valueColor} isTabular>
+          {value}
+        </FittedText>
+        {caption !== undefined && <Text variant="caption">{caption}</Text>}
+      </View>
+    </>
+  );
+  const handlePress = term === undefined ? onPress : () => openTerm(term);
+
+  if (!handlePress)
+    return (
+      <View accessible style={styles.tile}>
+        {content}
+      </View>
+    );
+  return (
+    <Touchable
+      accessibilityHint={term && TERM_HINT}
+      style={styles.tile}
+      onPress={() => handlePress()}
+    >
+      {content}
+    </Touchable>
+  );
+}
+
+/** Equal columns; by default, all children on one line. A short last line stretches. */
+export function TileGrid({ children, columnCount }: TileGridProps): ReactElement {
+  const tiles = Children.toArray(children);
+  const width = `${Math.floor(100 / (columnCount ?? tiles.length))}%` as const;
+  return (
+    <View style={styles.grid}>
+      {Children.map(tiles, (tile) => (
+        <View style={[styles.cell, { width }]}>{tile}</View>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  tile: {
+    flexGrow: 1,
+    justifyContent: 'space-between',
+    gap: 2,
+    paddingVertical: spacing.sm + 1,
+    paddingHorizontal: 10,
+    borderRadius: radii.tile,
+    backgroundColor: colors.surfaceRaised,
+  },
+  grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -TILE_GAP / 2 },
+  cell: { flexGrow: 1, padding: TILE_GAP / 2 },
+});

@@ -1,0 +1,118 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View, type AccessibilityProps } from 'react-native';
+
+import { colors, spacing, type ColorName } from '@/theme/tokens';
+
+import { Icon } from './Icon';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+import { useIsNarrow } from './useIsNarrow';
+
+type ListRowProps = AccessibilityProps & {
+  title: string;
+  titleColor?: ColorName;
+  /** Muted text after the title, such as a weight. */
+  titleDetail?: string;
+  subtitle?: ReactNode;
+  /** How many lines the title and the subtitle may each take. */
+  maxLineCount?: number;
+  /** An InstrumentLogo, Avatar or IconTile. */
+  leading?: ReactNode;
+  /** Sits between the text and the value, such as a TrendLine. Narrow screens omit it. */
+  middle?: ReactNode;
+  value?: string;
+  /** Sits under the value, or alone: a ChangeText or a Badge. */
+  valueDetail?: ReactNode;
+  /** Controls at the end of the row, outside its own touch target. */
+  trailing?: ReactNode;
+  hasChevron?: boolean;
+  /** Draws a line above the row; pass `index > 0`. */
+  hasDivider?: boolean;
+  onPress?: () => void;
+  onLongPress?: () => void;
+  testID?: string;
+};
+
+export function ListRow({
+  title,
+  titleColor,
+  titleDetail,
+  subtitle,
+  maxLineCount = 1,
+  leading,
+  middle,
+  value,
+  valueDetail,
+  trailing,
+  hasChevron = false,
+  hasDivider = false,
+  onPress,
+  onLongPress,
+  ...bodyProps
+}: ListRowProps): ReactElement {
+  const hasMiddle = !useIsNarrow() && middle !== undefined;
+  const content = (
+    <>
+      {leading}
+      <View style={styles.text}>
+        <Text variant="bodyStrong" color={titleColor} numberOfLines={maxLineCount}>
+          {title}
+          {titleDetail !== undefined && <Text variant="caption">{` · ${titleDetail}`}</Text>}
+        </Text>
+        {subtitle ? (
+          <Text variant="caption" numberOfLines={maxLineCount}>
+            {subtitle}
+          </Text>
+        ) : null}
+      </View>
+      {hasMiddle && middle}
+      {(value !== undefined || valueDetail !== undefined) && (
+        <View style={[styles.value, hasMiddle && styles.alignedValue]}>
+          {value !== undefined && (
+            <Text variant="bodyStrong" isTabular numberOfLines={1} adjustsFontSizeToFit>
+              {value}
+            </Text>
+          )}
+          {valueDetail}
+        </View>
+      )}
+      {hasChevron && <Icon name="chevronRight" size={18} />}
+    </>
+  );
+
+  return (
+    <View style={[styles.row, hasDivider && styles.divider]}>
+      {onPress ? (
+        <Touchable
+          {...bodyProps}
+          style={styles.body}
+          onPress={() => onPress()}
+          onLongPress={onLongPress}
+        >
+          {content}
+        </Touchable>
+      ) : (
+        <View {...bodyProps} style={styles.body}>
+          {content}
+        </View>
+      )}
+      {trailing}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  divider: { borderTopWidth: 1, borderTopColor: colors.border },
+  body: {
+    flex: 1,
+    minHeight: 52,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 10,
+    paddingVertical: 11,
+  },
+  text: { flex: 1, gap: 1 },
+  alignedValue: { minWidth: 88 },
+  value: { maxWidth: '55%', alignItems: 'flex-end', gap: 1 },
+});

@@ -1,0 +1,123 @@
+import { useScrollToTop } from 'expo-router';
+import { useRef, type ReactElement, type ReactNode, type RefObject } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
+
+import { colors, spacing } from '@/theme/tokens';
+
+import { useScreenInsets } from './screenPresentation';
+import { useLayoutSize } from './useLayoutSize';
+import { useRefreshControl, type RefreshHandler } from './useRefreshControl';
+
+type ScreenProps = {
+  /**
+   * `scroll` and `form` pad their children and space them 12 points apart; `form` also keeps the
+   * focused field above the keyboard. `fixed` adds nothing, and hosts a ScreenList or a chat.
+   */
+  variant?: 'scroll' | 'form' | 'fixed';
+  /** Pinned above the content: a PageHeader or a StackHeader. */
+  header?: ReactNode;
+  /** Pinned below the content, and above the keyboard. */
+  footer?: ReactNode;
+  /** Enables pull to refresh in the `scroll` variant. */
+  onRefresh?: RefreshHandler;
+  /** Receives the scroll view of the `scroll` variant. */
+  scrollRef?: RefObject<ScrollView | null>;
+  children: ReactNode;
+};
+
+type ScrollContentProps = Pick<ScreenProps, 'onRefresh' | 'scrollRef' | 'children'> & {
+  paddingBottom: number;
+};
+
+// Leaves room for the error line under a focused field.
+const FOCUSED_FIELD_MARGIN = 40;
+
+export function Screen({
+  variant = 'scroll',
+  header,
+  footer,
+  onRefresh,
+  scrollRef,
+  children,
+}: ScreenProps): ReactElement {
+  const insets = useScreenInsets();
+  const { height: footerHeight, onLayout: onFooterLayout } = useLayoutSize();
+  const footerInset = Math.max(insets.bottom, spacing.md);
+  const paddingBottom = spacing.xl + (footer ? 0 : insets.bottom);
+
+  return (
+    <View style={[styles.screen, { paddingTop: insets.top }]}>
+      {header}
+      {variant === 'fixed' && <View style={styles.fill}>{children}</View>}
+      {variant === 'scroll' && (
+        <ScrollContent onRefresh={onRefresh} scrollRef={scrollRef} paddingBottom={paddingBottom}>
+          {children}
+        </ScrollContent>
+      )}
+      {variant === 'form' && (
+        <KeyboardAwareScrollView
+          bottomOffset={footerHeight + FOCUSED_FIELD_MARGIN}
+          keyboardShouldPersistTaps="handled"
+          keyboardDismissMode="interactive"
+          style={styles.fill}
+          contentContainerStyle={styles.grow}
+        >
+          <View style={[styles.content, { paddingBottom }]}>{children}</View>
+        </KeyboardAwareScrollView>
+      )}
+      {footer ? (
+        <KeyboardStickyView offset={{ opened: footerInset - spacing.md }}>
+          <View style={[styles.footer, { paddingBottom: footerInset }]} onLayout={onFooterLayout}>
+            {footer}
+          </View>
+        </KeyboardStickyView>
+      ) : null}
+    </View>
+  );
+}
+
+function ScrollContent({
+  onRefresh,
+  scrollRef,
+  paddingBottom,
+  children,
+}: ScrollContentProps): ReactElement {
+  const ownRef = useRef<ScrollView>(null);
+  const ref = scrollRef ?? ownRef;
+  const refreshControl = useRefreshControl(onRefresh);
+  useScrollToTop(ref);
+
+  return (
+    <ScrollView
+      ref={ref}
+      refreshControl={refreshControl}
+      automaticallyAdjustKeyboardInsets
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
+      contentContainerStyle={[styles.content, { paddingBottom }]}
+    >
+      {children}
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1, backgroundColor: colors.background },
+  fill: { flex: 1 },
+  grow: { flexGrow: 1 },
+  content: {
+    flexGrow: 1,
+    gap: spacing.md,
+    paddingTop: spacing.xs,
+    paddingHorizontal: spacing.gutter,
+  },
+  footer: {
+    gap: spacing.sm,
+    paddingTop: spacing.md,
+    paddingHorizontal: spacing.gutter,
+    borderTopWidth: 1,
+    borderTopColor: colors.border,
+    backgroundColor: colors.background,
+  },
+});

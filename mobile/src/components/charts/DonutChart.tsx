@@ -1,0 +1,134 @@
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { DonutChart as KitDonutChart } from 'react-native-chart-kit/v2';
+
+import { colors, spacing } from '@/theme/tokens';
+import { applyOpacity } from '@/theme/tones';
+
+import { FittedText } from '../FittedText';
+import { Row } from '../Flex';
+import { playSelectionHaptic } from '../haptics';
+import { Text } from '../Text';
+import { Touchable } from '../Touchable';
+import { AxisLabel } from './AxisLabel';
+import { CHART_THEME } from './chartKit';
+import { LegendMarker } from './Legend';
+
+export type DonutSlice = {
+  label: string;
+  value: number;
+  /** Shown in the legend, such as "44%". */
+  valueText: string;
+  /** Shown in the centre under `valueText` while selected, such as "$37k". Defaults to `label`. */
+  detail?: string;
+  color: string;
+};
+
+type DonutChartProps = {
+  /** What the chart shows, in a sentence, for screen readers. */
+  summary: string;
+  slices: readonly DonutSlice[];
+  /** The centre's figure and caption while no slice is selected. */
+  centerValue: string;
+  centerLabel: string;
+  onSelect?: (index: number | null) => void;
+};
+
+const RING_SIZE = 120;
+// chart-kit keeps this much around the ring.
+const KIT_PADDING = 10;
+const MIN_LEGEND_WIDTH = 150;
+
+/** For a Card. The legend moves under the ring when the two do not fit side by side. */
+export function DonutChart({
+  summary,
+  slices,
+  centerValue,
+  centerLabel,
+  onSelect,
+}: DonutChartProps): ReactElement {
+  const { fontScale } = useWindowDimensions();
+  const [selectedLabel, setSelectedLabel] = useState<string>();
+  const selectedIndex = slices.findIndex(({ label }) => label === selectedLabel);
+  const selectedSlice = slices[selectedIndex];
+
+  function toggleSlice(index: number): void {
+    const isDeselecting = index === selectedIndex;
+    playSelectionHaptic();
+    setSelectedLabel(isDeselecting ? undefined : slices[index]?.label);
+    onSelect?.(isDeselecting ? null : index);
+  }
+
+  function getSliceColor(slice: DonutSlice): string {
+    return selectedSlice && slice !== selectedSlice ? applyOpacity(slice.color, 0.25) : slice.color;
+  }
+
+  return (
+    <Row gap="lg" justify="center" isWrapping>
+      <View accessible role="img" aria-label={summary} style={styles.ring}>
+        <View aria-hidden style={styles.plot}>
+          <KitDonutChart
+            data={slices.map(({ label, value }) => ({ label, value }))}
+            valueKey="value"
+            labelKey="label"
+            colors={slices.map(getSliceColor)}
+            width={RING_SIZE + KIT_PADDING * 2}
+            height={RING_SIZE + KIT_PADDING * 2}
+            theme={CHART_THEME}
+            innerRadiusRatio={0.68}
+            legend={false}
+            sliceSeparator={{ visible: slices.length > 1, color: colors.surface, width: 2.5 }}
+            activeSlice={{ activeOffset: 0, activeScale: 1, inactiveOpacity: 1, strokeWidth: 0 }}
+            interaction={{ mode: 'tap', onSelect: ({ index }) => toggleSlice(index) }}
+          />
+        </View>
+        <View style={styles.center}>
+          <FittedText variant="heading" align="center">
+            {selectedSlice?.valueText ?? centerValue}
+          </FittedText>
+          <AxisLabel align="center">
+            {selectedSlice?.detail ?? selectedSlice?.label ?? centerLabel}
+          </AxisLabel>
+        </View>
+      </View>
+      <View style={[styles.legend, { flexBasis: MIN_LEGEND_WIDTH * fontScale }]}>
+        {slices.map((slice, index) => (
+          <Touchable key={slice.label} style={styles.legendRow} onPress={() => toggleSlice(index)}>
+            <LegendMarker color={getSliceColor(slice)} />
+            <Text
+              variant="bodySmall"
+              color={selectedSlice && slice !== selectedSlice ? 'textSecondary' : 'text'}
+              numberOfLines={1}
+              style={styles.legendLabel}
+            >
+              {slice.label}
+            </Text>
+            <Text variant="bodySmall" weight="semibold" color="text" isTabular>
+              {slice.valueText}
+            </Text>
+          </Touchable>
+        ))}
+      </View>
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  ring: {
+    width: RING_SIZE,
+    height: RING_SIZE,
+    alignItems: 'center',
+    justifyContent: 'center',
+    marginHorizontal: spacing.xs,
+  },
+  plot: { position: 'absolute', top: -KIT_PADDING, left: -KIT_PADDING },
+  center: { width: RING_SIZE * 0.6, pointerEvents: 'none' },
+  legend: { flexGrow: 1, flexShrink: 1 },
+  legendRow: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingVertical: spacing.xs,
+  },
+  legendLabel: { flex: 1 },
+});

@@ -1,0 +1,107 @@
+import Slider from '@react-native-community/slider';
+import type { ReactElement } from 'react';
+import { Platform, StyleSheet, View } from 'react-native';
+
+import { colors, sizes, spacing } from '@/theme/tokens';
+
+import { Row } from '../Flex';
+import { playSelectionHaptic } from '../haptics';
+import { Term } from '../Term';
+import { Text } from '../Text';
+
+type SliderFieldProps = {
+  label: string;
+  /** A glossary name; the label then opens its definition. */
+  term?: string;
+  value: number;
+  /** `value` as the user reads it, such as "25 years". */
+  valueText: string;
+  min: number;
+  max: number;
+  step?: number;
+  onChange: (value: number) => void;
+  /** Called when the finger lifts. */
+  onChangeEnd?: (value: number) => void;
+};
+
+export function SliderField({
+  label,
+  term,
+  value,
+  valueText,
+  min,
+  max,
+  step = 1,
+  onChange,
+  onChangeEnd,
+}: SliderFieldProps): ReactElement {
+  function changeValue(sliderValue: number): void {
+    const nextValue = roundSliderValue(sliderValue);
+    if (nextValue === value) return;
+    playSelectionHaptic();
+    onChange(nextValue);
+  }
+
+  function stepValue(increment: number): void {
+    const nextValue = roundSliderValue(Math.min(Math.max(value + increment, min), max));
+    onChange(nextValue);
+    onChangeEnd?.(nextValue);
+  }
+
+  return (
+    <View>
+      <Row>
+        <Text variant="caption" style={styles.label}>
+          {term === undefined ? label : <Term name={term}>{label}</Term>}
+        </Text>
+        <Text variant="bodyStrong" weight="bold" isTabular>
+          {valueText}
+        </Text>
+      </Row>
+      {/* The native slider would announce a percentage instead of `valueText`. */}
+      <View
+        accessible
+        role="slider"
+        aria-label={label}
+        aria-valuetext={valueText}
+        accessibilityActions={[{ name: 'increment' }, { name: 'decrement' }]}
+        onAccessibilityAction={({ nativeEvent }) =>
+          stepValue(nativeEvent.actionName === 'increment' ? step : -step)
+        }
+      >
+        <View aria-hidden>
+          <Slider
+            testID={`${label} slider`}
+            value={value}
+            minimumValue={min}
+            maximumValue={max}
+            step={step}
+            tapToSeek
+            minimumTrackTintColor={colors.primary}
+            maximumTrackTintColor={colors.track}
+            thumbTintColor={colors.text}
+            style={styles.slider}
+            onValueChange={changeValue}
+            onSlidingComplete={(sliderValue) => onChangeEnd?.(roundSliderValue(sliderValue))}
+          />
+        </View>
+      </View>
+    </View>
+  );
+}
+
+/** The iOS slider holds a 32-bit float, so a step of 0.1 arrives as 0.10000000149. */
+function roundSliderValue(value: number): number {
+  return Number(value.toPrecision(7));
+}
+
+const styles = StyleSheet.create({
+  label: { flex: 1 },
+  slider: {
+    height: sizes.touchTarget,
+    marginTop: -spacing.xs,
+    marginBottom: -spacing.sm,
+    // Android pads the track by the thumb's width.
+    marginHorizontal: Platform.OS === 'android' ? -spacing.md : 0,
+  },
+});

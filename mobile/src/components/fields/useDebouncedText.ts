@@ -1,0 +1,15 @@
+import { useEffect, useState } from 'react';
+
+const DEBOUNCE_DELAY_MS = 300;
+
+/** Returns `text` once it has stayed the same for 300 ms. */
+export function useDebouncedText(text: string): string {
+  const [debouncedText, setDebouncedText] = useState(text);
+
+  useEffect(() => {
+    const timer = setTimeout(() => setDebouncedText(text), DEBOUNCE_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, [text]);
+
+  return debouncedText;
+}

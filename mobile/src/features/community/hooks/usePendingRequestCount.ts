@@ -1,0 +1,5 @@
+// SCAFFOLD(community)
+/** The number on the Community tab. */
+export function usePendingRequestCount(): number {
+  return 0;
+}

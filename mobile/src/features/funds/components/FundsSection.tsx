@@ -1,0 +1,6 @@
+// SCAFFOLD(filings)
+import type { ReactElement } from 'react';
+
+export function FundsSection(): ReactElement | null {
+  return null;
+}

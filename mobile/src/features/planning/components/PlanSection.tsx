@@ -1,0 +1,6 @@
+// SCAFFOLD(planning)
+import type { ReactElement } from 'react';
+
+export function PlanSection(): ReactElement | null {
+  return null;
+}

@@ -1,0 +1,130 @@
+import { profileInputSchema } from '@keelson/core/api/profile';
+import { calculateRiskScore } from '@keelson/core/profile/riskScore';
+import { useState, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { Card } from '@/components/Card';
+import { FieldError } from '@/components/fields/FieldError';
+import { getFieldError } from '@/components/fields/getFieldError';
+import { OptionCard } from '@/components/fields/OptionCard';
+import { Column } from '@/components/Flex';
+import { ListRow } from '@/components/ListRow';
+import { BottomSheet } from '@/components/sheets/BottomSheet';
+import { StepNumber } from '@/components/StepNumber';
+import { Text } from '@/components/Text';
+import { spacing } from '@/theme/tokens';
+
+import type { ProfileForm, ProfileValues } from '../hooks/useProfileForm';
+import { RISK_QUESTIONS } from '../riskQuestions';
+import { RiskScoreCard } from './RiskScoreCard';
+
+type RiskAnswers = ProfileValues['risk_answers'];
+type RiskFieldsProps = { form: ProfileForm };
+type QuestionnaireProps = { answers: RiskAnswers; onChange: (answers: RiskAnswers) => void };
+type AnswerOptionsProps = QuestionnaireProps & { questionIndex: number };
+
+/** Asks the first unanswered question, and lists the answered ones for changing. */
+export function RiskFields({ form: { api } }: RiskFieldsProps): ReactElement {
+  return (
+    <api.Field name="risk_answers" validators={{ onSubmit: ({ value }) => validateAnswers(value) }}>
+      {({ state, handleChange }) => (
+        <Column>
+          <FieldError message={getFieldError(state.meta)} />
+          <Questionnaire answers={state.value} onChange={handleChange} />
+        </Column>
+      )}
+    </api.Field>
+  );
+}
+
+function Questionnaire({ answers, onChange }: QuestionnaireProps): ReactElement {
+  const [editedIndex, setEditedIndex] = useState<number | null>(null);
+  const unansweredIndex = answers.indexOf(null);
+  const scores = answers.filter((answer) => answer !== null);
+
+  function finishEditing(nextAnswers: RiskAnswers): void {
+    onChange(nextAnswers);
+    setEditedIndex(null);
+  }
+
+  return (
+    <>
+      {unansweredIndex === -1 ? (
+        <RiskScoreCard score={calculateRiskScore(scores)} />
+      ) : (
+        <Column gap="xs">
+          <Text variant="label" color="primary">
+            {formatQuestionNumber(unansweredIndex)}
+          </Text>
+          <AnswerOptions questionIndex={unansweredIndex} answers={answers} onChange={onChange} />
+        </Column>
+      )}
+      {scores.length > 0 && (
+        <Card style={styles.answerList}>
+          {scores.map((score, index) => (
+            <ListRow
+              key={index}
+              leading={<StepNumber number={index + 1} tone="primary" />}
+              title={RISK_QUESTIONS[index]?.options[score - 1] ?? ''}
+              subtitle={RISK_QUESTIONS[index]?.prompt}
+              maxLineCount={3}
+              hasChevron
+              hasDivider={index > 0}
+              onPress={() => setEditedIndex(index)}
+            />
+          ))}
+        </Card>
+      )}
+      <BottomSheet
+        isVisible={editedIndex !== null}
+        title={formatQuestionNumber(editedIndex ?? 0)}
+        onClose={() => setEditedIndex(null)}
+      >
+        <AnswerOptions
+          questionIndex={editedIndex ?? 0}
+          answers={answers}
+          onChange={finishEditing}
+        />
+      </BottomSheet>
+    </>
+  );
+}
+
+function AnswerOptions({ questionIndex, answers, onChange }: AnswerOptionsProps): ReactElement {
+  const question = RISK_QUESTIONS[questionIndex];
+
+  function selectScore(score: number): void {
+    onChange(answers.map((answer, index) => (index === questionIndex ? score : answer)));
+  }
+
+  return (
+    <Column>
+      <Text role="heading" aria-live="polite" variant="heading">
+        {question?.prompt}
+      </Text>
+      <Column role="radiogroup" gap="sm">
+        {question?.options.map((option, index) => (
+          <OptionCard
+            key={option}
+            label={option}
+            isSelected={answers[questionIndex] === index + 1}
+            onPress={() => selectScore(index + 1)}
+          />
+        ))}
+      </Column>
+    </Column>
+  );
+}
+
+function formatQuestionNumber(questionIndex: number): string {
+  return `Question ${questionIndex + 1} of ${RISK_QUESTIONS.length}`;
+}
+
+function validateAnswers(answers: RiskAnswers): string | undefined {
+  const scores = answers.filter((answer) => answer !== null);
+  return profileInputSchema.shape.risk_answers.safeParse(scores).error?.issues[0]?.message;
+}
+
+const styles = StyleSheet.create({
+  answerList: { gap: 0, paddingVertical: spacing.xs },
+});
