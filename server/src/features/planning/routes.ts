@@ -1,3 +1,4 @@
+import { financialPlanSchema, recommendationSchema } from '@keelson/core/api/planning';
 import { situationSchema, situationUpdateSchema } from '@keelson/core/api/situation';
 
 import type { Router } from '../../http/router';
@@ -12,5 +13,15 @@ export function registerPlanningRoutes(router: Router, { planning }: Services): 
     '/profile/situation',
     { schema: { body: situationUpdateSchema, response: { 200: situationSchema } } },
     (request) => planning.saveSituation(request.userId, request.body),
+  );
+
+  router.get('/plan', { schema: { response: { 200: financialPlanSchema } } }, (request) =>
+    planning.getPlan(request.userId),
+  );
+
+  router.get(
+    '/plan/top-recommendation',
+    { schema: { response: { 200: recommendationSchema } } },
+    (request) => planning.getTopRecommendation(request.userId),
   );
 }

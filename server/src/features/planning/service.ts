@@ -1,5 +1,8 @@
+import type { FinancialPlan, Recommendation } from '@keelson/core/api/planning';
 import type { Situation, SituationUpdate } from '@keelson/core/api/situation';
+import { buildFinancialPlan } from '@keelson/core/planning/financialPlan';
 import { createInvestor, type Investor } from '@keelson/core/planning/investor';
+import { listRecommendations } from '@keelson/core/planning/recommendations';
 import { findYearErrors } from '@keelson/core/planning/situation';
 
 import type { Runtime } from '../../dependencies';
@@ -13,6 +16,8 @@ export type PlanningService = {
   loadInvestor: (userId: string) => Promise<Investor>;
   getSituation: (userId: string) => Promise<Situation>;
   saveSituation: (userId: string, update: SituationUpdate) => Promise<Situation>;
+  getPlan: (userId: string) => Promise<FinancialPlan>;
+  getTopRecommendation: (userId: string) => Promise<Recommendation>;
 };
 
 type PlanningDependencies = Runtime & { portfolio: PortfolioService; profile: ProfileService };
@@ -36,6 +41,8 @@ export function createPlanningService(dependencies: PlanningDependencies): Plann
   return {
     loadInvestor,
     getSituation,
+    getPlan: async (userId) => buildFinancialPlan(await loadInvestor(userId)),
+    getTopRecommendation: async (userId) => listRecommendations(await loadInvestor(userId))[0],
 
     async saveSituation(userId, update) {
       const now = clock.now();

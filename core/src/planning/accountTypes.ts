@@ -1,0 +1,91 @@
+import type { AccountOrderCard } from '../api/coach-cards/planningCards';
+import type { Goal } from '../api/profile';
+import { formatUsd } from '../formatting/numbers';
+import { getTaxLimits } from '../tax/taxLimits';
+import type { Investor } from './investor';
+
+const CATCH_UP_AGE = 50;
+const HIGHER_CATCH_UP_AGES = { min: 60, max: 63 };
+
+export type AccountOption = AccountOrderCard['accounts'][number];
+
+/** Each completes "Hold these in …". */
+const US_ACCOUNT_PHRASES: Record<Goal, string> = {
+  retirement: 'an IRA or your 401(k)',
+  education: 'a 529 plan, which offers similar funds',
+  house: 'a regular brokerage account',
+  income: 'an IRA, or a brokerage account if you will spend the income before 59½',
+  growth: 'a Roth IRA, or a brokerage account if you may need the money before 59½',
+  other: 'a regular brokerage account',
+};
+
+const BROKERAGE_ACCOUNT: AccountOption = {
+  title: 'Brokerage account',
+  detail: 'No limit and no age rule, but gains and dividends are taxed',
+  lesson_slug: 'brokerage-accounts',
+};
+
+const EDUCATION_ACCOUNT: AccountOption = {
+  title: '529 plan',
+  detail: 'Growth is tax-free when you spend it on education',
+  lesson_slug: 'education-savings',
+};
+
+const EMPLOYER_MATCH_ACCOUNT: AccountOption = {
+  title: '401(k), up to the match',
+  detail: 'An employer match is extra pay that you only get by contributing',
+  lesson_slug: 'employer-match',
+};
+
+/** An unknown country is assumed to be the US. */
+export function usesUsAccounts({ situation }: Investor): boolean {
+  return (situation.country ?? 'US') === 'US';
+}
+
+/** The age reached during the current year. */
+export function getAge({ situation, currentYear }: Investor): number | null {
+  return situation.birth_year === null ? null : currentYear - situation.birth_year;
+}
+
+export function describeAccountType(investor: Investor, goal: Goal): string {
+  if (!usesUsAccounts(investor)) {
+    return 'These funds are US-listed. Check for local versions and a tax-sheltered account where you live.';
+  }
+  const opening = investor.situation.country === null ? 'In the US, hold' : 'Hold';
+  return `${opening} these in ${US_ACCOUNT_PHRASES[goal]}.`;
+}
+
+/** The US accounts that fit `goal`, in the order in which to fill them. */
+export function listAccountOptions(investor: Investor, goal: Goal): AccountOption[] {
+  if (goal === 'education') return [EDUCATION_ACCOUNT, BROKERAGE_ACCOUNT];
+  if (goal === 'house' || goal === 'other') return [BROKERAGE_ACCOUNT];
+  const isMatchSettled = investor.situation.has_unclaimed_employer_match === false;
+  return [
+    ...(isMatchSettled ? [] : [EMPLOYER_MATCH_ACCOUNT]),
+    ...listRetirementAccounts(investor),
+    BROKERAGE_ACCOUNT,
+  ];
+}
+
+function listRetirementAccounts(investor: Investor): AccountOption[] {
+  const limits = getTaxLimits(investor.currentYear);
+  const age = getAge(investor) ?? 0;
+  const hasHigherCatchUp = age >= HIGHER_CATCH_UP_AGES.min && age <= HIGHER_CATCH_UP_AGES.max;
+  const workplaceCatchUp = hasHigherCatchUp
+    ? limits.workplaceCatchUp60To63
+    : limits.workplaceCatchUp;
+  const describeLimit = (limit: number, catchUp: number): string =>
+    `Up to about ${formatUsd(limit + (age >= CATCH_UP_AGE ? catchUp : 0), 0)} in ${limits.taxYear}`;
+  return [
+    {
+      title: 'Roth or traditional IRA',
+      detail: `${describeLimit(limits.iraLimit, limits.iraCatchUp)}; income limits apply`,
+      lesson_slug: 'roth-vs-traditional',
+    },
+    {
+      title: 'The rest of your 401(k)',
+      detail: `${describeLimit(limits.workplaceDeferralLimit, workplaceCatchUp)}, from your pay`,
+      lesson_slug: '401k-plans',
+    },
+  ];
+}

@@ -1,0 +1,132 @@
+import { Decimal } from '../math/decimal';
+import {
+  type Allocation,
+  calculateCurrentAllocation,
+  calculateDrift,
+  type ClassValues,
+  convertToAllocation,
+  mapClasses,
+} from './allocation';
+import { getGoalAllocation } from './allocationTables';
+import { type FundingPayment, listFundingNeeds, payFundingNeeds, sumAmounts } from './fundingNeeds';
+import { fundGoals } from './goalProjection';
+import type { DatedGoal } from './goals';
+import type { Investor } from './investor';
+import { planPurchases, type Purchase } from './purchases';
+import { planSales, type Sale } from './sales';
+import { assignAssets, blendGoalAllocations, calculateTargetAllocation } from './targetAllocation';
+
+/** Nothing is sold that this many months of contributions can correct. */
+export const CONTRIBUTION_WINDOW_MONTHS = 12;
+
+export type MoneyRequest = {
+  /** In whole cents. */
+  amount: Decimal;
+  /** A monthly plan covers the first month. */
+  cadence: 'once' | 'monthly';
+  /** Set when the money is for one stated goal. It is then invested apart from the holdings. */
+  earmark?: Pick<DatedGoal, 'goal' | 'horizonYears'>;
+  /** A fund that the user named. It is bought in place of a similar one if its fee is low. */
+  preferredSymbol?: string;
+};
+
+/** Payments plus purchases, less sales, equal the request's amount. */
+export type MoneyPlan = {
+  request: MoneyRequest;
+  sales: Sale[];
+  payments: FundingPayment[];
+  purchases: Purchase[];
+  target: Allocation;
+  hasIncomeGoal: boolean;
+  currentValues: ClassValues;
+  resultingValues: ClassValues;
+};
+
+/** Sends the amount, and the proceeds of `sales`, to the funding needs and invests the rest. */
+export function planMoney(
+  investor: Investor,
+  request: MoneyRequest,
+  sales: Sale[] = [],
+): MoneyPlan {
+  const { profile, situation, portfolio } = investor;
+  const budget = request.amount.plus(sumAmounts(sales));
+  const payments = payFundingNeeds(listFundingNeeds(situation), budget);
+  const investedAmount = budget.minus(sumAmounts(payments));
+  const target = getRequestTarget(investor, request, investedAmount.minus(sumAmounts(sales)));
+  const hasIncomeGoal = (request.earmark ? [request.earmark.goal] : profile.goals).includes(
+    'income',
+  );
+
+  const currentValues = calculateCurrentAllocation(
+    request.earmark ? [] : portfolio.holdings,
+  ).classValues;
+  const soldValues = calculateCurrentAllocation(
+    sales.map(({ holding, amount }) => ({ ...holding, value: amount.toFixed() })),
+  ).classValues;
+  const keptValues = mapClasses((assetClass) =>
+    Decimal.max(currentValues[assetClass].minus(soldValues[assetClass]), 0),
+  );
+  const purchases = planPurchases({
+    amount: investedAmount,
+    target,
+    classValues: keptValues,
+    holdings: portfolio.holdings,
+    preferredSymbol: request.preferredSymbol,
+    hasIncomeGoal,
+  });
+  const resultingValues = mapClasses((assetClass) =>
+    keptValues[assetClass].plus(
+      sumAmounts(purchases.filter(({ fund }) => fund.assetClass === assetClass)),
+    ),
+  );
+  return {
+    request,
+    sales,
+    payments,
+    purchases,
+    target,
+    hasIncomeGoal,
+    currentValues,
+    resultingValues,
+  };
+}
+
+/** Corrects drift with the request's amount and a year of contributions, and sells for the rest. */
+export function planRebalancing(investor: Investor, request: MoneyRequest): MoneyPlan {
+  const newMoney =
+    request.cadence === 'monthly'
+      ? request.amount.times(CONTRIBUTION_WINDOW_MONTHS)
+      : new Decimal(investor.situation.monthly_contribution ?? 0)
+          .times(CONTRIBUTION_WINDOW_MONTHS)
+          .plus(request.amount);
+  const { target, currentValues, resultingValues } = planMoney(investor, {
+    amount: newMoney,
+    cadence: 'once',
+  });
+  const futureAllocation = convertToAllocation(resultingValues);
+  if (!futureAllocation || !calculateDrift(futureAllocation, target).needsRebalancing) {
+    return planMoney(investor, request);
+  }
+  const futureTotal = Decimal.sum(...Object.values(resultingValues));
+  const excessValues = mapClasses((assetClass) =>
+    currentValues[assetClass].minus(futureTotal.times(target[assetClass]).div(100)),
+  );
+  return planMoney(investor, request, planSales(investor, excessValues));
+}
+
+function getRequestTarget(
+  investor: Investor,
+  { cadence, earmark }: MoneyRequest,
+  newMoney: Decimal,
+): Allocation {
+  const riskBand = investor.profile.risk_band;
+  if (earmark) return getGoalAllocation(earmark.goal, earmark.horizonYears, riskBand);
+  if (cadence === 'once' || newMoney.lte(0)) return calculateTargetAllocation(investor, newMoney);
+  // A goal needs far less of a monthly amount than of a single one.
+  const contributions = fundGoals(investor, newMoney).map((goal) => ({
+    ...goal,
+    assignedAmount: goal.monthlyContribution,
+  }));
+  const assets = assignAssets(investor, new Decimal(investor.portfolio.total_value));
+  return blendGoalAllocations([...assets, ...contributions], riskBand);
+}

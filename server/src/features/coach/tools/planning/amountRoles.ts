@@ -1,0 +1,112 @@
+import { Decimal } from '@keelson/core/math/decimal';
+
+import type { AmountMention, MentionContext, RoutedQuestion } from '../../understanding/question';
+
+/** What a dollar amount in a message measures. `subject` is the amount that is asked about. */
+export type AmountRole =
+  | 'subject'
+  | 'debt'
+  | 'income'
+  | 'expenses'
+  | 'emergency_savings'
+  | 'savings'
+  | 'investments'
+  | 'contribution'
+  | 'goal_target'
+  | 'irrelevant';
+
+export type ClassifiedAmount = AmountMention & { role: AmountRole };
+
+const PAYMENTS_PER_YEAR: Record<AmountMention['cadence'], number> = {
+  once: 12,
+  daily: 365,
+  weekly: 52,
+  biweekly: 26,
+  monthly: 12,
+  yearly: 1,
+};
+
+const PHRASE_BOUNDARY = /\b(?:and|but|or|plus|so|should|what|where|how|when)\b|[,;?]\s/;
+const FILLER_WORDS =
+  /\b(?:about|around|roughly|like|only|just|maybe|almost|nearly|already|still|currently|also|dollars|bucks|usd|a|an|the|my|our)\b/g;
+const LEADING_CADENCE =
+  /^(?:per |each |every )?(?:month|mo|year|yr|week|monthly|yearly|weekly)\b ?/;
+
+/** The first match decides. `#` stands for the amount, and filler words are already removed. */
+const ROLE_PATTERNS: [AmountRole, RegExp][] = [
+  [
+    'irrelevant',
+    /\b(?:friend|he|she|they|mom|dad|brother|sister|someone)\b.* (?:has|owes|makes) #/,
+  ],
+  [
+    'irrelevant',
+    /\b(?:rent(?: is)?|bought(?: \w+){0,2} at|down|lost|payment is) #|# (?:in )?rent\b/,
+  ],
+  ['subject', /# (?:more|extra|less|spare|bonus|to (?:invest|spare|put|use|play))\b/],
+  [
+    'contribution',
+    /(?<!\b(?:can|do|could|would) )\b(?:i|we|i'?m|i am) (?:can |could )?(?:sav(?:e|ing)|invest(?:ing)?|contribut(?:e|ing)|add(?:ing)?|put(?:ting)? (?:away|aside|in)|set aside) #/,
+  ],
+  ['subject', /\b(?:do with|invest|investing|put|throw|pay|use|sell|inherited|extra|spare) #/],
+  [
+    'debt',
+    /\bowe(?: \w+){0,2} #|\b(?:debts?|loans?|mortgage|cards?|balance)(?: (?:is|are|of|has|with|at))* #/,
+  ],
+  [
+    'debt',
+    /# (?:left |balance )?(?:(?:in|of|on) )?(?:\S*%\S* |apr )*(?:credit |student |car |auto |personal |medical |payday |store )?(?:cards?|cc|debts?|loans?|mortgage)\b/,
+  ],
+  [
+    'income',
+    /(?<!\b(?:can|do|could|to) )(?<!\b(?:can|do|could) i )\b(?:make|making|earn|earning|take home|bring home|get paid) #|\b(?:salary|income|pay)(?: (?:is|of)) #|# (?:salary|after tax)/,
+  ],
+  [
+    'expenses',
+    /\b(?:spend|spending|expenses|bills|live on|costs)(?: (?:is|are|of))? #|# (?:(?:in|of) )?(?:expenses|spending|bills)/,
+  ],
+  [
+    'emergency_savings',
+    /\b(?:emergency|rainy day) (?:fund|savings)(?: (?:is|of|has|with))? #|# (?:saved )?(?:(?:in|for|as) )?(?:emergenc|rainy day)/,
+  ],
+  [
+    'investments',
+    /# (?:saved )?(?:invested|in (?:\w+ )?(?:401|403|ira|roth|pension|retirement))|\b(?:401 ?\(?k\)?|ira)(?: (?:is|has|of|with)) #|# saved for retirement/,
+  ],
+  [
+    'goal_target',
+    /\b(?:need|reach|hit|get to|want|afford|(?:to )?save(?: up)?|(?:goal|target)(?: (?:is|of))?|retire with|(?:to|will i) have) #|# (?:down ?payment|deposit|by)\b/,
+  ],
+  [
+    'savings',
+    /# (?:saved|(?:sitting )?(?:in )?(?:savings|bank|cash|checking))\b|\b(?:saved|savings(?: (?:is|are|of))?) #/,
+  ],
+];
+
+export function classifyAmounts(question: RoutedQuestion): ClassifiedAmount[] {
+  return question.amounts.map((amount) => ({ ...amount, role: findRole(amount) }));
+}
+
+/** The phrase around a figure, with `#` in its place: "i owe # on card". */
+export function getMentionPhrase({ precedingText, followingText }: MentionContext): string {
+  const preceding = removeFillerWords(precedingText.split(PHRASE_BOUNDARY).at(-1) ?? '');
+  const following = removeFillerWords(followingText.split(PHRASE_BOUNDARY)[0] ?? '');
+  return `${preceding} # ${following.replace(LEADING_CADENCE, '')}`.trim();
+}
+
+/** A single amount is returned as it is. Any other becomes the same amount a month, in cents. */
+export function convertToMonthlyAmount({ value, cadence }: AmountMention): Decimal {
+  return new Decimal(value).times(PAYMENTS_PER_YEAR[cadence]).div(12).toDecimalPlaces(2);
+}
+
+function findRole(amount: AmountMention): AmountRole {
+  const phrase = getMentionPhrase(amount);
+  const impossibleRole = amount.cadence === 'once' ? 'contribution' : 'goal_target';
+  const match = ROLE_PATTERNS.find(
+    ([role, pattern]) => role !== impossibleRole && pattern.test(phrase),
+  );
+  return match?.[0] ?? 'subject';
+}
+
+function removeFillerWords(text: string): string {
+  return text.replace(/’/g, "'").replace(FILLER_WORDS, '').replace(/\s+/g, ' ').trim();
+}

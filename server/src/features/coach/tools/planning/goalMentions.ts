@@ -1,0 +1,52 @@
+import { type Goal, MAX_HORIZON_YEARS } from '@keelson/core/api/profile';
+import { clamp } from 'es-toolkit';
+
+import type { RoutedQuestion } from '../../understanding/question';
+import { getMentionPhrase } from './amountRoles';
+
+const GOAL_PATTERNS: [Goal, RegExp][] = [
+  ['house', /\b(?:house|(?<!(?:take|bring)[ -])home(?! depot)|down ?payment|condo|apartment)\b/i],
+  ['education', /\b(?:college|tuition|education|university|529)\b/i],
+  ['retirement', /\b(?:retir(?:e|ed|ing|ement)|stop working|quit working)\b/i],
+  ['other', /\b(?:wedding|vacation|trip|(?:a|new) car(?! loan)|(?:an)?other goal)\b/i],
+  ['income', /\b(?:for income|income goal)\b/i],
+  ['growth', /\b(?:for growth|growth goal)\b/i],
+];
+
+const OWN_AGE_PATTERN = /\b(?:i'?m|i am|turned|turning|as)(?: age)? #|^(?:age )?#/;
+const TARGET_AGE_PATTERN = /\b(?:at|by|until|till|about|before|when i'?m|time i'?m)(?: age)? #/;
+const HORIZON_PATTERN = /\b(?:in|within|for|next|over|after) #|# (?:from now|away|out|horizon)/;
+
+export function findNamedGoal({ text }: RoutedQuestion): Goal | undefined {
+  return GOAL_PATTERNS.find(([, pattern]) => pattern.test(text))?.[0];
+}
+
+/** The whole years until the money is needed: "in 18 months" is 1, "by 2035" counts from now. */
+export function findHorizonYears(
+  question: RoutedQuestion,
+  currentYear: number,
+): number | undefined {
+  const duration = question.durations.find(
+    (mention) => question.previous !== null || HORIZON_PATTERN.test(getMentionPhrase(mention)),
+  );
+  const futureYear = question.calendarYears.find((year) => year > currentYear);
+  if (duration) return clamp(Math.floor(duration.monthCount / 12), 1, MAX_HORIZON_YEARS);
+  if (futureYear) return Math.min(futureYear - currentYear, MAX_HORIZON_YEARS);
+  return /\bnext (?:year|month|spring|summer|fall|winter)\b/i.test(question.text) ? 1 : undefined;
+}
+
+/** The age in "retire at 60" or "by the time I'm 50". */
+export function findTargetAge({ ages }: RoutedQuestion): number | undefined {
+  return ages.find(isTargetAge)?.age;
+}
+
+/** The age in "I'm 34". */
+export function findOwnAge({ ages }: RoutedQuestion): number | undefined {
+  return ages.find(
+    (mention) => !isTargetAge(mention) && OWN_AGE_PATTERN.test(getMentionPhrase(mention)),
+  )?.age;
+}
+
+function isTargetAge({ precedingText }: RoutedQuestion['ages'][number]): boolean {
+  return TARGET_AGE_PATTERN.test(`${precedingText.trim()} #`);
+}
