@@ -1,11 +1,20 @@
 import * as z from 'zod';
 
 import { SECTORS } from '../market/sectors';
-import { dateSchema, decimalSchema, timestampSchema, userTextSchema } from './common';
+import {
+  dateSchema,
+  decimalSchema,
+  symbolInputSchema,
+  timestampSchema,
+  userTextSchema,
+} from './common';
 
 export const MAX_SEARCH_LENGTH = 20;
 export const MAX_QUOTE_SYMBOL_COUNT = 500;
 export const MAX_WATCH_ITEM_COUNT = 500;
+
+/** Research shows this many watchlist items, and only they carry a sparkline. */
+export const WATCH_PREVIEW_COUNT = 6;
 
 export const INSTRUMENT_TYPES = ['stock', 'etf'] as const;
 export const instrumentTypeSchema = z.enum(INSTRUMENT_TYPES);
@@ -90,6 +99,22 @@ export const searchQuerySchema = z.object({
   q: userTextSchema
     .min(1, 'Type a name or ticker')
     .max(MAX_SEARCH_LENGTH, `Search with up to ${MAX_SEARCH_LENGTH} characters`),
+});
+
+export const symbolListQuerySchema = z.object({
+  symbols: z
+    .string('List tickers, such as AAPL,VTI')
+    .transform((symbols) => symbols.split(',').filter((symbol) => symbol.trim() !== ''))
+    .pipe(
+      z
+        .array(z.string())
+        .min(1, 'List tickers, such as AAPL,VTI')
+        .max(MAX_QUOTE_SYMBOL_COUNT, `Ask for up to ${MAX_QUOTE_SYMBOL_COUNT} tickers at once`),
+    )
+    // A malformed symbol is dropped like an unknown one, so that it does not fail the batch.
+    .transform((symbols) =>
+      symbols.flatMap((symbol) => symbolInputSchema.safeParse(symbol).data ?? []),
+    ),
 });
 
 export const watchItemSchema = instrumentSummarySchema.extend({

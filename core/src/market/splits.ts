@@ -27,3 +27,29 @@ export function isPreSplitPrice(
   const logRatio = Math.log(price / postSplitPrice);
   return Math.abs(logRatio - Math.log(splitFactor)) < Math.abs(logRatio);
 }
+
+/**
+ * Restates closes that were fetched on `fetchedDate` in shares after `executedSplits`. For a split
+ * on that very date, the next price (or else `currentPrice`) shows whether they were adjusted.
+ */
+export function alignClosesWithSplits(
+  { dates, closes }: { dates: readonly string[]; closes: readonly number[] },
+  executedSplits: readonly Split[],
+  fetchedDate: string,
+  currentPrice?: number,
+): readonly number[] {
+  let alignedCloses = closes;
+  for (const { execution_date, split_from, split_to } of executedSplits) {
+    if (execution_date < fetchedDate) continue;
+    const factor = split_to / split_from;
+    const preSplitCount = dates.filter((date) => date < execution_date).length;
+    const lastClose = alignedCloses[preSplitCount - 1] ?? NaN;
+    const nextPrice = alignedCloses[preSplitCount] ?? currentPrice ?? lastClose;
+    if (execution_date > fetchedDate || isPreSplitPrice(lastClose, nextPrice, factor)) {
+      alignedCloses = alignedCloses.map((close, index) =>
+        index < preSplitCount ? close / factor : close,
+      );
+    }
+  }
+  return alignedCloses;
+}

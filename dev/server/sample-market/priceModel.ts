@@ -3,7 +3,7 @@ import type { TradingSession } from '@keelson/server/calendar/tradingSessions';
 
 import { convertToYears, hashText, sampleBrownianPath } from './noise';
 
-const MARKET_SEED = 1;
+const MARKET_SEED = 8802;
 
 /** The Monday on which each instrument closes at its `anchorPrice`. */
 const ANCHOR_DATE = '2026-11-02';

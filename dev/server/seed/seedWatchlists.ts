@@ -1,4 +1,13 @@
-// SCAFFOLD(market)
-import type { SeedContext } from './seedContext';
+import type { SeedContext, SeededUserIds } from './seedContext';
 
-export async function seedWatchlists(_context: SeedContext): Promise<void> {}
+const WATCHLISTS: [keyof SeededUserIds, string[]][] = [
+  ['beginner', ['NKE', 'COST', 'VOO']],
+  ['mid-career', ['TSM', 'SCHD', 'COST', 'AMD']],
+  ['near-retiree', ['SGOV', 'VYM', 'PEP']],
+];
+
+export async function seedWatchlists({ services, userIds }: SeedContext): Promise<void> {
+  for (const [login, symbols] of WATCHLISTS) {
+    for (const symbol of symbols) await services.market.addWatchItem(userIds[login], symbol);
+  }
+}

@@ -7,9 +7,13 @@ import type {
   Quote,
   TreasuryYields,
 } from '@keelson/core/api/market';
+import type { MarketOverview, SectorChange } from '@keelson/core/api/marketOverview';
+import type { ChartRange, PriceChart, Ticker } from '@keelson/core/api/ticker';
 import type { Dividend } from '@keelson/core/market/dividends';
+import type { Period } from '@keelson/core/market/performance';
 import type { PriceHistory } from '@keelson/core/market/priceHistory';
 import type { Split } from '@keelson/core/market/splits';
+import type { MarketHoliday } from '@keelson/core/market/tradingCalendar';
 
 import { HttpError } from '../../http/httpError';
 
@@ -31,6 +35,8 @@ export class MarketUnavailableError extends HttpError {
  */
 export type MarketReader = {
   getStatus: () => Promise<MarketStatus>;
+  /** Future closures, for the functions of `core/market/tradingCalendar`. */
+  getAnnouncedHolidays: () => Promise<readonly MarketHoliday[]>;
   /** Includes delisted instruments. The first read of a symbol makes one upstream call for it. */
   getInstruments: (symbols: readonly string[]) => Promise<Map<string, Instrument>>;
   /**
@@ -58,8 +64,21 @@ export type MarketReader = {
   /** Null means that no instrument has the CUSIP. One whose lookup failed is omitted. */
   findSymbolsByCusip: (cusips: readonly string[]) => Promise<Map<string, string | null>>;
   getTreasuryYields: () => Promise<TreasuryYields | null>;
+  /** About a year of daily readings, oldest first. */
+  getTreasuryYieldHistory: () => Promise<readonly TreasuryYields[]>;
   /** Up to 13 months, oldest first. */
   getInflation: () => Promise<readonly InflationReading[]>;
   /** Newest first, for the whole market when `symbol` is null. Null when they cannot be loaded. */
   getHeadlines: (symbol: string | null) => Promise<readonly Headline[] | null>;
+  getTicker: (instrument: Instrument) => Promise<Ticker>;
+  /** Null when there are no prices to draw. */
+  getChart: (symbol: string, range: ChartRange) => Promise<PriceChart | null>;
+  /** In percent, over `period` or else the latest session. A shorter history gives no figure. */
+  getPriceChanges: (
+    symbols: readonly string[],
+    period: Period | null,
+  ) => Promise<Map<string, number>>;
+  /** The 11 sectors, largest gain first. */
+  getSectorChanges: (period: Period | null) => Promise<SectorChange[]>;
+  getOverview: () => Promise<MarketOverview>;
 };

@@ -1,0 +1,114 @@
+import type { Quote } from '../api/market';
+import type { ChartRange, PricePoint } from '../api/ticker';
+import { addDays, addMonths, countDaysBetween } from '../math/calendarDate';
+import {
+  calculateDailyReturns,
+  calculateMaxDrawdown,
+  calculateVolatility,
+  MIN_RETURN_COUNT,
+} from '../risk/riskStatistics';
+import { findDateIndex, type PriceHistory } from './priceHistory';
+import { calculateChangePct } from './quotes';
+
+const DAYS_PER_YEAR = 365.25;
+
+/** From the last close on or before `baseDate`, to `endDate` or else the current price. */
+export type Period = { baseDate: string; endDate: string | null };
+
+export type Performance = PriceHistory & {
+  startDate: string;
+  endDate: string;
+  startPrice: number;
+  endPrice: number;
+  /** False when the history starts after the period's base date. */
+  coversPeriod: boolean;
+  priceChangePct: number;
+  totalReturnPct: number;
+};
+
+export type RiskFigures = { volatility_pct: number | null; max_drawdown_pct: number };
+
+export function getRangePeriod(range: Exclude<ChartRange, '1D'>, currentDate: string): Period {
+  const baseDate =
+    range === '1W'
+      ? addDays(currentDate, -7)
+      : addMonths(currentDate, { '1M': -1, '1Y': -12, '5Y': -60 }[range]);
+  return { baseDate, endDate: null };
+}
+
+/** Null when the period holds fewer than two prices. */
+export function measurePerformance(
+  history: PriceHistory | undefined,
+  quote: Quote | null | undefined,
+  { baseDate, endDate }: Period,
+): Performance | null {
+  if (!history) return null;
+  const finalQuote = quote && (endDate === null || endDate >= quote.trading_date) ? quote : null;
+  const lastCloseDate = finalQuote ? addDays(finalQuote.trading_date, -1) : endDate;
+  const baseIndex = findDateIndex(history.dates, baseDate);
+  const endIndex =
+    lastCloseDate === null ? undefined : findDateIndex(history.dates, lastCloseDate) + 1;
+  const slicePeriod = <Value>(values: readonly Value[]): Value[] =>
+    values.slice(Math.max(baseIndex, 0), endIndex);
+
+  const dates = slicePeriod(history.dates);
+  const closes = slicePeriod(history.closes);
+  const totalReturnCloses = slicePeriod(history.totalReturnCloses);
+  if (finalQuote) {
+    dates.push(finalQuote.trading_date);
+    closes.push(Number(finalQuote.price));
+    totalReturnCloses.push(Number(finalQuote.price));
+  }
+  if (dates.length < 2) return null;
+
+  const startPrice = closes[0] ?? NaN;
+  const endPrice = closes.at(-1) ?? NaN;
+  return {
+    dates,
+    closes,
+    totalReturnCloses,
+    includesDividends: history.includesDividends,
+    startDate: dates[0] ?? baseDate,
+    endDate: dates.at(-1) ?? baseDate,
+    startPrice,
+    endPrice,
+    coversPeriod: baseIndex >= 0,
+    priceChangePct: calculateChangePct(startPrice, endPrice),
+    totalReturnPct: calculateChangePct(
+      totalReturnCloses[0] ?? NaN,
+      totalReturnCloses.at(-1) ?? NaN,
+    ),
+  };
+}
+
+export function calculateAnnualReturnPct({
+  startDate,
+  endDate,
+  totalReturnPct,
+}: Performance): number {
+  const yearCount = countDaysBetween(startDate, endDate) / DAYS_PER_YEAR;
+  return ((1 + totalReturnPct / 100) ** (1 / yearCount) - 1) * 100;
+}
+
+export function measureRisk({ totalReturnCloses }: Performance): RiskFigures {
+  const dailyReturns = calculateDailyReturns(totalReturnCloses);
+  return {
+    volatility_pct:
+      dailyReturns.length >= MIN_RETURN_COUNT ? calculateVolatility(dailyReturns) * 100 : null,
+    max_drawdown_pct: calculateMaxDrawdown(dailyReturns) * 100,
+  };
+}
+
+/** Evenly spaced items, always including the first and the last. */
+export function downsampleSeries<Item>(items: readonly Item[], maxCount: number): Item[] {
+  if (items.length <= maxCount) return [...items];
+  const step = (items.length - 1) / (maxCount - 1);
+  return Array.from({ length: maxCount }, (_, index) => items[Math.round(index * step)] as Item);
+}
+
+export function listPricePoints({ dates, closes }: Performance, maxCount: number): PricePoint[] {
+  return downsampleSeries([...dates.entries()], maxCount).map(([index, time]) => ({
+    time,
+    price: closes[index] ?? NaN,
+  }));
+}

@@ -1,0 +1,181 @@
+import { chunk } from 'es-toolkit';
+import { LRUCache } from 'lru-cache';
+import PQueue from 'p-queue';
+
+import type { Providers, Runtime } from '../../../dependencies';
+
+/** How long a read waits for a refresh when it has an older value to fall back on. */
+const REFRESH_TIMEOUT_MS = 1000;
+const DEFAULT_MISS_TIMEOUT_MS = 8000;
+const SLOW_UPSTREAM_PERIOD_MS = 10_000;
+const RETRY_DELAY_MS = 5000;
+const FETCH_CONCURRENCY = 8;
+
+/** A `fetchedAtMs` of 0 marks an incomplete value, which is served only if the fetch fails. */
+export type CacheEntry<Value> = { value: Value; fetchedAtMs: number };
+export type CacheHit<Value> = CacheEntry<Value> & { isStale: boolean };
+
+/** The PostgreSQL layer, which all API processes share. */
+export type CacheStore<Value> = {
+  loadEntries: (keys: string[]) => Promise<Map<string, CacheEntry<Value>>>;
+  saveValues: (values: Map<string, Value>, fetchedAt: Date) => Promise<void>;
+};
+
+export type CacheContext = Runtime &
+  Pick<Providers, 'marketData'> & {
+    /** Shared by all caches, so that one request waits for a slow upstream only once. */
+    upstreamHealth: { slowUntilMs: number };
+  };
+
+type CacheOptions<Value> = {
+  name: string;
+  maxEntryCount: number;
+  store: CacheStore<Value>;
+  /** Keys per call of `fetchValues`. */
+  batchSize: number;
+  /** Returns a value for every key. "Nothing there" is a value too, so that it is cached. */
+  fetchValues: (
+    keys: string[],
+    getPrevious: (key: string) => Value | undefined,
+  ) => Promise<Map<string, Value>>;
+};
+
+export type ReadOptions = {
+  /** An entry that was fetched before this instant is stale. */
+  freshSinceMs: number;
+  /** The further wait for keys that have no value at all. */
+  missTimeoutMs?: number;
+  /** Skips that further wait once any key has a value. */
+  acceptsPartialResult?: boolean;
+};
+
+export type UpstreamCache<Value> = {
+  /** Refreshes what is stale, and returns the newest values that it has when the wait ends. */
+  readEntries: (
+    keys: readonly string[],
+    options: ReadOptions,
+  ) => Promise<Map<string, CacheHit<Value>>>;
+  /** Fetches regardless of age, and rejects if that fails. */
+  refetchEntries: (keys: string[]) => Promise<void>;
+  clearMemory: () => void;
+};
+
+type Refresh = { loaded: Promise<void>; fetched: Promise<unknown> };
+
+/** Reads through memory, the store and the upstream. Concurrent reads of a key share one fetch. */
+export function createUpstreamCache<Value>(
+  { clock, logger, upstreamHealth }: CacheContext,
+  { name, maxEntryCount, store, batchSize, fetchValues }: CacheOptions<Value>,
+): UpstreamCache<Value> {
+  const entries = new LRUCache<string, CacheEntry<Value> & { failedAtMs?: number }>({
+    max: maxEntryCount,
+  });
+  const refreshes = new Map<string, Refresh>();
+  const fetchQueue = new PQueue({ concurrency: FETCH_CONCURRENCY });
+  const getTimeMs = (): number => clock.now().getTime();
+
+  function listDueKeys(keys: readonly string[], freshSinceMs: number): string[] {
+    return keys.filter((key) => {
+      const entry = entries.get(key);
+      if (!entry) return true;
+      return (
+        entry.fetchedAtMs < freshSinceMs && getTimeMs() - (entry.failedAtMs ?? 0) >= RETRY_DELAY_MS
+      );
+    });
+  }
+
+  async function loadStoredEntries(keys: string[]): Promise<void> {
+    for (const [key, entry] of await store.loadEntries(keys)) {
+      if (entry.fetchedAtMs > (entries.get(key)?.fetchedAtMs ?? -1)) entries.set(key, entry);
+    }
+  }
+
+  async function refetchEntries(keys: string[]): Promise<void> {
+    const fetchedAt = clock.now();
+    const values = await fetchValues(keys, (key) => entries.get(key)?.value);
+    upstreamHealth.slowUntilMs = 0;
+    await store.saveValues(values, fetchedAt);
+    for (const [key, value] of values)
+      entries.set(key, { value, fetchedAtMs: fetchedAt.getTime() });
+  }
+
+  async function fetchInBatches(keys: string[]): Promise<void> {
+    // A small read overtakes a large one, so that an import does not delay a ticker screen.
+    const priority = -keys.length;
+    const results = await Promise.allSettled(
+      chunk(keys, batchSize).map((batch) =>
+        fetchQueue.add(() => refetchEntries(batch), { priority }),
+      ),
+    );
+    const failure = results.find((result) => result.status === 'rejected');
+    if (!failure) return;
+    logger.warn({ err: failure.reason, cache: name }, 'market data refresh failed');
+    for (const entry of keys.map((key) => entries.get(key))) {
+      if (entry) entry.failedAtMs = getTimeMs();
+    }
+  }
+
+  function startRefresh(keys: string[], freshSinceMs: number): void {
+    const loaded = loadStoredEntries(keys);
+    // Readers await `loaded` themselves, and so receive a database error.
+    const fetched = loaded
+      .then(
+        () => fetchInBatches(listDueKeys(keys, freshSinceMs)),
+        () => undefined,
+      )
+      .finally(() => keys.forEach((key) => refreshes.delete(key)));
+    const refresh = { loaded, fetched };
+    for (const key of keys) refreshes.set(key, refresh);
+  }
+
+  async function waitForRefresh(
+    keys: readonly string[],
+    dueKeys: string[],
+    options: ReadOptions,
+  ): Promise<void> {
+    const { freshSinceMs, missTimeoutMs = DEFAULT_MISS_TIMEOUT_MS, acceptsPartialResult } = options;
+    const idleKeys = [...new Set(dueKeys)].filter((key) => !refreshes.has(key));
+    if (idleKeys.length > 0) startRefresh(idleKeys, freshSinceMs);
+    const pending = [...new Set(dueKeys.flatMap((key) => refreshes.get(key) ?? []))];
+    await Promise.all(pending.map(({ loaded }) => loaded));
+
+    const missCount = keys.filter((key) => !entries.get(key)?.fetchedAtMs).length;
+    const needsMisses = acceptsPartialResult ? missCount === keys.length : missCount > 0;
+    const isSlow = getTimeMs() < upstreamHealth.slowUntilMs;
+    const timeoutMs = (isSlow ? 0 : REFRESH_TIMEOUT_MS) + (needsMisses ? missTimeoutMs : 0);
+    const isDone = await waitWithTimeout(
+      Promise.all(pending.map(({ fetched }) => fetched)),
+      timeoutMs,
+    );
+    if (!isDone && !isSlow) upstreamHealth.slowUntilMs = getTimeMs() + SLOW_UPSTREAM_PERIOD_MS;
+  }
+
+  return {
+    refetchEntries,
+    clearMemory: () => entries.clear(),
+
+    async readEntries(keys, options) {
+      const dueKeys = listDueKeys(keys, options.freshSinceMs);
+      if (dueKeys.length > 0) await waitForRefresh(keys, dueKeys, options);
+      const hits = new Map<string, CacheHit<Value>>();
+      for (const key of keys) {
+        const entry = entries.get(key);
+        if (!entry) continue;
+        const { value, fetchedAtMs } = entry;
+        hits.set(key, { value, fetchedAtMs, isStale: fetchedAtMs < options.freshSinceMs });
+      }
+      return hits;
+    },
+  };
+}
+
+/** Resolves to whether `operation` finished in time. It keeps running either way. */
+function waitWithTimeout(operation: Promise<unknown>, timeoutMs: number): Promise<boolean> {
+  return new Promise((resolve) => {
+    const timer = setTimeout(resolve, timeoutMs, false);
+    void operation.then(() => {
+      clearTimeout(timer);
+      resolve(true);
+    });
+  });
+}

@@ -1,0 +1,149 @@
+import type { Dividend } from '@keelson/core/market/dividends';
+import { calculateTotalReturnCloses, type PriceHistory } from '@keelson/core/market/priceHistory';
+import { alignClosesWithSplits, type Split } from '@keelson/core/market/splits';
+import { addMonths } from '@keelson/core/math/calendarDate';
+import { isEqual } from 'es-toolkit';
+import { LRUCache } from 'lru-cache';
+
+import { getNewYorkDate, MINUTE_MS } from '../../../calendar/newYorkTime';
+import type { DailyClose } from '../../../providers/market-data/marketDataProvider';
+import {
+  ALL_SYMBOLS_ENTRY_COUNT,
+  createDocumentCache,
+  mapDefinedValues,
+} from '../cache/documentCache';
+import type { CacheContext, CacheEntry } from '../cache/upstreamCache';
+import type { MarketClock } from '../marketClock';
+import type { MarketReader } from '../marketReader';
+import {
+  type CorporateActions,
+  HISTORY_ENTRY_COUNT,
+  HISTORY_LOOKBACK_MONTHS,
+} from './corporateActions';
+import type { QuoteReader } from './quoteReader';
+
+/** A delayed feed has the closing price a quarter of an hour after the close. */
+export const CLOSE_PUBLICATION_DELAY_MS = 20 * MINUTE_MS;
+
+type StoredCloses = Pick<PriceHistory, 'dates' | 'closes'>;
+type DerivedHistory = {
+  history: PriceHistory;
+  dividends?: readonly Dividend[];
+  splitCount: number;
+};
+
+export type HistoryReader = Pick<MarketReader, 'getSparklines'> & {
+  getHistories: (
+    symbols: readonly string[],
+    missTimeoutMs?: number,
+  ) => Promise<Map<string, PriceHistory>>;
+};
+
+export function createHistoryReader(
+  context: CacheContext,
+  marketClock: MarketClock,
+  { getDividends, getSplits }: CorporateActions,
+  { getQuotes }: QuoteReader,
+): HistoryReader {
+  const internDates = createDateInterner();
+  const derivedHistories = new WeakMap<StoredCloses, DerivedHistory>();
+
+  async function fetchCloses(symbol: string, monthCount: number): Promise<DailyClose[]> {
+    const { status, lastClosedSession } = await marketClock.getMarketTime();
+    const startDate = addMonths(status.current_date, -monthCount);
+    return context.marketData.fetchDailyCloses(symbol, startDate, lastClosedSession.date);
+  }
+
+  const closeCache = createDocumentCache<StoredCloses>(context, {
+    name: 'daily_closes',
+    maxEntryCount: HISTORY_ENTRY_COUNT,
+    parseValue: (json) => internDates(JSON.parse(json)),
+    async fetchValue(symbol) {
+      const rows = await fetchCloses(symbol, HISTORY_LOOKBACK_MONTHS);
+      return internDates({
+        dates: rows.map(({ date }) => date),
+        closes: rows.map(({ close }) => close),
+      });
+    },
+  });
+  // A sparkline has no scale, so a later split does not make it wrong.
+  const sparklineCache = createDocumentCache(context, {
+    name: 'sparkline',
+    maxEntryCount: ALL_SYMBOLS_ENTRY_COUNT,
+    fetchValue: async (symbol) => (await fetchCloses(symbol, 1)).map(({ close }) => close),
+  });
+
+  async function getFreshSinceMs(): Promise<number> {
+    const { dayStartMs, lastClosedSession } = await marketClock.getMarketTime();
+    const publishedAtMs = lastClosedSession.closesAt.getTime() + CLOSE_PUBLICATION_DELAY_MS;
+    return Math.max(dayStartMs, publishedAtMs <= context.clock.now().getTime() ? publishedAtMs : 0);
+  }
+
+  async function deriveHistory(
+    symbol: string,
+    { value, fetchedAtMs }: CacheEntry<StoredCloses>,
+    splits: readonly Split[],
+    dividends: readonly Dividend[] | undefined,
+  ): Promise<PriceHistory> {
+    const fetchedDate = getNewYorkDate(new Date(fetchedAtMs));
+    const needsQuote = splits.some(({ execution_date }) => execution_date === fetchedDate);
+    const quote = needsQuote ? (await getQuotes([symbol])).get(symbol) : undefined;
+    const closes = alignClosesWithSplits(value, splits, fetchedDate, quote && Number(quote.price));
+    const history = {
+      dates: value.dates,
+      closes,
+      totalReturnCloses: calculateTotalReturnCloses(
+        { dates: value.dates, closes },
+        dividends ?? [],
+      ),
+      includesDividends: dividends !== undefined,
+    };
+    derivedHistories.set(value, { history, dividends, splitCount: splits.length });
+    return history;
+  }
+
+  return {
+    async getHistories(symbols, missTimeoutMs) {
+      const [hits, splitsBySymbol, dividendsBySymbol] = await Promise.all([
+        closeCache.readEntries(symbols, { freshSinceMs: await getFreshSinceMs(), missTimeoutMs }),
+        getSplits(symbols, missTimeoutMs),
+        getDividends(symbols, missTimeoutMs),
+      ]);
+      const histories = new Map<string, PriceHistory>();
+      for (const [symbol, hit] of hits) {
+        if (hit.value.dates.length === 0) continue;
+        const splits = splitsBySymbol.get(symbol) ?? [];
+        const dividends = dividendsBySymbol.get(symbol);
+        const derived = derivedHistories.get(hit.value);
+        const isCurrent = derived?.splitCount === splits.length && derived.dividends === dividends;
+        histories.set(
+          symbol,
+          isCurrent ? derived.history : await deriveHistory(symbol, hit, splits, dividends),
+        );
+      }
+      return histories;
+    },
+
+    async getSparklines(symbols) {
+      const hits = await sparklineCache.readEntries(symbols, {
+        freshSinceMs: await getFreshSinceMs(),
+        missTimeoutMs: 0,
+      });
+      return mapDefinedValues(hits, ({ value }) => value);
+    },
+  };
+}
+
+/** Most symbols trade on the same dates, and the strings would take five times the closes' memory. */
+function createDateInterner(): (stored: StoredCloses) => StoredCloses {
+  const dateArrays = new LRUCache<string, readonly string[]>({ max: 200 });
+  const dateStrings = new LRUCache<string, string>({ max: 4000, memoMethod: (date) => date });
+  return ({ dates, closes }) => {
+    const key = `${dates[0]} ${dates.at(-1)} ${dates.length}`;
+    const knownDates = dateArrays.get(key);
+    if (knownDates && isEqual(knownDates, dates)) return { dates: knownDates, closes };
+    const internedDates = dates.map((date) => dateStrings.memo(date));
+    dateArrays.set(key, internedDates);
+    return { dates: internedDates, closes };
+  };
+}
