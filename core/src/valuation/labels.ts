@@ -1,5 +1,12 @@
 import type { NotComputableReason, ValuationInputs, ValuationLabel } from '../api/valuation';
-import { formatDecimal, formatPct, MISSING_VALUE } from '../formatting/numbers';
+import {
+  formatAbbreviated,
+  formatAbbreviatedUsd,
+  formatDecimal,
+  formatPct,
+  MISSING_VALUE,
+} from '../formatting/numbers';
+import type { DecimalValue } from '../math/decimal';
 import type { FinancialMetric } from './financialTrends';
 
 export const VALUATION_LABEL_NAMES: Record<ValuationLabel, string> = {
@@ -63,4 +70,10 @@ export function describeGrowthBasis(inputs: ValuationInputs): string {
     case 'first_fcf_not_positive':
       return `Free cash flow wasn’t positive in ${inputs.first_fiscal_year}, so there is no growth rate to measure and we assume no growth.`;
   }
+}
+
+/** `$416B`, or `3.6T TWD` in another reporting currency */
+export function formatReportedAmount(amount: DecimalValue | null, currency: string): string {
+  if (currency === 'USD' || amount === null) return formatAbbreviatedUsd(amount);
+  return `${formatAbbreviated(amount)} ${currency}`;
 }

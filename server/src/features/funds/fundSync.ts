@@ -50,10 +50,10 @@ export async function syncFunds(
 
 async function syncFund(context: SyncContext): Promise<void> {
   const { fund, filings, market, reportProgress } = context;
-  const filer = await filings.fetchFiler(fund.cik, IMPORTED_PERIOD_COUNT);
-  if (!filer?.filings.length) return reportProgress('skipped', 'no 13F holdings reports');
+  const references = await filings.listHoldingsFilings(fund.cik, IMPORTED_PERIOD_COUNT);
+  if (!references?.length) return reportProgress('skipped', 'no 13F holdings reports');
 
-  const periods = await loadPeriods(filer.filings, context);
+  const periods = await loadPeriods(references, context);
   const cusips = uniq(
     periods.toReversed().flatMap(({ holdings }) => holdings.map(({ cusip }) => cusip)),
   );

@@ -9,6 +9,7 @@ import {
   type SymbolActivity,
   type TrackedFund,
 } from '@keelson/core/api/funds';
+import { rankActivity } from '@keelson/core/funds/rankings';
 import { LRUCache } from 'lru-cache';
 
 import type { Runtime } from '../../dependencies';
@@ -35,6 +36,8 @@ export type FundReader = {
   listTrackedFunds: () => Promise<TrackedFund[]>;
   /** Null for an unknown or deactivated fund. */
   getFundOverview: (fundId: string) => Promise<FundOverview | null>;
+  /** A report's positions in `symbols`, sold ones included; at most the 100 largest. */
+  findPositions: (key: ReportKey, symbols: string[]) => Promise<FundPosition[]>;
   /** Each fund that holds `symbol`, or sold it, in its latest filing. */
   getFundHolders: (symbol: string) => Promise<FundHolders>;
   /** Holder, buyer and seller counts of every symbol in the latest filings. */
@@ -74,6 +77,8 @@ export function createFundsService(dependencies: SyncDependencies): FundsService
     listFundSummaries: async () => (await getDirectory()).summaries,
     getActivityBySymbol: async () => (await getDirectory()).activityBySymbol,
 
+    findPositions: (key, symbols) => listPositionsPage(system, key, { symbols, page: 1 }),
+
     async getFundOverview(fundId) {
       const summary = (await getDirectory()).summaries.find(({ id }) => id === fundId);
       if (!summary) return null;
@@ -101,9 +106,9 @@ export function createFundsService(dependencies: SyncDependencies): FundsService
       const activity = [...activityBySymbol.values()];
       return {
         ...coverage,
-        most_held: rankActivity(activity, 'holder_count'),
-        most_bought: rankActivity(activity, 'buyer_count'),
-        most_sold: rankActivity(activity, 'seller_count'),
+        most_held: rankActivity(activity, 'most_held').slice(0, TREND_SYMBOL_COUNT),
+        most_bought: rankActivity(activity, 'most_bought').slice(0, TREND_SYMBOL_COUNT),
+        most_sold: rankActivity(activity, 'most_sold').slice(0, TREND_SYMBOL_COUNT),
       };
     },
 
@@ -150,14 +155,4 @@ async function loadPageContent(
     common_symbols,
     next_page: rows.length > POSITIONS_PAGE_SIZE ? page + 1 : null,
   };
-}
-
-function rankActivity(
-  activity: SymbolActivity[],
-  countName: 'holder_count' | 'buyer_count' | 'seller_count',
-): SymbolActivity[] {
-  return activity
-    .filter((entry) => entry[countName] > 0)
-    .sort((first, second) => second[countName] - first[countName])
-    .slice(0, TREND_SYMBOL_COUNT);
 }

@@ -96,7 +96,7 @@ describe('access', () => {
     edgar.setCompanyFacts(CIK, '<title>SEC.gov | Request Rate Threshold Exceeded</title>', status);
     await expect(createAdapter().fetchFundamentals(CIK)).rejects.toThrow(FilingsAccessError);
 
-    await expect(createAdapter().fetchFiler(CIK, 8)).rejects.toThrow('paused until');
+    await expect(createAdapter().listHoldingsFilings(CIK, 8)).rejects.toThrow('paused until');
     expect(edgar.requests).toHaveLength(1);
   });
 
@@ -106,7 +106,7 @@ describe('access', () => {
 
     server.clock.advanceTime(THROTTLE_PAUSE_MS);
 
-    expect(await createAdapter().fetchFiler(CIK, 8)).toBeNull();
+    expect(await createAdapter().listHoldingsFilings(CIK, 8)).toBeNull();
   });
 
   test('a rejected User-Agent names the setting', async () => {
@@ -125,8 +125,7 @@ describe('access', () => {
 });
 
 describe('submissions', () => {
-  const listFilings = async (periodCount = 8) =>
-    (await createAdapter().fetchFiler(CIK, periodCount)).filings;
+  const listFilings = (periodCount = 8) => createAdapter().listHoldingsFilings(CIK, periodCount);
 
   test('a late amendment to an old period is not the latest period', async () => {
     edgar.addFiling(CIK, { period: '2026-03-31' });
@@ -180,7 +179,7 @@ describe('submissions', () => {
 describe('a holdings filing', () => {
   async function fetchOnlyFiling() {
     const adapter = createAdapter();
-    const { filings } = await adapter.fetchFiler(CIK, 8);
+    const filings = await adapter.listHoldingsFilings(CIK, 8);
     return adapter.fetchHoldingsFiling(CIK, filings[0]);
   }
 

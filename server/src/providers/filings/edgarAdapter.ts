@@ -71,20 +71,20 @@ export function createEdgarAdapter(config: EdgarConfig, runtime: Runtime): Filin
       );
     },
 
-    async fetchFiler(cik, periodCount) {
+    async listHoldingsFilings(cik, periodCount) {
       const baseUrl = `${config.dataUrl}/submissions`;
       const submissions = await fetchDocument(
         `${baseUrl}/CIK${padCik(cik)}.json`,
         parseSubmissions,
       );
       if (!submissions) return null;
-      const { name, rows, olderPageNames } = submissions;
+      const { rows, olderPageNames } = submissions;
       for (const pageName of olderPageNames) {
         if (countOriginalPeriods(rows) >= periodCount) break;
         const pageUrl = `${baseUrl}/${encodeURIComponent(pageName)}`;
         rows.push(...((await fetchDocument(pageUrl, parseOlderSubmissions)) ?? []));
       }
-      return { name, filings: selectLatestPeriods(rows, periodCount) };
+      return selectLatestPeriods(rows, periodCount);
     },
 
     async fetchHoldingsFiling(cik, { accessionNumber, filedOn }) {

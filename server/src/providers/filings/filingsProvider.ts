@@ -9,12 +9,6 @@ export type FilingReference = {
   isAmendment: boolean;
 };
 
-export type Filer = {
-  name: string;
-  /** By period, oldest first, and in order of acceptance within a period. */
-  filings: FilingReference[];
-};
-
 export type FetchedFiling = HoldingsFiling & { url: string | null };
 
 /** The provider refuses requests, so a caller with more to fetch should stop. */
@@ -24,7 +18,7 @@ export class FilingsAccessError extends Error {}
 export type FilingsProvider = {
   isSampleData: boolean;
   fetchFundamentals: (cik: string) => Promise<Fundamentals | null>;
-  /** Lists the filings of the filer's latest `periodCount` periods, however old they are. */
-  fetchFiler: (cik: string, periodCount: number) => Promise<Filer | null>;
+  /** Those of the latest `periodCount` periods, however old: by period, then by acceptance time. */
+  listHoldingsFilings: (cik: string, periodCount: number) => Promise<FilingReference[] | null>;
   fetchHoldingsFiling: (cik: string, reference: FilingReference) => Promise<FetchedFiling | null>;
 };

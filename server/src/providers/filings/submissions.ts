@@ -18,7 +18,6 @@ const filingColumnsSchema = z.object({
   acceptanceDateTime: columnSchema,
 });
 const submissionsSchema = z.object({
-  name: z.string(),
   filings: z.object({
     recent: filingColumnsSchema,
     files: z.array(z.object({ name: z.string() })).default([]),
@@ -34,12 +33,12 @@ const filingRowSchema = z.object({
 
 export type FilingRow = z.infer<typeof filingRowSchema>;
 
-export type Submissions = { name: string; rows: FilingRow[]; olderPageNames: string[] };
+export type Submissions = { rows: FilingRow[]; olderPageNames: string[] };
 
 export function parseSubmissions(json: string): Submissions {
-  const { name, filings } = validateDocument(submissionsSchema, JSON.parse(json));
+  const { filings } = validateDocument(submissionsSchema, JSON.parse(json));
   const olderPageNames = filings.files.map((file) => file.name);
-  return { name, rows: readHoldingsRows(filings.recent), olderPageNames };
+  return { rows: readHoldingsRows(filings.recent), olderPageNames };
 }
 
 export function parseOlderSubmissions(json: string): FilingRow[] {

@@ -1,10 +1,91 @@
-// SCAFFOLD(filings)
+import { compact, uniqBy } from 'es-toolkit';
+
+import type { FundOverview } from '../../../funds/service';
 import type { RoutedQuestion } from '../../understanding/question';
 import type { ToolContext, ToolResult } from '../tool';
+import { answerFund } from './answerFund';
+import { answerFundHolders } from './answerFundHolders';
+import { answerFundTrends } from './answerFundTrends';
+import { FILING_CAVEAT, LESSON_FOLLOW_UP, TREND_FOLLOW_UPS } from './fundWording';
+import { createTextResult, isAboutOwnHoldings, reportUnknownSymbols } from './questionScope';
+
+type Question = RoutedQuestion<'fund_activity'>;
+
+const MAX_SUBJECT_COUNT = 3;
+
+const POLITICIAN_PATTERN = /politician|congress|senat|lawmaker|president|pelosi/i;
+/** Tells a question about funds in general from one about an investor whom we do not track. */
+const ALL_FUNDS_PATTERN =
+  /funds|investors|managers|billionaires|institution|gurus|whales|\bpros\b|(smart|big) money|big (guys|names|players)|\bmost\b|popular|13fs?\b/i;
 
 export async function answerFundActivity(
-  _question: RoutedQuestion<'fund_activity'>,
-  _context: ToolContext,
+  question: Question,
+  context: ToolContext,
 ): Promise<ToolResult> {
-  throw new Error('answerFundActivity is not implemented');
+  if (POLITICIAN_PATTERN.test(question.text)) {
+    return createTextResult(
+      '**Politicians’ trades are coming later.** For now I follow well-known investors and hedge funds through their quarterly filings. You can browse them under [Funds](/community?section=funds).',
+      TREND_FOLLOW_UPS,
+    );
+  }
+
+  const { overviews, symbols } = await resolveSubjects(question, context);
+  if (overviews.length > 0) {
+    return mergeResults(
+      overviews.map((overview) => answerFund(overview, { ...question, symbols }, context)),
+    );
+  }
+
+  const { period, fund_count, is_sample } = await context.funds.getFundTrends();
+  if (period === null) {
+    const text =
+      '**I have no fund filings yet.** They are still being read, so please ask again later.';
+    return createTextResult(text, [LESSON_FOLLOW_UP]);
+  }
+  if (symbols.length > 0) {
+    return mergeResults(
+      symbols.map((symbol) => answerFundHolders(symbol, question.topic, context)),
+    );
+  }
+  if (question.unknownSymbols.length > 0) return reportUnknownSymbols(question, TREND_FOLLOW_UPS);
+  const wording = `${question.previous?.text ?? ''} ${question.text}`;
+  if (ALL_FUNDS_PATTERN.test(wording) || isAboutOwnHoldings(question)) {
+    return answerFundTrends({ period, fund_count, is_sample }, question, context);
+  }
+  return createTextResult(
+    `**I don’t see an investor that we track in your question.** I have the quarterly filings of ${fund_count} well-known investors, listed under [Funds](/community?section=funds). Name one of them, or ask what they bought as a group.`,
+    TREND_FOLLOW_UPS,
+  );
+}
+
+/** "Berkshire" names both a fund and a stock. It is the stock only in "who owns Berkshire?". */
+async function resolveSubjects(
+  { fundIds, symbols, topic }: Question,
+  { funds, market }: ToolContext,
+): Promise<{ overviews: FundOverview[]; symbols: string[] }> {
+  const namedSymbols = symbols.slice(0, MAX_SUBJECT_COUNT);
+  const instruments = await market.getInstruments(namedSymbols);
+  const overviews = compact(
+    await Promise.all(fundIds.slice(0, MAX_SUBJECT_COUNT).map(funds.getFundOverview)),
+  );
+  const otherSymbols = namedSymbols.filter(
+    (symbol) => !overviews.some(({ cik }) => Number(cik) === Number(instruments.get(symbol)?.cik)),
+  );
+  const isAboutFundStock =
+    topic === 'holders' && namedSymbols.length > 0 && otherSymbols.length === 0;
+  return isAboutFundStock
+    ? { overviews: [], symbols: namedSymbols }
+    : { overviews, symbols: otherSymbols };
+}
+
+/** Joins one result per subject, with the caveat and the follow-ups of the last alone. */
+async function mergeResults(pendingResults: Promise<ToolResult>[]): Promise<ToolResult> {
+  const results = await Promise.all(pendingResults);
+  return results.reduce((merged, result) => ({
+    text: `${merged.text.replace(FILING_CAVEAT, '').trim()}\n\n${result.text}`,
+    figures: [...merged.figures, ...result.figures],
+    cards: [...merged.cards, ...result.cards],
+    sources: uniqBy([...merged.sources, ...result.sources], (source) => source.title),
+    followUps: result.followUps,
+  }));
 }

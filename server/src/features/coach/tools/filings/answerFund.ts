@@ -1,0 +1,217 @@
+import type { FundPosition, FundReport } from '@keelson/core/api/funds';
+import { escapeMarkdown } from '@keelson/core/formatting/markdown';
+import {
+  formatAbbreviated,
+  formatAbbreviatedUsd,
+  formatPct,
+} from '@keelson/core/formatting/numbers';
+import { formatCountWithNoun, joinList } from '@keelson/core/formatting/text';
+import { formatQuarter } from '@keelson/core/funds/labels';
+import { compact, pick } from 'es-toolkit';
+
+import type { FundOverview } from '../../../funds/service';
+import type { RoutedQuestion, SuggestedQuestion } from '../../understanding/question';
+import type { Topic } from '../../understanding/topics';
+import type { ToolContext, ToolResult } from '../tool';
+import {
+  describeChange,
+  FILING_CAVEAT,
+  joinNames,
+  LESSON_FOLLOW_UP,
+  listPositionFigures,
+  MAX_CARD_ROW_COUNT,
+  TREND_FOLLOW_UPS,
+} from './fundWording';
+import { createTextResult, isAboutOwnHoldings } from './questionScope';
+
+type Question = RoutedQuestion<'fund_activity'>;
+
+/** `firm` and `quarter` are ready for Markdown. */
+type FundQuarter = FundOverview & { report: FundReport; firm: string; quarter: string };
+
+type Wording = {
+  headline: string;
+  details: (string | null)[];
+  positions: FundPosition[];
+  measure: 'weight_pct' | 'traded_value_usd';
+};
+
+const TRADE_COUNT_PER_DIRECTION = 3;
+
+/** Answers about one fund, or about its positions in `question.symbols`. */
+export async function answerFund(
+  overview: FundOverview,
+  question: Question,
+  context: ToolContext,
+): Promise<ToolResult> {
+  const { name, report, is_sample } = overview;
+  const firm = escapeMarkdown(name);
+  if (!report) {
+    const text = `**I have no filing from ${firm} yet.** We track it, and its holdings appear here once its first report has been read.`;
+    return createTextResult(text, TREND_FOLLOW_UPS);
+  }
+
+  const fund = { ...overview, report, firm, quarter: formatQuarter(report.period) };
+  const { headline, details, positions, measure } = await selectWording(fund, question, context);
+  const card = {
+    fund: pick(fund, ['id', 'name', 'manager', 'cik']),
+    period: report.period,
+    measure,
+    positions,
+  };
+  return {
+    text: `**${headline}** ${compact(details).join(' ')}\n\n${FILING_CAVEAT}`,
+    figures: positions.flatMap((position) => listPositionFigures(name, position)),
+    cards: positions.length > 0 ? [{ type: 'fund_positions', ...card }] : [],
+    sources: [
+      {
+        title: `${name} 13F for ${fund.quarter} (${is_sample ? 'sample data' : 'SEC'})`,
+        as_of: report.filed_on,
+        url: report.filing_url,
+      },
+    ],
+    followUps: listFollowUps(name, question.topic),
+  };
+}
+
+async function selectWording(
+  fund: FundQuarter,
+  question: Question,
+  { funds, investor }: ToolContext,
+): Promise<Wording> {
+  const { symbols, topic } = question;
+  const key = { fund_id: fund.id, period: fund.report.period };
+  if (symbols.length > 0)
+    return describePositions(fund, symbols, await funds.findPositions(key, symbols));
+  if (topic !== 'holdings' && topic !== 'holders') return describeTrades(fund, topic);
+
+  const ownSymbols = investor?.portfolio.holdings.map(({ symbol }) => symbol) ?? [];
+  const commonPositions = (await funds.findPositions(key, ownSymbols)).filter(
+    ({ shares }) => shares > 0,
+  );
+  return investor && isAboutOwnHoldings(question)
+    ? describeCommonPositions(fund, commonPositions)
+    : describeHoldings(fund, commonPositions);
+}
+
+function describeHoldings(fund: FundQuarter, commonPositions: FundPosition[]): Wording {
+  const { firm, quarter, report, top_positions } = fund;
+  const [largest] = top_positions;
+  return {
+    headline: largest
+      ? `${firm} holds most in ${joinNames(top_positions)}.`
+      : `${firm} reported no shares.`,
+    details: [
+      `At the end of ${quarter} it had ${formatCountWithNoun(report.position_count, 'position')} worth ${formatAbbreviatedUsd(report.total_value_usd)}.`,
+      largest
+        ? `${joinNames([largest])} alone was ${formatPct(largest.weight_pct)} of that.`
+        : null,
+      commonPositions.length > 0 ? `Like you, it owns ${joinNames(commonPositions)}.` : null,
+    ],
+    positions: top_positions,
+    measure: 'weight_pct',
+  };
+}
+
+function describeCommonPositions(fund: FundQuarter, positions: FundPosition[]): Wording {
+  const holdings = describeHoldings(fund, []);
+  if (positions.length === 0) {
+    const headline = `You and ${fund.firm} have no holdings in common.`;
+    return { ...holdings, headline, details: [holdings.headline, ...holdings.details] };
+  }
+  return {
+    ...holdings,
+    headline: `You share ${formatCountWithNoun(positions.length, 'holding')} with ${fund.firm}, led by ${joinNames(positions)}.`,
+    positions: positions.slice(0, MAX_CARD_ROW_COUNT),
+  };
+}
+
+function describeTrades(fund: FundQuarter, topic: Topic<'fund_activity'>): Wording {
+  const { firm, quarter, report } = fund;
+  if (!report.change_counts) {
+    const holdings = describeHoldings(fund, []);
+    const headline = `I can’t tell what ${firm} traded in ${quarter}, since I have no filing for the quarter before.`;
+    return { ...holdings, headline, details: [holdings.headline, ...holdings.details] };
+  }
+
+  const sides = compact([
+    topic !== 'sales' && { verb: 'bought', noun: 'purchase', trades: fund.purchases },
+    topic !== 'purchases' && { verb: 'sold', noun: 'sale', trades: fund.sales },
+  ]);
+  const actions = sides.map(({ verb, trades }) =>
+    trades.length > 0 ? `${verb} shares of ${joinNames(trades)}` : `${verb} nothing`,
+  );
+  const { new: opened, added, reduced, sold } = report.change_counts;
+  const rowCount = sides.length > 1 ? TRADE_COUNT_PER_DIRECTION : MAX_CARD_ROW_COUNT;
+  return {
+    headline: `In ${quarter}, ${firm} ${actions.join(', and ')}.`,
+    details: [
+      ...sides.map(({ noun, trades }) => describeLargestTrade(noun, trades)),
+      `In all, it opened ${formatCountWithNoun(opened, 'position')}, added to ${added}, reduced ${reduced} and closed ${sold}.`,
+    ],
+    positions: sides.flatMap(({ trades }) => trades.slice(0, rowCount)),
+    measure: 'traded_value_usd',
+  };
+}
+
+function describeLargestTrade(noun: string, [trade]: FundPosition[]): string | null {
+  if (!trade) return null;
+  const amount = formatAbbreviatedUsd(Math.abs(trade.traded_value_usd));
+  return `Its largest ${noun} was about ${amount} of ${joinNames([trade])}, where it ${describeChange(trade)}.`;
+}
+
+function describePositions(
+  fund: FundQuarter,
+  symbols: string[],
+  positions: FundPosition[],
+): Wording {
+  const [headline = '', ...details] = symbols.flatMap((symbol) =>
+    describePosition(
+      fund,
+      symbol,
+      positions.find((position) => position.symbol === symbol),
+    ),
+  );
+  const isAnyHeld = positions.some(({ shares }) => shares > 0);
+  const otherPositions = fund.top_positions.filter(({ symbol }) => !symbols.includes(symbol ?? ''));
+  return {
+    headline,
+    details: [...details, isAnyHeld ? null : describeHoldings(fund, []).headline],
+    positions: [...positions, ...otherPositions].slice(0, MAX_CARD_ROW_COUNT),
+    measure: 'weight_pct',
+  };
+}
+
+function describePosition(
+  { firm, quarter }: FundQuarter,
+  symbol: string,
+  position: FundPosition | undefined,
+): string[] {
+  if (!position) return [`${firm} reported no shares of ${symbol} for ${quarter}.`];
+  const company = joinNames([position]);
+  if (position.change === 'sold') {
+    const value = formatAbbreviatedUsd(-position.traded_value_usd);
+    return [
+      `${firm} sold all of its ${company} shares in ${quarter}.`,
+      `They were worth ${value} the quarter before.`,
+    ];
+  }
+  const change = describeChange(position);
+  return compact([
+    `${firm} held ${formatAbbreviatedUsd(position.value_usd)} of ${company} at the end of ${quarter}.`,
+    `That is ${formatAbbreviated(position.shares)} shares, or ${formatPct(position.weight_pct)} of the stocks it reports.`,
+    change && `That quarter it ${change}.`,
+  ]);
+}
+
+function listFollowUps(name: string, topic: Topic<'fund_activity'>): SuggestedQuestion[] {
+  const followUps: SuggestedQuestion[] = [
+    { text: `What does ${name} hold?`, intent: 'fund_activity', topic: 'holdings' },
+    { text: `What did ${name} buy?`, intent: 'fund_activity', topic: 'purchases' },
+    { text: `What did ${name} sell?`, intent: 'fund_activity', topic: 'sales' },
+  ];
+  return [
+    ...followUps.filter((followUp) => followUp.topic !== topic).slice(0, 2),
+    LESSON_FOLLOW_UP,
+  ];
+}

@@ -1,0 +1,73 @@
+import type { FundHolder, PositionChange } from '@keelson/core/api/funds';
+import { escapeMarkdown } from '@keelson/core/formatting/markdown';
+import { formatAbbreviatedUsd, formatPct } from '@keelson/core/formatting/numbers';
+import { compact } from 'es-toolkit';
+
+import type { Topic } from '../../understanding/topics';
+import type { ToolContext, ToolResult } from '../tool';
+import {
+  createCoverageSource,
+  FILING_CAVEAT,
+  joinNames,
+  listPositionFigures,
+  MAX_CARD_ROW_COUNT,
+  TREND_FOLLOW_UPS,
+} from './fundWording';
+
+export async function answerFundHolders(
+  symbol: string,
+  topic: Topic<'fund_activity'>,
+  { funds }: ToolContext,
+): Promise<ToolResult> {
+  const { holders, ...coverage } = await funds.getFundHolders(symbol);
+  const name = holders[0]?.position.name ?? symbol;
+  const { verb, matches } = selectHolders(holders, topic);
+  const count = `${matches.length || 'None'} of the ${coverage.fund_count} funds we track`;
+  const examples =
+    matches.length > 0 ? `, led by ${joinNames(matches.map(({ fund }) => fund))}` : '';
+  const cardHolders = (matches.length > 0 ? matches : holders).slice(0, MAX_CARD_ROW_COUNT);
+  return {
+    text: `**${count} ${verb} ${escapeMarkdown(name)} in their latest quarter${examples}.** ${describeHolders(holders)}\n\n${FILING_CAVEAT}`,
+    figures: cardHolders.flatMap(({ fund, position }) => listPositionFigures(fund.name, position)),
+    cards: holders.length > 0 ? [{ type: 'fund_holders', symbol, name, holders: cardHolders }] : [],
+    sources: [createCoverageSource(coverage)],
+    followUps: [
+      { text: `Should I buy ${symbol}?`, intent: 'suggestion', topic: 'buy_security' },
+      ...TREND_FOLLOW_UPS.filter((followUp) => followUp.topic !== 'sales'),
+    ],
+  };
+}
+
+function selectHolders(
+  holders: FundHolder[],
+  topic: Topic<'fund_activity'>,
+): { verb: string; matches: FundHolder[] } {
+  if (topic === 'purchases')
+    return { verb: 'bought', matches: listTraders(holders, ['new', 'added']) };
+  if (topic === 'sales')
+    return { verb: 'sold', matches: listTraders(holders, ['reduced', 'sold']) };
+  return { verb: 'held', matches: holders.filter(({ position }) => position.shares > 0) };
+}
+
+/** Largest trade first. */
+function listTraders(holders: FundHolder[], changes: PositionChange[]): FundHolder[] {
+  const getTradeSize = ({ position }: FundHolder): number => Math.abs(position.traded_value_usd);
+  return holders
+    .filter(({ position }) => position.change !== null && changes.includes(position.change))
+    .sort((first, second) => getTradeSize(second) - getTradeSize(first));
+}
+
+function describeHolders(holders: FundHolder[]): string {
+  const [largest] = holders;
+  if (!largest)
+    return 'That is no mark against it: we follow a short list of well-known investors, and most own only a few dozen companies.';
+  const buyerCount = listTraders(holders, ['new', 'added']).length;
+  const sellerCount = listTraders(holders, ['reduced', 'sold']).length;
+  const { shares, value_usd, weight_pct } = largest.position;
+  return compact([
+    shares > 0 &&
+      `It matters most to ${joinNames([largest.fund])}, whose ${formatAbbreviatedUsd(value_usd)} stake is ${formatPct(weight_pct)} of the stocks it reports.`,
+    buyerCount + sellerCount > 0 &&
+      `In all, ${buyerCount || 'none'} bought shares and ${sellerCount || 'none'} sold.`,
+  ]).join(' ');
+}

@@ -1,0 +1,108 @@
+import type { FinancialYear, Valuation } from '@keelson/core/api/valuation';
+import { formatCalendarDate } from '@keelson/core/formatting/dates';
+import { escapeMarkdown } from '@keelson/core/formatting/markdown';
+import { formatPct } from '@keelson/core/formatting/numbers';
+import { joinList } from '@keelson/core/formatting/text';
+import {
+  computeGrowthRate,
+  FINANCIAL_METRICS,
+  type FinancialMetric,
+  selectMetricSeries,
+  summarizeFinancials,
+} from '@keelson/core/valuation/financialTrends';
+import {
+  FINANCIAL_METRIC_NAMES,
+  formatRate,
+  formatReportedAmount,
+} from '@keelson/core/valuation/labels';
+import { compact, uniq } from 'es-toolkit';
+
+import type { ParsedQuestion } from '../../understanding/question';
+import { buildFinancialsCard, type CompanyAnswer } from './companyAnswer';
+
+const BALANCE_SHEET_PATTERN =
+  /\b(debts?|owe|balance sheet|assets|liabilities|equity|roe|cash(?! ?flow))\b/i;
+const CASH_FLOW_PATTERN = /cash ?flow|fcf|burn|generat\w+.*cash|cash.*generat/i;
+const PROFIT_PATTERN = /profit|earn|income|los[se]|losing|mak(e|ing) (any )?money/i;
+
+export function describeFinancials(valuation: Valuation, question: ParsedQuestion): CompanyAnswer {
+  const { financials, currency } = valuation;
+  const company = escapeMarkdown(valuation.name);
+  const year =
+    financials.findLast(({ fiscal_year }) => question.calendarYears.includes(fiscal_year)) ??
+    financials.at(-1);
+  if (!year) {
+    const detail =
+      'I read them from filings at the SEC, which new and foreign companies may not have.';
+    return { headline: `I have no annual reports for ${company}.`, detail, card: null };
+  }
+
+  const metric = selectMetric(question.text);
+  const otherResults = FINANCIAL_METRICS.filter((other) => other !== metric).map((other) =>
+    describeResult(year, other, currency),
+  );
+  const growth = describeGrowth(valuation, metric);
+  const margin = describeMargin(company, year);
+  const [headline = '', ...details] = uniq(
+    compact([
+      describeMissingData(company, year, question),
+      /margin/i.test(question.text) && margin,
+      /grow|trend|shrink/i.test(question.text) && growth,
+      `${company} ${describeResult(year, metric, currency)} in fiscal ${year.fiscal_year}.`,
+      `In that year, which ended ${formatCalendarDate(year.period_end, 'monthDayYear')}, it ${joinList(otherResults)}.`,
+      margin,
+      growth,
+    ]),
+  );
+  return { headline, detail: details.join(' '), card: buildFinancialsCard(valuation) };
+}
+
+function selectMetric(text: string): FinancialMetric {
+  if (CASH_FLOW_PATTERN.test(text)) return 'free_cash_flow';
+  return PROFIT_PATTERN.test(text) && !/revenue|sales/i.test(text) ? 'net_income' : 'revenue';
+}
+
+function describeMissingData(
+  company: string,
+  year: FinancialYear,
+  { text, calendarYears }: ParsedQuestion,
+): string | null {
+  if (BALANCE_SHEET_PATTERN.test(text) && !CASH_FLOW_PATTERN.test(text)) {
+    return `I don’t have debt, cash or other balance sheet figures for ${company}, only its yearly results.`;
+  }
+  if (/quarter|\bq[1-4]\b/i.test(text)) return `I have only full-year figures for ${company}.`;
+  const isYearMissing = calendarYears.length > 0 && !calendarYears.includes(year.fiscal_year);
+  return isYearMissing ? `I have no report from ${company} for ${calendarYears[0]}.` : null;
+}
+
+/** Completes "The company …". */
+function describeResult(year: FinancialYear, metric: FinancialMetric, currency: string): string {
+  if (year[metric] === null)
+    return `gave no standard figure for ${FINANCIAL_METRIC_NAMES[metric].toLowerCase()}`;
+  const value = Number(year[metric]);
+  const amount = formatReportedAmount(Math.abs(value), currency);
+  switch (metric) {
+    case 'revenue':
+      return `took in ${formatReportedAmount(value, currency)} of revenue`;
+    case 'net_income':
+      return value < 0 ? `lost ${amount}` : `made a profit of ${amount}`;
+    case 'free_cash_flow':
+      return value < 0
+        ? `spent ${amount} more cash than it brought in`
+        : `had ${amount} of free cash flow`;
+  }
+}
+
+function describeMargin(company: string, year: FinancialYear): string | null {
+  const { net_margin_pct } = summarizeFinancials([year]);
+  if (net_margin_pct === null || net_margin_pct <= 0) return null;
+  return `${company} kept ${formatPct(net_margin_pct)} of its sales as profit after all costs.`;
+}
+
+function describeGrowth({ name, financials }: Valuation, metric: FinancialMetric): string | null {
+  const series = selectMetricSeries(financials, metric);
+  const rate = computeGrowthRate(series);
+  if (rate === null) return null;
+  const trend = `${rate < 0 ? 'fallen' : 'grown'} ${formatRate(Math.abs(rate))}`;
+  return `${FINANCIAL_METRIC_NAMES[metric]} at ${escapeMarkdown(name)} has ${trend} a year since ${series[0]?.fiscal_year}.`;
+}

@@ -1,0 +1,49 @@
+import type { Valuation, ValuationInputs, ValuationLabel } from '@keelson/core/api/valuation';
+import { escapeMarkdown } from '@keelson/core/formatting/markdown';
+import { formatAbbreviatedUsd, formatPct, formatUsd } from '@keelson/core/formatting/numbers';
+import { findImpliedGrowthRate } from '@keelson/core/valuation/discountedCashFlow';
+import { describeGrowthBasis, formatRate } from '@keelson/core/valuation/labels';
+import { compact } from 'es-toolkit';
+
+import { buildFinancialsCard, type CompanyAnswer } from './companyAnswer';
+
+export const LABEL_PHRASES: Record<ValuationLabel, string> = {
+  undervalued: 'undervalued',
+  fair: 'fairly priced',
+  overvalued: 'overvalued',
+  not_computable: 'not computable',
+};
+
+export function describeIntrinsicValue(valuation: Valuation): CompanyAnswer {
+  const { symbol, name, price, intrinsic_value, margin_of_safety, label, inputs } = valuation;
+  const company = escapeMarkdown(name);
+  if (!inputs || price === null || margin_of_safety === null) {
+    return {
+      headline: `I can’t say whether ${company} is cheap or expensive.`,
+      detail: `${valuation.reason} That is a limit of our cash flow model, and no verdict on the company.`,
+      card: buildFinancialsCard(valuation),
+    };
+  }
+
+  const gap = `${formatPct(100 * Math.abs(margin_of_safety), 0)} ${margin_of_safety > 0 ? 'below' : 'above'}`;
+  const reasoning = compact([
+    `The estimate starts from ${formatAbbreviatedUsd(inputs.latest_fcf)} of free cash flow, the cash left after running the business.`,
+    describeGrowthBasis(inputs),
+    describeImpliedGrowth(inputs, price),
+    valuation.sector === 'financials'
+      ? 'Treat it as a rough guide, above all for a lender or an insurer.'
+      : 'It leaves out debt and cash, so treat it as a rough guide.',
+  ]);
+  return {
+    headline: `${company} looks ${LABEL_PHRASES[label]} on our estimate.`,
+    detail: `We put a share at ${formatUsd(intrinsic_value)}, and the price of ${formatUsd(price)} is ${gap} that.\n\n${reasoning.join(' ')}`,
+    card: { type: 'valuation', symbol, name, price, intrinsic_value, margin_of_safety, label },
+  };
+}
+
+function describeImpliedGrowth(inputs: ValuationInputs, price: string): string | null {
+  const rate = findImpliedGrowthRate(inputs, price);
+  if (rate === null) return null;
+  const trend = `${rate < 0 ? 'shrinks' : 'grows'} ${formatRate(Math.abs(rate))}`;
+  return `Today’s price makes sense if that cash ${trend} a year for ten years.`;
+}

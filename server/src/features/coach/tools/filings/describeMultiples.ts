@@ -1,0 +1,84 @@
+import type { Multiples, Valuation } from '@keelson/core/api/valuation';
+import { escapeMarkdown } from '@keelson/core/formatting/markdown';
+import { formatAbbreviatedUsd, formatDecimal, formatUsd } from '@keelson/core/formatting/numbers';
+
+import type { ParsedQuestion } from '../../understanding/question';
+import { buildFinancialsCard, type CompanyAnswer } from './companyAnswer';
+
+const MARKET_CAP_PATTERN = /market ?(cap|value)|mkt cap|how (big|large)/i;
+const EARNINGS_PER_SHARE_PATTERN = /\beps\b|(earn\w*|profit) (per|a) share/i;
+const UNAVAILABLE_RATIO_PATTERN = /\b(forward|peg|ebitda|ev|book|p\/?b|enterprise value)\b/i;
+
+const RATIOS = {
+  price_to_earnings: { name: 'P/E ratio', basis: 'profit' },
+  price_to_sales: { name: 'price-to-sales ratio', basis: 'sales' },
+  price_to_free_cash_flow: { name: 'price-to-free-cash-flow ratio', basis: 'free cash flow' },
+};
+
+type Subject = { company: string; price: string; year: string; multiples: Multiples };
+type Wording = Omit<CompanyAnswer, 'card'>;
+
+export function describeMultiples(valuation: Valuation, { text }: ParsedQuestion): CompanyAnswer {
+  const { symbol, name, multiples } = valuation;
+  const company = escapeMarkdown(name);
+  if (!multiples) {
+    return {
+      headline: `I can’t work out price ratios for ${company}.`,
+      detail: valuation.reason ?? '',
+      card: buildFinancialsCard(valuation),
+    };
+  }
+  const year = `fiscal ${valuation.financials.at(-1)?.fiscal_year}`;
+  const wording = selectWording(
+    { company, price: formatUsd(valuation.price), year, multiples },
+    text,
+  );
+  return { ...wording, card: { type: 'multiples', symbol, name, multiples } };
+}
+
+function selectWording(subject: Subject, text: string): Wording {
+  if (UNAVAILABLE_RATIO_PATTERN.test(text)) {
+    const { headline, detail } = describeRatio(subject, 'price_to_earnings');
+    return { headline: `I don’t have that ratio, but ${headline}`, detail };
+  }
+  if (MARKET_CAP_PATTERN.test(text)) return describeMarketCap(subject);
+  if (EARNINGS_PER_SHARE_PATTERN.test(text)) return describeEarningsPerShare(subject);
+  if (/sales|revenue|\bp\/?s\b/i.test(text)) return describeRatio(subject, 'price_to_sales');
+  if (/cash ?flow|fcf/i.test(text)) return describeRatio(subject, 'price_to_free_cash_flow');
+  return describeRatio(subject, 'price_to_earnings');
+}
+
+function describeRatio(
+  { company, price, year, multiples }: Subject,
+  field: keyof typeof RATIOS,
+): Wording {
+  const { name, basis } = RATIOS[field];
+  const ratio = multiples[field];
+  if (ratio === null) {
+    return {
+      headline: `${company} has no ${name}.`,
+      detail: `Its report for ${year} shows no ${basis} to divide the price by. Buyers at ${price} a share, or ${formatAbbreviatedUsd(multiples.market_cap)} for the whole company, are paying for what they hope comes later.`,
+    };
+  }
+  return {
+    headline: `${company} has a ${name} of ${formatDecimal(ratio, 1)}.`,
+    detail: `At ${price} a share, you pay ${formatUsd(ratio)} for each $1 of ${basis} that it made in ${year}.\n\nThe higher the ratio, the more growth the price already counts on. It says most next to similar companies. Other sites use the last four quarters, so their figure can differ.`,
+  };
+}
+
+function describeMarketCap({ company, price, multiples }: Subject): Wording {
+  return {
+    headline: `${company} has a market cap of ${formatAbbreviatedUsd(multiples.market_cap)}.`,
+    detail: `That is the share price of ${price} times all the shares in its latest report: what the market says the whole company is worth. It tells you the company’s size, and not whether its shares are cheap.`,
+  };
+}
+
+function describeEarningsPerShare(subject: Subject): Wording {
+  const { company, price, year, multiples } = subject;
+  if (multiples.earnings_per_share === null) return describeRatio(subject, 'price_to_earnings');
+  const earnings = Number(multiples.earnings_per_share);
+  return {
+    headline: `${company} ${earnings < 0 ? 'lost' : 'earned'} about ${formatUsd(Math.abs(earnings))} a share in ${year}.`,
+    detail: `That is the year’s net income spread over today’s shares, so it can differ a little from the figure that the company reported. One share costs ${price}.`,
+  };
+}
