@@ -35,6 +35,8 @@ export type ParsedQuestion = {
   unknownSymbols: string[];
   /** Tracked funds, named by firm or manager; a follow-up inherits them. */
   fundIds: string[];
+  /** Well-known investors whom the question names but whose filings are not tracked. */
+  untrackedFundNames: string[];
   /** The figures of this message alone. A follow-up finds earlier ones through `previous`. */
   amounts: AmountMention[];
   rates: RateMention[];

@@ -85,3 +85,6 @@ export const TOPICS = {
 } as const satisfies Record<Intent, readonly string[]>;
 
 export type Topic<SelectedIntent extends Intent = Intent> = (typeof TOPICS)[SelectedIntent][number];
+
+/** An intent with one of its own topics. */
+export type Route = { [Name in Intent]: { intent: Name; topic: Topic<Name> } }[Intent];

@@ -1,4 +1,10 @@
-// SCAFFOLD(understanding)
+import { maxBy, memoize, sumBy } from 'es-toolkit';
+
+import { createSpellingCorrector } from '../../../text/spellingCorrector';
+import { splitWords } from '../../../text/words';
+import { createLessonIndex } from './lessonIndex';
+import { countLessonWords, listContentStems } from './lessonVocabulary';
+
 /** The fields of a lesson that retrieval reads. */
 export type RetrievableLesson = {
   slug: string;
@@ -38,9 +44,52 @@ export type LessonRetriever = {
   searchLessons: (query: string) => string[];
 };
 
-export function createLessonRetriever(_lessons: readonly RetrievableLesson[]): LessonRetriever {
-  return {
-    retrieveLessons: () => ({ matches: [], isCovered: false, comparedSides: null }),
-    searchLessons: () => [],
-  };
-}
+export const createLessonRetriever = memoize(
+  (lessons: readonly RetrievableLesson[]): LessonRetriever => {
+    const index = createLessonIndex(lessons);
+    const correctSpelling = createSpellingCorrector(countLessonWords(lessons));
+    const toStems = (text: string): string[] =>
+      listContentStems(splitWords(text).map(correctSpelling));
+
+    function findPassage(lesson: RetrievableLesson, stems: string[]): Passage {
+      const summary: Passage = { kind: 'summary', heading: lesson.title, text: lesson.summary };
+      const candidates: [string, Passage][] = [
+        [lesson.title, summary],
+        ...lesson.questions.flatMap(({ question, phrasings, answer }) =>
+          [question, ...phrasings].map((text): [string, Passage] => [
+            text,
+            { kind: 'question', heading: question, text: answer },
+          ]),
+        ),
+        ...lesson.terms.map(({ term, definition }): [string, Passage] => [
+          term,
+          { kind: 'term', heading: term, text: definition },
+        ]),
+      ];
+      return (
+        maxBy(candidates, ([text]) => {
+          const ownStems = toStems(text);
+          return (
+            sumBy(
+              ownStems.filter((stem) => stems.includes(stem)),
+              index.getStemWeight,
+            ) / Math.sqrt(1 + sumBy(ownStems, index.getStemWeight))
+          );
+        })?.[1] ?? summary
+      );
+    }
+
+    return {
+      retrieveLessons(question) {
+        const stems = toStems(question);
+        const matches = index
+          .scoreLessons(stems)
+          .slice(0, 5)
+          .flatMap(({ slug }) => lessons.filter((lesson) => lesson.slug === slug))
+          .map((lesson) => ({ slug: lesson.slug, passage: findPassage(lesson, stems) }));
+        return { matches, isCovered: matches.length > 0, comparedSides: null };
+      },
+      searchLessons: (query) => index.scoreLessons(toStems(query)).map(({ slug }) => slug),
+    };
+  },
+);

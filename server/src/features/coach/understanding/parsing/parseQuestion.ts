@@ -1,0 +1,61 @@
+import { pick, uniq } from 'es-toolkit';
+
+import type { MentionContext, ParsedQuestion } from '../question';
+import type { Entity } from './entityIndex';
+import type { Figure } from './figures';
+import { findLookback } from './lookback';
+import type { MaskedText } from './maskText';
+
+const COMPARISON_PATTERN = /\b(?:vs|versus|or|than|against|compared?|beat\w*|outperform\w*)\b/;
+
+/** `maskedText` is the result of `maskText` for `text`, and `today` is the date in New York. */
+export function parseQuestion(text: string, maskedText: MaskedText, today: string): ParsedQuestion {
+  const { mentions, figures, textWithFigures } = maskedText;
+  const entities = mentions.map(({ entity }) => entity);
+  const symbols = listSymbols(entities, ['security']);
+  // Beside a security, a sector word usually describes it: "Apple's financials", "is VOO all tech".
+  const isProxyRelevant =
+    symbols.length === 0 || (symbols.length === 1 && COMPARISON_PATTERN.test(textWithFigures));
+  const selectFigures = (kind: Figure['kind']): Figure[] =>
+    figures.filter((figure) => figure.kind === kind);
+
+  return {
+    text,
+    symbols,
+    proxySymbols: listSymbols(entities, isProxyRelevant ? ['index', 'sector', 'asset'] : ['index']),
+    unknownSymbols: listSymbols(entities, ['unknown_security']),
+    fundIds: uniq(entities.flatMap((entity) => (entity.kind === 'fund' ? entity.fundId : []))),
+    untrackedFundNames: uniq(
+      entities.flatMap((entity) => (entity.kind === 'untracked_fund' ? entity.name : [])),
+    ),
+    amounts: selectFigures('amount').map((figure) => ({
+      ...getContext(figure),
+      value: figure.value,
+      cadence: figure.cadence,
+    })),
+    rates: selectFigures('rate').map((figure) => ({
+      ...getContext(figure),
+      valuePct: figure.value,
+    })),
+    durations: selectFigures('duration').map((figure) => ({
+      ...getContext(figure),
+      monthCount: figure.value,
+    })),
+    ages: selectFigures('age').map((figure) => ({ ...getContext(figure), age: figure.value })),
+    calendarYears: selectFigures('year').map(({ value }) => value),
+    shareCounts: selectFigures('shares').map(({ value }) => value),
+    lookback: findLookback(textWithFigures, today),
+  };
+}
+
+function listSymbols(entities: Entity[], kinds: Entity['kind'][]): string[] {
+  return uniq(
+    entities.flatMap((entity) =>
+      kinds.includes(entity.kind) && 'symbol' in entity ? (entity.symbol ?? []) : [],
+    ),
+  );
+}
+
+function getContext(figure: Figure): MentionContext {
+  return pick(figure, ['precedingText', 'followingText']);
+}

@@ -1,0 +1,32 @@
+import type { Intent } from '@keelson/core/coach/intents';
+
+import type { ParsedQuestion } from './question';
+import type { Topic } from './topics';
+
+type IntentAndTopic = { intent: Intent; topic: Topic };
+
+const SECURITY_INTENTS: Intent[] = ['quote', 'news', 'valuation', 'comparison'];
+const SECURITY_TOPICS: Topic[] = ['buy_security', 'sell_security', 'position', 'holders'];
+
+/** True for a route whose answer is about one or more named securities. */
+export function isSecurityRoute({ intent, topic }: IntentAndTopic): boolean {
+  return SECURITY_INTENTS.includes(intent) || SECURITY_TOPICS.includes(topic);
+}
+
+/** True for a route that has no financial subject for a later question to continue. */
+export function isSmallTalk({ intent }: Pick<IntentAndTopic, 'intent'>): boolean {
+  return intent === 'greeting' || intent === 'out_of_scope';
+}
+
+export function countSecurities({ symbols, unknownSymbols }: ParsedQuestion): number {
+  return symbols.length + unknownSymbols.length;
+}
+
+export function countFunds({ fundIds, untrackedFundNames }: ParsedQuestion): number {
+  return fundIds.length + untrackedFundNames.length;
+}
+
+export function countFigures(question: ParsedQuestion): number {
+  const { amounts, rates, durations, ages, calendarYears, shareCounts } = question;
+  return [amounts, rates, durations, ages, calendarYears, shareCounts].flat().length;
+}

@@ -1,0 +1,91 @@
+import { deburr } from 'es-toolkit';
+import { LRUCache } from 'lru-cache';
+import { stemmer } from 'stemmer';
+
+/** Terms whose punctuation or spacing varies, each rewritten as one word. */
+const COMPOUND_TERMS: [pattern: RegExp, replacement: string][] = [
+  [/\b(401|403|457) ?\(?([kb])\b\)?/g, '$1$2'],
+  [/\bs ?(?:&|and|n) ?p(?: ?500)?\b|\bsp 500\b/g, 'sp500'],
+  [/\bp[/&]([ebls])\b/g, 'p$1'],
+  [/\b([wk])-(\d)/g, '$1$2'],
+  [/\b(8|10|13)-([fkq])\b/g, '$1$2'],
+  [/\b([it])[- ](bill|bond|note)(s?)\b/g, '$1$2$3'],
+  [/\b(co|de|non|pre|re)-(?=[a-z])/g, '$1'],
+];
+
+/** Contractions without their apostrophe, chat abbreviations and British spellings. */
+const STANDARD_FORMS = new Map(
+  `whats=what is, hows=how is, wheres=where is, whys=why is, whens=when is, whos=who is,
+  thats=that is, theres=there is, im=i am, ive=i have, youre=you are, theyre=they are, dont=do not,
+  doesnt=does not, didnt=did not, isnt=is not, arent=are not, wasnt=was not, cant=can not,
+  cannot=can not, wont=will not, wouldnt=would not, shouldnt=should not, couldnt=could not,
+  havent=have not, hasnt=has not, wanna=want to, gonna=going to, gimme=give me, idk=i do not know,
+  u=you, ur=your, r=are, y=why, wat=what, wut=what, wht=what, wats=what is, hw=how, shud=should,
+  shld=should, pls=please, plz=please, rn=right now, abt=about, bout=about, tho=though, rly=really,
+  ppl=people, b4=before, 2day=today, tmrw=tomorrow, bc=because, cuz=because, diff=difference,
+  btwn=between, vs=versus, acct=account, mkt=market, yr=year, yrs=years, avg=average,
+  cc=credit card, cheque=check, cheques=checks, chequing=checking, adviser=advisor,
+  advisers=advisors, analyse=analyze, realised=realized, unrealised=unrealized, indices=indexes`
+    .split(/,\s+/)
+    .map((entry) => {
+      const [form = '', standardForm = ''] = entry.split('=');
+      return [form, standardForm.split(' ')];
+    }),
+);
+
+/** Irregular forms, and words that the Porter stemmer would merge with an unrelated one. */
+const STEM_EXCEPTIONS = new Map(
+  Object.entries({
+    bought: 'bui',
+    sold: 'sell',
+    paid: 'pai',
+    lost: 'lose',
+    fell: 'fall',
+    grew: 'grow',
+    spent: 'spend',
+    held: 'hold',
+    accounting: 'accounting',
+    checking: 'checking',
+    holdings: 'holdings',
+    earnings: 'earnings',
+    employer: 'employer',
+    employers: 'employer',
+    expensive: 'expensive',
+    futures: 'futures',
+    international: 'international',
+    marginal: 'marginal',
+    marketing: 'marketing',
+    news: 'news',
+    securities: 'securities',
+    shorting: 'shorting',
+    shorted: 'shorting',
+    diversification: 'diversifi',
+    taxation: 'tax',
+  }),
+);
+
+const stemCache = new LRUCache<string, string>({
+  max: 20_000,
+  memoMethod: (word) => STEM_EXCEPTIONS.get(word) ?? stemmer(word),
+});
+
+/** Returns the lower-case words of `text` in standard form. A `{placeholder}` stays one word. */
+export function splitWords(text: string): string[] {
+  const normalizedText = COMPOUND_TERMS.reduce(
+    (result, [pattern, replacement]) => result.replace(pattern, replacement),
+    removeAccents(text).toLowerCase().replace(/['’]/g, ''),
+  );
+  const words: string[] = [];
+  for (const word of normalizedText.match(/\{[a-z]+\}|[a-z0-9]+/g) ?? []) {
+    words.push(...(STANDARD_FORMS.get(word) ?? [word]));
+  }
+  return words;
+}
+
+export function stemWord(word: string): string {
+  return stemCache.memo(word);
+}
+
+export function removeAccents(text: string): string {
+  return text.replace(/[À-ž]/g, deburr);
+}
