@@ -1,4 +1,5 @@
 import type { CalculatorId, CalculatorInputs } from '../api/calculators';
+import { RETURN_ASSUMPTIONS } from '../planning/returnAssumptions';
 import { EMERGENCY_FUND_MONTHS, WITHDRAWAL_RATE_PCT } from '../planning/thresholds';
 import { MONTHS_PER_YEAR } from './growth';
 
@@ -18,7 +19,7 @@ export const COMMON_DEFAULT_INPUTS: CalculatorInputs = {
   monthly_expenses: 0,
   return_pct: 7,
   apr_pct: 0,
-  inflation_pct: 2.5,
+  inflation_pct: RETURN_ASSUMPTIONS.inflationPct,
   withdrawal_pct: WITHDRAWAL_RATE_PCT.standardRetirement,
   fee_pct: 1,
   comparison_fee_pct: INDEX_FUND_FEE_PCT,

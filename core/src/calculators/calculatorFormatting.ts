@@ -1,22 +1,25 @@
 import { formatPct, formatUsd } from '../formatting/numbers';
 import { formatCountWithNoun } from '../formatting/text';
 import { Decimal } from '../math/decimal';
+import { formatExactUsd } from '../planning/labels';
 import { convertYearsToMonths, MONTHS_PER_YEAR } from './growth';
 
 const MAX_PRINTED_AMOUNT = 1e12;
 const MAX_AMOUNT_WITH_CENTS = 100;
 
+const COMPOUNDING_ADVERBS: Record<number, string> = {
+  1: 'yearly',
+  2: 'twice a year',
+  4: 'quarterly',
+  12: 'monthly',
+  52: 'weekly',
+  365: 'daily',
+};
+
 /** Whole dollars, except that a small amount keeps its cents: `$1,896`, `$82.50`, `$75`. */
 export function formatAmount(amount: number): string {
   if (amount > MAX_PRINTED_AMOUNT) return 'over $1 trillion';
-  return Math.abs(amount) < MAX_AMOUNT_WITH_CENTS
-    ? formatExactAmount(amount)
-    : formatUsd(amount, 0);
-}
-
-/** Cents unless they are zero: `$1,896.20`, `$75`. */
-export function formatExactAmount(amount: number): string {
-  return formatUsd(amount).replace(/\.00$/, '');
+  return Math.abs(amount) < MAX_AMOUNT_WITH_CENTS ? formatExactUsd(amount) : formatUsd(amount, 0);
 }
 
 /** Up to three decimals and no trailing zeros: `7%`, `6.125%`. */
@@ -37,4 +40,9 @@ export function formatMonthCount(monthCount: number): string {
 
 export function formatYears(years: number): string {
   return formatMonthCount(convertYearsToMonths(years));
+}
+
+/** `compounded monthly` */
+export function describeCompounding(compoundsPerYear: number): string {
+  return `compounded ${COMPOUNDING_ADVERBS[compoundsPerYear] ?? `${compoundsPerYear} times a year`}`;
 }

@@ -1,0 +1,143 @@
+import type { DebtType } from '@keelson/core/api/situation';
+import { formatAmount, formatRate } from '@keelson/core/calculators/calculatorFormatting';
+import { listOpenDebts } from '@keelson/core/planning/fundingNeeds';
+import { DEBT_PHRASES } from '@keelson/core/planning/labels';
+
+import { assumeExampleAmount, type CalculationRequest, findTypedYears } from './calculation';
+import { assignFigures, type FigureSlot } from './typedFigures';
+
+type DebtProfile = {
+  type: DebtType;
+  exampleAmount: number;
+  aprPct: number;
+  years: number;
+  lessonSlug: string;
+};
+
+/** What a question says about a debt. A figure that was not typed and has no default is undefined. */
+export type DebtQuestion = {
+  profile: DebtProfile;
+  /** Undefined when the question asks how much a payment can borrow. */
+  principal: number | undefined;
+  downPayment: number;
+  aprPct: number;
+  payment: number | undefined;
+  extraPayment: number;
+  years: number | undefined;
+};
+
+const GENERIC_PROFILE: DebtProfile = {
+  type: 'other',
+  exampleAmount: 10_000,
+  aprPct: 12,
+  years: 5,
+  lessonSlug: 'debt-payoff-methods',
+};
+
+const PROFILES_BY_PATTERN: [RegExp, DebtProfile][] = [
+  [
+    /\b(?:mort?gage|house|home|condo)\b/,
+    { type: 'mortgage', exampleAmount: 300_000, aprPct: 6.5, years: 30, lessonSlug: 'mortgages' },
+  ],
+  [
+    /\b(?:car|auto|truck|vehicle)\b/,
+    {
+      type: 'car_loan',
+      exampleAmount: 30_000,
+      aprPct: 7,
+      years: 5,
+      lessonSlug: 'car-loans-and-leases',
+    },
+  ],
+  [
+    /\b(?:student|college|school)\b/,
+    {
+      type: 'student_loan',
+      exampleAmount: 30_000,
+      aprPct: 6,
+      years: 10,
+      lessonSlug: 'student-loans',
+    },
+  ],
+  [
+    /\b(?:cards?|cc|visa|amex|minimums?)\b/,
+    {
+      type: 'credit_card',
+      exampleAmount: 5_000,
+      aprPct: 22,
+      years: 3,
+      lessonSlug: 'debt-payoff-methods',
+    },
+  ],
+];
+
+const DOWN_PAYMENT_CUE = /# (?:down|deposit)|\b(?:down ?payment(?: of| is)?|put(?:ting)? down) #/;
+
+const DEBT_SLOTS = [
+  { name: 'downPayment', kind: 'lump_sum', cue: DOWN_PAYMENT_CUE, isCueRequired: true },
+  { name: 'downPaymentPct', kind: 'rate', cue: DOWN_PAYMENT_CUE, isCueRequired: true },
+  {
+    name: 'extraPayment',
+    kind: 'monthly',
+    cue: /\b(?:extra|additional|another|add|adding) #|# (?:extra|more)\b/,
+    isCueRequired: true,
+  },
+  {
+    name: 'amount',
+    kind: 'lump_sum',
+    cue: /\b(?:owe|borrow\w*|off|balance(?: of| is)?) #|# (?:loan|mortgage|balance|debt|off)\b/,
+  },
+  {
+    name: 'payment',
+    kind: 'monthly',
+    cue: /\b(?:(?<!to )pay|paying|paid|payments?(?: of| is| are)|throw\w*) #|# payments?\b/,
+  },
+  { name: 'aprPct', kind: 'rate' },
+] as const satisfies readonly FigureSlot[];
+
+export function readDebtQuestion(request: CalculationRequest): DebtQuestion {
+  const { text, investor, assumeValue } = request;
+  const typed = assignFigures(request.questions, DEBT_SLOTS);
+  const profile =
+    PROFILES_BY_PATTERN.find(([pattern]) => pattern.test(text))?.[1] ?? GENERIC_PROFILE;
+  const isPrincipalUnknown =
+    typed.amount === undefined &&
+    typed.payment !== undefined &&
+    /\b(?:afford|borrow|how much (?:house|home|car))\b/.test(text);
+  const storedDebt =
+    investor && typed.amount === undefined && !isPrincipalUnknown
+      ? listOpenDebts(investor.situation).find(
+          ({ type }) => profile === GENERIC_PROFILE || type === profile.type,
+        )
+      : undefined;
+
+  const assumeAmount = (): number =>
+    storedDebt
+      ? assumeValue(
+          Number(storedDebt.balance),
+          `the ${formatAmount(Number(storedDebt.balance))} on your ${DEBT_PHRASES[storedDebt.type]}`,
+          'situation',
+        )
+      : assumeExampleAmount(request, profile.exampleAmount);
+  const price = isPrincipalUnknown ? 0 : (typed.amount ?? assumeAmount());
+  const downPayment = typed.downPayment ?? (price * (typed.downPaymentPct ?? 0)) / 100;
+  return {
+    profile,
+    principal: isPrincipalUnknown ? undefined : price - downPayment,
+    downPayment,
+    aprPct:
+      typed.aprPct ??
+      storedDebt?.apr_pct ??
+      assumeValue(profile.aprPct, `a rate of ${formatRate(profile.aprPct)}`),
+    payment: isPaymentSuperseded(request) ? undefined : typed.payment,
+    extraPayment: typed.extraPayment ?? 0,
+    years: findTypedYears(request),
+  };
+}
+
+/** "And to be done in 2 years?" asks for a new payment, so the earlier one no longer applies. */
+function isPaymentSuperseded({ questions }: CalculationRequest): boolean {
+  const paymentIndex = questions.findLastIndex(({ amounts }) => amounts.length > 0);
+  const durationIndex = questions.findLastIndex(({ durations }) => durations.length > 0);
+  return durationIndex > paymentIndex && assignFigures(questions, DEBT_SLOTS).amount !== undefined;
+}

@@ -1,0 +1,156 @@
+import type { CalculatorInputs } from '@keelson/core/api/calculators';
+import {
+  formatAmount,
+  formatMonthCount,
+  formatRate,
+  formatYears,
+} from '@keelson/core/calculators/calculatorFormatting';
+import {
+  calculateDebtPayoff,
+  calculateLoan,
+  calculateLoanPrincipal,
+  calculateMonthlyInterest,
+} from '@keelson/core/calculators/debt';
+import { formatCountWithNoun } from '@keelson/core/formatting/text';
+import { formatExactUsd } from '@keelson/core/planning/labels';
+
+import { createCalculatorCard } from '../lessonReferences';
+import { type Calculation, type CalculationRequest, validateInputs } from './calculation';
+import { type DebtQuestion, readDebtQuestion } from './debtInputs';
+import { createRateVariation } from './growthInputs';
+
+type Solution = Omit<Calculation, 'lessonSlug'>;
+
+const MINIMUM_PAYMENT = { principalFraction: 0.01, floor: 25 };
+const SUGGESTED_PAYOFF_YEARS = 3;
+
+/** Solves for whichever of the payment, the time and the principal was not typed. */
+export function solveDebt(request: CalculationRequest): Calculation {
+  const debt = readDebtQuestion(request);
+  return { ...selectSolution(debt, request), lessonSlug: debt.profile.lessonSlug };
+}
+
+function selectSolution(debt: DebtQuestion, request: CalculationRequest): Solution {
+  const { principal, aprPct, extraPayment, profile } = debt;
+  const payment = debt.payment ?? assumeMinimumPayment(debt, request);
+  const isTermNeeded = principal === undefined || payment === undefined;
+  const assumeYears = (): number =>
+    request.assumeValue(profile.years, `${formatYears(profile.years)} to repay`);
+  const inputs = validateInputs('loan_payment', {
+    amount: principal ?? 0,
+    apr_pct: aprPct,
+    monthly_amount: payment ?? 0,
+    years: debt.years ?? (isTermNeeded ? assumeYears() : profile.years),
+  });
+  if (principal === undefined) return solvePrincipal(inputs);
+  if (extraPayment > 0) {
+    const monthly_amount = payment ?? calculateLoan(inputs).monthlyPayment;
+    return solveExtraPayment({ ...inputs, monthly_amount }, extraPayment);
+  }
+  if (payment !== undefined) return solvePayoffTime(inputs);
+  const asksForInterest = /\b(?:much|monthly|the) interest\b|^interest\b/.test(request.text);
+  return solvePayment(inputs, debt, asksForInterest);
+}
+
+function assumeMinimumPayment(
+  { principal, aprPct, years }: DebtQuestion,
+  request: CalculationRequest,
+): number | undefined {
+  if (principal === undefined || years !== undefined || !/\bmin(?:imums?)?\b/.test(request.text))
+    return undefined;
+  const payment =
+    calculateMonthlyInterest(principal, aprPct) + principal * MINIMUM_PAYMENT.principalFraction;
+  return request.assumeValue(
+    Math.max(Math.ceil(payment), MINIMUM_PAYMENT.floor),
+    "that you keep paying today's minimum (interest plus 1% of the balance) even as the required one falls",
+  );
+}
+
+function solvePayment(
+  inputs: CalculatorInputs,
+  debt: DebtQuestion,
+  asksForInterest: boolean,
+): Solution {
+  const { amount, apr_pct, years } = inputs;
+  const { monthlyPayment, totalInterest } = calculateLoan(inputs);
+  const loan = `${formatAmount(amount)} at ${formatRate(apr_pct)}`;
+  const payment = `${formatExactUsd(monthlyPayment)} a month`;
+  const isMortgage = debt.profile.type === 'mortgage';
+  const common = {
+    card: createCalculatorCard('loan_payment', inputs),
+    variations: [
+      `What about ${formatYears(years > 1 ? Math.ceil(years / 2) : 2)}?`,
+      isMortgage ? 'What if I pay $200 extra a month?' : createRateVariation(apr_pct, -1),
+    ],
+  };
+  if (asksForInterest) {
+    return {
+      ...common,
+      answer: debt.years
+        ? `${loan} costs ${formatAmount(totalInterest)} in interest over ${formatYears(years)}.`
+        : `${loan} costs about ${formatAmount(calculateMonthlyInterest(amount, apr_pct))} a month in interest.`,
+      reason: `The charge shrinks as the balance does. Paying ${payment} clears it in ${formatYears(years)}, for ${formatAmount(amount + totalInterest)} in all.`,
+    };
+  }
+  const downPaymentNote =
+    debt.downPayment > 0 ? `That is after ${formatAmount(debt.downPayment)} down. ` : '';
+  const mortgageNote = isMortgage ? ' Property tax and insurance come on top.' : '';
+  return {
+    ...common,
+    answer: `${loan} takes ${payment} to repay in ${formatYears(years)}.`,
+    reason: `${downPaymentNote}You would pay ${formatAmount(amount + totalInterest)} in all, of which ${formatAmount(totalInterest)} is interest.${mortgageNote}`,
+  };
+}
+
+function solvePayoffTime(inputs: CalculatorInputs): Solution {
+  const { amount, apr_pct, monthly_amount } = inputs;
+  const payoff = calculateDebtPayoff(inputs);
+  const card = createCalculatorCard('debt_payoff', inputs);
+  const debt = `${formatAmount(amount)} at ${formatRate(apr_pct)}`;
+  const monthlyInterest = formatAmount(calculateMonthlyInterest(amount, apr_pct));
+  if (!payoff) {
+    const payment = formatAmount(
+      Math.ceil(calculateLoan({ ...inputs, years: SUGGESTED_PAYOFF_YEARS }).monthlyPayment),
+    );
+    return {
+      answer: `${formatAmount(monthly_amount)} a month would never clear ${debt}.`,
+      reason: `Interest alone is ${monthlyInterest} a month, so the payment makes no headway. Paying ${payment} a month would clear it in ${SUGGESTED_PAYOFF_YEARS} years. If that is out of reach, ask the lender about a lower rate or a hardship plan.`,
+      card,
+      variations: [`What if I pay ${payment} a month?`],
+    };
+  }
+  const firstPaymentNote =
+    apr_pct > 0
+      ? ` In the first month, ${monthlyInterest} of your payment goes to interest, so anything extra speeds things up.`
+      : '';
+  return {
+    answer: `${formatAmount(monthly_amount)} a month clears ${debt} in ${formatMonthCount(payoff.monthCount)}.`,
+    reason: `That is ${formatCountWithNoun(payoff.monthCount, 'payment')}, with ${formatAmount(payoff.totalInterest)} of interest in all.${firstPaymentNote}`,
+    card,
+    variations: ['What if I pay $100 extra a month?', createRateVariation(apr_pct, -5)],
+  };
+}
+
+function solveExtraPayment(inputs: CalculatorInputs, extraPayment: number): Solution {
+  const fasterInputs = { ...inputs, monthly_amount: inputs.monthly_amount + extraPayment };
+  const payoff = calculateDebtPayoff(inputs);
+  const fasterPayoff = calculateDebtPayoff(fasterInputs);
+  if (!payoff || !fasterPayoff) return solvePayoffTime(fasterInputs);
+  return {
+    answer: `An extra ${formatAmount(extraPayment)} a month saves ${formatAmount(payoff.totalInterest - fasterPayoff.totalInterest)} of interest and ${formatMonthCount(payoff.monthCount - fasterPayoff.monthCount)}.`,
+    reason: `Paying ${formatAmount(fasterInputs.monthly_amount)} instead of ${formatAmount(inputs.monthly_amount)} clears ${formatAmount(inputs.amount)} at ${formatRate(inputs.apr_pct)} in ${formatMonthCount(fasterPayoff.monthCount)}. Ask the lender to put the extra toward the balance.`,
+    card: createCalculatorCard('debt_payoff', fasterInputs),
+    variations: [`What if I pay ${formatAmount(extraPayment * 2)} extra a month?`],
+  };
+}
+
+function solvePrincipal(inputs: CalculatorInputs): Solution {
+  const amount = calculateLoanPrincipal(inputs);
+  return {
+    answer: `${formatAmount(inputs.monthly_amount)} a month repays a loan of ${formatAmount(amount)} at ${formatRate(inputs.apr_pct)} over ${formatYears(inputs.years)}.`,
+    reason:
+      'Add your down payment to get the price you could pay. Tax, insurance and upkeep come on top, so leave room for them.',
+    card: createCalculatorCard('loan_payment', { ...inputs, amount }),
+    variations: [createRateVariation(inputs.apr_pct, -1)],
+  };
+}

@@ -1,0 +1,104 @@
+import type { AmountBarsCard } from '@keelson/core/api/coach-cards/lessonCards';
+import { formatAmount, formatRate } from '@keelson/core/calculators/calculatorFormatting';
+import { MONTHS_PER_YEAR } from '@keelson/core/calculators/growth';
+import {
+  calculateRequiredBalance,
+  calculateYearlyIncome,
+} from '@keelson/core/calculators/withdrawal';
+import { formatQuantity } from '@keelson/core/formatting/numbers';
+
+import {
+  assumeInvestedAmount,
+  type Calculation,
+  type CalculationRequest,
+  InvalidInputError,
+} from './calculation';
+import { createRateVariation } from './growthInputs';
+import { assignFigures, type FigureSlot } from './typedFigures';
+
+const DIVIDEND_SLOTS = [
+  {
+    name: 'monthlyIncome',
+    kind: 'monthly',
+    cue: /\b(?:make|earn|get|generate|want|live on) #|# (?:\w+ )?(?:dividends|income)\b/,
+  },
+  { name: 'amount', kind: 'lump_sum' },
+  { name: 'yieldPct', kind: 'rate' },
+] as const satisfies readonly FigureSlot[];
+
+const DEFAULT_YIELD_PCT = 3;
+const QUARTERS_PER_YEAR = 4;
+const CAUTION = 'That is before tax, and companies can raise or cut their dividends.';
+
+export function solveDividendIncome(request: CalculationRequest): Calculation {
+  const perShareSolution = solvePerShareIncome(request);
+  if (perShareSolution) return perShareSolution;
+
+  const typed = assignFigures(request.questions, DIVIDEND_SLOTS);
+  const yieldPct =
+    typed.yieldPct ?? request.assumeValue(DEFAULT_YIELD_PCT, `a ${DEFAULT_YIELD_PCT}% yield`);
+  if (yieldPct <= 0) throw new InvalidInputError('Enter a yield above 0%');
+  const targetIncome =
+    typed.amount === undefined ? (typed.monthlyIncome ?? 0) * MONTHS_PER_YEAR : 0;
+  const amount =
+    targetIncome > 0
+      ? calculateRequiredBalance(targetIncome, yieldPct)
+      : (typed.amount ?? assumeInvestedAmount(request));
+  const yearlyIncome = calculateYearlyIncome(amount, yieldPct);
+  const investment = `${formatAmount(amount)} at a ${formatRate(yieldPct, 2)} yield`;
+  const income = `${formatAmount(yearlyIncome)} a year, or ${formatAmount(yearlyIncome / MONTHS_PER_YEAR)} a month`;
+  return {
+    answer:
+      targetIncome > 0
+        ? `You need ${investment} to receive ${income}.`
+        : `${investment} pays ${income}.`,
+    reason: `${CAUTION} Most US stocks and funds pay once a quarter, so the cash arrives in lumps.`,
+    card: createIncomeCard(yearlyIncome),
+    lessonSlug: 'dividend-yield',
+    variations: [createRateVariation(Math.floor(yieldPct), 1)],
+  };
+}
+
+function solvePerShareIncome({
+  questions,
+  text,
+  assumeValue,
+}: CalculationRequest): Calculation | null {
+  const shareCount = questions.flatMap(({ shareCounts }) => shareCounts).at(-1);
+  const dividend = questions.flatMap(({ amounts }) => amounts).at(-1);
+  if (shareCount === undefined || !dividend) return null;
+  const yieldPct = questions.flatMap(({ rates }) => rates).at(-1)?.valuePct;
+  const countPayments = (): number => {
+    if (text.includes('quarter')) return QUARTERS_PER_YEAR;
+    if (dividend.cadence === 'monthly') return MONTHS_PER_YEAR;
+    return dividend.cadence === 'yearly'
+      ? 1
+      : assumeValue(1, 'that the dividend you gave is for a whole year');
+  };
+  // Beside a yield, the typed amount is the share price.
+  const yearlyDividend =
+    yieldPct === undefined
+      ? dividend.value * countPayments()
+      : calculateYearlyIncome(dividend.value, yieldPct);
+  const yearlyIncome = shareCount * yearlyDividend;
+  return {
+    answer: `${formatQuantity(shareCount)} shares pay ${formatAmount(yearlyIncome)} a year.`,
+    reason: `Each share pays ${formatAmount(yearlyDividend)} a year. ${CAUTION}`,
+    card: createIncomeCard(yearlyIncome),
+    lessonSlug: 'dividends',
+    variations: [`What about ${formatQuantity(shareCount * 2)} shares?`],
+  };
+}
+
+function createIncomeCard(yearlyIncome: number): AmountBarsCard {
+  return {
+    type: 'amount_bars',
+    title: 'Dividend income',
+    headline: `${formatAmount(yearlyIncome)} a year`,
+    bars: [
+      { label: 'A month', amount: yearlyIncome / MONTHS_PER_YEAR },
+      { label: 'A quarter', amount: yearlyIncome / QUARTERS_PER_YEAR },
+      { label: 'A year', amount: yearlyIncome },
+    ],
+  };
+}

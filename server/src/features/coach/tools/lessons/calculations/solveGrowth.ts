@@ -1,0 +1,136 @@
+import { COMMON_DEFAULT_INPUTS } from '@keelson/core/calculators/calculatorCatalog';
+import {
+  describeCompounding,
+  formatAmount,
+  formatRate,
+  formatYears,
+} from '@keelson/core/calculators/calculatorFormatting';
+import { calculateGrowth } from '@keelson/core/calculators/growth';
+import { calculateInflation } from '@keelson/core/calculators/inflation';
+import {
+  calculateAnnualizedReturnPct,
+  calculateYearsToMultiply,
+} from '@keelson/core/calculators/returns';
+import { formatDecimal } from '@keelson/core/formatting/numbers';
+import { clamp } from 'es-toolkit';
+import { MAX_CALCULATOR_YEARS } from '@keelson/core/api/calculators';
+
+import { createCalculatorCard } from '../lessonReferences';
+import {
+  assumeInvestedAmount,
+  type Calculation,
+  type CalculationRequest,
+  EXAMPLE_AMOUNT,
+  findTypedYears,
+  validateInputs,
+} from './calculation';
+import {
+  assumeReturnPct,
+  CONTRIBUTION_SLOT,
+  createRateVariation,
+  describeContributions,
+  findCompoundsPerYear,
+  INFLATION_SLOT,
+  RETURN_SLOT,
+  STARTING_AMOUNT_SLOT,
+  TARGET_SLOT,
+} from './growthInputs';
+import { solveSavingsTarget } from './solveSavingsTarget';
+import { assignFigures } from './typedFigures';
+
+const GROWTH_SLOTS = [
+  { ...TARGET_SLOT, isCueRequired: true },
+  STARTING_AMOUNT_SLOT,
+  CONTRIBUTION_SLOT,
+  INFLATION_SLOT,
+  RETURN_SLOT,
+];
+
+const SAVINGS_PATTERN =
+  /\b(?<!compound )interest (?:on|will|would|do|does|from|earned)\b|\b(?:hysa|apy|cds?|savings account)\b/;
+const DEFAULT_INVESTING_YEARS = 20;
+
+export function solveGrowth(request: CalculationRequest): Calculation {
+  const { text, assumeValue } = request;
+  const typed = assignFigures(request.questions, GROWTH_SLOTS);
+  if (typed.targetAmount !== undefined) return solveSavingsTarget(request);
+
+  const isSavingsAccount = SAVINGS_PATTERN.test(text);
+  const defaultYears = isSavingsAccount ? 1 : DEFAULT_INVESTING_YEARS;
+  const inputs = validateInputs('compound_growth', {
+    amount: typed.amount ?? (typed.monthlyAmount ? 0 : assumeInvestedAmount(request)),
+    monthly_amount: typed.monthlyAmount ?? 0,
+    return_pct: typed.returnPct ?? assumeReturnPct(request),
+    years: findTypedYears(request) ?? assumeValue(defaultYears, formatYears(defaultYears)),
+    compounds_per_year: findCompoundsPerYear(request, Boolean(typed.monthlyAmount)),
+    inflation_pct: typed.inflationPct ?? COMMON_DEFAULT_INPUTS.inflation_pct,
+  });
+  const { endingValue, contributedAmount, growthAmount } = calculateGrowth(inputs);
+  const subject = `${describeContributions(inputs)} at ${formatRate(inputs.return_pct)}`;
+  const period = formatYears(inputs.years);
+  const compounding = describeCompounding(inputs.compounds_per_year);
+  const { purchasingPower } = calculateInflation({ ...inputs, amount: endingValue });
+  const inflationNote = /inflation|today'?s/.test(text)
+    ? ` After ${formatRate(inputs.inflation_pct)} inflation, that is ${formatAmount(purchasingPower)} in today's dollars.`
+    : '';
+  const common = {
+    card: createCalculatorCard('compound_growth', inputs),
+    lessonSlug: 'compound-interest',
+    variations: [
+      createRateVariation(inputs.return_pct, -2),
+      `What about ${Math.min(Math.floor(inputs.years / 10) * 10 + 10, 50)} years?`,
+    ],
+  };
+  if (isSavingsAccount) {
+    return {
+      ...common,
+      answer: `${subject} earns ${formatAmount(growthAmount)} in ${period}.`,
+      reason: `You would end with ${formatAmount(endingValue)}, ${compounding} and before tax.${inflationNote} Savings rates can change at any time unless you lock one in.`,
+    };
+  }
+  return {
+    ...common,
+    answer: `${subject} becomes ${formatAmount(endingValue)} in ${period}.${inflationNote}`,
+    reason:
+      `You put in ${formatAmount(contributedAmount)} and ${growthAmount < 0 ? 'losses take' : 'growth adds'} ${formatAmount(Math.abs(growthAmount))}, ${compounding}. ` +
+      'Real returns vary from year to year, and this is before tax.',
+  };
+}
+
+export function solveDoublingTime(request: CalculationRequest): Calculation {
+  const typed = assignFigures(request.questions, GROWTH_SLOTS);
+  const [multiple, verb] = /\btriple|\b3x/.test(request.text) ? [3, 'triple'] : [2, 'double'];
+  const typedYears = typed.returnPct === undefined ? findTypedYears(request) : undefined;
+  const returnPct = typedYears
+    ? calculateAnnualizedReturnPct(1, multiple, typedYears)
+    : (typed.returnPct ?? assumeReturnPct(request));
+  const years = calculateYearsToMultiply(multiple, returnPct);
+  const inputs = validateInputs('compound_growth', {
+    amount: typed.amount ?? EXAMPLE_AMOUNT,
+    monthly_amount: 0,
+    return_pct: returnPct,
+    years: clamp(Math.round(years ?? DEFAULT_INVESTING_YEARS), 1, MAX_CALCULATOR_YEARS),
+    compounds_per_year: 1,
+  });
+  const rate = formatRate(returnPct, typedYears ? 1 : 3);
+  const common = {
+    card: createCalculatorCard('compound_growth', inputs),
+    lessonSlug: 'compound-interest',
+    variations: [createRateVariation(Math.max(Math.round(returnPct), 0), 3)],
+  };
+  if (years === null) {
+    return {
+      ...common,
+      answer: `At ${rate}, your money would never ${verb}.`,
+      reason: 'It takes a return above 0% for growth to build on itself.',
+    };
+  }
+  const shortcut = ` As a shortcut, 72 divided by the yearly rate gives the years to double.`;
+  return {
+    ...common,
+    answer: typedYears
+      ? `You need about ${rate} a year to ${verb} your money in ${formatYears(typedYears)}.`
+      : `At ${rate} a year, money takes about ${formatDecimal(years, 1)} years to ${verb}.`,
+    reason: `That turns ${formatAmount(inputs.amount)} into ${formatAmount(inputs.amount * multiple)} with nothing added.${shortcut}`,
+  };
+}

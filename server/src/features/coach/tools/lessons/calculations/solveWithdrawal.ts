@@ -1,0 +1,100 @@
+import type { CalculatorInputs } from '@keelson/core/api/calculators';
+import { resolveCalculatorInputs } from '@keelson/core/calculators/calculatorCatalog';
+import { formatAmount, formatRate } from '@keelson/core/calculators/calculatorFormatting';
+import { MONTHS_PER_YEAR } from '@keelson/core/calculators/growth';
+import {
+  calculateRequiredBalance,
+  calculateWithdrawal,
+} from '@keelson/core/calculators/withdrawal';
+import { formatCountWithNoun } from '@keelson/core/formatting/text';
+import { WITHDRAWAL_RATE_PCT } from '@keelson/core/planning/thresholds';
+
+import { createCalculatorCard } from '../lessonReferences';
+import {
+  assumeInvestedAmount,
+  type Calculation,
+  type CalculationRequest,
+  validateInputs,
+} from './calculation';
+import { createRateVariation } from './growthInputs';
+import { assignFigures, type FigureSlot } from './typedFigures';
+
+const WITHDRAWAL_SLOTS = [
+  {
+    name: 'monthlyIncome',
+    kind: 'monthly',
+    cue: /\b(?:spend\w*|withdraw\w*|tak(?:e|ing)(?: out)?|draw\w*|live on|(?:income|expenses)(?: of| are| is)?) #|# (?:\w+ )?(?:income|expenses|spending)/,
+  },
+  { name: 'amount', kind: 'lump_sum' },
+  {
+    name: 'returnPct',
+    kind: 'rate',
+    cue: /# (?:\w+ )?(?:returns?|growth|interest)|\b(?:earn\w*|grow\w*|return\w*)(?: at| of)? #/,
+    isCueRequired: true,
+  },
+  { name: 'withdrawalPct', kind: 'rate' },
+] as const satisfies readonly FigureSlot[];
+
+const DEFAULT_INPUTS = resolveCalculatorInputs('safe_withdrawal');
+const HISTORY_NOTE = `In US history, ${WITHDRAWAL_RATE_PCT.standardRetirement}% a year from a 60% stock mix lasted 30 years in 65 of 69 periods, and 5% in only 50, so it is a guide and no guarantee.`;
+
+/** Solves for whichever of the income, the savings and the duration was not typed. */
+export function solveWithdrawal(request: CalculationRequest): Calculation {
+  const typed = assignFigures(request.questions, WITHDRAWAL_SLOTS);
+  const yearlyIncome = (typed.monthlyIncome ?? 0) * MONTHS_PER_YEAR;
+  if (typed.amount && yearlyIncome > 0) {
+    const { return_pct } = DEFAULT_INPUTS;
+    return solveDuration(
+      validateInputs('safe_withdrawal', {
+        amount: typed.amount,
+        withdrawal_pct: (yearlyIncome * 100) / typed.amount,
+        return_pct:
+          typed.returnPct ??
+          request.assumeValue(
+            return_pct,
+            `a steady ${formatRate(return_pct)} return after inflation`,
+          ),
+      }),
+    );
+  }
+
+  const { withdrawal_pct } = DEFAULT_INPUTS;
+  const ratePct =
+    typed.withdrawalPct ??
+    request.assumeValue(withdrawal_pct, `the ${formatRate(withdrawal_pct)} rule`);
+  const inputs = validateInputs('safe_withdrawal', {
+    withdrawal_pct: ratePct,
+    amount:
+      yearlyIncome > 0 && ratePct > 0
+        ? calculateRequiredBalance(yearlyIncome, ratePct)
+        : (typed.amount ?? assumeInvestedAmount(request, DEFAULT_INPUTS.amount)),
+    return_pct: typed.returnPct ?? DEFAULT_INPUTS.return_pct,
+  });
+  const withdrawal = calculateWithdrawal(inputs);
+  const income = `${formatAmount(withdrawal.yearlyIncome)} a year`;
+  return {
+    answer:
+      yearlyIncome > 0
+        ? `You need ${formatAmount(inputs.amount)} to draw ${income} at ${formatRate(ratePct)}.`
+        : `${formatAmount(inputs.amount)} pays ${income} at ${formatRate(ratePct)}.`,
+    reason: `That is ${formatAmount(withdrawal.monthlyIncome)} a month before tax, raised each year with inflation. ${HISTORY_NOTE}`,
+    card: createCalculatorCard('safe_withdrawal', inputs),
+    lessonSlug: 'safe-withdrawal-rate',
+    variations: [createRateVariation(ratePct, -0.5)],
+  };
+}
+
+function solveDuration(inputs: CalculatorInputs): Calculation {
+  const { yearlyIncome, fundedYearCount } = calculateWithdrawal(inputs);
+  const duration =
+    fundedYearCount === null
+      ? 'would not run out'
+      : `lasts about ${formatCountWithNoun(fundedYearCount, 'year')}`;
+  return {
+    answer: `Drawing ${formatAmount(yearlyIncome)} a year, ${formatAmount(inputs.amount)} ${duration} at a steady ${formatRate(inputs.return_pct)} return.`,
+    reason: `That is a withdrawal rate of ${formatRate(inputs.withdrawal_pct, 1)}. ${HISTORY_NOTE}`,
+    card: createCalculatorCard('safe_withdrawal', inputs),
+    lessonSlug: 'safe-withdrawal-rate',
+    variations: [`What if I spend ${formatAmount(yearlyIncome * 0.8)} a year?`],
+  };
+}
