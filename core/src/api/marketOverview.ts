@@ -58,7 +58,8 @@ export const marketOverviewSchema = z.object({
   gainers: z.array(moverSchema),
   losers: z.array(moverSchema),
   yields: treasuryYieldsSchema.nullable(),
-  inflation: inflationReadingSchema.nullable(),
+  /** Up to 13 months, oldest first. */
+  inflation: z.array(inflationReadingSchema),
   /** Both describe the S&P 500. */
   distance_from_high: distanceFromHighSchema.nullable(),
   move_size: moveSizeSchema.nullable(),

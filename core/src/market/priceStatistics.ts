@@ -1,5 +1,6 @@
 import { median, quantile } from 'simple-statistics';
 
+import type { ReturnDistribution } from '../api/coach-cards/marketCards';
 import type { Instrument, Quote } from '../api/market';
 import type { DistanceFromHigh, MoveSize } from '../api/marketOverview';
 import type { TickerStatistics } from '../api/ticker';
@@ -13,17 +14,6 @@ import { calculateTrailingYieldPct, type Dividend, sumTrailingDividends } from '
 import { getRangePeriod, measurePerformance, measureRisk } from './performance';
 import type { PriceHistory } from './priceHistory';
 import { calculateChangePct } from './quotes';
-
-/** Total returns over every past span of one length, in percent. */
-export type ReturnDistribution = {
-  min_pct: number;
-  percentile10_pct: number;
-  median_pct: number;
-  percentile90_pct: number;
-  max_pct: number;
-  /** The share of spans that ended with a gain. */
-  gain_frequency_pct: number;
-};
 
 type TickerData = {
   instrument: Instrument;

@@ -1,9 +1,1 @@
-// SCAFFOLD(market)
-import type { ReactElement } from 'react';
-
-import { PageHeader } from '@/components/PageHeader';
-import { Screen } from '@/components/Screen';
-
-export default function ResearchTab(): ReactElement {
-  return <Screen header={<PageHeader title="Research" />}>{null}</Screen>;
-}
+export { ResearchScreen as default } from '@/features/market/screens/ResearchScreen';

@@ -102,7 +102,7 @@ export function createOverviewReader(readers: Readers): OverviewReader {
         sectors: { '1D': day, '1W': week, '1M': month },
         ...movers,
         yields,
-        inflation: inflation.at(-1) ?? null,
+        inflation: [...inflation],
         distance_from_high: quote && history ? measureDistanceFromHigh(history, quote) : null,
         move_size: quote && history ? measureMoveSize(history, quote.change_pct) : null,
       };

@@ -1,0 +1,1 @@
+export { WatchedTickersScreen as default } from '@/features/market/screens/WatchedTickersScreen';

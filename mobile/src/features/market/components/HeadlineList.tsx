@@ -1,0 +1,41 @@
+import type { Headline } from '@keelson/core/api/market';
+import { formatInstant } from '@keelson/core/formatting/dates';
+import { MILLISECONDS_PER_DAY } from '@keelson/core/math/calendarDate';
+import { openBrowserAsync } from 'expo-web-browser';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { Icon } from '@/components/Icon';
+import { ListRow } from '@/components/ListRow';
+import { showErrorToast } from '@/components/toast';
+
+type HeadlineListProps = { headlines: readonly Headline[] };
+
+const RECENT_PERIOD_MS = 30 * MILLISECONDS_PER_DAY;
+
+export function HeadlineList({ headlines }: HeadlineListProps): ReactElement {
+  return (
+    <View>
+      {headlines.map(({ id, title, publisher, published_at, url }, index) => (
+        <ListRow
+          key={id}
+          title={title}
+          subtitle={`${publisher} · ${formatPublicationTime(published_at)}`}
+          maxLineCount={3}
+          valueDetail={url === null ? undefined : <Icon name="externalLink" size={16} />}
+          hasDivider={index > 0}
+          onPress={url === null ? undefined : () => openArticle(url)}
+        />
+      ))}
+    </View>
+  );
+}
+
+function formatPublicationTime(publishedAt: string): string {
+  const isRecent = Date.now() - Date.parse(publishedAt) < RECENT_PERIOD_MS;
+  return formatInstant(publishedAt, isRecent ? 'monthDayTime' : 'monthDayYear');
+}
+
+function openArticle(url: string): void {
+  openBrowserAsync(url).catch(() => showErrorToast("Couldn't open the article"));
+}

@@ -1,0 +1,42 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+
+import { Column } from '@/components/Flex';
+import { QueryView } from '@/components/QueryView';
+import { SectionHeading } from '@/components/SectionHeading';
+import { Skeleton } from '@/components/Skeleton';
+import { radii } from '@/theme/tokens';
+
+import { useMarketOverview } from '../hooks/useMarketOverview';
+import { FreshnessBadge } from './FreshnessBadge';
+import { MoversSection } from './MoversSection';
+import { SectorsCard } from './SectorsCard';
+
+/** The heat map and the movers, on Research. */
+export function MarketDigest(): ReactElement {
+  const overviewQuery = useMarketOverview();
+  const { data: overview, isError } = overviewQuery;
+  return (
+    <Column>
+      <SectionHeading
+        title="Markets"
+        trailing={
+          overview && <FreshnessBadge freshness={overview.freshness} hasRefreshFailed={isError} />
+        }
+        action={{ label: 'See all', onPress: () => router.push('/markets') }}
+      />
+      <QueryView
+        query={overviewQuery}
+        skeleton={<Skeleton height={300} radius={radii.card} />}
+        isCompact
+      >
+        {({ sectors, gainers, losers }) => (
+          <>
+            <SectorsCard sectors={sectors} />
+            <MoversSection movers={{ gainers, losers }} />
+          </>
+        )}
+      </QueryView>
+    </Column>
+  );
+}

@@ -1,0 +1,28 @@
+import type { MarketStatus, PriceFreshness } from '@keelson/core/api/market';
+import { formatInstant } from '@keelson/core/formatting/dates';
+
+import type { Tone } from '@/theme/tones';
+
+export type FreshnessLabel = { label: string; tone: Tone };
+
+/** The time for an instant from today, and otherwise the date. */
+export function formatRecentInstant(instant: string, now = new Date()): string {
+  const isToday = formatInstant(instant, 'monthDayYear') === formatInstant(now, 'monthDayYear');
+  return formatInstant(instant, isToday ? 'time' : 'monthDay');
+}
+
+/** `isCurrent` is false when the phone could not refresh the prices. */
+export function getFreshnessLabel(
+  freshness: PriceFreshness | null,
+  status: MarketStatus | undefined,
+  isCurrent: boolean,
+): FreshnessLabel | null {
+  if (!status || !isCurrent || freshness?.is_stale) {
+    return freshness && { label: `As of ${formatRecentInstant(freshness.as_of)}`, tone: 'neutral' };
+  }
+  if (status.is_sample_data) return { label: 'Sample data', tone: 'warning' };
+  if (freshness?.feed === 'end_of_day') return { label: 'End-of-day prices', tone: 'neutral' };
+  if (!status.is_open) return { label: 'Closed', tone: 'neutral' };
+  if (freshness?.feed === 'delayed') return { label: 'Delayed 15 min', tone: 'warning' };
+  return { label: 'Market open', tone: 'gain' };
+}

@@ -1,0 +1,79 @@
+import { MAX_SEARCH_LENGTH } from '@keelson/core/api/market';
+import { type ReactElement, useRef, useState } from 'react';
+import { Keyboard, type ScrollView, type TextInput } from 'react-native';
+
+import { SearchField } from '@/components/fields/SearchField';
+import { CoachButton, SettingsButton } from '@/components/HeaderButtons';
+import { PageHeader } from '@/components/PageHeader';
+import { Screen } from '@/components/Screen';
+
+import { MarketDigest } from '../components/MarketDigest';
+import { RecentSymbols } from '../components/RecentSymbols';
+import { SearchMatches } from '../components/SearchMatches';
+import { WatchlistPreview } from '../components/WatchlistPreview';
+import { refetchActiveQueries } from '../hooks/marketQueries';
+import { useInstrumentSearch } from '../hooks/useInstrumentSearch';
+import { useRecentSearches } from '../hooks/useRecentSearches';
+import { openTicker } from '../openTicker';
+
+export function ResearchScreen(): ReactElement {
+  const [searchText, setSearchText] = useState('');
+  const searchQuery = useInstrumentSearch(searchText);
+  const { recentSymbols, addRecentSymbol, clearRecentSymbols } = useRecentSearches();
+  const inputRef = useRef<TextInput>(null);
+  const scrollRef = useRef<ScrollView>(null);
+
+  function changeSearchText(text: string): void {
+    setSearchText(text);
+    scrollRef.current?.scrollTo({ y: 0, animated: false });
+  }
+
+  function selectSymbol(symbol: string): void {
+    Keyboard.dismiss();
+    addRecentSymbol(symbol);
+    openTicker(symbol);
+  }
+
+  const header = (
+    <PageHeader
+      title="Research"
+      subtitle="Stocks and ETFs"
+      actions={
+        <>
+          <CoachButton />
+          <SettingsButton />
+        </>
+      }
+    >
+      <SearchField
+        ref={inputRef}
+        placeholder="Search name or ticker"
+        maxLength={MAX_SEARCH_LENGTH}
+        value={searchText}
+        onChangeText={changeSearchText}
+      />
+    </PageHeader>
+  );
+
+  return (
+    <Screen header={header} scrollRef={scrollRef} onRefresh={refetchActiveQueries}>
+      {searchText.trim() === '' ? (
+        <>
+          <RecentSymbols
+            symbols={recentSymbols}
+            onSelect={selectSymbol}
+            onClear={clearRecentSymbols}
+          />
+          <WatchlistPreview onSearch={() => inputRef.current?.focus()} />
+          <MarketDigest />
+        </>
+      ) : (
+        <SearchMatches
+          query={searchQuery}
+          onSelect={selectSymbol}
+          onClear={() => changeSearchText('')}
+        />
+      )}
+    </Screen>
+  );
+}
