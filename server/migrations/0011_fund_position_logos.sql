@@ -1,0 +1,1 @@
+ALTER TABLE "fund_positions" ADD COLUMN "logo_url" text;
