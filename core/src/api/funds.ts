@@ -25,6 +25,7 @@ export const fundPositionSchema = z.object({
   name: z.string(),
   cusip: z.string(),
   symbol: z.string().nullable(),
+  logo_url: z.string().nullable(),
   /** At the end of the period; 0 when sold, as are `shares` and `weight_pct`. */
   value_usd: z.number(),
   shares: z.number(),
@@ -97,6 +98,7 @@ export type FundHolder = z.infer<typeof fundHolderSchema>;
 export const symbolActivitySchema = z.object({
   symbol: z.string(),
   name: z.string(),
+  logo_url: z.string().nullable(),
   holder_count: z.number(),
   /** Funds whose position is `new` or `added`. */
   buyer_count: z.number(),

@@ -22,7 +22,7 @@ export function formatQuarter(period: string): string {
 
 /** `22%`, `4.5%`, `<0.1%`: a proportion that is neither none nor all never rounds to either. */
 export function formatProportion(valuePct: number): string {
-  if (valuePct < 0.05) return '<0.1%';
+  if (valuePct > 0 && valuePct < 0.05) return '<0.1%';
   if (valuePct > 99 && valuePct < 100) return '>99%';
   return formatPct(valuePct, valuePct < 9.95 ? 1 : 0);
 }

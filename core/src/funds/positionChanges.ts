@@ -5,7 +5,8 @@ const SPLIT_RATIO_TOLERANCE = 0.001;
 /** How far a position's value may move in a quarter for its new share count to pass as a split. */
 const MAX_VALUE_CHANGE_IN_SPLIT = 0.3;
 
-export type IdentifiedHolding = ReportedHolding & Pick<FundPosition, 'symbol' | 'name'>;
+export type IdentifiedHolding = ReportedHolding &
+  Pick<FundPosition, 'symbol' | 'name' | 'logo_url'>;
 
 /** New shares per old share between the two quarter ends, for each symbol with split data. */
 export type SplitRatios = ReadonlyMap<string, number>;

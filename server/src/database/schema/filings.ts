@@ -107,6 +107,7 @@ export const fundPositions = pgTable(
     name: text().notNull(),
     cusip: text().notNull(),
     symbol: text(),
+    logo_url: text(),
     value_usd: numeric({ mode: 'number' }).notNull(),
     shares: numeric({ mode: 'number' }).notNull(),
     weight_pct: doublePrecision().notNull(),

@@ -9,10 +9,12 @@ import { compact, uniq } from 'es-toolkit';
 import type { MarketReader } from '../market/marketReader';
 import type { PeriodHoldings } from './periodImport';
 
+type InstrumentDisplay = Pick<FundPosition, 'name' | 'logo_url'>;
+
 /** What the market data says about a fund's CUSIPs. A failed lookup leaves its key out. */
 export type SecurityLookup = {
   symbolsByCusip: ReadonlyMap<string, string | null>;
-  namesBySymbol: ReadonlyMap<string, string>;
+  displaysBySymbol: ReadonlyMap<string, InstrumentDisplay>;
   splitsBySymbol: ReadonlyMap<string, readonly Split[]>;
 };
 
@@ -23,18 +25,18 @@ export async function lookUpSecurities(
   market: MarketReader | null,
 ): Promise<SecurityLookup> {
   const symbolsByCusip = new Map(await market?.findSymbolsByCusip(cusips));
-  const namesBySymbol = new Map<string, string>();
-  for (const { cusip, symbol, name } of knownPositions) {
+  const displaysBySymbol = new Map<string, InstrumentDisplay>();
+  for (const { cusip, symbol, name, logo_url } of knownPositions) {
     if (!symbolsByCusip.has(cusip)) symbolsByCusip.set(cusip, symbol);
-    if (symbol !== null) namesBySymbol.set(symbol, name);
+    if (symbol !== null) displaysBySymbol.set(symbol, { name, logo_url });
   }
   const symbols = uniq(compact([...symbolsByCusip.values()]));
-  for (const { symbol, short_name } of (await market?.listActiveInstruments()) ?? []) {
-    namesBySymbol.set(symbol, short_name);
+  for (const { symbol, short_name, logo_url } of (await market?.listActiveInstruments()) ?? []) {
+    displaysBySymbol.set(symbol, { name: short_name, logo_url });
   }
   return {
     symbolsByCusip,
-    namesBySymbol,
+    displaysBySymbol,
     splitsBySymbol: new Map(await market?.getSplits(symbols)),
   };
 }
@@ -73,7 +75,8 @@ function identifyHoldings(
 ): IdentifiedHolding[] {
   return holdings.map(({ issuer, cusip, value_usd, shares }) => {
     const symbol = lookup.symbolsByCusip.get(cusip) ?? null;
-    const name = (symbol && lookup.namesBySymbol.get(symbol)) ?? formatIssuerName(issuer);
-    return { issuer, cusip, value_usd, shares, symbol, name };
+    const display = symbol === null ? undefined : lookup.displaysBySymbol.get(symbol);
+    const { name = formatIssuerName(issuer), logo_url = null } = display ?? {};
+    return { issuer, cusip, value_usd, shares, symbol, name, logo_url };
   });
 }

@@ -4,7 +4,18 @@ import {
   POSITIONS_PAGE_SIZE,
   type SymbolActivity,
 } from '@keelson/core/api/funds';
-import { and, desc, eq, getTableColumns, gt, inArray, isNotNull, type SQL, sql } from 'drizzle-orm';
+import {
+  and,
+  desc,
+  eq,
+  getTableColumns,
+  gt,
+  inArray,
+  isNotNull,
+  min,
+  type SQL,
+  sql,
+} from 'drizzle-orm';
 
 import type { Executor } from '../../database/database';
 import { fundPositions, fundReports, funds } from '../../database/schema/filings';
@@ -111,6 +122,7 @@ export function listSymbolActivity(
     .select({
       symbol: sql<string>`${symbol}`,
       name: sql<string>`min(${name})`,
+      logo_url: min(fundPositions.logo_url),
       holder_count: countFunds(gt(shares, 0)),
       buyer_count: countFunds(inArray(change, ['new', 'added'])),
       seller_count: countFunds(inArray(change, ['reduced', 'sold'])),

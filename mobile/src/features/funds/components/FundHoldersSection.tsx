@@ -1,6 +1,75 @@
-// SCAFFOLD(filings)
-import type { ReactElement } from 'react';
+import type { FundHolders } from '@keelson/core/api/funds';
+import { FILING_LAG_NOTE } from '@keelson/core/funds/labels';
+import { listHoldersByRanking } from '@keelson/core/funds/rankings';
+import { type ReactElement, useState } from 'react';
+import { View } from 'react-native';
 
-export function FundHoldersSection(_props: { symbol: string }): ReactElement | null {
-  return null;
+import { Badge } from '@/components/Badge';
+import { Button } from '@/components/Button';
+import { Column } from '@/components/Flex';
+import { LabeledValue, TileGrid } from '@/components/LabeledValue';
+import { Footnote } from '@/components/Notice';
+import { QueryView } from '@/components/QueryView';
+import { SectionHeading } from '@/components/SectionHeading';
+import { SkeletonRows } from '@/components/Skeleton';
+
+import { useFundHolders } from '../hooks/fundQueries';
+import { HolderRow } from './HolderRow';
+
+type FundHoldersSectionProps = { symbol: string };
+
+const COLLAPSED_ROW_COUNT = 4;
+
+/** Draws nothing for a symbol that no tracked fund holds or sold. */
+export function FundHoldersSection({ symbol }: FundHoldersSectionProps): ReactElement {
+  const holdersQuery = useFundHolders(symbol);
+  return (
+    <QueryView query={holdersQuery} skeleton={<SkeletonRows rowCount={3} />} isCompact>
+      {(fundHolders) => fundHolders.holders.length > 0 && <HolderList {...fundHolders} />}
+    </QueryView>
+  );
+}
+
+function HolderList({ holders, fund_count, is_sample }: FundHolders): ReactElement {
+  const [isExpanded, setIsExpanded] = useState(false);
+  const visibleHolders = isExpanded ? holders : holders.slice(0, COLLAPSED_ROW_COUNT);
+  return (
+    <Column>
+      <SectionHeading
+        title="Superinvestors"
+        trailing={is_sample && <Badge label="Sample data" />}
+      />
+      <TileGrid>
+        <LabeledValue
+          label="Hold it"
+          value={`${listHoldersByRanking(holders, 'most_held').length} of ${fund_count}`}
+        />
+        <LabeledValue
+          label="Buyers"
+          value={String(listHoldersByRanking(holders, 'most_bought').length)}
+        />
+        <LabeledValue
+          label="Sellers"
+          value={String(listHoldersByRanking(holders, 'most_sold').length)}
+        />
+      </TileGrid>
+      <View>
+        {visibleHolders.map((holder, index) => (
+          <HolderRow
+            key={holder.fund.id + holder.position.cusip}
+            holder={holder}
+            hasDivider={index > 0}
+          />
+        ))}
+        {holders.length > COLLAPSED_ROW_COUNT && (
+          <Button
+            variant="text"
+            label={isExpanded ? 'Show fewer' : `Show ${holders.length - COLLAPSED_ROW_COUNT} more`}
+            onPress={() => setIsExpanded(!isExpanded)}
+          />
+        )}
+      </View>
+      <Footnote icon="clock">{FILING_LAG_NOTE}</Footnote>
+    </Column>
+  );
 }

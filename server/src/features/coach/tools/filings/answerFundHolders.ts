@@ -1,6 +1,7 @@
-import type { FundHolder, PositionChange } from '@keelson/core/api/funds';
+import type { FundHolder } from '@keelson/core/api/funds';
 import { escapeMarkdown } from '@keelson/core/formatting/markdown';
 import { formatAbbreviatedUsd, formatPct } from '@keelson/core/formatting/numbers';
+import { listHoldersByRanking, RANKINGS } from '@keelson/core/funds/rankings';
 import { compact } from 'es-toolkit';
 
 import type { Topic } from '../../understanding/topics';
@@ -11,6 +12,7 @@ import {
   joinNames,
   listPositionFigures,
   MAX_CARD_ROW_COUNT,
+  TOPIC_RANKINGS,
   TREND_FOLLOW_UPS,
 } from './fundWording';
 
@@ -21,7 +23,8 @@ export async function answerFundHolders(
 ): Promise<ToolResult> {
   const { holders, ...coverage } = await funds.getFundHolders(symbol);
   const name = holders[0]?.position.name ?? symbol;
-  const { verb, matches } = selectHolders(holders, topic);
+  const { verb } = RANKINGS[TOPIC_RANKINGS[topic]];
+  const matches = listHoldersByRanking(holders, TOPIC_RANKINGS[topic]);
   const count = `${matches.length || 'None'} of the ${coverage.fund_count} funds we track`;
   const examples =
     matches.length > 0 ? `, led by ${joinNames(matches.map(({ fund }) => fund))}` : '';
@@ -38,31 +41,12 @@ export async function answerFundHolders(
   };
 }
 
-function selectHolders(
-  holders: FundHolder[],
-  topic: Topic<'fund_activity'>,
-): { verb: string; matches: FundHolder[] } {
-  if (topic === 'purchases')
-    return { verb: 'bought', matches: listTraders(holders, ['new', 'added']) };
-  if (topic === 'sales')
-    return { verb: 'sold', matches: listTraders(holders, ['reduced', 'sold']) };
-  return { verb: 'held', matches: holders.filter(({ position }) => position.shares > 0) };
-}
-
-/** Largest trade first. */
-function listTraders(holders: FundHolder[], changes: PositionChange[]): FundHolder[] {
-  const getTradeSize = ({ position }: FundHolder): number => Math.abs(position.traded_value_usd);
-  return holders
-    .filter(({ position }) => position.change !== null && changes.includes(position.change))
-    .sort((first, second) => getTradeSize(second) - getTradeSize(first));
-}
-
 function describeHolders(holders: FundHolder[]): string {
   const [largest] = holders;
   if (!largest)
     return 'That is no mark against it: we follow a short list of well-known investors, and most own only a few dozen companies.';
-  const buyerCount = listTraders(holders, ['new', 'added']).length;
-  const sellerCount = listTraders(holders, ['reduced', 'sold']).length;
+  const buyerCount = listHoldersByRanking(holders, 'most_bought').length;
+  const sellerCount = listHoldersByRanking(holders, 'most_sold').length;
   const { shares, value_usd, weight_pct } = largest.position;
   return compact([
     shares > 0 &&

@@ -5,30 +5,16 @@ import { rankActivity, type Ranking, RANKINGS } from '@keelson/core/funds/rankin
 import { compact } from 'es-toolkit';
 
 import type { RoutedQuestion } from '../../understanding/question';
-import type { Topic } from '../../understanding/topics';
 import type { ToolContext, ToolResult } from '../tool';
 import {
   createCoverageSource,
   FILING_CAVEAT,
   joinNames,
   MAX_CARD_ROW_COUNT,
+  TOPIC_RANKINGS,
   TREND_FOLLOW_UPS,
 } from './fundWording';
 import { isAboutOwnHoldings, requestPortfolioAccess } from './questionScope';
-
-const TOPIC_RANKINGS: Record<Topic<'fund_activity'>, Ranking> = {
-  moves: 'most_bought',
-  purchases: 'most_bought',
-  sales: 'most_sold',
-  holdings: 'most_held',
-  holders: 'most_held',
-};
-
-const RANKING_VERBS: Record<Ranking, string> = {
-  most_held: 'held',
-  most_bought: 'bought',
-  most_sold: 'sold',
-};
 
 /** Ranks all symbols, or the user's own, by the number of tracked funds. */
 export async function answerFundTrends(
@@ -44,14 +30,14 @@ export async function answerFundTrends(
   const ownActivity = compact(
     investor?.portfolio.holdings.map(({ symbol }) => activityBySymbol.get(symbol)) ?? [],
   );
-  const ranking = TOPIC_RANKINGS[question.topic];
+  const ranking = question.topic === 'moves' ? 'most_bought' : TOPIC_RANKINGS[question.topic];
   const ranked = rankActivity(isPersonal ? ownActivity : [...activityBySymbol.values()], ranking);
   const entries = ranked.slice(0, MAX_CARD_ROW_COUNT);
   const [leader] = entries;
   const details = compact([
     `That counts the latest filings of ${coverage.fund_count} well-known investors, up to ${formatQuarter(coverage.period)}.`,
     leader &&
-      `${joinNames([leader])} was ${RANKING_VERBS[ranking]} by ${leader[RANKINGS[ranking].countField]} of them.`,
+      `${joinNames([leader])} was ${RANKINGS[ranking].verb} by ${leader[RANKINGS[ranking].countField]} of them.`,
   ]);
   return {
     text: `**${describeRanking(ranked, ranking, isPersonal)}** ${details.join(' ')}\n\n${FILING_CAVEAT}`,
@@ -63,7 +49,7 @@ export async function answerFundTrends(
 }
 
 function describeRanking(ranked: SymbolActivity[], ranking: Ranking, isPersonal: boolean): string {
-  const action = `The funds we track ${RANKING_VERBS[ranking]}`;
+  const action = `The funds we track ${RANKINGS[ranking].verb}`;
   if (ranked.length === 0)
     return `${action} ${isPersonal ? 'none of your holdings' : 'no stock that I can name'}.`;
   return isPersonal

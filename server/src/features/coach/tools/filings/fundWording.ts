@@ -2,13 +2,23 @@ import type { FilingCoverage, FundPosition } from '@keelson/core/api/funds';
 import { escapeMarkdown } from '@keelson/core/formatting/markdown';
 import { formatProportion } from '@keelson/core/funds/labels';
 import { joinList } from '@keelson/core/formatting/text';
+import type { Ranking } from '@keelson/core/funds/rankings';
 import { uniq } from 'es-toolkit';
 
 import type { SuggestedQuestion } from '../../understanding/question';
+import type { Topic } from '../../understanding/topics';
 import type { Figure, Source } from '../tool';
 
 export const MAX_CARD_ROW_COUNT = 5;
 const MAX_NAME_COUNT = 3;
+
+export const TOPIC_RANKINGS: Record<Topic<'fund_activity'>, Ranking> = {
+  moves: 'most_held',
+  purchases: 'most_bought',
+  sales: 'most_sold',
+  holdings: 'most_held',
+  holders: 'most_held',
+};
 
 export const FILING_CAVEAT =
   'Filings arrive up to 45 days after the quarter and give no reasons, so use them for ideas, and not as trades to copy.';

@@ -1,0 +1,1 @@
+export { FundScreen as default } from '@/features/funds/screens/FundScreen';

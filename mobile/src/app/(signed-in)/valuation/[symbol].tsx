@@ -1,0 +1,1 @@
+export { ValuationScreen as default } from '@/features/valuation/screens/ValuationScreen';

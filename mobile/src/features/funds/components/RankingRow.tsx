@@ -1,0 +1,81 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Column, Row } from '@/components/Flex';
+import { IconTile } from '@/components/IconTile';
+import { InstrumentLogo } from '@/components/InstrumentLogo';
+import { ProgressMeter } from '@/components/ProgressMeter';
+import { Text } from '@/components/Text';
+import { Touchable } from '@/components/Touchable';
+import { type ColorName, sizes, spacing } from '@/theme/tokens';
+
+type RankingRowProps = {
+  security: { symbol: string | null; name: string; logo_url: string | null };
+  value: string;
+  /** Muted words before `value`. */
+  detail?: string | null;
+  /** The bar's length, from 0 to 1. */
+  fraction: number;
+  color: ColorName;
+};
+
+const LOGO_SIZE = 32;
+
+/** A security with a figure and a bar. It opens the ticker, if there is one. */
+export function RankingRow({
+  security,
+  value,
+  detail,
+  fraction,
+  color,
+}: RankingRowProps): ReactElement {
+  const { symbol, name, logo_url } = security;
+  const content = (
+    <Column flex={1} gap="xs">
+      <Row>
+        <Text
+          variant="bodySmall"
+          weight="semibold"
+          color="text"
+          numberOfLines={1}
+          style={styles.name}
+        >
+          {name}
+        </Text>
+        {detail ? <Text variant="caption">{detail}</Text> : null}
+        <Text variant="bodySmall" weight="semibold" color="text" isTabular>
+          {value}
+        </Text>
+      </Row>
+      <View aria-hidden>
+        <ProgressMeter label={name} fraction={fraction} color={color} height={4} />
+      </View>
+    </Column>
+  );
+
+  if (symbol === null) {
+    return (
+      <View accessible style={styles.row}>
+        <IconTile icon="company" tone="neutral" size={LOGO_SIZE} />
+        {content}
+      </View>
+    );
+  }
+  return (
+    <Touchable style={styles.row} onPress={() => router.push(`/tickers/${symbol}`)}>
+      <InstrumentLogo symbol={symbol} logoUrl={logo_url} size={LOGO_SIZE} />
+      {content}
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    minHeight: sizes.touchTarget,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+  },
+  name: { flex: 1 },
+});

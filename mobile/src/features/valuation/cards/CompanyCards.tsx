@@ -1,0 +1,114 @@
+import type { FilingCard } from '@keelson/core/api/coach-cards/filingCards';
+import { formatAbbreviatedUsd, formatUsd } from '@keelson/core/formatting/numbers';
+import { formatMultiple } from '@keelson/core/valuation/labels';
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { Card } from '@/components/Card';
+import { Column, Row } from '@/components/Flex';
+import { LabeledValue, TileGrid } from '@/components/LabeledValue';
+import { ListRow } from '@/components/ListRow';
+import { ProgressMeter } from '@/components/ProgressMeter';
+import { Text } from '@/components/Text';
+import type { CardViewProps } from '@/features/coach/cards/cardViews';
+
+import { CardLink } from '../components/CardLink';
+import { FinancialResults } from '../components/FinancialResults';
+import { ValuationBadge } from '../components/ValuationBadge';
+import { ValueSummary } from '../components/ValueSummary';
+
+export type FilingCardProps<Type extends FilingCard['type']> = CardViewProps<
+  Extract<FilingCard, { type: Type }>
+>;
+
+export function ValuationCoachCard({ card }: FilingCardProps<'valuation'>): ReactElement {
+  return (
+    <Card hasCoachEdge title={card.name} trailing={<ValuationBadge label={card.label} />}>
+      <ValueSummary valuation={card} />
+      <CardLink label="How we got this" onPress={() => router.push(`/valuation/${card.symbol}`)} />
+    </Card>
+  );
+}
+
+export function ValuationListCoachCard({ card }: FilingCardProps<'valuation_list'>): ReactElement {
+  return (
+    <Card hasCoachEdge title="Price against value">
+      <View>
+        {card.valuations.map(({ symbol, name, price, intrinsic_value, label }) => (
+          <ListRow
+            key={symbol}
+            title={name}
+            subtitle={
+              intrinsic_value === null
+                ? 'No estimate'
+                : `Our estimate ${formatUsd(intrinsic_value)}`
+            }
+            value={formatUsd(price)}
+            valueDetail={<ValuationBadge label={label} />}
+            hasDivider
+            onPress={() => router.push(`/tickers/${symbol}`)}
+          />
+        ))}
+      </View>
+    </Card>
+  );
+}
+
+export function FinancialsCoachCard({ card }: FilingCardProps<'financials'>): ReactElement {
+  return (
+    <Card hasCoachEdge title={`${card.name} by year`}>
+      <FinancialResults financials={card.financials} currency={card.currency} />
+      <CardLink
+        label={`Open ${card.symbol}`}
+        onPress={() => router.push(`/tickers/${card.symbol}`)}
+      />
+    </Card>
+  );
+}
+
+export function MultiplesCoachCard({ card }: FilingCardProps<'multiples'>): ReactElement {
+  const { multiples } = card;
+  const ratios = [
+    { basis: 'Sales', ratio: multiples.price_to_sales },
+    { basis: 'Profit', ratio: multiples.price_to_earnings },
+    { basis: 'Free cash flow', ratio: multiples.price_to_free_cash_flow },
+  ];
+  const highestRatio = Math.max(...ratios.map(({ ratio }) => ratio ?? 0));
+  return (
+    <Card hasCoachEdge title={card.name}>
+      <TileGrid>
+        <LabeledValue
+          label="P/E ratio"
+          term="P/E ratio"
+          value={formatMultiple(multiples.price_to_earnings)}
+        />
+        <LabeledValue
+          label="Market cap"
+          term="Market cap"
+          value={formatAbbreviatedUsd(multiples.market_cap)}
+        />
+      </TileGrid>
+      <Text variant="label">What you pay for $1 of yearly</Text>
+      {ratios.map(({ basis, ratio }) => (
+        <Column key={basis} gap="xs">
+          <Row justify="space-between">
+            <Text variant="bodySmall" color="textBody">
+              {basis}
+            </Text>
+            <Text variant="bodySmall" weight="semibold" color="text" isTabular>
+              {formatUsd(ratio)}
+            </Text>
+          </Row>
+          <View aria-hidden>
+            <ProgressMeter label={basis} fraction={(ratio ?? 0) / highestRatio} />
+          </View>
+        </Column>
+      ))}
+      <CardLink
+        label={`Open ${card.symbol}`}
+        onPress={() => router.push(`/tickers/${card.symbol}`)}
+      />
+    </Card>
+  );
+}

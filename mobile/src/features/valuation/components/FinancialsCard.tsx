@@ -1,0 +1,52 @@
+import type { Valuation } from '@keelson/core/api/valuation';
+import { formatCalendarDate } from '@keelson/core/formatting/dates';
+import { formatPct, formatSignedPct } from '@keelson/core/formatting/numbers';
+import { summarizeFinancials } from '@keelson/core/valuation/financialTrends';
+import { formatMultiple } from '@keelson/core/valuation/labels';
+import type { ReactElement } from 'react';
+
+import { Badge } from '@/components/Badge';
+import { Card } from '@/components/Card';
+import { LabeledValue, TileGrid } from '@/components/LabeledValue';
+import { Footnote } from '@/components/Notice';
+
+import { FinancialResults } from './FinancialResults';
+
+type FinancialsCardProps = { valuation: Valuation };
+
+export function FinancialsCard({ valuation }: FinancialsCardProps): ReactElement | null {
+  const { financials, currency, multiples, is_sample } = valuation;
+  const latestYear = financials.at(-1);
+  if (!latestYear) return null;
+  const { revenue_growth_pct, net_margin_pct } = summarizeFinancials(financials);
+
+  return (
+    <Card title="Financials" trailing={is_sample && <Badge label="Sample data" />}>
+      <FinancialResults financials={financials} currency={currency} />
+      <TileGrid>
+        <LabeledValue
+          label="P/E ratio"
+          term="P/E ratio"
+          value={formatMultiple(multiples?.price_to_earnings ?? null)}
+          caption="yearly profit"
+        />
+        <LabeledValue
+          label="Growth"
+          term="CAGR"
+          value={formatSignedPct(revenue_growth_pct)}
+          caption="sales a year"
+        />
+        <LabeledValue
+          label="Profit"
+          term="Net income"
+          value={formatPct(net_margin_pct)}
+          caption="of sales"
+        />
+      </TileGrid>
+      <Footnote icon="document">
+        From annual reports. The latest year ended{' '}
+        {formatCalendarDate(latestYear.period_end, 'monthDayYear')}.
+      </Footnote>
+    </Card>
+  );
+}
