@@ -11,7 +11,13 @@ import type { SeedContext, SeededUserIds } from './seedContext';
 
 /** Sample prices move every day, so a holding is given by its value and gain today. */
 type HoldingPlan = { symbol: string; value: number; gainPct: number; ageDays: number };
-type SeededHolding = { symbol: string; quantity: string; avg_cost: string; addedDate: string };
+type SeededHolding = {
+  symbol: string;
+  quantity: string;
+  avg_cost: string;
+  split_adjusted_through: string;
+  addedDate: string;
+};
 
 const HOLDING_PLANS: Record<keyof SeededUserIds, HoldingPlan[]> = {
   beginner: [
@@ -64,13 +70,18 @@ async function seedPortfolio(
   });
   if (holdings.length === 0) return;
 
-  const { id: portfolioId } = await portfolio.getPortfolio(userId);
-  const snapshots = replayAdditions(holdings, histories, currentDate);
-  await upsertSnapshots(database.system, portfolioId, snapshots);
   await portfolio.applyImport(
     userId,
     holdings.map((holding) => ({ ...holding, currency: 'USD' })),
   );
+  const { id: portfolioId } = await portfolio.getPortfolio(userId);
+  const past = replayAdditions(holdings, histories);
+  const current = advanceSnapshot(past.at(-1), holdings, currentDate, {
+    quotes,
+    splits: new Map(),
+  });
+  await upsertSnapshots(database.system, portfolioId, [...past, current]);
+  // Reading the history fills in the days between these snapshots.
   await portfolio.getValueHistory(userId, portfolioId, 'All');
 }
 
@@ -79,21 +90,16 @@ function sizeHolding(plan: HoldingPlan, price: number, currentDate: string): See
     symbol: plan.symbol,
     quantity: String(Math.max(Math.round(plan.value / price), 1)),
     avg_cost: (price / (1 + plan.gainPct / 100)).toFixed(2),
+    split_adjusted_through: currentDate,
     addedDate: getPreviousTradingDate(addDays(currentDate, -plan.ageDays)),
   };
 }
 
 /** The snapshots that the server would have written on the days when holdings were added. */
-function replayAdditions(
-  holdings: SeededHolding[],
-  histories: Histories,
-  currentDate: string,
-): Snapshot[] {
+function replayAdditions(holdings: SeededHolding[], histories: Histories): Snapshot[] {
   const snapshots: Snapshot[] = [];
   for (const date of new Set(holdings.map(({ addedDate }) => addedDate).sort())) {
-    const heldShares = holdings
-      .filter(({ addedDate }) => addedDate <= date)
-      .map((holding) => ({ ...holding, split_adjusted_through: currentDate }));
+    const heldShares = holdings.filter(({ addedDate }) => addedDate <= date);
     const quotes = new Map<string, { price: string }>();
     for (const [symbol, history] of histories) {
       const close = findCloseOnOrBefore(history, date);
