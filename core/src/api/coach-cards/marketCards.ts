@@ -64,10 +64,10 @@ export const marketCardSchema = z.discriminatedUnion('type', [
     contributions: z.array(contributionSchema),
   }),
   z.object({
-    type: z.literal('movers'),
+    type: z.literal('quote_list'),
+    title: z.string(),
     freshness: priceFreshnessSchema,
-    gainers: z.array(moverSchema),
-    losers: z.array(moverSchema),
+    items: z.array(moverSchema),
   }),
   z.object({ type: z.literal('treasury_yields'), yields: treasuryYieldsSchema }),
   z.object({ type: z.literal('inflation_rate'), readings: z.array(inflationReadingSchema) }),

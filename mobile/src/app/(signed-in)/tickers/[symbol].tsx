@@ -1,0 +1,1 @@
+export { TickerScreen as default } from '@/features/market/screens/TickerScreen';

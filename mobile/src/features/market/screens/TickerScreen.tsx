@@ -1,0 +1,121 @@
+import type { Ticker } from '@keelson/core/api/ticker';
+import { router, useLocalSearchParams } from 'expo-router';
+import type { ReactElement } from 'react';
+
+import { hasErrorStatus } from '@/api/apiError';
+import { ButtonRow } from '@/components/ButtonRow';
+import { Notice } from '@/components/Notice';
+import { QueryView } from '@/components/QueryView';
+import { Screen } from '@/components/Screen';
+import { Skeleton } from '@/components/Skeleton';
+import { StackHeader } from '@/components/StackHeader';
+import { EmptyView } from '@/components/StatusViews';
+import { FundHoldersSection } from '@/features/funds/components/FundHoldersSection';
+import { FundamentalsSection } from '@/features/valuation/components/FundamentalsSection';
+import { askCoach } from '@/navigation/askCoach';
+import { radii } from '@/theme/tokens';
+
+import { AboutCard } from '../components/AboutCard';
+import { HeadlinesSection } from '../components/HeadlinesSection';
+import { KeyFiguresCard } from '../components/KeyFiguresCard';
+import { PositionCard } from '../components/PositionCard';
+import { TickerPrice } from '../components/TickerPrice';
+import { WatchButton } from '../components/WatchButton';
+import { refetchActiveQueries } from '../hooks/marketQueries';
+import { useTicker } from '../hooks/useTicker';
+
+type TickerContentProps = { ticker: Ticker; hasRefreshFailed: boolean };
+
+export function TickerScreen(): ReactElement {
+  const { symbol: typedSymbol } = useLocalSearchParams<{ symbol: string }>();
+  const tickerQuery = useTicker(typedSymbol);
+  const { data: ticker, error, isError } = tickerQuery;
+
+  return (
+    <Screen
+      header={
+        <StackHeader
+          title={ticker?.symbol ?? typedSymbol.toUpperCase()}
+          actions={ticker && <WatchButton symbol={ticker.symbol} />}
+        />
+      }
+      footer={ticker && <TickerActions symbol={ticker.symbol} is_active={ticker.is_active} />}
+      onRefresh={refetchActiveQueries}
+    >
+      {!ticker && hasErrorStatus(error, 400, 404) ? (
+        <EmptyView
+          illustration="search"
+          title="No match"
+          message="No stock or ETF listed in the US has this ticker."
+          action={{
+            label: 'Search by name',
+            icon: 'search',
+            onPress: () => router.dismissTo('/research'),
+          }}
+        />
+      ) : (
+        <QueryView query={tickerQuery} skeleton={<TickerSkeleton />}>
+          {(data) => <TickerContent ticker={data} hasRefreshFailed={isError} />}
+        </QueryView>
+      )}
+    </Screen>
+  );
+}
+
+function TickerContent({ ticker, hasRefreshFailed }: TickerContentProps): ReactElement {
+  const { symbol } = ticker;
+  const isStock = ticker.type === 'stock';
+  return (
+    <>
+      {!ticker.is_active && (
+        <Notice
+          tone="warning"
+          message={`${symbol} no longer trades, so its price will not change.`}
+        />
+      )}
+      <TickerPrice ticker={ticker} hasRefreshFailed={hasRefreshFailed} />
+      <PositionCard symbol={symbol} />
+      {isStock && <FundamentalsSection symbol={symbol} />}
+      <KeyFiguresCard ticker={ticker} />
+      <AboutCard instrument={ticker} />
+      {isStock && <FundHoldersSection symbol={symbol} />}
+      <HeadlinesSection symbol={symbol} />
+    </>
+  );
+}
+
+function TickerActions({ symbol, is_active }: Pick<Ticker, 'symbol' | 'is_active'>): ReactElement {
+  return (
+    <ButtonRow
+      buttons={[
+        {
+          label: 'Ask the coach',
+          icon: 'coach',
+          variant: 'coachSecondary',
+          // The dollar sign keeps a ticker such as NOW or ALL from reading as a word.
+          onPress: () => askCoach(`Tell me about $${symbol}`),
+        },
+        {
+          label: 'Add holding',
+          icon: 'add',
+          isDisabled: !is_active,
+          onPress: () => router.push(`/holding-editor?symbol=${encodeURIComponent(symbol)}`),
+        },
+      ]}
+    />
+  );
+}
+
+function TickerSkeleton(): ReactElement {
+  return (
+    <>
+      <Skeleton width="45%" height={14} />
+      <Skeleton width="55%" height={40} />
+      <Skeleton width="50%" height={16} />
+      <Skeleton height={190} radius={radii.card} />
+      <Skeleton height={36} radius={radii.pill} />
+      <Skeleton height={190} radius={radii.card} />
+      <Skeleton height={160} radius={radii.card} />
+    </>
+  );
+}
