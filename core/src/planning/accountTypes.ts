@@ -1,6 +1,7 @@
 import type { AccountOrderCard } from '../api/coach-cards/planningCards';
 import type { Goal } from '../api/profile';
 import { formatUsd } from '../formatting/numbers';
+import { GOAL_PHRASES } from '../profile/labels';
 import { getTaxLimits } from '../tax/taxLimits';
 import type { Investor } from './investor';
 
@@ -9,13 +10,13 @@ const HIGHER_CATCH_UP_AGES = { min: 60, max: 63 };
 
 export type AccountOption = AccountOrderCard['accounts'][number];
 
-/** Each completes "Hold these in …". */
+/** Each completes "Hold this in …". */
 const US_ACCOUNT_PHRASES: Record<Goal, string> = {
   retirement: 'an IRA or your 401(k)',
   education: 'a 529 plan, which offers similar funds',
   house: 'a regular brokerage account',
-  income: 'an IRA, or a brokerage account if you will spend the income before 59½',
-  growth: 'a Roth IRA, or a brokerage account if you may need the money before 59½',
+  income: 'an IRA, or a brokerage account to spend it before 59½',
+  growth: 'a Roth IRA, or a brokerage account to spend it before 59½',
   other: 'a regular brokerage account',
 };
 
@@ -47,12 +48,16 @@ export function getAge({ situation, currentYear }: Investor): number | null {
   return situation.birth_year === null ? null : currentYear - situation.birth_year;
 }
 
-export function describeAccountType(investor: Investor, goal: Goal): string {
+export function describeAccountType(investor: Investor, goals: readonly Goal[]): string {
   if (!usesUsAccounts(investor)) {
     return 'These funds are US-listed. Check for local versions and a tax-sheltered account where you live.';
   }
   const opening = investor.situation.country === null ? 'In the US, hold' : 'Hold';
-  return `${opening} these in ${US_ACCOUNT_PHRASES[goal]}.`;
+  const placements = goals.map(
+    (goal) =>
+      `${goals.length > 1 ? `money for ${GOAL_PHRASES[goal]}` : 'this'} in ${US_ACCOUNT_PHRASES[goal]}`,
+  );
+  return `${opening} ${placements.join('; ')}.`;
 }
 
 /** The US accounts that fit `goal`, in the order in which to fill them. */

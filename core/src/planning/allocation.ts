@@ -61,6 +61,10 @@ export function convertToAllocation(classValues: ClassValues): Allocation | null
   return mapClasses((assetClass) => classValues[assetClass].times(100).div(total).toNumber());
 }
 
+export function applyAllocation(allocation: Allocation, total: Decimal): ClassValues {
+  return mapClasses((assetClass) => total.times(allocation[assetClass]).div(100));
+}
+
 export function calculateCurrentAllocation(holdings: readonly ValuedHolding[]): CurrentAllocation {
   const classValues = mapClasses(() => new Decimal(0));
   const unclassifiedSymbols: string[] = [];

@@ -11,6 +11,12 @@ export const ALLOCATION_SOURCE = {
 /** Money that is spent at one date holds no stocks or bonds when that date is nearer than this. */
 export const MIN_INVESTING_HORIZON_YEARS = 3;
 
+export const ALL_STOCKS: Allocation = {
+  us_stocks: 60,
+  international_stocks: 40,
+  bonds: 0,
+  cash: 0,
+};
 const ALL_CASH: Allocation = { us_stocks: 0, international_stocks: 0, bonds: 0, cash: 100 };
 
 // Schwab's model portfolios, longest horizon first.

@@ -1,5 +1,6 @@
 import type { Goal } from '../api/profile';
 import type { Debt, DebtType } from '../api/situation';
+
 import { formatDecimal, formatPct, formatUsd } from '../formatting/numbers';
 import { formatCountWithNoun, joinList } from '../formatting/text';
 import { Decimal, type DecimalValue } from '../math/decimal';
@@ -54,9 +55,9 @@ export function formatApproximateUsd(amount: DecimalValue): string {
   return rounded.abs().lt(10) ? formatExactUsd(rounded) : formatUsd(rounded, 0);
 }
 
-/** Without trailing zeros: `24%`, `6.25%`. */
+/** Up to three decimals and no trailing zeros: `24%`, `6.125%`. */
 export function formatExactPct(valuePct: number): string {
-  return formatPct(valuePct, new Decimal(valuePct).toDecimalPlaces(2).decimalPlaces());
+  return formatPct(valuePct, new Decimal(valuePct).toDecimalPlaces(3).decimalPlaces());
 }
 
 /** `2.8`; rounded down, so that an incomplete fund never reads as complete. */

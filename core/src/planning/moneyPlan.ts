@@ -1,3 +1,4 @@
+import type { Goal } from '../api/profile';
 import { Decimal } from '../math/decimal';
 import {
   type Allocation,
@@ -10,7 +11,7 @@ import {
 import { getGoalAllocation } from './allocationTables';
 import { type FundingPayment, listFundingNeeds, payFundingNeeds, sumAmounts } from './fundingNeeds';
 import { fundGoals } from './goalProjection';
-import type { DatedGoal } from './goals';
+import { type DatedGoal, listDatedGoals } from './goals';
 import type { Investor } from './investor';
 import { planPurchases, type Purchase } from './purchases';
 import { planSales, type Sale } from './sales';
@@ -37,7 +38,8 @@ export type MoneyPlan = {
   payments: FundingPayment[];
   purchases: Purchase[];
   target: Allocation;
-  hasIncomeGoal: boolean;
+  /** The goals that the money serves. */
+  goals: Goal[];
   currentValues: ClassValues;
   resultingValues: ClassValues;
 };
@@ -48,13 +50,13 @@ export function planMoney(
   request: MoneyRequest,
   sales: Sale[] = [],
 ): MoneyPlan {
-  const { profile, situation, portfolio } = investor;
+  const { situation, portfolio } = investor;
   const budget = request.amount.plus(sumAmounts(sales));
   const payments = payFundingNeeds(listFundingNeeds(situation), budget);
   const investedAmount = budget.minus(sumAmounts(payments));
   const target = getRequestTarget(investor, request, investedAmount.minus(sumAmounts(sales)));
-  const hasIncomeGoal = (request.earmark ? [request.earmark.goal] : profile.goals).includes(
-    'income',
+  const goals = (request.earmark ? [request.earmark] : listDatedGoals(investor)).map(
+    ({ goal }) => goal,
   );
 
   const currentValues = calculateCurrentAllocation(
@@ -72,7 +74,7 @@ export function planMoney(
     classValues: keptValues,
     holdings: portfolio.holdings,
     preferredSymbol: request.preferredSymbol,
-    hasIncomeGoal,
+    hasIncomeGoal: goals.includes('income'),
   });
   const resultingValues = mapClasses((assetClass) =>
     keptValues[assetClass].plus(
@@ -85,7 +87,7 @@ export function planMoney(
     payments,
     purchases,
     target,
-    hasIncomeGoal,
+    goals,
     currentValues,
     resultingValues,
   };

@@ -1,7 +1,13 @@
 import type { TargetFund } from '../api/coach-cards/planningCards';
 import { findCatalogEtf } from '../market/etfCatalog';
 import { Decimal, sumDecimals } from '../math/decimal';
-import { type Allocation, ALLOCATION_CLASSES, type ClassValues, mapClasses } from './allocation';
+import {
+  type Allocation,
+  ALLOCATION_CLASSES,
+  applyAllocation,
+  type ClassValues,
+  mapClasses,
+} from './allocation';
 import { sumAmounts } from './fundingNeeds';
 import { type FundChoice, type FundRole, selectFund } from './fundSelection';
 import type { InvestorHolding } from './investor';
@@ -69,7 +75,7 @@ export function listTargetFunds(
 function splitAmongRoles(request: PurchaseRequest): { role: FundRole; amount: Decimal }[] {
   const { amount, target, classValues, holdings, hasIncomeGoal } = request;
   const total = sumDecimals(Object.values(classValues)).plus(amount);
-  const targetValues = mapClasses((assetClass) => total.times(target[assetClass]).div(100));
+  const targetValues = applyAllocation(target, total);
   const classAmounts = fillShortfalls(
     mapClasses((assetClass) => targetValues[assetClass].minus(classValues[assetClass])),
     amount,

@@ -1,4 +1,5 @@
 import type { RiskBand } from '../api/profile';
+import { calculateRequiredBalance } from '../calculators/withdrawal';
 import { Decimal, type DecimalValue } from '../math/decimal';
 import { getGoalAllocation } from './allocationTables';
 import { calculateDepletionProbabilityPct } from './simulation';
@@ -22,12 +23,8 @@ export function estimateRetirementTarget(
   monthlyExpenses: DecimalValue,
   rule: WithdrawalRule,
 ): Decimal {
-  const yearlyExpenses = new Decimal(monthlyExpenses).times(12);
-  return yearlyExpenses.times(100).div(rule.ratePct).toSignificantDigits(2);
-}
-
-export function calculateMonthlyWithdrawal(savings: DecimalValue, rule: WithdrawalRule): Decimal {
-  return new Decimal(savings).times(rule.ratePct).div(100).div(12);
+  const balance = calculateRequiredBalance(12 * Number(monthlyExpenses), rule.ratePct);
+  return new Decimal(balance).toSignificantDigits(2);
 }
 
 export function calculateRetirementDepletionPct(riskBand: RiskBand, rule: WithdrawalRule): number {

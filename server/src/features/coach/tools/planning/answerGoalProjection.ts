@@ -1,10 +1,202 @@
-// SCAFFOLD(planning)
-import type { RoutedQuestion } from '../../understanding/question';
-import type { ToolContext, ToolResult } from '../tool';
+import type { GoalProjection } from '@keelson/core/api/planning';
+import { MAX_HORIZON_YEARS } from '@keelson/core/api/profile';
+import type { Decimal } from '@keelson/core/math/decimal';
+import { getAge } from '@keelson/core/planning/accountTypes';
+import { ALLOCATION_SOURCE } from '@keelson/core/planning/allocationTables';
+import {
+  findEarliestHorizon,
+  type FundedGoal,
+  projectGoal,
+} from '@keelson/core/planning/goalProjection';
+import type { Investor } from '@keelson/core/planning/investor';
+import { formatExactUsd, GOAL_TITLES } from '@keelson/core/planning/labels';
+import { estimateRetirementTarget, getWithdrawalRule } from '@keelson/core/planning/retirement';
+import { RETURN_ASSUMPTIONS_SOURCE } from '@keelson/core/planning/returnAssumptions';
+import { TARGET_PROBABILITY_PCT } from '@keelson/core/planning/successProbability';
+import { GOAL_PHRASES } from '@keelson/core/profile/labels';
+
+import type { RoutedQuestion, SuggestedQuestion } from '../../understanding/question';
+import type { Figure, ToolContext, ToolResult } from '../tool';
+import {
+  createPromptCards,
+  joinParagraphs,
+  type OptionalSentence,
+  type PlanningContext,
+} from './answerParts';
+import { completeResult } from './completeResult';
+import { FOLLOW_UPS } from './followUps';
+import { answerInGeneral } from './generalAnswers';
+import { type ProjectionInputs, resolveProjectionInputs } from './projectionInputs';
+import {
+  describeChange,
+  describeImprovement,
+  describeProjectionCaveats,
+  describeRange,
+  describeRequiredContribution,
+  describeRetirementIncome,
+  describeStatus,
+} from './projectionSentences';
+
+const MEDIAN_PROBABILITY_PCT = 50;
+const WHEN_PATTERN =
+  /\b(?:when (?:can|could|will|would|do|should)|how (?:long|soon|early|many years)|what age|earliest)\b/i;
+
+type Finding = {
+  headline: string;
+  advice?: OptionalSentence;
+  goal: FundedGoal;
+  projection: GoalProjection;
+  baseline?: GoalProjection;
+};
 
 export async function answerGoalProjection(
-  _question: RoutedQuestion<'goal_projection'>,
-  _context: ToolContext,
+  question: RoutedQuestion<'goal_projection'>,
+  context: ToolContext,
 ): Promise<ToolResult> {
-  throw new Error('answerGoalProjection is not implemented');
+  const { investor } = context;
+  if (!investor) return answerInGeneral(question, context);
+  const planningContext = { ...context, investor };
+  return completeResult(projectQuestion(question, planningContext), question, planningContext);
+}
+
+export function projectQuestion(question: RoutedQuestion, context: PlanningContext): ToolResult {
+  const { investor } = context;
+  const inputs = resolveProjectionInputs(question, investor);
+  const { headline, advice, goal, projection, baseline } = selectFinding(
+    question,
+    inputs,
+    investor,
+  );
+  const isAboutRetirementIncome =
+    question.topic === 'retirement_age' || inputs.spendingBasis !== null;
+  const subject = inputs.isAboutAllMoney ? 'Your money' : GOAL_TITLES[goal.goal];
+  return {
+    text: joinParagraphs(
+      [`**${headline}**`, describeRange(projection, investor), advice],
+      [
+        isAboutRetirementIncome && describeRetirementIncome({ ...inputs, goal }, investor),
+        ...describeProjectionCaveats(inputs, investor),
+      ],
+    ),
+    figures: listFigures(projection),
+    cards: [
+      {
+        type: 'goal_projection',
+        title: `${subject} in ${projection.target_year}`,
+        projection,
+        baseline_probability_pct: baseline?.scenario.success_probability_pct ?? null,
+      },
+      ...createPromptCards(inputs.missingFact, question),
+    ],
+    sources: [RETURN_ASSUMPTIONS_SOURCE, ALLOCATION_SOURCE],
+    followUps: listFollowUps(question, goal, investor),
+  };
+}
+
+function selectFinding(
+  question: RoutedQuestion,
+  inputs: ProjectionInputs,
+  investor: Investor,
+): Finding {
+  const { topic } = question;
+  const { goal, overrides } = inputs;
+  const projection = projectGoal(goal, investor);
+  const advice = describeImprovement(projection);
+  if (goal.targetAmount && (topic === 'time_to_goal' || WHEN_PATTERN.test(question.text))) {
+    const headline = `At this pace, ${formatExactUsd(goal.targetAmount)} is likely more than ${MAX_HORIZON_YEARS} years away.`;
+    return (
+      findEarliestDate(inputs, goal.targetAmount, investor) ?? {
+        headline,
+        advice,
+        goal,
+        projection,
+      }
+    );
+  }
+  if (goal.targetAmount && topic === 'required_contribution') {
+    return { headline: describeRequiredContribution(projection), goal, projection };
+  }
+  const isFundingChanged =
+    overrides.lumpSum !== undefined ||
+    !goal.monthlyContribution.eq(inputs.baseline.monthlyContribution);
+  if (isFundingChanged && topic === 'contribution_change') {
+    const baseline = projectGoal(inputs.baseline, investor);
+    return { headline: describeChange(projection, baseline), advice, goal, projection, baseline };
+  }
+  const isFeasibilityQuestion = /^\W*(?:can|could|will)\b/i.test(question.text);
+  return { headline: describeStatus(projection, isFeasibilityQuestion), advice, goal, projection };
+}
+
+/** Null when the target probability is out of reach within the longest horizon. */
+function findEarliestDate(
+  inputs: ProjectionInputs,
+  targetAmount: Decimal,
+  investor: Investor,
+): Finding | null {
+  const { spendingBasis } = inputs;
+  const age = getAge(investor);
+  // An earlier retirement lasts longer, so a target that is estimated from spending grows.
+  const getTargetAmount = (horizonYears: number): Decimal =>
+    spendingBasis && age !== null
+      ? estimateRetirementTarget(spendingBasis, getWithdrawalRule(age + horizonYears))
+      : targetAmount;
+  const [medianYears, likelyYears] = [MEDIAN_PROBABILITY_PCT, TARGET_PROBABILITY_PCT].map(
+    (probabilityPct) =>
+      findEarliestHorizon(inputs.goal, investor.profile.risk_band, probabilityPct, getTargetAmount),
+  );
+  if (!medianYears || !likelyYears) return null;
+
+  const goal = {
+    ...inputs.goal,
+    horizonYears: likelyYears,
+    targetAmount: getTargetAmount(likelyYears),
+  };
+  const target = formatExactUsd(goal.targetAmount);
+  const describeDate = (horizonYears: number): string =>
+    `${investor.currentYear + horizonYears}${age === null ? '' : `, at ${age + horizonYears}`}`;
+  return {
+    headline: goal.assets.gte(goal.targetAmount)
+      ? `You already have ${target}.`
+      : `Plan on ${describeDate(likelyYears)}: by then your chance of having ${target} passes ${TARGET_PROBABILITY_PCT}%.`,
+    advice:
+      medianYears < likelyYears &&
+      `With typical markets you would get there in ${describeDate(medianYears)}.`,
+    goal,
+    projection: projectGoal(goal, investor),
+  };
+}
+
+function listFigures({
+  scenario,
+  required_contribution,
+  assigned_assets,
+}: GoalProjection): Figure[] {
+  return (
+    [
+      ['success probability', 'pct', scenario.success_probability_pct],
+      [`monthly contribution for ${TARGET_PROBABILITY_PCT}% success`, 'usd', required_contribution],
+      ['assets assigned to the goal', 'usd', assigned_assets],
+    ] as const
+  ).flatMap(([label, unit, value]) =>
+    value === null ? [] : { subject: 'user', label, unit, value: Number(value) },
+  );
+}
+
+function listFollowUps(
+  { topic }: RoutedQuestion,
+  goal: FundedGoal,
+  investor: Investor,
+): SuggestedQuestion[] {
+  const otherGoal = investor.profile.goals.find((candidate) => candidate !== goal.goal);
+  const projectionFollowUps = goal.targetAmount
+    ? [FOLLOW_UPS.contributionChange, FOLLOW_UPS.timeToGoal]
+    : [FOLLOW_UPS.contributionChange];
+  const followUps: SuggestedQuestion[] = projectionFollowUps.filter(
+    (followUp) => followUp.topic !== topic,
+  );
+  if (otherGoal) {
+    const text = `Am I on track for ${GOAL_PHRASES[otherGoal]}?`;
+    followUps.push({ text, intent: 'goal_projection', topic: 'on_track' });
+  }
+  return [...followUps, FOLLOW_UPS.nextStep, FOLLOW_UPS.targetAllocation].slice(0, 3);
 }

@@ -1,10 +1,123 @@
-// SCAFFOLD(planning)
+import { listOversizedHoldings } from '@keelson/core/planning/positionLimits';
+import { describeFacts } from '@keelson/core/planning/typedFacts';
+
 import type { RoutedQuestion } from '../../understanding/question';
+import type { Topic } from '../../understanding/topics';
 import type { ToolContext, ToolResult } from '../tool';
+import { projectQuestion } from './answerGoalProjection';
+import type { PlanningContext } from './answerParts';
+import { explainRationale } from './explainRationale';
+import { completeResult } from './completeResult';
+import { answerInGeneral } from './generalAnswers';
+import { findTypedRequest } from './moneyRequest';
+import { suggestAccountType } from './suggestAccountType';
+import { suggestRiskChange, suggestTargetAllocation } from './suggestAllocation';
+import { suggestDebtOrInvest } from './suggestDebtOrInvest';
+import { suggestIncome } from './suggestIncome';
+import { suggestMarketResponse } from './suggestMarketResponse';
+import { suggestMoneyPlan, suggestStarterPortfolio } from './suggestMoneyPlan';
+import { suggestRebalancing } from './suggestRebalancing';
+import { suggestSecurityTrade } from './suggestSecurityTrade';
+import { suggestStockIdeas } from './suggestStockIdeas';
+import { extractFacts } from './threadFacts';
+
+type TopicHandler = (
+  question: RoutedQuestion,
+  context: PlanningContext,
+) => ToolResult | Promise<ToolResult>;
+
+const HANDLERS: Record<Topic<'suggestion'>, TopicHandler> = {
+  next_step: suggestMoneyPlan,
+  invest_amount: suggestMoneyPlan,
+  debt_or_invest: suggestDebtOrInvest,
+  buy_security: suggestPurchase,
+  sell_security: suggestSale,
+  rebalance: suggestRebalancing,
+  target_allocation: suggestTargetAllocation,
+  starter_portfolio: suggestStarterPortfolio,
+  income: suggestIncome,
+  market_fall: suggestMarketResponse,
+  stock_ideas: suggestStockIdeas,
+  reduce_risk: (question, context) => suggestRiskChange(-1, question, context),
+  increase_risk: (question, context) => suggestRiskChange(1, question, context),
+  account_type: suggestAccountType,
+  rationale: explainRationale,
+  situation_update: answerSituationUpdate,
+};
+
+/** With an amount, these topics ask what to do with that money. */
+const TOPICS_OVERRULED_BY_AMOUNT: readonly Topic[] = [
+  'target_allocation',
+  'market_fall',
+  'situation_update',
+];
 
 export async function answerSuggestion(
-  _question: RoutedQuestion<'suggestion'>,
-  _context: ToolContext,
+  question: RoutedQuestion<'suggestion'>,
+  context: ToolContext,
 ): Promise<ToolResult> {
-  throw new Error('answerSuggestion is not implemented');
+  const { investor } = context;
+  if (!investor) return answerInGeneral(question, context);
+  const planningContext = { ...context, investor };
+  const result = await HANDLERS[resolveTopic(question)](question, planningContext);
+  return completeResult(result, question, planningContext);
+}
+
+/** The routed topic can be a neighbour of the right one, which the figures and symbols reveal. */
+function resolveTopic(question: RoutedQuestion<'suggestion'>): Topic<'suggestion'> {
+  const { topic, symbols } = question;
+  if ((topic === 'invest_amount' || topic === 'next_step') && symbols.length > 0) {
+    return question.previous && question.previous.topic !== 'buy_security' ? topic : 'buy_security';
+  }
+  if (TOPICS_OVERRULED_BY_AMOUNT.includes(topic) && findTypedRequest(question))
+    return 'invest_amount';
+  return topic;
+}
+
+function suggestPurchase(question: RoutedQuestion, context: PlanningContext): Promise<ToolResult> {
+  const symbols = [...question.symbols, ...question.proxySymbols];
+  return symbols.length + question.unknownSymbols.length > 0 ||
+    /\b(?:it|more|this|that)\b/i.test(question.text)
+    ? suggestSecurityTrade({ side: 'buy', symbols }, question, context)
+    : suggestMoneyPlan(question, context);
+}
+
+/** "What should I sell?" is about the most oversized holding, or else about drift. */
+function suggestSale(question: RoutedQuestion, context: PlanningContext): Promise<ToolResult> {
+  const symbols = [...question.symbols, ...question.proxySymbols];
+  if (symbols.length + question.unknownSymbols.length > 0) {
+    return suggestSecurityTrade({ side: 'sell', symbols }, question, context);
+  }
+  const [oversizedHolding] = listOversizedHoldings(context.investor);
+  return oversizedHolding
+    ? suggestSecurityTrade({ side: 'sell', symbols: [oversizedHolding.symbol] }, question, context)
+    : suggestRebalancing(question, context);
+}
+
+/** Answers the thread's last planning question again with the new facts, or gives the next step. */
+async function answerSituationUpdate(
+  question: RoutedQuestion,
+  context: PlanningContext,
+): Promise<ToolResult> {
+  const lastQuestion = context.history.findLast(
+    (turn) => turn.question.topic !== 'situation_update' && turn.question.topic !== 'rationale',
+  )?.question;
+  const result =
+    (await answerAgain(lastQuestion, context)) ?? (await suggestMoneyPlan(question, context));
+  const hasFacts = describeFacts(extractFacts(question, context.investor)).length > 0;
+  return {
+    ...result,
+    text: hasFacts
+      ? result.text.replace('**', '**Got it. ')
+      : `${result.text} If that changes your figures, update [your situation](/situation).`,
+  };
+}
+
+async function answerAgain(
+  question: RoutedQuestion | undefined,
+  context: PlanningContext,
+): Promise<ToolResult | null> {
+  if (question?.intent === 'goal_projection') return projectQuestion(question, context);
+  if (question?.intent !== 'suggestion') return null;
+  return HANDLERS[resolveTopic(question as RoutedQuestion<'suggestion'>)](question, context);
 }

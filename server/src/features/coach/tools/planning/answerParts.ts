@@ -1,0 +1,85 @@
+import type { CoachCard } from '@keelson/core/api/coach-cards/coachCard';
+import type { MissingFact } from '@keelson/core/api/coach-cards/planningCards';
+import type { PriceFreshness } from '@keelson/core/api/market';
+import { joinList, joinSentences } from '@keelson/core/formatting/text';
+import { combineFreshness } from '@keelson/core/market/freshness';
+import type { ClassValues } from '@keelson/core/planning/allocation';
+import { listDatedGoals, listUndatedGoals } from '@keelson/core/planning/goals';
+import type { Investor } from '@keelson/core/planning/investor';
+import { describeDatedGoal, formatApproximateUsd } from '@keelson/core/planning/labels';
+import { listFundingAssumptions } from '@keelson/core/planning/planBasis';
+import { calculateWorstStressLoss } from '@keelson/core/planning/stressYears';
+import { describeRiskBand, GOAL_PHRASES } from '@keelson/core/profile/labels';
+
+import type { RoutedQuestion } from '../../understanding/question';
+import { loadHoldingsSource, PROFILE_SOURCE } from '../commonResults';
+import type { Source, ToolContext } from '../tool';
+
+/** The context of a question that is asked with "Use my portfolio" on. */
+export type PlanningContext = ToolContext & { investor: Investor };
+
+export type OptionalSentence = string | false | null | undefined;
+
+/** Each argument is a paragraph. Absent sentences and empty paragraphs are dropped. */
+export function joinParagraphs(...paragraphs: OptionalSentence[][]): string {
+  return paragraphs
+    .map((sentences) => joinSentences(...sentences))
+    .filter(Boolean)
+    .join('\n\n');
+}
+
+/** `a **balanced** investor saving for **retirement** in 25 years` */
+export function citeProfile(investor: Investor): string {
+  const { risk_band } = investor.profile;
+  const goals = [
+    ...listDatedGoals(investor).map((goal) =>
+      describeDatedGoal(goal).replace(GOAL_PHRASES[goal.goal], '**$&**'),
+    ),
+    ...listUndatedGoals(investor).map((goal) => `**${GOAL_PHRASES[goal]}**`),
+  ];
+  return `${describeRiskBand(risk_band).replace(risk_band, '**$&**')} saving for ${joinList(goals)}`;
+}
+
+/** `subject` names `classValues`, such as "your investments". */
+export function describeStressLoss(subject: string, classValues: ClassValues): string {
+  const { year, loss } = calculateWorstStressLoss(classValues);
+  return loss.gt(0)
+    ? `In a bad year like ${year}, ${subject} could lose about ${formatApproximateUsd(loss)}.`
+    : `Even in a bad year like ${year}, ${subject} would have lost $0.`;
+}
+
+export function describeAssumptions({ situation }: Investor): OptionalSentence {
+  const assumptions = listFundingAssumptions(situation);
+  return assumptions.length > 0 && `I assumed ${joinList(assumptions)}.`;
+}
+
+export function createPromptCards(fact: MissingFact | null, question: RoutedQuestion): CoachCard[] {
+  return fact ? [{ type: 'situation_prompt', fact, question: question.text }] : [];
+}
+
+/** `question` and the questions that it continues, newest first. */
+export function listQuestionChain(question: RoutedQuestion): RoutedQuestion[] {
+  return question.previous ? [question, ...listQuestionChain(question.previous)] : [question];
+}
+
+export async function listPriceSources(
+  { market }: ToolContext,
+  prices: Iterable<PriceFreshness>,
+): Promise<Source[]> {
+  const freshness = combineFreshness(prices);
+  if (!freshness) return [];
+  const { is_sample_data } = await market.getStatus();
+  const title = is_sample_data ? 'Sample prices' : 'Market prices';
+  return [
+    {
+      title: freshness.is_stale ? `${title}, last known` : title,
+      as_of: freshness.as_of,
+      url: null,
+    },
+  ];
+}
+
+export async function loadInvestorSources(context: PlanningContext): Promise<Source[]> {
+  const hasHoldings = context.investor.portfolio.holdings.length > 0;
+  return [PROFILE_SOURCE, ...(hasHoldings ? [await loadHoldingsSource(context)] : [])];
+}

@@ -1,0 +1,42 @@
+import type { Investor } from '@keelson/core/planning/investor';
+import { formatExactPct } from '@keelson/core/planning/labels';
+import { ASSUMED_APR_PCT, describeFacts } from '@keelson/core/planning/typedFacts';
+
+import type { RoutedQuestion } from '../../understanding/question';
+import type { ToolResult } from '../tool';
+import { loadInvestorSources, type PlanningContext } from './answerParts';
+import { listDebtRatesPct } from './debtMentions';
+import { extractFacts, isHypothetical } from './threadFacts';
+
+/** Adds what every personal planning answer has: its personal sources and any offer to save facts. */
+export async function completeResult(
+  result: ToolResult,
+  question: RoutedQuestion,
+  context: PlanningContext,
+): Promise<ToolResult> {
+  const sources = [...(await loadInvestorSources(context)), ...result.sources];
+  return addFactOffer({ ...result, sources }, question, context.investor);
+}
+
+/** Adds the offer to save the facts typed in `question`, and names a rate that was assumed. */
+function addFactOffer(
+  result: ToolResult,
+  question: RoutedQuestion,
+  investor: Investor,
+): ToolResult {
+  const facts = extractFacts(question, investor);
+  if (describeFacts(facts).length === 0) return result;
+  const typedRatesPct = listDebtRatesPct(question);
+  const debtWithAssumedRate = facts.debts?.find(
+    ({ type, apr_pct }) => apr_pct === ASSUMED_APR_PCT[type] && !typedRatesPct.includes(apr_pct),
+  );
+  return {
+    ...result,
+    text: debtWithAssumedRate
+      ? `${result.text} I used ${formatExactPct(debtWithAssumedRate.apr_pct)} APR; tell me if your rate differs.`
+      : result.text,
+    cards: isHypothetical(question)
+      ? result.cards
+      : [...result.cards, { type: 'typed_facts', facts }],
+  };
+}

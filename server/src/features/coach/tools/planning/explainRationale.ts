@@ -1,0 +1,164 @@
+import type { CoachCard } from '@keelson/core/api/coach-cards/coachCard';
+import { formatPct } from '@keelson/core/formatting/numbers';
+import { findCatalogEtf } from '@keelson/core/market/etfCatalog';
+import type { Allocation } from '@keelson/core/planning/allocation';
+import { ALL_STOCKS } from '@keelson/core/planning/allocationTables';
+import {
+  estimateMonthlyExpenses,
+  getEmergencyFundMonthCount,
+  listHighInterestDebts,
+} from '@keelson/core/planning/fundingNeeds';
+import type { Investor } from '@keelson/core/planning/investor';
+import {
+  DEBT_PHRASES,
+  describeAllocation,
+  formatApproximateUsd,
+  formatExactPct,
+} from '@keelson/core/planning/labels';
+import { RETURN_ASSUMPTIONS } from '@keelson/core/planning/returnAssumptions';
+import { HIGH_INTEREST_APR_PCT } from '@keelson/core/planning/thresholds';
+
+import type { RoutedQuestion } from '../../understanding/question';
+import { createLessonCard } from '../lessons/lessonReferences';
+import type { ToolResult } from '../tool';
+import { citeProfile, joinParagraphs, type PlanningContext } from './answerParts';
+import { FOLLOW_UPS } from './followUps';
+import {
+  buildAllocationResult,
+  compareAllocations,
+  describeAllocationRisk,
+} from './suggestAllocation';
+import { formatSizeLimit } from './verdictSentences';
+
+const SUBJECT_PATTERNS = {
+  employer_match: /\bmatch\b/i,
+  debt: /\b(?:debt|card|loan|pay)/i,
+  savings: /\b(?:sav(?:e|ings)|emergency)/i,
+  bonds: /\bbonds?\b/i,
+  international_stocks: /\b(?:international|foreign|overseas|abroad)/i,
+  cash: /\b(?:cash|bills|not? stocks)\b/i,
+  size_limit: /\b(?:limit|cap|only \d+ ?%)/i,
+  us_stocks: /\b(?:funds?|etfs?|index)\b/i,
+  allocation: /\b(?:mix|split|allocation|stocks)\b/i,
+};
+type Subject = keyof typeof SUBJECT_PATTERNS;
+
+/** The other subjects are shown with the allocation card. */
+const LESSON_SLUGS: Partial<Record<Subject, string>> = {
+  employer_match: 'employer-match',
+  debt: 'pay-debt-or-invest',
+  savings: 'emergency-fund',
+  international_stocks: 'international-investing',
+  size_limit: 'concentration-risk',
+  us_stocks: 'index-funds',
+};
+
+const STEP_SUBJECTS: Record<string, Subject> = {
+  save_cash: 'savings',
+  claim_employer_match: 'employer_match',
+  repay_debt: 'debt',
+};
+
+/** Answers "why bonds?", and a bare "why?" about the latest suggestion. */
+export function explainRationale(question: RoutedQuestion, context: PlanningContext): ToolResult {
+  const { investor } = context;
+  const subject = findNamedSubject(question) ?? findCardSubject(context.history.at(-1)?.cards[0]);
+  const comparison = compareAllocations(investor);
+  const [headline, reason] = explainSubject(subject, investor, comparison.target);
+  const text = joinParagraphs(
+    [`**${headline}**`, reason, `That suits ${citeProfile(investor)}.`],
+    [describeAllocationRisk('stocks alone', ALL_STOCKS, comparison)],
+  );
+  const result = buildAllocationResult(
+    {
+      text,
+      alternative: { label: 'Stocks', allocation: ALL_STOCKS },
+      followUps: [FOLLOW_UPS.onTrack, FOLLOW_UPS.accountType],
+    },
+    context,
+  );
+  const lessonSlug = LESSON_SLUGS[subject];
+  return lessonSlug
+    ? { ...result, cards: [createLessonCard(context.lessons.getLesson(lessonSlug))] }
+    : result;
+}
+
+function findNamedSubject({ text, symbols }: RoutedQuestion): Subject | undefined {
+  const typedSymbol = symbols.find((symbol) => text.toUpperCase().includes(symbol));
+  const etf = typedSymbol ? findCatalogEtf(typedSymbol) : undefined;
+  if (typedSymbol)
+    return etf?.isBroad && etf.assetClass !== 'other' ? etf.assetClass : 'size_limit';
+  return (Object.keys(SUBJECT_PATTERNS) as Subject[]).find((subject) =>
+    SUBJECT_PATTERNS[subject].test(text),
+  );
+}
+
+function findCardSubject(card: CoachCard | undefined): Subject {
+  if (card?.type === 'suitability' && card.limit_pct !== null) return 'size_limit';
+  const firstAction = card?.type === 'plan' ? card.steps[0]?.action : undefined;
+  return STEP_SUBJECTS[firstAction ?? ''] ?? 'allocation';
+}
+
+function explainSubject(
+  subject: Subject,
+  investor: Investor,
+  target: Allocation,
+): [headline: string, reason: string] {
+  const { situation } = investor;
+  const stockReturn = formatExactPct(RETURN_ASSUMPTIONS.classes.us_stocks.compoundReturnPct);
+  switch (subject) {
+    case 'employer_match':
+      return [
+        'A match is an instant return that no investment can promise.',
+        'Your employer adds money only when you contribute, and a paycheck’s match that you miss is usually gone for good.',
+      ];
+    case 'debt': {
+      const [debt] = listHighInterestDebts(situation);
+      const saving = debt
+        ? `Each dollar off your ${DEBT_PHRASES[debt.type]} saves ${formatExactPct(debt.apr_pct)} a year`
+        : `Each dollar off a costly debt saves ${HIGH_INTEREST_APR_PCT}% a year or more`;
+      return [
+        'Repaying costly debt is a sure return.',
+        `${saving}, while stocks may earn about ${stockReturn}, and lose money in some years.`,
+      ];
+    }
+    case 'savings': {
+      const monthCount = getEmergencyFundMonthCount(situation);
+      const amount = formatApproximateUsd(estimateMonthlyExpenses(situation).times(monthCount));
+      return [
+        'Cash keeps a bad month from becoming debt.',
+        `Jobs are often lost when markets are down, the worst time to sell. So I aim for ${monthCount} months of spending, about ${amount}.`,
+      ];
+    }
+    case 'bonds':
+      return [
+        'Bonds soften the falls, so you can stay invested.',
+        `They usually earn less than stocks and can fall too, as in 2022, but they rose in 2008 when stocks crashed. Your target holds ${formatPct(target.bonds, 0)}.`,
+      ];
+    case 'international_stocks':
+      return [
+        'No one country leads forever.',
+        `US and foreign stocks have taken turns, often for a decade at a time, and owning both means you needn’t guess. Your target holds ${formatPct(target.international_stocks, 0)} abroad.`,
+      ];
+    case 'cash':
+      return [
+        'Money you need soon has no time to recover.',
+        `Stocks can stay down for years, while Treasury bills barely move and still pay interest. So your target holds ${formatPct(target.cash, 0)} in cash.`,
+      ];
+    case 'size_limit':
+      return [
+        'One company can fall and never come back.',
+        `A broad fund survives any one failure; a single stock may not. With each under ${formatSizeLimit(investor)} of your money, being wrong can’t sink your plan.`,
+      ];
+    case 'us_stocks':
+      return [
+        'A broad fund owns the whole market for a tiny fee.',
+        'You don’t have to pick the winners, and few people who try do better after costs. Another issuer’s version of the same fund works just as well.',
+      ];
+    case 'allocation':
+      return [
+        'Your time and your comfort with risk set the mix.',
+        `The longer you can wait out a fall, the more stocks make sense. For you that comes to ${describeAllocation(target)}.`,
+      ];
+  }
+}

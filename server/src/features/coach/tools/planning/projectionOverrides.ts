@@ -1,0 +1,129 @@
+import type { Goal } from '@keelson/core/api/profile';
+import { MAX_AMOUNT } from '@keelson/core/api/situation';
+
+import type { RoutedQuestion } from '../../understanding/question';
+import {
+  type ClassifiedAmount,
+  classifyAmounts,
+  convertToMonthlyAmount,
+  getMentionPhrase,
+} from './amountRoles';
+import { listQuestionChain } from './answerParts';
+import { findHorizonYears, findNamedGoal, findTargetAge } from './goalMentions';
+
+/** Up to this, "what if I save $200 more?" means a month. Above it, the amount is a single one. */
+const MAX_IMPLIED_MONTHLY_AMOUNT = 4999;
+
+const INCREASE_PATTERN =
+  /# (?:more|extra)|\b(?:extra|another|additional|add|added|(?:increase|raise|bump|up)\b.* by) #/;
+const DECREASE_PATTERN = /# less|\b(?:cut|reduce|lower|drop)\b.* by #/;
+const SAVING_PATTERN = /\b(?:sav\w+|invest\w*|contribut\w+|put\w*(?: in| away)?) #/;
+const LUMP_SUM_PATTERN =
+  /# (?:now|today|bonus|lump|once|inheritance)|\b(?:inherit\w*|lump sum(?: of)?|one[- ]time) #/;
+const SPENDING_PATTERN =
+  /\b(?:on|want|need|withdraw|draw) #|# (?:in retirement|(?:of |in )?income)/;
+const BALANCE_PATTERN = /(?<!\b(?:will|to) )\b(?:i|we) (?:have|got) #/;
+
+/** What a question changes about the stored plan. Amounts are dollars; contributions are monthly. */
+export type ProjectionOverrides = {
+  goal?: Goal;
+  targetAmount?: number;
+  monthlySpending?: number;
+  targetAge?: number;
+  horizonYears?: number;
+  horizonChangeYears?: number;
+  contribution?: number;
+  contributionChange?: number;
+  contributionFactor?: number;
+  assets?: number;
+  lumpSum?: number;
+};
+
+/** A follow-up keeps the overrides of the questions that it continues, and replaces those it names. */
+export function parseProjectionOverrides(
+  question: RoutedQuestion,
+  currentYear: number,
+): ProjectionOverrides {
+  return listQuestionChain(question)
+    .filter(({ intent }) => intent === 'goal_projection')
+    .reduceRight<ProjectionOverrides>((earlier, link) => {
+      const goal = link.topic === 'retirement_age' ? 'retirement' : findNamedGoal(link);
+      const isSameGoal = !goal || goal === (earlier.goal ?? goal);
+      return Object.assign(
+        { ...(isSameGoal && earlier), ...(goal && { goal }) },
+        parseDate(link, currentYear),
+        parseKeywords(link.text),
+        ...classifyAmounts(link).map((amount) => parseAmount(amount, link, earlier)),
+      );
+    }, {});
+}
+
+function parseDate(question: RoutedQuestion, currentYear: number): ProjectionOverrides {
+  for (const duration of question.durations) {
+    const phrase = getMentionPhrase(duration);
+    const yearCount = Math.round(duration.monthCount / 12);
+    if (/# (?:earlier|early|sooner)/.test(phrase)) return { horizonChangeYears: -yearCount };
+    if (/# (?:later|longer|more)|\b(?:wait|delay\b.*) #/.test(phrase))
+      return { horizonChangeYears: yearCount };
+  }
+  const targetAge = findTargetAge(question);
+  const horizonYears = findHorizonYears(question, currentYear);
+  return targetAge || horizonYears
+    ? { targetAge, horizonYears, horizonChangeYears: undefined }
+    : {};
+}
+
+function parseKeywords(text: string): ProjectionOverrides {
+  if (/\bmillionaire\b/i.test(text)) return { targetAmount: 1_000_000 };
+  if (/\b(?:stop(?:ped)?|quit) (?:saving|contributing|investing|adding)/i.test(text)) {
+    return replaceContribution({ contributionFactor: 0 });
+  }
+  if (/\bdoubled? (?:my|the|what)\b(?! money)|\btwice as much/i.test(text)) {
+    return replaceContribution({ contributionFactor: 2 });
+  }
+  return /\bretire (?:now|today|right now)/i.test(text)
+    ? { horizonYears: 1, targetAge: undefined }
+    : {};
+}
+
+function parseAmount(
+  amount: ClassifiedAmount,
+  { topic }: RoutedQuestion,
+  earlier: ProjectionOverrides,
+): ProjectionOverrides {
+  const isOverride = ['subject', 'contribution', 'goal_target'].includes(amount.role);
+  if (!isOverride || amount.value > MAX_AMOUNT) return {};
+  const phrase = getMentionPhrase(amount);
+  const value = convertToMonthlyAmount(amount).toNumber();
+  const isChange = INCREASE_PATTERN.test(phrase) || DECREASE_PATTERN.test(phrase);
+
+  if (amount.cadence === 'once') {
+    if (BALANCE_PATTERN.test(phrase)) return { assets: value };
+    if (LUMP_SUM_PATTERN.test(phrase)) return { lumpSum: value };
+    if (!isChange && topic !== 'contribution_change') {
+      if (topic === 'future_value' && SAVING_PATTERN.test(phrase)) return { lumpSum: value };
+      return value > 0 ? { targetAmount: value } : {};
+    }
+    if (value > MAX_IMPLIED_MONTHLY_AMOUNT) return { lumpSum: value };
+  } else if (SPENDING_PATTERN.test(phrase)) {
+    return { monthlySpending: value, targetAmount: undefined };
+  }
+
+  if (DECREASE_PATTERN.test(phrase)) return replaceContribution({ contributionChange: -value });
+  // "What about $300?" after "$200 more" is still an increase.
+  const continuesIncrease =
+    earlier.contributionChange !== undefined && !SAVING_PATTERN.test(phrase);
+  return replaceContribution(
+    isChange || continuesIncrease ? { contributionChange: value } : { contribution: value },
+  );
+}
+
+/** The three contribution overrides exclude one another. */
+function replaceContribution(override: ProjectionOverrides): ProjectionOverrides {
+  return {
+    contribution: undefined,
+    contributionChange: undefined,
+    contributionFactor: undefined,
+    ...override,
+  };
+}

@@ -1,0 +1,152 @@
+import type { GoalProjection } from '@keelson/core/api/planning';
+import { calculateYearlyIncome } from '@keelson/core/calculators/withdrawal';
+import { getAge } from '@keelson/core/planning/accountTypes';
+import { listFundingNeeds, sumAmounts } from '@keelson/core/planning/fundingNeeds';
+import type { Investor } from '@keelson/core/planning/investor';
+import {
+  formatApproximateUsd,
+  formatExactPct,
+  formatExactUsd,
+} from '@keelson/core/planning/labels';
+import {
+  calculateRetirementDepletionPct,
+  getWithdrawalRule,
+} from '@keelson/core/planning/retirement';
+import {
+  formatProbability,
+  getGoalStatus,
+  type GoalStatus,
+  TARGET_PROBABILITY_PCT,
+} from '@keelson/core/planning/successProbability';
+import { describeInvestor, GOAL_PHRASES } from '@keelson/core/profile/labels';
+
+import type { OptionalSentence } from './answerParts';
+import type { ProjectionInputs } from './projectionInputs';
+
+/** Funding needs that take fewer months of contributions than this barely move a projection. */
+const MATERIAL_DELAY_MONTHS = 6;
+
+const TRACKING_VERDICTS: Record<GoalStatus, string> = {
+  on_track: 'You are on track',
+  borderline: 'You are close, but not safely there',
+  off_track: 'Not at this pace',
+};
+
+const FEASIBILITY_VERDICTS: Record<GoalStatus, string> = {
+  on_track: 'Probably, yes',
+  borderline: 'Maybe',
+  off_track: 'Not at this pace',
+};
+
+export function getFinalValue(series: readonly number[]): number {
+  return series.at(-1) ?? 0;
+}
+
+/** The direct answer to "am I on track?" or "can I …?"; without a target, the median outcome. */
+export function describeStatus(projection: GoalProjection, isFeasibilityQuestion: boolean): string {
+  const { scenario, target_year } = projection;
+  const probabilityPct = scenario.success_probability_pct;
+  if (probabilityPct === null) {
+    return getFinalValue(scenario.median) > 0
+      ? `You could have about ${formatApproximateUsd(getFinalValue(scenario.median))} by ${target_year}.`
+      : 'I need a couple of figures to tell you.';
+  }
+  const verdicts = isFeasibilityQuestion ? FEASIBILITY_VERDICTS : TRACKING_VERDICTS;
+  return `${verdicts[getGoalStatus(probabilityPct)]}: your chance of ${describeTarget(projection)} is ${describeProbability(probabilityPct)}.`;
+}
+
+export function describeChange(projection: GoalProjection, baseline: GoalProjection): string {
+  const [before = '', after = ''] = [baseline, projection].map(({ scenario }) =>
+    scenario.success_probability_pct === null
+      ? ''
+      : formatProbability(scenario.success_probability_pct),
+  );
+  if (before !== after)
+    return `Your chance of ${describeTarget(projection)} goes from ${before} to ${after}.`;
+  const [medianBefore, medianAfter] = [baseline, projection].map(({ scenario }) =>
+    formatApproximateUsd(getFinalValue(scenario.median)),
+  );
+  return `A typical result in ${projection.target_year} goes from ${medianBefore} to ${medianAfter}.`;
+}
+
+export function describeRequiredContribution(projection: GoalProjection): string {
+  return Number(projection.required_contribution) > 0
+    ? `About ${formatExactUsd(projection.required_contribution ?? 0)} a month gives you an ${TARGET_PROBABILITY_PCT}% chance of ${describeTarget(projection)}.`
+    : `What you have already gives you a good chance of ${describeTarget(projection)}.`;
+}
+
+export function describeRange(projection: GoalProjection, { profile }: Investor): string {
+  const { scenario, assigned_assets } = projection;
+  if (getFinalValue(scenario.median) === 0) {
+    return `You are ${describeInvestor(profile)}, but I see no money set aside for this yet, and nothing added each month.`;
+  }
+  const [poor, typical, strong] = [
+    scenario.percentile10,
+    scenario.median,
+    scenario.percentile90,
+  ].map((series) => formatApproximateUsd(getFinalValue(series)));
+  return `With ${formatApproximateUsd(assigned_assets)} now and ${formatExactUsd(scenario.monthly_contribution)} a month, in the mix for ${describeInvestor(profile)}, a typical run ends near ${typical} in today’s dollars: ${poor} in a poor one, ${strong} in a strong one.`;
+}
+
+export function describeImprovement({
+  scenario,
+  required_contribution,
+}: GoalProjection): OptionalSentence {
+  const isBelowTarget =
+    Math.round(scenario.success_probability_pct ?? 100) < TARGET_PROBABILITY_PCT;
+  return (
+    isBelowTarget &&
+    `Saving ${formatExactUsd(required_contribution ?? 0)} a month would lift your chance to ${TARGET_PROBABILITY_PCT}%.`
+  );
+}
+
+/** What a retirement target pays out, always with the probability that it runs out. */
+export function describeRetirementIncome(
+  { goal, spendingBasis }: Pick<ProjectionInputs, 'goal' | 'spendingBasis'>,
+  investor: Investor,
+): OptionalSentence {
+  if (goal.goal !== 'retirement' || !goal.targetAmount) return null;
+  const age = getAge(investor);
+  const rule = getWithdrawalRule(age === null ? null : age + goal.horizonYears);
+  const monthlyIncome = calculateYearlyIncome(goal.targetAmount.toNumber(), rule.ratePct) / 12;
+  const opening = spendingBasis
+    ? `I sized the target to pay ${formatExactUsd(spendingBasis)} a month`
+    : `That target pays about ${formatApproximateUsd(monthlyIncome)} a month`;
+  const depletion = formatProbability(
+    calculateRetirementDepletionPct(investor.profile.risk_band, rule),
+  );
+  return `${opening} before Social Security, drawing ${formatExactPct(rule.ratePct)} a year; the chance it runs out within ${rule.yearCount} years is about ${depletion}.`;
+}
+
+export function describeProjectionCaveats(
+  inputs: ProjectionInputs,
+  investor: Investor,
+): OptionalSentence[] {
+  const { goal, isDateAssumed, missingFact } = inputs;
+  const unfundedAmount = sumAmounts(listFundingNeeds(investor.situation));
+  const isDelayed =
+    goal.monthlyContribution.gt(0) &&
+    unfundedAmount.gt(goal.monthlyContribution.times(MATERIAL_DELAY_MONTHS));
+  const isContributionAssumed =
+    investor.situation.monthly_contribution === null &&
+    goal.monthlyContribution.isZero() &&
+    goal.assets.gt(0);
+  return [
+    isDateAssumed &&
+      `I don’t know ${missingFact?.kind === 'birth_year' ? 'your age' : 'the year for this goal'}, so I used your ${goal.horizonYears}-year horizon.`,
+    isContributionAssumed && 'I assumed you add nothing each month.',
+    isDelayed &&
+      `This leaves out the ${formatApproximateUsd(unfundedAmount)} that your foundations need first.`,
+    missingFact?.kind === 'goal_target' &&
+      !goal.targetAmount &&
+      `Set an amount for ${GOAL_PHRASES[goal.goal]} and I can work out your chance of reaching it.`,
+  ];
+}
+
+function describeTarget({ target_amount, target_year }: GoalProjection): string {
+  return `reaching ${formatExactUsd(target_amount ?? 0)} by ${target_year}`;
+}
+
+function describeProbability(probabilityPct: number): string {
+  return `${probabilityPct < 1 ? 'under' : 'about'} ${formatProbability(probabilityPct)}`;
+}

@@ -1,0 +1,197 @@
+import type { AllocationOptionsCard } from '@keelson/core/api/coach-cards/planningCards';
+import { RISK_BANDS } from '@keelson/core/api/profile';
+import { formatPct } from '@keelson/core/formatting/numbers';
+import { Decimal } from '@keelson/core/math/decimal';
+import {
+  type Allocation,
+  applyAllocation,
+  calculateCurrentAllocation,
+  getStockPct,
+} from '@keelson/core/planning/allocation';
+import { ALLOCATION_SOURCE } from '@keelson/core/planning/allocationTables';
+import { listFundingNeeds } from '@keelson/core/planning/fundingNeeds';
+import type { Investor } from '@keelson/core/planning/investor';
+import { describeAllocation, formatApproximateUsd } from '@keelson/core/planning/labels';
+import { listTargetFunds } from '@keelson/core/planning/purchases';
+import { calculateWorstStressLoss, STRESS_YEAR_SOURCE } from '@keelson/core/planning/stressYears';
+import { calculateTargetAllocation } from '@keelson/core/planning/targetAllocation';
+import { DRIFT_THRESHOLD_PCT } from '@keelson/core/planning/thresholds';
+
+import type { RoutedQuestion, SuggestedQuestion } from '../../understanding/question';
+import type { ToolResult } from '../tool';
+import {
+  citeProfile,
+  describeStressLoss,
+  joinParagraphs,
+  type OptionalSentence,
+  type PlanningContext,
+} from './answerParts';
+import { FOLLOW_UPS } from './followUps';
+import { describeNeedSubject } from './planSentences';
+import { suggestRebalancing } from './suggestRebalancing';
+
+/** Losses are shown on this amount when nothing is held. */
+const EXAMPLE_VALUE = 10_000;
+
+export type AllocationComparison = {
+  current: Allocation | null;
+  target: Allocation;
+  /** Current minus target stock share, in percentage points; 0 when nothing is held. */
+  stockDriftPct: number;
+  stressedValue: Decimal;
+};
+
+type AllocationAnswer = {
+  text: string;
+  /** A further row under the current and the target allocation. */
+  alternative?: { label: string; allocation: Allocation };
+  showsFunds?: boolean;
+  followUps?: SuggestedQuestion[];
+};
+
+export function suggestTargetAllocation(
+  _question: RoutedQuestion,
+  context: PlanningContext,
+): ToolResult {
+  const { investor } = context;
+  const comparison = compareAllocations(investor);
+  const { current, target } = comparison;
+  const text = joinParagraphs(
+    [
+      `**Aim for ${describeAllocation(target)}.**`,
+      `That fits ${citeProfile(investor)}.`,
+      target.cash === 100
+        ? 'Money you need within three years has no time to recover from a fall.'
+        : 'Stocks do the growing and the rest softens the falls; the mix gets safer as your date nears.',
+      current && `Today you hold ${describeAllocation(current)}.`,
+    ],
+    [describeAllocationRisk('this mix', target, comparison), describePrerequisite(investor)],
+  );
+  return buildAllocationResult({ text, showsFunds: true }, context);
+}
+
+/** `direction` is −1 for less risk and 1 for more. */
+export function suggestRiskChange(
+  direction: -1 | 1,
+  question: RoutedQuestion,
+  context: PlanningContext,
+): ToolResult | Promise<ToolResult> {
+  const { investor } = context;
+  const comparison = compareAllocations(investor);
+  // Returning to the target already changes the risk in the requested direction.
+  if (-direction * comparison.stockDriftPct >= DRIFT_THRESHOLD_PCT) {
+    return suggestRebalancing(question, context);
+  }
+  const { profile } = investor;
+  const { target } = comparison;
+  const riskBand =
+    RISK_BANDS[RISK_BANDS.indexOf(profile.risk_band) + direction] ?? profile.risk_band;
+  const allocation = calculateTargetAllocation({
+    ...investor,
+    profile: { ...profile, risk_band: riskBand },
+  });
+  const currentTarget = `As ${citeProfile(investor)}, your target is ${describeAllocation(target)}.`;
+
+  if (getStockPct(allocation) === getStockPct(target)) {
+    const text = joinParagraphs(
+      [
+        direction === 1
+          ? '**I wouldn’t add risk.**'
+          : '**Your target is already as careful as I would go.**',
+        currentTarget,
+        direction === 1
+          ? 'Saving more is a surer way to get there than bigger bets, borrowing or options.'
+          : 'Going safer still would leave rising prices eating into your money.',
+      ],
+      [describeAllocationRisk('your target', target, comparison), describePrerequisite(investor)],
+    );
+    return buildAllocationResult({ text }, context);
+  }
+  const text = joinParagraphs(
+    [
+      `**Step ${direction === 1 ? 'up' : 'down'} to ${formatPct(getStockPct(allocation), 0)} stocks, in broad funds.**`,
+      currentTarget,
+      direction === 1
+        ? 'More stocks may grow faster, but only if you can hold on through deeper falls.'
+        : 'Fewer stocks mean smaller falls, and probably slower growth.',
+    ],
+    [
+      describeAllocationRisk('the new mix', allocation, comparison),
+      'If that fits you better, update your risk answers in [Settings](/settings) and your plan will follow.',
+    ],
+  );
+  const alternative = { label: direction === 1 ? 'Bolder' : 'Safer', allocation };
+  return buildAllocationResult({ text, alternative }, context);
+}
+
+export function compareAllocations(investor: Investor): AllocationComparison {
+  const { allocation: current, classifiedValue } = calculateCurrentAllocation(
+    investor.portfolio.holdings,
+  );
+  const target = calculateTargetAllocation(investor);
+  return {
+    current,
+    target,
+    stockDriftPct: getStockPct(current ?? target) - getStockPct(target),
+    stressedValue: current ? classifiedValue : new Decimal(EXAMPLE_VALUE),
+  };
+}
+
+/** `name` names `allocation`, such as "this mix". */
+export function describeAllocationRisk(
+  name: string,
+  allocation: Allocation,
+  { stressedValue }: AllocationComparison,
+): string {
+  const subject = `${formatApproximateUsd(stressedValue)} in ${name}`;
+  return describeStressLoss(subject, applyAllocation(allocation, stressedValue));
+}
+
+export function describePrerequisite({ situation }: Investor): OptionalSentence {
+  const need = listFundingNeeds(situation).find(({ amount }) => amount.gt(0));
+  return need && `Your ${describeNeedSubject(need)} comes before any new investing.`;
+}
+
+export function buildAllocationResult(
+  { text, alternative, showsFunds, followUps }: AllocationAnswer,
+  context: PlanningContext,
+): ToolResult {
+  const { profile, portfolio } = context.investor;
+  const { current, target, stressedValue } = compareAllocations(context.investor);
+  const options = [
+    ...(current ? [{ label: 'Now', allocation: current }] : []),
+    { label: 'Target', allocation: target },
+    ...(alternative ? [alternative] : []),
+  ].map((option) => {
+    const { loss } = calculateWorstStressLoss(applyAllocation(option.allocation, stressedValue));
+    return { ...option, stress_loss: Decimal.max(loss, 0).toFixed(2) };
+  });
+  const card: AllocationOptionsCard = {
+    type: 'allocation_options',
+    title: 'Your mix',
+    risk_band: profile.risk_band,
+    options,
+    stressed_value: stressedValue.toFixed(2),
+    funds: showsFunds
+      ? listTargetFunds(target, portfolio.holdings, profile.goals.includes('income'))
+      : [],
+  };
+  return {
+    text,
+    figures: options.flatMap(({ label, allocation, stress_loss }) => [
+      { subject: 'user', label: `${label}: stocks`, unit: 'pct', value: getStockPct(allocation) },
+      {
+        subject: 'user',
+        label: `${label}: bad-year loss`,
+        unit: 'usd',
+        value: Number(stress_loss),
+      },
+    ]),
+    cards: [card],
+    sources: [ALLOCATION_SOURCE, STRESS_YEAR_SOURCE],
+    followUps: followUps ?? [
+      current ? FOLLOW_UPS.rebalance : FOLLOW_UPS.starterPortfolio,
+      FOLLOW_UPS.onTrack,
+    ],
+  };
+}

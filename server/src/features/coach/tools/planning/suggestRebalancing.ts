@@ -1,0 +1,145 @@
+import { formatPct } from '@keelson/core/formatting/numbers';
+import { joinList } from '@keelson/core/formatting/text';
+import { Decimal, sumDecimals } from '@keelson/core/math/decimal';
+import { calculateCurrentAllocation, calculateDrift } from '@keelson/core/planning/allocation';
+import { describeExclusions } from '@keelson/core/planning/financialPlan';
+import { sumAmounts } from '@keelson/core/planning/fundingNeeds';
+import type { Investor } from '@keelson/core/planning/investor';
+import {
+  describeAllocation,
+  formatApproximateUsd,
+  FUND_ROLE_PHRASES,
+} from '@keelson/core/planning/labels';
+import { type MoneyPlan, planMoney, planRebalancing } from '@keelson/core/planning/moneyPlan';
+import { describeSaleGain } from '@keelson/core/planning/planSteps';
+import { calculateWorstStressLoss } from '@keelson/core/planning/stressYears';
+import { calculateTargetAllocation } from '@keelson/core/planning/targetAllocation';
+import { DRIFT_THRESHOLD_PCT } from '@keelson/core/planning/thresholds';
+
+import type { RoutedQuestion } from '../../understanding/question';
+import type { ToolResult } from '../tool';
+import {
+  citeProfile,
+  describeAssumptions,
+  joinParagraphs,
+  type OptionalSentence,
+  type PlanningContext,
+} from './answerParts';
+import { FOLLOW_UPS } from './followUps';
+import { findTypedRequest, parseMoneyRequest } from './moneyRequest';
+import { buildPlanResult, formatRequestAmount } from './planResult';
+import { describePlanRisk } from './planSentences';
+import { describeCaveats } from './suggestMoneyPlan';
+
+export function suggestRebalancing(
+  question: RoutedQuestion,
+  context: PlanningContext,
+): Promise<ToolResult> {
+  const { investor } = context;
+  const { allocation, unclassifiedSymbols } = calculateCurrentAllocation(
+    investor.portfolio.holdings,
+  );
+  if (!allocation) return answerWithoutHoldings(question, context);
+
+  const target = calculateTargetAllocation(investor);
+  const { needsRebalancing, overweightClass } = calculateDrift(allocation, target);
+  const plan = selectPlan(question, investor, needsRebalancing);
+  const drift = needsRebalancing
+    ? `You hold ${formatPct(allocation[overweightClass], 0)} in ${FUND_ROLE_PHRASES[overweightClass]}, against a target of ${formatPct(target[overweightClass], 0)}`
+    : `Every part of your mix is within ${DRIFT_THRESHOLD_PCT} points of the target`;
+  const text = joinParagraphs(
+    [
+      `**${needsRebalancing ? describeCorrection(plan) : 'You don’t need to rebalance right now.'}**`,
+      `${drift} for ${citeProfile(investor)}.`,
+      needsRebalancing
+        ? describeContributions(plan, investor)
+        : 'Check again once or twice a year.',
+    ],
+    [
+      describeTax(plan),
+      describeRiskChange(plan),
+      describeExclusions(unclassifiedSymbols),
+      describeAssumptions(investor),
+    ],
+  );
+  const title = plan.request.amount.gt(0)
+    ? `Rebalancing with ${formatRequestAmount(plan.request)}`
+    : 'Your rebalancing plan';
+  const firstFollowUp =
+    plan.sales.length > 0 ? FOLLOW_UPS.capitalGainsLesson : FOLLOW_UPS.diversification;
+  return buildPlanResult(
+    { plan, text, title, followUps: [firstFollowUp, FOLLOW_UPS.onTrack] },
+    question,
+    context,
+  );
+}
+
+/** With no amount typed, the plan nets to $0 unless contributions alone correct the drift. */
+function selectPlan(
+  question: RoutedQuestion,
+  investor: Investor,
+  needsRebalancing: boolean,
+): MoneyPlan {
+  const typedRequest = findTypedRequest(question);
+  const request = typedRequest ?? { amount: new Decimal(0), cadence: 'once' };
+  if (!needsRebalancing) return planMoney(investor, request);
+  const plan = planRebalancing(investor, request);
+  if (typedRequest || plan.sales.length > 0) return plan;
+  const amount = new Decimal(investor.situation.monthly_contribution ?? 0);
+  return planMoney(investor, { amount, cadence: 'monthly' });
+}
+
+function describeCorrection({ sales, purchases, payments }: MoneyPlan): string {
+  const destinations = joinList(purchases.map(({ role }) => FUND_ROLE_PHRASES[role]));
+  if (sales.length === 0) {
+    return `No need to sell: send new money to ${destinations || 'what you are light on'}.`;
+  }
+  const opening = `Sell about ${formatApproximateUsd(sumAmounts(sales))}`;
+  if (sumAmounts(payments).isZero()) return `${opening} and move it into ${destinations}.`;
+  return destinations
+    ? `${opening}, cover your foundations, and buy ${destinations}.`
+    : `${opening} and put it toward your foundations.`;
+}
+
+function describeContributions({ sales }: MoneyPlan, { situation }: Investor): string {
+  if (sales.length === 0) return 'That closes the gap within a year, with no tax to pay.';
+  return Number(situation.monthly_contribution) > 0
+    ? 'I only sell what a year of your contributions can’t fix.'
+    : 'Any new money you add first means less to sell.';
+}
+
+function describeTax({ sales }: MoneyPlan): OptionalSentence {
+  if (sales.length === 0) return null;
+  const gains = sales.flatMap((sale) => sale.estimatedGain ?? []);
+  const outcome =
+    gains.length < sales.length
+      ? 'I can’t total the taxable gain, since a cost is missing'
+      : `These sales mean ${describeSaleGain(sumDecimals(gains))}`;
+  return `${outcome}; inside an IRA or 401(k), selling isn’t taxed.`;
+}
+
+function describeRiskChange(plan: MoneyPlan): string {
+  if (plan.sales.length === 0) return describePlanRisk(plan);
+  const [before, after] = [plan.currentValues, plan.resultingValues].map((classValues) =>
+    formatApproximateUsd(Decimal.max(calculateWorstStressLoss(classValues).loss, 0)),
+  );
+  return `Your loss in a bad year would go from about ${before} to ${after}.`;
+}
+
+function answerWithoutHoldings(
+  question: RoutedQuestion,
+  context: PlanningContext,
+): Promise<ToolResult> {
+  const { investor } = context;
+  const request = parseMoneyRequest(question, investor);
+  const plan = planMoney(investor, request);
+  const text = joinParagraphs(
+    [
+      '**There is nothing to rebalance yet.**',
+      'I see no priced stocks, bonds or cash funds in [your portfolio](/portfolio).',
+      `For ${citeProfile(investor)}, the mix to build toward is ${describeAllocation(plan.target)}.`,
+    ],
+    [describePlanRisk(plan), ...describeCaveats(request, question, investor)],
+  );
+  return buildPlanResult({ plan, text }, question, context);
+}

@@ -1,0 +1,97 @@
+import type { Instrument } from '@keelson/core/api/market';
+import { escapeMarkdown } from '@keelson/core/formatting/markdown';
+import { joinList } from '@keelson/core/formatting/text';
+import { Decimal } from '@keelson/core/math/decimal';
+import { applyAllocation } from '@keelson/core/planning/allocation';
+import { ALL_STOCKS } from '@keelson/core/planning/allocationTables';
+import { formatApproximateUsd } from '@keelson/core/planning/labels';
+import { calculateSizeLimit } from '@keelson/core/planning/positionLimits';
+import { fillsPortfolioGap, selectStockIdeas } from '@keelson/core/planning/stockIdeas';
+import { STRESS_YEAR_SOURCE } from '@keelson/core/planning/stressYears';
+import { calculateTargetAllocation } from '@keelson/core/planning/targetAllocation';
+import { SINGLE_STOCK_LIMIT_PCT } from '@keelson/core/planning/thresholds';
+import { groupBy, uniq } from 'es-toolkit';
+
+import type { RoutedQuestion } from '../../understanding/question';
+import type { ToolResult } from '../tool';
+import {
+  citeProfile,
+  describeAssumptions,
+  describeStressLoss,
+  joinParagraphs,
+  type PlanningContext,
+} from './answerParts';
+import { createSuggestionFollowUp, FOLLOW_UPS } from './followUps';
+import { loadSecurityEvidence } from './securityEvidence';
+import { describePrerequisite } from './suggestAllocation';
+import { suggestMoneyPlan } from './suggestMoneyPlan';
+import { formatSizeLimit } from './verdictSentences';
+
+// Each candidate costs upstream calls when it is first read, so the pool is kept small.
+const POPULAR_STOCK_COUNT = 40;
+const MAX_CANDIDATES_PER_SECTOR = 2;
+
+export async function suggestStockIdeas(
+  question: RoutedQuestion,
+  context: PlanningContext,
+): Promise<ToolResult> {
+  const { investor } = context;
+  if (calculateTargetAllocation(investor).cash === 100) return suggestMoneyPlan(question, context);
+
+  const { evidence, sources } = await loadSecurityEvidence(await listCandidates(context), context);
+  const ideas = selectStockIdeas(investor, evidence);
+  const [firstIdea] = ideas;
+  if (!firstIdea) {
+    const result = await suggestMoneyPlan(question, context);
+    return {
+      ...result,
+      text: `No single stock passes my checks for you right now. ${result.text}`,
+    };
+  }
+
+  const sizeLimit = calculateSizeLimit(investor);
+  const positionValue = sizeLimit.gte(1) ? sizeLimit : new Decimal(100);
+  const text = joinParagraphs(
+    [
+      `**${joinList(ideas.map(({ name }) => escapeMarkdown(name)))} may be worth researching.**`,
+      `I looked outside what you already own, for price swings that suit ${citeProfile(investor)}.`,
+      `These are starting points, not tips: keep each under ${formatSizeLimit(investor)} of your money, and most of the rest in broad funds.`,
+    ],
+    [
+      describeStressLoss(
+        `${formatApproximateUsd(positionValue)} in one of them`,
+        applyAllocation(ALL_STOCKS, positionValue),
+      ),
+      describePrerequisite(investor),
+      describeAssumptions(investor),
+    ],
+  );
+  const limitPct = SINGLE_STOCK_LIMIT_PCT[investor.profile.risk_band];
+  return {
+    text,
+    figures: [],
+    cards: [{ type: 'stock_ideas', limit_pct: limitPct, ideas }],
+    sources: [...sources, STRESS_YEAR_SOURCE],
+    followUps: [
+      createSuggestionFollowUp(`Should I buy ${firstIdea.symbol}?`, 'buy_security'),
+      FOLLOW_UPS.targetAllocation,
+    ],
+  };
+}
+
+/** The best-known stocks and those that tracked funds hold most, a few from each open sector. */
+async function listCandidates({ investor, market, funds }: PlanningContext): Promise<Instrument[]> {
+  const [listed, trends] = await Promise.all([
+    market.listActiveInstruments(),
+    funds.getFundTrends(),
+  ]);
+  const popularStocks = listed.filter(({ type }) => type === 'stock').slice(0, POPULAR_STOCK_COUNT);
+  const symbols = uniq([...trends.most_held, ...popularStocks].map(({ symbol }) => symbol));
+  const instruments = await market.getInstruments(symbols);
+  const candidates = symbols
+    .flatMap((symbol) => instruments.get(symbol) ?? [])
+    .filter((instrument) => instrument.is_active && fillsPortfolioGap(investor, instrument));
+  return Object.values(groupBy(candidates, ({ sector }) => String(sector))).flatMap(
+    (sectorStocks) => sectorStocks.slice(0, MAX_CANDIDATES_PER_SECTOR),
+  );
+}
