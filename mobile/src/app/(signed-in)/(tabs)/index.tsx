@@ -1,9 +1,1 @@
-// SCAFFOLD(portfolio)
-import type { ReactElement } from 'react';
-
-import { PageHeader } from '@/components/PageHeader';
-import { Screen } from '@/components/Screen';
-
-export default function HomeTab(): ReactElement {
-  return <Screen header={<PageHeader title="Home" />}>{null}</Screen>;
-}
+export { HomeScreen as default } from '@/features/portfolio/screens/HomeScreen';

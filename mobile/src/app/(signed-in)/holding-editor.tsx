@@ -1,0 +1,1 @@
+export { HoldingEditorScreen as default } from '@/features/portfolio/screens/HoldingEditorScreen';

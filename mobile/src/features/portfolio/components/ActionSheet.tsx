@@ -1,0 +1,47 @@
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
+
+import type { Action } from '@/components/Button';
+import { IconTile } from '@/components/IconTile';
+import { ListRow } from '@/components/ListRow';
+import { BottomSheet } from '@/components/sheets/BottomSheet';
+
+export type SheetAction = Required<Action> & { description?: string; isDestructive?: boolean };
+
+type ActionSheetProps = {
+  isVisible: boolean;
+  title: string;
+  actions: SheetAction[];
+  onClose: () => void;
+  /** Shown above the actions. */
+  children?: ReactNode;
+};
+
+export function ActionSheet({ actions, children, ...sheetProps }: ActionSheetProps): ReactElement {
+  function runAction({ onPress }: SheetAction): void {
+    sheetProps.onClose();
+    onPress();
+  }
+
+  return (
+    <BottomSheet {...sheetProps}>
+      {children}
+      <View>
+        {actions.map((action, index) => (
+          <ListRow
+            key={action.label}
+            title={action.label}
+            titleColor={action.isDestructive ? 'loss' : undefined}
+            subtitle={action.description}
+            maxLineCount={2}
+            leading={
+              <IconTile icon={action.icon} tone={action.isDestructive ? 'loss' : 'primary'} />
+            }
+            hasDivider={index > 0}
+            onPress={() => runAction(action)}
+          />
+        ))}
+      </View>
+    </BottomSheet>
+  );
+}

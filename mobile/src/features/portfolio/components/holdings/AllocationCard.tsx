@@ -1,0 +1,41 @@
+import { formatDecimal, formatPct } from '@keelson/core/formatting/numbers';
+import type { SectorSlice } from '@keelson/core/portfolio/sectorSlices';
+import type { ReactElement } from 'react';
+
+import { Card } from '@/components/Card';
+import { DonutChart } from '@/components/charts/DonutChart';
+import { AnalysisLinkRow } from '@/features/analysis/components/AnalysisLinkRow';
+import { getChartColor } from '@/theme/tones';
+
+type AllocationCardProps = {
+  slices: SectorSlice[];
+  holdingCount: number;
+  onSelect: (sliceLabel: string | undefined) => void;
+};
+
+export function AllocationCard({
+  slices,
+  holdingCount,
+  onSelect,
+}: AllocationCardProps): ReactElement {
+  const donutSlices = slices.map(({ label, weight_pct }, index) => ({
+    label,
+    value: weight_pct,
+    valueText: weight_pct < 0.5 ? '<1%' : formatPct(weight_pct, 0),
+    detail: 'of total',
+    color: getChartColor(index),
+  }));
+  const descriptions = donutSlices.map(({ label, valueText }) => `${label} ${valueText}`);
+  return (
+    <Card>
+      <DonutChart
+        summary={`Allocation by sector: ${descriptions.join(', ')}`}
+        slices={donutSlices}
+        centerValue={formatDecimal(holdingCount)}
+        centerLabel={holdingCount === 1 ? 'holding' : 'holdings'}
+        onSelect={(index) => onSelect(index === null ? undefined : slices[index]?.label)}
+      />
+      <AnalysisLinkRow />
+    </Card>
+  );
+}

@@ -1,0 +1,151 @@
+import type { PricedHolding } from '@keelson/core/api/portfolio';
+import { formatInstant } from '@keelson/core/formatting/dates';
+import { formatPct, formatQuantity, formatUsd } from '@keelson/core/formatting/numbers';
+import { useEffect, useRef, type ReactElement } from 'react';
+import { StyleSheet, View, type AccessibilityActionEvent } from 'react-native';
+import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
+
+import { Badge } from '@/components/Badge';
+import type { Action } from '@/components/Button';
+import { ChangeText } from '@/components/ChangeText';
+import { TrendLine } from '@/components/charts/TrendLine';
+import { Row } from '@/components/Flex';
+import { Icon } from '@/components/Icon';
+import { InstrumentLogo } from '@/components/InstrumentLogo';
+import { ListRow } from '@/components/ListRow';
+import { Text } from '@/components/Text';
+import { Touchable } from '@/components/Touchable';
+import { openTicker } from '@/features/market/openTicker';
+import { colors, sizes, spacing, type ColorName } from '@/theme/tokens';
+
+import { openHoldingEditor } from '../../holdingRoutes';
+
+type HoldingRowProps = {
+  holding: PricedHolding;
+  sparkline: number[] | undefined;
+  /** Shows the day's change in place of the gain. */
+  showsDayChange: boolean;
+  showsPriceTime: boolean;
+  hasDivider: boolean;
+  onShowActions: (holding: PricedHolding) => void;
+  onDelete: (holding: PricedHolding) => void;
+};
+
+type SwipeActionProps = Required<Action> & { color: ColorName };
+
+const ACCESSIBILITY_ACTIONS = [
+  { name: 'edit', label: 'Edit' },
+  { name: 'delete', label: 'Delete' },
+];
+
+export function HoldingRow({
+  holding,
+  sparkline,
+  showsDayChange,
+  showsPriceTime,
+  hasDivider,
+  onShowActions,
+  onDelete,
+}: HoldingRowProps): ReactElement {
+  const { id, symbol, quantity, price, as_of } = holding;
+  const swipeableRef = useRef<SwipeableMethods>(null);
+  // The end of a swipe also arrives as a press.
+  const isSwipedRef = useRef(false);
+
+  // The list reuses this row for another holding.
+  useEffect(() => {
+    if (isSwipedRef.current) swipeableRef.current?.reset();
+    isSwipedRef.current = false;
+  }, [id]);
+
+  function runAction(action: (holding: PricedHolding) => void): void {
+    swipeableRef.current?.close();
+    action(holding);
+  }
+
+  function runAccessibilityAction({ nativeEvent }: AccessibilityActionEvent): void {
+    runAction(nativeEvent.actionName === 'delete' ? onDelete : openHoldingEditor);
+  }
+
+  return (
+    <Swipeable
+      ref={swipeableRef}
+      overshootRight={false}
+      containerStyle={styles.container}
+      childrenContainerStyle={styles.content}
+      onSwipeableOpenStartDrag={() => (isSwipedRef.current = true)}
+      onSwipeableClose={() => (isSwipedRef.current = false)}
+      renderRightActions={() => (
+        <View aria-hidden style={styles.actions}>
+          <SwipeAction
+            label="Edit"
+            icon="edit"
+            color="primary"
+            onPress={() => runAction(openHoldingEditor)}
+          />
+          <SwipeAction
+            label="Delete"
+            icon="delete"
+            color="loss"
+            onPress={() => runAction(onDelete)}
+          />
+        </View>
+      )}
+    >
+      <ListRow
+        testID="holding-row"
+        title={symbol}
+        titleDetail={price === null ? 'No price' : formatPct(holding.weight_pct)}
+        subtitle={`${formatQuantity(quantity)} × ${formatUsd(price)}`}
+        maxLineCount={2}
+        leading={<InstrumentLogo symbol={symbol} logoUrl={holding.logo_url} />}
+        middle={sparkline && <TrendLine values={sparkline} />}
+        value={formatUsd(holding.value)}
+        valueDetail={
+          showsDayChange ? (
+            <ChangeText variant="caption" pct={holding.day_change_pct} suffix="1D" />
+          ) : (
+            <ChangeText variant="caption" pct={holding.gain_pct} fractionDigits={1} />
+          )
+        }
+        hasDivider={hasDivider}
+        accessibilityActions={ACCESSIBILITY_ACTIONS}
+        onAccessibilityAction={runAccessibilityAction}
+        onPress={() => !isSwipedRef.current && openTicker(symbol)}
+        onLongPress={() => !isSwipedRef.current && onShowActions(holding)}
+      />
+      {showsPriceTime && as_of !== null && (
+        <Row style={styles.priceTime}>
+          <Badge icon="clock" label={`As of ${formatInstant(as_of, 'monthDayYear')}`} />
+        </Row>
+      )}
+    </Swipeable>
+  );
+}
+
+function SwipeAction({ label, icon, color, onPress }: SwipeActionProps): ReactElement {
+  return (
+    <Touchable
+      tabIndex={-1}
+      style={[styles.action, { backgroundColor: colors[color] }]}
+      onPress={onPress}
+    >
+      <Icon name={icon} color="background" />
+      <Text variant="caption" weight="bold" color="background">
+        {label}
+      </Text>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { marginHorizontal: -spacing.gutter },
+  content: { paddingHorizontal: spacing.gutter, backgroundColor: colors.background },
+  actions: { flexDirection: 'row' },
+  action: { minWidth: 72, alignItems: 'center', justifyContent: 'center', gap: 2 },
+  priceTime: {
+    marginTop: -spacing.xs,
+    paddingBottom: spacing.md,
+    paddingLeft: sizes.logo + spacing.sm,
+  },
+});
