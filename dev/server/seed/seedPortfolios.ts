@@ -82,7 +82,7 @@ async function seedPortfolio(
   });
   await upsertSnapshots(database.system, portfolioId, [...past, current]);
   // Reading the history fills in the days between these snapshots.
-  await portfolio.getValueHistory(userId, portfolioId, 'All');
+  await portfolio.getValueHistory(userId, 'All');
 }
 
 function sizeHolding(plan: HoldingPlan, price: number, currentDate: string): SeededHolding {

@@ -22,39 +22,38 @@ const BENCHMARK_SYMBOL = 'SPY';
 const ALL_TIME_ESTIMATE_MONTHS = 12;
 
 export type HistoryService = {
-  /** Also sets earlier snapshots, and the days missed between them, to closing prices. */
+  /**
+   * Also sets earlier snapshots, and the days missed between them, to closing prices. Rejects if
+   * `expectedId` is given and is not the ID of the user's portfolio.
+   */
   getValueHistory: (
     userId: string,
-    portfolioId: string,
     range: ValueRange,
+    expectedId?: string,
   ) => Promise<ValueHistory>;
 };
 
-type HistoryRequest = { userId: string; portfolioId: string; startDate: string | null };
+type StoredHistory = { portfolio: StoredPortfolio; snapshots: Snapshot[] };
 type ClosingData = ClosingPrices & { instruments: ReadonlyMap<string, Instrument> };
 
 export function createHistoryService(
   { database, clock, market }: PortfolioDependencies,
   store: PortfolioStore,
 ): HistoryService {
-  function querySnapshots({
-    userId,
-    portfolioId,
-    startDate,
-  }: HistoryRequest): Promise<{ portfolio: StoredPortfolio; snapshots: Snapshot[] }> {
+  function querySnapshots(userId: string, startDate: string | null): Promise<StoredHistory> {
     return database.runAsUser(userId, async (executor) => {
       const portfolio = await findPortfolio(executor, userId);
-      if (portfolio?.id !== portfolioId) throw new PortfolioNotFoundError();
-      return { portfolio, snapshots: await listSnapshots(executor, portfolioId, startDate) };
+      if (!portfolio) throw new PortfolioNotFoundError();
+      return { portfolio, snapshots: await listSnapshots(executor, portfolio.id, startDate) };
     });
   }
 
   /** The last snapshot is today's. */
-  async function readSnapshots(request: HistoryRequest): Promise<Snapshot[]> {
-    const { portfolio, snapshots } = await querySnapshots(request);
-    if (await store.isUpToDate(portfolio)) return snapshots;
-    await store.readPortfolio(request.userId);
-    return (await querySnapshots(request)).snapshots;
+  async function readSnapshots(userId: string, startDate: string | null): Promise<StoredHistory> {
+    const stored = await querySnapshots(userId, startDate);
+    if (await store.isUpToDate(stored.portfolio)) return stored;
+    await store.readPortfolio(userId);
+    return querySnapshots(userId, startDate);
   }
 
   async function loadClosingData(symbols: string[]): Promise<ClosingData> {
@@ -69,7 +68,8 @@ export function createHistoryService(
 
   /** Values that rest on incomplete data are shown but not saved, so a later request corrects them. */
   async function closePastSnapshots(
-    { userId, portfolioId }: HistoryRequest,
+    userId: string,
+    portfolioId: string,
     pastSnapshots: Snapshot[],
     currentDate: string,
   ): Promise<{ snapshots: Snapshot[]; hasDividends: boolean }> {
@@ -114,18 +114,19 @@ export function createHistoryService(
   }
 
   return {
-    async getValueHistory(userId, portfolioId, range) {
+    async getValueHistory(userId, range, expectedId) {
       const startDate = getRangeStartDate(range, getNewYorkDate(clock.now()));
-      const request = { userId, portfolioId, startDate };
-      const stored = await readSnapshots(request);
-      const [first] = stored;
-      const latest = stored.at(-1);
+      const { portfolio, snapshots } = await readSnapshots(userId, startDate);
+      if (expectedId !== undefined && expectedId !== portfolio.id)
+        throw new PortfolioNotFoundError();
+      const [first] = snapshots;
+      const latest = snapshots.at(-1);
       if (!first || !latest) {
         return { range, estimated_points: [], points: [], includes_dividends: true };
       }
 
       const [past, quotes, benchmark, estimatedPoints] = await Promise.all([
-        closePastSnapshots(request, stored.slice(0, -1), latest.date),
+        closePastSnapshots(userId, portfolio.id, snapshots.slice(0, -1), latest.date),
         market.getQuotes(listSymbols(latest.positions ?? [])),
         loadBenchmark(),
         estimateEarlierValues(latest, startDate, first.date),

@@ -47,7 +47,7 @@ export function registerPortfolioRoutes(router: Router, { portfolio }: Services)
         response: { 200: valueHistorySchema },
       },
     },
-    ({ userId, params, query }) => portfolio.getValueHistory(userId, params.id, query.range),
+    ({ userId, params, query }) => portfolio.getValueHistory(userId, query.range, params.id),
   );
 
   router.get(
