@@ -2,6 +2,7 @@ import type { InstrumentSummary } from '@keelson/core/api/market';
 import { MILLISECONDS_PER_DAY } from '@keelson/core/math/calendarDate';
 import { compact, uniq, uniqBy } from 'es-toolkit';
 
+import { HOUR_MS } from '../../../calendar/newYorkTime';
 import type { Logo } from '../../../providers/market-data/marketDataProvider';
 import { createDocumentCache, mapDefinedValues, readValue } from '../cache/documentCache';
 import type { CacheContext, CacheHit } from '../cache/upstreamCache';
@@ -17,6 +18,9 @@ const SYMBOL_PATTERN = /^[A-Z][A-Za-z0-9]{0,11}(\.[A-Z0-9]{1,4})?$/;
 const PROFILE_MISS_TIMEOUT_MS = 4000;
 const RESOLUTION_MISS_TIMEOUT_MS = 20_000;
 const IDENTIFIER_TTL_MS = 30 * MILLISECONDS_PER_DAY;
+
+/** Only the filings import looks CUSIPs up, thousands at a time, and no user waits for it. */
+const CUSIP_MISS_TIMEOUT_MS = 2 * HOUR_MS;
 
 /** Beyond this many unlisted symbols, one batch of quotes picks those worth a profile call each. */
 const MAX_DIRECT_PROBE_COUNT = 25;
@@ -151,7 +155,7 @@ export function createInstrumentReader(
     async findSymbolsByCusip(cusips) {
       const hits = await cusipCache.readEntries(cusips, {
         freshSinceMs: clock.now().getTime() - IDENTIFIER_TTL_MS,
-        missTimeoutMs: RESOLUTION_MISS_TIMEOUT_MS,
+        missTimeoutMs: CUSIP_MISS_TIMEOUT_MS,
       });
       return mapDefinedValues(hits, ({ value }) => value);
     },
