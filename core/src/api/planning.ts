@@ -14,6 +14,8 @@ export const allocationSchema = z.object({
 /** A goal's outcome at one contribution. Each array has a value for each of the goal's `years`. */
 export const scenarioSchema = z.object({
   monthly_contribution: decimalSchema,
+  /** The months in which the contribution goes to the funding priorities instead of the goal. */
+  delay_months: z.number(),
   /** Null without a target amount. */
   success_probability_pct: z.number().nullable(),
   percentile10: z.array(z.number()),

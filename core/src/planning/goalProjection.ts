@@ -1,13 +1,12 @@
 import type { GoalPlan, GoalProjection, Scenario } from '../api/planning';
-import type { RiskBand } from '../api/profile';
 import { MAX_HORIZON_YEARS } from '../api/profile';
 import { Decimal, type DecimalValue } from '../math/decimal';
 import { getGoalAllocation } from './allocationTables';
+import { countFundingMonths, listFundingNeeds } from './fundingNeeds';
 import { assignToGoals, type DatedGoal } from './goals';
 import type { Investor } from './investor';
 import {
-  calculateRequiredContribution,
-  calculateSortedOutcomes,
+  calculateOutcomes,
   calculateSuccessProbabilityPct,
   type Funding,
   getPercentile,
@@ -20,106 +19,128 @@ import { assignAssets } from './targetAllocation';
 const MAX_CHART_INTERVAL_COUNT = 10;
 const MAX_SLIDER_INTERVAL_COUNT = 30;
 const MIN_SLIDER_RANGE = 1000;
+/** Bounds the search for a required contribution; it exceeds every valid target plus debts. */
+const MAX_CONTRIBUTION = 2 ** 36;
 
-export type FundedGoal = DatedGoal & { assets: Decimal; monthlyContribution: Decimal };
+export type FundedGoal = DatedGoal & {
+  assets: Decimal;
+  monthlyContribution: Decimal;
+  /** What the investor's other goals get each month. */
+  otherContributions: Decimal;
+};
 
 /** Assigns every dollar of assets and of `monthlyContribution` to one goal, nearest first. */
 export function fundGoals(
   investor: Investor,
   monthlyContribution: DecimalValue = investor.situation.monthly_contribution ?? 0,
 ): FundedGoal[] {
-  const { profile, portfolio, situation } = investor;
-  const assets = new Decimal(portfolio.total_value).plus(situation.external_investment_value ?? 0);
-  const goals = assignAssets(investor, assets).map(({ assignedAmount, ...goal }) => ({
+  const { portfolio, situation } = investor;
+  const totalAssets = new Decimal(portfolio.total_value).plus(
+    situation.external_investment_value ?? 0,
+  );
+  const totalContribution = new Decimal(monthlyContribution);
+  const goals = assignAssets(investor, totalAssets).map(({ assignedAmount, ...goal }) => ({
     ...goal,
     assets: assignedAmount,
   }));
-  return assignToGoals(goals, new Decimal(monthlyContribution), (goal) =>
-    findRequiredContribution(goal, simulateGoal(goal, profile.risk_band)),
-  ).map(({ assignedAmount, ...goal }) => ({ ...goal, monthlyContribution: assignedAmount }));
+  const assignContribution = (goal: (typeof goals)[number], amount: Decimal): FundedGoal => ({
+    ...goal,
+    monthlyContribution: amount,
+    otherContributions: Decimal.max(totalContribution.minus(amount), 0),
+  });
+  return assignToGoals(goals, totalContribution, (goal) =>
+    findRequiredContribution(goal, simulateGoal(goal, investor), (amount) =>
+      getFunding(assignContribution(goal, amount), investor),
+    ),
+  ).map(({ assignedAmount, ...goal }) => assignContribution(goal, assignedAmount));
 }
 
-export function projectGoal(goal: FundedGoal, investor: Investor): GoalProjection {
-  return summarizeGoal(goal, simulateGoal(goal, investor.profile.risk_band), investor.currentYear);
+export function projectGoal(
+  goal: FundedGoal,
+  investor: Investor,
+  simulation = simulateGoal(goal, investor),
+): GoalProjection {
+  const { currentYear } = investor;
+  const requiredContribution = findRequiredContribution(goal, simulation, (monthlyContribution) =>
+    getFunding({ ...goal, monthlyContribution }, investor),
+  );
+  return {
+    goal: goal.goal,
+    target_amount: goal.targetAmount?.toFixed() ?? null,
+    target_year: currentYear + goal.horizonYears,
+    assigned_assets: goal.assets.toDecimalPlaces(2).toFixed(),
+    required_contribution: requiredContribution?.toFixed() ?? null,
+    years: listChartYearIndexes(goal.horizonYears).map((yearIndex) => currentYear + yearIndex),
+    scenario: buildScenario(goal, investor, simulation),
+  };
 }
 
 /** Adds a scenario for each slider stop, so that moving the slider is a lookup on the phone. */
 export function planGoal(goal: FundedGoal, investor: Investor): GoalPlan {
-  const simulation = simulateGoal(goal, investor.profile.risk_band);
-  const projection = summarizeGoal(goal, simulation, investor.currentYear);
+  const simulation = simulateGoal(goal, investor);
+  const projection = projectGoal(goal, investor, simulation);
   const stops = listSliderStops(goal.monthlyContribution, projection.required_contribution);
   return {
     ...projection,
     scenarios: stops.map((monthlyContribution) =>
-      buildScenario({ ...goal, monthlyContribution }, simulation),
+      buildScenario({ ...goal, monthlyContribution }, investor, simulation),
     ),
   };
 }
 
 /**
  * The fewest years in which `goal` reaches `getTargetAmount(horizonYears)` with `probabilityPct`;
- * null when that takes more than `MAX_HORIZON_YEARS`. Each horizon has its own glide path and so
- * its own simulation, hence the binary search.
+ * null when that takes more than `MAX_HORIZON_YEARS`. Each horizon has its own glide path.
  */
 export function findEarliestHorizon(
   goal: FundedGoal,
-  riskBand: RiskBand,
+  investor: Investor,
   probabilityPct: number,
   getTargetAmount: (horizonYears: number) => Decimal,
 ): number | null {
-  let lowYears = 1;
-  let highYears = MAX_HORIZON_YEARS + 1;
-  while (lowYears < highYears) {
-    const horizonYears = Math.floor((lowYears + highYears) / 2);
-    const successProbabilityPct = calculateSuccessProbabilityPct(
-      simulateGoal({ ...goal, horizonYears }, riskBand).finalFactors,
-      getFunding(goal),
-      getTargetAmount(horizonYears).toNumber(),
-    );
-    if (successProbabilityPct >= probabilityPct) highYears = horizonYears;
-    else lowYears = horizonYears + 1;
-  }
-  return lowYears > MAX_HORIZON_YEARS ? null : lowYears;
+  const funding = getFunding(goal, investor);
+  const earliestYears = findSmallestInteger(1, MAX_HORIZON_YEARS + 1, (horizonYears) => {
+    const simulation = simulateGoal({ ...goal, horizonYears }, investor);
+    const targetAmount = getTargetAmount(horizonYears).toNumber();
+    return calculateSuccessProbabilityPct(simulation, funding, targetAmount) >= probabilityPct;
+  });
+  return earliestYears > MAX_HORIZON_YEARS ? null : earliestYears;
 }
 
 /** Follows the goal's glide path: each year holds the allocation for the years then remaining. */
-function simulateGoal({ goal, horizonYears }: DatedGoal, riskBand: RiskBand): Simulation {
+function simulateGoal({ goal, horizonYears }: DatedGoal, { profile }: Investor): Simulation {
   return simulateGrowth(
     Array.from({ length: horizonYears }, (_, yearIndex) =>
-      getGoalAllocation(goal, horizonYears - yearIndex, riskBand),
+      getGoalAllocation(goal, horizonYears - yearIndex, profile.risk_band),
     ),
   );
 }
 
-function summarizeGoal(
-  goal: FundedGoal,
-  simulation: Simulation,
-  currentYear: number,
-): GoalProjection {
+/** All contributions go to the funding needs first, so that no dollar is counted twice. */
+function getFunding(goal: FundedGoal, { situation }: Investor): Funding {
+  const monthlyBudget = goal.monthlyContribution.plus(goal.otherContributions);
+  const horizonMonths = 12 * goal.horizonYears;
+  const fundingMonths = countFundingMonths(listFundingNeeds(situation), monthlyBudget);
   return {
-    goal: goal.goal,
-    target_amount: goal.targetAmount?.toFixed() ?? null,
-    target_year: currentYear + goal.horizonYears,
-    assigned_assets: goal.assets.toDecimalPlaces(2).toFixed(),
-    required_contribution: findRequiredContribution(goal, simulation)?.toFixed() ?? null,
-    years: listChartYearIndexes(goal.horizonYears).map((yearIndex) => currentYear + yearIndex),
-    scenario: buildScenario(goal, simulation),
+    assets: goal.assets.toNumber(),
+    monthlyContribution: goal.monthlyContribution.toNumber(),
+    delayMonths: Math.min(fundingMonths ?? horizonMonths, horizonMonths),
   };
 }
 
-function buildScenario(goal: FundedGoal, { factorsByYear, finalFactors }: Simulation): Scenario {
-  const funding = getFunding(goal);
-  const chartYearIndexes = listChartYearIndexes(goal.horizonYears);
-  const outcomesByYear = factorsByYear
-    .filter((_, yearIndex) => chartYearIndexes.includes(yearIndex))
-    .map((factors) => calculateSortedOutcomes(factors, funding));
+function buildScenario(goal: FundedGoal, investor: Investor, simulation: Simulation): Scenario {
+  const funding = getFunding(goal, investor);
+  const outcomesByYear = listChartYearIndexes(goal.horizonYears).map((yearIndex) =>
+    calculateOutcomes(simulation, funding, yearIndex).sort(),
+  );
   const getSeries = (percentile: number): number[] =>
     outcomesByYear.map((outcomes) => Math.round(getPercentile(outcomes, percentile)));
   return {
     monthly_contribution: goal.monthlyContribution.toFixed(),
+    delay_months: funding.monthlyContribution > 0 ? funding.delayMonths : 0,
     success_probability_pct:
       goal.targetAmount &&
-      calculateSuccessProbabilityPct(finalFactors, funding, goal.targetAmount.toNumber()),
+      calculateSuccessProbabilityPct(simulation, funding, goal.targetAmount.toNumber()),
     percentile10: getSeries(10),
     percentile25: getSeries(25),
     median: getSeries(50),
@@ -128,23 +149,35 @@ function buildScenario(goal: FundedGoal, { factorsByYear, finalFactors }: Simula
   };
 }
 
-function getFunding({ assets, monthlyContribution }: FundedGoal): Funding {
-  return { assets: assets.toNumber(), monthlyContribution: monthlyContribution.toNumber() };
-}
-
+/** The fewest whole dollars a month that give `TARGET_PROBABILITY_PCT`; null without a target. */
 function findRequiredContribution(
-  { assets, targetAmount }: Pick<FundedGoal, 'assets' | 'targetAmount'>,
-  { finalFactors }: Simulation,
+  { targetAmount }: DatedGoal,
+  simulation: Simulation,
+  getFundingAt: (monthlyContribution: Decimal) => Funding,
 ): Decimal | null {
   if (!targetAmount) return null;
-  return new Decimal(
-    calculateRequiredContribution(
-      finalFactors,
-      assets.toNumber(),
+  const isSufficient = (amount: number): boolean =>
+    calculateSuccessProbabilityPct(
+      simulation,
+      getFundingAt(new Decimal(amount)),
       targetAmount.toNumber(),
-      TARGET_PROBABILITY_PCT,
-    ),
-  );
+    ) >= TARGET_PROBABILITY_PCT;
+  return new Decimal(findSmallestInteger(0, MAX_CONTRIBUTION, isSufficient));
+}
+
+/** A binary search over a monotonic `predicate`; returns `max` when no smaller value meets it. */
+function findSmallestInteger(
+  min: number,
+  max: number,
+  predicate: (value: number) => boolean,
+): number {
+  let [low, high] = [min, max];
+  while (low < high) {
+    const middle = Math.floor((low + high) / 2);
+    if (predicate(middle)) high = middle;
+    else low = middle + 1;
+  }
+  return low;
 }
 
 function listChartYearIndexes(horizonYears: number): number[] {

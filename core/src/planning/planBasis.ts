@@ -6,6 +6,7 @@ import { type DatedGoal, listDatedGoals, listUndatedGoals } from './goals';
 import type { Investor } from './investor';
 import { DEBT_TYPE_LABELS, describeDebtTerms, formatExactUsd } from './labels';
 import { RETURN_ASSUMPTIONS } from './returnAssumptions';
+import { isFactKnown } from './situation';
 import { HIGH_INTEREST_APR_PCT } from './thresholds';
 
 /** What the planner assumes in place of unknown facts. Each completes "I assumed …". */
@@ -46,7 +47,8 @@ export function listProjectionAssumptions(investor: Investor): string[] {
   return [
     `Stocks earn about ${classes.us_stocks.compoundReturnPct}% a year, bonds ${classes.bonds.compoundReturnPct}% and cash ${classes.cash.compoundReturnPct}%, with ups and downs. None of this is promised.`,
     `Prices rise ${inflationPct}% a year, and your monthly amount rises with them. Taxes and fees are left out.`,
-    'You invest your monthly amount from today and hold your target mix, which gets safer as each goal nears.',
+    'Your monthly amount goes to your foundations first, then to your goals, nearest first.',
+    'You hold your target mix, which gets safer as each goal nears.',
     ...listFundingAssumptions(investor.situation).map((assumption) => `We assume ${assumption}.`),
     ...listGoalAssumptions(investor),
   ];
@@ -54,16 +56,14 @@ export function listProjectionAssumptions(investor: Investor): string[] {
 
 /** The unknown fact that is most likely to change a money plan. */
 export function findMissingFact(investor: Investor): MissingFact | null {
-  const { situation } = investor;
-  const [undatedGoal] = listUndatedGoals(investor);
-  const [goalWithoutAmount] = listGoalsSharedEqually(investor);
-  if (undatedGoal) return { kind: 'goal_target', goal: undatedGoal };
-  if (situation.debts === null) return { kind: 'debts' };
-  if (situation.emergency_savings === null || situation.monthly_expenses === null) {
-    return { kind: 'savings' };
-  }
-  if (goalWithoutAmount) return { kind: 'goal_target', goal: goalWithoutAmount.goal };
-  return situation.has_unclaimed_employer_match === null ? { kind: 'employer_match' } : null;
+  const candidates: MissingFact[] = [
+    ...listUndatedGoals(investor).map((goal) => ({ kind: 'goal_target' as const, goal })),
+    { kind: 'debts' },
+    { kind: 'savings' },
+    ...listGoalsSharedEqually(investor).map(({ goal }) => ({ kind: 'goal_target' as const, goal })),
+    { kind: 'employer_match' },
+  ];
+  return candidates.find((fact) => !isFactKnown(fact, investor.situation)) ?? null;
 }
 
 function listGoalAssumptions(investor: Investor): string[] {

@@ -7,17 +7,19 @@ import { DEFAULT_RETURN_MODEL, PATH_COUNT, type ReturnModel } from './returnMode
  */
 export type GrowthFactors = { assets: Float64Array; contribution: Float64Array };
 
-export type Funding = { assets: number; monthlyContribution: number };
+/** The factors today, then at the end of each year. */
+export type Simulation = GrowthFactors[];
+
+export type Funding = {
+  assets: number;
+  monthlyContribution: number;
+  /** The months before contributions start. */
+  delayMonths: number;
+};
 
 const INITIAL_FACTORS: GrowthFactors = {
   assets: new Float64Array(PATH_COUNT).fill(1),
   contribution: new Float64Array(PATH_COUNT),
-};
-
-export type Simulation = {
-  /** Today, then the end of each year. */
-  factorsByYear: GrowthFactors[];
-  finalFactors: GrowthFactors;
 };
 
 /** The portfolio is rebalanced to each of `allocationsByYear` at the start of that year. */
@@ -26,21 +28,35 @@ export function simulateGrowth(
   model: ReturnModel = DEFAULT_RETURN_MODEL,
 ): Simulation {
   let factors = INITIAL_FACTORS;
-  const factorsByYear = [factors];
+  const simulation = [factors];
   for (const [yearIndex, allocation] of allocationsByYear.entries()) {
     factors = advanceOneYear(factors, calculatePortfolioReturns(allocation, yearIndex, model));
-    factorsByYear.push(factors);
+    simulation.push(factors);
   }
-  return { factorsByYear, finalFactors: factors };
+  return simulation;
 }
 
-/** The balance on each path, ascending. */
-export function calculateSortedOutcomes(factors: GrowthFactors, funding: Funding): Float64Array {
-  return mapPaths(
-    (pathIndex) =>
-      funding.assets * (factors.assets[pathIndex] ?? 0) +
-      funding.monthlyContribution * (factors.contribution[pathIndex] ?? 0),
-  ).sort();
+/** The balance on each path after `yearCount` years. */
+export function calculateOutcomes(
+  simulation: Simulation,
+  { assets, monthlyContribution, delayMonths }: Funding,
+  yearCount = simulation.length - 1,
+): Float64Array {
+  const delayYears = Math.min(delayMonths / 12, yearCount);
+  const [final = INITIAL_FACTORS, before = INITIAL_FACTORS, after = INITIAL_FACTORS] = [
+    simulation[yearCount],
+    simulation[Math.floor(delayYears)],
+    simulation[Math.ceil(delayYears)],
+  ];
+  const yearFraction = delayYears % 1;
+  return final.assets.map((growth, pathIndex) => {
+    const skippedValue =
+      (1 - yearFraction) * getPresentValue(before, pathIndex) +
+      yearFraction * getPresentValue(after, pathIndex);
+    return (
+      growth * (assets + monthlyContribution * (getPresentValue(final, pathIndex) - skippedValue))
+    );
+  });
 }
 
 /** The nearest-rank percentile of one value per path. */
@@ -49,27 +65,15 @@ export function getPercentile(sortedValues: Float64Array, percentile: number): n
 }
 
 export function calculateSuccessProbabilityPct(
-  factors: GrowthFactors,
+  simulation: Simulation,
   funding: Funding,
   targetAmount: number,
 ): number {
-  const outcomes = calculateSortedOutcomes(factors, funding);
-  return (100 * outcomes.filter((outcome) => outcome >= targetAmount).length) / PATH_COUNT;
-}
-
-/** The fewest whole dollars a month that reach `targetAmount` on `probabilityPct` of the paths. */
-export function calculateRequiredContribution(
-  factors: GrowthFactors,
-  assets: number,
-  targetAmount: number,
-  probabilityPct: number,
-): number {
-  const contributions = mapPaths(
-    (pathIndex) =>
-      (targetAmount - assets * (factors.assets[pathIndex] ?? 0)) /
-      (factors.contribution[pathIndex] ?? 0),
-  ).sort();
-  return Math.max(Math.ceil(getPercentile(contributions, probabilityPct)), 0);
+  const successCount = calculateOutcomes(simulation, funding).reduce(
+    (count, outcome) => (outcome >= targetAmount ? count + 1 : count),
+    0,
+  );
+  return (100 * successCount) / PATH_COUNT;
 }
 
 /** The share of paths that run out, withdrawing a constant real amount at the start of each year. */
@@ -78,7 +82,7 @@ export function calculateDepletionProbabilityPct(
   withdrawalRatePct: number,
   yearCount: number,
 ): number {
-  let balances = mapPaths(() => 100);
+  let balances = new Float64Array(PATH_COUNT).fill(100);
   for (let yearIndex = 0; yearIndex < yearCount; yearIndex += 1) {
     const returns = calculatePortfolioReturns(allocation, yearIndex, DEFAULT_RETURN_MODEL);
     balances = balances.map(
@@ -121,10 +125,7 @@ function calculateAnnuityFactor(grossReturn: number): number {
   return grossReturn === 1 ? 12 : (grossReturn - 1) / Math.expm1(Math.log(grossReturn) / 12);
 }
 
-function mapPaths(getValue: (pathIndex: number) => number): Float64Array {
-  const values = new Float64Array(PATH_COUNT);
-  for (let pathIndex = 0; pathIndex < PATH_COUNT; pathIndex += 1) {
-    values[pathIndex] = getValue(pathIndex);
-  }
-  return values;
+/** The sum today that grows to the same balance as $1 a month does, on one path. */
+function getPresentValue(factors: GrowthFactors, pathIndex: number): number {
+  return (factors.contribution[pathIndex] ?? 0) / (factors.assets[pathIndex] ?? 1);
 }

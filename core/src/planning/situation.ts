@@ -1,3 +1,4 @@
+import type { MissingFact } from '../api/coach-cards/planningCards';
 import { GOALS } from '../api/profile';
 import type { Situation, SituationUpdate } from '../api/situation';
 
@@ -45,4 +46,19 @@ export function findYearErrors(
     }
   }
   return errors;
+}
+
+export function isFactKnown(fact: MissingFact, situation: Situation): boolean {
+  switch (fact.kind) {
+    case 'savings':
+      return situation.emergency_savings !== null && situation.monthly_expenses !== null;
+    case 'employer_match':
+      return situation.has_unclaimed_employer_match !== null;
+    case 'goal_target': {
+      const target = situation.goal_targets[fact.goal];
+      return Boolean(target?.target_amount && target.target_year);
+    }
+    default:
+      return situation[fact.kind] !== null;
+  }
 }

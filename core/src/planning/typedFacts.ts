@@ -2,6 +2,7 @@ import { type Goal, GOALS } from '../api/profile';
 import type { Debt, DebtType, Situation, SituationUpdate } from '../api/situation';
 import { COUNTRY_NAMES } from './countries';
 import { DEBT_TYPE_LABELS, describeDebtTerms, formatExactUsd, GOAL_TITLES } from './labels';
+import { mergeSituation } from './situation';
 
 /** Used when the user names a debt without its rate; the answer then says so. */
 export const ASSUMED_APR_PCT: Record<DebtType, number> = {
@@ -43,21 +44,31 @@ export function convertFactsToUpdate(
   facts: SituationUpdate,
 ): SituationUpdate {
   if (!facts.debts?.length) return facts;
-  let otherDebts = situation.debts ?? [];
-  const typedDebts = facts.debts.map((typedDebt) => {
-    const match = findMatchingDebt(otherDebts, typedDebt);
-    otherDebts = otherDebts.filter((debt) => debt !== match);
-    return { ...typedDebt, type: match?.type ?? typedDebt.type };
-  });
-  return {
-    ...facts,
-    debts: [...otherDebts, ...typedDebts.filter((debt) => Number(debt.balance) > 0)],
-  };
+  const debts = [...(situation.debts ?? [])];
+  let unmatchedDebts = situation.debts ?? [];
+  for (const typedDebt of facts.debts) {
+    const match = findMatchingDebt(unmatchedDebts, typedDebt);
+    unmatchedDebts = unmatchedDebts.filter((debt) => debt !== match);
+    if (match) debts[debts.indexOf(match)] = { ...typedDebt, type: match.type };
+    else debts.push(typedDebt);
+  }
+  return { ...facts, debts: debts.filter((debt) => Number(debt.balance) > 0) };
+}
+
+export function areFactsSaved(situation: Situation, facts: SituationUpdate): boolean {
+  const merged = mergeSituation(situation, convertFactsToUpdate(situation, facts));
+  return JSON.stringify(describeFacts(merged)) === JSON.stringify(describeFacts(situation));
 }
 
 /** `goals`, followed by any further goal that `facts` gives a target. */
 export function addTypedGoals(goals: readonly Goal[], facts: SituationUpdate): Goal[] {
-  return [...new Set([...goals, ...GOALS.filter((goal) => facts.goal_targets?.[goal])])];
+  return [...new Set([...goals, ...listTargetedGoals(facts)])];
+}
+
+export function listTargetedGoals({ goal_targets }: SituationUpdate): Goal[] {
+  return GOALS.filter(
+    (goal) => goal_targets?.[goal]?.target_amount ?? goal_targets?.[goal]?.target_year,
+  );
 }
 
 export function describeFacts(facts: SituationUpdate): FactDescription[] {

@@ -16,9 +16,9 @@ export async function seedSituations({ services, clock, userIds }: SeedContext):
     monthly_expenses: '2400',
     emergency_savings: '2400',
     debts: [{ type: 'credit_card', balance: '3000', apr_pct: 24 }],
-    monthly_contribution: '400',
+    monthly_contribution: '450',
     external_investment_value: '0',
-    goal_targets: { house: { target_amount: '30000' } },
+    goal_targets: { house: { target_amount: '27000' } },
   });
 
   await services.planning.saveSituation(userIds['mid-career'], {
@@ -33,7 +33,7 @@ export async function seedSituations({ services, clock, userIds }: SeedContext):
       { type: 'mortgage', balance: '214000', apr_pct: 3.4 },
     ],
     monthly_contribution: '1100',
-    external_investment_value: '160000',
+    external_investment_value: '185000',
     goal_targets: { retirement: { target_amount: '900000' } },
   });
 
@@ -46,7 +46,7 @@ export async function seedSituations({ services, clock, userIds }: SeedContext):
     emergency_savings: '32000',
     debts: [],
     monthly_contribution: '2000',
-    external_investment_value: '210000',
-    goal_targets: { retirement: { target_amount: '750000' } },
+    external_investment_value: '0',
+    goal_targets: { retirement: { target_amount: '620000' } },
   });
 }

@@ -1,10 +1,11 @@
-import { GOALS } from '@keelson/core/api/profile';
+import { type Goal, GOALS } from '@keelson/core/api/profile';
 import type { Situation, SituationUpdate } from '@keelson/core/api/situation';
 import { UNKNOWN_SITUATION } from '@keelson/core/planning/situation';
-import { eq, getTableColumns, sql } from 'drizzle-orm';
+import { and, arrayContains, eq, getTableColumns, not, sql } from 'drizzle-orm';
 import { omit } from 'es-toolkit';
 
 import type { Executor } from '../../database/database';
+import { investorProfiles } from '../../database/schema/accounts';
 import { debts, financialSituations, goalTargets } from '../../database/schema/planning';
 
 const FACT_COLUMNS = omit(getTableColumns(financialSituations), [
@@ -71,4 +72,17 @@ export async function updateSituation(
         set: { ...target, goal },
       });
   }
+}
+
+/** Appends `goal` to the profile's goals unless it is already among them. */
+export async function addProfileGoal(
+  executor: Executor,
+  userId: string,
+  goal: Goal,
+): Promise<void> {
+  const { goals, user_id } = investorProfiles;
+  await executor
+    .update(investorProfiles)
+    .set({ goals: sql`array_append(${goals}, ${goal})` })
+    .where(and(eq(user_id, userId), not(arrayContains(goals, [goal]))));
 }

@@ -4,17 +4,19 @@ import { buildFinancialPlan } from '@keelson/core/planning/financialPlan';
 import { createInvestor, type Investor } from '@keelson/core/planning/investor';
 import { listRecommendations } from '@keelson/core/planning/recommendations';
 import { findYearErrors } from '@keelson/core/planning/situation';
+import { listTargetedGoals } from '@keelson/core/planning/typedFacts';
 
 import type { Runtime } from '../../dependencies';
 import { ValidationError } from '../../http/httpError';
 import type { PortfolioService } from '../portfolio/service';
 import type { ProfileService } from '../profile/service';
-import { findSituation, updateSituation } from './queries';
+import { addProfileGoal, findSituation, updateSituation } from './queries';
 
 export type PlanningService = {
   /** Rejects with a 404 until onboarding is finished. */
   loadInvestor: (userId: string) => Promise<Investor>;
   getSituation: (userId: string) => Promise<Situation>;
+  /** A goal that `update` gives an amount or a year also joins the profile's goals. */
   saveSituation: (userId: string, update: SituationUpdate) => Promise<Situation>;
   getPlan: (userId: string) => Promise<FinancialPlan>;
   getTopRecommendation: (userId: string) => Promise<Recommendation>;
@@ -50,6 +52,7 @@ export function createPlanningService(dependencies: PlanningDependencies): Plann
       if (Object.keys(yearErrors).length > 0) throw new ValidationError(yearErrors);
       return database.runAsUser(userId, async (executor) => {
         await updateSituation(executor, userId, update, now);
+        for (const goal of listTargetedGoals(update)) await addProfileGoal(executor, userId, goal);
         return findSituation(executor, userId);
       });
     },

@@ -1,6 +1,128 @@
-// SCAFFOLD(planning)
+import type { FinancialPlan } from '@keelson/core/api/planning';
+import { DISCLAIMER } from '@keelson/core/coach/disclaimer';
+import { sumDecimals } from '@keelson/core/math/decimal';
+import { GOAL_PHRASES } from '@keelson/core/profile/labels';
 import type { ReactElement } from 'react';
+import { View } from 'react-native';
 
-export function PlanSection(): ReactElement | null {
-  return null;
+import { Button } from '@/components/Button';
+import { Disclosure } from '@/components/Disclosure';
+import { Column } from '@/components/Flex';
+import { ListRow } from '@/components/ListRow';
+import { Notice } from '@/components/Notice';
+import { QueryView } from '@/components/QueryView';
+import { SectionHeading } from '@/components/SectionHeading';
+import { Skeleton, SkeletonRows } from '@/components/Skeleton';
+import { StepNumber } from '@/components/StepNumber';
+import { Term } from '@/components/Term';
+import { Text } from '@/components/Text';
+import { radii } from '@/theme/tokens';
+
+import { usePlan } from '../hooks/usePlan';
+import { openRecommendation, openSituationEditor } from '../planningRoutes';
+import { FundingPriorityList } from './FundingPriorityList';
+import { GoalCard } from './GoalCard';
+import { PointList } from './PointList';
+import { TargetAllocationCard } from './TargetAllocationCard';
+
+type PlanProps = { plan: FinancialPlan };
+
+export function PlanSection(): ReactElement {
+  return (
+    <QueryView query={usePlan()} skeleton={<PlanSkeleton />}>
+      {(plan) => (
+        <Column>
+          <Goals plan={plan} />
+          <View>
+            <SectionHeading
+              title="Foundations"
+              action={{ label: 'Edit', onPress: () => openSituationEditor() }}
+            />
+            <FundingPriorityList priorities={plan.funding_priorities} />
+          </View>
+          <TargetAllocationCard plan={plan} />
+          <NextSteps plan={plan} />
+          <Button
+            variant="secondary"
+            icon="edit"
+            label="Edit goals and situation"
+            onPress={() => openSituationEditor()}
+          />
+          <Assumptions plan={plan} />
+        </Column>
+      )}
+    </QueryView>
+  );
+}
+
+function Goals({ plan }: PlanProps): ReactElement {
+  const totalContribution = sumDecimals(
+    plan.goals.map((goal) => goal.scenario.monthly_contribution),
+  );
+  return (
+    <>
+      {plan.undated_goals.map((goal) => (
+        <Notice
+          key={goal}
+          tone="primary"
+          icon="calendar"
+          message={`When do you need the money for ${GOAL_PHRASES[goal]}? None is set aside until it has a year.`}
+          action={{ label: 'Add year', onPress: () => openSituationEditor('goals') }}
+        />
+      ))}
+      {plan.goals.map((goal) => (
+        // A newly saved contribution resets the sliders.
+        <GoalCard
+          key={`${goal.goal} ${totalContribution}`}
+          goal={goal}
+          totalContribution={totalContribution}
+        />
+      ))}
+    </>
+  );
+}
+
+function NextSteps({ plan }: PlanProps): ReactElement {
+  return (
+    <View>
+      <SectionHeading title="Next steps" />
+      {plan.recommendations.map((recommendation, index) => (
+        <ListRow
+          key={recommendation.kind}
+          title={recommendation.title}
+          subtitle={recommendation.body}
+          maxLineCount={5}
+          leading={<StepNumber number={index + 1} />}
+          hasChevron
+          hasDivider={index > 0}
+          onPress={() => openRecommendation(recommendation)}
+        />
+      ))}
+    </View>
+  );
+}
+
+function Assumptions({ plan }: PlanProps): ReactElement {
+  return (
+    <View>
+      <Disclosure title="What this plan assumes" icon="info">
+        <Text variant="bodySmall" color="textBody">
+          We try your plan in 1,000 <Term name="Monte Carlo simulation">simulated markets</Term>.
+          One in ten ends below the poor run, and one in ten above the strong run.
+        </Text>
+        <PointList points={plan.assumptions} icon="check" />
+      </Disclosure>
+      <Text variant="caption">{DISCLAIMER}</Text>
+    </View>
+  );
+}
+
+function PlanSkeleton(): ReactElement {
+  return (
+    <>
+      <Skeleton height={400} radius={radii.card} />
+      <Skeleton width={130} height={20} />
+      <SkeletonRows rowCount={3} />
+    </>
+  );
 }

@@ -29,6 +29,7 @@ import { answerInGeneral } from './generalAnswers';
 import { type ProjectionInputs, resolveProjectionInputs } from './projectionInputs';
 import {
   describeChange,
+  describeDelay,
   describeImprovement,
   describeProjectionCaveats,
   describeRange,
@@ -72,9 +73,9 @@ export function projectQuestion(question: RoutedQuestion, context: PlanningConte
   const subject = inputs.isAboutAllMoney ? 'Your money' : GOAL_TITLES[goal.goal];
   return {
     text: joinParagraphs(
-      [`**${headline}**`, describeRange(projection, investor), advice],
+      [`**${headline}**`, describeRange(projection, investor), describeDelay(projection), advice],
       [
-        isAboutRetirementIncome && describeRetirementIncome({ ...inputs, goal }, investor),
+        isAboutRetirementIncome && describeRetirementIncome(projection, inputs, investor),
         ...describeProjectionCaveats(inputs, investor),
       ],
     ),
@@ -141,8 +142,7 @@ function findEarliestDate(
       ? estimateRetirementTarget(spendingBasis, getWithdrawalRule(age + horizonYears))
       : targetAmount;
   const [medianYears, likelyYears] = [MEDIAN_PROBABILITY_PCT, TARGET_PROBABILITY_PCT].map(
-    (probabilityPct) =>
-      findEarliestHorizon(inputs.goal, investor.profile.risk_band, probabilityPct, getTargetAmount),
+    (probabilityPct) => findEarliestHorizon(inputs.goal, investor, probabilityPct, getTargetAmount),
   );
   if (!medianYears || !likelyYears) return null;
 

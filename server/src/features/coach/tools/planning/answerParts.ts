@@ -1,7 +1,7 @@
 import type { CoachCard } from '@keelson/core/api/coach-cards/coachCard';
 import type { MissingFact } from '@keelson/core/api/coach-cards/planningCards';
 import type { PriceFreshness } from '@keelson/core/api/market';
-import { joinList, joinSentences } from '@keelson/core/formatting/text';
+import { formatCountWithNoun, joinList, joinSentences } from '@keelson/core/formatting/text';
 import { combineFreshness } from '@keelson/core/market/freshness';
 import type { ClassValues } from '@keelson/core/planning/allocation';
 import { listDatedGoals, listUndatedGoals } from '@keelson/core/planning/goals';
@@ -31,13 +31,17 @@ export function joinParagraphs(...paragraphs: OptionalSentence[][]): string {
 /** `a **balanced** investor saving for **retirement** in 25 years` */
 export function citeProfile(investor: Investor): string {
   const { risk_band } = investor.profile;
+  const datedGoals = listDatedGoals(investor);
   const goals = [
-    ...listDatedGoals(investor).map((goal) =>
-      describeDatedGoal(goal).replace(GOAL_PHRASES[goal.goal], '**$&**'),
-    ),
+    // Goals that share a date name it once: "retirement and income in 4 years".
+    ...datedGoals.map((goal, index) => {
+      const phrase = GOAL_PHRASES[goal.goal];
+      const sharesDate = datedGoals[index + 1]?.horizonYears === goal.horizonYears;
+      return (sharesDate ? phrase : describeDatedGoal(goal)).replace(phrase, `**${phrase}**`);
+    }),
     ...listUndatedGoals(investor).map((goal) => `**${GOAL_PHRASES[goal]}**`),
   ];
-  return `${describeRiskBand(risk_band).replace(risk_band, '**$&**')} saving for ${joinList(goals)}`;
+  return `${describeRiskBand(risk_band).replace(risk_band, `**${risk_band}**`)} saving for ${joinList(goals)}`;
 }
 
 /** `subject` names `classValues`, such as "your investments". */

@@ -14,7 +14,7 @@ const FUNDING_ORDER: Principle = {
 };
 
 const POSITION_SIZE: Principle = {
-  text: '**Keep any one company small, and most of your money in broad funds.** A sensible cap is 3% to 10% of a portfolio, depending on your appetite for risk, and only once costly debt and emergency savings are sorted.',
+  text: '**Keep any one company small, and most of your money in broad funds.** A sensible cap is 3% to 10% of a portfolio, depending on your appetite for risk, and only once costly debt and emergency savings are taken care of.',
   lessonSlug: 'concentration-risk',
 };
 

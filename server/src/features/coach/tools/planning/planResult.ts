@@ -27,11 +27,13 @@ type PlanAnswer = {
   plan: MoneyPlan;
   text: string;
   title?: string;
+  /** Whether to list the target's funds when the plan leaves nothing to invest. */
+  showsLaterFunds?: boolean;
   followUps?: SuggestedQuestion[];
 };
 
 export async function buildPlanResult(
-  { plan, text, title, followUps }: PlanAnswer,
+  { plan, text, title, showsLaterFunds, followUps }: PlanAnswer,
   question: RoutedQuestion,
   context: PlanningContext,
 ): Promise<ToolResult> {
@@ -51,7 +53,7 @@ export async function buildPlanResult(
     resulting_allocation:
       currentAllocation && hasTrades ? convertToAllocation(plan.resultingValues) : null,
     later_funds:
-      hasPurchases || currentAllocation
+      hasPurchases || !showsLaterFunds
         ? []
         : listTargetFunds(plan.target, investor.portfolio.holdings, plan.goals.includes('income')),
     account_note: hasPurchases ? describeAccountType(investor, plan.goals) : null,

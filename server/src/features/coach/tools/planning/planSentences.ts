@@ -100,7 +100,7 @@ export function describeOutlook(plan: MoneyPlan, { situation }: Investor): Optio
     if (monthCount === null) return 'At this pace it would take decades, so add more when you can.';
     if (monthCount <= 1) return 'From next month, all of it can be invested.';
     const subjects = joinList(uniq(needs.map(describeNeedSubject)));
-    return `Keep it up and your ${subjects} will be sorted in about ${formatMonthCount(monthCount)}; then you invest.`;
+    return `Keep it up and your ${subjects} will be done in about ${formatMonthCount(monthCount)}; then you invest.`;
   }
   const nextNeed = needs[listCashPayments(plan).length];
   const opening =

@@ -13,6 +13,7 @@ import { findHorizonYears, findNamedGoal, findTargetAge } from './goalMentions';
 
 /** Up to this, "what if I save $200 more?" means a month. Above it, the amount is a single one. */
 const MAX_IMPLIED_MONTHLY_AMOUNT = 4999;
+const MAX_TARGET_AGE = 100;
 
 const INCREASE_PATTERN =
   /# (?:more|extra)|\b(?:extra|another|additional|add|added|(?:increase|raise|bump|up)\b.* by) #/;
@@ -88,7 +89,7 @@ function parseKeywords(text: string): ProjectionOverrides {
 
 function parseAmount(
   amount: ClassifiedAmount,
-  { topic }: RoutedQuestion,
+  { topic, text }: RoutedQuestion,
   earlier: ProjectionOverrides,
 ): ProjectionOverrides {
   const isOverride = ['subject', 'contribution', 'goal_target'].includes(amount.role);
@@ -98,6 +99,9 @@ function parseAmount(
   const isChange = INCREASE_PATTERN.test(phrase) || DECREASE_PATTERN.test(phrase);
 
   if (amount.cadence === 'once') {
+    // In "what about 62?" after "can I retire at 60?", the bare number is another age.
+    if (earlier.targetAge && value < MAX_TARGET_AGE && !text.includes('$'))
+      return { targetAge: value };
     if (BALANCE_PATTERN.test(phrase)) return { assets: value };
     if (LUMP_SUM_PATTERN.test(phrase)) return { lumpSum: value };
     if (!isChange && topic !== 'contribution_change') {

@@ -1,7 +1,6 @@
 import type { GoalProjection } from '@keelson/core/api/planning';
+import { formatMonthCount } from '@keelson/core/calculators/calculatorFormatting';
 import { calculateYearlyIncome } from '@keelson/core/calculators/withdrawal';
-import { getAge } from '@keelson/core/planning/accountTypes';
-import { listFundingNeeds, sumAmounts } from '@keelson/core/planning/fundingNeeds';
 import type { Investor } from '@keelson/core/planning/investor';
 import {
   formatApproximateUsd,
@@ -23,8 +22,7 @@ import { describeInvestor, GOAL_PHRASES } from '@keelson/core/profile/labels';
 import type { OptionalSentence } from './answerParts';
 import type { ProjectionInputs } from './projectionInputs';
 
-/** Funding needs that take fewer months of contributions than this barely move a projection. */
-const MATERIAL_DELAY_MONTHS = 6;
+const NOTABLE_DELAY_MONTHS = 4;
 
 const TRACKING_VERDICTS: Record<GoalStatus, string> = {
   on_track: 'You are on track',
@@ -85,7 +83,14 @@ export function describeRange(projection: GoalProjection, { profile }: Investor)
     scenario.median,
     scenario.percentile90,
   ].map((series) => formatApproximateUsd(getFinalValue(series)));
-  return `With ${formatApproximateUsd(assigned_assets)} now and ${formatExactUsd(scenario.monthly_contribution)} a month, in the mix for ${describeInvestor(profile)}, a typical run ends near ${typical} in today’s dollars: ${poor} in a poor one, ${strong} in a strong one.`;
+  return `With ${formatApproximateUsd(assigned_assets)} set aside and ${formatExactUsd(scenario.monthly_contribution)} a month, in the mix for ${describeInvestor(profile)}, a typical run ends near ${typical} in today’s dollars: ${poor} in a poor one, ${strong} in a strong one.`;
+}
+
+export function describeDelay({ scenario: { delay_months } }: GoalProjection): OptionalSentence {
+  return (
+    delay_months >= NOTABLE_DELAY_MONTHS &&
+    `The first ${formatMonthCount(delay_months)} of saving go to your debt or emergency fund.`
+  );
 }
 
 export function describeImprovement({
@@ -100,21 +105,20 @@ export function describeImprovement({
   );
 }
 
-/** What a retirement target pays out, always with the probability that it runs out. */
+/** What the target, or else the median outcome, pays; always with the probability that it runs out. */
 export function describeRetirementIncome(
-  { goal, spendingBasis }: Pick<ProjectionInputs, 'goal' | 'spendingBasis'>,
-  investor: Investor,
+  { goal, target_amount, target_year, scenario }: GoalProjection,
+  { spendingBasis }: ProjectionInputs,
+  { profile, situation }: Investor,
 ): OptionalSentence {
-  if (goal.goal !== 'retirement' || !goal.targetAmount) return null;
-  const age = getAge(investor);
-  const rule = getWithdrawalRule(age === null ? null : age + goal.horizonYears);
-  const monthlyIncome = calculateYearlyIncome(goal.targetAmount.toNumber(), rule.ratePct) / 12;
+  const savings = Number(target_amount ?? getFinalValue(scenario.median));
+  if (goal !== 'retirement' || savings === 0) return null;
+  const rule = getWithdrawalRule(situation.birth_year && target_year - situation.birth_year);
+  const monthlyIncome = calculateYearlyIncome(savings, rule.ratePct) / 12;
   const opening = spendingBasis
     ? `I sized the target to pay ${formatExactUsd(spendingBasis)} a month`
-    : `That target pays about ${formatApproximateUsd(monthlyIncome)} a month`;
-  const depletion = formatProbability(
-    calculateRetirementDepletionPct(investor.profile.risk_band, rule),
-  );
+    : `${formatApproximateUsd(savings)} could pay about ${formatApproximateUsd(monthlyIncome)} a month`;
+  const depletion = formatProbability(calculateRetirementDepletionPct(profile.risk_band, rule));
   return `${opening} before Social Security, drawing ${formatExactPct(rule.ratePct)} a year; the chance it runs out within ${rule.yearCount} years is about ${depletion}.`;
 }
 
@@ -123,10 +127,6 @@ export function describeProjectionCaveats(
   investor: Investor,
 ): OptionalSentence[] {
   const { goal, isDateAssumed, missingFact } = inputs;
-  const unfundedAmount = sumAmounts(listFundingNeeds(investor.situation));
-  const isDelayed =
-    goal.monthlyContribution.gt(0) &&
-    unfundedAmount.gt(goal.monthlyContribution.times(MATERIAL_DELAY_MONTHS));
   const isContributionAssumed =
     investor.situation.monthly_contribution === null &&
     goal.monthlyContribution.isZero() &&
@@ -135,8 +135,6 @@ export function describeProjectionCaveats(
     isDateAssumed &&
       `I don’t know ${missingFact?.kind === 'birth_year' ? 'your age' : 'the year for this goal'}, so I used your ${goal.horizonYears}-year horizon.`,
     isContributionAssumed && 'I assumed you add nothing each month.',
-    isDelayed &&
-      `This leaves out the ${formatApproximateUsd(unfundedAmount)} that your foundations need first.`,
     missingFact?.kind === 'goal_target' &&
       !goal.targetAmount &&
       `Set an amount for ${GOAL_PHRASES[goal.goal]} and I can work out your chance of reaching it.`,

@@ -60,7 +60,7 @@ export async function suggestIncome(
   const text = joinParagraphs(
     [
       firstPayment
-        ? `**Sort your ${describeNeedSubject(firstPayment.need)} first, then pair bonds with a dividend fund.**`
+        ? `**Take care of your ${describeNeedSubject(firstPayment.need)} first, then pair bonds with a dividend fund.**`
         : '**Pair bonds with a dividend fund.**',
       `For ${citeProfile(investor)}, I would hold income money as ${describeAllocation(plan.target)}.`,
       describeYield(yieldPct, plan, desiredIncome),
@@ -74,7 +74,11 @@ export async function suggestIncome(
   );
   const title = `Income plan for ${formatRequestAmount(request)}`;
   const followUps = [FOLLOW_UPS.dividendLesson, FOLLOW_UPS.accountType, FOLLOW_UPS.onTrack];
-  return buildPlanResult({ plan, text, title, followUps }, question, context);
+  return buildPlanResult(
+    { plan, text, title, followUps, showsLaterFunds: true },
+    question,
+    context,
+  );
 }
 
 /** Null unless every fund's yield is known. */

@@ -72,15 +72,17 @@ export function suggestStarterPortfolio(
   context: PlanningContext,
 ): Promise<ToolResult> {
   const { investor } = context;
-  if (investor.portfolio.holdings.length > 0) return suggestMoneyPlan(question, context);
+
   const request = parseMoneyRequest(question, investor);
   const plan = planMoney(investor, request);
   if (plan.target.cash === 100) return suggestMoneyPlan(question, context);
 
   const [firstPayment] = listCashPayments(plan);
+  const symbols = joinList(plan.purchases.map(({ fund }) => fund.symbol));
+  const opening = investor.portfolio.holdings.length > 0 ? 'Round out what you hold' : 'Start';
   const headline = firstPayment
     ? `Start with your ${describeNeedSubject(firstPayment.need)}, then a few broad funds.`
-    : `Start with ${joinList(plan.purchases.map(({ fund }) => fund.symbol))}.`;
+    : `${opening} with ${symbols}.`;
   const text = joinParagraphs(
     [
       `**${headline}**`,
@@ -92,7 +94,7 @@ export function suggestStarterPortfolio(
     [describePlanRisk(plan), ...describeCaveats(request, question, investor)],
   );
   const title = `Starting with ${formatRequestAmount(request)}`;
-  return buildPlanResult({ plan, text, title }, question, context);
+  return buildPlanResult({ plan, text, title, showsLaterFunds: true }, question, context);
 }
 
 export function describeCaveats(

@@ -12,9 +12,10 @@ import {
 } from '@keelson/core/planning/labels';
 import { type MoneyPlan, planMoney, planRebalancing } from '@keelson/core/planning/moneyPlan';
 import { describeSaleGain } from '@keelson/core/planning/planSteps';
-import { calculateWorstStressLoss } from '@keelson/core/planning/stressYears';
+import { calculateStressLoss, calculateWorstStressLoss } from '@keelson/core/planning/stressYears';
 import { calculateTargetAllocation } from '@keelson/core/planning/targetAllocation';
 import { DRIFT_THRESHOLD_PCT } from '@keelson/core/planning/thresholds';
+import { uniq } from 'es-toolkit';
 
 import type { RoutedQuestion } from '../../understanding/question';
 import type { ToolResult } from '../tool';
@@ -28,7 +29,7 @@ import {
 import { FOLLOW_UPS } from './followUps';
 import { findTypedRequest, parseMoneyRequest } from './moneyRequest';
 import { buildPlanResult, formatRequestAmount } from './planResult';
-import { describePlanRisk } from './planSentences';
+import { describeNeedSubject, describePlanRisk, listCashPayments } from './planSentences';
 import { describeCaveats } from './suggestMoneyPlan';
 
 export function suggestRebalancing(
@@ -89,16 +90,18 @@ function selectPlan(
   return planMoney(investor, { amount, cadence: 'monthly' });
 }
 
-function describeCorrection({ sales, purchases, payments }: MoneyPlan): string {
+function describeCorrection(plan: MoneyPlan): string {
+  const { sales, purchases } = plan;
   const destinations = joinList(purchases.map(({ role }) => FUND_ROLE_PHRASES[role]));
   if (sales.length === 0) {
     return `No need to sell: send new money to ${destinations || 'what you are light on'}.`;
   }
   const opening = `Sell about ${formatApproximateUsd(sumAmounts(sales))}`;
-  if (sumAmounts(payments).isZero()) return `${opening} and move it into ${destinations}.`;
+  const needs = joinList(uniq(listCashPayments(plan).map(({ need }) => describeNeedSubject(need))));
+  if (!needs) return `${opening} and move it into ${destinations}.`;
   return destinations
-    ? `${opening}, cover your foundations, and buy ${destinations}.`
-    : `${opening} and put it toward your foundations.`;
+    ? `${opening}, take care of your ${needs}, then buy ${destinations}.`
+    : `${opening} and put it toward your ${needs}.`;
 }
 
 function describeContributions({ sales }: MoneyPlan, { situation }: Investor): string {
@@ -118,12 +121,18 @@ function describeTax({ sales }: MoneyPlan): OptionalSentence {
   return `${outcome}; inside an IRA or 401(k), selling isn’t taxed.`;
 }
 
+/** Compares the same stress year before and after, and names the other one if it is then worse. */
 function describeRiskChange(plan: MoneyPlan): string {
   if (plan.sales.length === 0) return describePlanRisk(plan);
   const [before, after] = [plan.currentValues, plan.resultingValues].map((classValues) =>
-    formatApproximateUsd(Decimal.max(calculateWorstStressLoss(classValues).loss, 0)),
+    formatApproximateUsd(Decimal.max(calculateStressLoss(classValues, 2008).loss, 0)),
   );
-  return `Your loss in a bad year would go from about ${before} to ${after}.`;
+  const worst = calculateWorstStressLoss(plan.resultingValues);
+  const ending =
+    worst.year === 2008 || worst.loss.lte(0)
+      ? ''
+      : `; in one like ${worst.year}, when bonds fell too, it would be ${formatApproximateUsd(worst.loss)}`;
+  return `Your loss in a bad year like 2008 would go from about ${before} to ${after}${ending}.`;
 }
 
 function answerWithoutHoldings(

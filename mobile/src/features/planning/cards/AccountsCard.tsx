@@ -1,0 +1,33 @@
+import type { AccountOrderCard } from '@keelson/core/api/coach-cards/planningCards';
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { Card } from '@/components/Card';
+import { ListRow } from '@/components/ListRow';
+import { StepNumber } from '@/components/StepNumber';
+import type { CardViewProps } from '@/features/coach/cards/cardViews';
+
+export function AccountsCard({ card }: CardViewProps<AccountOrderCard>): ReactElement {
+  return (
+    <Card
+      hasCoachEdge
+      title={card.accounts.length > 1 ? 'Fill them in this order' : 'The account that fits'}
+    >
+      <View>
+        {card.accounts.map(({ title, detail, lesson_slug }, index) => (
+          <ListRow
+            key={title}
+            title={title}
+            subtitle={detail}
+            maxLineCount={4}
+            leading={<StepNumber number={index + 1} />}
+            hasChevron
+            hasDivider={index > 0}
+            onPress={() => router.push(`/lessons/${lesson_slug}`)}
+          />
+        ))}
+      </View>
+    </Card>
+  );
+}

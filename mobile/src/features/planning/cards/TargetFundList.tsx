@@ -1,0 +1,36 @@
+import type { TargetFund } from '@keelson/core/api/coach-cards/planningCards';
+import { formatPct } from '@keelson/core/formatting/numbers';
+import { formatExactPct } from '@keelson/core/planning/labels';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { InstrumentLogo } from '@/components/InstrumentLogo';
+import { ListRow } from '@/components/ListRow';
+import { Text } from '@/components/Text';
+import { WatchButton } from '@/features/market/components/WatchButton';
+import { openTicker } from '@/features/market/openTicker';
+
+type TargetFundListProps = { title: string; funds: readonly TargetFund[] };
+
+export function TargetFundList({ title, funds }: TargetFundListProps): ReactElement | null {
+  if (funds.length === 0) return null;
+  return (
+    <View>
+      <Text variant="label">{title}</Text>
+      {funds.map(({ symbol, label, weight_pct, expense_ratio_pct }, index) => (
+        <ListRow
+          key={symbol}
+          title={symbol}
+          titleDetail={`${formatExactPct(expense_ratio_pct)} fee`}
+          subtitle={label}
+          maxLineCount={2}
+          leading={<InstrumentLogo symbol={symbol} size={32} />}
+          value={formatPct(weight_pct, 0)}
+          trailing={<WatchButton symbol={symbol} variant="bare" />}
+          hasDivider={index > 0}
+          onPress={() => openTicker(symbol)}
+        />
+      ))}
+    </View>
+  );
+}

@@ -1,0 +1,85 @@
+import type { GoalPlan } from '@keelson/core/api/planning';
+import { formatMonthCount } from '@keelson/core/calculators/calculatorFormatting';
+import type { Decimal } from '@keelson/core/math/decimal';
+import { formatExactUsd, GOAL_TITLES } from '@keelson/core/planning/labels';
+import { TARGET_PROBABILITY_PCT } from '@keelson/core/planning/successProbability';
+import { useState, type ReactElement } from 'react';
+
+import { Button } from '@/components/Button';
+import { Card } from '@/components/Card';
+import { CardLink } from '@/features/valuation/components/CardLink';
+import { SliderField } from '@/components/fields/SliderField';
+import { Term } from '@/components/Term';
+import { Text } from '@/components/Text';
+import { showToast } from '@/components/toast';
+
+import { useSaveSituation } from '../hooks/useSituation';
+import { openSituationEditor } from '../planningRoutes';
+import { GoalStatusBadge } from './GoalStatusBadge';
+import { ProjectionView } from './ProjectionView';
+
+type GoalCardProps = {
+  goal: GoalPlan;
+  /** The monthly contribution over all goals. */
+  totalContribution: Decimal;
+};
+
+export function GoalCard({ goal, totalContribution }: GoalCardProps): ReactElement {
+  const saveMutation = useSaveSituation();
+  const [selectedContribution, setSelectedContribution] = useState<string>();
+  const { scenarios, required_contribution } = goal;
+  const findStopIndex = (contribution?: string): number =>
+    scenarios.findIndex((stop) => stop.monthly_contribution === contribution);
+  const scenario = scenarios[findStopIndex(selectedContribution)] ?? goal.scenario;
+  const contribution = scenario.monthly_contribution;
+  const savedContribution = goal.scenario.monthly_contribution;
+  const isBelowTarget = Number(required_contribution) > Number(savedContribution);
+
+  function saveContribution(): void {
+    const total = totalContribution.minus(savedContribution).plus(contribution);
+    saveMutation.mutate(
+      { monthly_contribution: total.toFixed() },
+      { onSuccess: () => showToast(`Your plan now uses ${formatExactUsd(total)} a month`) },
+    );
+  }
+
+  return (
+    <Card
+      hasCoachEdge
+      title={`${GOAL_TITLES[goal.goal]} in ${goal.target_year}`}
+      trailing={<GoalStatusBadge successProbabilityPct={scenario.success_probability_pct} />}
+    >
+      <ProjectionView projection={{ ...goal, scenario }}>
+        <SliderField
+          label="Monthly contribution"
+          value={findStopIndex(contribution)}
+          valueText={formatExactUsd(contribution)}
+          min={0}
+          max={scenarios.length - 1}
+          onChange={(index) => setSelectedContribution(scenarios[index]?.monthly_contribution)}
+        />
+      </ProjectionView>
+      <Text variant="caption">
+        In <Term name="Today's dollars">today’s dollars</Term>.
+        {scenario.delay_months > 0 &&
+          ` Your foundations take the first ${formatMonthCount(scenario.delay_months)}.`}
+        {isBelowTarget &&
+          ` ${formatExactUsd(required_contribution ?? 0)} a month gives an ${TARGET_PROBABILITY_PCT}% chance.`}
+      </Text>
+      {contribution !== savedContribution && (
+        <Button
+          variant="secondary"
+          label={`Use ${formatExactUsd(contribution)} a month`}
+          isLoading={saveMutation.isPending}
+          onPress={saveContribution}
+        />
+      )}
+      {goal.target_amount === null && (
+        <CardLink
+          label="Set a target to see your chance"
+          onPress={() => openSituationEditor('goals')}
+        />
+      )}
+    </Card>
+  );
+}

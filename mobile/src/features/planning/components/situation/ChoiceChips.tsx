@@ -1,0 +1,45 @@
+import type { ReactElement, ReactNode } from 'react';
+
+import { Chip } from '@/components/Chip';
+import { Column, Row } from '@/components/Flex';
+import { playSelectionHaptic } from '@/components/haptics';
+import { Text } from '@/components/Text';
+
+type ChoiceChipsProps<Value> = {
+  label: string;
+  /** Shown in place of `label`, which screen readers still get. */
+  title?: ReactNode;
+  options: readonly { value: Value; label: string }[];
+  value: Value | null;
+  /** Gets null when the selected chip is tapped again. */
+  onChange: (value: Value | null) => void;
+};
+
+export function ChoiceChips<Value>({
+  label,
+  title = label,
+  options,
+  value,
+  onChange,
+}: ChoiceChipsProps<Value>): ReactElement {
+  return (
+    <Column gap="sm">
+      <Text variant="bodySmall" weight="semibold" color="textBody">
+        {title}
+      </Text>
+      <Row role="radiogroup" aria-label={label} isWrapping>
+        {options.map((option) => (
+          <Chip
+            key={option.label}
+            label={option.label}
+            isSelected={option.value === value}
+            onPress={() => {
+              playSelectionHaptic();
+              onChange(option.value === value ? null : option.value);
+            }}
+          />
+        ))}
+      </Row>
+    </Column>
+  );
+}

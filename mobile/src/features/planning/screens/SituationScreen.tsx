@@ -1,0 +1,82 @@
+import type { Goal } from '@keelson/core/api/profile';
+import type { Situation } from '@keelson/core/api/situation';
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactElement } from 'react';
+
+import { Button } from '@/components/Button';
+import { Footnote } from '@/components/Notice';
+import { QueryView } from '@/components/QueryView';
+import { Screen } from '@/components/Screen';
+import { useDiscardGuard } from '@/components/sheets/useDiscardGuard';
+import { Skeleton } from '@/components/Skeleton';
+import { StackHeader } from '@/components/StackHeader';
+import { Text } from '@/components/Text';
+import { showErrorToast, showToast } from '@/components/toast';
+import { useProfile } from '@/features/profile/hooks/useProfile';
+import { radii } from '@/theme/tokens';
+
+import { SituationSectionCard } from '../components/situation/SituationSectionCard';
+import { useSituation } from '../hooks/useSituation';
+import { useSituationForm } from '../hooks/useSituationForm';
+import { SITUATION_SECTIONS } from '../planningRoutes';
+
+type SituationEditorProps = { situation: Situation; goals: Goal[] };
+
+const HEADER = <StackHeader title="Your situation" />;
+
+export function SituationScreen(): ReactElement {
+  const situationQuery = useSituation();
+  const profileQuery = useProfile();
+  if (situationQuery.data && profileQuery.data) {
+    return <SituationEditor situation={situationQuery.data} goals={profileQuery.data.goals} />;
+  }
+  return (
+    <Screen header={HEADER}>
+      <QueryView<unknown>
+        query={situationQuery.data ? profileQuery : situationQuery}
+        skeleton={
+          <>
+            <Skeleton width="80%" />
+            <Skeleton height={340} radius={radii.card} />
+            <Skeleton height={240} radius={radii.card} />
+          </>
+        }
+      >
+        {() => null}
+      </QueryView>
+    </Screen>
+  );
+}
+
+function SituationEditor({ situation, goals }: SituationEditorProps): ReactElement {
+  const params = useLocalSearchParams<{ section?: string }>();
+  const requestedSection = SITUATION_SECTIONS.find((section) => section === params.section);
+  const form = useSituationForm(situation);
+  const { discardSheet, leaveScreen } = useDiscardGuard(form.hasChanges);
+
+  async function saveAndClose(): Promise<void> {
+    const outcome = await form.saveSituation();
+    // The field with the error may have scrolled out of view.
+    if (outcome === 'invalid') showErrorToast('Check the marked fields');
+    if (outcome !== 'saved') return;
+    showToast('Saved. Your plan is up to date');
+    leaveScreen();
+  }
+
+  return (
+    <Screen
+      variant="form"
+      header={HEADER}
+      footer={<Button label="Save" isLoading={form.isSaving} onPress={saveAndClose} />}
+    >
+      <Text color="textSecondary">Rough figures are fine, and you can skip anything.</Text>
+      {(requestedSection ? [requestedSection] : SITUATION_SECTIONS).map((section) => (
+        <SituationSectionCard key={section} section={section} form={form} goals={goals} />
+      ))}
+      <Footnote icon="lock">
+        Other people never see this, even if you share your portfolio.
+      </Footnote>
+      {discardSheet}
+    </Screen>
+  );
+}
