@@ -1,6 +1,6 @@
 import * as z from 'zod';
 
-import { calculatorIdSchema } from './calculators';
+import { calculatorIdSchema, calculatorInputsSchema } from './calculators';
 import { timestampSchema, userTextSchema } from './common';
 
 /** In curriculum order. */
@@ -55,6 +55,8 @@ export const lessonSchema = lessonPreviewSchema.extend({
   /** The year of the limits and brackets that the lesson quotes; null when it quotes none. */
   tax_year: z.number().nullable(),
   calculator: calculatorIdSchema.nullable(),
+  /** Replaces some of the calculator's default inputs. */
+  calculator_inputs: calculatorInputsSchema.partial().strict(),
   /** Two sentences, of which the first answers the title. */
   summary: z.string(),
   simple_explanation: z.string(),

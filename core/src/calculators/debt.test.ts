@@ -1,7 +1,12 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 
-import { calculateDebtPayoff, calculateLoan, calculateLoanPrincipal } from './debt';
+import {
+  calculateDebtPayoff,
+  calculateLoan,
+  calculateLoanPrincipal,
+  calculateMinimumPaymentPayoff,
+} from './debt';
 
 const loanInputsArbitrary = fc.record({
   amount: fc.integer({ min: 100, max: 2_000_000 }),
@@ -73,4 +78,17 @@ test('the principal is the inverse of the payment', () => {
       expect(calculateLoanPrincipal({ ...inputs, monthly_amount })).toBeCloseTo(inputs.amount, 4);
     }),
   );
+});
+
+test('minimum payments at the $25 floor equal a fixed payment of $25', () => {
+  const debt = { amount: 500, apr_pct: 24 };
+
+  expect(calculateMinimumPaymentPayoff(debt).monthCount).toBe(
+    calculateDebtPayoff({ ...debt, monthly_amount: 25 }).monthCount,
+  );
+});
+
+test('minimum payments repay 1% a month until they reach the floor', () => {
+  // 5,000 × 0.99^69 = 2,499, which then takes 100 payments of $25.
+  expect(calculateMinimumPaymentPayoff({ amount: 5_000, apr_pct: 0 }).monthCount).toBe(169);
 });

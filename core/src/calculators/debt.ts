@@ -8,6 +8,8 @@ export type DebtState = { balance: number; interestCharged: number };
 export type DebtPayoff = { monthCount: number; totalInterest: number };
 export type Loan = { monthlyPayment: number; totalInterest: number };
 
+const LOWEST_MINIMUM_PAYMENT = 25;
+
 export function calculateMonthlyInterest(balance: number, aprPct: number): number {
   return (balance * aprPct) / 100 / MONTHS_PER_YEAR;
 }
@@ -52,4 +54,28 @@ export function calculateLoanPrincipal({
   const monthlyRate = calculateMonthlyInterest(1, apr_pct);
   if (monthlyRate === 0) return monthly_amount * monthCount;
   return (monthly_amount * -Math.expm1(-monthCount * Math.log1p(monthlyRate))) / monthlyRate;
+}
+
+/** The interest plus 1% of the balance, and at least $25, as most US cards require. */
+export function calculateMinimumPayment(balance: number, aprPct: number): number {
+  return Math.max(
+    calculateMonthlyInterest(balance, aprPct) + balance / 100,
+    LOWEST_MINIMUM_PAYMENT,
+  );
+}
+
+/** The payment falls with the balance. It always repays principal, so the debt is always cleared. */
+export function calculateMinimumPaymentPayoff({
+  amount,
+  apr_pct,
+}: Omit<DebtInputs, 'monthly_amount'>): DebtPayoff {
+  const payoff = { monthCount: 0, totalInterest: 0 };
+  let balance = amount;
+  while (balance >= AMOUNT_TOLERANCE) {
+    const interest = calculateMonthlyInterest(balance, apr_pct);
+    balance += interest - calculateMinimumPayment(balance, apr_pct);
+    payoff.monthCount += 1;
+    payoff.totalInterest += interest;
+  }
+  return payoff;
 }

@@ -14,6 +14,7 @@ const FILE_PATTERN =
 const lessonFileSchema = z.strictObject({
   ...lessonSchema.omit({ slug: true, reading_minutes: true, tax_year: true }).shape,
   calculator: lessonSchema.shape.calculator.default(null),
+  calculator_inputs: lessonSchema.shape.calculator_inputs.default({}),
 });
 
 /** Throws an error that names the file and each invalid field. */

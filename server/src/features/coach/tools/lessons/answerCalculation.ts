@@ -1,44 +1,22 @@
-import { joinList } from '@keelson/core/formatting/text';
+import { joinList, joinSentences } from '@keelson/core/formatting/text';
 import { compact, uniq } from 'es-toolkit';
 
 import type { RoutedQuestion, SuggestedQuestion } from '../../understanding/question';
-import type { Topic } from '../../understanding/topics';
+import { createTextResult } from '../commonResults';
 import type { ToolContext, ToolResult } from '../tool';
 import {
   type Calculation,
   type CalculationRequest,
   InvalidInputError,
-  type Solver,
 } from './calculations/calculation';
-import { solveFeeDrag, solveInflation } from './calculations/solveCosts';
-import { solveDebt } from './calculations/solveDebt';
-import { solveDividendIncome } from './calculations/solveDividendIncome';
-import { solveEmergencyFund } from './calculations/solveEmergencyFund';
-import { solveDoublingTime, solveGrowth } from './calculations/solveGrowth';
-import { solveBreakEven, solvePercentageGain } from './calculations/solveReturns';
-import { solveSavingsTarget } from './calculations/solveSavingsTarget';
-import { solveWithdrawal } from './calculations/solveWithdrawal';
+import { compareWithPreviousResult } from './calculations/previousResult';
+import { selectSolver } from './calculations/selectSolver';
 import { listContinuedQuestions } from './calculations/typedFigures';
 import { type InvestorDataKind, loadInvestorSource } from './investorSource';
 import { createLessonCard } from './lessonReferences';
 import { createLessonQuestion } from './teaching/lessonResult';
 
 type Assumption = { description: string; dataKind?: InvestorDataKind };
-
-const SOLVERS: Record<Topic<'calculation'>, Solver> = {
-  compound_growth: solveGrowth,
-  savings_target: solveSavingsTarget,
-  debt_payoff: solveDebt,
-  loan_payment: solveDebt,
-  fee_drag: solveFeeDrag,
-  inflation: solveInflation,
-  emergency_fund: solveEmergencyFund,
-  safe_withdrawal: solveWithdrawal,
-  dividend_income: solveDividendIncome,
-  percentage_gain: solvePercentageGain,
-  break_even: solveBreakEven,
-  doubling_time: solveDoublingTime,
-};
 
 const CALCULATION_SOURCE = {
   title: 'Calculated from the figures in this answer',
@@ -55,7 +33,10 @@ export async function answerCalculation(
   question: RoutedQuestion<'calculation'>,
   context: ToolContext,
 ): Promise<ToolResult> {
-  const questions = listContinuedQuestions(question);
+  const questions = listContinuedQuestions({
+    ...question,
+    previous: findPrevious(question, context),
+  });
   const assumptions: Assumption[] = [];
   const request: CalculationRequest = {
     questions,
@@ -68,12 +49,25 @@ export async function answerCalculation(
     },
   };
   try {
-    return await createCalculationResult(SOLVERS[question.topic](request), assumptions, context);
+    const calculation = selectSolver(question.topic, request.text)(request);
+    const isComparable = questions.length > 1 && !calculation.hasComparison;
+    const comparison = isComparable && compareWithPreviousResult(calculation, context.history);
+    const reason = joinSentences(comparison, calculation.reason);
+    return await createCalculationResult({ ...calculation, reason }, assumptions, context);
   } catch (error) {
     if (!(error instanceof InvalidInputError)) throw error;
     const text = `**I can't work that out with those figures.** ${error.message}.`;
-    return { text, figures: [], cards: [], sources: [], followUps: EXAMPLE_QUESTIONS };
+    return createTextResult(text, EXAMPLE_QUESTIONS);
   }
+}
+
+/** A question with no figures of its own, such as "how long to double?", continues a calculation. */
+function findPrevious(question: RoutedQuestion, { history }: ToolContext): RoutedQuestion | null {
+  const latestQuestion = history.at(-1)?.question;
+  const hasFigures = question.amounts.length + question.rates.length > 0;
+  return !hasFigures && latestQuestion?.intent === 'calculation'
+    ? latestQuestion
+    : question.previous;
 }
 
 async function createCalculationResult(
@@ -85,7 +79,7 @@ async function createCalculationResult(
   const descriptions = uniq(assumptions.map(({ description }) => description));
   const assumptionNote =
     descriptions.length > 0
-      ? `\n\nI assumed ${joinList(descriptions)}. Tell me if yours is different.`
+      ? `\n\nI assumed ${joinList(descriptions)}. You can tell me other figures.`
       : '';
   const dataKinds = uniq(compact(assumptions.map(({ dataKind }) => dataKind)));
   const investorSources = await Promise.all(

@@ -1,5 +1,3 @@
-import type { Lesson } from '@keelson/core/api/lessons';
-
 import type { RoutedQuestion } from '../../understanding/question';
 import type { ToolContext, ToolResult } from '../tool';
 import {
@@ -9,6 +7,7 @@ import {
   simplifyLesson,
 } from './teaching/continueLesson';
 import { explainQuestion } from './teaching/explainQuestion';
+import { extractRequestSubject } from './teaching/requestSubject';
 import { loadRecommendedLessons, suggestNextLessons } from './teaching/suggestNextLessons';
 import { findThreadLessonSlug } from './teaching/threadLesson';
 
@@ -24,27 +23,23 @@ export async function answerLesson(
   context: ToolContext,
 ): Promise<ToolResult> {
   if (question.topic === 'next_lesson') return suggestNextLessons(context);
-  if (question.topic === 'explanation') {
-    const previousSlug = question.previous ? findThreadLessonSlug(context.history) : undefined;
-    const retrieval = context.lessons.retrieveLessons(question.text, previousSlug);
-    return explainQuestion(question, retrieval, context);
-  }
-  const lesson = await findContinuedLesson(question, context);
-  return lesson ? CONTINUATIONS[question.topic](lesson, context) : suggestNextLessons(context);
+  if (question.topic === 'explanation') return explainQuestion(question, context);
+  const slug = await findRequestedSlug(question, context);
+  if (!slug) return suggestNextLessons(context);
+  return CONTINUATIONS[question.topic](context.lessons.getLesson(slug), context);
 }
 
 /** "Quiz me on bonds" names its lesson; a bare "quiz me" continues the thread's. */
-async function findContinuedLesson(
+async function findRequestedSlug(
   question: RoutedQuestion<'lesson'>,
   context: ToolContext,
-): Promise<Lesson | undefined> {
-  const threadSlug = findThreadLessonSlug(context.history);
-  if (question.previous && threadSlug) return context.lessons.getLesson(threadSlug);
+): Promise<string | undefined> {
+  const subject = extractRequestSubject(question.text);
+  const retrieval = subject ? context.lessons.retrieveLessons(subject) : null;
+  if (retrieval?.isCovered) return retrieval.matches[0]?.slug;
 
-  const { matches, isCovered } = context.lessons.retrieveLessons(question.text);
-  const slug = isCovered ? matches[0]?.slug : threadSlug;
-  if (slug) return context.lessons.getLesson(slug);
-  if (question.topic !== 'quiz') return undefined;
+  const threadSlug = findThreadLessonSlug(context.history);
+  if (threadSlug || question.topic !== 'quiz') return threadSlug;
   const [nextLesson] = await loadRecommendedLessons(context);
-  return nextLesson ? context.lessons.getLesson(nextLesson.slug) : context.lessons.listLessons()[0];
+  return (nextLesson ?? context.lessons.listLessons()[0])?.slug;
 }

@@ -29,6 +29,8 @@ export type Calculation = {
   reason: string;
   card: CalculatorCard | AmountBarsCard;
   lessonSlug: string;
+  /** Whether the text already compares two scenarios. */
+  hasComparison?: boolean;
   /** Follow-up questions that change one input. */
   variations: string[];
 };

@@ -9,9 +9,11 @@ import {
   calculateDebtPayoff,
   calculateLoan,
   calculateLoanPrincipal,
+  calculateMinimumPayment,
+  calculateMinimumPaymentPayoff,
   calculateMonthlyInterest,
 } from '@keelson/core/calculators/debt';
-import { formatCountWithNoun } from '@keelson/core/formatting/text';
+import { formatCountWithNoun, joinSentences } from '@keelson/core/formatting/text';
 import { formatExactUsd } from '@keelson/core/planning/labels';
 
 import { createCalculatorCard } from '../lessonReferences';
@@ -21,7 +23,6 @@ import { createRateVariation } from './growthInputs';
 
 type Solution = Omit<Calculation, 'lessonSlug'>;
 
-const MINIMUM_PAYMENT = { principalFraction: 0.01, floor: 25 };
 const SUGGESTED_PAYOFF_YEARS = 3;
 
 /** Solves for whichever of the payment, the time and the principal was not typed. */
@@ -31,9 +32,10 @@ export function solveDebt(request: CalculationRequest): Calculation {
 }
 
 function selectSolution(debt: DebtQuestion, request: CalculationRequest): Solution {
-  const { principal, aprPct, extraPayment, profile } = debt;
-  const payment = debt.payment ?? assumeMinimumPayment(debt, request);
-  const isTermNeeded = principal === undefined || payment === undefined;
+  const { principal, aprPct, payment, extraPayment, profile } = debt;
+  const paysMinimum =
+    (payment ?? debt.years) === undefined && /\bmin(?:imums?)?\b/.test(request.text);
+  const isTermNeeded = principal === undefined || (payment === undefined && !paysMinimum);
   const assumeYears = (): number =>
     request.assumeValue(profile.years, `${formatYears(profile.years)} to repay`);
   const inputs = validateInputs('loan_payment', {
@@ -44,26 +46,37 @@ function selectSolution(debt: DebtQuestion, request: CalculationRequest): Soluti
   });
   if (principal === undefined) return solvePrincipal(inputs);
   if (extraPayment > 0) {
-    const monthly_amount = payment ?? calculateLoan(inputs).monthlyPayment;
-    return solveExtraPayment({ ...inputs, monthly_amount }, extraPayment);
+    const requiredPayment = paysMinimum
+      ? calculateMinimumPayment(principal, aprPct)
+      : calculateLoan(inputs).monthlyPayment;
+    return solveExtraPayment(
+      { ...inputs, monthly_amount: payment ?? requiredPayment },
+      extraPayment,
+    );
   }
+  if (paysMinimum) return solveMinimumPayments(inputs);
   if (payment !== undefined) return solvePayoffTime(inputs);
   const asksForInterest = /\b(?:much|monthly|the) interest\b|^interest\b/.test(request.text);
   return solvePayment(inputs, debt, asksForInterest);
 }
 
-function assumeMinimumPayment(
-  { principal, aprPct, years }: DebtQuestion,
-  request: CalculationRequest,
-): number | undefined {
-  if (principal === undefined || years !== undefined || !/\bmin(?:imums?)?\b/.test(request.text))
-    return undefined;
-  const payment =
-    calculateMonthlyInterest(principal, aprPct) + principal * MINIMUM_PAYMENT.principalFraction;
-  return request.assumeValue(
-    Math.max(Math.ceil(payment), MINIMUM_PAYMENT.floor),
-    "that you keep paying today's minimum (interest plus 1% of the balance) even as the required one falls",
-  );
+function solveMinimumPayments(inputs: CalculatorInputs): Solution {
+  const { amount, apr_pct } = inputs;
+  const { monthCount, totalInterest } = calculateMinimumPaymentPayoff(inputs);
+  const monthly_amount = Math.ceil(calculateMinimumPayment(amount, apr_pct));
+  const fixedPayoff = calculateDebtPayoff({ ...inputs, monthly_amount });
+  return {
+    answer: `Minimum payments take about ${formatMonthCount(monthCount)} to clear ${formatAmount(amount)} at ${formatRate(apr_pct)}.`,
+    reason: joinSentences(
+      `You would pay ${formatAmount(totalInterest)} in interest, assuming a typical minimum of the interest plus 1% of the balance.`,
+      fixedPayoff &&
+        fixedPayoff.monthCount < monthCount &&
+        `It starts at ${formatAmount(monthly_amount)} and then shrinks. Keep paying that amount and you are done in ${formatMonthCount(fixedPayoff.monthCount)}.`,
+    ),
+    hasComparison: true,
+    card: createCalculatorCard('debt_payoff', { ...inputs, monthly_amount }),
+    variations: [`What if I pay ${formatAmount(monthly_amount * 2)} a month?`],
+  };
 }
 
 function solvePayment(
@@ -93,7 +106,9 @@ function solvePayment(
     };
   }
   const downPaymentNote =
-    debt.downPayment > 0 ? `That is after ${formatAmount(debt.downPayment)} down. ` : '';
+    debt.downPayment > 0
+      ? `The loan is what is left after ${formatAmount(debt.downPayment)} down. `
+      : '';
   const mortgageNote = isMortgage ? ' Property tax and insurance come on top.' : '';
   return {
     ...common,
@@ -125,7 +140,7 @@ function solvePayoffTime(inputs: CalculatorInputs): Solution {
       : '';
   return {
     answer: `${formatAmount(monthly_amount)} a month clears ${debt} in ${formatMonthCount(payoff.monthCount)}.`,
-    reason: `That is ${formatCountWithNoun(payoff.monthCount, 'payment')}, with ${formatAmount(payoff.totalInterest)} of interest in all.${firstPaymentNote}`,
+    reason: `You would make ${formatCountWithNoun(payoff.monthCount, 'payment')}, with ${formatAmount(payoff.totalInterest)} of interest in all.${firstPaymentNote}`,
     card,
     variations: ['What if I pay $100 extra a month?', createRateVariation(apr_pct, -5)],
   };
@@ -139,6 +154,7 @@ function solveExtraPayment(inputs: CalculatorInputs, extraPayment: number): Solu
   return {
     answer: `An extra ${formatAmount(extraPayment)} a month saves ${formatAmount(payoff.totalInterest - fasterPayoff.totalInterest)} of interest and ${formatMonthCount(payoff.monthCount - fasterPayoff.monthCount)}.`,
     reason: `Paying ${formatAmount(fasterInputs.monthly_amount)} instead of ${formatAmount(inputs.monthly_amount)} clears ${formatAmount(inputs.amount)} at ${formatRate(inputs.apr_pct)} in ${formatMonthCount(fasterPayoff.monthCount)}. Ask the lender to put the extra toward the balance.`,
+    hasComparison: true,
     card: createCalculatorCard('debt_payoff', fasterInputs),
     variations: [`What if I pay ${formatAmount(extraPayment * 2)} extra a month?`],
   };

@@ -22,6 +22,7 @@ import {
   findTypedYears,
   InvalidInputError,
 } from './calculation';
+import { createRateVariation } from './growthInputs';
 import { assignFigures, type FigureSlot } from './typedFigures';
 
 const VALUE_SLOTS = [
@@ -146,6 +147,30 @@ export function solveBreakEven(request: CalculationRequest): Calculation {
     },
     lessonSlug: 'volatility-and-drawdown',
     variations: [`What about ${lossPct === 50 ? 75 : 50}%?`],
+  };
+}
+
+export function solvePercentageOf(request: CalculationRequest): Calculation {
+  const ratePct = listLatestRates(request)[0]?.valuePct ?? 0;
+  const whole =
+    request.questions.flatMap(({ amounts }) => amounts).at(-1)?.value ??
+    assumeExampleAmount(request);
+  const part = (whole * ratePct) / 100;
+  const title = `${formatRate(ratePct)} of ${formatExactUsd(whole)}`;
+  return {
+    answer: `${title} is ${formatExactUsd(part)}.`,
+    reason: `Adding it gives ${formatExactUsd(whole + part)}, and taking it off leaves ${formatExactUsd(whole - part)}.`,
+    card: {
+      type: 'amount_bars',
+      title,
+      headline: formatExactUsd(part),
+      bars: [
+        { label: formatRate(ratePct), amount: part },
+        { label: 'The whole', amount: whole },
+      ],
+    },
+    lessonSlug: 'measuring-returns',
+    variations: [createRateVariation(ratePct, 5)],
   };
 }
 

@@ -25,16 +25,19 @@ import type { LessonNote } from '../personal-notes/lessonNote';
 import { getPortfolioValue } from '../personal-notes/portfolioNotes';
 import { findRating, type VerdictRequest } from './verdictRequest';
 
+const MAX_MODERATE_FEE_PCT = 0.5;
 const STOCK_RETURN = formatRate(RETURN_ASSUMPTIONS.classes.us_stocks.compoundReturnPct);
 
 export function assessFundFee(feePct: number, request: VerdictRequest): LessonNote | null {
   const rating = findRating(feePct, [
     [0.1, 'low, in line with the cheapest funds'],
-    [0.5, 'moderate, though you can pay less'],
+    [MAX_MODERATE_FEE_PCT, 'moderate, though you can pay less'],
     [1, 'high for an index fund'],
     [Infinity, 'high for any fund'],
   ]);
-  const verdict = `**${formatRate(feePct)} is ${rating}.** Broad index funds charge about ${formatRate(INDEX_FUND_FEE_PCT)}.`;
+  const asksIfHigh = /\b(?:high|expensive|a lot|too much)\b/i.test(request.question.text);
+  const confirmation = asksIfHigh && feePct > MAX_MODERATE_FEE_PCT ? 'Yes, ' : '';
+  const verdict = `**${confirmation}${formatRate(feePct)} is ${rating}.** Broad index funds charge about ${formatRate(INDEX_FUND_FEE_PCT)}.`;
   return appendFeeCost(verdict, feePct, request);
 }
 

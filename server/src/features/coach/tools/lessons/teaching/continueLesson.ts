@@ -12,7 +12,8 @@ import {
 } from './passages';
 
 /** "Go deeper" adds paragraphs until the reply has this many words. */
-const DEEPER_WORD_COUNT = 70;
+const DEEPER_WORD_COUNT = 55;
+const SIMPLER_DEFINITION_COUNT = 3;
 
 export function simplifyLesson(lesson: Lesson, context: ToolContext): ToolResult {
   const { simpleExplanation, definitions } = splitIntoPassages(lesson);
@@ -20,9 +21,9 @@ export function simplifyLesson(lesson: Lesson, context: ToolContext): ToolResult
     const paragraphs = [emphasizeFirstSentence(simpleExplanation.text)];
     return createLessonResult(lesson, { paragraphs, passageIds: [simpleExplanation.id] }, context);
   }
-  const unusedDefinitions = definitions.filter((passage) =>
-    isPassageUnused(passage, lesson, context),
-  );
+  const unusedDefinitions = definitions
+    .slice(0, SIMPLER_DEFINITION_COUNT)
+    .filter((passage) => isPassageUnused(passage, lesson, context));
   if (unusedDefinitions.length === 0) return giveExample(lesson, context);
   return createLessonResult(
     lesson,

@@ -1,14 +1,15 @@
 import type { Lesson } from '@keelson/core/api/lessons';
 import { compact, uniqBy } from 'es-toolkit';
 
-import { countWords } from '../../../../lessons/lessonFile';
-import type { LessonMatch, LessonRetrieval } from '../../../../lessons/retrieval/lessonRetriever';
+import type { LessonMatch } from '../../../../lessons/retrieval/lessonRetriever';
 import type { RoutedQuestion } from '../../../understanding/question';
 import type { ToolContext, ToolResult } from '../../tool';
 import { findFigureVerdict } from '../figure-verdicts/findFigureVerdict';
 import { loadInvestorSource } from '../investorSource';
 import { createLessonCard, listLessonSources } from '../lessonReferences';
 import { findPersonalNote } from '../personal-notes/findPersonalNote';
+import type { LessonNote } from '../personal-notes/lessonNote';
+import { deepenLesson } from './continueLesson';
 import { createLessonResult, createTeachingQuestion, NEXT_LESSON_QUESTION } from './lessonResult';
 import {
   emphasizeFirstSentence,
@@ -17,34 +18,53 @@ import {
   locatePassage,
   splitIntoPassages,
 } from './passages';
+import { findThreadLessonSlug } from './threadLesson';
 
-/** A shorter passage, such as a definition, is followed by the lesson's main point. */
-const MIN_STANDALONE_WORD_COUNT = 25;
 const NEAREST_LESSON_COUNT = 3;
 const PERSONAL_NOTE_ID = 'personal_note';
 
 export async function explainQuestion(
   question: RoutedQuestion,
-  { matches, isCovered, comparedSides }: LessonRetrieval,
   context: ToolContext,
 ): Promise<ToolResult> {
+  const { lessons, investor, history } = context;
+  const threadSlug = question.previous ? findThreadLessonSlug(history) : undefined;
+  if (threadSlug) {
+    // "What about 0.2%?" has no words to retrieve a lesson by.
+    const threadLesson = lessons.getLesson(threadSlug);
+    const verdict = findFigureVerdict(threadLesson, question, investor);
+    if (verdict) return quoteLesson(threadLesson, [], verdict, context);
+  }
+
+  const { matches, isCovered, comparedSides } = lessons.retrieveLessons(question.text, threadSlug);
   if (comparedSides) return compareConcepts(comparedSides, context);
   const [bestMatch] = matches;
   if (!bestMatch || !isCovered) return offerNearestLessons(matches, context);
 
-  const lesson = context.lessons.getLesson(bestMatch.slug);
-  const verdict = findFigureVerdict(lesson, question, context.investor);
-  const passages = verdict ? [] : selectPassages(lesson, bestMatch);
-  const isNoteUsed = listUsedPassageIds(context.history, lesson.slug).includes(PERSONAL_NOTE_ID);
-  const note = verdict ?? (isNoteUsed ? null : findPersonalNote(lesson, context.investor));
+  const lesson = lessons.getLesson(bestMatch.slug);
+  const passage = locatePassage(lesson, bestMatch.passage.text);
+  const verdict = findFigureVerdict(lesson, question, investor);
+  // The verdict replaces the text of the passage, which still counts as used.
+  if (verdict) return quoteLesson(lesson, [{ ...passage, text: '' }], verdict, context);
+
+  const usedIds = listUsedPassageIds(history, lesson.slug);
+  if (question.previous && usedIds.includes(passage.id)) return deepenLesson(lesson, context);
+  const note = usedIds.includes(PERSONAL_NOTE_ID) ? null : findPersonalNote(lesson, investor);
+  return quoteLesson(lesson, addContext(passage, lesson), note, context);
+}
+
+async function quoteLesson(
+  lesson: Lesson,
+  passages: readonly LessonPassage[],
+  note: LessonNote | null,
+  context: ToolContext,
+): Promise<ToolResult> {
+  const quotation = emphasizeFirstSentence(passages.map(({ text }) => text).join('\n\n'));
   const result = createLessonResult(
     lesson,
     {
-      paragraphs: compact([
-        emphasizeFirstSentence(passages.map(({ text }) => text).join('\n\n')),
-        note?.text,
-      ]),
-      passageIds: [...passages.map(({ id }) => id), ...(note ? [PERSONAL_NOTE_ID] : [])],
+      paragraphs: compact([quotation, note?.text]),
+      passageIds: compact([...passages.map(({ id }) => id), note && PERSONAL_NOTE_ID]),
       extraCard: note?.calculatorCard,
       followUp: note?.followUp,
     },
@@ -57,15 +77,18 @@ export async function explainQuestion(
   };
 }
 
-function selectPassages(lesson: Lesson, match: LessonMatch): LessonPassage[] {
-  const { commonMistake, simpleExplanation } = splitIntoPassages(lesson);
-  const passage = locatePassage(lesson, match.passage.text);
+/** A common mistake is a sentence fragment, and a definition is too short to stand alone. */
+function addContext(passage: LessonPassage, lesson: Lesson): LessonPassage[] {
+  const { commonMistake, definitions, answers, paragraphs } = splitIntoPassages(lesson);
   if (passage.id === commonMistake.id) {
     return [{ ...passage, text: `Here is a common mistake. ${passage.text}` }];
   }
-  return countWords(passage.text) < MIN_STANDALONE_WORD_COUNT
-    ? [passage, simpleExplanation]
-    : [passage];
+  const term = definitions.find(({ id }) => id === passage.id)?.term.toLowerCase();
+  if (!term) return [passage];
+  const elaboration =
+    paragraphs.find(({ text }) => text.toLowerCase().includes(term)) ??
+    answers.find(({ text }) => text.toLowerCase().includes(term));
+  return compact([passage, elaboration]);
 }
 
 function compareConcepts(matches: readonly LessonMatch[], context: ToolContext): ToolResult {

@@ -56,9 +56,10 @@ function listFollowUps(
   usedIds: string[],
   context: ToolContext,
 ): SuggestedQuestion[] {
-  const { example, paragraphs, answers } = splitIntoPassages(lesson);
+  const { summary, example, paragraphs, answers } = splitIntoPassages(lesson);
   const isUnused = ({ id }: { id: string }): boolean => !usedIds.includes(id);
-  const unusedAnswer = answers.find(isUnused);
+  // The first question usually asks what the summary answers.
+  const unusedAnswer = answers.slice(isUnused(summary) ? 0 : 1).find(isUnused);
   const usedQuizCount = usedIds.filter((id) => id.startsWith('quiz:')).length;
 
   const followUps: SuggestedQuestion[] = [];

@@ -10,7 +10,7 @@ export type LessonPassages = Record<
   LessonPassage
 > & {
   paragraphs: LessonPassage[];
-  definitions: LessonPassage[];
+  definitions: (LessonPassage & { term: string })[];
   answers: (LessonPassage & { question: string })[];
 };
 
@@ -27,9 +27,10 @@ export function splitIntoPassages(lesson: Lesson): LessonPassages {
     paragraphs: lesson.explanation
       .split(/\n\n(?!- |\d+\. )/)
       .map((text, index) => ({ id: `paragraph:${index}`, text })),
-    definitions: lesson.terms.map(({ definition }, index) => ({
+    definitions: lesson.terms.map(({ term, definition }, index) => ({
       id: `term:${index}`,
       text: definition,
+      term,
     })),
     answers: lesson.questions.map(({ question, answer }, index) => ({
       id: `question:${index}`,

@@ -1,0 +1,76 @@
+import type { CalculatorId, CalculatorInputs } from '@keelson/core/api/calculators';
+import { resolveCalculatorInputs } from '@keelson/core/calculators/calculatorCatalog';
+import { useState, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { Card } from '@/components/Card';
+import { Disclosure } from '@/components/Disclosure';
+import { Column } from '@/components/Flex';
+import { Footnote } from '@/components/Notice';
+import { spacing } from '@/theme/tokens';
+
+import { CalculatorChart } from './CalculatorChart';
+import { CalculatorSlider } from './CalculatorSlider';
+import { CALCULATOR_VIEWS, type SliderDefinition } from './calculatorViews';
+
+type CalculatorProps = {
+  calculator: CalculatorId;
+  label: string;
+  initialInputs?: Partial<CalculatorInputs>;
+  /** Collapses the assumptions and the less relevant sliders, inside a lesson or a chat. */
+  isCompact?: boolean;
+};
+
+const MAX_COMPACT_SLIDER_COUNT = 3;
+
+export function Calculator({
+  calculator,
+  label,
+  initialInputs,
+  isCompact = false,
+}: CalculatorProps): ReactElement {
+  const startingInputs = resolveCalculatorInputs(calculator, initialInputs);
+  const [inputs, setInputs] = useState(startingInputs);
+  const { sliders, presentOutput } = CALCULATOR_VIEWS[calculator];
+  const output = presentOutput(inputs);
+  const mainSliders = isCompact
+    ? sliders.filter(({ name }) => startingInputs[name] !== 0).slice(0, MAX_COMPACT_SLIDER_COUNT)
+    : sliders;
+  const assumptions = <Footnote>{output.assumptions}</Footnote>;
+
+  function renderSlider(slider: SliderDefinition): ReactElement {
+    return (
+      <CalculatorSlider
+        key={slider.name}
+        slider={slider}
+        value={inputs[slider.name]}
+        onChange={(value) => setInputs((current) => ({ ...current, [slider.name]: value }))}
+      />
+    );
+  }
+
+  return (
+    <Card hasCoachEdge>
+      <CalculatorChart label={label} output={output} />
+      {mainSliders.map(renderSlider)}
+      {isCompact ? (
+        <Column style={styles.details}>
+          <Disclosure
+            variant="caption"
+            title={mainSliders.length < sliders.length ? 'More options' : 'What this assumes'}
+          >
+            {sliders.filter((slider) => !mainSliders.includes(slider)).map(renderSlider)}
+            {assumptions}
+          </Disclosure>
+        </Column>
+      ) : (
+        assumptions
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  // The disclosure's touch target already provides this space.
+  details: { marginVertical: -spacing.md },
+});

@@ -1,0 +1,41 @@
+import { MONTHS_PER_YEAR } from '@keelson/core/calculators/growth';
+
+/** A calculator's figures at one point in time. `amounts` has one value for each series. */
+export type CalculatorReading = { headline: string; caption: string; amounts: number[] };
+
+export type CalculatorOutput = {
+  result: CalculatorReading;
+  isWarning?: boolean;
+  series: { label: string; color: string }[];
+  /** A bar's reading replaces `result` while it is scrubbed. */
+  bars: (CalculatorReading & { label: string })[];
+  assumptions: string;
+};
+
+const MAX_STEP_COUNT = 6;
+const STEP_MONTH_COUNTS = [1, 2, 3, 6, 12, 24, 36, 48, 60, 120];
+const LARGEST_STEP_MONTH_COUNT = 240;
+
+/** Bars at round intervals, the last one at `totalMonthCount`. */
+export function createTimelineBars(
+  totalMonthCount: number,
+  getReading: (monthCount: number) => CalculatorReading,
+  { includesStart = false } = {},
+): CalculatorOutput['bars'] {
+  const step =
+    STEP_MONTH_COUNTS.find((monthCount) => totalMonthCount / monthCount <= MAX_STEP_COUNT) ??
+    LARGEST_STEP_MONTH_COUNT;
+  const monthCounts = Array.from({ length: Math.ceil(totalMonthCount / step) }, (_, index) =>
+    Math.min((index + 1) * step, totalMonthCount),
+  );
+  return (includesStart ? [0, ...monthCounts] : monthCounts).map((monthCount) => ({
+    ...getReading(monthCount),
+    label: formatBarLabel(monthCount, step),
+  }));
+}
+
+function formatBarLabel(monthCount: number, step: number): string {
+  if (monthCount === 0) return 'Now';
+  if (step < MONTHS_PER_YEAR) return `${monthCount}m`;
+  return `${Number((monthCount / MONTHS_PER_YEAR).toFixed(1))}y`;
+}

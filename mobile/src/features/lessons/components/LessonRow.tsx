@@ -1,0 +1,37 @@
+import type { LessonPreview } from '@keelson/core/api/lessons';
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+
+import { IconTile } from '@/components/IconTile';
+import { ListRow } from '@/components/ListRow';
+
+import { useLessonProgress } from '../hooks/useLessonProgress';
+import { describeLesson, TRACK_ICONS } from '../lessonDisplay';
+import { getLessonStatus } from '../lessonProgress';
+
+type LessonRowProps = { lesson: LessonPreview; subtitle?: string; hasDivider?: boolean };
+
+export function LessonRow({
+  lesson,
+  subtitle = describeLesson(lesson),
+  hasDivider,
+}: LessonRowProps): ReactElement {
+  const isCompleted = getLessonStatus(lesson.slug, useLessonProgress().data) === 'completed';
+  return (
+    <ListRow
+      title={lesson.title}
+      subtitle={isCompleted ? `Done · ${subtitle}` : subtitle}
+      maxLineCount={2}
+      leading={
+        isCompleted ? (
+          <IconTile icon="check" tone="gain" />
+        ) : (
+          <IconTile icon={TRACK_ICONS[lesson.track]} />
+        )
+      }
+      hasChevron
+      hasDivider={hasDivider}
+      onPress={() => router.push(`/lessons/${lesson.slug}`)}
+    />
+  );
+}

@@ -1,0 +1,46 @@
+import type { RecommendedLesson } from '@keelson/core/api/lessons';
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+
+import { Card } from '@/components/Card';
+import { Column, Row } from '@/components/Flex';
+import { Icon } from '@/components/Icon';
+import { IconTile } from '@/components/IconTile';
+import { Notice } from '@/components/Notice';
+import { Text } from '@/components/Text';
+import { useIsNarrow } from '@/components/useIsNarrow';
+
+import { TRACK_ICONS } from '../lessonDisplay';
+
+type NextLessonCardProps = { lesson: RecommendedLesson | null };
+
+export function NextLessonCard({ lesson }: NextLessonCardProps): ReactElement {
+  const isNarrow = useIsNarrow();
+  if (!lesson) {
+    return (
+      <Notice
+        tone="gain"
+        icon="trophy"
+        title="You have finished every lesson"
+        message="They stay here for whenever you want a refresher."
+      />
+    );
+  }
+  return (
+    <Card hasCoachEdge onPress={() => router.push(`/lessons/${lesson.slug}`)}>
+      <Row gap="md">
+        {!isNarrow && <IconTile icon={TRACK_ICONS[lesson.track]} tone="coach" size={52} />}
+        <Column gap="xs" flex={1}>
+          <Text variant="label" color="coach">
+            {`Next for you · ${lesson.reading_minutes} min`}
+          </Text>
+          <Text variant="subheading">{lesson.title}</Text>
+          <Text variant="bodySmall" color="textSecondary">
+            {lesson.reason}
+          </Text>
+        </Column>
+        <Icon name="chevronRight" size={18} />
+      </Row>
+    </Card>
+  );
+}

@@ -1,0 +1,44 @@
+import { calculatorIdSchema } from '@keelson/core/api/calculators';
+import { CALCULATOR_CATALOG } from '@keelson/core/calculators/calculatorCatalog';
+import { useLocalSearchParams } from 'expo-router';
+import { useState, type ReactElement } from 'react';
+
+import { IconButton } from '@/components/IconButton';
+import { Screen } from '@/components/Screen';
+import { StackHeader } from '@/components/StackHeader';
+
+import { Calculator } from '../calculators/Calculator';
+import { LessonLink } from '../components/LessonLink';
+import { MissingContentView } from '../components/MissingContentView';
+import { useTracks } from '../hooks/useLessons';
+
+export function CalculatorScreen(): ReactElement {
+  const calculator = calculatorIdSchema.safeParse(useLocalSearchParams().calculator).data;
+  const tracks = useTracks().data;
+  const [resetCount, setResetCount] = useState(0);
+
+  if (!calculator) {
+    return (
+      <Screen header={<StackHeader />}>
+        <MissingContentView kind="calculator" />
+      </Screen>
+    );
+  }
+
+  const { title, description, lessonSlug } = CALCULATOR_CATALOG[calculator];
+  const lesson = tracks?.flatMap(({ lessons }) => lessons).find(({ slug }) => slug === lessonSlug);
+  const resetButton = (
+    <IconButton icon="undo" label="Reset" onPress={() => setResetCount(resetCount + 1)} />
+  );
+  return (
+    <Screen header={<StackHeader title={title} actions={resetButton} />}>
+      <Calculator key={`${calculator} ${resetCount}`} calculator={calculator} label={description} />
+      {lesson && (
+        <LessonLink
+          lesson={lesson}
+          subtitle={`Learn how it works · ${lesson.reading_minutes} min`}
+        />
+      )}
+    </Screen>
+  );
+}
