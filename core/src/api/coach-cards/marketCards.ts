@@ -56,6 +56,8 @@ export const marketCardSchema = z.discriminatedUnion('type', [
   z.object({
     type: z.literal('market_brief'),
     title: z.string(),
+    /** Null for the latest session. */
+    period_label: z.string().nullable(),
     freshness: priceFreshnessSchema,
     indexes: z.array(labeledChangeSchema),
     ten_year_yield_pct: z.number().nullable(),

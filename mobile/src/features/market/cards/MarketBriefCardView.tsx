@@ -19,6 +19,9 @@ export function MarketBriefCardView({
   const { indexes, ten_year_yield_pct, sectors, contributions } = card;
   return (
     <MarketCardFrame title={card.title} freshness={card.freshness} linkedSymbol={null}>
+      {card.period_label !== null && (
+        <Text variant="caption">{`Price change ${card.period_label}`}</Text>
+      )}
       {indexes.length > 0 && (
         <TileGrid>
           {indexes.map(({ symbol, label, change_pct }) => (

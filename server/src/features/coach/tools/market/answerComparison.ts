@@ -1,10 +1,25 @@
-// SCAFFOLD(market)
+import { MARKET_SYMBOL } from '@keelson/core/market/benchmarks';
+
 import type { RoutedQuestion } from '../../understanding/question';
 import type { ToolContext, ToolResult } from '../tool';
+import { compareSecurities } from './compareSecurities';
+import { describePerformance } from './describePerformance';
+import { loadMarketRequest, loadSubjects, reportMissingSubject } from './marketRequest';
 
 export async function answerComparison(
-  _question: RoutedQuestion<'comparison'>,
-  _context: ToolContext,
+  question: RoutedQuestion<'comparison'>,
+  context: ToolContext,
 ): Promise<ToolResult> {
-  throw new Error('answerComparison is not implemented');
+  const request = await loadMarketRequest(question, context);
+  const [subject] = request.subjects;
+  if (!subject) return reportMissingSubject(request);
+  if (request.subjects.length > 1) return compareSecurities(request, question.topic);
+  if (question.unknownSymbols.length + request.unpricedSymbols.length > 0)
+    return reportMissingSubject(request);
+
+  // One security alone is compared with the market.
+  const [marketIndex] =
+    subject.symbol === MARKET_SYMBOL ? [] : await loadSubjects(context, [MARKET_SYMBOL]);
+  if (!marketIndex) return describePerformance(request, subject);
+  return compareSecurities({ ...request, subjects: [subject, marketIndex] }, question.topic);
 }

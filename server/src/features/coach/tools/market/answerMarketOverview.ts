@@ -1,10 +1,89 @@
-// SCAFFOLD(market)
+import { INDEX_BENCHMARKS, MARKET_SYMBOL } from '@keelson/core/market/benchmarks';
+import { SECTOR_ETF_SYMBOLS } from '@keelson/core/market/sectors';
+
 import type { RoutedQuestion } from '../../understanding/question';
 import type { ToolContext, ToolResult } from '../tool';
+import { describeSecurities } from './answerQuote';
+import { describeInflation, describeRates } from './describeEconomy';
+import { describeDistanceFromHigh, describeMovers } from './describeExtremes';
+import { describeHours } from './describeHours';
+import { describeMarket, describeSectors } from './describeMarket';
+import { describeReturnRange } from './describeReturnRange';
+import {
+  loadMarketRequest,
+  loadSubjects,
+  type MarketRequest,
+  reportUnavailable,
+  type Subject,
+} from './marketRequest';
+import type { SubjectAnswer } from './marketResult';
+
+const RATES_PATTERN = /\b(rates?|fed|yields?)\b/i;
+const SECTOR_SYMBOLS = Object.values(SECTOR_ETF_SYMBOLS);
 
 export async function answerMarketOverview(
-  _question: RoutedQuestion<'market_overview'>,
-  _context: ToolContext,
+  question: RoutedQuestion<'market_overview'>,
+  context: ToolContext,
 ): Promise<ToolResult> {
-  throw new Error('answerMarketOverview is not implemented');
+  const request = await loadMarketRequest(question, context);
+  switch (question.topic) {
+    case 'summary':
+    case 'sectors':
+      return describeMarketMove(request);
+    case 'movers':
+      return describeMovers(request);
+    case 'rates':
+      return describeRates(request);
+    case 'inflation':
+      return describeInflation(request);
+    case 'hours':
+      return describeHours(request);
+    case 'forecast':
+      if (/inflation/i.test(question.text)) return describeInflation(request);
+      return RATES_PATTERN.test(question.text)
+        ? describeRates(request)
+        : answerForIndex(request, describeReturnRange);
+    case 'distance_from_high':
+      return isAboutOneIndex(request)
+        ? answerForIndex(request, describeDistanceFromHigh)
+        : describeSecurities(request, 'range');
+  }
+}
+
+/** Whether the question names one stock index, or nothing and so means the S&P 500. */
+export function isAboutOneIndex({ subjects, unpricedSymbols }: MarketRequest): boolean {
+  const isIndex = ({ symbol, isProxy }: Subject): boolean =>
+    isProxy && INDEX_BENCHMARKS.some((index) => index.symbol === symbol);
+  return unpricedSymbols.length === 0 && subjects.length <= 1 && subjects.every(isIndex);
+}
+
+/** Answers about what the question names, or else about the S&P 500. */
+export function answerForIndex(
+  request: MarketRequest,
+  answerSubject: SubjectAnswer,
+): Promise<ToolResult> {
+  const [subject] = request.subjects;
+  return subject ? answerSubject(request, subject) : answerForMarket(request, answerSubject);
+}
+
+async function answerForMarket(
+  request: MarketRequest,
+  answerSubject: SubjectAnswer,
+): Promise<ToolResult> {
+  const [marketIndex] = await loadSubjects(request, [MARKET_SYMBOL]);
+  return marketIndex ? answerSubject(request, marketIndex) : reportUnavailable('market prices');
+}
+
+/** What the question names overrules the routed topic. */
+function describeMarketMove(request: MarketRequest): Promise<ToolResult> {
+  const { question, subjects } = request;
+  const symbols = subjects.map(({ symbol }) => symbol).filter((symbol) => symbol !== MARKET_SYMBOL);
+  const isAboutSectors =
+    symbols.length > 0
+      ? symbols.every((symbol) => SECTOR_SYMBOLS.includes(symbol))
+      : question.topic === 'sectors';
+  if (isAboutSectors) return answerForMarket(request, describeSectors);
+  return isAboutOneIndex(request)
+    ? answerForIndex(request, describeMarket)
+    : describeSecurities(request, 'price');
 }

@@ -1,10 +1,46 @@
-// SCAFFOLD(market)
 import type { RoutedQuestion } from '../../understanding/question';
+import type { Topic } from '../../understanding/topics';
 import type { ToolContext, ToolResult } from '../tool';
+import { compareSecurities } from './compareSecurities';
+import { describeDividend } from './describeDividend';
+import { describePerformance, describeRange } from './describePerformance';
+import { describePrice } from './describePrice';
+import { describeProfile } from './describeProfile';
+import { describeReturnRange } from './describeReturnRange';
+import { loadMarketRequest, type MarketRequest, reportMissingSubject } from './marketRequest';
+import { answerEachSubject, type SubjectAnswer } from './marketResult';
+
+const ANSWERS: Record<Topic<'quote'>, SubjectAnswer> = {
+  price: describePrice,
+  performance: describePerformance,
+  range: (request) => answerEachSubject(request, describeRange),
+  dividend: describeDividend,
+  profile: (request) => answerEachSubject(request, describeProfile),
+  forecast: (request) => answerEachSubject(request, describeReturnRange),
+};
+
+/** Asked of several securities, these topics are best answered side by side. */
+const COMPARISON_TOPICS: Partial<Record<Topic<'quote'>, Topic<'comparison'>>> = {
+  performance: 'return',
+  dividend: 'income',
+};
 
 export async function answerQuote(
-  _question: RoutedQuestion<'quote'>,
-  _context: ToolContext,
+  question: RoutedQuestion<'quote'>,
+  context: ToolContext,
 ): Promise<ToolResult> {
-  throw new Error('answerQuote is not implemented');
+  return describeSecurities(await loadMarketRequest(question, context), question.topic);
+}
+
+export async function describeSecurities(
+  request: MarketRequest,
+  routedTopic: Topic<'quote'>,
+): Promise<ToolResult> {
+  const [subject] = request.subjects;
+  if (!subject) return reportMissingSubject(request);
+  const topic = routedTopic === 'price' && request.question.lookback ? 'performance' : routedTopic;
+  const comparisonTopic = request.subjects.length > 1 && COMPARISON_TOPICS[topic];
+  return comparisonTopic
+    ? compareSecurities(request, comparisonTopic)
+    : ANSWERS[topic](request, subject);
 }

@@ -1,0 +1,145 @@
+import { formatCalendarDate } from '@keelson/core/formatting/dates';
+import { formatPct, formatQuantity, formatUsd } from '@keelson/core/formatting/numbers';
+import { formatCountWithNoun } from '@keelson/core/formatting/text';
+import {
+  calculateTrailingYieldPct,
+  type Dividend,
+  listTrailingDividends,
+  sumTrailingDividends,
+} from '@keelson/core/market/dividends';
+import type { Decimal } from '@keelson/core/math/decimal';
+
+import type { ToolResult } from '../tool';
+import { getDefaultLookback } from './describePerformance';
+import { listSecurityQuestions, MARKET_QUESTIONS } from './followUps';
+import { type MarketRequest, reportUnavailable, type Subject } from './marketRequest';
+import { buildPricedResult } from './marketResult';
+import { createMarketSource, formatAmount, formatLead } from './marketWording';
+import {
+  buildListItem,
+  buildPeriodCard,
+  describeShares,
+  loadPerformance,
+  loadSessionCard,
+} from './securityParts';
+
+const CARD_PAYMENT_COUNT = 6;
+const EXAMPLE_AMOUNT = 1000;
+const FREQUENCY_LABELS: Record<number, string> = {
+  1: 'once a year',
+  2: 'twice a year',
+  4: 'every three months',
+  12: 'every month',
+};
+
+export async function describeDividend(
+  request: MarketRequest,
+  subject: Subject,
+): Promise<ToolResult> {
+  const { market, question, status } = request;
+  const { symbol, fullName, holding } = subject;
+  const dividends = (await market.getDividends([symbol])).get(symbol);
+  if (!dividends) return reportUnavailable(`dividends for ${symbol}`);
+  const trailing = listTrailingDividends(dividends, status.current_date);
+  const latest = trailing.at(-1);
+  const upcoming = dividends.find(({ ex_dividend_date }) => ex_dividend_date > status.current_date);
+  if (!latest) return describeNonPayer(request, subject, upcoming);
+
+  const { quote, ...instrument } = buildListItem(subject);
+  const annualDividend = sumTrailingDividends(dividends, status.current_date);
+  const yieldPct = calculateTrailingYieldPct(dividends, quote.price, status.current_date);
+  const frequency =
+    FREQUENCY_LABELS[trailing.length] ?? `${formatCountWithNoun(trailing.length, 'time')} a year`;
+  const amountFact = `paid ${formatUsd(annualDividend)} a share over the past year, a yield of ${formatPct(yieldPct, 2)}`;
+  const timingFact = upcoming
+    ? `next goes ex-dividend on ${formatCalendarDate(upcoming.ex_dividend_date, 'monthDay')}, and pays ${frequency}`
+    : `pays ${frequency}`;
+  const asksTiming = /\b(when|often|date|next|monthly|quarterly)\b/i.test(question.text);
+
+  return buildPricedResult(request, {
+    freshness: quote,
+    sentences: [
+      formatLead(`${fullName} ${asksTiming ? timingFact : amountFact}`),
+      `It ${asksTiming ? amountFact : `pays ${frequency}`}.`,
+      upcoming
+        ? describeUpcoming(upcoming)
+        : `The last payment was ${formatUsd(latest.amount)}, to those who owned it before ${formatCalendarDate(latest.ex_dividend_date, 'monthDay')}, and I have no date for the next.`,
+      describeIncome(request, subject, annualDividend),
+      'Dividends can be raised or cut.',
+    ],
+    personalNote:
+      holding &&
+      `${describeShares(holding)} would earn about ${formatAmount(annualDividend.times(holding.quantity))} a year at that rate.`,
+    cards: [
+      {
+        type: 'dividend_history',
+        instrument,
+        quote,
+        annual_dividend: annualDividend.toFixed(),
+        dividend_yield_pct: yieldPct,
+        payments: dividends
+          .filter(
+            ({ ex_dividend_date, is_special }) =>
+              !is_special && ex_dividend_date <= status.current_date,
+          )
+          .slice(-CARD_PAYMENT_COUNT)
+          .map(({ ex_dividend_date, amount }) => ({ ex_dividend_date, amount })),
+      },
+    ],
+    sources: [createMarketSource('Dividend history', latest.ex_dividend_date, status)],
+    followUps: [
+      ...listSecurityQuestions(symbol, 'performance', 'suitability'),
+      MARKET_QUESTIONS.dividendLesson,
+    ],
+  });
+}
+
+async function describeNonPayer(
+  request: MarketRequest,
+  subject: Subject,
+  upcoming: Dividend | undefined,
+): Promise<ToolResult> {
+  const lookback = getDefaultLookback(request, '1Y');
+  const performance = await loadPerformance(request, subject, lookback);
+  return buildPricedResult(request, {
+    freshness: subject.quote,
+    sentences: [
+      formatLead(`${subject.fullName} has paid no regular dividend in the past year`),
+      upcoming
+        ? describeUpcoming(upcoming)
+        : `Any return has to come from its price, which is ${formatUsd(subject.quote.price)} now.`,
+      subject.instrument.type === 'stock' &&
+        'That is not a bad sign by itself: many companies keep their cash to grow or to buy back shares.',
+    ],
+    cards: [
+      performance
+        ? buildPeriodCard(subject, performance, lookback.label)
+        : await loadSessionCard(request, subject),
+    ],
+    followUps: [
+      ...listSecurityQuestions(subject.symbol, 'performance'),
+      MARKET_QUESTIONS.dividendLesson,
+    ],
+  });
+}
+
+function describeUpcoming({ amount, ex_dividend_date, pay_date }: Dividend): string {
+  const payment = pay_date ? `, paid on ${formatCalendarDate(pay_date, 'monthDay')}` : '';
+  return `Own it before ${formatCalendarDate(ex_dividend_date, 'monthDay')} to get the next ${formatUsd(amount)} a share${payment}.`;
+}
+
+function describeIncome(
+  { question }: MarketRequest,
+  { quote, holding }: Subject,
+  annualDividend: Decimal,
+): string | null {
+  const [shareCount] = question.shareCounts;
+  if (shareCount && shareCount !== 1) {
+    return `At that rate, ${formatQuantity(shareCount)} shares earn about ${formatAmount(annualDividend.times(shareCount))} a year.`;
+  }
+  const amount =
+    question.amounts.find(({ cadence }) => cadence === 'once')?.value ??
+    (holding ? null : EXAMPLE_AMOUNT);
+  if (!amount) return null;
+  return `At ${formatUsd(quote.price)} a share, ${formatAmount(amount)} earns about ${formatAmount(annualDividend.times(amount).div(quote.price))} a year.`;
+}

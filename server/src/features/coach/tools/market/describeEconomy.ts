@@ -1,0 +1,162 @@
+import type { InflationReading, TreasuryYields } from '@keelson/core/api/market';
+import { formatCalendarDate } from '@keelson/core/formatting/dates';
+import { formatPct, formatUsd } from '@keelson/core/formatting/numbers';
+import { joinList, joinSentences } from '@keelson/core/formatting/text';
+import {
+  FED_INFLATION_TARGET_PCT,
+  listYieldPoints,
+  type YieldPoint,
+} from '@keelson/core/market/marketSummary';
+import { addMonths } from '@keelson/core/math/calendarDate';
+import { minBy } from 'es-toolkit';
+
+import type { RoutedQuestion } from '../../understanding/question';
+import type { ToolResult } from '../tool';
+import { MARKET_QUESTIONS } from './followUps';
+import { type MarketRequest, reportUnavailable } from './marketRequest';
+import { listFigures } from './marketResult';
+import { createMarketSource, formatAmount, formatLead } from './marketWording';
+
+const EXAMPLE_AMOUNT = 1000;
+const BENCHMARK_MONTH_COUNTS = [3, 24, 120];
+
+/** Rates that the upstream lacks, with the Treasury maturity that each tends to follow. */
+const RELATED_RATES = [
+  {
+    pattern: /mortgage|home loan/i,
+    name: 'mortgage rates',
+    monthCount: 120,
+    relation: 'Mortgage rates tend to follow it, at a higher level.',
+  },
+  {
+    pattern: /\b(fed|fomc|federal)\b/i,
+    name: 'the Fed’s own rate or its decisions',
+    monthCount: 3,
+    relation: 'It stays close to the Fed’s rate.',
+  },
+  {
+    pattern: /\b(savings?|hysa|cds?)\b/i,
+    name: 'banks’ savings rates',
+    monthCount: 3,
+    relation: 'A good savings account pays close to that.',
+  },
+];
+
+export async function describeRates({
+  market,
+  question,
+  status,
+}: MarketRequest): Promise<ToolResult> {
+  const history = await market.getTreasuryYieldHistory();
+  const yields = history.at(-1);
+  const points = yields ? listYieldPoints(yields) : [];
+  const relatedRate = RELATED_RATES.find(({ pattern }) => pattern.test(question.text));
+  const monthCount = relatedRate?.monthCount ?? getAskedMaturity(question);
+  const point = minBy(points, (candidate) => Math.abs(candidate.monthCount - monthCount));
+  if (!yields || !point) return reportUnavailable('interest rates');
+
+  const fact = `the ${point.label} Treasury yield is ${formatPct(point.yieldPct, 2)}`;
+  const otherYields = points
+    .filter((other) => other !== point && BENCHMARK_MONTH_COUNTS.includes(other.monthCount))
+    .map(({ label, yieldPct }) => `the ${label} pays ${formatPct(yieldPct, 2)}`);
+  const limitation =
+    question.topic === 'forecast'
+      ? 'I can’t predict rates'
+      : relatedRate && `I don’t have ${relatedRate.name}`;
+
+  return {
+    text: joinSentences(
+      formatLead(limitation ? `${limitation}, but ${fact}` : fact),
+      relatedRate?.relation,
+      `It is what the US government pays to borrow for that long: about ${formatAmount((EXAMPLE_AMOUNT * point.yieldPct) / 100)} a year on ${formatAmount(EXAMPLE_AMOUNT)}, as of ${formatCalendarDate(yields.date, 'monthDay')}.`,
+      describeYieldChange(
+        history,
+        point,
+        question.lookback?.baseDate ?? addMonths(yields.date, -1),
+      ),
+      otherYields.length > 0 && `Meanwhile ${joinList(otherYields)}.`,
+      'When yields rise, savers earn more, loans cost more and bond prices fall.',
+    ),
+    figures: listFigures(
+      'market',
+      'pct',
+      Object.fromEntries(
+        points.map(({ label, yieldPct }) => [`${label} Treasury yield`, yieldPct]),
+      ),
+    ),
+    cards: [{ type: 'treasury_yields', yields }],
+    sources: [createMarketSource('US Treasury yields', yields.date, status)],
+    followUps: [MARKET_QUESTIONS.inflation, MARKET_QUESTIONS.yieldLesson],
+  };
+}
+
+export async function describeInflation({
+  market,
+  question,
+  status,
+}: MarketRequest): Promise<ToolResult> {
+  const [readings, yields] = await Promise.all([market.getInflation(), market.getTreasuryYields()]);
+  const latest = readings.at(-1);
+  if (!latest) return reportUnavailable('the inflation figures');
+
+  const fact = `US inflation was ${formatPct(latest.annual_pct)} in the year to ${formatCalendarDate(latest.date, 'monthYear')}`;
+  const billPct = yields?.three_month_pct;
+  return {
+    text: joinSentences(
+      formatLead(
+        question.topic === 'forecast' ? `I can’t predict where it goes, but ${fact}` : fact,
+      ),
+      `So what cost $100 a year earlier cost about ${formatUsd(100 + Number(latest.annual_pct.toFixed(1)))}.`,
+      describeInflationTrend(readings, latest),
+      `The Federal Reserve aims for about ${FED_INFLATION_TARGET_PCT}%.`,
+      'Cash that earns less than inflation buys a little less each year.',
+      typeof billPct === 'number' &&
+        `Three-month Treasury bills pay ${formatPct(billPct, 2)}, which ${billPct >= latest.annual_pct ? 'keeps up before tax' : 'does not keep up'}.`,
+    ),
+    figures: [],
+    cards: [{ type: 'inflation_rate', readings: [...readings] }],
+    sources: [
+      createMarketSource('US Consumer Price Index', latest.date, status),
+      ...(yields ? [createMarketSource('US Treasury yields', yields.date, status)] : []),
+    ],
+    followUps: [MARKET_QUESTIONS.rates, MARKET_QUESTIONS.inflationLesson],
+  };
+}
+
+function getAskedMaturity({ text }: RoutedQuestion): number {
+  const [, count, unit] =
+    /(?<!past |last )\b(\d{1,2})[ -]?(m|y)(?:o|onth|r|ear)?\b/i.exec(text) ?? [];
+  if (count) return Number(count) * (unit?.toLowerCase() === 'y' ? 12 : 1);
+  return /bills?\b/i.test(text) ? 3 : 120;
+}
+
+function describeYieldChange(
+  history: readonly TreasuryYields[],
+  { field, yieldPct }: YieldPoint,
+  baseDate: string,
+): string | null {
+  const earlier = history.findLast(({ date }) => date <= baseDate) ?? history[0];
+  const earlierPct = earlier?.[field];
+  if (!earlier || earlier === history.at(-1) || typeof earlierPct !== 'number') return null;
+  return `That is ${compareRates(yieldPct, earlierPct, 2)} on ${formatCalendarDate(earlier.date, 'monthDayYear')}.`;
+}
+
+function describeInflationTrend(
+  readings: readonly InflationReading[],
+  latest: InflationReading,
+): string | null {
+  const comparisons = Object.entries({ 'a month before': 1, 'a year before': 12 }).flatMap(
+    ([label, monthCount]) => {
+      const earlier = readings.find(({ date }) => date === addMonths(latest.date, -monthCount));
+      return earlier ? `${compareRates(latest.annual_pct, earlier.annual_pct, 1)} ${label}` : [];
+    },
+  );
+  return comparisons.length > 0 ? `The rate is ${joinList(comparisons)}.` : null;
+}
+
+/** `up from 4.10%` */
+function compareRates(ratePct: number, earlierPct: number, fractionDigits: number): string {
+  const earlierText = formatPct(earlierPct, fractionDigits);
+  if (formatPct(ratePct, fractionDigits) === earlierText) return 'the same as';
+  return `${ratePct > earlierPct ? 'up' : 'down'} from ${earlierText}`;
+}

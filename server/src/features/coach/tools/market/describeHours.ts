@@ -1,0 +1,155 @@
+import type { MarketCardOf } from '@keelson/core/api/coach-cards/marketCards';
+import type { MarketStatus } from '@keelson/core/api/market';
+import {
+  formatCalendarDate,
+  formatInstant,
+  NEW_YORK_TIME_ZONE,
+} from '@keelson/core/formatting/dates';
+import { joinSentences } from '@keelson/core/formatting/text';
+import {
+  findHoliday,
+  isTradingDate,
+  isWeekend,
+  type MarketHoliday,
+} from '@keelson/core/market/tradingCalendar';
+import { addDays, countDaysBetween } from '@keelson/core/math/calendarDate';
+import { range } from 'es-toolkit';
+
+import { getNewYorkDate } from '../../../../calendar/newYorkTime';
+import { getSession } from '../../../../calendar/tradingSessions';
+import type { ToolResult } from '../tool';
+import { MARKET_QUESTIONS } from './followUps';
+import type { MarketRequest } from './marketRequest';
+import { formatLead } from './marketWording';
+
+/** How people name a holiday, by a word of its official name. */
+const HOLIDAY_PATTERNS = {
+  'New Year': /new year(?!s eve)/,
+  Luther: /\bmlk\b|luther king/,
+  President: /president/,
+  Washington: /president/,
+  'Good Friday': /good friday|easter(?!n)/,
+  Memorial: /memorial/,
+  Juneteenth: /juneteenth/,
+  Independence: /independence|fourth of july/,
+  Labor: /labou?r day/,
+  Thanksgiving: /thanksgiving|black friday/,
+  Christmas: /(christmas|xmas)(?! eve)/,
+};
+const DATE_NICKNAMES = {
+  'christmas eve': 'dec 24',
+  'xmas eve': 'dec 24',
+  'new years eve': 'dec 31',
+  'veterans day': 'nov 11',
+};
+
+type Holidays = readonly MarketHoliday[];
+
+export async function describeHours({
+  market,
+  question,
+  status,
+  now,
+}: MarketRequest): Promise<ToolResult> {
+  const holidays = await market.getAnnouncedHolidays();
+  const text = question.text.toLowerCase().replace(/['’]/g, '');
+  const upcomingDates = range(366).map((dayCount) => addDays(status.current_date, dayCount));
+  const closures = upcomingDates
+    .flatMap((date) => findHoliday(date, holidays) ?? [])
+    .filter(({ is_early_close }) => !is_early_close);
+  const askedDate = findHolidayDate(text, closures) ?? findNamedDate(text, upcomingDates);
+  const nextClosure = closures.find(({ date }) => date > (askedDate ?? status.current_date));
+
+  return {
+    text: joinSentences(
+      askedDate
+        ? formatLead(describeDate(askedDate, holidays))
+        : formatLead(`The US stock market is ${describeStatus(status)}`),
+      askedDate && `Right now it is ${describeStatus(status)}.`,
+      'Regular hours are 9:30 AM to 4:00 PM ET, Monday to Friday. An ordinary order placed outside them waits for the next open.',
+      nextClosure &&
+        `${askedDate ? 'After that, the' : 'The'} next market holiday is ${nextClosure.name}, on ${formatCalendarDate(nextClosure.date, 'weekdayMonthDay')}.`,
+    ),
+    figures: [],
+    cards: [buildHoursCard(askedDate ?? status.current_date, holidays)],
+    sources: [{ title: 'New York Stock Exchange calendar', as_of: now.toISOString(), url: null }],
+    followUps: [MARKET_QUESTIONS.summary, MARKET_QUESTIONS.movers],
+  };
+}
+
+function findHolidayDate(text: string, closures: Holidays): string | undefined {
+  const words = Object.entries(HOLIDAY_PATTERNS).flatMap(([word, pattern]) =>
+    pattern.test(text) ? word : [],
+  );
+  const closure = closures.find(({ name }) => words.some((word) => name.includes(word)));
+  if (!closure) return /next.*holiday/.test(text) ? closures[0]?.date : undefined;
+  return addDays(closure.date, /black friday|day after/.test(text) ? 1 : 0);
+}
+
+/** Understands "tomorrow", "the weekend", a weekday, and a date such as "July 3" or "3rd of July". */
+function findNamedDate(text: string, upcomingDates: string[]): string | undefined {
+  const dateText =
+    Object.entries(DATE_NICKNAMES).find(([nickname]) => text.includes(nickname))?.[1] ?? text;
+  const monthDays = [
+    ...dateText.matchAll(/\b(?<month>[a-z]{3})[a-z]*\.? (?<day>\d{1,2})(?!\d)/g),
+    ...dateText.matchAll(/\b(?<day>\d{1,2})(?:st|nd|rd|th)? (?:of )?(?<month>[a-z]{3})/g),
+  ].map(({ groups }) => `${groups?.month} ${groups?.day}`);
+  if (monthDays.length > 0) {
+    const namedDate = upcomingDates.find((date) =>
+      monthDays.includes(formatCalendarDate(date, 'monthDay').toLowerCase()),
+    );
+    if (namedDate) return namedDate;
+  }
+  if (/\b(tomorrow|tmrw?)\b/.test(text)) return upcomingDates[1];
+  const weekdayText = text.replace('weekend', 'saturday');
+  return upcomingDates
+    .slice(0, 7)
+    .find((date) => weekdayText.includes(formatCalendarDate(date, 'weekday').toLowerCase()));
+}
+
+function describeDate(date: string, holidays: Holidays): string {
+  const day = formatCalendarDate(date, 'weekdayMonthDay');
+  const holiday = findHoliday(date, holidays);
+  if (!isTradingDate(date, holidays))
+    return `The market is closed on ${day}, for ${holiday?.name ?? 'the weekend'}`;
+  const closingTime = formatTime(getSession(date, holidays).closesAt);
+  return `The market is open on ${day}, ${holiday ? `but closes early, at ${closingTime}` : `from 9:30 AM to ${closingTime}`}`;
+}
+
+/** Completes "The market is …". */
+function describeStatus({
+  is_open,
+  current_date,
+  next_open_at,
+  next_close_at,
+  holiday_name,
+}: MarketStatus): string {
+  if (is_open)
+    return `open, and closes ${holiday_name ? 'early ' : ''}at ${formatTime(next_close_at)}`;
+  const openDate = getNewYorkDate(new Date(next_open_at));
+  const day =
+    ['today', 'tomorrow'][countDaysBetween(current_date, openDate)] ??
+    `on ${formatCalendarDate(openDate, 'weekday')}`;
+  const reason = holiday_name && openDate !== current_date ? ` for ${holiday_name}` : '';
+  return `closed${reason}, and opens ${day} at ${formatTime(next_open_at)}`;
+}
+
+function buildHoursCard(firstDate: string, holidays: Holidays): MarketCardOf<'market_hours'> {
+  const weekdays = range(7)
+    .map((dayCount) => addDays(firstDate, dayCount))
+    .filter((date) => !isWeekend(date));
+  return {
+    type: 'market_hours',
+    days: weekdays.map((date) => ({
+      date,
+      closes_at: isTradingDate(date, holidays)
+        ? getSession(date, holidays).closesAt.toISOString()
+        : null,
+      holiday_name: findHoliday(date, holidays)?.name ?? null,
+    })),
+  };
+}
+
+function formatTime(instant: string | Date): string {
+  return `${formatInstant(instant, 'time', NEW_YORK_TIME_ZONE)} ET`;
+}

@@ -1,0 +1,209 @@
+import { formatCalendarDate } from '@keelson/core/formatting/dates';
+import { formatDecimal, formatPct, formatUsd } from '@keelson/core/formatting/numbers';
+import { MARKET_SYMBOL } from '@keelson/core/market/benchmarks';
+import {
+  calculateAnnualReturnPct,
+  getRangePeriod,
+  measureRisk,
+  type Performance,
+} from '@keelson/core/market/performance';
+import { calculateChangePct } from '@keelson/core/market/quotes';
+import { countDaysBetween } from '@keelson/core/math/calendarDate';
+import { Decimal } from '@keelson/core/math/decimal';
+
+import type { LookbackPeriod } from '../../understanding/question';
+import type { ToolResult } from '../tool';
+import { describePrice } from './describePrice';
+import { listSecurityQuestions } from './followUps';
+import { getAnswerPeriod, loadSubjects, type MarketRequest, type Subject } from './marketRequest';
+import { buildPricedResult, listFigures, type Sentence } from './marketResult';
+import { describeMove, describeReturn, formatAmount, formatLead } from './marketWording';
+import { buildPeriodCard, describeProxy, getCoveredLabel, loadPerformance } from './securityParts';
+
+const RISK_PATTERN = /\b(risk\w*|volatil\w*|swings?|safe|stable|beta|drawdown)\b/i;
+const RECORD_PATTERN = /all[ -]?time|\b(ath|record|peak|top|ever)\b/i;
+const MIN_ANNUALIZED_DAY_COUNT = 700;
+const MISSING_HISTORY_NOTE = 'I don’t have its prices for the period you asked about.';
+
+type Measurement = {
+  subject: Subject;
+  performance: Performance;
+  marketPerformance: Performance | null;
+  label: string;
+};
+
+export function getDefaultLookback({ status }: MarketRequest, range: '1Y' | '5Y'): LookbackPeriod {
+  return {
+    ...getRangePeriod(range, status.current_date),
+    label: range === '1Y' ? 'over the past year' : 'over the past 5 years',
+  };
+}
+
+export async function describePerformance(
+  request: MarketRequest,
+  subject: Subject,
+): Promise<ToolResult> {
+  const asksRisk = RISK_PATTERN.test(request.question.text);
+  const lookback = request.question.lookback ?? getDefaultLookback(request, asksRisk ? '5Y' : '1Y');
+  const performance = await loadPerformance(request, subject, lookback);
+  if (!performance)
+    return describePrice(
+      request,
+      subject,
+      getAnswerPeriod(request, subject.quote).note ?? MISSING_HISTORY_NOTE,
+    );
+
+  const [marketSubject] =
+    subject.symbol === MARKET_SYMBOL ? [] : await loadSubjects(request, [MARKET_SYMBOL]);
+  const marketPerformance = marketSubject
+    ? await loadPerformance(request, marketSubject, {
+        ...lookback,
+        baseDate: performance.startDate,
+      })
+    : null;
+  const measurement = {
+    subject,
+    performance,
+    marketPerformance,
+    label: getCoveredLabel(lookback.label, performance),
+  };
+  const { volatility_pct, max_drawdown_pct } = measureRisk(performance);
+
+  return buildPricedResult(request, {
+    freshness: subject.quote,
+    sentences: [
+      ...((asksRisk && describeRisk(measurement)) || describeGrowth(measurement, request)),
+      !performance.coversPeriod && 'That is as far back as my prices go.',
+      describeProxy(subject),
+    ],
+    personalNote: asksRisk ? describeOwnFall(subject, max_drawdown_pct) : describeOwnGain(subject),
+    figures: listFigures(subject.symbol, 'pct', {
+      [`total return ${measurement.label}`]: performance.totalReturnPct,
+      volatility: volatility_pct,
+      'worst fall': max_drawdown_pct,
+    }),
+    cards: [buildPeriodCard(subject, performance, lookback.label)],
+    followUps: listSecurityQuestions(
+      subject.symbol,
+      marketSubject ? 'comparison' : 'range',
+      'dividend',
+      'suitability',
+    ),
+  });
+}
+
+export async function describeRange(request: MarketRequest, subject: Subject): Promise<ToolResult> {
+  const { question } = request;
+  const asksRecord = RECORD_PATTERN.test(question.text);
+  const isDefaultPeriod = asksRecord || /52/.test(question.text);
+  const lookback =
+    (isDefaultPeriod ? null : question.lookback) ??
+    getDefaultLookback(request, asksRecord ? '5Y' : '1Y');
+  const performance = await loadPerformance(request, subject, lookback);
+  if (!performance) return describePrice(request, subject, MISSING_HISTORY_NOTE);
+
+  const { closes, dates } = performance;
+  const price = Number(subject.quote.price);
+  const [low, high] = [Math.min(...closes), Math.max(...closes)];
+  const formatDate = (close: number): string =>
+    formatCalendarDate(dates[closes.lastIndexOf(close)] ?? '', 'monthDayYear');
+  const label = getCoveredLabel(lookback.label, performance);
+  const name = subject.isProxy ? subject.symbol : subject.fullName;
+  const lead = asksRecord
+    ? `${name} is ${describeDistance(price, high)} its highest close ${label}, ${formatUsd(high)}`
+    : `${name} has ranged from ${formatUsd(low)} to ${formatUsd(high)} ${label}`;
+
+  return buildPricedResult(request, {
+    freshness: subject.quote,
+    sentences: [
+      formatLead(lead),
+      asksRecord
+        ? `That was on ${formatDate(high)}, and the price is now ${formatUsd(price)}. My prices go back about five years, so an older record would not show here.`
+        : `At ${formatUsd(price)} it is ${describeDistance(price, high)} the high of ${formatDate(high)} and ${describeDistance(price, low)} the low of ${formatDate(low)}, going by closing prices.`,
+      'Where a price sits in its range doesn’t tell you whether it is cheap.',
+    ],
+    personalNote: describeOwnGain(subject),
+    cards: [
+      { ...buildPeriodCard(subject, performance, lookback.label), price_range: { low, high } },
+    ],
+    followUps: listSecurityQuestions(
+      subject.symbol,
+      subject.instrument.type === 'stock' ? 'valuation' : 'dividend',
+      'performance',
+      'headlines',
+    ),
+  });
+}
+
+function describeGrowth(
+  { subject, performance, marketPerformance, label }: Measurement,
+  { question }: MarketRequest,
+): Sentence[] {
+  const { startPrice, endPrice, priceChangePct, totalReturnPct, includesDividends } = performance;
+  const isOver = Boolean(question.lookback?.endDate);
+  const prices = `from ${formatUsd(startPrice)} to ${formatUsd(endPrice)}`;
+  const amount = question.amounts.find(({ cadence }) => cadence === 'once')?.value;
+  const isLong =
+    countDaysBetween(performance.startDate, performance.endDate) >= MIN_ANNUALIZED_DAY_COUNT;
+  const { max_drawdown_pct } = measureRisk(performance);
+  return [
+    amount
+      ? `${formatLead(`${formatAmount(amount)} in ${subject.fullName} would have become ${formatAmount(new Decimal(amount).times(1 + totalReturnPct / 100))} ${label}`)} The price ${describeMove(priceChangePct, true, 1)}, ${prices}.`
+      : formatLead(
+          `${subject.fullName} ${describeMove(priceChangePct, isOver)} ${label}${subject.isProxy ? '' : `, ${prices}`}`,
+        ),
+    !includesDividends &&
+      'That is the price change alone, because I can’t get its dividends right now.',
+    totalReturnPct - priceChangePct >= 0.1 &&
+      `With dividends reinvested it ${describeReturn(totalReturnPct)}.`,
+    isLong && `That works out to ${formatPct(calculateAnnualReturnPct(performance))} a year.`,
+    marketPerformance?.includesDividends === includesDividends &&
+      `Measured the same way, the S&P 500 ${describeReturn(marketPerformance.totalReturnPct)}.`,
+    max_drawdown_pct <= -1 &&
+      performance.dates.length > 2 &&
+      `Its worst fall along the way was ${formatPct(-max_drawdown_pct)}.`,
+  ];
+}
+
+function describeRisk({
+  subject,
+  performance,
+  marketPerformance,
+  label,
+}: Measurement): Sentence[] | null {
+  const risk = measureRisk(performance);
+  const marketRisk = marketPerformance && measureRisk(marketPerformance);
+  if (risk.volatility_pct === null) return null;
+  const ratio = marketRisk?.volatility_pct ? risk.volatility_pct / marketRisk.volatility_pct : null;
+  return [
+    formatLead(`${subject.fullName} ${describeRelativeVolatility(ratio)}`),
+    `Its volatility ${label} was ${formatPct(risk.volatility_pct)}, which is roughly how far a normal year strays from its average.`,
+    `Its worst fall from a peak was ${formatPct(-risk.max_drawdown_pct)}.`,
+    marketRisk &&
+      `For the S&P 500 those figures were ${formatPct(marketRisk.volatility_pct)} and ${formatPct(-marketRisk.max_drawdown_pct)}.`,
+  ];
+}
+
+function describeRelativeVolatility(ratio: number | null): string {
+  if (ratio === null) return 'can fall as well as rise';
+  if (ratio > 1.15)
+    return `has swung about ${formatDecimal(ratio, 1)} times as much as the stock market`;
+  return `has swung ${ratio < 0.85 ? 'less than' : 'about as much as'} the stock market`;
+}
+
+function describeDistance(price: number, level: number): string {
+  const distancePct = calculateChangePct(level, price);
+  if (Math.abs(distancePct) < 0.05) return 'right at';
+  return `${formatPct(Math.abs(distancePct))} ${distancePct < 0 ? 'below' : 'above'}`;
+}
+
+function describeOwnGain({ holding }: Subject): string | null {
+  if (!holding?.gain || holding.gain_pct === null) return null;
+  return `Your own position ${describeMove(holding.gain_pct, false, 1)} on what you paid, a ${holding.gain_pct < 0 ? 'loss' : 'gain'} of ${formatAmount(holding.gain)}.`;
+}
+
+function describeOwnFall({ holding }: Subject, maxDrawdownPct: number): string | null {
+  if (!holding?.value) return null;
+  const loss = new Decimal(holding.value).times(maxDrawdownPct / 100);
+  return `Another fall like its worst would take ${formatAmount(loss)} off your ${formatAmount(holding.value)} position.`;
+}

@@ -1,0 +1,136 @@
+import {
+  formatDecimal,
+  formatQuantity,
+  formatSignedPct,
+  formatUsd,
+} from '@keelson/core/formatting/numbers';
+import { joinList } from '@keelson/core/formatting/text';
+import { combineFreshness } from '@keelson/core/market/freshness';
+import { measureMoveSize } from '@keelson/core/market/priceStatistics';
+import { Decimal } from '@keelson/core/math/decimal';
+
+import type { ToolResult } from '../tool';
+import { listSecurityQuestions, MARKET_QUESTIONS } from './followUps';
+import { getSessionPeriod, type MarketRequest, type Subject } from './marketRequest';
+import { buildPricedResult, listFigures, type Sentence } from './marketResult';
+import {
+  describeMove,
+  describeMoveSize,
+  formatAmount,
+  formatEasternTime,
+  formatLead,
+} from './marketWording';
+import { buildListItem, describePosition, describeProxy, loadSessionCard } from './securityParts';
+
+const EXTENDED_HOURS_PATTERN = /after[ -]?(hours|market)|pre[ -]?market|overnight|futures/i;
+const THRESHOLD_PATTERN = /\b(?:(under|below|less than)|over|above|more than|past)$/;
+
+export async function describePrice(
+  request: MarketRequest,
+  subject: Subject,
+  note?: Sentence,
+): Promise<ToolResult> {
+  if (request.subjects.length > 1) return describePrices(request, subject);
+  const { market, question } = request;
+  const { symbol, quote } = subject;
+  const [card, { statistics }, histories] = await Promise.all([
+    loadSessionCard(request, subject),
+    market.getTicker(subject.instrument),
+    market.getHistories([symbol]),
+  ]);
+  const history = histories.get(symbol);
+  const moveSize = history && measureMoveSize(history, quote.change_pct);
+  const range = statistics.year_range;
+
+  return buildPricedResult(request, {
+    freshness: quote,
+    sentences: [
+      ...describeQuote(request, subject),
+      note,
+      moveSize && quote.change_pct !== 0 && describeMoveSize(moveSize),
+      describeProxy(subject),
+      range &&
+        `Over the past year it has closed between ${formatUsd(range.low)} and ${formatUsd(range.high)}.`,
+      EXTENDED_HOURS_PATTERN.test(question.text) &&
+        'I only have prices from regular trading hours.',
+    ],
+    personalNote: describePosition(request, subject),
+    figures: listFigures(symbol, 'pct', {
+      'return over the past year': statistics.year_return_pct,
+    }),
+    cards: [card],
+    followUps: listSecurityQuestions(symbol, 'move', 'performance', 'suitability'),
+  });
+}
+
+function describeQuote(request: MarketRequest, subject: Subject): string[] {
+  const { fullName, quote, isProxy } = subject;
+  const { label, isOver } = getSessionPeriod(request, quote);
+  const move = `${describeMove(quote.change_pct, isOver)} ${label}`;
+  if (isProxy) return [formatLead(`${fullName} ${move}`)];
+
+  const price = formatUsd(quote.price);
+  const calculation = describeCalculation(request, subject);
+  if (calculation)
+    return [formatLead(calculation), `One share costs ${price}, and the price ${move}.`];
+  if (quote.is_stale)
+    return [
+      formatLead(`The last price I have for ${fullName} is ${price}`),
+      `By then it ${describeMove(quote.change_pct, false).replace(/^is/, 'was')} for the day.`,
+    ];
+  if (isOver)
+    return [
+      formatLead(`${fullName} closed at ${price} ${label}`),
+      `It ${describeMove(quote.change_pct, true)} from ${formatUsd(quote.prev_close)}.`,
+    ];
+  return [
+    formatLead(`${fullName} is at ${price}, ${move.replace(/^is /, '')}`),
+    `That is the price at ${formatEasternTime(quote.as_of, request.status.current_date)}.`,
+  ];
+}
+
+/** Answers "what do 10 shares cost", "what does $1,000 buy" and "is it under $100". */
+function describeCalculation(
+  { question }: MarketRequest,
+  { fullName, quote }: Subject,
+): string | null {
+  const price = new Decimal(quote.price);
+  const [shareCount] = question.shareCounts;
+  if (shareCount !== undefined && shareCount !== 1) {
+    return `${formatQuantity(shareCount)} shares of ${fullName} come to ${formatUsd(price.times(shareCount))}`;
+  }
+  const [amount] = question.amounts;
+  if (!amount) return null;
+  const threshold = THRESHOLD_PATTERN.exec(amount.precedingText.trim());
+  const isBelow = price.lt(amount.value);
+  const position = `${fullName} is ${isBelow ? 'below' : 'at or above'} ${formatAmount(amount.value)}`;
+  if (threshold) return `${isBelow === Boolean(threshold[1]) ? 'Yes' : 'No'}, ${position}`;
+  if (!/\b(shares?|buy|get|afford)\b/i.test(question.text)) return position;
+  return `${formatAmount(amount.value)} buys about ${formatDecimal(new Decimal(amount.value).div(price), 2)} shares of ${fullName}`;
+}
+
+function describePrices(request: MarketRequest, firstSubject: Subject): Promise<ToolResult> {
+  const { subjects } = request;
+  const freshness = combineFreshness(subjects.map(({ quote }) => quote)) ?? firstSubject.quote;
+  const { label, isOver } = getSessionPeriod(request, firstSubject.quote);
+  const moves = subjects.map(
+    ({ name, quote }) => `${name} ${describeMove(quote.change_pct, isOver)}`,
+  );
+  const prices = subjects.map(({ symbol, quote }) => `${formatUsd(quote.price)} for ${symbol}`);
+  const positions = subjects.flatMap(({ symbol, holding }) =>
+    holding?.value
+      ? `${formatAmount(holding.value)} of ${symbol}${holding.gain_pct === null ? '' : ` (${formatSignedPct(holding.gain_pct)} on cost)`}`
+      : [],
+  );
+
+  return buildPricedResult(request, {
+    freshness,
+    sentences: [formatLead(`${joinList(moves)} ${label}`), `A share costs ${joinList(prices)}.`],
+    personalNote: positions.length > 0 && `You hold ${joinList(positions)}.`,
+    cards: [{ type: 'quote_list', title: 'Prices', freshness, items: subjects.map(buildListItem) }],
+    followUps: [
+      ...listSecurityQuestions(firstSubject.symbol, 'move', 'performance'),
+      MARKET_QUESTIONS.summary,
+    ],
+  });
+}

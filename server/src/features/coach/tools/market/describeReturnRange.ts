@@ -1,0 +1,106 @@
+import { formatCalendarDate } from '@keelson/core/formatting/dates';
+import { formatPct, formatSignedPct } from '@keelson/core/formatting/numbers';
+import { findBenchmark, MARKET_SYMBOL } from '@keelson/core/market/benchmarks';
+import { measureReturnDistribution } from '@keelson/core/market/priceStatistics';
+import { Decimal } from '@keelson/core/math/decimal';
+import { STRESS_RETURNS_PCT, STRESS_YEAR_SOURCE } from '@keelson/core/planning/stressYears';
+import { TRADING_DAYS_PER_YEAR } from '@keelson/core/risk/riskStatistics';
+
+import type { ParsedQuestion } from '../../understanding/question';
+import type { ToolResult } from '../tool';
+import { listSecurityQuestions, MARKET_QUESTIONS } from './followUps';
+import type { MarketRequest, Subject } from './marketRequest';
+import { buildPricedResult, listFigures } from './marketResult';
+import { formatAmount, formatLead } from './marketWording';
+import { loadSessionCard } from './securityParts';
+
+/** `spanName` is plural: "8 in 10 days". */
+type Horizon = { tradingDayCount: number; spanName: string };
+
+/** The honest answer to a request for a forecast: what past spans of that length returned. */
+export async function describeReturnRange(
+  request: MarketRequest,
+  subject: Subject,
+): Promise<ToolResult> {
+  const { symbol, name, quote, holding, isProxy } = subject;
+  const { tradingDayCount, spanName } = getHorizon(request.question);
+  const history = (await request.market.getHistories([symbol])).get(symbol);
+  const distribution = history && measureReturnDistribution(history, tradingDayCount);
+  const isMarket = symbol === MARKET_SYMBOL && isProxy;
+  const lead = formatLead(
+    `Nobody can reliably predict ${isMarket ? 'the market' : `where ${name} goes next`}, and I won’t pretend to`,
+  );
+  const followUps = isMarket
+    ? [
+        request.investor ? MARKET_QUESTIONS.ownStressLoss : MARKET_QUESTIONS.bearMarketLesson,
+        MARKET_QUESTIONS.high,
+      ]
+    : listSecurityQuestions(
+        symbol,
+        'suitability',
+        subject.instrument.type === 'stock' ? 'valuation' : 'performance',
+      );
+  if (!distribution) {
+    const sentences = [
+      lead,
+      'I also have too little of its price history to show you a fair range of past results.',
+    ];
+    return buildPricedResult(request, {
+      freshness: quote,
+      sentences,
+      cards: [await loadSessionCard(request, subject)],
+      followUps,
+    });
+  }
+
+  const { min_pct, percentile10_pct, median_pct, percentile90_pct, max_pct, gain_frequency_pct } =
+    distribution;
+  const startDate = history.dates[0] ?? '';
+  const citesStressYear = isMarket && tradingDayCount === TRADING_DAYS_PER_YEAR;
+  const cardName = isProxy ? findBenchmark(symbol)?.label : symbol;
+
+  return buildPricedResult(request, {
+    freshness: quote,
+    sentences: [
+      lead,
+      `History gives a range instead. Since ${formatCalendarDate(startDate, 'monthYear')}, ${name} gained in ${formatPct(gain_frequency_pct, 0)} of all ${spanName}.`,
+      `Eight in ten ended between ${formatSignedPct(percentile10_pct)} and ${formatSignedPct(percentile90_pct)}, and the worst was ${formatSignedPct(min_pct)}.`,
+      citesStressYear
+        ? `It can be worse: in 2008 it lost ${formatPct(-STRESS_RETURNS_PCT[2008].us_stocks)}.`
+        : 'The future can fall outside that range.',
+      'Plan for the whole range rather than for one guess.',
+    ],
+    personalNote:
+      holding?.value &&
+      min_pct < 0 &&
+      `A repeat of the worst would take ${formatAmount(new Decimal(holding.value).times(min_pct / 100))} off your ${formatAmount(holding.value)} position.`,
+    figures: listFigures(symbol, 'pct', {
+      [`median return of past ${spanName}`]: median_pct,
+      [`best return of past ${spanName}`]: max_pct,
+    }),
+    cards: [
+      {
+        type: 'return_range',
+        symbol,
+        title: `${cardName}: past ${spanName}`,
+        start_date: startDate,
+        distribution,
+      },
+    ],
+    sources: citesStressYear ? [STRESS_YEAR_SOURCE] : [],
+    followUps,
+  });
+}
+
+/** Five years of prices cannot give a fair range for a span of more than a year. */
+function getHorizon({ text, durations }: ParsedQuestion): Horizon {
+  if (/\b(tomorrow|today|tonight|(mon|tues|wednes|thurs|fri)day)\b/i.test(text))
+    return { tradingDayCount: 1, spanName: 'trading days' };
+  if (/\b(week|wk)\b/i.test(text)) return { tradingDayCount: 5, spanName: 'weeks' };
+  const askedMonthCount = durations[0]?.monthCount ?? (/\bmonth\b/i.test(text) ? 1 : 12);
+  const monthCount = Math.min(Math.max(Math.round(askedMonthCount), 1), 12);
+  return {
+    tradingDayCount: (monthCount * TRADING_DAYS_PER_YEAR) / 12,
+    spanName: `${monthCount}-month stretches`,
+  };
+}

@@ -1,0 +1,101 @@
+import type { PriceFreshness } from '@keelson/core/api/market';
+import { joinList, joinSentences } from '@keelson/core/formatting/text';
+import { uniqBy } from 'es-toolkit';
+
+import { loadHoldingsSource } from '../commonResults';
+import type { Figure, ToolResult } from '../tool';
+import { describeOmissions, type MarketRequest, type Subject } from './marketRequest';
+import { createPriceSource, describeFreshness } from './marketWording';
+
+const MAX_SEPARATE_ANSWER_COUNT = 2;
+
+export type SubjectAnswer = (request: MarketRequest, subject: Subject) => Promise<ToolResult>;
+
+export type Sentence = Parameters<typeof joinSentences>[number];
+
+type PricedAnswer = Pick<ToolResult, 'cards' | 'followUps'> &
+  Partial<Pick<ToolResult, 'figures' | 'sources'>> & {
+    freshness: PriceFreshness;
+    sentences: Sentence[];
+    /** What it means for the user's own holdings, which becomes a second paragraph. */
+    personalNote?: Sentence;
+  };
+
+/** Adds what every answer built on prices owes the user: their age, their source and any gaps. */
+export async function buildPricedResult(
+  request: MarketRequest,
+  answer: PricedAnswer,
+): Promise<ToolResult> {
+  const {
+    freshness,
+    sentences,
+    personalNote,
+    cards,
+    followUps,
+    figures = [],
+    sources = [],
+  } = answer;
+  const paragraph = joinSentences(
+    ...sentences,
+    describeOmissions(request),
+    describeFreshness(freshness, request.status),
+  );
+  return {
+    text: personalNote ? `${paragraph}\n\n${personalNote}` : paragraph,
+    figures: [
+      ...request.subjects.flatMap(({ symbol, quote }) => [
+        ...listFigures(symbol, 'usd', {
+          price: quote.price,
+          'day change': quote.change,
+          'previous close': quote.prev_close,
+        }),
+        ...listFigures(symbol, 'pct', { 'day change': quote.change_pct }),
+      ]),
+      ...figures,
+    ],
+    cards,
+    sources: [
+      createPriceSource(freshness, request.status),
+      ...sources,
+      ...(personalNote ? [await loadHoldingsSource(request)] : []),
+    ],
+    followUps,
+  };
+}
+
+/** Joins separate answers about the first securities named, and says which are left over. */
+export async function answerEachSubject(
+  request: MarketRequest,
+  answerSubject: SubjectAnswer,
+): Promise<ToolResult> {
+  const results = await Promise.all(
+    request.subjects
+      .slice(0, MAX_SEPARATE_ANSWER_COUNT)
+      .map((subject) => answerSubject({ ...request, subjects: [subject] }, subject)),
+  );
+  const remainingNames = request.subjects.slice(MAX_SEPARATE_ANSWER_COUNT).map(({ name }) => name);
+  return {
+    text: joinSentences(
+      results.map(({ text }) => text).join('\n\n'),
+      remainingNames.length > 0 && `Ask me about ${joinList(remainingNames)} next.`,
+    ),
+    figures: results.flatMap(({ figures }) => figures),
+    cards: results.flatMap(({ cards }) => cards),
+    sources: uniqBy(
+      results.flatMap(({ sources }) => sources),
+      ({ title }) => title,
+    ),
+    followUps: results[0]?.followUps ?? [],
+  };
+}
+
+/** Takes values by label, and leaves out the unknown ones. */
+export function listFigures(
+  subject: string,
+  unit: Figure['unit'],
+  values: Record<string, number | string | null | undefined>,
+): Figure[] {
+  return Object.entries(values).flatMap(([label, value]) =>
+    value === null || value === undefined ? [] : { subject, label, unit, value: Number(value) },
+  );
+}

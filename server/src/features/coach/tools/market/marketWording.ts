@@ -1,0 +1,93 @@
+import type { MarketStatus, PriceFreshness } from '@keelson/core/api/market';
+import type { MoveSize } from '@keelson/core/api/marketOverview';
+import { formatInstant, NEW_YORK_TIME_ZONE } from '@keelson/core/formatting/dates';
+import { formatPct, formatUsd } from '@keelson/core/formatting/numbers';
+import { capitalizeFirst } from '@keelson/core/formatting/text';
+import { MOVE_SIZE_LABELS } from '@keelson/core/market/marketSummary';
+import { Decimal, type DecimalValue } from '@keelson/core/math/decimal';
+
+import { getNewYorkDate } from '../../../../calendar/newYorkTime';
+import type { Source } from '../tool';
+
+const FALL_PATTERN =
+  /\b(down|red|drop\w*|fall\w*|fell|tank\w*|crash\w*|s[aiu]nk\w*|plung\w*|dump\w*|dip\w*|slump\w*|sell[ -]?off|badly|los(?:ing|ers?|t)|worst|lag\w*|weak\w*|hardest)\b/i;
+const RISE_PATTERN =
+  /\b((?<!what'?s )up|green|ris(?:e|ing)|rose|jump\w*|rall\w*|soar\w*|surg\w*|spik\w*|pop\w*|moon\w*|gain\w*|winners?|best|lead\w*|strong\w*)\b/i;
+
+const FEED_TITLES = {
+  live: 'Market prices',
+  delayed: 'Market prices, delayed 15 minutes',
+  end_of_day: 'End-of-day market prices',
+};
+
+/** The answer's opening sentence. */
+export function formatLead(sentence: string): string {
+  return `**${capitalizeFirst(sentence)}.**`;
+}
+
+/** `9:40 AM ET`, with the date unless it is today. */
+export function formatEasternTime(instant: string, currentDate: string): string {
+  const style = getNewYorkDate(new Date(instant)) === currentDate ? 'time' : 'monthDayTime';
+  return `${formatInstant(instant, style, NEW_YORK_TIME_ZONE)} ET`;
+}
+
+/** Without its sign, and with cents only where they matter. */
+export function formatAmount(amount: DecimalValue): string {
+  const size = new Decimal(amount).abs();
+  return formatUsd(size, size.lt(100) && !size.toDecimalPlaces(2).isInteger() ? 2 : 0);
+}
+
+/** `is up 1.25%`, or `rose 1.25%` once the period is over. */
+export function describeMove(changePct: number, isOver: boolean, fractionDigits = 2): string {
+  const size = formatPct(Math.abs(changePct), fractionDigits);
+  if (!/[1-9]/.test(size)) return isOver ? 'was flat' : 'is flat';
+  if (changePct > 0) return `${isOver ? 'rose' : 'is up'} ${size}`;
+  return `${isOver ? 'fell' : 'is down'} ${size}`;
+}
+
+/** `gained 12.5%` */
+export function describeReturn(returnPct: number): string {
+  return `${returnPct < 0 ? 'lost' : 'gained'} ${formatPct(Math.abs(returnPct))}`;
+}
+
+export function describeMoveSize({ level, median_move_pct }: MoveSize): string {
+  const article = level === 'ordinary' ? 'an' : 'a';
+  return `That is ${article} ${MOVE_SIZE_LABELS[level]} move: its typical day is about ${formatPct(median_move_pct, median_move_pct < 0.1 ? 2 : 1)} up or down.`;
+}
+
+/** The direction that a question's words speak of; null for both or neither. */
+export function findMentionedDirection(text: string): 'up' | 'down' | null {
+  const mentionsFall = FALL_PATTERN.test(text);
+  if (mentionsFall === RISE_PATTERN.test(text)) return null;
+  return mentionsFall ? 'down' : 'up';
+}
+
+/** Whether the question assumes a fall when the price rose, or the reverse. */
+export function contradictsMove(text: string, changePct: number): boolean {
+  return (
+    Math.abs(changePct) >= 0.1 && findMentionedDirection(text) === (changePct > 0 ? 'down' : 'up')
+  );
+}
+
+/** Null for a current, live price. */
+export function describeFreshness(freshness: PriceFreshness, status: MarketStatus): string | null {
+  if (freshness.is_stale) {
+    return `I can’t get newer prices right now, so these figures are from ${formatEasternTime(freshness.as_of, status.current_date)}.`;
+  }
+  if (freshness.feed === 'end_of_day') return 'These are end-of-day prices.';
+  return freshness.feed === 'delayed' && status.is_open
+    ? 'Prices are delayed by 15 minutes.'
+    : null;
+}
+
+export function createPriceSource(freshness: PriceFreshness, status: MarketStatus): Source {
+  return createMarketSource(FEED_TITLES[freshness.feed], freshness.as_of, status);
+}
+
+export function createMarketSource(
+  title: string,
+  asOf: string,
+  { is_sample_data }: MarketStatus,
+): Source {
+  return { title: is_sample_data ? `${title} (sample data)` : title, as_of: asOf, url: null };
+}

@@ -1,0 +1,109 @@
+import type { MarketCardOf } from '@keelson/core/api/coach-cards/marketCards';
+import { instrumentSummarySchema } from '@keelson/core/api/market';
+import type { Mover } from '@keelson/core/api/marketOverview';
+import { formatCalendarDate } from '@keelson/core/formatting/dates';
+import { formatPct, formatQuantity, formatUsd } from '@keelson/core/formatting/numbers';
+import { ETF_CATALOG_DATE } from '@keelson/core/market/etfRows';
+import {
+  downsampleSeries,
+  listPricePoints,
+  measurePerformance,
+  type Performance,
+  type Period,
+} from '@keelson/core/market/performance';
+import type { InvestorHolding } from '@keelson/core/planning/investor';
+
+import type { Source } from '../tool';
+import { getSessionPeriod, type MarketRequest, type Subject } from './marketRequest';
+import { formatAmount } from './marketWording';
+
+const MAX_CARD_POINT_COUNT = 90;
+
+export const FUND_FEE_SOURCE: Source = {
+  title: 'Approximate fund fees',
+  as_of: ETF_CATALOG_DATE,
+  url: null,
+};
+
+type QuoteCard = MarketCardOf<'quote'>;
+
+export async function loadPerformance(
+  { market }: MarketRequest,
+  { symbol, quote }: Subject,
+  period: Period,
+): Promise<Performance | null> {
+  return measurePerformance((await market.getHistories([symbol])).get(symbol), quote, period);
+}
+
+/** `label`, unless the history is shorter than the period that it names. */
+export function getCoveredLabel(
+  label: string,
+  { coversPeriod, dates }: Pick<Performance, 'coversPeriod' | 'dates'>,
+): string {
+  return coversPeriod ? label : `since ${formatCalendarDate(dates[0] ?? '', 'monthDayYear')}`;
+}
+
+export function buildListItem({ instrument, quote }: Subject): Mover {
+  return { ...instrumentSummarySchema.parse(instrument), quote };
+}
+
+export function buildPeriodCard(
+  subject: Subject,
+  performance: Performance,
+  label: string,
+): QuoteCard {
+  return buildQuoteCard(
+    subject,
+    getCoveredLabel(label, performance),
+    listPricePoints(performance, MAX_CARD_POINT_COUNT),
+  );
+}
+
+export async function loadSessionCard(
+  request: MarketRequest,
+  subject: Subject,
+): Promise<QuoteCard> {
+  const chart = await request.market.getChart(subject.symbol, '1D');
+  const points = downsampleSeries(chart?.points ?? [], MAX_CARD_POINT_COUNT);
+  return buildQuoteCard(subject, getSessionPeriod(request, subject.quote).label, points);
+}
+
+/** "Your 40 shares" */
+export function describeShares({ quantity }: InvestorHolding): string {
+  return `Your ${formatQuantity(quantity)} ${Number(quantity) === 1 ? 'share' : 'shares'}`;
+}
+
+export function describePosition(
+  request: MarketRequest,
+  { holding, quote }: Subject,
+): string | null {
+  if (!holding?.value) return null;
+  const size = `${formatAmount(holding.value)}, or ${formatPct(holding.weight_pct)} of your portfolio`;
+  const change = Number(holding.day_change);
+  if (change === 0) return `Your position is worth ${size}.`;
+  const { label } = getSessionPeriod(request, quote);
+  return `${describeShares(holding)} ${change > 0 ? 'gained' : 'lost'} ${formatAmount(change)} ${label}. The position is worth ${size}.`;
+}
+
+export function describeProxy({ isProxy, symbol, quote }: Subject): string | null {
+  return isProxy
+    ? `I follow it through ${symbol}, a fund that tracks it and costs ${formatUsd(quote.price)} a share.`
+    : null;
+}
+
+function buildQuoteCard(
+  subject: Subject,
+  periodLabel: string,
+  points: QuoteCard['points'],
+): QuoteCard {
+  const { quote, ...instrument } = buildListItem(subject);
+  return {
+    type: 'quote',
+    instrument,
+    quote,
+    period_label: periodLabel,
+    points,
+    price_range: null,
+    statistics: null,
+  };
+}
