@@ -23,7 +23,7 @@ const HOLDING_PLANS: Record<keyof SeededUserIds, HoldingPlan[]> = {
   beginner: [
     { symbol: 'VOO', value: 1250, gainPct: 4.2, ageDays: 75 },
     { symbol: 'AAPL', value: 520, gainPct: 6.5, ageDays: 75 },
-    { symbol: 'TSLA', value: 430, gainPct: -11.8, ageDays: 40 },
+    { symbol: 'TSLA', value: 430, gainPct: -11.8, ageDays: 75 },
   ],
   'mid-career': [
     { symbol: 'VTI', value: 23_580, gainPct: 18.2, ageDays: 430 },

@@ -36,8 +36,10 @@ export function buildChartSeries(history: ValueHistory): LineSeries[] {
     color: (history.points.at(-1)?.return_pct ?? 0) < 0 ? colors.loss : colors.gain,
   };
   if (firstRecordedIndex === 0) return [recorded];
+  // An earlier snapshot may have had other holdings, and joining it would draw a false jump.
+  const estimatedCount = firstRecordedIndex + (history.points.length === 1 ? 1 : 0);
   const estimated: LineSeries = {
-    values: values.map((value, index) => (index <= firstRecordedIndex ? value : null)),
+    values: values.map((value, index) => (index < estimatedCount ? value : null)),
     color: colors.textSecondary,
     variant: 'dashed',
   };

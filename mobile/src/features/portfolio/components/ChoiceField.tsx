@@ -64,7 +64,8 @@ export function CurrencyField(props: CurrencyFieldProps): ReactElement {
 const styles = StyleSheet.create({
   field: { gap: 6 },
   box: {
-    minHeight: sizes.control,
+    // As tall as a text field, whose border lies outside its touch target.
+    minHeight: sizes.touchTarget + 2,
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'space-between',

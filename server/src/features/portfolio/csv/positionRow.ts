@@ -39,8 +39,10 @@ export type RowContext = {
 };
 
 export function getRowLabel(row: CsvRow, section: Section): string {
-  const label =
-    getCell(row, section, 'symbol') || getCell(row, section, 'name') || row.cells.find(Boolean);
+  // In a data row, a cell with digits may be an account number.
+  const isTextLine = countFilledCells(row) === 1;
+  const firstText = row.cells.find((cell) => cell && (isTextLine || !/\d/.test(cell)));
+  const label = getCell(row, section, 'symbol') || getCell(row, section, 'name') || firstText;
   return truncateText(label ?? '', 80);
 }
 

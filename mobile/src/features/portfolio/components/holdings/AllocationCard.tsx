@@ -10,12 +10,14 @@ import { getChartColor } from '@/theme/tones';
 type AllocationCardProps = {
   slices: SectorSlice[];
   holdingCount: number;
+  selectedLabel: string | undefined;
   onSelect: (sliceLabel: string | undefined) => void;
 };
 
 export function AllocationCard({
   slices,
   holdingCount,
+  selectedLabel,
   onSelect,
 }: AllocationCardProps): ReactElement {
   const donutSlices = slices.map(({ label, weight_pct }, index) => ({
@@ -33,6 +35,7 @@ export function AllocationCard({
         slices={donutSlices}
         centerValue={formatDecimal(holdingCount)}
         centerLabel={holdingCount === 1 ? 'holding' : 'holdings'}
+        selectedLabel={selectedLabel ?? null}
         onSelect={(index) => onSelect(index === null ? undefined : slices[index]?.label)}
       />
       <AnalysisLinkRow />

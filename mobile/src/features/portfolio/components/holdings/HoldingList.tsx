@@ -1,16 +1,19 @@
 import type { Portfolio, PricedHolding } from '@keelson/core/api/portfolio';
+import { sortHoldings, type HoldingOrder } from '@keelson/core/portfolio/holdingOrder';
 import { calculateSectorSlices, type SectorSlice } from '@keelson/core/portfolio/sectorSlices';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Column } from '@/components/Flex';
+import { Chip } from '@/components/Chip';
+import { Divider } from '@/components/Divider';
+import { Column, Row } from '@/components/Flex';
 import { Footnote } from '@/components/Notice';
 import { ScreenList } from '@/components/ScreenList';
 import { SectionHeading } from '@/components/SectionHeading';
+import { useIsNarrow } from '@/components/useIsNarrow';
 import { refetchActiveQueries } from '@/features/market/hooks/marketQueries';
 import { chartColors, spacing } from '@/theme/tokens';
 
-import { HOLDING_ORDER_LABELS, sortHoldings, type HoldingOrder } from '../../holdingOrder';
 import { useDeleteHolding } from '../../hooks/useHoldingMutations';
 import { useHoldingSparklines } from '../../hooks/usePortfolio';
 import { ChoiceSheet, type Choice } from '../ChoiceSheet';
@@ -24,17 +27,20 @@ import { VisibilityControl } from './VisibilityControl';
 type HoldingListProps = { portfolio: Portfolio };
 
 const ORDER_CHOICES: Choice<HoldingOrder>[] = [
-  { value: 'value', label: HOLDING_ORDER_LABELS.value, description: 'Largest first' },
-  { value: 'gain', label: HOLDING_ORDER_LABELS.gain, description: 'Best since you bought first' },
-  { value: 'dayChange', label: HOLDING_ORDER_LABELS.dayChange, description: 'Biggest rise first' },
-  { value: 'name', label: HOLDING_ORDER_LABELS.name, description: 'Tickers from A to Z' },
+  { value: 'value', label: 'Value', description: 'Largest first' },
+  { value: 'gain', label: 'Gain', description: 'Highest percentage first' },
+  { value: 'dayChange', label: 'Day change', description: 'Biggest rise first' },
+  { value: 'name', label: 'Name', description: 'Tickers from A to Z' },
 ];
+
+const SHORT_ORDER_LABELS = { value: 'value', gain: 'gain', dayChange: 'day', name: 'name' };
 
 export function HoldingList({ portfolio }: HoldingListProps): ReactElement {
   const [order, setOrder] = useState<HoldingOrder>('value');
   const [isChoosingOrder, setIsChoosingOrder] = useState(false);
   const [sliceLabel, setSliceLabel] = useState<string>();
   const [pressedHolding, setPressedHolding] = useState<PricedHolding>();
+  const isNarrow = useIsNarrow();
   const sparklines = useHoldingSparklines(portfolio.id);
   const { mutate: deleteHolding } = useDeleteHolding();
 
@@ -50,17 +56,17 @@ export function HoldingList({ portfolio }: HoldingListProps): ReactElement {
         data={sortHoldings(shownHoldings, order)}
         keyExtractor={({ id }) => id}
         onRefresh={refetchActiveQueries}
-        renderItem={({ item: holding, index }) => (
+        renderItem={({ item: holding }) => (
           <HoldingRow
             holding={holding}
             sparkline={sparklines[holding.symbol]}
             showsDayChange={order === 'dayChange'}
             showsPriceTime={holding.is_stale && !portfolio.freshness?.is_stale}
-            hasDivider={index > 0}
             onShowActions={setPressedHolding}
             onDelete={deleteHolding}
           />
         )}
+        ItemSeparatorComponent={Divider}
         ListHeaderComponent={
           <Column style={styles.header}>
             <VisibilityControl portfolio={portfolio} />
@@ -69,25 +75,40 @@ export function HoldingList({ portfolio }: HoldingListProps): ReactElement {
               <AllocationCard
                 slices={slices}
                 holdingCount={portfolio.holdings.length}
+                selectedLabel={sliceLabel}
                 onSelect={setSliceLabel}
               />
             )}
             <SectionHeading
-              title={getListTitle(selectedSlice)}
-              trailing={!selectedSlice && <PortfolioFreshnessBadge />}
+              title="Holdings"
+              trailing={!isNarrow && <PortfolioFreshnessBadge />}
               action={{
-                label: `Sort: ${HOLDING_ORDER_LABELS[order].toLowerCase()}`,
+                label: `Sort: ${SHORT_ORDER_LABELS[order]}`,
                 onPress: () => setIsChoosingOrder(true),
               }}
             />
+            {(isNarrow || selectedSlice) && (
+              <Row isWrapping>
+                {selectedSlice && (
+                  <Chip
+                    label={
+                      selectedSlice.groups.length > 1 ? 'Smaller sectors' : selectedSlice.label
+                    }
+                    accessibilityLabel="Show all holdings"
+                    icon="close"
+                    onPress={() => setSliceLabel(undefined)}
+                  />
+                )}
+                {isNarrow && <PortfolioFreshnessBadge />}
+              </Row>
+            )}
           </Column>
         }
         ListFooterComponent={
           <View style={styles.footer}>
             <Footnote>
-              {selectedSlice
-                ? 'Tap the slice again to see every holding.'
-                : 'Swipe a holding, or touch and hold it, to edit or delete. Lines show the past month.'}
+              Swipe a holding, or touch and hold it, to edit or delete.
+              {!isNarrow && ' Lines show the past month.'}
             </Footnote>
           </View>
         }
@@ -107,11 +128,6 @@ export function HoldingList({ portfolio }: HoldingListProps): ReactElement {
       />
     </>
   );
-}
-
-function getListTitle(slice: SectorSlice | undefined): string {
-  if (!slice) return 'Holdings';
-  return slice.groups.length > 1 ? 'Smaller sectors' : slice.label;
 }
 
 const styles = StyleSheet.create({

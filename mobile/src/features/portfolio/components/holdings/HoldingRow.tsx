@@ -19,6 +19,7 @@ import { openTicker } from '@/features/market/openTicker';
 import { colors, sizes, spacing, type ColorName } from '@/theme/tokens';
 
 import { openHoldingEditor } from '../../holdingRoutes';
+import { formatShares } from '../../lotText';
 
 type HoldingRowProps = {
   holding: PricedHolding;
@@ -26,13 +27,13 @@ type HoldingRowProps = {
   /** Shows the day's change in place of the gain. */
   showsDayChange: boolean;
   showsPriceTime: boolean;
-  hasDivider: boolean;
   onShowActions: (holding: PricedHolding) => void;
   onDelete: (holding: PricedHolding) => void;
 };
 
 type SwipeActionProps = Required<Action> & { color: ColorName };
 
+const MAX_VALUE_WITH_LINE = 10_000_000;
 const ACCESSIBILITY_ACTIONS = [
   { name: 'edit', label: 'Edit' },
   { name: 'delete', label: 'Delete' },
@@ -43,11 +44,11 @@ export function HoldingRow({
   sparkline,
   showsDayChange,
   showsPriceTime,
-  hasDivider,
   onShowActions,
   onDelete,
 }: HoldingRowProps): ReactElement {
   const { id, symbol, quantity, price, as_of } = holding;
+  const hasRoomForLine = Number(holding.value) < MAX_VALUE_WITH_LINE;
   const swipeableRef = useRef<SwipeableMethods>(null);
   // The end of a swipe also arrives as a press.
   const isSwipedRef = useRef(false);
@@ -96,10 +97,14 @@ export function HoldingRow({
         testID="holding-row"
         title={symbol}
         titleDetail={price === null ? 'No price' : formatPct(holding.weight_pct)}
-        subtitle={`${formatQuantity(quantity)} × ${formatUsd(price)}`}
+        subtitle={
+          price === null
+            ? formatShares(quantity)
+            : `${formatQuantity(quantity)} × ${formatUsd(price)}`
+        }
         maxLineCount={2}
         leading={<InstrumentLogo symbol={symbol} logoUrl={holding.logo_url} />}
-        middle={sparkline && <TrendLine values={sparkline} />}
+        middle={hasRoomForLine && sparkline ? <TrendLine values={sparkline} /> : undefined}
         value={formatUsd(holding.value)}
         valueDetail={
           showsDayChange ? (
@@ -108,7 +113,6 @@ export function HoldingRow({
             <ChangeText variant="caption" pct={holding.gain_pct} fractionDigits={1} />
           )
         }
-        hasDivider={hasDivider}
         accessibilityActions={ACCESSIBILITY_ACTIONS}
         onAccessibilityAction={runAccessibilityAction}
         onPress={() => !isSwipedRef.current && openTicker(symbol)}

@@ -1,5 +1,6 @@
 import type { Portfolio } from '@keelson/core/api/portfolio';
 import { formatSignedUsd } from '@keelson/core/formatting/numbers';
+import { listTopMovers } from '@keelson/core/portfolio/holdingOrder';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
@@ -11,8 +12,6 @@ import { ListRow } from '@/components/ListRow';
 import { SectionHeading } from '@/components/SectionHeading';
 import { useSessionLabel } from '@/features/market/hooks/useMarketStatus';
 import { openTicker } from '@/features/market/openTicker';
-
-import { listTopMovers } from '../../holdingOrder';
 
 type HoldingMoversProps = { portfolio: Portfolio };
 

@@ -27,7 +27,7 @@ type ValueChartProps = ReturnComparisonProps & {
   onSelect: (point: ChartPoint | undefined) => void;
 };
 
-const CHART_HEIGHT = 140;
+export const CHART_HEIGHT = 140;
 const ESTIMATE_LEGEND = [
   { label: 'Today’s holdings at past prices', color: colors.textSecondary, isDashed: true },
 ];

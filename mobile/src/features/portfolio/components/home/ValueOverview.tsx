@@ -1,5 +1,6 @@
 import { VALUE_RANGES, type Portfolio, type ValueRange } from '@keelson/core/api/portfolio';
 import { useState, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { Column } from '@/components/Flex';
 import { QueryView } from '@/components/QueryView';
@@ -7,7 +8,7 @@ import { SegmentedPills } from '@/components/SegmentedPills';
 
 import { useValueHistory } from '../../hooks/usePortfolio';
 import type { ChartPoint } from '../../valueChart';
-import { ValueChart, ValueChartSkeleton } from './ValueChart';
+import { CHART_HEIGHT, ValueChart, ValueChartSkeleton } from './ValueChart';
 import { ValueHeadline } from './ValueHeadline';
 
 type ValueOverviewProps = { portfolio: Portfolio };
@@ -22,11 +23,17 @@ export function ValueOverview({ portfolio }: ValueOverviewProps): ReactElement {
   return (
     <Column gap="sm">
       <ValueHeadline portfolio={portfolio} selectedPoint={selectedPoint} />
-      <QueryView query={historyQuery} skeleton={<ValueChartSkeleton />} isCompact>
-        {(history) => (
-          <ValueChart history={history} selectedPoint={selectedPoint} onSelect={setSelectedPoint} />
-        )}
-      </QueryView>
+      <Column justify="center" style={styles.chartArea}>
+        <QueryView query={historyQuery} skeleton={<ValueChartSkeleton />} isCompact>
+          {(history) => (
+            <ValueChart
+              history={history}
+              selectedPoint={selectedPoint}
+              onSelect={setSelectedPoint}
+            />
+          )}
+        </QueryView>
+      </Column>
       <SegmentedPills
         label="Chart range"
         variant="bare"
@@ -37,3 +44,7 @@ export function ValueOverview({ portfolio }: ValueOverviewProps): ReactElement {
     </Column>
   );
 }
+
+const styles = StyleSheet.create({
+  chartArea: { minHeight: CHART_HEIGHT },
+});

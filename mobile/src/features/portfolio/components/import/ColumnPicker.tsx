@@ -17,6 +17,7 @@ type ColumnPickerProps = {
   file: CsvFile;
   initialOptions: ImportOptions;
   onSubmit: (options: ImportOptions) => void;
+  onPickFile: () => void;
 };
 
 type ColumnFieldsProps = Pick<ImportColumns, 'columns'> & {
@@ -34,6 +35,7 @@ export function ColumnPicker({
   file,
   initialOptions,
   onSubmit,
+  onPickFile,
 }: ColumnPickerProps): ReactElement {
   const columnsQuery = useImportColumns(file);
   const [choices, setChoices] = useState(initialOptions);
@@ -62,6 +64,7 @@ export function ColumnPicker({
           />
         )}
       </QueryView>
+      <Button label="Choose another file" variant="text" onPress={onPickFile} />
     </Screen>
   );
 }

@@ -37,7 +37,13 @@ export function FileImport({ header, file, onPickFile }: FileImportProps): React
 
   if (isChoosingColumns || hasErrorCode(error, 'unknown_layout')) {
     return (
-      <ColumnPicker header={header} file={file} initialOptions={options} onSubmit={applyOptions} />
+      <ColumnPicker
+        header={header}
+        file={file}
+        initialOptions={options}
+        onSubmit={applyOptions}
+        onPickFile={onPickFile}
+      />
     );
   }
   if (preview) {

@@ -70,14 +70,12 @@ export function PositionRow({
       {row.status === 'conflict' && (
         <Row role="radiogroup" aria-label={symbol} isWrapping style={styles.choices}>
           <Chip
-            label={`Replace: ${formatQuantity(quantity)}`}
-            icon="swap"
+            label={`Replace with ${formatQuantity(quantity)}`}
             isSelected={resolution === 'replace'}
             onPress={() => onResolve('replace')}
           />
           <Chip
-            label={`Add: ${formatQuantity(sumDecimals([quantity, heldQuantity ?? 0]))} in all`}
-            icon="add"
+            label={`Add to make ${formatQuantity(sumDecimals([quantity, heldQuantity ?? 0]))}`}
             isSelected={resolution === 'add'}
             onPress={() => onResolve('add')}
           />

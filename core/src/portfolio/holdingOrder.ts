@@ -2,13 +2,6 @@ import type { PricedHolding } from '@keelson/core/api/portfolio';
 
 export type HoldingOrder = 'value' | 'gain' | 'dayChange' | 'name';
 
-export const HOLDING_ORDER_LABELS: Record<HoldingOrder, string> = {
-  value: 'Value',
-  gain: 'Gain',
-  dayChange: 'Day change',
-  name: 'Name',
-};
-
 const SORTED_FIGURES = {
   value: 'weight_pct',
   gain: 'gain_pct',
