@@ -124,4 +124,5 @@ export const COMPANY_FIGURES: Record<string, CompanyFigures> = {
   O: [5.6, 1, null, null, 25],
   PLD: [8.7, 3.2, null, null, 16],
   AMT: [10.5, 2.9, 3.7, 1.5, 3],
+  LPA: [0.048, 0.009, 0.019, 0.001, 14],
 };

@@ -1,4 +1,5 @@
 import type { FundPosition, TrackedFund } from '@keelson/core/api/funds';
+import { formatCountWithNoun } from '@keelson/core/formatting/text';
 import { countChanges } from '@keelson/core/funds/positionChanges';
 import { sumHoldingValues } from '@keelson/core/funds/reportedHoldings';
 import { isEqual, uniq } from 'es-toolkit';
@@ -109,5 +110,5 @@ async function storePeriod(
     change_counts: hasChanges ? countChanges(positions) : null,
   };
   await database.runAsSystem((executor) => replaceReport(executor, report, positions));
-  reportProgress('stored', `${source.period}: ${holdings.length} positions`);
+  reportProgress('stored', `${source.period}: ${formatCountWithNoun(holdings.length, 'position')}`);
 }

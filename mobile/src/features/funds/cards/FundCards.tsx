@@ -7,6 +7,7 @@ import { View } from 'react-native';
 
 import { Badge } from '@/components/Badge';
 import { Card } from '@/components/Card';
+import { openTicker } from '@/features/market/openTicker';
 import type { FilingCardProps } from '@/features/valuation/cards/CompanyCards';
 import { CardLink } from '@/features/valuation/components/CardLink';
 import { getChangeColor } from '@/theme/tones';
@@ -51,10 +52,7 @@ export function FundHoldersCoachCard({ card }: FilingCardProps<'fund_holders'>):
             hasDivider={index > 0}
           />
         ))}
-        <CardLink
-          label={`Open ${card.symbol}`}
-          onPress={() => router.push(`/tickers/${card.symbol}`)}
-        />
+        <CardLink label={`Open ${card.symbol}`} onPress={() => openTicker(card.symbol)} />
       </View>
     </Card>
   );

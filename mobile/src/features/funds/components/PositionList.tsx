@@ -6,6 +6,7 @@ import { QueryView } from '@/components/QueryView';
 import { ScreenList } from '@/components/ScreenList';
 import { SkeletonRows } from '@/components/Skeleton';
 import { EmptyView } from '@/components/StatusViews';
+import { refetchActiveQueries } from '@/features/market/hooks/marketQueries';
 
 import { useLaterPositionsPages } from '../hooks/positionQueries';
 import { PositionRow } from './PositionRow';
@@ -14,7 +15,6 @@ type PositionListProps = {
   selection: { fundId: string; period: string; filter: PositionFilter | undefined };
   firstPageQuery: UseQueryResult<FundPositionsPage>;
   header: ReactElement;
-  onRefresh: () => Promise<unknown>;
 };
 
 /** In screen heights: the next page is on its way well before the last row shows. */
@@ -24,7 +24,6 @@ export function PositionList({
   selection,
   firstPageQuery,
   header,
-  onRefresh,
 }: PositionListProps): ReactElement {
   const { data, error, fetchStatus, fetchNextPage } = useLaterPositionsPages(selection);
   const pages = firstPageQuery.data ? [firstPageQuery.data, ...(data?.pages ?? [])] : [];
@@ -62,7 +61,7 @@ export function PositionList({
       }
       onEndReached={hasNextPage ? loadNextPage : undefined}
       onEndReachedThreshold={PREFETCH_DISTANCE}
-      onRefresh={onRefresh}
+      onRefresh={refetchActiveQueries}
     />
   );
 }

@@ -1,13 +1,13 @@
 import type { FundPosition } from '@keelson/core/api/funds';
 import { formatAbbreviatedUsd } from '@keelson/core/formatting/numbers';
 import { formatProportion } from '@keelson/core/funds/labels';
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { IconTile } from '@/components/IconTile';
 import { InstrumentLogo } from '@/components/InstrumentLogo';
 import { ListRow } from '@/components/ListRow';
 import { Text } from '@/components/Text';
+import { openTicker } from '@/features/market/openTicker';
 
 import { ChangeBadge } from './ChangeBadge';
 
@@ -49,7 +49,7 @@ export function PositionRow({
         </>
       }
       leading={<InstrumentLogo symbol={symbol} logoUrl={logo_url} />}
-      onPress={() => router.push(`/tickers/${symbol}`)}
+      onPress={() => openTicker(symbol)}
     />
   );
 }

@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -8,6 +7,7 @@ import { InstrumentLogo } from '@/components/InstrumentLogo';
 import { ProgressMeter } from '@/components/ProgressMeter';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
+import { openTicker } from '@/features/market/openTicker';
 import { type ColorName, sizes, spacing } from '@/theme/tokens';
 
 type RankingRowProps = {
@@ -63,7 +63,7 @@ export function RankingRow({
     );
   }
   return (
-    <Touchable style={styles.row} onPress={() => router.push(`/tickers/${symbol}`)}>
+    <Touchable style={styles.row} onPress={() => openTicker(symbol)}>
       <InstrumentLogo symbol={symbol} logoUrl={logo_url} size={LOGO_SIZE} />
       {content}
     </Touchable>

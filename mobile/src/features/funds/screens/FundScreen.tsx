@@ -5,7 +5,6 @@ import { type ReactElement, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { hasErrorStatus } from '@/api/apiError';
-import { queryClient } from '@/api/queryClient';
 import { Chip } from '@/components/Chip';
 import { Column, Row } from '@/components/Flex';
 import { CoachButton } from '@/components/HeaderButtons';
@@ -91,9 +90,6 @@ function FundReports({ latestPage, latestPeriod }: FundReportsProps): ReactEleme
       selection={{ fundId: fund.id, period, filter }}
       firstPageQuery={filteredQuery}
       header={header}
-      onRefresh={() =>
-        queryClient.refetchQueries({ queryKey: ['funds', 'positions'], type: 'active' })
-      }
     />
   );
 }

@@ -6,12 +6,12 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { Card } from '@/components/Card';
-import { Column, Row } from '@/components/Flex';
 import { LabeledValue, TileGrid } from '@/components/LabeledValue';
 import { ListRow } from '@/components/ListRow';
-import { ProgressMeter } from '@/components/ProgressMeter';
 import { Text } from '@/components/Text';
 import type { CardViewProps } from '@/features/coach/cards/cardViews';
+import { BarList } from '@/features/market/components/BarList';
+import { openTicker } from '@/features/market/openTicker';
 
 import { CardLink } from '../components/CardLink';
 import { FinancialResults } from '../components/FinancialResults';
@@ -47,7 +47,7 @@ export function ValuationListCoachCard({ card }: FilingCardProps<'valuation_list
             value={formatUsd(price)}
             valueDetail={<ValuationBadge label={label} />}
             hasDivider
-            onPress={() => router.push(`/tickers/${symbol}`)}
+            onPress={() => openTicker(symbol)}
           />
         ))}
       </View>
@@ -59,10 +59,7 @@ export function FinancialsCoachCard({ card }: FilingCardProps<'financials'>): Re
   return (
     <Card hasCoachEdge title={`${card.name} by year`}>
       <FinancialResults financials={card.financials} currency={card.currency} />
-      <CardLink
-        label={`Open ${card.symbol}`}
-        onPress={() => router.push(`/tickers/${card.symbol}`)}
-      />
+      <CardLink label={`Open ${card.symbol}`} onPress={() => openTicker(card.symbol)} />
     </Card>
   );
 }
@@ -72,9 +69,8 @@ export function MultiplesCoachCard({ card }: FilingCardProps<'multiples'>): Reac
   const ratios = [
     { basis: 'Sales', ratio: multiples.price_to_sales },
     { basis: 'Profit', ratio: multiples.price_to_earnings },
-    { basis: 'Free cash flow', ratio: multiples.price_to_free_cash_flow },
+    { basis: 'Free cash', ratio: multiples.price_to_free_cash_flow },
   ];
-  const highestRatio = Math.max(...ratios.map(({ ratio }) => ratio ?? 0));
   return (
     <Card hasCoachEdge title={card.name}>
       <TileGrid>
@@ -90,25 +86,15 @@ export function MultiplesCoachCard({ card }: FilingCardProps<'multiples'>): Reac
         />
       </TileGrid>
       <Text variant="label">What you pay for $1 of yearly</Text>
-      {ratios.map(({ basis, ratio }) => (
-        <Column key={basis} gap="xs">
-          <Row justify="space-between">
-            <Text variant="bodySmall" color="textBody">
-              {basis}
-            </Text>
-            <Text variant="bodySmall" weight="semibold" color="text" isTabular>
-              {formatUsd(ratio)}
-            </Text>
-          </Row>
-          <View aria-hidden>
-            <ProgressMeter label={basis} fraction={(ratio ?? 0) / highestRatio} />
-          </View>
-        </Column>
-      ))}
-      <CardLink
-        label={`Open ${card.symbol}`}
-        onPress={() => router.push(`/tickers/${card.symbol}`)}
+      <BarList
+        color="primary"
+        bars={ratios.map(({ basis, ratio }) => ({
+          label: basis,
+          value: ratio ?? 0,
+          valueText: formatUsd(ratio),
+        }))}
       />
+      <CardLink label={`Open ${card.symbol}`} onPress={() => openTicker(card.symbol)} />
     </Card>
   );
 }

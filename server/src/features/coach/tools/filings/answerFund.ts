@@ -1,17 +1,18 @@
-import type { FundPosition, FundReport } from '@keelson/core/api/funds';
+import type { FundPosition, FundReport, PositionChange } from '@keelson/core/api/funds';
 import { escapeMarkdown } from '@keelson/core/formatting/markdown';
 import {
   formatAbbreviated,
   formatAbbreviatedUsd,
   formatPct,
 } from '@keelson/core/formatting/numbers';
-import { formatCountWithNoun, joinList } from '@keelson/core/formatting/text';
+import { formatCountWithNoun, joinList, joinSentences } from '@keelson/core/formatting/text';
 import { formatQuarter } from '@keelson/core/funds/labels';
 import { compact, pick } from 'es-toolkit';
 
 import type { FundOverview } from '../../../funds/service';
 import type { RoutedQuestion, SuggestedQuestion } from '../../understanding/question';
 import type { Topic } from '../../understanding/topics';
+import { createTextResult } from '../commonResults';
 import type { ToolContext, ToolResult } from '../tool';
 import {
   describeChange,
@@ -22,7 +23,7 @@ import {
   MAX_CARD_ROW_COUNT,
   TREND_FOLLOW_UPS,
 } from './fundWording';
-import { createTextResult, isAboutOwnHoldings } from './questionScope';
+import { isAboutOwnHoldings } from './questionScope';
 
 type Question = RoutedQuestion<'fund_activity'>;
 
@@ -44,8 +45,8 @@ export async function answerFund(
   question: Question,
   context: ToolContext,
 ): Promise<ToolResult> {
-  const { name, report, is_sample } = overview;
-  const firm = escapeMarkdown(name);
+  const { name, manager, report, is_sample } = overview;
+  const firm = escapeMarkdown(manager ? `${name} (${manager})` : name);
   if (!report) {
     const text = `**I have no filing from ${firm} yet.** We track it, and its holdings appear here once its first report has been read.`;
     return createTextResult(text, TREND_FOLLOW_UPS);
@@ -60,7 +61,7 @@ export async function answerFund(
     positions,
   };
   return {
-    text: `**${headline}** ${compact(details).join(' ')}\n\n${FILING_CAVEAT}`,
+    text: `**${headline}** ${joinSentences(...details)}\n\n${FILING_CAVEAT}`,
     figures: positions.flatMap((position) => listPositionFigures(name, position)),
     cards: positions.length > 0 ? [{ type: 'fund_positions', ...card }] : [],
     sources: [
@@ -82,8 +83,8 @@ async function selectWording(
   const { symbols, topic } = question;
   const key = { fund_id: fund.id, period: fund.report.period };
   if (symbols.length > 0)
-    return describePositions(fund, symbols, await funds.findPositions(key, symbols));
-  if (topic !== 'holdings' && topic !== 'holders') return describeTrades(fund, topic);
+    return describePositions(fund, question, await funds.findPositions(key, symbols));
+  if (isTradeTopic(topic)) return describeTrades(fund, topic);
 
   const ownSymbols = investor?.portfolio.holdings.map(({ symbol }) => symbol) ?? [];
   const commonPositions = (await funds.findPositions(key, ownSymbols)).filter(
@@ -99,7 +100,7 @@ function describeHoldings(fund: FundQuarter, commonPositions: FundPosition[]): W
   const [largest] = top_positions;
   return {
     headline: largest
-      ? `${firm} holds most in ${joinNames(top_positions)}.`
+      ? `${firm} has the most money in ${joinNames(top_positions)}.`
       : `${firm} reported no shares.`,
     details: [
       `At the end of ${quarter} it had ${formatCountWithNoun(report.position_count, 'position')} worth ${formatAbbreviatedUsd(report.total_value_usd)}.`,
@@ -141,17 +142,32 @@ function describeTrades(fund: FundQuarter, topic: Topic<'fund_activity'>): Wordi
   const actions = sides.map(({ verb, trades }) =>
     trades.length > 0 ? `${verb} shares of ${joinNames(trades)}` : `${verb} nothing`,
   );
-  const { new: opened, added, reduced, sold } = report.change_counts;
+
   const rowCount = sides.length > 1 ? TRADE_COUNT_PER_DIRECTION : MAX_CARD_ROW_COUNT;
   return {
     headline: `In ${quarter}, ${firm} ${actions.join(', and ')}.`,
     details: [
       ...sides.map(({ noun, trades }) => describeLargestTrade(noun, trades)),
-      `In all, it opened ${formatCountWithNoun(opened, 'position')}, added to ${added}, reduced ${reduced} and closed ${sold}.`,
+      describeChangeCounts(report.change_counts),
     ],
     positions: sides.flatMap(({ trades }) => trades.slice(0, rowCount)),
     measure: 'traded_value_usd',
   };
+}
+
+function describeChangeCounts(counts: Record<PositionChange, number>): string | null {
+  const actions = Object.entries({
+    opened: counts.new,
+    'added to': counts.added,
+    reduced: counts.reduced,
+    closed: counts.sold,
+  })
+    .filter(([, count]) => count > 0)
+    .map(
+      ([verb, count], index) =>
+        `${verb} ${index === 0 ? formatCountWithNoun(count, 'position') : count}`,
+    );
+  return actions.length > 0 ? `In all, it ${joinList(actions)}.` : null;
 }
 
 function describeLargestTrade(noun: string, [trade]: FundPosition[]): string | null {
@@ -162,7 +178,7 @@ function describeLargestTrade(noun: string, [trade]: FundPosition[]): string | n
 
 function describePositions(
   fund: FundQuarter,
-  symbols: string[],
+  { symbols, topic }: Question,
   positions: FundPosition[],
 ): Wording {
   const [headline = '', ...details] = symbols.flatMap((symbol) =>
@@ -170,6 +186,7 @@ function describePositions(
       fund,
       symbol,
       positions.find((position) => position.symbol === symbol),
+      isTradeTopic(topic),
     ),
   );
   const isAnyHeld = positions.some(({ shares }) => shares > 0);
@@ -186,6 +203,7 @@ function describePosition(
   { firm, quarter }: FundQuarter,
   symbol: string,
   position: FundPosition | undefined,
+  isAboutTrades: boolean,
 ): string[] {
   if (!position) return [`${firm} reported no shares of ${symbol} for ${quarter}.`];
   const company = joinNames([position]);
@@ -197,11 +215,24 @@ function describePosition(
     ];
   }
   const change = describeChange(position);
+  const value = formatAbbreviatedUsd(position.value_usd);
+  const size = `That is ${formatAbbreviated(position.shares)} shares, or ${formatPct(position.weight_pct)} of the stocks it reports.`;
+  if (isAboutTrades && change) {
+    return [
+      `In ${quarter}, ${firm} ${change} in ${company}.`,
+      `It ended the quarter with ${value}.`,
+      size,
+    ];
+  }
   return compact([
-    `${firm} held ${formatAbbreviatedUsd(position.value_usd)} of ${company} at the end of ${quarter}.`,
-    `That is ${formatAbbreviated(position.shares)} shares, or ${formatPct(position.weight_pct)} of the stocks it reports.`,
+    `${firm} held ${value} of ${company} at the end of ${quarter}.`,
+    size,
     change && `That quarter it ${change}.`,
   ]);
+}
+
+function isTradeTopic(topic: Topic<'fund_activity'>): boolean {
+  return topic !== 'holdings' && topic !== 'holders';
 }
 
 function listFollowUps(name: string, topic: Topic<'fund_activity'>): SuggestedQuestion[] {

@@ -1,13 +1,15 @@
+import { escapeMarkdown } from '@keelson/core/formatting/markdown';
 import { compact, uniqBy } from 'es-toolkit';
 
 import type { FundOverview } from '../../../funds/service';
 import type { RoutedQuestion } from '../../understanding/question';
+import { createTextResult, reportUnknownSymbols } from '../commonResults';
 import type { ToolContext, ToolResult } from '../tool';
 import { answerFund } from './answerFund';
 import { answerFundHolders } from './answerFundHolders';
 import { answerFundTrends } from './answerFundTrends';
 import { FILING_CAVEAT, LESSON_FOLLOW_UP, TREND_FOLLOW_UPS } from './fundWording';
-import { createTextResult, isAboutOwnHoldings, reportUnknownSymbols } from './questionScope';
+import { isAboutOwnHoldings } from './questionScope';
 
 type Question = RoutedQuestion<'fund_activity'>;
 
@@ -19,9 +21,10 @@ const ALL_FUNDS_PATTERN =
   /funds|investors|managers|billionaires|institution|gurus|whales|\bpros\b|(smart|big) money|big (guys|names|players)|\bmost\b|popular|13fs?\b/i;
 
 export async function answerFundActivity(
-  question: Question,
+  routed: Question,
   context: ToolContext,
 ): Promise<ToolResult> {
+  const question = { ...routed, topic: selectTopic(routed) };
   if (POLITICIAN_PATTERN.test(question.text)) {
     return createTextResult(
       '**Politicians’ trades are coming later.** For now I follow well-known investors and hedge funds through their quarterly filings. You can browse them under [Funds](/community?section=funds).',
@@ -30,11 +33,11 @@ export async function answerFundActivity(
   }
 
   const { overviews, symbols } = await resolveSubjects(question, context);
-  if (overviews.length > 0) {
-    return mergeResults(
-      overviews.map((overview) => answerFund(overview, { ...question, symbols }, context)),
-    );
-  }
+  const fundResults = [
+    ...question.untrackedFundNames.slice(0, 1).map(reportUntrackedFund),
+    ...overviews.map((overview) => answerFund(overview, { ...question, symbols }, context)),
+  ];
+  if (fundResults.length > 0) return mergeResults(fundResults);
 
   const { period, fund_count, is_sample } = await context.funds.getFundTrends();
   if (period === null) {
@@ -54,6 +57,21 @@ export async function answerFundActivity(
   }
   return createTextResult(
     `**I don’t see an investor that we track in your question.** I have the quarterly filings of ${fund_count} well-known investors, listed under [Funds](/community?section=funds). Name one of them, or ask what they bought as a group.`,
+    TREND_FOLLOW_UPS,
+  );
+}
+
+/** Purchases and sales are opposite answers to similar words, so the verb settles which is meant. */
+function selectTopic({ text, topic }: Question): Question['topic'] {
+  const mentionsBuying = /\b((?<!best )buy|buys|buying|bought)\b/i.test(text);
+  const mentionsSelling = /\b(sell|sells|selling|sold)\b/i.test(text);
+  if (mentionsBuying) return mentionsSelling ? 'moves' : 'purchases';
+  return mentionsSelling ? 'sales' : topic;
+}
+
+function reportUntrackedFund(name: string): ToolResult {
+  return createTextResult(
+    `**We don’t track ${escapeMarkdown(name)}, so I have no filings to go on.** The investors we do follow are listed under [Funds](/community?section=funds). Name one of them, or ask what they bought as a group.`,
     TREND_FOLLOW_UPS,
   );
 }
@@ -79,7 +97,9 @@ async function resolveSubjects(
 }
 
 /** Joins one result per subject, with the caveat and the follow-ups of the last alone. */
-async function mergeResults(pendingResults: Promise<ToolResult>[]): Promise<ToolResult> {
+async function mergeResults(
+  pendingResults: (ToolResult | Promise<ToolResult>)[],
+): Promise<ToolResult> {
   const results = await Promise.all(pendingResults);
   return results.reduce((merged, result) => ({
     text: `${merged.text.replace(FILING_CAVEAT, '').trim()}\n\n${result.text}`,

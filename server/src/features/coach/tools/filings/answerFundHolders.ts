@@ -1,13 +1,14 @@
 import type { FundHolder } from '@keelson/core/api/funds';
 import { escapeMarkdown } from '@keelson/core/formatting/markdown';
 import { formatAbbreviatedUsd, formatPct } from '@keelson/core/formatting/numbers';
-import { listHoldersByRanking, RANKINGS } from '@keelson/core/funds/rankings';
-import { compact } from 'es-toolkit';
+import { joinSentences } from '@keelson/core/formatting/text';
+import { listHoldersByRanking, type Ranking, RANKINGS } from '@keelson/core/funds/rankings';
 
 import type { Topic } from '../../understanding/topics';
 import type { ToolContext, ToolResult } from '../tool';
 import {
   createCoverageSource,
+  describeChange,
   FILING_CAVEAT,
   joinNames,
   listPositionFigures,
@@ -16,6 +17,9 @@ import {
   TREND_FOLLOW_UPS,
 } from './fundWording';
 
+const NO_HOLDERS_NOTE =
+  'That is no mark against it: we follow a short list of well-known investors, and most own only a few dozen companies.';
+
 export async function answerFundHolders(
   symbol: string,
   topic: Topic<'fund_activity'>,
@@ -23,14 +27,18 @@ export async function answerFundHolders(
 ): Promise<ToolResult> {
   const { holders, ...coverage } = await funds.getFundHolders(symbol);
   const name = holders[0]?.position.name ?? symbol;
-  const { verb } = RANKINGS[TOPIC_RANKINGS[topic]];
-  const matches = listHoldersByRanking(holders, TOPIC_RANKINGS[topic]);
+  const ranking = TOPIC_RANKINGS[topic];
+  const matches = listHoldersByRanking(holders, ranking);
   const count = `${matches.length || 'None'} of the ${coverage.fund_count} funds we track`;
-  const examples =
-    matches.length > 0 ? `, led by ${joinNames(matches.map(({ fund }) => fund))}` : '';
+  const details = joinSentences(
+    matches[0] && describeLeader(matches[0], ranking),
+    matches.length > 1 && `Others include ${joinNames(matches.slice(1).map(({ fund }) => fund))}.`,
+    describeTradeCounts(holders),
+    holders.length === 0 && NO_HOLDERS_NOTE,
+  );
   const cardHolders = (matches.length > 0 ? matches : holders).slice(0, MAX_CARD_ROW_COUNT);
   return {
-    text: `**${count} ${verb} ${escapeMarkdown(name)} in their latest quarter${examples}.** ${describeHolders(holders)}\n\n${FILING_CAVEAT}`,
+    text: `**${count} ${RANKINGS[ranking].verb} ${escapeMarkdown(name)} in their latest quarter.** ${details}\n\n${FILING_CAVEAT}`,
     figures: cardHolders.flatMap(({ fund, position }) => listPositionFigures(fund.name, position)),
     cards: holders.length > 0 ? [{ type: 'fund_holders', symbol, name, holders: cardHolders }] : [],
     sources: [createCoverageSource(coverage)],
@@ -41,17 +49,17 @@ export async function answerFundHolders(
   };
 }
 
-function describeHolders(holders: FundHolder[]): string {
-  const [largest] = holders;
-  if (!largest)
-    return 'That is no mark against it: we follow a short list of well-known investors, and most own only a few dozen companies.';
+function describeLeader({ fund, position }: FundHolder, ranking: Ranking): string {
+  if (ranking === 'most_held') {
+    return `It matters most to ${joinNames([fund])}, whose ${formatAbbreviatedUsd(position.value_usd)} stake is ${formatPct(position.weight_pct)} of the stocks it reports.`;
+  }
+  const amount = formatAbbreviatedUsd(Math.abs(position.traded_value_usd));
+  return `The largest trade, about ${amount}, came from ${joinNames([fund])}, which ${describeChange(position)}.`;
+}
+
+function describeTradeCounts(holders: FundHolder[]): string | null {
   const buyerCount = listHoldersByRanking(holders, 'most_bought').length;
   const sellerCount = listHoldersByRanking(holders, 'most_sold').length;
-  const { shares, value_usd, weight_pct } = largest.position;
-  return compact([
-    shares > 0 &&
-      `It matters most to ${joinNames([largest.fund])}, whose ${formatAbbreviatedUsd(value_usd)} stake is ${formatPct(weight_pct)} of the stocks it reports.`,
-    buyerCount + sellerCount > 0 &&
-      `In all, ${buyerCount || 'none'} bought shares and ${sellerCount || 'none'} sold.`,
-  ]).join(' ');
+  if (buyerCount + sellerCount === 0) return null;
+  return `In all, ${buyerCount || 'none'} bought shares and ${sellerCount || 'none'} sold.`;
 }

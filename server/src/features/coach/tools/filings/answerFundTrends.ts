@@ -1,10 +1,11 @@
 import type { FilingCoverage, SymbolActivity } from '@keelson/core/api/funds';
-import { formatCountWithNoun } from '@keelson/core/formatting/text';
+import { formatCountWithNoun, joinSentences } from '@keelson/core/formatting/text';
 import { formatQuarter } from '@keelson/core/funds/labels';
 import { rankActivity, type Ranking, RANKINGS } from '@keelson/core/funds/rankings';
 import { compact } from 'es-toolkit';
 
 import type { RoutedQuestion } from '../../understanding/question';
+import { requestPortfolioAccess } from '../commonResults';
 import type { ToolContext, ToolResult } from '../tool';
 import {
   createCoverageSource,
@@ -14,7 +15,7 @@ import {
   TOPIC_RANKINGS,
   TREND_FOLLOW_UPS,
 } from './fundWording';
-import { isAboutOwnHoldings, requestPortfolioAccess } from './questionScope';
+import { isAboutOwnHoldings, PORTFOLIO_ACCESS_OFFER } from './questionScope';
 
 /** Ranks all symbols, or the user's own, by the number of tracked funds. */
 export async function answerFundTrends(
@@ -24,7 +25,8 @@ export async function answerFundTrends(
 ): Promise<ToolResult> {
   const followUps = TREND_FOLLOW_UPS.filter(({ topic }) => topic !== question.topic);
   const isPersonal = isAboutOwnHoldings(question);
-  if (isPersonal && !investor) return requestPortfolioAccess(question, followUps);
+  if (isPersonal && !investor)
+    return requestPortfolioAccess(question, PORTFOLIO_ACCESS_OFFER, followUps);
 
   const activityBySymbol = await funds.getActivityBySymbol();
   const ownActivity = compact(
@@ -34,13 +36,13 @@ export async function answerFundTrends(
   const ranked = rankActivity(isPersonal ? ownActivity : [...activityBySymbol.values()], ranking);
   const entries = ranked.slice(0, MAX_CARD_ROW_COUNT);
   const [leader] = entries;
-  const details = compact([
+  const details = joinSentences(
     `That counts the latest filings of ${coverage.fund_count} well-known investors, up to ${formatQuarter(coverage.period)}.`,
     leader &&
       `${joinNames([leader])} was ${RANKINGS[ranking].verb} by ${leader[RANKINGS[ranking].countField]} of them.`,
-  ]);
+  );
   return {
-    text: `**${describeRanking(ranked, ranking, isPersonal)}** ${details.join(' ')}\n\n${FILING_CAVEAT}`,
+    text: `**${describeRanking(ranked, ranking, isPersonal)}** ${details}\n\n${FILING_CAVEAT}`,
     figures: [],
     cards: leader ? [{ type: 'fund_trends', ranking, period: coverage.period, entries }] : [],
     sources: [createCoverageSource(coverage)],

@@ -1,22 +1,18 @@
 import { type Valuation, VALUATION_LABELS } from '@keelson/core/api/valuation';
 import { escapeMarkdown } from '@keelson/core/formatting/markdown';
 import { formatPct, formatUsd } from '@keelson/core/formatting/numbers';
-import { joinList } from '@keelson/core/formatting/text';
+import { joinList, joinSentences } from '@keelson/core/formatting/text';
 import type { Investor } from '@keelson/core/planning/investor';
 import { compact } from 'es-toolkit';
 
 import type { RoutedQuestion, SuggestedQuestion } from '../../understanding/question';
+import { createTextResult, reportUnknownSymbols, requestPortfolioAccess } from '../commonResults';
 import type { ToolContext, ToolResult } from '../tool';
 import { listValuationFigures, listValuationSources } from './companyAnswer';
 import { describeFinancials } from './describeFinancials';
 import { describeIntrinsicValue, LABEL_PHRASES } from './describeIntrinsicValue';
-import { describeMultiples } from './describeMultiples';
-import {
-  createTextResult,
-  isAboutOwnHoldings,
-  reportUnknownSymbols,
-  requestPortfolioAccess,
-} from './questionScope';
+import { describeMultiples, mentionsMultiple } from './describeMultiples';
+import { isAboutOwnHoldings, PORTFOLIO_ACCESS_OFFER } from './questionScope';
 
 type Question = RoutedQuestion<'valuation'>;
 type Answer = Pick<ToolResult, 'text' | 'cards'>;
@@ -35,10 +31,10 @@ const GENERAL_FOLLOW_UPS: SuggestedQuestion[] = [
   { text: 'What is a margin of safety?', intent: 'lesson' },
 ];
 
-export async function answerValuation(
-  question: Question,
-  context: ToolContext,
-): Promise<ToolResult> {
+export async function answerValuation(routed: Question, context: ToolContext): Promise<ToolResult> {
+  const question: Question = mentionsMultiple(routed.text)
+    ? { ...routed, topic: 'multiples' }
+    : routed;
   if (question.symbols.length > 0) return answerForSymbols(question.symbols, question, context);
   if (question.unknownSymbols.length > 0) return reportUnknownSymbols(question, GENERAL_FOLLOW_UPS);
   if (isAboutOwnHoldings(question)) return answerForHoldings(question, context);
@@ -51,7 +47,8 @@ export async function answerValuation(
 }
 
 async function answerForHoldings(question: Question, context: ToolContext): Promise<ToolResult> {
-  if (!context.investor) return requestPortfolioAccess(question, GENERAL_FOLLOW_UPS);
+  if (!context.investor)
+    return requestPortfolioAccess(question, PORTFOLIO_ACCESS_OFFER, GENERAL_FOLLOW_UPS);
   const stocks = context.investor.portfolio.holdings.filter(
     ({ asset_type }) => asset_type === 'stock',
   );
@@ -93,15 +90,15 @@ async function answerForSymbols(
     stocks.length === 1
       ? describeCompany(firstStock, question, context.investor)
       : describeCompanies(stocks, question);
-  const notes = compact([
+  const notes = joinSentences(
     missingSymbols && `I couldn’t load the reports for ${missingSymbols}.`,
     etfSymbols.length > 0 &&
       `I left out ${joinList(etfSymbols)}, since ETFs file no company reports.`,
     allSymbols.length > symbols.length &&
-      `These are the first ${symbols.length} of ${allSymbols.length}.`,
-  ]);
+      `I looked at ${symbols.length} of the ${allSymbols.length}; name any other and I’ll check it.`,
+  );
   return {
-    text: compact([text, notes.join(' ')]).join('\n\n'),
+    text: compact([text, notes]).join('\n\n'),
     figures: stocks.flatMap(listValuationFigures),
     cards,
     sources: stocks.flatMap((stock) => listValuationSources(stock, status.is_sample_data)),
@@ -144,7 +141,7 @@ function summarizeLabels(valuations: Valuation[]): Answer {
     return `${joinList(names)} ${names.length === 1 ? 'is' : 'are'} ${LABEL_PHRASES[label]}`;
   });
   return {
-    text: `**On our estimate, ${clauses.join('; ')}.**\n\nEach estimate projects the company’s free cash flow at its past growth, up to 15% a year, so fast growers often come out overvalued. Use it as a reason to look closer, and not as a signal to buy or sell.`,
+    text: `**On our estimate, ${clauses.join('; ')}.**\n\nEach estimate projects the company’s free cash flow at its past growth, up to 15% a year, so fast growers often come out overvalued. Use it as a reason to look closer, not as a signal to buy or sell.`,
     cards: [{ type: 'valuation_list', valuations }],
   };
 }

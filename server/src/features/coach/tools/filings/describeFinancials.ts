@@ -2,7 +2,7 @@ import type { FinancialYear, Valuation } from '@keelson/core/api/valuation';
 import { formatCalendarDate } from '@keelson/core/formatting/dates';
 import { escapeMarkdown } from '@keelson/core/formatting/markdown';
 import { formatPct } from '@keelson/core/formatting/numbers';
-import { joinList } from '@keelson/core/formatting/text';
+import { joinList, joinSentences } from '@keelson/core/formatting/text';
 import {
   computeGrowthRate,
   FINANCIAL_METRICS,
@@ -15,7 +15,7 @@ import {
   formatRate,
   formatReportedAmount,
 } from '@keelson/core/valuation/labels';
-import { compact, uniq } from 'es-toolkit';
+import { compact } from 'es-toolkit';
 
 import type { ParsedQuestion } from '../../understanding/question';
 import { buildFinancialsCard, type CompanyAnswer } from './companyAnswer';
@@ -41,20 +41,26 @@ export function describeFinancials(valuation: Valuation, question: ParsedQuestio
   const otherResults = FINANCIAL_METRICS.filter((other) => other !== metric).map((other) =>
     describeResult(year, other, currency),
   );
-  const growth = describeGrowth(valuation, metric);
-  const margin = describeMargin(company, year);
-  const [headline = '', ...details] = uniq(
-    compact([
-      describeMissingData(company, year, question),
-      /margin/i.test(question.text) && margin,
-      /grow|trend|shrink/i.test(question.text) && growth,
-      `${company} ${describeResult(year, metric, currency)} in fiscal ${year.fiscal_year}.`,
-      `In that year, which ended ${formatCalendarDate(year.period_end, 'monthDayYear')}, it ${joinList(otherResults)}.`,
-      margin,
-      growth,
-    ]),
+  const result = `${describeResult(year, metric, currency)} in fiscal ${year.fiscal_year}`;
+  const growth = describeGrowth(financials, metric);
+  const margin = describeMargin(year);
+  const answer =
+    (/margin/i.test(question.text) && margin) ||
+    (/grow|trend|shrink/i.test(question.text) && growth) ||
+    result;
+  const facts = compact([result, joinList(otherResults), margin, growth]).filter(
+    (fact) => fact !== answer,
   );
-  return { headline, detail: details.join(' '), card: buildFinancialsCard(valuation) };
+  const missingData = describeMissingData(company, year, question);
+  return {
+    headline: missingData ?? `${company} ${answer}.`,
+    detail: joinSentences(
+      missingData && `It ${answer}.`,
+      ...facts.map((fact) => `It ${fact}.`),
+      `Fiscal ${year.fiscal_year} ended ${formatCalendarDate(year.period_end, 'monthDayYear')}.`,
+    ),
+    card: buildFinancialsCard(valuation),
+  };
 }
 
 function selectMetric(text: string): FinancialMetric {
@@ -93,16 +99,17 @@ function describeResult(year: FinancialYear, metric: FinancialMetric, currency: 
   }
 }
 
-function describeMargin(company: string, year: FinancialYear): string | null {
+function describeMargin(year: FinancialYear): string | null {
   const { net_margin_pct } = summarizeFinancials([year]);
   if (net_margin_pct === null || net_margin_pct <= 0) return null;
-  return `${company} kept ${formatPct(net_margin_pct)} of its sales as profit after all costs.`;
+  return `kept ${formatPct(net_margin_pct)} of its sales as profit after all costs`;
 }
 
-function describeGrowth({ name, financials }: Valuation, metric: FinancialMetric): string | null {
+function describeGrowth(financials: FinancialYear[], metric: FinancialMetric): string | null {
   const series = selectMetricSeries(financials, metric);
   const rate = computeGrowthRate(series);
   if (rate === null) return null;
-  const trend = `${rate < 0 ? 'fallen' : 'grown'} ${formatRate(Math.abs(rate))}`;
-  return `${FINANCIAL_METRIC_NAMES[metric]} at ${escapeMarkdown(name)} has ${trend} a year since ${series[0]?.fiscal_year}.`;
+  const name = FINANCIAL_METRIC_NAMES[metric].toLowerCase();
+  const trend = rate < 0 ? `seen its ${name} fall` : `grown its ${name}`;
+  return `has ${trend} ${formatRate(Math.abs(rate))} a year since ${series[0]?.fiscal_year}`;
 }

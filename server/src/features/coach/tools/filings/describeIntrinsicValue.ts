@@ -1,9 +1,9 @@
 import type { Valuation, ValuationInputs, ValuationLabel } from '@keelson/core/api/valuation';
 import { escapeMarkdown } from '@keelson/core/formatting/markdown';
-import { formatAbbreviatedUsd, formatPct, formatUsd } from '@keelson/core/formatting/numbers';
+import { formatAbbreviatedUsd, formatDecimal, formatUsd } from '@keelson/core/formatting/numbers';
+import { joinSentences } from '@keelson/core/formatting/text';
 import { findImpliedGrowthRate } from '@keelson/core/valuation/discountedCashFlow';
 import { describeGrowthBasis, formatRate } from '@keelson/core/valuation/labels';
-import { compact } from 'es-toolkit';
 
 import { buildFinancialsCard, type CompanyAnswer } from './companyAnswer';
 
@@ -20,25 +20,29 @@ export function describeIntrinsicValue(valuation: Valuation): CompanyAnswer {
   if (!inputs || price === null || margin_of_safety === null) {
     return {
       headline: `I can’t say whether ${company} is cheap or expensive.`,
-      detail: `${valuation.reason} That is a limit of our cash flow model, and no verdict on the company.`,
+      detail: `${valuation.reason} That is a limit of our model, not a verdict on the company.`,
       card: buildFinancialsCard(valuation),
     };
   }
 
-  const gap = `${formatPct(100 * Math.abs(margin_of_safety), 0)} ${margin_of_safety > 0 ? 'below' : 'above'}`;
-  const reasoning = compact([
+  const reasoning = joinSentences(
     `The estimate starts from ${formatAbbreviatedUsd(inputs.latest_fcf)} of free cash flow, the cash left after running the business.`,
     describeGrowthBasis(inputs),
     describeImpliedGrowth(inputs, price),
     valuation.sector === 'financials'
       ? 'Treat it as a rough guide, above all for a lender or an insurer.'
       : 'It leaves out debt and cash, so treat it as a rough guide.',
-  ]);
+  );
   return {
-    headline: `${company} looks ${LABEL_PHRASES[label]} on our estimate.`,
-    detail: `We put a share at ${formatUsd(intrinsic_value)}, and the price of ${formatUsd(price)} is ${gap} that.\n\n${reasoning.join(' ')}`,
+    headline: `${company} looks ${LABEL_PHRASES[label]}: we estimate that a share is worth ${formatUsd(intrinsic_value)}.`,
+    detail: `The price of ${formatUsd(price)} is ${describePriceGap(margin_of_safety)} that.\n\n${reasoning}`,
     card: { type: 'valuation', symbol, name, price, intrinsic_value, margin_of_safety, label },
   };
+}
+
+function describePriceGap(marginOfSafety: number): string {
+  if (marginOfSafety <= -1) return `${formatDecimal(1 - marginOfSafety, 1)} times`;
+  return `${formatRate(Math.abs(marginOfSafety))} ${marginOfSafety > 0 ? 'below' : 'above'}`;
 }
 
 function describeImpliedGrowth(inputs: ValuationInputs, price: string): string | null {

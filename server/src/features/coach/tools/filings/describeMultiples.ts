@@ -8,6 +8,7 @@ import { buildFinancialsCard, type CompanyAnswer } from './companyAnswer';
 const MARKET_CAP_PATTERN = /market ?(cap|value)|mkt cap|how (big|large)/i;
 const EARNINGS_PER_SHARE_PATTERN = /\beps\b|(earn\w*|profit) (per|a) share/i;
 const UNAVAILABLE_RATIO_PATTERN = /\b(forward|peg|ebitda|ev|book|p\/?b|enterprise value)\b/i;
+const PRICE_TO_EARNINGS_PATTERN = /\bp\/?e\b|price.to.earnings/i;
 
 const RATIOS = {
   price_to_earnings: { name: 'P/E ratio', basis: 'profit' },
@@ -17,6 +18,12 @@ const RATIOS = {
 
 type Subject = { company: string; price: string; year: string; multiples: Multiples };
 type Wording = Omit<CompanyAnswer, 'card'>;
+
+export function mentionsMultiple(text: string): boolean {
+  return [PRICE_TO_EARNINGS_PATTERN, EARNINGS_PER_SHARE_PATTERN, MARKET_CAP_PATTERN].some(
+    (pattern) => pattern.test(text),
+  );
+}
 
 export function describeMultiples(valuation: Valuation, { text }: ParsedQuestion): CompanyAnswer {
   const { symbol, name, multiples } = valuation;
@@ -62,7 +69,7 @@ function describeRatio(
   }
   return {
     headline: `${company} has a ${name} of ${formatDecimal(ratio, 1)}.`,
-    detail: `At ${price} a share, you pay ${formatUsd(ratio)} for each $1 of ${basis} that it made in ${year}.\n\nThe higher the ratio, the more growth the price already counts on. It says most next to similar companies. Other sites use the last four quarters, so their figure can differ.`,
+    detail: `At ${price} a share, you pay ${formatUsd(ratio)} for each $1 of ${basis} that it made in ${year}.\n\nThe higher the ratio, the more growth the price already counts on. Compare it with similar companies before you call it high or low. Many sites use the last four quarters, so their figure can differ.`,
   };
 }
 

@@ -21,7 +21,7 @@ export const TOPIC_RANKINGS: Record<Topic<'fund_activity'>, Ranking> = {
 };
 
 export const FILING_CAVEAT =
-  'Filings arrive up to 45 days after the quarter and give no reasons, so use them for ideas, and not as trades to copy.';
+  'Filings arrive up to 45 days after the quarter and give no reasons, so use them for ideas, not as trades to copy.';
 
 export const LESSON_FOLLOW_UP: SuggestedQuestion = {
   text: 'What is a 13F filing?',
