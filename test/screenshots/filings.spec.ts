@@ -120,10 +120,10 @@ for (const [name, endpoint, getPath] of [
 for (const [name, question, cardText] of [
   ['valuation', 'Is Apple undervalued?', 'How we got this'],
   ['valuation-list', 'Are any of my stocks overvalued?', 'Price against value'],
-  ['multiples', 'P/E ratio of MSFT', 'Open MSFT'],
-  ['financials', 'NVDA revenue and profit', 'Open NVDA'],
+  ['multiples', 'P/E ratio of MSFT', 'More on Microsoft'],
+  ['financials', 'NVDA revenue and profit', 'More on Nvidia'],
   ['fund-moves', 'What did Buffett buy and sell last quarter?', 'See all positions'],
-  ['fund-holders', 'Who owns Visa?', 'Open V'],
+  ['fund-holders', 'Who owns Visa?', 'More on Visa'],
   ['fund-trends', 'What are superinvestors buying?', 'See all funds'],
 ]) {
   test(`coach ${name}`, async ({ app, page, server, captureScreen }) => {

@@ -2,6 +2,7 @@ import { getPreviousQuarterEnd } from '@keelson/core/funds/quarters';
 import { addDays } from '@keelson/core/math/calendarDate';
 import { getNewYorkDate } from '@keelson/server/calendar/newYorkTime';
 import type { Clock } from '@keelson/server/clock';
+import { getFilerPageUrl } from '@keelson/server/providers/filings/edgarAdapter';
 import type {
   FilingReference,
   FilingsProvider,
@@ -26,7 +27,7 @@ export function createSampleFilings(clock: Clock): FilingsProvider {
       if (!portfolio) return null;
       return {
         isAddition: false,
-        url: null,
+        url: getFilerPageUrl(cik),
         holdings: buildSampleHoldings(cik, portfolio, period),
       };
     },

@@ -5,6 +5,7 @@ import {
   FISCAL_YEAR_COUNT,
   type Fundamentals,
 } from '@keelson/core/valuation/fundamentals';
+import { getFilerPageUrl } from '@keelson/server/providers/filings/edgarAdapter';
 import { range } from 'es-toolkit';
 
 import { hashText } from '../sample-market/noise';
@@ -44,7 +45,7 @@ export function buildSampleFundamentals(cik: string, today: string): Fundamental
       buildFinancialYear(symbol, figures, { latestYear, yearOffset, scale }),
     ),
     share_count: SYMBOLS_WITHOUT_SHARE_COUNT.includes(symbol) ? null : shareCount,
-    filings_url: null,
+    filings_url: getFilerPageUrl(cik),
   };
 }
 

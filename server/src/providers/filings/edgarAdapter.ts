@@ -66,9 +66,7 @@ export function createEdgarAdapter(config: EdgarConfig, runtime: Runtime): Filin
       const paddedCik = padCik(config.cikOverrides.get(Number(cik)) ?? cik);
       const url = `${config.dataUrl}/api/xbrl/companyfacts/CIK${paddedCik}.json`;
       const facts = await fetchDocument(url, parseCompanyFacts);
-      return (
-        facts && { ...facts, filings_url: `${SEC_WEBSITE_URL}/edgar/browse/?CIK=${paddedCik}` }
-      );
+      return facts && { ...facts, filings_url: getFilerPageUrl(paddedCik) };
     },
 
     async listHoldingsFilings(cik, periodCount) {
@@ -101,6 +99,10 @@ export function createEdgarAdapter(config: EdgarConfig, runtime: Runtime): Filin
       return { isAddition: coverPage.isAddition, holdings: convertToHoldings(rows, filedOn), url };
     },
   };
+}
+
+export function getFilerPageUrl(cik: string): string {
+  return `${SEC_WEBSITE_URL}/edgar/browse/?CIK=${cik}`;
 }
 
 function padCik(cik: string | number): string {

@@ -43,7 +43,7 @@ export function FundPositionsCoachCard({ card }: FilingCardProps<'fund_positions
 
 export function FundHoldersCoachCard({ card }: FilingCardProps<'fund_holders'>): ReactElement {
   return (
-    <Card hasCoachEdge title={`Funds in ${card.name}`}>
+    <Card hasCoachEdge title={`Superinvestors in ${card.name}`}>
       <View>
         {card.holders.map((holder, index) => (
           <HolderRow
@@ -52,7 +52,7 @@ export function FundHoldersCoachCard({ card }: FilingCardProps<'fund_holders'>):
             hasDivider={index > 0}
           />
         ))}
-        <CardLink label={`Open ${card.symbol}`} onPress={() => openTicker(card.symbol)} />
+        <CardLink label={`More on ${card.name}`} onPress={() => openTicker(card.symbol)} />
       </View>
     </Card>
   );

@@ -2,30 +2,29 @@ import type { TrackedFund } from '@keelson/core/api/funds';
 import type { ReactElement } from 'react';
 
 import { Avatar } from '@/components/Avatar';
-import { Badge } from '@/components/Badge';
 import { Column, Row } from '@/components/Flex';
 import { Text } from '@/components/Text';
+import { useIsNarrow } from '@/components/useIsNarrow';
 
-type FundIdentityProps = { fund: TrackedFund; isSample: boolean };
+type FundIdentityProps = { fund: TrackedFund };
 
 export const FUND_AVATAR_SIZE = 52;
+const MAX_LARGE_NAME_LENGTH = 20;
 
-export function FundIdentity({ fund, isSample }: FundIdentityProps): ReactElement {
+export function FundIdentity({ fund: { name, manager } }: FundIdentityProps): ReactElement {
+  const isLarge = !useIsNarrow() && name.length <= MAX_LARGE_NAME_LENGTH;
   return (
     <Row gap="md">
-      <Avatar name={fund.name} size={FUND_AVATAR_SIZE} />
+      <Avatar name={name} size={FUND_AVATAR_SIZE} />
       <Column flex={1} gap="none">
-        <Text role="heading" variant="heading">
-          {fund.name}
+        <Text role="heading" variant={isLarge ? 'title' : 'heading'}>
+          {name}
         </Text>
-        <Row isWrapping>
-          {fund.manager !== null && (
-            <Text variant="bodySmall" color="textSecondary">
-              {fund.manager}
-            </Text>
-          )}
-          {isSample && <Badge label="Sample data" />}
-        </Row>
+        {manager !== null && (
+          <Text variant="bodySmall" color="textSecondary">
+            {manager}
+          </Text>
+        )}
       </Column>
     </Row>
   );

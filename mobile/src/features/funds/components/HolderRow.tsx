@@ -26,6 +26,7 @@ export function HolderRow({
       leading={!isNarrow && <Avatar name={fund.name} />}
       value={formatAbbreviatedUsd(isSold ? null : position.value_usd)}
       valueDetail={<ChangeBadge position={position} />}
+      maxLineCount={2}
       hasDivider={hasDivider}
       onPress={() => router.push(`/funds/${fund.id}`)}
     />

@@ -44,7 +44,7 @@ export function PositionList({
       )}
       ListHeaderComponent={header}
       ListEmptyComponent={
-        <QueryView query={firstPageQuery} skeleton={<SkeletonRows />} isCompact>
+        <QueryView query={firstPageQuery} skeleton={<SkeletonRows />}>
           {() => <EmptyView isCompact illustration="document" title="No positions here" />}
         </QueryView>
       }

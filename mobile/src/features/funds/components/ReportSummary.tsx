@@ -9,6 +9,7 @@ import { Legend } from '@/components/charts/Legend';
 import { Column } from '@/components/Flex';
 import { LabeledValue, TileGrid } from '@/components/LabeledValue';
 import { Footnote, Notice } from '@/components/Notice';
+import { chartColors } from '@/theme/tokens';
 import { getChartColor } from '@/theme/tones';
 
 import { PositionFilters } from './PositionFilters';
@@ -30,12 +31,18 @@ export function ReportSummary({
 }: ReportSummaryProps): ReactElement | null {
   const { report, positions, common_symbols } = page;
   if (!report) return null;
+  const hasCommonSymbols = common_symbols.length > 0;
   return (
     <>
       <TileGrid>
         <LabeledValue label="Value" value={formatAbbreviatedUsd(report.total_value_usd)} />
         <LabeledValue label="Positions" value={formatDecimal(report.position_count)} />
-        <LabeledValue label="In common" value={formatDecimal(common_symbols.length)} />
+        <LabeledValue
+          label="In common"
+          value={formatDecimal(common_symbols.length)}
+          valueColor={hasCommonSymbols ? 'primary' : undefined}
+          onPress={hasCommonSymbols ? () => onFilterChange('in_common') : undefined}
+        />
       </TileGrid>
       {report.position_count > 0 && <TopHoldingsBar positions={positions} />}
       <Footnote icon="clock">
@@ -60,18 +67,25 @@ export function ReportSummary({
 
 function TopHoldingsBar({ positions }: TopHoldingsBarProps): ReactElement {
   const heldPositions = positions.filter(({ shares }) => shares > 0);
-  const weights = heldPositions
+  const segments = heldPositions
     .slice(0, NAMED_SEGMENT_COUNT)
-    .map(({ symbol, name, weight_pct }) => ({ name: symbol ?? name, value: weight_pct }));
+    .map(({ symbol, name, weight_pct }, index) => ({
+      label: symbol ?? name,
+      value: weight_pct,
+      color: getChartColor(index),
+    }));
   if (heldPositions.length > NAMED_SEGMENT_COUNT) {
-    weights.push({ name: 'Other', value: weights.reduce((rest, { value }) => rest - value, 100) });
+    const remainingPct = segments.reduce((rest, { value }) => rest - value, 100);
+    segments.push({
+      label: 'Other',
+      value: remainingPct,
+      color: getChartColor(chartColors.length),
+    });
   }
-  const segments = weights.map(({ name, value }, index) => ({
-    label: name,
-    value,
-    color: getChartColor(index),
-  }));
-  const summary = weights.map(({ name, value }) => `${name} ${formatProportion(value)}`).join(', ');
+
+  const summary = segments
+    .map(({ label, value }) => `${label} ${formatProportion(value)}`)
+    .join(', ');
   return (
     <Column gap="sm">
       <AllocationBar summary={`Largest holdings: ${summary}`} segments={segments} />

@@ -5,6 +5,7 @@ import { type ReactElement, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { hasErrorStatus } from '@/api/apiError';
+import { Badge } from '@/components/Badge';
 import { Chip } from '@/components/Chip';
 import { Column, Row } from '@/components/Flex';
 import { CoachButton } from '@/components/HeaderButtons';
@@ -70,7 +71,7 @@ function FundReports({ latestPage, latestPeriod }: FundReportsProps): ReactEleme
 
   const header = (
     <Column style={styles.header}>
-      <FundIdentity fund={fund} isSample={is_sample} />
+      <FundIdentity fund={fund} />
       <Row isWrapping>
         <PeriodPicker periods={periods} value={period} onChange={selectPeriod} />
         {filingUrl && (
@@ -80,6 +81,7 @@ function FundReports({ latestPage, latestPeriod }: FundReportsProps): ReactEleme
             onPress={() => void openBrowserAsync(filingUrl)}
           />
         )}
+        {is_sample && <Badge label="Sample data" />}
       </Row>
       {periodPage && <ReportSummary page={periodPage} filter={filter} onFilterChange={setFilter} />}
       {!periodPage && filteredQuery.isFetching && <SummarySkeleton />}

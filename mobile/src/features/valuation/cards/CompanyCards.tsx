@@ -59,7 +59,7 @@ export function FinancialsCoachCard({ card }: FilingCardProps<'financials'>): Re
   return (
     <Card hasCoachEdge title={`${card.name} by year`}>
       <FinancialResults financials={card.financials} currency={card.currency} />
-      <CardLink label={`Open ${card.symbol}`} onPress={() => openTicker(card.symbol)} />
+      <CardLink label={`More on ${card.name}`} onPress={() => openTicker(card.symbol)} />
     </Card>
   );
 }
@@ -94,7 +94,7 @@ export function MultiplesCoachCard({ card }: FilingCardProps<'multiples'>): Reac
           valueText: formatUsd(ratio),
         }))}
       />
-      <CardLink label={`Open ${card.symbol}`} onPress={() => openTicker(card.symbol)} />
+      <CardLink label={`More on ${card.name}`} onPress={() => openTicker(card.symbol)} />
     </Card>
   );
 }

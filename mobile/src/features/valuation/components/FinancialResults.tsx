@@ -1,4 +1,5 @@
 import type { FinancialYear } from '@keelson/core/api/valuation';
+import { formatAbbreviated } from '@keelson/core/formatting/numbers';
 import { FINANCIAL_METRICS } from '@keelson/core/valuation/financialTrends';
 import {
   FINANCIAL_METRIC_NAMES,
@@ -36,7 +37,7 @@ export function FinancialResults({ financials, currency }: FinancialResultsProps
         onScrub={setScrubIndex}
       />
       <View style={styles.table}>
-        <TableHeader />
+        <TableHeader currency={currency} />
         {[...financials].reverse().map((year) => (
           <YearRow
             key={year.period_end}
@@ -50,10 +51,12 @@ export function FinancialResults({ financials, currency }: FinancialResultsProps
   );
 }
 
-function TableHeader(): ReactElement {
+function TableHeader({ currency }: Pick<FinancialResultsProps, 'currency'>): ReactElement {
   return (
     <Row gap="xs" align="flex-start" style={styles.header}>
-      <View style={styles.yearCell} />
+      <Text variant="caption" style={[styles.yearCell, styles.currency]}>
+        {currency !== 'USD' && currency}
+      </Text>
       {FINANCIAL_METRICS.map((metric, index) => (
         <Touchable
           key={metric}
@@ -97,7 +100,7 @@ function YearRow({ year, currency, isSelected }: YearRowProps): ReactElement {
           isTabular
           style={styles.amountCell}
         >
-          {formatReportedAmount(year[metric], currency)}
+          {formatAbbreviated(year[metric], currency === 'USD' ? '$' : '')}
         </Text>
       ))}
     </Row>
@@ -117,5 +120,6 @@ const styles = StyleSheet.create({
   row: { paddingVertical: 6, paddingHorizontal: spacing.sm, borderRadius: spacing.sm },
   selectedRow: { backgroundColor: colors.surfaceRaised },
   yearCell: { flex: 1 },
+  currency: { alignSelf: 'flex-end', paddingBottom: spacing.sm },
   amountCell: { flex: 2.2 },
 });

@@ -44,8 +44,7 @@ export function FinancialsCard({ valuation }: FinancialsCardProps): ReactElement
         />
       </TileGrid>
       <Footnote icon="document">
-        From annual reports. The latest year ended{' '}
-        {formatCalendarDate(latestYear.period_end, 'monthDayYear')}.
+        From annual reports, up to {formatCalendarDate(latestYear.period_end, 'monthDayYear')}.
       </Footnote>
     </Card>
   );

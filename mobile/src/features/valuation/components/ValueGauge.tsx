@@ -66,7 +66,7 @@ const styles = StyleSheet.create({
   gauge: { gap: spacing.sm },
   track: { flexDirection: 'row', gap: 2 },
   zone: { height: 10, borderRadius: 3 },
-  inactiveZone: { opacity: 0.55 },
+  inactiveZone: { opacity: 0.7 },
   markerRange: { position: 'absolute', top: -6, left: 0, right: MARKER_WIDTH },
   marker: {
     width: MARKER_WIDTH,

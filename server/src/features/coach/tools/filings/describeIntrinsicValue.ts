@@ -25,17 +25,16 @@ export function describeIntrinsicValue(valuation: Valuation): CompanyAnswer {
     };
   }
 
-  const reasoning = joinSentences(
-    `The estimate starts from ${formatAbbreviatedUsd(inputs.latest_fcf)} of free cash flow, the cash left after running the business.`,
-    describeGrowthBasis(inputs),
+  const basis = `We start from ${formatAbbreviatedUsd(inputs.latest_fcf)} of free cash flow, the cash left after running the business. ${describeGrowthBasis(inputs)}`;
+  const caveat = joinSentences(
     describeImpliedGrowth(inputs, price),
     valuation.sector === 'financials'
-      ? 'Treat it as a rough guide, above all for a lender or an insurer.'
-      : 'It leaves out debt and cash, so treat it as a rough guide.',
+      ? 'Treat our estimate as a rough guide, above all for a lender or an insurer.'
+      : 'Our estimate leaves out debt and cash, so treat it as a rough guide.',
   );
   return {
     headline: `${company} looks ${LABEL_PHRASES[label]}: we estimate that a share is worth ${formatUsd(intrinsic_value)}.`,
-    detail: `The price of ${formatUsd(price)} is ${describePriceGap(margin_of_safety)} that.\n\n${reasoning}`,
+    detail: `The price of ${formatUsd(price)} is ${describePriceGap(margin_of_safety)} that.\n\n${basis}\n\n${caveat}`,
     card: { type: 'valuation', symbol, name, price, intrinsic_value, margin_of_safety, label },
   };
 }
