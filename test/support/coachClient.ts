@@ -1,8 +1,10 @@
 import type { AnswerEvent, ChatMessage } from '@keelson/core/api/coach';
 import { removeDisclaimer } from '@keelson/core/coach/disclaimer';
+import { getUtcDate } from '@keelson/core/math/calendarDate';
 import { createParser } from 'eventsource-parser';
 
 import type { TestClient } from './testClient';
+import type { TestServer } from './testServer';
 
 export type AskOptions = { threadId?: string; usePortfolio?: boolean };
 
@@ -42,4 +44,11 @@ export async function askCoach(user: TestClient, question: string, options: AskO
   }
   const { message, thread } = lastEvent.data;
   return { message, text: removeDisclaimer(message.content), events, thread, threadId };
+}
+
+export async function setUsedMessageCount(server: TestServer, userId: string, count: number) {
+  await server.queryRows(
+    'insert into coach_usage (user_id, date, message_count) values ($1, $2, $3)',
+    [userId, getUtcDate(server.clock.now()), count],
+  );
 }

@@ -4,8 +4,9 @@ import { getUtcDate, MILLISECONDS_PER_DAY } from '@keelson/core/math/calendarDat
 import type { Providers } from '../../dependencies';
 import { deleteUsageBefore } from './access/accessQueries';
 import { type AccessService, createAccessService } from './access/accessService';
-import { createAnswerPipeline, type PipelineDependencies } from './pipeline/answerPipeline';
+import { createAnswerPipeline } from './pipeline/answerPipeline';
 import { type AnswerService, createAnswerService } from './pipeline/answerService';
+import type { PipelineDependencies } from './pipeline/prepareAnswer';
 import { deleteEmptyThreads } from './threads/threadQueries';
 import { createThreadService, type ThreadService } from './threads/threadService';
 import { selectStarterQuestions } from './tools/conversation/starterQuestions';

@@ -1,38 +1,53 @@
-import type { Runtime } from '../../../dependencies';
 import { builtInModel } from '../../../providers/coach-model/builtInModel';
-import type { Services } from '../../../services';
-import { runTool } from '../tools/runTool';
+import {
+  FallbackRequiredError,
+  streamVerifiedAnswer,
+} from '../language-model/streamVerifiedAnswer';
+import type { ToolResult } from '../tools/tool';
 import { createQuestionRouter } from '../understanding/questionRouter';
-import type { AnswerPipeline } from './attempt';
+import type { AnswerDraft, AnswerPipeline } from './attempt';
+import { hasFixedAnswer, type PipelineDependencies, prepareAnswer } from './prepareAnswer';
+import { createMissingCitation } from './profileCitation';
 
-export type PipelineDependencies = Runtime &
-  Pick<Services, 'analysis' | 'funds' | 'lessons' | 'market' | 'planning' | 'valuation'>;
-
+/** Routes a message, runs its tools, and has a model word the results. */
 export function createAnswerPipeline(dependencies: PipelineDependencies): AnswerPipeline {
-  const { clock, planning, analysis, funds, lessons, market, valuation } = dependencies;
-  const router = createQuestionRouter(dependencies);
+  const { routeMessage, parseText } = createQuestionRouter(dependencies);
 
-  return async function* generateAnswer(attempt, draft) {
-    const { turns } = attempt.history;
-    draft.questions = await router.routeMessage(
-      attempt.question,
-      turns.map((turn) => turn.question),
-    );
-    const investor = attempt.usePortfolio ? await planning.loadInvestor(attempt.userId) : null;
-    const context = {
-      now: clock.now(),
-      investor,
-      history: turns,
-      analysis,
-      funds,
-      lessons,
-      market,
-      valuation,
-    };
-    draft.toolResults = await Promise.all(
-      draft.questions.map((question) => runTool(question, context)),
-    );
-    draft.author = 'built_in';
-    yield* builtInModel.streamAnswer({ toolOutputs: draft.toolResults });
+  return async function* generateAnswer(attempt, draft, signal) {
+    const { languageModel, history } = attempt;
+    const earlierQuestions = history.turns.map((turn) => turn.question);
+    draft.questions = await routeMessage(attempt.question, earlierQuestions);
+    const prepared = await prepareAnswer(dependencies, attempt, draft.questions);
+    const results = prepared.answeredQuestions.map(({ result }) => result);
+    draft.toolResults.push(...results);
+
+    if (!languageModel || draft.questions.some(hasFixedAnswer)) {
+      yield* writeBuiltInAnswer(results, draft);
+    } else {
+      try {
+        draft.author = 'language_model';
+        yield* streamVerifiedAnswer({ languageModel, parseText, attempt, prepared, draft, signal });
+      } catch (error) {
+        if (signal.aborted || !(error instanceof FallbackRequiredError)) throw error;
+        dependencies.logger.warn({ err: error }, 'the built-in model took over an answer');
+        yield* writeBuiltInAnswer(results, draft);
+      }
+    }
+
+    const citation = createMissingCitation(draft, prepared.context);
+    if (citation) yield getParagraphBreak(draft.text) + citation;
   };
+}
+
+async function* writeBuiltInAnswer(
+  toolOutputs: ToolResult[],
+  draft: AnswerDraft,
+): AsyncGenerator<string> {
+  draft.author = draft.text ? 'both' : 'built_in';
+  if (draft.text) yield getParagraphBreak(draft.text);
+  yield* builtInModel.streamAnswer({ toolOutputs });
+}
+
+function getParagraphBreak(text: string): string {
+  return text.endsWith('\n') ? '\n' : '\n\n';
 }

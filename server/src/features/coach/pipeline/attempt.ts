@@ -25,7 +25,10 @@ export type AnswerDraft = {
   toolResults: ToolResult[];
 };
 
-/** Yields the answer's text, and records in `draft` what the text is based on. */
+/**
+ * Yields the answer's text, and records in `draft` what the text is based on. The caller appends
+ * each fragment to `draft.text` before it asks for the next.
+ */
 export type AnswerPipeline = (
   attempt: Attempt,
   draft: AnswerDraft,

@@ -43,7 +43,9 @@ export async function storeAnswer(
   });
   if (!thread || !message) return undefined;
 
-  const title = thread.is_title_final ? null : createThreadTitle(attempt.question, draft.questions);
+  const title = thread.is_title_final
+    ? null
+    : createThreadTitle(attempt.question, draft.questions[0], cards);
   if (title) await updateThread(executor, thread.id, title);
   return { message: serializeMessage(message), thread: serializeThread({ ...thread, ...title }) };
 }

@@ -1,4 +1,7 @@
+import { removeMarkdown } from '@keelson/core/coach/answerText';
+
 const MAX_PREVIEW_LENGTH = 140;
+const BLOCK_MARKER_PATTERN = /^ *(?:[-*>#]+|\d+\.) +/gm;
 
 /** Returns `text` on one line, cut at a word boundary when it has more than `maxLength` characters. */
 export function createExcerpt(text: string, maxLength = MAX_PREVIEW_LENGTH): string {
@@ -10,10 +13,5 @@ export function createExcerpt(text: string, maxLength = MAX_PREVIEW_LENGTH): str
 
 /** Returns the start of an answer without its Markdown syntax. */
 export function createAnswerPreview(markdown: string): string {
-  return createExcerpt(
-    markdown
-      .replace(/^\s*(?:[-*>#]+|\d+\.)\s+/gm, '')
-      .replace(/(?<!\\)\[((?:\\.|[^\]\\])*)\]\([^)]*\)/g, '$1')
-      .replace(/\\(.)|[*_`]/g, '$1'),
-  );
+  return createExcerpt(removeMarkdown(markdown.replace(BLOCK_MARKER_PATTERN, '')));
 }

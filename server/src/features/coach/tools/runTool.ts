@@ -1,6 +1,7 @@
 import type { Intent } from '@keelson/core/coach/intents';
 
 import type { RoutedQuestion } from '../understanding/question';
+import { removeForeignAddresses } from '../verification/markdownGuard';
 import { answerPortfolioAnalysis } from './analysis/answerPortfolioAnalysis';
 import { answerClarification } from './conversation/answerClarification';
 import { answerDistress } from './conversation/answerDistress';
@@ -44,5 +45,6 @@ export async function runTool<SelectedIntent extends Intent>(
   if (question.clarificationChoices.length > 0) {
     return answerClarification(question.clarificationChoices, context.history);
   }
-  return TOOLS[question.intent](question, context);
+  const result = await TOOLS[question.intent](question, context);
+  return { ...result, text: removeForeignAddresses(result.text, result.sources) };
 }

@@ -1,5 +1,6 @@
 import type { Source } from '@keelson/core/api/coach';
 import type { CoachCard } from '@keelson/core/api/coach-cards/coachCard';
+import type { ValueHistory, ValueRange } from '@keelson/core/api/portfolio';
 import type { Intent } from '@keelson/core/coach/intents';
 import type { Investor } from '@keelson/core/planning/investor';
 
@@ -46,6 +47,10 @@ export type ToolContext = {
   funds: FundReader;
   lessons: LessonLibrary;
   analysis: InvestorAnalyzer;
+  /** The lessons that the caller has completed; none when "Use my portfolio" is off. */
+  loadCompletedLessonSlugs: () => Promise<string[]>;
+  /** The caller's value chart, as Home shows it; null when "Use my portfolio" is off. */
+  loadValueHistory: ((range: ValueRange) => Promise<ValueHistory>) | null;
 };
 
 /** Read-only. It answers every topic of one intent. */

@@ -1,7 +1,7 @@
 import type { RoutedQuestion } from '../../understanding/question';
 import type { Topic } from '../../understanding/topics';
+import { createTextResult } from '../commonResults';
 import type { ToolContext, ToolResult } from '../tool';
-import { createConversationResult } from './conversationResult';
 import { selectStarterQuestions } from './starterQuestions';
 
 /** A topic that recurs in a thread takes its next wording. */
@@ -36,7 +36,7 @@ export async function answerGreeting(
 ): Promise<ToolResult> {
   const texts = GREETING_TEXTS[topic];
   const repeatCount = history.filter((turn) => turn.question.topic === topic).length;
-  return createConversationResult(
+  return createTextResult(
     texts[repeatCount % texts.length] ?? texts[0],
     selectStarterQuestions(investor),
   );

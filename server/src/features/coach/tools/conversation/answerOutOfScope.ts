@@ -1,6 +1,6 @@
 import type { RoutedQuestion } from '../../understanding/question';
+import { createTextResult } from '../commonResults';
 import type { ToolContext, ToolResult } from '../tool';
-import { createConversationResult } from './conversationResult';
 import { selectStarterQuestions } from './starterQuestions';
 
 export async function answerOutOfScope(
@@ -8,7 +8,7 @@ export async function answerOutOfScope(
   { investor, history }: ToolContext,
 ): Promise<ToolResult> {
   const isRepeated = history.at(-1)?.question.intent === question.intent;
-  return createConversationResult(
+  return createTextResult(
     isRepeated
       ? "**I can't help with that one either.** If there is a money side to it, such as what it costs or how to save for it, ask me that."
       : "**That's outside what I can help with.** I stick to money: saving, debt, investing, the markets and your own portfolio.",
