@@ -27,7 +27,7 @@ export function createDevProviders(environment: Environment, runtime: Runtime): 
     filings: environment.EDGAR_USER_AGENT
       ? configureFilings(environment, runtime)
       : createSampleFilings(runtime.clock),
-    languageModel: configureLanguageModel(environment, runtime),
+    languageModel: configureLanguageModel(environment),
     push: configurePush(environment, runtime) ?? createLoggingPush(runtime.logger),
   };
 }

@@ -18,7 +18,7 @@ await runEntryPoint(async (environment) => {
     identity: configureIdentity(environment, runtime),
     marketData: configureMarketData(environment, runtime),
     filings: configureFilings(environment, runtime),
-    languageModel: configureLanguageModel(environment, runtime),
+    languageModel: configureLanguageModel(environment),
     push: configurePush(environment, runtime),
   };
   await startServer(await buildServer(dependencies), dependencies);

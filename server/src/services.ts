@@ -35,7 +35,7 @@ export function createServices(dependencies: ServerDependencies): Services {
   const portfolio = createPortfolioService({ ...dependencies, market });
   const community = createCommunityService({ ...dependencies, market, portfolio });
   const planning = createPlanningService({ ...dependencies, market, portfolio, profile });
-  const analysis = createAnalysisService({ ...dependencies, market, planning });
+  const analysis = createAnalysisService({ ...dependencies, market, planning, portfolio });
   const lessons = createLessonsService({ ...dependencies, planning });
   const coach = createCoachService({
     ...dependencies,
@@ -44,6 +44,7 @@ export function createServices(dependencies: ServerDependencies): Services {
     lessons,
     market,
     planning,
+    portfolio,
     valuation,
   });
   return {

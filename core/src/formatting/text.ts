@@ -18,3 +18,8 @@ export function formatCountWithNoun(
 export function capitalizeFirst(text: string): string {
   return text.charAt(0).toUpperCase() + text.slice(1);
 }
+
+/** Joins the parts that are text, so that a sentence can be written as `condition && 'text'`. */
+export function joinSentences(...sentences: (string | false | null | undefined)[]): string {
+  return sentences.filter(Boolean).join(' ');
+}

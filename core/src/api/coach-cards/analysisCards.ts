@@ -1,7 +1,11 @@
-// SCAFFOLD(analysis)
 import * as z from 'zod';
 
-export const analysisCardSchema = z.discriminatedUnion('type', [
-  z.object({ type: z.literal('portfolio_analysis') }),
-]);
+import { analysisChartSchema, metricSchema } from '../analysis';
+
+export const analysisCardSchema = z.object({
+  type: z.literal('portfolio_analysis'),
+  title: z.string(),
+  metrics: z.array(metricSchema),
+  chart: analysisChartSchema.nullable(),
+});
 export type AnalysisCard = z.infer<typeof analysisCardSchema>;

@@ -1,5 +1,12 @@
-// SCAFFOLD(analysis)
+import { portfolioAnalysisSchema } from '@keelson/core/api/analysis';
+
 import type { Router } from '../../http/router';
 import type { Services } from '../../services';
 
-export function registerAnalysisRoutes(_router: Router, _services: Services): void {}
+export function registerAnalysisRoutes(router: Router, { analysis }: Services): void {
+  router.get(
+    '/portfolio-analysis',
+    { schema: { response: { 200: portfolioAnalysisSchema } } },
+    (request) => analysis.getPortfolioAnalysis(request.userId),
+  );
+}

@@ -1,6 +1,47 @@
-// SCAFFOLD(analysis)
+import { router } from 'expo-router';
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
-export function AnalysisLinkRow(): ReactElement | null {
-  return null;
+import { Badge } from '@/components/Badge';
+import { Icon } from '@/components/Icon';
+import { Text } from '@/components/Text';
+import { Touchable } from '@/components/Touchable';
+import { sizes, spacing } from '@/theme/tokens';
+
+import { listGroupFindings } from '../findingGroups';
+import { usePortfolioAnalysis } from '../hooks/usePortfolioAnalysis';
+
+/** The last row of a card, under a divider. */
+export function AnalysisLinkRow(): ReactElement {
+  const findings = usePortfolioAnalysis().data?.findings ?? [];
+  const reviewCount = listGroupFindings(findings, 'review').length;
+
+  return (
+    <Touchable style={styles.row} onPress={() => router.push('/portfolio-analysis')}>
+      <Icon name="checkUp" size={20} color="primary" />
+      <Text variant="bodyStrong" style={styles.title}>
+        Check-up
+      </Text>
+      {findings.length > 0 && (
+        <Badge
+          hasDot
+          label={reviewCount > 0 ? `${reviewCount} to review` : 'Looks good'}
+          tone={reviewCount > 0 ? 'warning' : 'gain'}
+        />
+      )}
+      <Icon name="chevronRight" size={18} color="textSecondary" />
+    </Touchable>
+  );
 }
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    minHeight: sizes.touchTarget,
+    marginTop: -spacing.sm,
+    marginBottom: -spacing.md,
+  },
+  title: { flex: 1 },
+});

@@ -1,10 +1,162 @@
-// SCAFFOLD(analysis)
-import type { RoutedQuestion } from '../../understanding/question';
-import type { ToolContext, ToolResult } from '../tool';
+import { listUnpricedSymbols } from '@keelson/core/analysis/analysisInput';
+import { assessCorrelation } from '@keelson/core/analysis/rules/correlation';
+import { assessDividends } from '@keelson/core/analysis/rules/dividends';
+import { assessDrawdown } from '@keelson/core/analysis/rules/drawdown';
+import { assessFees } from '@keelson/core/analysis/rules/fees';
+import { assessOverlap } from '@keelson/core/analysis/rules/overlap';
+import { describeExclusion } from '@keelson/core/analysis/wording';
+import type { MetricFormat } from '@keelson/core/api/analysis';
+import { formatInstant, NEW_YORK_TIME_ZONE } from '@keelson/core/formatting/dates';
+import { joinSentences } from '@keelson/core/formatting/text';
+import type { Investor } from '@keelson/core/planning/investor';
+import { describeAllocation } from '@keelson/core/planning/labels';
+import { calculateTargetAllocation } from '@keelson/core/planning/targetAllocation';
+import { describeInvestor } from '@keelson/core/profile/labels';
+
+import type { RoutedQuestion, SuggestedQuestion } from '../../understanding/question';
+import type { Topic } from '../../understanding/topics';
+import {
+  loadHoldingsSource,
+  PROFILE_SOURCE,
+  reportUnknownSymbols,
+  requestPortfolioAccess,
+} from '../commonResults';
+import type { Figure, ToolContext, ToolResult } from '../tool';
+import { type AnalysisAnswer, type AnalysisRequest, presentAssessment } from './analysisAnswer';
+import {
+  answerAllocation,
+  answerForMentionedHoldings,
+  answerSectors,
+  answerStressLoss,
+  answerVolatility,
+} from './exposureAnswers';
+import { listFollowUps, STARTING_QUESTIONS } from './followUps';
+import { answerConcentration, answerPosition } from './holdingAnswers';
+import { answerBenchmark, answerPerformance, answerPerformer } from './performanceAnswers';
+import {
+  answerDiversification,
+  answerOverview,
+  answerRiskProfile,
+  answerTotalValue,
+} from './summaryAnswers';
+
+type TopicAnswerer = (request: AnalysisRequest) => AnalysisAnswer | Promise<AnalysisAnswer>;
+
+const ANSWERERS: Record<Topic<'portfolio_analysis'>, TopicAnswerer> = {
+  overview: answerOverview,
+  diversification: answerDiversification,
+  concentration: answerConcentration,
+  sectors: answerSectors,
+  allocation: answerAllocation,
+  overlap: ({ input }) => presentAssessment('overlap', assessOverlap(input)),
+  volatility: answerVolatility,
+  drawdown: ({ input }) => presentAssessment('drawdown', assessDrawdown(input)),
+  correlation: ({ input, question }) =>
+    presentAssessment('correlation', assessCorrelation(input, question.symbols)),
+  benchmark: answerBenchmark,
+  best_performer: (request) => answerPerformer(request, 'best'),
+  worst_performer: (request) => answerPerformer(request, 'worst'),
+  dividends: (request) => answerForMentionedHoldings(request, 'dividends', assessDividends),
+  fees: (request) => answerForMentionedHoldings(request, 'fees', assessFees),
+  stress_loss: answerStressLoss,
+  total_value: answerTotalValue,
+  performance: answerPerformance,
+  position: answerPosition,
+  risk_profile: ({ input }) => answerRiskProfile(input),
+};
+
+/** With a security named, these topics ask about that position instead of the whole portfolio. */
+const WHOLE_PORTFOLIO_TOPICS: readonly Topic[] = [
+  'overview',
+  'total_value',
+  'performance',
+  'allocation',
+  'diversification',
+];
 
 export async function answerPortfolioAnalysis(
-  _question: RoutedQuestion<'portfolio_analysis'>,
-  _context: ToolContext,
+  question: RoutedQuestion<'portfolio_analysis'>,
+  context: ToolContext,
 ): Promise<ToolResult> {
-  throw new Error('answerPortfolioAnalysis is not implemented');
+  const { investor } = context;
+  if (!investor) {
+    const offer =
+      'Turn it on and I’ll check how your money is spread, how far it could fall and what it costs you.';
+    return requestPortfolioAccess(question, offer, STARTING_QUESTIONS);
+  }
+  const input = await context.analysis.loadAnalysisInput(investor);
+  if (!input)
+    return createResult(answerWithoutHoldings(question.topic, investor), STARTING_QUESTIONS);
+
+  const followUps = listFollowUps(question.topic, context.history);
+  const hasSymbols = question.symbols.length > 0;
+  if (!hasSymbols && question.unknownSymbols.length > 0)
+    return reportUnknownSymbols(question, followUps);
+  const topic =
+    hasSymbols && WHOLE_PORTFOLIO_TOPICS.includes(question.topic) ? 'position' : question.topic;
+  const { text, card, sources = [] } = await ANSWERERS[topic]({ question, input, context });
+  return createResult(
+    {
+      text: joinSentences(text, describeDataGaps(investor)),
+      card,
+      sources: [await loadHoldingsSource(context), ...sources],
+    },
+    followUps,
+  );
+}
+
+function answerWithoutHoldings(topic: Topic, investor: Investor): AnalysisAnswer {
+  const targetAllocation = calculateTargetAllocation(investor);
+  const profileAnswer = answerRiskProfile({ investor, targetAllocation });
+  if (topic === 'risk_profile') return profileAnswer;
+  const reason =
+    investor.portfolio.holdings.length === 0
+      ? "**You haven't added any holdings yet.** [Add one](/holding-editor) or [import your broker's file](/import), and I'll go through them."
+      : '**I have no prices for your holdings right now.** Ask me again in a little while.';
+  return {
+    ...profileAnswer,
+    text: `${reason} For ${describeInvestor(investor.profile)}, a good target is ${describeAllocation(targetAllocation)}.`,
+  };
+}
+
+function describeDataGaps(investor: Investor): string {
+  const { freshness } = investor.portfolio;
+  return joinSentences(
+    describeExclusion(listUnpricedSymbols(investor), 'no price yet'),
+    freshness?.is_stale &&
+      `Some prices date from ${formatInstant(freshness.as_of, 'monthDayTime', NEW_YORK_TIME_ZONE)} ET.`,
+  );
+}
+
+function createResult(
+  { text, card, sources = [] }: AnalysisAnswer,
+  followUps: SuggestedQuestion[],
+): ToolResult {
+  const hasPicture = card.chart !== null || card.metrics.length > 0;
+  return {
+    text,
+    figures: listFigures(card),
+    cards: hasPicture ? [{ type: 'portfolio_analysis', ...card }] : [],
+    sources: [...sources, PROFILE_SOURCE],
+    followUps,
+  };
+}
+
+function listFigures({ title, metrics, chart }: AnalysisAnswer['card']): Figure[] {
+  const metricFigures = metrics.flatMap(({ label, value, format }) =>
+    value === null ? [] : [{ subject: 'user', label, value, unit: getUnit(format) }],
+  );
+  if (chart?.kind !== 'bars') return metricFigures;
+  const rowFigures = chart.rows.map(({ symbol, label, value }) => ({
+    subject: symbol ?? 'user',
+    label: `${title}: ${label}`,
+    value,
+    unit: getUnit(chart.format),
+  }));
+  return [...metricFigures, ...rowFigures];
+}
+
+function getUnit(format: MetricFormat): Figure['unit'] {
+  if (format.endsWith('usd')) return 'usd';
+  return format.endsWith('pct') ? 'pct' : 'number';
 }

@@ -1,0 +1,90 @@
+import { formatMetric } from '@keelson/core/analysis/formatMetric';
+import type { AnalysisChart, BarsChart, Finding, MetricFormat } from '@keelson/core/api/analysis';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { BarList } from '@/components/charts/BarList';
+import { Column, Row } from '@/components/Flex';
+import { LabeledValue, TileGrid } from '@/components/LabeledValue';
+import { Text } from '@/components/Text';
+import { AllocationBars } from '@/features/planning/components/AllocationBars';
+import { colors } from '@/theme/tokens';
+import { getChangeColor } from '@/theme/tones';
+
+import { CorrelationGrid } from './CorrelationGrid';
+import { ReturnComparison } from './ReturnComparison';
+
+type AnalysisFiguresProps = Pick<Finding, 'metrics' | 'chart'>;
+
+/** The chart and tiles of a finding, shared by the check-up and the chat. */
+export function AnalysisFigures({ metrics, chart }: AnalysisFiguresProps): ReactElement {
+  return (
+    <>
+      {chart && renderChart(chart)}
+      {metrics.length > 0 && (
+        <TileGrid>
+          {metrics.map(({ label, value, format, term }) => (
+            <LabeledValue
+              key={label}
+              label={label}
+              term={term}
+              value={formatMetric(value, format)}
+              valueColor={isSignedFormat(format) ? getChangeColor(value) : 'text'}
+            />
+          ))}
+        </TileGrid>
+      )}
+    </>
+  );
+}
+
+function renderChart(chart: AnalysisChart): ReactElement {
+  switch (chart.kind) {
+    case 'bars':
+      return <MarkedBars chart={chart} />;
+    case 'returns':
+      return <ReturnComparison chart={chart} />;
+    case 'correlations':
+      return <CorrelationGrid chart={chart} />;
+    case 'allocation': {
+      const currentRows = chart.current ? [{ label: 'Now', allocation: chart.current }] : [];
+      return (
+        <AllocationBars rows={[...currentRows, { label: 'Target', allocation: chart.target }]} />
+      );
+    }
+  }
+}
+
+function MarkedBars({ chart: { rows, format, marker_label } }: { chart: BarsChart }): ReactElement {
+  return (
+    <Column>
+      <BarList
+        color={isSignedFormat(format) ? undefined : 'primary'}
+        bars={rows.map(({ label, value, marker, is_flagged }) => ({
+          label,
+          value,
+          marker,
+          valueText: formatMetric(value, format),
+          color: is_flagged ? 'warning' : undefined,
+        }))}
+      />
+      {rows.some(({ marker }) => marker !== undefined) && (
+        <Row>
+          <View style={styles.marker} />
+          <Text variant="caption" color="textSecondary" style={styles.markerLabel}>
+            {marker_label}
+          </Text>
+        </Row>
+      )}
+    </Column>
+  );
+}
+
+function isSignedFormat(format: MetricFormat): boolean {
+  return format === 'signed_pct' || format === 'signed_usd';
+}
+
+const styles = StyleSheet.create({
+  marker: { width: 2, height: 12, borderRadius: 1, backgroundColor: colors.text },
+  markerLabel: { flex: 1 },
+});

@@ -1,0 +1,120 @@
+import { sumWeights, type WeightedHolding } from '@keelson/core/analysis/analysisInput';
+import { formatMetric } from '@keelson/core/analysis/formatMetric';
+import { MAX_BAR_COUNT } from '@keelson/core/analysis/rules/assessment';
+import { assessConcentration, createWeightChart } from '@keelson/core/analysis/rules/concentration';
+import { formatPct, formatQuantity, formatUsd } from '@keelson/core/formatting/numbers';
+import { joinList, joinSentences } from '@keelson/core/formatting/text';
+import { hasSizeLimit } from '@keelson/core/planning/positionLimits';
+import { SINGLE_STOCK_LIMIT_PCT } from '@keelson/core/planning/thresholds';
+import { describeRiskBand } from '@keelson/core/profile/labels';
+import { sumBy, union } from 'es-toolkit';
+
+import { type AnalysisAnswer, type AnalysisRequest, presentAssessment } from './analysisAnswer';
+
+export function listMentionedHoldings({ question, input }: AnalysisRequest): WeightedHolding[] {
+  return input.holdings.filter(({ symbol }) => question.symbols.includes(symbol));
+}
+
+export function answerConcentration(request: AnalysisRequest): AnalysisAnswer {
+  const { question, input } = request;
+  if (question.symbols.length > 0) return answerPosition(request);
+  const assessment = assessConcentration(input);
+  const sizeRank = /\b(smallest|biggest|largest|top|most of)\b/i
+    .exec(question.text)?.[0]
+    .toLowerCase();
+  if (!sizeRank) return presentAssessment('concentration', assessment);
+
+  const holding = (sizeRank === 'smallest' && input.holdings.at(-1)) || input.holdings[0];
+  return {
+    text: joinSentences(
+      `**${holding.symbol} is your ${sizeRank === 'smallest' ? 'smallest' : 'largest'} holding, at ${formatMetric(holding.weight_pct, 'pct')} of your money.**`,
+      describePosition(holding),
+      judgeSize(request, holding),
+    ),
+    card: createPositionCard(request, [holding]),
+  };
+}
+
+export function answerPosition(request: AnalysisRequest): AnalysisAnswer {
+  const { question, input } = request;
+  if (question.symbols.length === 0) return answerConcentration(request);
+  const holdings = listMentionedHoldings(request);
+  const absentSymbols = question.symbols.filter(
+    (symbol) => !input.investor.portfolio.holdings.some((holding) => holding.symbol === symbol),
+  );
+  const absence =
+    absentSymbols.length > 0 && `You don't hold ${joinList(absentSymbols, 'or')} directly.`;
+  const [holding] = holdings;
+  const card = createPositionCard(request, holdings);
+  if (!holding) {
+    const hasBroadFund = input.holdings.some(({ group }) => group === 'broad_funds');
+    const headline = absence || `I have no price for ${joinList(question.symbols)} yet.`;
+    return {
+      text: joinSentences(
+        `**${headline}**`,
+        absence && hasBroadFund && 'Your broad funds may own a little of it for you.',
+      ),
+      card,
+    };
+  }
+  const weight = formatMetric(sumWeights(holdings), 'pct');
+  const symbols = joinList(holdings.map(({ symbol }) => symbol));
+  return {
+    text: joinSentences(
+      `**${symbols} ${holdings.length === 1 ? 'is' : 'together are'} ${weight} of your money.**`,
+      ...holdings.slice(0, 2).map(describePosition),
+      holdings.length === 1 && judgeSize(request, holding),
+      absence,
+    ),
+    card,
+  };
+}
+
+function describePosition({
+  symbol,
+  quantity,
+  value,
+  avg_cost,
+  currency,
+  gain,
+  gain_pct,
+}: WeightedHolding): string {
+  const shares =
+    quantity === '1'
+      ? `Your one ${symbol} share is`
+      : `Your ${formatQuantity(quantity)} ${symbol} shares are`;
+  if (gain_pct === null)
+    return `${shares} worth ${formatUsd(value)}; I don't know their cost in dollars.`;
+  const cost = currency === 'USD' ? `an average cost of ${formatUsd(avg_cost)}` : 'what you paid';
+  const change = `${gain_pct < 0 ? 'down' : 'up'} ${formatMetric(Math.abs(Number(gain)), 'usd')} (${formatPct(Math.abs(gain_pct))})`;
+  return `${shares} worth ${formatUsd(value)}, ${change} on ${cost}.`;
+}
+
+function judgeSize({ input }: AnalysisRequest, holding: WeightedHolding): string {
+  const { risk_band } = input.investor.profile;
+  const limitPct = SINGLE_STOCK_LIMIT_PCT[risk_band];
+  const limit = `${limitPct}% limit for ${describeRiskBand(risk_band)}`;
+  if (!hasSizeLimit(holding)) return `It is a fund, so the ${limit} doesn't apply.`;
+  return holding.weight_pct > limitPct
+    ? `That weight is over the ${limit}, so I'd put new money elsewhere.`
+    : `That weight is within the ${limit}.`;
+}
+
+function createPositionCard(
+  { input }: AnalysisRequest,
+  holdings: WeightedHolding[],
+): AnalysisAnswer['card'] {
+  const chartHoldings = union(holdings, input.holdings.slice(0, MAX_BAR_COUNT))
+    .slice(0, MAX_BAR_COUNT)
+    .sort((first, second) => second.weight_pct - first.weight_pct);
+  const chart = createWeightChart(input, chartHoldings);
+  if (holdings.length === 0) return { title: 'Your holdings', metrics: [], chart };
+  return {
+    title: `${joinList(holdings.map(({ symbol }) => symbol))} in your portfolio`,
+    metrics: [
+      { label: 'Value', value: sumBy(holdings, ({ value }) => Number(value)), format: 'usd' },
+      { label: 'Weight', value: sumWeights(holdings), format: 'pct', term: 'Weight' },
+    ],
+    chart,
+  };
+}

@@ -1,0 +1,153 @@
+import { listFindings } from '@keelson/core/analysis/findings';
+import { formatMetric } from '@keelson/core/analysis/formatMetric';
+import { assessAllocation } from '@keelson/core/analysis/rules/allocation';
+import { MAX_BAR_COUNT } from '@keelson/core/analysis/rules/assessment';
+import { assessConcentration } from '@keelson/core/analysis/rules/concentration';
+import { assessOverlap } from '@keelson/core/analysis/rules/overlap';
+import { assessSectors } from '@keelson/core/analysis/rules/sectors';
+import { formatUsd } from '@keelson/core/formatting/numbers';
+import { formatCountWithNoun, joinList, joinSentences } from '@keelson/core/formatting/text';
+import { describeAllocation } from '@keelson/core/planning/labels';
+import { listOversizedHoldings } from '@keelson/core/planning/positionLimits';
+import { SINGLE_STOCK_LIMIT_PCT } from '@keelson/core/planning/thresholds';
+import { describeInvestor, describeRiskBand } from '@keelson/core/profile/labels';
+import { sumBy } from 'es-toolkit';
+
+import type { AnalysisAnswer, AnalysisRequest } from './analysisAnswer';
+import { describeDayChange, describeTotalGain } from './performanceAnswers';
+
+const MAX_NAMED_HOLDING_COUNT = 3;
+const MAX_LISTED_FINDING_COUNT = 3;
+/** Oversized holdings of this combined weight make a portfolio concentrated. */
+const CONCENTRATED_WEIGHT_PCT = 25;
+
+export function answerOverview(request: AnalysisRequest): AnalysisAnswer {
+  const { investor } = request.input;
+  const reviewFindings = listFindings(request.input, null).filter(
+    ({ status }) => status === 'review',
+  );
+  const verdict =
+    reviewFindings.length === 0
+      ? `Your portfolio is in good shape for ${describeInvestor(investor.profile)}.`
+      : `I found ${formatCountWithNoun(reviewFindings.length, 'thing')} to review for ${describeInvestor(investor.profile)}.`;
+  const size = `You have ${formatUsd(investor.portfolio.total_value, 0)} in ${formatCountWithNoun(request.input.holdings.length, 'holding')}.`;
+  const bullets = reviewFindings
+    .slice(0, MAX_LISTED_FINDING_COUNT)
+    .map(({ headline }) => `- ${headline}`);
+  const closing = joinSentences(
+    reviewFindings[0]?.action.text,
+    'The [check-up](/portfolio-analysis) has the full picture.',
+  );
+  return {
+    text: [
+      `**${verdict}** ${size} ${describeLargestHoldings(request)}`,
+      bullets.join('\n'),
+      closing,
+    ]
+      .filter(Boolean)
+      .join('\n\n'),
+    card: createValueCard(request),
+  };
+}
+
+export function answerDiversification(request: AnalysisRequest): AnalysisAnswer {
+  const { input } = request;
+  const concentration = assessConcentration(input);
+  const allocation = assessAllocation(input);
+  const [otherWeakness] = [assessSectors(input), assessOverlap(input), allocation].filter(
+    ({ status }) => status === 'review',
+  );
+  const oversizedHoldings = listOversizedHoldings(input.investor);
+  const { risk_band } = input.investor.profile;
+  const limit = `${SINGLE_STOCK_LIMIT_PCT[risk_band]}% limit for ${describeRiskBand(risk_band)}`;
+  const oversizedPct = sumBy(oversizedHoldings, ({ weight_pct }) => weight_pct ?? 0);
+  const verdict =
+    allocation.status === 'unknown' && oversizedPct === 0
+      ? "I can't see inside your funds, so I can't tell."
+      : getDiversificationVerdict(oversizedPct, otherWeakness !== undefined);
+  const [largest, ...others] = oversizedHoldings;
+  const summary = joinSentences(
+    `**${verdict}**`,
+    describeLargestHoldings(request),
+    largest
+      ? `${largest.symbol} ${others.length > 0 ? `and ${formatCountWithNoun(others.length, 'other')} are` : 'is'} over the ${limit}.`
+      : `No single stock is over the ${limit}.`,
+    otherWeakness?.headline,
+  );
+  const advice = (largest ? concentration : otherWeakness)?.action.text ?? '';
+  return {
+    text: `${summary}\n\n${advice}`.trim(),
+    card: {
+      title: 'How your money is spread',
+      metrics: concentration.metrics,
+      chart: concentration.chart,
+    },
+  };
+}
+
+export function answerTotalValue(request: AnalysisRequest): AnalysisAnswer {
+  const total = formatUsd(request.input.investor.portfolio.total_value);
+  return {
+    text: joinSentences(
+      `**Your portfolio is worth ${total}.**`,
+      describeDayChange(request),
+      describeTotalGain(request),
+      describeLargestHoldings(request),
+    ),
+    card: createValueCard(request),
+  };
+}
+
+export function answerRiskProfile({
+  investor,
+  targetAllocation,
+}: Pick<AnalysisRequest['input'], 'investor' | 'targetAllocation'>): AnalysisAnswer {
+  const { profile } = investor;
+  return {
+    text: joinSentences(
+      `**You are ${describeInvestor(profile)}.**`,
+      `Your five answers scored ${profile.risk_score} out of 25, and you need the money in ${formatCountWithNoun(profile.horizon_years, 'year')}.`,
+      `That points to ${describeAllocation(targetAllocation)}, with at most ${SINGLE_STOCK_LIMIT_PCT[profile.risk_band]}% in one stock.`,
+      'You can change your answers in [Settings](/settings).',
+    ),
+    card: {
+      title: 'The mix that fits you',
+      metrics: [],
+      chart: { kind: 'allocation', current: null, target: targetAllocation },
+    },
+  };
+}
+
+function getDiversificationVerdict(oversizedPct: number, hasOtherWeakness: boolean): string {
+  if (oversizedPct >= CONCENTRATED_WEIGHT_PCT) return 'You are not very diversified yet.';
+  return oversizedPct > 0 || hasOtherWeakness
+    ? 'You are fairly well diversified.'
+    : 'You are well diversified.';
+}
+
+function describeLargestHoldings({ input: { holdings } }: AnalysisRequest): string {
+  if (holdings.length === 1) return `All of it is in ${holdings[0].symbol}.`;
+  const weights = holdings
+    .slice(0, MAX_NAMED_HOLDING_COUNT)
+    .map(({ symbol, weight_pct }) => `${symbol} (${formatMetric(weight_pct, 'pct')})`);
+  return `${holdings.length > weights.length ? 'Your largest holdings are' : 'You hold'} ${joinList(weights)}.`;
+}
+
+function createValueCard({
+  input: { investor, holdings },
+}: AnalysisRequest): AnalysisAnswer['card'] {
+  return {
+    title: 'Your holdings',
+    metrics: [
+      { label: 'Total value', value: Number(investor.portfolio.total_value), format: 'usd' },
+      { label: 'Overall gain', value: investor.portfolio.total_gain_pct, format: 'signed_pct' },
+    ],
+    chart: {
+      kind: 'bars',
+      format: 'usd',
+      rows: holdings
+        .slice(0, MAX_BAR_COUNT)
+        .map(({ symbol, value }) => ({ label: symbol, symbol, value: Number(value) })),
+    },
+  };
+}
