@@ -1,0 +1,45 @@
+import type { ConversationCard } from '@keelson/core/api/coach-cards/coachCard';
+import { openURL } from 'expo-linking';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Card } from '@/components/Card';
+import type { IconName } from '@/components/Icon';
+import { IconTile } from '@/components/IconTile';
+import { ListRow } from '@/components/ListRow';
+import { showErrorToast } from '@/components/toast';
+import { spacing } from '@/theme/tokens';
+
+import type { CardViewProps } from './cardViews';
+
+type SupportCardProps = CardViewProps<Extract<ConversationCard, { type: 'support' }>>;
+
+export function SupportCard({ card }: SupportCardProps): ReactElement {
+  return (
+    <Card hasCoachEdge title={card.title}>
+      <View style={styles.contacts}>
+        {card.contacts.map(({ name, description, url }, index) => (
+          <ListRow
+            key={url}
+            title={name}
+            subtitle={description}
+            maxLineCount={2}
+            leading={<IconTile icon={getContactIcon(url)} tone="primary" />}
+            hasChevron
+            hasDivider={index > 0}
+            onPress={() => openURL(url).catch(() => showErrorToast("This device can't open that"))}
+          />
+        ))}
+      </View>
+    </Card>
+  );
+}
+
+function getContactIcon(url: string): IconName {
+  if (url.startsWith('tel:')) return 'phone';
+  return url.startsWith('sms:') ? 'chat' : 'globe';
+}
+
+const styles = StyleSheet.create({
+  contacts: { marginVertical: -spacing.sm },
+});

@@ -1,0 +1,94 @@
+import type { ChatThread } from '@keelson/core/api/coach';
+import { router } from 'expo-router';
+import { useState, type ReactElement } from 'react';
+
+import { Divider } from '@/components/Divider';
+import { Column } from '@/components/Flex';
+import { QueryView } from '@/components/QueryView';
+import { ScreenList } from '@/components/ScreenList';
+import { SectionHeading } from '@/components/SectionHeading';
+import { SkeletonRows } from '@/components/Skeleton';
+import { EmptyView, ErrorView } from '@/components/StatusViews';
+import { askCoach } from '@/navigation/askCoach';
+
+import { useSendBlocker } from '../hooks/useSendBlocker';
+import { useThreads } from '../hooks/useThreads';
+import { AskPrompt, StarterChips } from './AskPrompt';
+import { SendBlockerNotice } from './SendBlockerNotice';
+import { StarterList } from './StarterList';
+import { ThreadOptionsSheet } from './ThreadOptionsSheet';
+import { ThreadRow } from './ThreadRow';
+
+export function ChatsSection(): ReactElement {
+  const threadsQuery = useThreads();
+  const {
+    data: threads = [],
+    hasNextPage,
+    isFetchNextPageError,
+    isFetchingNextPage,
+  } = threadsQuery;
+  const blocker = useSendBlocker();
+  const [selectedThread, setSelectedThread] = useState<ChatThread | null>(null);
+
+  function loadMoreThreads(): void {
+    if (hasNextPage) void threadsQuery.fetchNextPage({ cancelRefetch: false });
+  }
+
+  const header = (
+    <Column>
+      {blocker && <SendBlockerNotice blocker={blocker} />}
+      <AskPrompt />
+      {threads.length > 0 && !blocker && <StarterChips />}
+      {threadsQuery.data?.length !== 0 && <SectionHeading title="Recent chats" />}
+    </Column>
+  );
+  const footer = (
+    <>
+      {isFetchingNextPage && <SkeletonRows rowCount={2} />}
+      {isFetchNextPageError && (
+        <ErrorView error={threadsQuery.error} isCompact onRetry={loadMoreThreads} />
+      )}
+    </>
+  );
+
+  return (
+    <>
+      <ScreenList
+        data={threads}
+        keyExtractor={(thread) => thread.id}
+        renderItem={({ item: thread }) => (
+          <ThreadRow
+            thread={thread}
+            onOpen={() => router.push(`/chat/${thread.id}`)}
+            onShowOptions={() => setSelectedThread(thread)}
+          />
+        )}
+        ItemSeparatorComponent={Divider}
+        ListHeaderComponent={header}
+        ListEmptyComponent={
+          <QueryView query={threadsQuery} skeleton={<SkeletonRows />}>
+            {() => <NoChats />}
+          </QueryView>
+        }
+        ListFooterComponent={footer}
+        onEndReached={loadMoreThreads}
+        onRefresh={threadsQuery.refetch}
+      />
+      <ThreadOptionsSheet thread={selectedThread} onClose={() => setSelectedThread(null)} />
+    </>
+  );
+}
+
+function NoChats(): ReactElement {
+  return (
+    <Column gap="xs">
+      <EmptyView
+        isCompact
+        illustration="chat"
+        title="No chats yet"
+        message="Ask in your own words, or start with one of these."
+      />
+      <StarterList onAsk={askCoach} />
+    </Column>
+  );
+}

@@ -1,0 +1,18 @@
+import type { Page } from '@playwright/test';
+
+export function getComposer(page: Page) {
+  return page.getByRole('textbox', { name: 'Message' });
+}
+
+export function getButton(page: Page, name: string) {
+  return page.getByRole('button', { name, exact: true });
+}
+
+export async function submitQuestion(page: Page, question: string) {
+  await getComposer(page).fill(question);
+  await getButton(page, 'Send').tap();
+}
+
+export function getFollowUps(page: Page) {
+  return page.getByRole('group', { name: 'Follow-up questions' }).getByRole('button');
+}
