@@ -8,11 +8,19 @@ export const DISCOUNT_RATE = 0.09;
 export const TERMINAL_GROWTH_RATE = 0.025;
 export const MAX_GROWTH_RATE = 0.15;
 
+/** The assumptions that a user may try. The discount rate must stay above terminal growth. */
+export const WHAT_IF_RANGES = {
+  growth_rate: { minPct: -10, maxPct: 40 },
+  discount_rate: { minPct: 5, maxPct: 15 },
+};
+
 const SIGNIFICANT_DIGITS = 10;
 const MIN_IMPLIED_GROWTH_RATE = -0.5;
 const MAX_IMPLIED_GROWTH_RATE = 1;
 const MAX_BISECTION_STEPS = 40;
 const GROWTH_RATE_TOLERANCE = 1e-7;
+
+export type Assumptions = Pick<ValuationInputs, keyof typeof WHAT_IF_RANGES>;
 
 export type ModelInputs = Pick<
   ValuationInputs,

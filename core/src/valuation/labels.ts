@@ -56,6 +56,11 @@ export function formatRate(rate: number): string {
   return formatPct(100 * rate).replace('.0%', '%');
 }
 
+/** `grows 12.4% a year`, `shrinks 3% a year` */
+export function describeYearlyChange(rate: number): string {
+  return `${rate < 0 ? 'shrinks' : 'grows'} ${formatRate(Math.abs(rate))} a year`;
+}
+
 /** Tells the user where `growth_rate` comes from. */
 export function describeGrowthBasis(inputs: ValuationInputs): string {
   const historicalRate = formatRate(Math.abs(inputs.historical_growth_rate ?? 0));

@@ -2,13 +2,12 @@ import { formatUsd } from '@keelson/core/formatting/numbers';
 import {
   findImpliedGrowthRate,
   type ModelInputs,
+  WHAT_IF_RANGES,
 } from '@keelson/core/valuation/discountedCashFlow';
-import { formatRate } from '@keelson/core/valuation/labels';
+import { describeYearlyChange } from '@keelson/core/valuation/labels';
 import type { ReactElement } from 'react';
 
 import { Notice } from '@/components/Notice';
-
-import { isWithinGrowthRange } from './WhatIfCard';
 
 type ImpliedGrowthNoticeProps = {
   inputs: ModelInputs;
@@ -35,13 +34,13 @@ export function ImpliedGrowthNotice({
       />
     );
   }
+  const { minPct, maxPct } = WHAT_IF_RANGES.growth_rate;
+  const fitsSlider = 100 * rate >= minPct && 100 * rate <= maxPct;
   return (
     <Notice
       {...noticeProps}
-      message={`${formatUsd(price)} is fair if free cash flow ${rate < 0 ? 'shrinks' : 'grows'} ${formatRate(Math.abs(rate))} a year for ten years.`}
-      action={
-        isWithinGrowthRange(rate) ? { label: 'Try it', onPress: () => onApply(rate) } : undefined
-      }
+      message={`${formatUsd(price)} is fair if free cash flow ${describeYearlyChange(rate)} for ten years.`}
+      action={fitsSlider ? { label: 'Try it', onPress: () => onApply(rate) } : undefined}
     />
   );
 }

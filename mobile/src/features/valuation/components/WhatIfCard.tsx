@@ -1,5 +1,5 @@
-import type { ValuationInputs } from '@keelson/core/api/valuation';
 import { formatSignedPct } from '@keelson/core/formatting/numbers';
+import { type Assumptions, WHAT_IF_RANGES } from '@keelson/core/valuation/discountedCashFlow';
 import { formatRate } from '@keelson/core/valuation/labels';
 import { compareWithPrice } from '@keelson/core/valuation/marginOfSafety';
 import type { ReactElement } from 'react';
@@ -17,8 +17,6 @@ import { Text } from '@/components/Text';
 import { LABEL_TONES, ValuationBadge } from './ValuationBadge';
 import { ValueGauge } from './ValueGauge';
 
-export type Assumptions = Pick<ValuationInputs, 'growth_rate' | 'discount_rate'>;
-
 type WhatIfCardProps = {
   valuePerShare: string;
   price: string | null;
@@ -28,15 +26,7 @@ type WhatIfCardProps = {
   onChange: (assumptions: Assumptions | null) => void;
 };
 
-const MIN_GROWTH_PCT = -10;
-const MAX_GROWTH_PCT = 40;
-const MIN_DISCOUNT_PCT = 5;
-const MAX_DISCOUNT_PCT = 15;
 const STEP_PCT = 0.5;
-
-export function isWithinGrowthRange(growthRate: number): boolean {
-  return 100 * growthRate >= MIN_GROWTH_PCT && 100 * growthRate <= MAX_GROWTH_PCT;
-}
 
 export function WhatIfCard({
   valuePerShare,
@@ -77,8 +67,8 @@ export function WhatIfCard({
           label="Yearly growth"
           value={100 * growth_rate}
           valueText={formatRate(growth_rate)}
-          min={MIN_GROWTH_PCT}
-          max={MAX_GROWTH_PCT}
+          min={WHAT_IF_RANGES.growth_rate.minPct}
+          max={WHAT_IF_RANGES.growth_rate.maxPct}
           step={STEP_PCT}
           onChange={(growthPct) => onChange({ growth_rate: growthPct / 100, discount_rate })}
         />
@@ -87,8 +77,8 @@ export function WhatIfCard({
           term="Discount rate"
           value={100 * discount_rate}
           valueText={formatRate(discount_rate)}
-          min={MIN_DISCOUNT_PCT}
-          max={MAX_DISCOUNT_PCT}
+          min={WHAT_IF_RANGES.discount_rate.minPct}
+          max={WHAT_IF_RANGES.discount_rate.maxPct}
           step={STEP_PCT}
           onChange={(discountPct) => onChange({ growth_rate, discount_rate: discountPct / 100 })}
         />

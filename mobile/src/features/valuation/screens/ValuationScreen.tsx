@@ -1,6 +1,6 @@
 import type { Valuation, ValuationInputs } from '@keelson/core/api/valuation';
 import { DISCLAIMER } from '@keelson/core/coach/disclaimer';
-import { projectCashFlows } from '@keelson/core/valuation/discountedCashFlow';
+import { type Assumptions, projectCashFlows } from '@keelson/core/valuation/discountedCashFlow';
 import { useLocalSearchParams } from 'expo-router';
 import { openBrowserAsync } from 'expo-web-browser';
 import { type ReactElement, useState } from 'react';
@@ -22,7 +22,7 @@ import { CashFlowProjectionCard } from '../components/CashFlowProjectionCard';
 import { ImpliedGrowthNotice } from '../components/ImpliedGrowthNotice';
 import { InputsCard } from '../components/InputsCard';
 import { LimitationsCard } from '../components/LimitationsCard';
-import { type Assumptions, WhatIfCard } from '../components/WhatIfCard';
+import { WhatIfCard } from '../components/WhatIfCard';
 import { useValuation } from '../hooks/useValuation';
 
 type ModelExplorerProps = { valuation: Valuation; defaultInputs: ValuationInputs };

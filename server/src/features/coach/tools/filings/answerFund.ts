@@ -54,6 +54,7 @@ export async function answerFund(
 
   const fund = { ...overview, report, firm, quarter: formatQuarter(report.period) };
   const { headline, details, positions, measure } = await selectWording(fund, question, context);
+  const limitation = describeLimitation(fund, question);
   const card = {
     fund: pick(fund, ['id', 'name', 'manager', 'cik']),
     period: report.period,
@@ -61,7 +62,7 @@ export async function answerFund(
     positions,
   };
   return {
-    text: `**${headline}** ${joinSentences(...details)}\n\n${FILING_CAVEAT}`,
+    text: `**${limitation ?? headline}** ${joinSentences(limitation && headline, ...details)}\n\n${FILING_CAVEAT}`,
     figures: positions.flatMap((position) => listPositionFigures(name, position)),
     cards: positions.length > 0 ? [{ type: 'fund_positions', ...card }] : [],
     sources: [
@@ -73,6 +74,15 @@ export async function answerFund(
     ],
     followUps: listFollowUps(name, question.topic),
   };
+}
+
+function describeLimitation({ quarter }: FundQuarter, { text }: Question): string | null {
+  if (/\b(cash|short|shorting|options|puts|bonds)\b/i.test(text)) {
+    return 'I see only the US-listed shares that a fund owns, not its cash, bonds, options or short sales.';
+  }
+  const namedPeriods = text.toUpperCase().match(/\b(Q[1-4]|(19|20)\d\d)\b/g) ?? [];
+  if (namedPeriods.every((name) => quarter.includes(name))) return null;
+  return `I can only speak for the latest filing, ${quarter}; the fund’s page has up to two years of earlier ones.`;
 }
 
 async function selectWording(

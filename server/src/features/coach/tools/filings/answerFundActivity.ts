@@ -1,4 +1,5 @@
 import { escapeMarkdown } from '@keelson/core/formatting/markdown';
+import { formatCountWithNoun } from '@keelson/core/formatting/text';
 import { compact, uniqBy } from 'es-toolkit';
 
 import type { FundOverview } from '../../../funds/service';
@@ -8,13 +9,15 @@ import type { ToolContext, ToolResult } from '../tool';
 import { answerFund } from './answerFund';
 import { answerFundHolders } from './answerFundHolders';
 import { answerFundTrends } from './answerFundTrends';
-import { FILING_CAVEAT, LESSON_FOLLOW_UP, TREND_FOLLOW_UPS } from './fundWording';
+import { FILING_CAVEAT, joinNames, LESSON_FOLLOW_UP, TREND_FOLLOW_UPS } from './fundWording';
 import { isAboutOwnHoldings } from './questionScope';
 
 type Question = RoutedQuestion<'fund_activity'>;
 
 const MAX_SUBJECT_COUNT = 3;
+const FUNDS_LINK = '[Funds](/community?section=funds)';
 
+const FUND_LIST_PATTERN = /\b(you|we|app|i) (track|follow|cover)\b/i;
 const POLITICIAN_PATTERN = /politician|congress|senat|lawmaker|president|pelosi/i;
 /** Tells a question about funds in general from one about an investor whom we do not track. */
 const ALL_FUNDS_PATTERN =
@@ -27,7 +30,7 @@ export async function answerFundActivity(
   const question = { ...routed, topic: selectTopic(routed) };
   if (POLITICIAN_PATTERN.test(question.text)) {
     return createTextResult(
-      '**Politicians’ trades are coming later.** For now I follow well-known investors and hedge funds through their quarterly filings. You can browse them under [Funds](/community?section=funds).',
+      `**Politicians’ trades are coming later.** For now I follow well-known investors and hedge funds through their quarterly filings. You can browse them under ${FUNDS_LINK}.`,
       TREND_FOLLOW_UPS,
     );
   }
@@ -51,12 +54,13 @@ export async function answerFundActivity(
     );
   }
   if (question.unknownSymbols.length > 0) return reportUnknownSymbols(question, TREND_FOLLOW_UPS);
+  if (FUND_LIST_PATTERN.test(question.text)) return listTrackedFunds(context);
   const wording = `${question.previous?.text ?? ''} ${question.text}`;
   if (ALL_FUNDS_PATTERN.test(wording) || isAboutOwnHoldings(question)) {
     return answerFundTrends({ period, fund_count, is_sample }, question, context);
   }
   return createTextResult(
-    `**I don’t see an investor that we track in your question.** I have the quarterly filings of ${fund_count} well-known investors, listed under [Funds](/community?section=funds). Name one of them, or ask what they bought as a group.`,
+    `**I don’t see an investor that we track in your question.** I have the quarterly filings of ${fund_count} well-known investors, listed under ${FUNDS_LINK}. Name one of them, or ask what they bought as a group.`,
     TREND_FOLLOW_UPS,
   );
 }
@@ -69,9 +73,19 @@ function selectTopic({ text, topic }: Question): Question['topic'] {
   return mentionsSelling ? 'sales' : topic;
 }
 
+async function listTrackedFunds({ funds }: ToolContext): Promise<ToolResult> {
+  const names = (await funds.listTrackedFunds()).map(({ name, manager }) => ({
+    name: manager ?? name,
+  }));
+  return createTextResult(
+    `**We track ${formatCountWithNoun(names.length, 'well-known investor')}, such as ${joinNames(names)}.** Their holdings come from the reports they file with the SEC each quarter. The full list is under ${FUNDS_LINK}.`,
+    TREND_FOLLOW_UPS,
+  );
+}
+
 function reportUntrackedFund(name: string): ToolResult {
   return createTextResult(
-    `**We don’t track ${escapeMarkdown(name)}, so I have no filings to go on.** The investors we do follow are listed under [Funds](/community?section=funds). Name one of them, or ask what they bought as a group.`,
+    `**We don’t track ${escapeMarkdown(name)}, so I have no filings to go on.** The investors we do follow are listed under ${FUNDS_LINK}. Name one of them, or ask what they bought as a group.`,
     TREND_FOLLOW_UPS,
   );
 }

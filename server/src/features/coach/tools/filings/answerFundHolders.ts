@@ -32,7 +32,8 @@ export async function answerFundHolders(
   const count = `${matches.length || 'None'} of the ${coverage.fund_count} funds we track`;
   const details = joinSentences(
     matches[0] && describeLeader(matches[0], ranking),
-    matches.length > 1 && `Others include ${joinNames(matches.slice(1).map(({ fund }) => fund))}.`,
+    matches.length > 1 &&
+      `After it ${matches.length > 2 ? 'come' : 'comes'} ${joinNames(matches.slice(1).map(({ fund }) => fund))}.`,
     describeTradeCounts(holders),
     holders.length === 0 && NO_HOLDERS_NOTE,
   );

@@ -1,10 +1,28 @@
+import type { FilingCard } from '@keelson/core/api/coach-cards/filingCards';
 import type { Valuation, ValuationInputs, ValuationLabel } from '@keelson/core/api/valuation';
 import { escapeMarkdown } from '@keelson/core/formatting/markdown';
-import { formatAbbreviatedUsd, formatDecimal, formatUsd } from '@keelson/core/formatting/numbers';
+import {
+  formatAbbreviated,
+  formatAbbreviatedUsd,
+  formatDecimal,
+  formatUsd,
+} from '@keelson/core/formatting/numbers';
 import { joinSentences } from '@keelson/core/formatting/text';
-import { findImpliedGrowthRate } from '@keelson/core/valuation/discountedCashFlow';
-import { describeGrowthBasis, formatRate } from '@keelson/core/valuation/labels';
+import {
+  type Assumptions,
+  findImpliedGrowthRate,
+  projectCashFlows,
+  WHAT_IF_RANGES,
+} from '@keelson/core/valuation/discountedCashFlow';
+import {
+  describeGrowthBasis,
+  describeYearlyChange,
+  formatRate,
+} from '@keelson/core/valuation/labels';
+import { compareWithPrice, type PriceComparison } from '@keelson/core/valuation/marginOfSafety';
+import { clamp } from 'es-toolkit';
 
+import type { RateMention, RoutedQuestion } from '../../understanding/question';
 import { buildFinancialsCard, type CompanyAnswer } from './companyAnswer';
 
 export const LABEL_PHRASES: Record<ValuationLabel, string> = {
@@ -14,39 +32,118 @@ export const LABEL_PHRASES: Record<ValuationLabel, string> = {
   not_computable: 'not computable',
 };
 
-export function describeIntrinsicValue(valuation: Valuation): CompanyAnswer {
-  const { symbol, name, price, intrinsic_value, margin_of_safety, label, inputs } = valuation;
-  const company = escapeMarkdown(name);
-  if (!inputs || price === null || margin_of_safety === null) {
+const METHOD_PATTERN =
+  /^\W*why\W*$|how (did|do|is|was)|explain|calculat|work(ed)? (it |that )?out/i;
+const DISCOUNT_RATE_PATTERN = /discount|return|wacc/;
+const ASSUMPTION_PATTERN = /grow|discount|wacc/i;
+
+type ValuationCard = Extract<FilingCard, { type: 'valuation' }> & PriceComparison;
+type Estimate = Pick<Valuation, 'symbol' | 'name' | 'sector'> & {
+  inputs: ValuationInputs;
+  price: string;
+};
+
+export function describeIntrinsicValue(
+  valuation: Valuation,
+  question: RoutedQuestion,
+): CompanyAnswer {
+  const { name, price, inputs } = valuation;
+  if (!inputs || price === null) {
     return {
-      headline: `I can’t say whether ${company} is cheap or expensive.`,
+      headline: `I can’t say whether ${escapeMarkdown(name)} is cheap or expensive.`,
       detail: `${valuation.reason} That is a limit of our model, not a verdict on the company.`,
       card: buildFinancialsCard(valuation),
     };
   }
+  const estimate = { ...valuation, inputs, price };
+  if (question.rates.length > 0 && ASSUMPTION_PATTERN.test(question.text)) {
+    return describeWhatIf(estimate, readAssumptions(question.rates));
+  }
+  return METHOD_PATTERN.test(question.text) ? describeMethod(estimate) : describeVerdict(estimate);
+}
 
+function buildCard({ symbol, name, inputs, price }: Estimate): ValuationCard {
+  const intrinsic_value = projectCashFlows(inputs).valuePerShare;
+  return {
+    type: 'valuation',
+    symbol,
+    name,
+    price,
+    intrinsic_value,
+    ...compareWithPrice(intrinsic_value, price),
+  };
+}
+
+function describeVerdict(estimate: Estimate): CompanyAnswer {
+  const { name, inputs, sector } = estimate;
+  const card = buildCard(estimate);
   const basis = `We start from ${formatAbbreviatedUsd(inputs.latest_fcf)} of free cash flow, the cash left after running the business. ${describeGrowthBasis(inputs)}`;
   const caveat = joinSentences(
-    describeImpliedGrowth(inputs, price),
-    valuation.sector === 'financials'
+    describeImpliedGrowth(estimate),
+    sector === 'financials'
       ? 'Treat our estimate as a rough guide, above all for a lender or an insurer.'
       : 'Our estimate leaves out debt and cash, so treat it as a rough guide.',
   );
   return {
-    headline: `${company} looks ${LABEL_PHRASES[label]}: we estimate that a share is worth ${formatUsd(intrinsic_value)}.`,
-    detail: `The price of ${formatUsd(price)} is ${describePriceGap(margin_of_safety)} that.\n\n${basis}\n\n${caveat}`,
-    card: { type: 'valuation', symbol, name, price, intrinsic_value, margin_of_safety, label },
+    headline: `${escapeMarkdown(name)} looks ${LABEL_PHRASES[card.label]}: we estimate that a share is worth ${formatUsd(card.intrinsic_value)}.`,
+    detail: [describePriceGap(card), basis, caveat].join('\n\n'),
+    card,
   };
 }
 
-function describePriceGap(marginOfSafety: number): string {
-  if (marginOfSafety <= -1) return `${formatDecimal(1 - marginOfSafety, 1)} times`;
-  return `${formatRate(Math.abs(marginOfSafety))} ${marginOfSafety > 0 ? 'below' : 'above'}`;
+function describeMethod(estimate: Estimate): CompanyAnswer {
+  const { name, inputs } = estimate;
+  const { projectedValue, terminalValue, valuePerShare } = projectCashFlows(inputs);
+  const card = buildCard(estimate);
+  const steps = [
+    `1. It had ${formatAbbreviatedUsd(inputs.latest_fcf)} of free cash flow, which we grow ${formatRate(inputs.growth_rate)} a year for ten years.`,
+    `2. A dollar later is worth less than one now. At ${formatRate(inputs.discount_rate)} a year, those ten years are worth ${formatAbbreviatedUsd(projectedValue)} today.`,
+    `3. All the years after that add ${formatAbbreviatedUsd(terminalValue)}.`,
+    `4. Spread over ${formatAbbreviated(inputs.shares_out)} shares, that is ${formatUsd(valuePerShare)} each.`,
+  ];
+  return {
+    headline: `We add up the cash that ${escapeMarkdown(name)} could produce in the future.`,
+    detail: ['It takes four steps.', steps.join('\n'), describePriceGap(card)].join('\n\n'),
+    card,
+  };
 }
 
-function describeImpliedGrowth(inputs: ValuationInputs, price: string): string | null {
+function describeWhatIf(estimate: Estimate, assumptions: Partial<Assumptions>): CompanyAnswer {
+  const inputs = { ...estimate.inputs, ...assumptions };
+  const card = buildCard({ ...estimate, inputs });
+  const describeRates = ({ growth_rate, discount_rate }: Assumptions): string =>
+    `${formatRate(growth_rate)} yearly growth and a discount rate of ${formatRate(discount_rate)}`;
+  return {
+    headline: `With ${describeRates(inputs)}, a share of ${escapeMarkdown(estimate.name)} would be worth ${formatUsd(card.intrinsic_value)}.`,
+    detail: `${describePriceGap(card)}\n\nOur own estimate is ${formatUsd(buildCard(estimate).intrinsic_value)}, from ${describeRates(estimate.inputs)}. Small changes move the result a lot, which is why a margin of safety matters.`,
+    card,
+  };
+}
+
+function readAssumptions(rates: RateMention[]): Partial<Assumptions> {
+  const assumptions: Partial<Assumptions> = {};
+  for (const { valuePct, precedingText, followingText } of rates) {
+    const nearestWords = [...precedingText.split(' ').slice(-3), followingText.split(' ')[0]];
+    const field = DISCOUNT_RATE_PATTERN.test(nearestWords.join(' '))
+      ? 'discount_rate'
+      : 'growth_rate';
+    const { minPct, maxPct } = WHAT_IF_RANGES[field];
+    assumptions[field] = clamp(valuePct, minPct, maxPct) / 100;
+  }
+  return assumptions;
+}
+
+function describePriceGap({ price, margin_of_safety }: ValuationCard): string {
+  const gap =
+    margin_of_safety <= -1
+      ? `${formatDecimal(1 - margin_of_safety, 1)} times`
+      : `${formatRate(Math.abs(margin_of_safety))} ${margin_of_safety > 0 ? 'below' : 'above'}`;
+  return `The price of ${formatUsd(price)} is ${gap} that.`;
+}
+
+function describeImpliedGrowth({ inputs, price }: Estimate): string | null {
   const rate = findImpliedGrowthRate(inputs, price);
-  if (rate === null) return null;
-  const trend = `${rate < 0 ? 'shrinks' : 'grows'} ${formatRate(Math.abs(rate))}`;
-  return `Today’s price makes sense if that cash ${trend} a year for ten years.`;
+  return rate === null
+    ? null
+    : `Today’s price makes sense if that cash ${describeYearlyChange(rate)} for ten years.`;
 }

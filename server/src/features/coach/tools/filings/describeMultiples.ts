@@ -10,6 +10,9 @@ const EARNINGS_PER_SHARE_PATTERN = /\beps\b|(earn\w*|profit) (per|a) share/i;
 const UNAVAILABLE_RATIO_PATTERN = /\b(forward|peg|ebitda|ev|book|p\/?b|enterprise value)\b/i;
 const PRICE_TO_EARNINGS_PATTERN = /\bp\/?e\b|price.to.earnings/i;
 
+/** As in the price-to-earnings lesson. */
+const LONG_RUN_MARKET_PE = { low: 15, high: 20 };
+
 const RATIOS = {
   price_to_earnings: { name: 'P/E ratio', basis: 'profit' },
   price_to_sales: { name: 'price-to-sales ratio', basis: 'sales' },
@@ -67,10 +70,18 @@ function describeRatio(
       detail: `Its report for ${year} shows no ${basis} to divide the price by. Buyers at ${price} a share, or ${formatAbbreviatedUsd(multiples.market_cap)} for the whole company, are paying for what they hope comes later.`,
     };
   }
+  const comparison = field === 'price_to_earnings' ? `, ${compareWithMarket(ratio)}` : '';
   return {
-    headline: `${company} has a ${name} of ${formatDecimal(ratio, 1)}.`,
-    detail: `At ${price} a share, you pay ${formatUsd(ratio)} for each $1 of ${basis} that it made in ${year}.\n\nThe higher the ratio, the more growth the price already counts on. Compare it with similar companies before you call it high or low. Many sites use the last four quarters, so their figure can differ.`,
+    headline: `${company} has a ${name} of ${formatDecimal(ratio, 1)}${comparison}.`,
+    detail: `At ${price} a share, you pay ${formatUsd(ratio)} for each $1 of ${basis} that it made in ${year}.\n\nThe higher the ratio, the more growth the price already counts on. Industries differ, so compare it with similar companies too. Many sites use the last four quarters, so their figure can differ.`,
   };
+}
+
+function compareWithMarket(priceToEarnings: number): string {
+  const { low, high } = LONG_RUN_MARKET_PE;
+  const range = `the US market’s long-run range of about ${low} to ${high}`;
+  if (priceToEarnings < low) return `below ${range}`;
+  return `${priceToEarnings > high ? 'above' : 'within'} ${range}`;
 }
 
 function describeMarketCap({ company, price, multiples }: Subject): Wording {

@@ -28,7 +28,10 @@ const getHeadline = async (question) => (await getAnswerText(question)).split('*
 describe('valuation', () => {
   test.each([
     ['Is AAPL undervalued?', 'Apple looks undervalued: we estimate that a share is worth $130.79.'],
-    ['P/E ratio of AAPL', 'Apple has a P/E ratio of 12.5.'],
+    [
+      'P/E ratio of AAPL',
+      'Apple has a P/E ratio of 12.5, below the US market’s long-run range of about 15 to 20.',
+    ],
     ['AAPL revenue and profit', 'Apple took in $1k of revenue in fiscal 2025.'],
     ['Is Apple profitable?', 'Apple made a profit of $80 in fiscal 2025.'],
     ['P/E ratio of RIVN', 'Rivian has no P/E ratio.'],
@@ -53,6 +56,15 @@ describe('valuation', () => {
       expect(text.includes('You hold $300')).toBe(usePortfolio);
     },
   );
+
+  test.each([
+    ['what if it grows 15% a year', 'would be worth $405.35'],
+    ['how did you get that', 'Spread over 10 shares, that is $130.79 each'],
+  ])('the follow-up "%s" works through the model', async (followUp, expected) => {
+    const { threadId } = await askCoach(user, 'Is AAPL undervalued?');
+
+    expect((await askCoach(user, followUp, { threadId })).text).toContain(expected);
+  });
 
   test('a stock that is not computable gets its reason', async () => {
     expect(await getAnswerText('Is INTC undervalued?')).toContain('no free cash flow to project');
@@ -82,6 +94,7 @@ describe('fund activity', () => {
     ['Did Berkshire sell Coca-Cola?', 'sold 25% of its shares in Coca-Cola.'],
     ['Who owns Visa?', '2 of the 2 funds we track held Visa'],
     ['What are superinvestors buying?', 'bought Apple and Microsoft most often.'],
+    ['What did Buffett buy in 2023?', 'I can only speak for the latest filing'],
     ['What did Klarman buy?', 'no filing for the quarter before.'],
     ['What does Michael Burry own?', 'We don’t track Michael Burry'],
   ])('"%s" is answered first with "%s"', async (question, expected) => {

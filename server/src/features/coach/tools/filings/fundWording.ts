@@ -43,11 +43,11 @@ export function joinNames(entries: readonly { name: string }[]): string {
 export function describeChange({ change, share_change_pct }: FundPosition): string | null {
   const size = formatProportion(Math.abs(share_change_pct ?? 0));
   const phrases = {
-    new: 'opened the position',
+    new: 'opened a new position',
     added: `added ${size} to its shares`,
     reduced: `sold ${size} of its shares`,
     sold: 'sold all its shares',
-    same: 'left its shares unchanged',
+    same: 'made no change to its shares',
   };
   return change && escapeMarkdown(phrases[change]);
 }
