@@ -1,3 +1,5 @@
+/* global __dirname */
+
 const TRANSFORMED_PACKAGE_PREFIXES = [
   'react-native',
   '@react-native',

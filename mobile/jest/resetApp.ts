@@ -1,6 +1,8 @@
+import '@testing-library/react-native/dont-cleanup-after-each';
+
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { notifyManager, onlineManager, timeoutManager } from '@tanstack/react-query';
-import { act, configure } from '@testing-library/react-native';
+import { act, cleanupAsync, configure } from '@testing-library/react-native';
 import { Toast } from 'toastify-react-native';
 
 import { httpClient, setApiUrl } from '@/api/apiClient';
@@ -39,6 +41,8 @@ beforeEach(async () => {
   useSessionStore.setState({ session: TEST_SESSION, isRestored: true });
 });
 
-afterEach(() => {
-  act(() => Toast.hide());
+// A toast's timer outlives its host, so the toast is hidden before the tree unmounts.
+afterEach(async () => {
+  await act(async () => Toast.hide());
+  await cleanupAsync();
 });

@@ -8,7 +8,12 @@ import { resolveApiUrl } from './apiClient';
 import { createTransportError } from './apiError';
 import { createAuthorizationHeaders, throwReplyError } from './authorization';
 
-type EventStreamOptions = { onEvent: (event: EventSourceMessage) => void; signal?: AbortSignal };
+type EventStreamOptions = {
+  /** Called once the server has accepted the request, before the first event. */
+  onOpen?: () => void;
+  onEvent: (event: EventSourceMessage) => void;
+  signal?: AbortSignal;
+};
 
 /**
  * Posts `body` and calls `onEvent` for each server-sent event. Resolves when the server ends the
@@ -38,6 +43,7 @@ export function postEventStream(
     if (!response.ok || !response.body) {
       throwReplyError(response.status, await response.json().catch(() => null), token);
     }
+    options.onOpen?.();
 
     const parser = createParser({ onEvent: options.onEvent });
     const decoder = new TextDecoder();

@@ -26,10 +26,13 @@ export function ChangeText({
   ...textProps
 }: ChangeTextProps): ReactElement {
   const text = formatSignedChange(amount, pct, fractionDigits);
-  const roundsToZero = !/[1-9]/.test(text);
   return (
     <Text variant={variant} color="textSecondary" {...textProps}>
-      <Text color={getChangeColor(roundsToZero ? 0 : (amount ?? pct))} weight={weight} isTabular>
+      <Text
+        color={getChangeColor(isZeroText(text) ? 0 : Number(amount) || pct)}
+        weight={weight}
+        isTabular
+      >
         {text}
       </Text>
       {suffix ? ` ${suffix}` : null}
@@ -44,5 +47,13 @@ function formatSignedChange(
 ): string {
   if (amount === null) return formatSignedPct(pct, fractionDigits);
   if (pct === null) return formatSignedUsd(amount);
-  return `${formatSignedUsd(amount)} (${formatPct(Math.abs(pct), fractionDigits)})`;
+  const amountText = formatSignedUsd(amount);
+  const pctText = isZeroText(amountText)
+    ? formatSignedPct(pct, fractionDigits)
+    : formatPct(Math.abs(pct), fractionDigits);
+  return `${amountText} (${pctText})`;
+}
+
+function isZeroText(text: string): boolean {
+  return !/[1-9]/.test(text);
 }

@@ -50,7 +50,12 @@ export function Disclosure({
 }
 
 const styles = StyleSheet.create({
-  header: { minHeight: sizes.touchTarget, flexDirection: 'row', alignItems: 'center' },
+  header: {
+    minHeight: sizes.touchTarget,
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingVertical: 10,
+  },
   rowTitle: { flex: 1 },
   captionTitle: { flexShrink: 1 },
   content: { gap: spacing.sm, paddingBottom: spacing.sm },

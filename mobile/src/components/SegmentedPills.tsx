@@ -77,7 +77,7 @@ const styles = StyleSheet.create({
     backgroundColor: colors.surface,
   },
   bare: {},
-  inline: { marginTop: -spacing.sm, marginBottom: -spacing.xs },
+  inline: { marginVertical: -6 },
   target: {
     minHeight: sizes.touchTarget,
     minWidth: sizes.touchTarget,

@@ -20,6 +20,7 @@ export async function restoreSession(storage: SessionStorage): Promise<() => voi
 }
 
 export async function startSession(session: Session): Promise<void> {
+  stopQueryPersistence?.();
   // The rollback of an aborted mutation can write to the cache after endSession() cleared it.
   queryClient.removeQueries();
   stopQueryPersistence = await startQueryPersistence(session.userId);

@@ -31,6 +31,8 @@ type DonutChartProps = {
   /** The centre's figure and caption while no slice is selected. */
   centerValue: string;
   centerLabel: string;
+  /** Controls the selection; null selects nothing. Without it, the chart keeps its own. */
+  selectedLabel?: string | null;
   onSelect?: (index: number | null) => void;
 };
 
@@ -45,17 +47,19 @@ export function DonutChart({
   slices,
   centerValue,
   centerLabel,
+  selectedLabel,
   onSelect,
 }: DonutChartProps): ReactElement {
   const { fontScale } = useWindowDimensions();
-  const [selectedLabel, setSelectedLabel] = useState<string>();
-  const selectedIndex = slices.findIndex(({ label }) => label === selectedLabel);
+  const [ownLabel, setOwnLabel] = useState<string>();
+  const activeLabel = selectedLabel === undefined ? ownLabel : selectedLabel;
+  const selectedIndex = slices.findIndex(({ label }) => label === activeLabel);
   const selectedSlice = slices[selectedIndex];
 
   function toggleSlice(index: number): void {
     const isDeselecting = index === selectedIndex;
     playSelectionHaptic();
-    setSelectedLabel(isDeselecting ? undefined : slices[index]?.label);
+    setOwnLabel(isDeselecting ? undefined : slices[index]?.label);
     onSelect?.(isDeselecting ? null : index);
   }
 

@@ -6,8 +6,10 @@ import { colors, sizes, spacing } from '@/theme/tokens';
 
 import { Row } from '../Flex';
 import { playSelectionHaptic } from '../haptics';
+import { Icon } from '../Icon';
 import { Term } from '../Term';
 import { Text } from '../Text';
+import { Touchable } from '../Touchable';
 
 type SliderFieldProps = {
   label: string;
@@ -22,6 +24,8 @@ type SliderFieldProps = {
   onChange: (value: number) => void;
   /** Called when the finger lifts. */
   onChangeEnd?: (value: number) => void;
+  /** Makes `valueText` a button, for typing an exact value. */
+  onValuePress?: () => void;
 };
 
 export function SliderField({
@@ -34,6 +38,7 @@ export function SliderField({
   step = 1,
   onChange,
   onChangeEnd,
+  onValuePress,
 }: SliderFieldProps): ReactElement {
   function changeValue(sliderValue: number): void {
     const nextValue = roundSliderValue(sliderValue);
@@ -48,15 +53,31 @@ export function SliderField({
     onChangeEnd?.(nextValue);
   }
 
+  const valueLabel = (
+    <Text variant="bodyStrong" weight="bold" isTabular>
+      {valueText}
+    </Text>
+  );
+
   return (
     <View>
       <Row>
         <Text variant="caption" style={styles.label}>
           {term === undefined ? label : <Term name={term}>{label}</Term>}
         </Text>
-        <Text variant="bodyStrong" weight="bold" isTabular>
-          {valueText}
-        </Text>
+        {onValuePress ? (
+          <Touchable
+            aria-label={`Type ${label}`}
+            hitSlop={spacing.md}
+            style={styles.valueButton}
+            onPress={() => onValuePress()}
+          >
+            {valueLabel}
+            <Icon name="edit" size={14} />
+          </Touchable>
+        ) : (
+          valueLabel
+        )}
       </Row>
       {/* The native slider would announce a percentage instead of `valueText`. */}
       <View
@@ -97,6 +118,7 @@ function roundSliderValue(value: number): number {
 
 const styles = StyleSheet.create({
   label: { flex: 1 },
+  valueButton: { flexDirection: 'row', alignItems: 'center', gap: 6 },
   slider: {
     height: sizes.touchTarget,
     marginTop: -spacing.xs,

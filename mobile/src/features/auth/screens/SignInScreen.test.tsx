@@ -46,7 +46,7 @@ test('the provider and the server get the same nonce', async () => {
 });
 
 test('a cancelled sign-in leaves the screen unchanged', async () => {
-  let cancelPrompt = (_credential: null) => {};
+  let cancelPrompt: (credential: null) => void = jest.fn();
   requestCredential.mockReturnValue(new Promise((resolve) => (cancelPrompt = resolve)));
   pressSignIn();
   await screen.findByText('Signing you in…');

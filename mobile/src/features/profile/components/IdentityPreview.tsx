@@ -29,7 +29,7 @@ export function IdentityPreview({ form }: IdentityPreviewProps): ReactElement {
           <IconTile icon="person" tone="neutral" size={AVATAR_SIZE} />
         )}
         <Column flex={1} gap="none">
-          <Text variant="heading" color={name ? 'text' : 'textSecondary'} numberOfLines={1}>
+          <Text variant="heading" color={name ? 'text' : 'textSecondary'} numberOfLines={2}>
             {name || 'This is you'}
           </Text>
           <Text variant="bodySmall" numberOfLines={1}>

@@ -9,7 +9,7 @@ import { useSaveProfile } from './useProfile';
 
 export type ProfileValues = {
   display_name: string;
-  /** Null until a new user edits the suggested handle; the server then assigns the suggestion. */
+  /** Null until a new user edits the suggested handle. */
   handle: string | null;
   goals: Goal[];
   horizon_years: number;
@@ -65,9 +65,11 @@ export function useProfileForm(profile?: Profile): ProfileForm {
   const lookupStatus = useHandleStatus(
     values.handle === profile?.handle ? '' : (values.handle ?? ''),
   );
+  // Without either, as when the suggestion did not load, the server picks a handle.
+  const handle = values.handle ?? suggestedHandle;
   const isHandleRefused =
     hasErrorCode(saveMutation.error, 'handle_unavailable') &&
-    saveMutation.variables?.handle === values.handle;
+    saveMutation.variables?.handle === handle;
   const handleStatus = isHandleRefused ? 'unavailable' : lookupStatus;
 
   async function validateFields(): Promise<boolean> {
@@ -78,7 +80,7 @@ export function useProfileForm(profile?: Profile): ProfileForm {
   async function saveProfile(): ReturnType<ProfileForm['saveProfile']> {
     if (handleStatus === 'unavailable') return 'handleUnavailable';
     if (!(await validateFields())) return 'invalid';
-    const input = profileInputSchema.parse({ ...values, handle: values.handle ?? undefined });
+    const input = profileInputSchema.parse({ ...values, handle });
     return saveMutation.mutateAsync(input).then(
       () => 'saved',
       (error) => (hasErrorCode(error, 'handle_unavailable') ? 'handleUnavailable' : 'failed'),

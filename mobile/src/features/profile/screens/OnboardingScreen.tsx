@@ -85,13 +85,13 @@ export function OnboardingScreen(): ReactElement {
         />
       }
     >
-      <Column gap="xs">
-        <Text role="heading" variant="title">
-          {title}
-        </Text>
-        <Text variant="bodySmall">{subtitle}</Text>
-      </Column>
       <Column gap="xl">
+        <Column gap="xs">
+          <Text role="heading" variant="title">
+            {title}
+          </Text>
+          <Text variant="bodySmall">{subtitle}</Text>
+        </Column>
         <Fields form={form} />
         {isFirstStep && <IdentityPreview form={form} />}
       </Column>

@@ -1,0 +1,66 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import type { ReactElement } from 'react';
+
+import { colors } from '@/theme/tokens';
+
+import { renderScreen } from '../../../jest/renderScreen';
+import { BarChart } from './BarChart';
+import { DonutChart } from './DonutChart';
+import { LineChart } from './LineChart';
+import { createPlotScale, getValueDomain, projectPoints } from './plotGeometry';
+
+const EDGE_CASE_VALUES = [[], [5], [0, 0, 0], [null, null], [-3, null, 1e15]].map((values) => ({
+  values,
+}));
+
+/** Lays the chart out at 300 points and returns its serialized tree. */
+function renderChart(chart: ReactElement) {
+  renderScreen(chart);
+  fireEvent(screen.getByLabelText('Summary'), 'layout', {
+    nativeEvent: { layout: { width: 300, height: 140 } },
+  });
+  return JSON.stringify(screen.toJSON());
+}
+
+test('points span the width and the height', () => {
+  const values = [10, 30, 20];
+  const scale = createPlotScale(3, getValueDomain(values), 100, 40);
+  expect(projectPoints(values, scale)).toEqual(['0.0,40.0', '50.0,0.0', '100.0,20.0']);
+});
+
+test('a flat line is centred', () => {
+  expect(createPlotScale(2, getValueDomain([7, 7]), 100, 40).getY(7)).toBe(20);
+});
+
+test.each(EDGE_CASE_VALUES)('LineChart draws $values with finite coordinates', ({ values }) => {
+  const tree = renderChart(
+    <LineChart summary="Summary" series={[{ values, color: colors.gain }]} />,
+  );
+  expect(tree).toContain('RNSVG');
+  expect(tree).not.toMatch(/NaN|Infinity/);
+});
+
+test.each(EDGE_CASE_VALUES)('BarChart draws $values with finite coordinates', ({ values }) => {
+  const tree = renderChart(
+    <BarChart
+      summary="Summary"
+      mode="stacked"
+      labels={values.map(String)}
+      series={[{ values, color: colors.gain }]}
+    />,
+  );
+  expect(tree).toContain('RNSVG');
+  expect(tree).not.toMatch(/NaN|Infinity|"(x|y|width|height)":null/);
+});
+
+test('selecting a donut slice shows it in the centre', () => {
+  const slices = [
+    { label: 'Technology', value: 60, valueText: '60%', detail: '$6k', color: colors.primary },
+    { label: 'Bonds', value: 40, valueText: '40%', detail: '$4k', color: colors.gain },
+  ];
+  renderScreen(
+    <DonutChart summary="Summary" slices={slices} centerValue="2" centerLabel="holdings" />,
+  );
+  fireEvent.press(screen.getByText('Bonds'));
+  expect(screen.getByLabelText('Summary')).toHaveTextContent('40%$4k');
+});

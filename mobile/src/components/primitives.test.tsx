@@ -1,0 +1,169 @@
+import { useQuery } from '@tanstack/react-query';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { getLocales } from 'expo-localization';
+
+import { getJson } from '@/api/apiClient';
+import { queryClient } from '@/api/queryClient';
+import { colors } from '@/theme/tokens';
+
+import { failEndpoint, hangEndpoint, stubEndpoint } from '../../jest/fakeApi';
+import { onScreenRemoved } from '../../jest/fakeRouter';
+import { renderScreen, setOnline } from '../../jest/renderScreen';
+import { Button } from './Button';
+import { ChangeText } from './ChangeText';
+import { parseNumberText } from './fields/numberText';
+import { SliderField } from './fields/SliderField';
+import { MarkdownText } from './MarkdownText';
+import { QueryView } from './QueryView';
+import { useDiscardGuard } from './sheets/useDiscardGuard';
+import { StackHeader } from './StackHeader';
+import { Text } from './Text';
+import { showToast } from './toast';
+
+const pressButton = (name: string) => fireEvent.press(screen.getByRole('button', { name }));
+
+describe('QueryView', () => {
+  function Greeting() {
+    const query = useQuery({ queryKey: ['greeting'], queryFn: () => getJson<string>('/greeting') });
+    return (
+      <QueryView query={query} skeleton={null}>
+        {(text) => <Text>{text}</Text>}
+      </QueryView>
+    );
+  }
+
+  test('announces loading', () => {
+    hangEndpoint('GET /greeting');
+    renderScreen(<Greeting />);
+    expect(screen.getByRole('progressbar', { name: 'Loading' })).toBeVisible();
+  });
+
+  test('retries after an error', async () => {
+    failEndpoint('GET /greeting');
+    renderScreen(<Greeting />);
+    await screen.findByText('Something went wrong on our side');
+    stubEndpoint('GET /greeting', 'Hello');
+    pressButton('Retry');
+    expect(await screen.findByText('Hello')).toBeVisible();
+  });
+
+  test('loads by itself when the connection returns', async () => {
+    stubEndpoint('GET /greeting', 'Hello');
+    setOnline(false);
+    renderScreen(<Greeting />);
+    await screen.findByText("You're offline");
+    setOnline(true);
+    expect(await screen.findByText('Hello')).toBeVisible();
+  });
+
+  test('keeps its data when a refetch fails', async () => {
+    queryClient.setQueryData(['greeting'], 'Hello');
+    failEndpoint('GET /greeting');
+    const { rerender } = renderScreen(<Greeting />);
+    await act(() => queryClient.refetchQueries());
+    rerender(<Greeting />);
+    expect(screen.getByText('Hello')).toBeVisible();
+  });
+});
+
+describe('useDiscardGuard', () => {
+  function Editor({ hasChanges }: { hasChanges: boolean }) {
+    const { discardSheet, leaveScreen } = useDiscardGuard(hasChanges);
+    return (
+      <>
+        <StackHeader />
+        <Button label="Save" onPress={leaveScreen} />
+        {discardSheet}
+      </>
+    );
+  }
+
+  test.each([
+    { hasChanges: false, buttons: ['Back'], removalCount: 1 },
+    { hasChanges: true, buttons: ['Back', 'Keep editing'], removalCount: 0 },
+    { hasChanges: true, buttons: ['Back', 'Discard'], removalCount: 1 },
+    { hasChanges: true, buttons: ['Save'], removalCount: 1 },
+  ])(
+    '$buttons with hasChanges=$hasChanges removes $removalCount screens',
+    ({ hasChanges, buttons, removalCount }) => {
+      renderScreen(<Editor hasChanges={hasChanges} />);
+      buttons.forEach(pressButton);
+      expect(onScreenRemoved).toHaveBeenCalledTimes(removalCount);
+    },
+  );
+});
+
+describe('MarkdownText', () => {
+  test('loads no image', () => {
+    renderScreen(<MarkdownText>![chart](https://tracker.test/pixel.png)</MarkdownText>);
+    expect(JSON.stringify(screen.toJSON())).not.toContain('tracker.test');
+  });
+
+  test('shows HTML as text', () => {
+    renderScreen(<MarkdownText>{'<b>bold</b>'}</MarkdownText>);
+    expect(screen.getByText('<b>bold</b>')).toBeVisible();
+  });
+
+  test('has no link without onLinkPress', () => {
+    renderScreen(<MarkdownText>[site](https://site.test)</MarkdownText>);
+    expect(screen.queryByRole('link')).toBeNull();
+  });
+
+  test('passes a link to onLinkPress', () => {
+    const onLinkPress = jest.fn();
+    renderScreen(<MarkdownText onLinkPress={onLinkPress}>[Bonds](/lessons/bonds)</MarkdownText>);
+    fireEvent.press(screen.getByRole('link'));
+    expect(onLinkPress).toHaveBeenCalledWith('/lessons/bonds');
+  });
+});
+
+test.each([
+  [{ amount: '612.4', pct: 0.73 }, '+$612.40 (0.73%)', colors.gain],
+  [{ amount: '-1.84', pct: -0.72 }, '−$1.84 (0.72%)', colors.loss],
+  [{ pct: -0.001 }, '0.00%', colors.textSecondary],
+  [{ pct: null }, '—', colors.textSecondary],
+])('ChangeText shows %j as %s', (props, expectedText, expectedColor) => {
+  renderScreen(<ChangeText {...props} />);
+  expect(screen.getByText(expectedText)).toHaveStyle({ color: expectedColor });
+});
+
+test('ChangeText moves the sign to the percentage when the amount rounds to zero', () => {
+  renderScreen(<ChangeText amount="-0.000002" pct={-0.72} />);
+  expect(screen.getByText('$0.00 (−0.72%)')).toBeVisible();
+});
+
+test("a toast's action runs once and hides the toast", () => {
+  const onPress = jest.fn();
+  renderScreen(<Text>Portfolio</Text>);
+  act(() => showToast('AAPL deleted', { action: { label: 'Undo', onPress } }));
+  pressButton('Undo');
+  expect(onPress).toHaveBeenCalledTimes(1);
+  expect(screen.queryByText('AAPL deleted')).toBeNull();
+});
+
+test('a screen reader steps a slider without float noise', () => {
+  const onChange = jest.fn();
+  renderScreen(
+    <SliderField
+      label="Fee"
+      value={0.2}
+      valueText="0.2%"
+      min={0}
+      max={1}
+      step={0.1}
+      onChange={onChange}
+    />,
+  );
+  fireEvent(screen.getByRole('slider'), 'accessibilityAction', {
+    nativeEvent: { actionName: 'increment' },
+  });
+  expect(onChange).toHaveBeenCalledWith(0.3);
+});
+
+test.each([
+  ['.', '1250'],
+  [',', '1.25'],
+])('with decimal separator "%s", the text 1,250 is %s', (decimalSeparator, expected) => {
+  jest.mocked(getLocales).mockReturnValueOnce([{ decimalSeparator }] as never);
+  expect(parseNumberText('1,250')).toBe(expected);
+});
