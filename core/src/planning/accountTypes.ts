@@ -12,7 +12,7 @@ export type AccountOption = AccountOrderCard['accounts'][number];
 
 /** Each completes "Hold this in …". */
 const US_ACCOUNT_PHRASES: Record<Goal, string> = {
-  retirement: 'an IRA or your 401(k)',
+  retirement: 'an IRA or 401(k) up to the yearly limit, then a brokerage account',
   education: 'a 529 plan, which offers similar funds',
   house: 'a regular brokerage account',
   income: 'an IRA, or a brokerage account to spend it before 59½',

@@ -28,12 +28,18 @@ export function listDatedGoals(investor: Investor): DatedGoal[] {
     .sort((first, second) => first.horizonYears - second.horizonYears);
 }
 
-/** The goals that get no money until they have a year, since the profile's horizon is another's. */
+/** The goals that get no money until they have a year. */
 export function listUndatedGoals({ profile, situation }: Investor): Goal[] {
-  if (!profile.goals.some((goal) => GOALS_WITH_DEFAULT_HORIZON.includes(goal))) return [];
   return profile.goals.filter(
-    (goal) =>
-      !GOALS_WITH_DEFAULT_HORIZON.includes(goal) && !situation.goal_targets[goal]?.target_year,
+    (goal) => !hasDefaultHorizon(goal, profile.goals) && !situation.goal_targets[goal]?.target_year,
+  );
+}
+
+/** Beside retirement, growth or income, the profile's horizon is theirs and no other goal's. */
+export function hasDefaultHorizon(goal: Goal, profileGoals: readonly Goal[]): boolean {
+  return (
+    GOALS_WITH_DEFAULT_HORIZON.includes(goal) ||
+    !profileGoals.some((other) => GOALS_WITH_DEFAULT_HORIZON.includes(other))
   );
 }
 

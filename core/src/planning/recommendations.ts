@@ -27,13 +27,22 @@ import { SINGLE_STOCK_LIMIT_PCT } from './thresholds';
 const MAX_RECOMMENDATION_COUNT = 4;
 const NEXT_STEP_QUESTION = 'What should I do next with my money?';
 
+const KEEP_CONTRIBUTING: Recommendation = {
+  kind: 'invest',
+  title: 'Keep adding each month',
+  body: 'Your foundations are in place and your mix is on target. See where new money goes.',
+  question: NEXT_STEP_QUESTION,
+};
+
 /** The most urgent first. There is always at least one. */
 export function listRecommendations(investor: Investor): [Recommendation, ...Recommendation[]] {
-  const [first = recommendInvesting(investor), ...others] = [
-    ...recommendFunding(investor.situation),
+  const funding = recommendFunding(investor.situation);
+  const isFirstInvestment = funding.length === 0 && investor.portfolio.holdings.length === 0;
+  const [first = KEEP_CONTRIBUTING, ...others] = [
+    ...funding,
     ...recommendDiversifying(investor),
     ...recommendAddingFacts(investor),
-    ...recommendRebalancing(investor),
+    ...(isFirstInvestment ? [recommendStarting(investor)] : recommendRebalancing(investor)),
     ...recommendContributing(investor),
   ].slice(0, MAX_RECOMMENDATION_COUNT);
   return [first, ...others];
@@ -144,19 +153,11 @@ function recommendContributing(investor: Investor): Recommendation[] {
   return [];
 }
 
-function recommendInvesting({ profile, portfolio }: Investor): Recommendation {
-  if (portfolio.holdings.length === 0) {
-    return {
-      kind: 'invest',
-      title: 'You are ready to invest',
-      body: `See a few low-cost funds that fit ${describeInvestor(profile)}.`,
-      question: 'Build me a starter portfolio',
-    };
-  }
+function recommendStarting({ profile }: Investor): Recommendation {
   return {
     kind: 'invest',
-    title: 'Keep adding each month',
-    body: 'Your foundations are in place and your mix is on target. See where new money goes.',
-    question: NEXT_STEP_QUESTION,
+    title: 'See your starter portfolio',
+    body: `A few low-cost funds that fit ${describeInvestor(profile)}.`,
+    question: 'Build me a starter portfolio',
   };
 }

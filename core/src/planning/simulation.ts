@@ -1,11 +1,13 @@
 import { type Allocation, ALLOCATION_CLASSES } from './allocation';
 import { DEFAULT_RETURN_MODEL, PATH_COUNT, type ReturnModel } from './returnModel';
 
-/**
- * What $1 invested today, and $1 added at the end of every month, have grown to on each path.
- * An outcome is linear in both, so one simulation serves every balance and contribution.
- */
-export type GrowthFactors = { assets: Float64Array; contribution: Float64Array };
+/** A balance is linear in both factors, so one simulation serves every amount and contribution. */
+type GrowthFactors = {
+  /** What $1 invested today has grown to on each path. */
+  growth: Float64Array;
+  /** The sum today that grows, on each path, to as much as $1 added at every month's end. */
+  presentValue: Float64Array;
+};
 
 /** The factors today, then at the end of each year. */
 export type Simulation = GrowthFactors[];
@@ -18,8 +20,8 @@ export type Funding = {
 };
 
 const INITIAL_FACTORS: GrowthFactors = {
-  assets: new Float64Array(PATH_COUNT).fill(1),
-  contribution: new Float64Array(PATH_COUNT),
+  growth: new Float64Array(PATH_COUNT).fill(1),
+  presentValue: new Float64Array(PATH_COUNT),
 };
 
 /** The portfolio is rebalanced to each of `allocationsByYear` at the start of that year. */
@@ -49,14 +51,16 @@ export function calculateOutcomes(
     simulation[Math.ceil(delayYears)],
   ];
   const yearFraction = delayYears % 1;
-  return final.assets.map((growth, pathIndex) => {
+  const outcomes = new Float64Array(PATH_COUNT);
+  for (let pathIndex = 0; pathIndex < PATH_COUNT; pathIndex += 1) {
     const skippedValue =
-      (1 - yearFraction) * getPresentValue(before, pathIndex) +
-      yearFraction * getPresentValue(after, pathIndex);
-    return (
-      growth * (assets + monthlyContribution * (getPresentValue(final, pathIndex) - skippedValue))
-    );
-  });
+      (1 - yearFraction) * (before.presentValue[pathIndex] ?? 0) +
+      yearFraction * (after.presentValue[pathIndex] ?? 0);
+    const contributedValue =
+      monthlyContribution * ((final.presentValue[pathIndex] ?? 0) - skippedValue);
+    outcomes[pathIndex] = (final.growth[pathIndex] ?? 0) * (assets + contributedValue);
+  }
+  return outcomes;
 }
 
 /** The nearest-rank percentile of one value per path. */
@@ -69,10 +73,10 @@ export function calculateSuccessProbabilityPct(
   funding: Funding,
   targetAmount: number,
 ): number {
-  const successCount = calculateOutcomes(simulation, funding).reduce(
-    (count, outcome) => (outcome >= targetAmount ? count + 1 : count),
-    0,
-  );
+  let successCount = 0;
+  for (const outcome of calculateOutcomes(simulation, funding)) {
+    if (outcome >= targetAmount) successCount += 1;
+  }
   return (100 * successCount) / PATH_COUNT;
 }
 
@@ -109,23 +113,19 @@ function calculatePortfolioReturns(
 }
 
 function advanceOneYear(factors: GrowthFactors, returns: Float64Array): GrowthFactors {
-  const assets = new Float64Array(PATH_COUNT);
-  const contribution = new Float64Array(PATH_COUNT);
+  const growth = new Float64Array(PATH_COUNT);
+  const presentValue = new Float64Array(PATH_COUNT);
   for (let pathIndex = 0; pathIndex < PATH_COUNT; pathIndex += 1) {
     const grossReturn = returns[pathIndex] ?? 0;
-    assets[pathIndex] = (factors.assets[pathIndex] ?? 0) * grossReturn;
-    contribution[pathIndex] =
-      (factors.contribution[pathIndex] ?? 0) * grossReturn + calculateAnnuityFactor(grossReturn);
+    const pathGrowth = (factors.growth[pathIndex] ?? 0) * grossReturn;
+    growth[pathIndex] = pathGrowth;
+    presentValue[pathIndex] =
+      (factors.presentValue[pathIndex] ?? 0) + calculateAnnuityFactor(grossReturn) / pathGrowth;
   }
-  return { assets, contribution };
+  return { growth, presentValue };
 }
 
 /** The year-end value of twelve month-end payments of $1, with `grossReturn` spread evenly. */
 function calculateAnnuityFactor(grossReturn: number): number {
   return grossReturn === 1 ? 12 : (grossReturn - 1) / Math.expm1(Math.log(grossReturn) / 12);
-}
-
-/** The sum today that grows to the same balance as $1 a month does, on one path. */
-function getPresentValue(factors: GrowthFactors, pathIndex: number): number {
-  return (factors.contribution[pathIndex] ?? 0) / (factors.assets[pathIndex] ?? 1);
 }

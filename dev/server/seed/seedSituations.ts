@@ -33,7 +33,7 @@ export async function seedSituations({ services, clock, userIds }: SeedContext):
       { type: 'mortgage', balance: '214000', apr_pct: 3.4 },
     ],
     monthly_contribution: '1100',
-    external_investment_value: '185000',
+    external_investment_value: '230000',
     goal_targets: { retirement: { target_amount: '900000' } },
   });
 

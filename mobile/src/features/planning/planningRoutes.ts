@@ -3,10 +3,10 @@ import { router } from 'expo-router';
 
 import { askCoach } from '@/navigation/askCoach';
 
-export const SITUATION_SECTIONS = ['goals', 'savings', 'debts', 'work', 'about'] as const;
+export const SITUATION_SECTIONS = ['savings', 'debts', 'goals', 'work', 'about'] as const;
 export type SituationSection = (typeof SITUATION_SECTIONS)[number];
 
-/** Opens the whole editor, or only `section` of it. */
+/** Opens the editor with `section`, or else the first one, expanded. */
 export function openSituationEditor(section?: SituationSection): void {
   router.push(section ? `/situation?section=${section}` : '/situation');
 }

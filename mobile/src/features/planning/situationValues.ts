@@ -33,15 +33,16 @@ export type ParsedChanges = { update: SituationUpdate | null; errors: Record<str
 export function createSituationValues(situation: Situation): SituationValues {
   return {
     ...situation,
-    ...mapKeys([...AMOUNT_FIELDS, 'birth_year'], (name) => formatNumberText(situation[name])),
+    ...mapKeys(AMOUNT_FIELDS, (name) => formatAmountText(situation[name])),
+    birth_year: formatNumberText(situation.birth_year),
     debts:
       situation.debts?.map(({ type, balance, apr_pct }) => ({
         type,
-        balance: formatNumberText(balance),
+        balance: formatAmountText(balance),
         apr_pct: formatNumberText(apr_pct),
       })) ?? null,
     goal_targets: mapKeys(GOALS, (goal) => ({
-      target_amount: formatNumberText(situation.goal_targets[goal]?.target_amount),
+      target_amount: formatAmountText(situation.goal_targets[goal]?.target_amount),
       target_year: formatNumberText(situation.goal_targets[goal]?.target_year),
     })),
   };
@@ -80,6 +81,12 @@ function convertToInput(
       target_year: parseYear(values.goal_targets[goal].target_year),
     })),
   };
+}
+
+/** Groups the thousands with whichever mark the phone's locale does not use for decimals. */
+function formatAmountText(amount: string | null | undefined): string {
+  const groupSeparator = formatNumberText(0.5).includes(',') ? '.' : ',';
+  return formatNumberText(amount).replace(/\B(?=(\d{3})+\b)/g, groupSeparator);
 }
 
 /** Text that is not a number is passed on, so that the schema reports it. */

@@ -78,6 +78,9 @@ function MissingFactForm({
         </Text>
       </Column>
       <MissingFactFields fact={fact} form={form} />
+      {fact.kind === 'goal_target' && situation.monthly_contribution === null && (
+        <AmountField form={form} name="monthly_contribution" />
+      )}
       {form.hasChanges && (
         <Button
           variant="coach"

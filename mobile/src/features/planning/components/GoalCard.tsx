@@ -1,10 +1,12 @@
 import type { GoalPlan } from '@keelson/core/api/planning';
 import { formatMonthCount } from '@keelson/core/calculators/calculatorFormatting';
+import { formatAbbreviatedUsd } from '@keelson/core/formatting/numbers';
 import type { Decimal } from '@keelson/core/math/decimal';
 import { formatExactUsd, GOAL_TITLES } from '@keelson/core/planning/labels';
 import { TARGET_PROBABILITY_PCT } from '@keelson/core/planning/successProbability';
 import { useState, type ReactElement } from 'react';
 
+import { Badge } from '@/components/Badge';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { CardLink } from '@/features/valuation/components/CardLink';
@@ -24,10 +26,17 @@ type GoalCardProps = {
   totalContribution: Decimal;
 };
 
+const EXAMPLE_STOP_INDEX = 4;
+
 export function GoalCard({ goal, totalContribution }: GoalCardProps): ReactElement {
   const saveMutation = useSaveSituation();
-  const [selectedContribution, setSelectedContribution] = useState<string>();
   const { scenarios, required_contribution } = goal;
+  // With nothing saved or added, the chart would be a flat line, so it opens on an example.
+  const isUnfunded =
+    Number(goal.assigned_assets) === 0 && Number(goal.scenario.monthly_contribution) === 0;
+  const [selectedContribution, setSelectedContribution] = useState(
+    isUnfunded ? scenarios[EXAMPLE_STOP_INDEX]?.monthly_contribution : undefined,
+  );
   const findStopIndex = (contribution?: string): number =>
     scenarios.findIndex((stop) => stop.monthly_contribution === contribution);
   const scenario = scenarios[findStopIndex(selectedContribution)] ?? goal.scenario;
@@ -47,11 +56,17 @@ export function GoalCard({ goal, totalContribution }: GoalCardProps): ReactEleme
     <Card
       hasCoachEdge
       title={`${GOAL_TITLES[goal.goal]} in ${goal.target_year}`}
-      trailing={<GoalStatusBadge successProbabilityPct={scenario.success_probability_pct} />}
+      trailing={
+        isUnfunded ? (
+          <Badge label="Example" />
+        ) : (
+          <GoalStatusBadge successProbabilityPct={scenario.success_probability_pct} />
+        )
+      }
     >
       <ProjectionView projection={{ ...goal, scenario }}>
         <SliderField
-          label="Monthly contribution"
+          label={isUnfunded ? 'If you added, each month' : 'Monthly contribution'}
           value={findStopIndex(contribution)}
           valueText={formatExactUsd(contribution)}
           min={0}
@@ -60,7 +75,8 @@ export function GoalCard({ goal, totalContribution }: GoalCardProps): ReactEleme
         />
       </ProjectionView>
       <Text variant="caption">
-        In <Term name="Today's dollars">today’s dollars</Term>.
+        From {formatAbbreviatedUsd(goal.assigned_assets)} now, in{' '}
+        <Term name="Today's dollars">today’s dollars</Term>.
         {scenario.delay_months > 0 &&
           ` Your foundations take the first ${formatMonthCount(scenario.delay_months)}.`}
         {isBelowTarget &&

@@ -8,7 +8,7 @@ type GoalStatusBadgeProps = { successProbabilityPct: number | null };
 
 const STATUS_BADGES: Record<GoalStatus, { label: string; tone: Tone }> = {
   on_track: { label: 'On track', tone: 'gain' },
-  borderline: { label: 'Close', tone: 'primary' },
+  borderline: { label: 'Within reach', tone: 'primary' },
   off_track: { label: 'Behind', tone: 'warning' },
 };
 

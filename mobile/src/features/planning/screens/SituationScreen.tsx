@@ -1,4 +1,4 @@
-import type { Goal } from '@keelson/core/api/profile';
+import type { Profile } from '@keelson/core/api/profile';
 import type { Situation } from '@keelson/core/api/situation';
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
@@ -20,7 +20,7 @@ import { useSituation } from '../hooks/useSituation';
 import { useSituationForm } from '../hooks/useSituationForm';
 import { SITUATION_SECTIONS } from '../planningRoutes';
 
-type SituationEditorProps = { situation: Situation; goals: Goal[] };
+type SituationEditorProps = { situation: Situation; profile: Profile };
 
 const HEADER = <StackHeader title="Your situation" />;
 
@@ -28,7 +28,7 @@ export function SituationScreen(): ReactElement {
   const situationQuery = useSituation();
   const profileQuery = useProfile();
   if (situationQuery.data && profileQuery.data) {
-    return <SituationEditor situation={situationQuery.data} goals={profileQuery.data.goals} />;
+    return <SituationEditor situation={situationQuery.data} profile={profileQuery.data} />;
   }
   return (
     <Screen header={HEADER}>
@@ -48,9 +48,8 @@ export function SituationScreen(): ReactElement {
   );
 }
 
-function SituationEditor({ situation, goals }: SituationEditorProps): ReactElement {
-  const params = useLocalSearchParams<{ section?: string }>();
-  const requestedSection = SITUATION_SECTIONS.find((section) => section === params.section);
+function SituationEditor({ situation, profile }: SituationEditorProps): ReactElement {
+  const { section: expandedSection = 'savings' } = useLocalSearchParams<{ section?: string }>();
   const form = useSituationForm(situation);
   const { discardSheet, leaveScreen } = useDiscardGuard(form.hasChanges);
 
@@ -69,9 +68,17 @@ function SituationEditor({ situation, goals }: SituationEditorProps): ReactEleme
       header={HEADER}
       footer={<Button label="Save" isLoading={form.isSaving} onPress={saveAndClose} />}
     >
-      <Text color="textSecondary">Rough figures are fine, and you can skip anything.</Text>
-      {(requestedSection ? [requestedSection] : SITUATION_SECTIONS).map((section) => (
-        <SituationSectionCard key={section} section={section} form={form} goals={goals} />
+      <Text variant="bodySmall" color="textSecondary">
+        Rough figures are fine, and you can skip anything.
+      </Text>
+      {SITUATION_SECTIONS.map((section) => (
+        <SituationSectionCard
+          key={section}
+          section={section}
+          form={form}
+          profile={profile}
+          isInitiallyExpanded={section === expandedSection}
+        />
       ))}
       <Footnote icon="lock">
         Other people never see this, even if you share your portfolio.

@@ -69,7 +69,7 @@ export function DebtFields({ form }: DebtFieldsProps): ReactElement {
         {debts.length === 0 && (
           <Chip
             label="No debts"
-            icon="check"
+
             isSelected={isDebtFree}
             onPress={() => setDebts(isDebtFree ? null : [])}
           />

@@ -7,7 +7,12 @@ import { NumberField } from '@/components/fields/NumberField';
 import type { SituationForm } from '../../hooks/useSituationForm';
 import { FieldPair } from './FieldPair';
 
-type GoalTargetFieldsProps = { form: SituationForm; goal: Goal };
+type GoalTargetFieldsProps = {
+  form: SituationForm;
+  goal: Goal;
+  /** The horizon that applies while the year is empty. */
+  defaultHorizonYears?: number;
+};
 
 const AMOUNT_TEXT: Record<Goal, { label: string; hint: string }> = {
   retirement: { label: 'Retirement target', hint: 'Try 25× a year’s spending' },
@@ -18,7 +23,11 @@ const AMOUNT_TEXT: Record<Goal, { label: string; hint: string }> = {
   other: { label: 'Other target', hint: 'In today’s dollars' },
 };
 
-export function GoalTargetFields({ form, goal }: GoalTargetFieldsProps): ReactElement {
+export function GoalTargetFields({
+  form,
+  goal,
+  defaultHorizonYears,
+}: GoalTargetFieldsProps): ReactElement {
   const { goal_targets } = form.values;
   const target = goal_targets[goal];
 
@@ -39,6 +48,7 @@ export function GoalTargetFields({ form, goal }: GoalTargetFieldsProps): ReactEl
         isInteger
         label="Year"
         aria-label={`Year for ${GOAL_PHRASES[goal]}`}
+        placeholder={defaultHorizonYears ? `In ${defaultHorizonYears} yr` : undefined}
         maxLength={4}
         value={target.target_year}
         error={form.errors[`goal_targets.${goal}.target_year`]}

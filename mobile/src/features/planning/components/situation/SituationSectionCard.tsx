@@ -1,14 +1,18 @@
-import type { Goal } from '@keelson/core/api/profile';
-import type { ReactElement } from 'react';
+import type { Profile } from '@keelson/core/api/profile';
+import { hasDefaultHorizon } from '@keelson/core/planning/goals';
+import { useState, type ReactElement } from 'react';
 
 import { Card } from '@/components/Card';
 import { Column, Row } from '@/components/Flex';
-import type { IconName } from '@/components/Icon';
+import { Icon, type IconName } from '@/components/Icon';
 import { IconTile } from '@/components/IconTile';
 import { Text } from '@/components/Text';
+import { Touchable } from '@/components/Touchable';
+import { spacing } from '@/theme/tokens';
 
 import type { SituationForm } from '../../hooks/useSituationForm';
 import type { SituationSection } from '../../planningRoutes';
+import type { SituationValues } from '../../situationValues';
 import { DebtFields } from './DebtFields';
 import {
   AmountField,
@@ -20,44 +24,101 @@ import {
 } from './FactFields';
 import { GoalTargetFields } from './GoalTargetFields';
 
-type SituationSectionCardProps = { section: SituationSection; form: SituationForm; goals: Goal[] };
+type SectionFieldsProps = { section: SituationSection; form: SituationForm; profile: Profile };
+type SituationSectionCardProps = SectionFieldsProps & { isInitiallyExpanded: boolean };
 
-const SECTION_HEADINGS: Record<
-  SituationSection,
-  { icon: IconName; title: string; reason: string }
-> = {
-  goals: { icon: 'target', title: 'Goals', reason: 'So you can see if you are on track' },
-  savings: { icon: 'savings', title: 'Savings', reason: 'A cash cushion comes before investing' },
-  debts: { icon: 'creditCard', title: 'Debts', reason: 'Costly ones are worth clearing first' },
-  work: { icon: 'briefcase', title: 'Work', reason: 'It sets how much cash to keep' },
-  about: { icon: 'person', title: 'About you', reason: 'For the right accounts and lessons' },
+type SectionDefinition = {
+  icon: IconName;
+  title: string;
+  reason: string;
+  fields: (keyof SituationValues)[];
 };
 
-export function SituationSectionCard(props: SituationSectionCardProps): ReactElement {
-  const { icon, title, reason } = SECTION_HEADINGS[props.section];
+const SECTIONS: Record<SituationSection, SectionDefinition> = {
+  savings: {
+    icon: 'savings',
+    title: 'Savings',
+    reason: 'A cash cushion comes first',
+    fields: ['emergency_savings', 'monthly_expenses'],
+  },
+  debts: {
+    icon: 'creditCard',
+    title: 'Debts',
+    reason: 'Costly ones come before investing',
+    fields: ['debts'],
+  },
+  goals: {
+    icon: 'target',
+    title: 'Goals',
+    reason: 'See if you are on track',
+    fields: ['monthly_contribution', 'goal_targets', 'external_investment_value'],
+  },
+  work: {
+    icon: 'briefcase',
+    title: 'Work',
+    reason: 'Sets how much cash to keep',
+    fields: ['has_unclaimed_employer_match', 'monthly_income', 'has_variable_income'],
+  },
+  about: {
+    icon: 'person',
+    title: 'About you',
+    reason: 'For the right accounts and lessons',
+    fields: ['birth_year', 'experience_level', 'country'],
+  },
+};
+
+/** A section with an error stays expanded. It is ticked once its first field has a value. */
+export function SituationSectionCard({
+  isInitiallyExpanded,
+  ...props
+}: SituationSectionCardProps): ReactElement {
+  const { icon, title, reason, fields } = SECTIONS[props.section];
+  const { values, errors } = props.form;
+  const [isExpanded, setIsExpanded] = useState(isInitiallyExpanded);
+  const hasError = Object.keys(errors).some((path) =>
+    fields.some((field) => path.startsWith(field)),
+  );
+  const isFilled = fields
+    .slice(0, 1)
+    .every((field) => values[field] !== null && values[field] !== '');
+  if (hasError && !isExpanded) setIsExpanded(true);
+
   return (
     <Card>
-      <Row gap="md">
-        <IconTile icon={icon} tone="primary" />
-        <Column gap="none" flex={1}>
-          <Text role="heading" variant="subheading">
-            {title}
-          </Text>
-          <Text variant="caption">{reason}</Text>
-        </Column>
-      </Row>
-      <SectionFields {...props} />
+      <Touchable
+        aria-label={title}
+        aria-expanded={isExpanded}
+        hitSlop={spacing.md}
+        onPress={() => setIsExpanded(!isExpanded)}
+      >
+        <Row gap="md">
+          <IconTile icon={isFilled ? 'check' : icon} tone={isFilled ? 'gain' : 'primary'} />
+          <Column gap="none" flex={1}>
+            <Text variant="subheading">{title}</Text>
+            <Text variant="caption">{reason}</Text>
+          </Column>
+          <Icon name={isExpanded ? 'chevronUp' : 'chevronDown'} size={20} />
+        </Row>
+      </Touchable>
+      {isExpanded && <SectionFields {...props} />}
     </Card>
   );
 }
 
-function SectionFields({ section, form, goals }: SituationSectionCardProps): ReactElement {
+function SectionFields({ section, form, profile }: SectionFieldsProps): ReactElement {
   switch (section) {
     case 'goals':
       return (
         <>
-          {goals.map((goal) => (
-            <GoalTargetFields key={goal} form={form} goal={goal} />
+          {profile.goals.map((goal) => (
+            <GoalTargetFields
+              key={goal}
+              form={form}
+              goal={goal}
+              defaultHorizonYears={
+                hasDefaultHorizon(goal, profile.goals) ? profile.horizon_years : undefined
+              }
+            />
           ))}
           <AmountField form={form} name="monthly_contribution" />
           <AmountField form={form} name="external_investment_value" />

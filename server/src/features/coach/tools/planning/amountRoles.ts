@@ -26,11 +26,10 @@ const PAYMENTS_PER_YEAR: Record<AmountMention['cadence'], number> = {
   yearly: 1,
 };
 
-const PHRASE_BOUNDARY = /\b(?:and|but|or|plus|so|should|what|where|how|when)\b|[,;?]\s/;
+const PHRASE_BOUNDARY = /\b(?:and|but|or|plus|so|what|where|how|when)\b|[,;?]\s/;
 const FILLER_WORDS =
   /\b(?:about|around|roughly|like|only|just|maybe|almost|nearly|already|still|currently|also|dollars|bucks|usd|a|an|the|my|our)\b/g;
-const LEADING_CADENCE =
-  /^(?:per |each |every )?(?:month|mo|year|yr|week|monthly|yearly|weekly)\b ?/;
+const LEADING_UNIT = /^(?:per |each |every )?(?:(?:month|mo|year|yr|week)(?:s|ly)?|percent)\b ?/;
 
 /** The first match decides. `#` stands for the amount, and filler words are already removed. */
 const ROLE_PATTERNS: [AmountRole, RegExp][] = [
@@ -45,7 +44,7 @@ const ROLE_PATTERNS: [AmountRole, RegExp][] = [
   ['subject', /# (?:more|extra|less|spare|bonus|to (?:invest|spare|put|use|play))\b/],
   [
     'contribution',
-    /(?<!\b(?:can|do|could|would) )\b(?:i|we|i'?m|i am) (?:can |could )?(?:sav(?:e|ing)|invest(?:ing)?|contribut(?:e|ing)|add(?:ing)?|put(?:ting)? (?:away|aside|in)|set aside) #/,
+    /^sav(?:e|ing) #|(?<!\b(?:can|do|could|would|should) )\b(?:i|we|i'?m|i am) (?:can |could )?(?:sav(?:e|ing)|invest(?:ing)?|contribut(?:e|ing)|add(?:ing)?|put(?:ting)? (?:away|aside|in)|set aside) #/,
   ],
   ['subject', /\b(?:do with|invest|investing|put|throw|pay|use|sell|inherited|extra|spare) #/],
   [
@@ -90,7 +89,7 @@ export function classifyAmounts(question: RoutedQuestion): ClassifiedAmount[] {
 export function getMentionPhrase({ precedingText, followingText }: MentionContext): string {
   const preceding = removeFillerWords(precedingText.split(PHRASE_BOUNDARY).at(-1) ?? '');
   const following = removeFillerWords(followingText.split(PHRASE_BOUNDARY)[0] ?? '');
-  return `${preceding} # ${following.replace(LEADING_CADENCE, '')}`.trim();
+  return `${preceding} # ${following.replace(LEADING_UNIT, '')}`.trim();
 }
 
 /** A single amount is returned as it is. Any other becomes the same amount a month, in cents. */

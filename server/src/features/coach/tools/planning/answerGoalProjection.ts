@@ -1,6 +1,6 @@
 import type { GoalProjection } from '@keelson/core/api/planning';
 import { MAX_HORIZON_YEARS } from '@keelson/core/api/profile';
-import type { Decimal } from '@keelson/core/math/decimal';
+import { Decimal } from '@keelson/core/math/decimal';
 import { getAge } from '@keelson/core/planning/accountTypes';
 import { ALLOCATION_SOURCE } from '@keelson/core/planning/allocationTables';
 import {
@@ -30,6 +30,7 @@ import { type ProjectionInputs, resolveProjectionInputs } from './projectionInpu
 import {
   describeChange,
   describeDelay,
+  describeExample,
   describeImprovement,
   describeProjectionCaveats,
   describeRange,
@@ -39,6 +40,7 @@ import {
 } from './projectionSentences';
 
 const MEDIAN_PROBABILITY_PCT = 50;
+const EXAMPLE_CONTRIBUTION = 200;
 const WHEN_PATTERN =
   /\b(?:when (?:can|could|will|would|do|should)|how (?:long|soon|early|many years)|what age|earliest)\b/i;
 
@@ -48,6 +50,8 @@ type Finding = {
   goal: FundedGoal;
   projection: GoalProjection;
   baseline?: GoalProjection;
+  /** Whether the contribution is the coach's own choice rather than the user's. */
+  isHypothetical?: boolean;
 };
 
 export async function answerGoalProjection(
@@ -63,7 +67,7 @@ export async function answerGoalProjection(
 export function projectQuestion(question: RoutedQuestion, context: PlanningContext): ToolResult {
   const { investor } = context;
   const inputs = resolveProjectionInputs(question, investor);
-  const { headline, advice, goal, projection, baseline } = selectFinding(
+  const { headline, advice, goal, projection, baseline, isHypothetical } = selectFinding(
     question,
     inputs,
     investor,
@@ -83,7 +87,9 @@ export function projectQuestion(question: RoutedQuestion, context: PlanningConte
     cards: [
       {
         type: 'goal_projection',
-        title: `${subject} in ${projection.target_year}`,
+        title: isHypothetical
+          ? `If you add ${formatExactUsd(goal.monthlyContribution)} a month`
+          : `${subject} in ${projection.target_year}`,
         projection,
         baseline_probability_pct: baseline?.scenario.success_probability_pct ?? null,
       },
@@ -101,6 +107,8 @@ function selectFinding(
 ): Finding {
   const { topic } = question;
   const { goal, overrides } = inputs;
+  if (goal.assets.isZero() && goal.monthlyContribution.isZero())
+    return findStartingPoint(goal, investor);
   const projection = projectGoal(goal, investor);
   const advice = describeImprovement(projection);
   if (goal.targetAmount && (topic === 'time_to_goal' || WHEN_PATTERN.test(question.text))) {
@@ -124,8 +132,25 @@ function selectFinding(
     const baseline = projectGoal(inputs.baseline, investor);
     return { headline: describeChange(projection, baseline), advice, goal, projection, baseline };
   }
-  const isFeasibilityQuestion = /^\W*(?:can|could|will)\b/i.test(question.text);
+  const isFeasibilityQuestion = /\b(?:can|could|will) (?:i|we)\b/i.test(question.text);
   return { headline: describeStatus(projection, isFeasibilityQuestion), advice, goal, projection };
+}
+
+/** With nothing saved or added, the useful answer is what a contribution would do. */
+function findStartingPoint(unfundedGoal: FundedGoal, investor: Investor): Finding {
+  const contribution =
+    projectGoal(unfundedGoal, investor).required_contribution ?? EXAMPLE_CONTRIBUTION;
+  const goal = { ...unfundedGoal, monthlyContribution: new Decimal(contribution) };
+  const projection = projectGoal(goal, investor);
+  return {
+    headline: goal.targetAmount
+      ? describeRequiredContribution(projection)
+      : describeExample(projection),
+    advice: 'I see no money going to this goal yet, so that monthly amount is only a suggestion.',
+    isHypothetical: true,
+    goal,
+    projection,
+  };
 }
 
 /** Null when the target probability is out of reach within the longest horizon. */

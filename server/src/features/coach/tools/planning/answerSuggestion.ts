@@ -4,12 +4,12 @@ import { describeFacts } from '@keelson/core/planning/typedFacts';
 import type { RoutedQuestion } from '../../understanding/question';
 import type { Topic } from '../../understanding/topics';
 import type { ToolContext, ToolResult } from '../tool';
+import { classifyAmounts } from './amountRoles';
 import { projectQuestion } from './answerGoalProjection';
 import type { PlanningContext } from './answerParts';
 import { explainRationale } from './explainRationale';
 import { completeResult } from './completeResult';
 import { answerInGeneral } from './generalAnswers';
-import { findTypedRequest } from './moneyRequest';
 import { suggestAccountType } from './suggestAccountType';
 import { suggestRiskChange, suggestTargetAllocation } from './suggestAllocation';
 import { suggestDebtOrInvest } from './suggestDebtOrInvest';
@@ -69,9 +69,8 @@ function resolveTopic(question: RoutedQuestion<'suggestion'>): Topic<'suggestion
   if ((topic === 'invest_amount' || topic === 'next_step') && symbols.length > 0) {
     return question.previous && question.previous.topic !== 'buy_security' ? topic : 'buy_security';
   }
-  if (TOPICS_OVERRULED_BY_AMOUNT.includes(topic) && findTypedRequest(question))
-    return 'invest_amount';
-  return topic;
+  const asksAboutAmount = classifyAmounts(question).some(({ role }) => role === 'subject');
+  return asksAboutAmount && TOPICS_OVERRULED_BY_AMOUNT.includes(topic) ? 'invest_amount' : topic;
 }
 
 function suggestPurchase(question: RoutedQuestion, context: PlanningContext): Promise<ToolResult> {

@@ -35,7 +35,12 @@ export function extractDebts(question: RoutedQuestion, situation: Situation): De
     ({ role, cadence }) => role === 'debt' && cadence === 'once',
   );
   const ratesPct = listDebtRatesPct(question);
-  if (balances.length === 0) return extractRepaidDebts(question.text.replace(/’/g, "'"));
+  if (balances.length === 0) {
+    return (
+      extractRepaidDebts(question.text.replace(/’/g, "'")) ??
+      extractCorrectedRate(question, situation)
+    );
+  }
 
   return balances.map((balance, index) => {
     const phrase = getMentionPhrase(balance);
@@ -58,4 +63,13 @@ function extractRepaidDebts(text: string): Debt[] | undefined {
   const type = findDebtType(repaidText);
   if (type) return [{ type, balance: '0', apr_pct: 0 }];
   return NO_DEBT_PATTERN.test(text) || /^debts?\b/i.test(repaidText) ? [] : undefined;
+}
+
+/** "It's actually 6%" corrects the debt that it names, or else the one that was added last. */
+function extractCorrectedRate(question: RoutedQuestion, { debts }: Situation): Debt[] | undefined {
+  const [ratePct] = listDebtRatesPct(question);
+  const namedType = findDebtType(question.text);
+  const debt = debts?.findLast(({ type }) => type === (namedType ?? type));
+  const isCorrection = question.topic === 'situation_update' && ratePct !== undefined;
+  return isCorrection && debt ? [{ ...debt, apr_pct: ratePct }] : undefined;
 }

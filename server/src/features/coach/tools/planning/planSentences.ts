@@ -32,7 +32,10 @@ export function describePlanHeadline(plan: MoneyPlan, subject: string): string {
       ? `Keep ${subject} in Treasury bills or high-yield savings, not stocks.`
       : `Invest ${subject} in ${joinList(plan.purchases.map(({ fund }) => fund.symbol))}.`;
   }
-  const [firstPhrase = '', ...laterPhrases] = uniq(cashPayments.map(describePayment));
+  const paysDebt = cashPayments.some(({ need }) => need.kind === 'high_interest_debt');
+  const [firstPhrase = '', ...laterPhrases] = uniq(
+    cashPayments.map((payment) => describePayment(payment, paysDebt)),
+  );
   if (plan.purchases.length > 0) {
     laterPhrases.push(
       plan.target.cash === 100 ? 'keep the rest in Treasury bills' : 'invest the rest',
@@ -139,7 +142,8 @@ export function describeNeedSubject(need: FundingNeed): string {
   return need.kind === 'high_interest_debt' ? DEBT_PHRASES[need.debt.type] : 'emergency fund';
 }
 
-function describePayment({ need, amount }: FundingPayment): string {
+function describePayment({ need, amount }: FundingPayment, paysDebt: boolean): string {
+  if (!paysDebt) return 'fill your emergency fund';
   if (need.kind === 'starter_fund') return 'save a month of spending';
   if (need.kind !== 'high_interest_debt') return 'top up your savings';
   return `${amount.gte(need.amount) ? 'clear' : 'pay down'} your ${describeNeedSubject(need)}`;

@@ -1,5 +1,6 @@
 import type { MissingFact } from '@keelson/core/api/coach-cards/planningCards';
 import { type Goal, MAX_HORIZON_YEARS } from '@keelson/core/api/profile';
+import type { GoalTarget } from '@keelson/core/api/situation';
 import { Decimal } from '@keelson/core/math/decimal';
 import { getAge } from '@keelson/core/planning/accountTypes';
 import { type FundedGoal, fundGoals } from '@keelson/core/planning/goalProjection';
@@ -34,65 +35,73 @@ export function resolveProjectionInputs(
   investor: Investor,
 ): ProjectionInputs {
   const overrides = parseProjectionOverrides(question, investor.currentYear);
-  const datedGoals = listDatedGoals(investor);
+  const isFutureValue = question.topic === 'future_value';
   const isAboutAllMoney =
-    !overrides.goal && (question.topic === 'future_value' || overrides.targetAmount !== undefined);
-  const defaultGoal = isAboutAllMoney
-    ? datedGoals.at(-1)
-    : (datedGoals.find(({ targetAmount }) => targetAmount) ?? datedGoals[0]);
-  const goalName = overrides.goal ?? defaultGoal?.goal ?? 'growth';
-  const storedGoal = datedGoals.find(({ goal }) => goal === goalName);
+    !overrides.goal && (isFutureValue || overrides.targetAmount !== undefined);
+  const goalName = overrides.goal ?? selectDefaultGoal(investor, isAboutAllMoney);
+  const { horizonYears, isDateAssumed } = resolveHorizon(goalName, overrides, investor);
 
-  const age = getAge(investor);
-  const knownHorizonYears =
-    (overrides.targetAge && age !== null ? overrides.targetAge - age : overrides.horizonYears) ??
-    storedGoal?.horizonYears ??
-    (goalName === 'retirement' && age !== null ? DEFAULT_RETIREMENT_AGE - age : null);
-  const horizonYears = clamp(
-    (knownHorizonYears ?? investor.profile.horizon_years) + (overrides.horizonChangeYears ?? 0),
-    1,
-    Math.max(MAX_HORIZON_YEARS, storedGoal?.horizonYears ?? 0),
-  );
-
-  const storedAmount = investor.situation.goal_targets[goalName]?.target_amount ?? null;
   const spendingBasis = findSpendingBasis(question, investor, goalName, overrides);
-  const rule = getWithdrawalRule(age === null ? null : age + horizonYears);
-  const targetAmount = spendingBasis
-    ? estimateRetirementTarget(spendingBasis, rule).toFixed()
-    : (overrides.targetAmount?.toFixed(2) ??
-      (question.topic === 'future_value' ? null : storedAmount));
-
-  // The other goals keep their dates, which adding a goal could otherwise take from them.
-  const otherTargets = datedGoals.map((goal) => [
-    goal.goal,
-    { target_year: investor.currentYear + goal.horizonYears },
-  ]);
-  const adjusted = applyFacts(investor, {
-    goal_targets: {
-      ...Object.fromEntries(otherTargets),
-      [goalName]: { target_amount: targetAmount, target_year: investor.currentYear + horizonYears },
-    },
+  const age = getAge(investor);
+  const typedTarget = spendingBasis
+    ? estimateRetirementTarget(spendingBasis, getWithdrawalRule(age && age + horizonYears))
+    : overrides.targetAmount;
+  const fundedGoal = fundGoal(investor, goalName, isAboutAllMoney, {
+    target_year: investor.currentYear + horizonYears,
+    ...(typedTarget && { target_amount: typedTarget.toFixed(2) }),
   });
-  const goals = isAboutAllMoney ? [goalName] : adjusted.profile.goals;
-  const baseline = findFundedGoal(
-    { ...adjusted, profile: { ...adjusted.profile, goals } },
-    goalName,
-  );
-  const isDateAssumed =
-    knownHorizonYears === null || (overrides.targetAge !== undefined && age === null);
+  const baseline =
+    isFutureValue && !typedTarget ? { ...fundedGoal, targetAmount: null } : fundedGoal;
+  const goal = applyFundingOverrides(baseline, overrides);
+  const missingFact = findMissingInput(question, investor, { overrides, baseline, isDateAssumed });
+  return { overrides, baseline, goal, spendingBasis, isDateAssumed, isAboutAllMoney, missingFact };
+}
+
+/** All of the money follows the farthest goal. Otherwise the nearest goal with a target is meant. */
+function selectDefaultGoal(investor: Investor, isAboutAllMoney: boolean): Goal {
+  const goals = listDatedGoals(investor);
+  const goal = isAboutAllMoney
+    ? goals.at(-1)
+    : (goals.find(({ targetAmount }) => targetAmount) ?? goals[0]);
+  return goal?.goal ?? 'growth';
+}
+
+function resolveHorizon(
+  goalName: Goal,
+  overrides: ProjectionOverrides,
+  investor: Investor,
+): { horizonYears: number; isDateAssumed: boolean } {
+  const age = getAge(investor);
+  const typedYears =
+    overrides.targetAge && age ? overrides.targetAge - age : overrides.horizonYears;
+  const storedYears = listDatedGoals(investor).find(({ goal }) => goal === goalName)?.horizonYears;
+  const defaultYears = goalName === 'retirement' && age ? DEFAULT_RETIREMENT_AGE - age : undefined;
+  const knownYears = typedYears ?? storedYears ?? defaultYears;
+  const years =
+    (knownYears ?? investor.profile.horizon_years) + (overrides.horizonChangeYears ?? 0);
   return {
-    overrides,
-    baseline,
-    goal: applyFundingOverrides(baseline, overrides),
-    spendingBasis,
-    isDateAssumed,
-    isAboutAllMoney,
-    missingFact: findMissingInput(question, investor, { overrides, baseline, isDateAssumed }),
+    horizonYears: clamp(years, 1, Math.max(MAX_HORIZON_YEARS, storedYears ?? 0)),
+    isDateAssumed: knownYears === undefined || (overrides.targetAge !== undefined && age === null),
   };
 }
 
-function findFundedGoal(investor: Investor, goalName: Goal): FundedGoal {
-  const fundedGoal = fundGoals(investor).find(({ goal }) => goal === goalName);
+/** The share of assets and contributions that `goalName` gets once it has `target`. */
+function fundGoal(
+  investor: Investor,
+  goalName: Goal,
+  isSoleGoal: boolean,
+  target: Partial<GoalTarget>,
+): FundedGoal {
+  // The other goals keep their dates, which adding a goal could otherwise take from them.
+  const currentDates = listDatedGoals(investor).map(({ goal, horizonYears }) => [
+    goal,
+    { target_year: investor.currentYear + horizonYears },
+  ]);
+  const adjusted = applyFacts(investor, {
+    goal_targets: { ...Object.fromEntries(currentDates), [goalName]: target },
+  });
+  const profile = isSoleGoal ? { ...adjusted.profile, goals: [goalName] } : adjusted.profile;
+  const fundedGoal = fundGoals({ ...adjusted, profile }).find(({ goal }) => goal === goalName);
   if (!fundedGoal) throw new Error(`goal "${goalName}" is not among the investor's dated goals`);
   return fundedGoal;
 }

@@ -45,12 +45,15 @@ export function describeStatus(projection: GoalProjection, isFeasibilityQuestion
   const { scenario, target_year } = projection;
   const probabilityPct = scenario.success_probability_pct;
   if (probabilityPct === null) {
-    return getFinalValue(scenario.median) > 0
-      ? `You could have about ${formatApproximateUsd(getFinalValue(scenario.median))} by ${target_year}.`
-      : 'I need a couple of figures to tell you.';
+    return `You could have about ${formatApproximateUsd(getFinalValue(scenario.median))} by ${target_year}.`;
   }
   const verdicts = isFeasibilityQuestion ? FEASIBILITY_VERDICTS : TRACKING_VERDICTS;
   return `${verdicts[getGoalStatus(probabilityPct)]}: your chance of ${describeTarget(projection)} is ${describeProbability(probabilityPct)}.`;
+}
+
+export function describeExample({ scenario, target_year }: GoalProjection): string {
+  const median = formatApproximateUsd(getFinalValue(scenario.median));
+  return `${formatExactUsd(scenario.monthly_contribution)} a month could grow to about ${median} by ${target_year}.`;
 }
 
 export function describeChange(projection: GoalProjection, baseline: GoalProjection): string {
@@ -75,9 +78,6 @@ export function describeRequiredContribution(projection: GoalProjection): string
 
 export function describeRange(projection: GoalProjection, { profile }: Investor): string {
   const { scenario, assigned_assets } = projection;
-  if (getFinalValue(scenario.median) === 0) {
-    return `You are ${describeInvestor(profile)}, but I see no money set aside for this yet, and nothing added each month.`;
-  }
   const [poor, typical, strong] = [
     scenario.percentile10,
     scenario.median,

@@ -8,6 +8,7 @@ import { isUndefined, omitBy } from 'es-toolkit';
 
 import type { RoutedQuestion } from '../../understanding/question';
 import { type AmountRole, classifyAmounts, convertToMonthlyAmount } from './amountRoles';
+import { listQuestionChain } from './answerParts';
 import { extractDebts } from './debtMentions';
 import { findHorizonYears, findNamedGoal, findOwnAge, findTargetAge } from './goalMentions';
 
@@ -104,7 +105,9 @@ function extractAmountFacts(question: RoutedQuestion): SituationUpdate {
   };
   // "I have $200k saved" means the goal's money in a projection, and cash anywhere else.
   const savings = asksAboutSavings(question) ? undefined : findBalance('savings');
-  const isProjection = question.intent === 'goal_projection';
+  const isProjection =
+    listQuestionChain(question).find(({ topic }) => topic !== 'situation_update')?.intent ===
+    'goal_projection';
   return {
     monthly_income: findMonthlyAmount('income'),
     monthly_expenses: findMonthlyAmount('expenses'),
