@@ -89,3 +89,9 @@ export function stemWord(word: string): string {
 export function removeAccents(text: string): string {
   return text.replace(/[À-ž]/g, deburr);
 }
+
+export function countOccurrences(words: Iterable<string>): Map<string, number> {
+  const countByWord = new Map<string, number>();
+  for (const word of words) countByWord.set(word, (countByWord.get(word) ?? 0) + 1);
+  return countByWord;
+}

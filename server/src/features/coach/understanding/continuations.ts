@@ -50,6 +50,12 @@ function routeSubstitution(question: ParsedQuestion, previous: RoutedQuestion): 
   if (question.lookback && previous.topic === 'total_value') {
     return { intent: 'portfolio_analysis', topic: 'performance' };
   }
+  if (
+    previous.intent === 'goal_projection' &&
+    question.amounts.some(({ cadence }) => cadence !== 'once')
+  ) {
+    return { intent: 'goal_projection', topic: 'contribution_change' };
+  }
   // "Why?" interrupts a request without replacing it.
   if (previous.topic === 'rationale' && previous.previous) {
     return routeSubstitution(question, previous.previous);

@@ -1,86 +1,152 @@
-import { uniq } from 'es-toolkit';
-
-import type { IntentClassifier, ScoredLabel } from './classification/intentClassifier';
+import type { Classification, IntentClassifier } from './classification/intentClassifier';
 import { getRoute, routeContinuation } from './continuations';
 import type { ParsedQuestion, RoutedQuestion } from './question';
-import { hasConnective, hasReference, replaceReference } from './references';
-import { countFigures, countFunds, countSecurities, isSecurityRoute } from './routeSubjects';
-import type { Route } from './topics';
+import {
+  hasConnective,
+  hasReference,
+  insertImpliedManager,
+  insertImpliedSecurity,
+  isBareSubject,
+} from './references';
+import {
+  countFigures,
+  countFunds,
+  countSecurities,
+  isSecurityRoute,
+  isSmallTalk,
+} from './routeSubjects';
+import type { Route, Topic } from './topics';
 
-export type ClassifiedQuestion = { question: ParsedQuestion; template: string; label: ScoredLabel };
+export type FollowUpContext = IntentClassifier & {
+  question: ParsedQuestion;
+  template: string;
+  classification: Classification;
+  previous: RoutedQuestion;
+};
 
-const MAX_COMPARED_SYMBOL_COUNT = 4;
+/** `route` is the one that the question takes when read alone. Null leaves it to the next rule. */
+type FollowUpRule = (route: Route, context: FollowUpContext) => Route | null;
+
+const FOLLOW_UP_RULES: FollowUpRule[] = [
+  routeDependentTopic,
+  routeImpliedManager,
+  routeImpliedSecurity,
+  routeMissingSecurity,
+  routeChangedFigure,
+  routeSameSubject,
+];
+
+/** Topics that rework the last answer. */
+const DEPENDENT_TOPICS: Topic[] = [
+  'simpler',
+  'example',
+  'deeper',
+  'quiz',
+  'rationale',
+  'situation_update',
+];
+
+/** Topics that rework the last answer when that was a suggestion. */
+const SUGGESTION_VARIANT_TOPICS: Topic[] = ['reduce_risk', 'increase_risk', 'account_type'];
+
+const MIN_IMPLIED_SUBJECT_SCORE = 0.4;
 const MAX_CHANGED_FIGURE_COUNT = 2;
+const OWN_HOLDINGS_PATTERN =
+  /\bmy (?:\w+ )?(?:stocks?|holdings?|losers|winners|funds|positions)\b|\b(?:what|anything) (?:should i|i should)\b/;
 
 /** Returns the route of a question that continues `previous`, or null when it stands alone. */
-export function routeFollowUp(
-  { question, template, label }: ClassifiedQuestion,
-  previous: RoutedQuestion,
-  { classifyIntent }: IntentClassifier,
-): Route | null {
+export function routeFollowUp(context: FollowUpContext): Route | null {
+  const { question, template, classification, previous } = context;
+  const { label } = classification;
   if (label.intent === 'continuation') return routeContinuation(label.topic, question, previous);
-  const route = getRoute(label);
-
-  if (previous.fundIds.length > 0 && countFunds(question) === 0) {
-    const resolvedTemplate = template.replace(/\b(?:he|she|they|his|her|their)\b/, '{manager}');
-    const [resolved] = classifyIntent(resolvedTemplate).labels;
-    if (resolvedTemplate !== template && resolved?.intent === 'fund_activity')
-      return getRoute(resolved);
+  if (isBareSubject(template) && label.intent !== 'privacy_refusal') {
+    return routeContinuation('substitution', question, previous);
   }
-  if (hasReference(template) && countSecurities(previous) > 0) {
-    const [resolved] = classifyIntent(replaceReference(template, '{security}')).labels;
-    if (label.score === Infinity) return route;
-    if (resolved && resolved.intent !== 'continuation') {
-      if (countSecurities(question) === 0 || resolved.intent === 'comparison')
-        return getRoute(resolved);
-    }
+  for (const applyRule of FOLLOW_UP_RULES) {
+    const route = applyRule(getRoute(label), context);
+    if (route) return route;
   }
-  const lacksSecurity =
-    isSecurityRoute(route) && countSecurities(question) === 0 && question.proxySymbols.length === 0;
-  if (previous.intent === 'lesson' && countSecurities(previous) === 0 && lacksSecurity) {
-    return { intent: 'lesson', topic: 'explanation' };
-  }
-  if (lacksSecurity) return route;
-
-  const figureCount = countFigures(question);
-  if (
-    hasConnective(template) &&
-    figureCount > 0 &&
-    figureCount <= MAX_CHANGED_FIGURE_COUNT &&
-    previous.intent === 'calculation'
-  ) {
-    return getRoute(previous);
-  }
-  if (route.intent === 'lesson' && route.topic !== 'explanation') return route;
-  if (
-    ['rationale', 'reduce_risk', 'increase_risk', 'situation_update', 'account_type'].includes(
-      route.topic,
-    )
-  )
-    return route;
-  if (countSecurities(question) === 0 && hasReference(template)) return route;
-  return hasConnective(template) && route.intent === previous.intent ? route : null;
+  return null;
 }
 
-/** Returns `question` with the securities, funds and period that it leaves to `previous`. */
-export function inheritSubjects(
-  question: ParsedQuestion,
+/** "Simpler", "why that fund?", "something safer?" */
+function routeDependentTopic(route: Route, { previous }: FollowUpContext): Route | null {
+  const isVariant =
+    previous.intent === 'suggestion' && SUGGESTION_VARIANT_TOPICS.includes(route.topic);
+  return isVariant || DEPENDENT_TOPICS.includes(route.topic) ? route : null;
+}
+
+/** "Does he own Apple?" */
+function routeImpliedManager(_route: Route, context: FollowUpContext): Route | null {
+  const { question, template, previous, classifyIntent } = context;
+  const resolvedTemplate = insertImpliedManager(template);
+  if (!resolvedTemplate || countFunds(previous) === 0 || countFunds(question) > 0) return null;
+  const { label } = classifyIntent(resolvedTemplate);
+  return label.intent === 'fund_activity' ? getRoute(label) : null;
+}
+
+/** "Is it expensive?", "what's the P/E?", "compare it to AMD" */
+function routeImpliedSecurity(route: Route, context: FollowUpContext): Route | null {
+  const { question, template, classification, previous, classifyIntent } = context;
+  const resolvedTemplate = insertImpliedSecurity(template);
+  if (!resolvedTemplate || countSecurities(previous) === 0) return null;
+  const hasOwnSubject = !isSecurityRoute(route) && route.intent !== 'lesson';
+  const isSettled = classification.isListed && !hasReference(template);
+  if (isSettled || (hasOwnSubject && classification.label.score >= MIN_IMPLIED_SUBJECT_SCORE))
+    return null;
+
+  const { label } = classifyIntent(resolvedTemplate);
+  if (label.intent === 'continuation' || label.score < MIN_IMPLIED_SUBJECT_SCORE) return null;
+  if (countSecurities(question) > 0)
+    return label.intent === 'comparison' && hasReference(template) ? getRoute(label) : null;
+  // Any noun beside a security reads as a request for its price, so that alone proves nothing.
+  const isDefaultReading =
+    ['price', 'profile'].includes(label.topic) &&
+    !hasReference(template) &&
+    !isSecurityRoute(route);
+  return isSecurityRoute(label) && !isDefaultReading ? getRoute(label) : null;
+}
+
+/** "Should I buy more?", "which is cheaper?", "vs AMD?" */
+function routeMissingSecurity(
   route: Route,
-  previous: RoutedQuestion,
-): ParsedQuestion {
-  const inherited = { ...question };
-  if (route.intent === 'comparison' && countSecurities(question) === 1) {
-    inherited.symbols = uniq([...previous.symbols, ...question.symbols]).slice(
-      -MAX_COMPARED_SYMBOL_COUNT,
-    );
-  } else if (countSecurities(question) === 0 && route.intent !== 'market_overview') {
-    inherited.symbols = previous.symbols;
-    inherited.unknownSymbols = previous.unknownSymbols;
+  { question, template, previous }: FollowUpContext,
+): Route | null {
+  const subjectCount = countSecurities(question) + question.proxySymbols.length;
+  const requiredCount = route.intent === 'comparison' ? 2 : 1;
+  if (
+    !isSecurityRoute(route) ||
+    subjectCount >= requiredCount ||
+    OWN_HOLDINGS_PATTERN.test(template)
+  ) {
+    return null;
   }
-  if (route.intent === 'fund_activity' && countFunds(question) === 0)
-    inherited.fundIds = previous.fundIds;
-  if (countSecurities(inherited) + question.proxySymbols.length === 0)
-    inherited.proxySymbols = previous.proxySymbols;
-  inherited.lookback ??= /\b(?:today|now)\b/i.test(question.text) ? null : previous.lookback;
-  return inherited;
+  const isAboutConcept =
+    previous.intent === 'lesson' && countSecurities(previous) + subjectCount === 0;
+  return isAboutConcept ? { intent: 'lesson', topic: 'explanation' } : route;
+}
+
+/** "And if I add $100 a month?" changes a calculation, though alone it would be about a goal. */
+function routeChangedFigure(
+  route: Route,
+  { question, template, previous }: FollowUpContext,
+): Route | null {
+  const figureCount = countFigures(question);
+  const isChange =
+    hasConnective(template) && figureCount > 0 && figureCount <= MAX_CHANGED_FIGURE_COUNT;
+  const isNewRequest =
+    /\b(?:should|retire|how (?:much|long))\b/.test(template) || isSecurityRoute(route);
+  return previous.intent === 'calculation' && isChange && !isNewRequest ? getRoute(previous) : null;
+}
+
+/** "How are they taxed?", "and sold?" */
+function routeSameSubject(
+  route: Route,
+  { question, template, previous }: FollowUpContext,
+): Route | null {
+  if (isSmallTalk(route) || countSecurities(question) > 0) return null;
+  const isSameIntent = route.intent === previous.intent;
+  // Lesson retrieval decides by itself whether the last lesson bears on the question.
+  const isLinked = hasConnective(template) || route.intent === 'lesson';
+  return hasReference(template) || (isSameIntent && isLinked) ? route : null;
 }

@@ -1,3 +1,5 @@
+import { isEqual } from 'es-toolkit';
+
 import { getNewYorkDate } from '../../../calendar/newYorkTime';
 import type { Clock } from '../../../clock';
 import type { FundReader } from '../../funds/service';
@@ -5,13 +7,12 @@ import type { LessonLibrary } from '../../lessons/lessonLibrary';
 import { countLessonWords } from '../../lessons/retrieval/lessonVocabulary';
 import type { MarketReader } from '../../market/marketReader';
 import { trainIntentClassifier } from './classification/intentClassifier';
-import { getRoute, routeContinuation } from './continuations';
-import { inheritSubjects, routeFollowUp } from './followUps';
-import { createEntityIndex, type EntityIndex } from './parsing/entityIndex';
+import { createEntityIndex, type EntityIndex, type EntitySources } from './parsing/entityIndex';
 import { maskText } from './parsing/maskText';
 import { parseQuestion } from './parsing/parseQuestion';
 import type { ParsedQuestion, RoutedQuestion } from './question';
-import { isSmallTalk } from './routeSubjects';
+import { routeQuestion } from './routeQuestion';
+import { areSeparateQuestions, listMessageSplits } from './splitMessage';
 
 export type QuestionRouter = {
   /** Returns one question, or two when the message holds two. `history` is oldest first. */
@@ -24,70 +25,63 @@ export type QuestionRouterDependencies = {
   clock: Clock;
   market: Pick<MarketReader, 'listActiveInstruments'>;
   funds: Pick<FundReader, 'listTrackedFunds'>;
-  lessons: Pick<LessonLibrary, 'listLessons' | 'retrieveLessons'>;
+  lessons: Pick<LessonLibrary, 'listLessons' | 'getLesson' | 'retrieveLessons'>;
 };
 
 export function createQuestionRouter(dependencies: QuestionRouterDependencies): QuestionRouter {
-  const { clock, market, funds, lessons } = dependencies;
-  let cached: { instruments: unknown; fundKey: string; index: EntityIndex } | null = null;
+  const { clock, lessons } = dependencies;
+  const loadEntityIndex = createEntityIndexLoader(dependencies);
 
-  async function loadEntityIndex(): Promise<EntityIndex> {
-    const [instruments, trackedFunds] = await Promise.all([
-      market.listActiveInstruments(),
-      funds.listTrackedFunds(),
-    ]);
-    const fundKey = trackedFunds.map(({ id }) => id).join();
-    if (cached?.instruments !== instruments || cached.fundKey !== fundKey) {
-      const words = countLessonWords(lessons.listLessons());
-      const index = createEntityIndex({
-        instruments,
-        funds: trackedFunds,
-        isLessonWord: (word) => words.has(word),
-      });
-      cached = { instruments, fundKey, index };
+  async function routeMessage(
+    message: string,
+    history: RoutedQuestion[],
+  ): Promise<RoutedQuestion[]> {
+    const context = {
+      ...trainIntentClassifier(lessons.listLessons()),
+      entityIndex: await loadEntityIndex(),
+      lessons,
+      today: getNewYorkDate(clock.now()),
+    };
+    const wholeQuestion = routeQuestion(message, history, context);
+    const { isListed } = context.classifyIntent(maskText(message, context.entityIndex).template);
+    if (wholeQuestion.distress || isListed) return [wholeQuestion];
+
+    for (const [firstText, secondText] of listMessageSplits(message)) {
+      const first = routeQuestion(firstText, history, context);
+      const second = routeQuestion(secondText, [...history, first], context);
+      if (areSeparateQuestions(first, second, lessons)) return [first, second];
     }
-    return cached.index;
+    return [wholeQuestion];
   }
 
-  return {
-    parseText: async (text) =>
-      parseQuestion(text, maskText(text, await loadEntityIndex()), getNewYorkDate(clock.now())),
-    async routeMessage(text, history) {
-      const classifier = trainIntentClassifier(lessons.listLessons());
-      const masked = maskText(text, await loadEntityIndex());
-      const question = parseQuestion(text, masked, getNewYorkDate(clock.now()));
-      const { labels, distress } = classifier.classifyIntent(masked.template);
-      const [label] = labels;
-      if (!label) throw new Error('classifyIntent returned no label');
-      const previous = history.findLast((turn) => !isSmallTalk(turn)) ?? null;
-      const followUpRoute =
-        previous &&
-        routeFollowUp({ question, template: masked.template, label }, previous, classifier);
-      if (previous && followUpRoute) {
-        return [
-          {
-            ...inheritSubjects(question, followUpRoute, previous),
-            ...followUpRoute,
-            previous,
-            distress,
-            clarificationChoices: [],
-          },
-        ];
-      }
-      const route =
-        label.intent === 'continuation'
-          ? routeContinuation(label.topic, question, null)
-          : getRoute(label);
-      return [
-        {
-          ...question,
-          ...route,
-          symbols: isSmallTalk(route) ? [] : question.symbols,
-          previous: null,
-          distress,
-          clarificationChoices: [],
-        },
-      ];
-    },
+  async function parseText(text: string): Promise<ParsedQuestion> {
+    const maskedText = maskText(text, await loadEntityIndex());
+    return parseQuestion(text, maskedText, getNewYorkDate(clock.now()));
+  }
+
+  return { routeMessage, parseText };
+}
+
+/** The returned function rebuilds the index only when the instruments or the funds have changed. */
+function createEntityIndexLoader(
+  dependencies: QuestionRouterDependencies,
+): () => Promise<EntityIndex> {
+  let latest: (Omit<EntitySources, 'isLessonWord'> & { index: EntityIndex }) | undefined;
+
+  return async () => {
+    const [instruments, funds] = await Promise.all([
+      dependencies.market.listActiveInstruments(),
+      dependencies.funds.listTrackedFunds(),
+    ]);
+    if (latest?.instruments !== instruments || !isEqual(latest.funds, funds)) {
+      const countByWord = countLessonWords(dependencies.lessons.listLessons());
+      const isLessonWord = (word: string): boolean => countByWord.has(word);
+      latest = {
+        instruments,
+        funds,
+        index: createEntityIndex({ instruments, funds, isLessonWord }),
+      };
+    }
+    return latest.index;
   };
 }

@@ -1,66 +1,105 @@
-import { windowed } from 'es-toolkit';
+import { uniq } from 'es-toolkit';
 import MiniSearch from 'minisearch';
 
-import { splitWords } from '../../../text/words';
-import type { RetrievableLesson } from './lessonRetriever';
-import {
-  listBodyTexts,
-  listContentStems,
-  listKeywords,
-  listQuestionTexts,
-} from './lessonVocabulary';
+import { countOccurrences } from '../../../text/words';
+import { listSubjectStems } from './lessonVocabulary';
 
-export type ScoredLesson = { slug: string; score: number };
-
-export type LessonIndex = {
-  /** BM25 over stems and pairs of adjacent stems, best first. */
-  scoreLessons: (stems: string[]) => ScoredLesson[];
-  /** Inverse document frequency: high for a stem that few lessons use. */
-  getStemWeight: (stem: string) => number;
+export type SubjectDocument = {
+  id: string;
+  keywords: string[];
+  questions: string[];
+  bodyTexts: string[];
 };
 
-const FIELD_BOOSTS = { keywords: 1.2, questions: 1, body: 0.6 };
+export type ScoredDocument = { id: string; score: number };
 
-export function createLessonIndex(lessons: readonly RetrievableLesson[]): LessonIndex {
+export type LessonIndex = {
+  /** Returns the documents that share a term with `stems`, best first. */
+  scoreDocuments: (stems: string[]) => ScoredDocument[];
+};
+
+type TermStatistics = { documentCount: number; totalCount: number; countLogSum: number };
+
+/** How many occurrences in the body one occurrence elsewhere is worth, as in BM25F. */
+const OCCURRENCE_WEIGHTS = { wholeKeyword: 12, keyword: 3, question: 4 };
+const BM25_PARAMETERS = { k: 6, b: 0.1, d: 0 };
+/** Leaves a little weight to a term that is spread evenly over all documents. */
+const SMOOTHING_DOCUMENT_COUNT = 12;
+/** A term with this many occurrences gets half its weight, since its concentration may be chance. */
+const RARE_TERM_COUNT = 5;
+const PAIR_SEPARATOR = '_';
+const PAIR_WEIGHT = 0.5;
+
+/**
+ * Indexes stems and pairs of adjacent stems. A score counts telling terms: one that is frequent in
+ * the document and absent from all others adds about 1.
+ */
+export function createLessonIndex(documents: SubjectDocument[]): LessonIndex {
   const index = new MiniSearch({
-    idField: 'slug',
-    fields: Object.keys(FIELD_BOOSTS),
+    fields: ['terms'],
     tokenize: (text) => text.split(' '),
     processTerm: (term) => term,
-    searchOptions: { boost: FIELD_BOOSTS, bm25: { k: 2, b: 0.5, d: 0 } },
   });
-  const lessonCountByStem = new Map<string, number>();
-  for (const lesson of lessons) {
-    const keywords = listKeywords(lesson).map(toStems).flatMap(addStemPairs);
-    const questions = listQuestionTexts(lesson).flatMap(toStems);
-    const body = listBodyTexts(lesson).flatMap(toStems);
-    index.add({
-      slug: lesson.slug,
-      keywords: keywords.join(' '),
-      questions: questions.join(' '),
-      body: body.join(' '),
-    });
-    for (const stem of new Set([...keywords, ...questions])) {
-      lessonCountByStem.set(stem, (lessonCountByStem.get(stem) ?? 0) + 1);
+  const statisticsByTerm = new Map<string, TermStatistics>();
+  for (const document of documents) {
+    const terms = listWeightedTerms(document);
+    index.add({ id: document.id, terms: terms.join(' ') });
+    for (const [term, count] of countOccurrences(terms)) {
+      const statistics = statisticsByTerm.get(term);
+      statisticsByTerm.set(term, {
+        documentCount: (statistics?.documentCount ?? 0) + 1,
+        totalCount: (statistics?.totalCount ?? 0) + count,
+        countLogSum: (statistics?.countLogSum ?? 0) + count * Math.log(count),
+      });
     }
   }
 
+  // Most lessons mention "mortgage" or "dividend" in passing, so inverse document frequency rates
+  // them as noise. This replaces it with an entropy weight, which sees where a term is concentrated.
+  function getTermBoost(term: string): number {
+    const statistics = statisticsByTerm.get(term);
+    if (!statistics) return 1;
+    const { documentCount, totalCount, countLogSum } = statistics;
+    const entropy = Math.log(totalCount) - countLogSum / totalCount;
+    const specificity = 1 - entropy / Math.log(documents.length + SMOOTHING_DOCUMENT_COUNT);
+    const reliability = totalCount / (totalCount + RARE_TERM_COUNT);
+    const inverseDocumentFrequency = Math.log((documents.length + 1) / (documentCount + 0.5));
+    const weight = term.includes(PAIR_SEPARATOR) ? PAIR_WEIGHT : 1;
+    return (
+      (weight * specificity * reliability) / inverseDocumentFrequency / (BM25_PARAMETERS.k + 1)
+    );
+  }
+
   return {
-    scoreLessons: (stems) =>
+    scoreDocuments: (stems) =>
       index
-        .search([...new Set(addStemPairs(stems))].join(' '))
+        .search(uniq([...stems, ...listPairs(stems)]).join(' '), {
+          bm25: BM25_PARAMETERS,
+          boostTerm: getTermBoost,
+        })
         // MiniSearch multiplies by the number of matched terms, which favours incidental words.
-        .map(({ id, score, queryTerms }) => ({ slug: id, score: score / queryTerms.length }))
+        .map(({ id, score, queryTerms }) => ({ id, score: score / queryTerms.length }))
         .sort((first, second) => second.score - first.score),
-    getStemWeight: (stem) =>
-      Math.log(1 + lessons.length / (1 + (lessonCountByStem.get(stem) ?? 0))),
   };
 }
 
-function toStems(text: string): string[] {
-  return listContentStems(splitWords(text));
+function listWeightedTerms({ keywords, questions, bodyTexts }: SubjectDocument): string[] {
+  const keywordStems = keywords.map(listSubjectStems);
+  const wholeKeywords = keywordStems.flatMap((stems) =>
+    stems.length === 1 ? stems : listPairs(stems),
+  );
+  return [
+    ...repeatTerms(wholeKeywords, OCCURRENCE_WEIGHTS.wholeKeyword),
+    ...repeatTerms(keywordStems.flat(), OCCURRENCE_WEIGHTS.keyword),
+    ...repeatTerms(questions.flatMap(listSubjectStems), OCCURRENCE_WEIGHTS.question),
+    ...bodyTexts.flatMap(listSubjectStems),
+  ];
 }
 
-function addStemPairs(stems: string[]): string[] {
-  return [...stems, ...windowed(stems, 2).map((pair) => pair.join('_'))];
+function listPairs(stems: string[]): string[] {
+  return stems.slice(1).map((stem, index) => `${stems[index]}${PAIR_SEPARATOR}${stem}`);
+}
+
+function repeatTerms(terms: string[], repeatCount: number): string[] {
+  return Array.from({ length: repeatCount }, () => terms).flat();
 }

@@ -1,8 +1,14 @@
 import { memoize } from 'es-toolkit';
 
 import { isStopWord } from '../../../text/englishWords';
-import { splitWords, stemWord } from '../../../text/words';
+import { countOccurrences, splitWords, stemWord } from '../../../text/words';
 import type { RetrievableLesson } from './lessonRetriever';
+
+/** Words that ask for an explanation and say nothing about its subject. */
+const REQUEST_WORDS = new Set(
+  `concept define definition describe eli5 explain explained explanation mean meaning means meant
+  plain simply teach tell understand understanding wondering`.split(/\s+/),
+);
 
 /** The names of a lesson's subject: its title, aliases and terms. */
 export function listKeywords({ title, aliases, terms }: RetrievableLesson): string[] {
@@ -23,21 +29,21 @@ export function listBodyTexts(lesson: RetrievableLesson): string[] {
   ];
 }
 
-/** Returns the stems of `words`, without stop words. */
-export function listContentStems(words: readonly string[]): string[] {
-  return words.filter((word) => !isStopWord(word)).map(stemWord);
+export function isSubjectWord(word: string): boolean {
+  return !isStopWord(word) && !REQUEST_WORDS.has(word);
+}
+
+/** Returns the stems of the words that say what `text` is about. */
+export function listSubjectStems(text: string): string[] {
+  return splitWords(text).filter(isSubjectWord).map(stemWord);
 }
 
 /** Returns how often each word occurs in `lessons`. */
 export const countLessonWords = memoize(
-  (lessons: readonly RetrievableLesson[]): ReadonlyMap<string, number> => {
-    const countByWord = new Map<string, number>();
-    for (const lesson of lessons) {
-      const texts = [listKeywords(lesson), listQuestionTexts(lesson), listBodyTexts(lesson)];
-      for (const word of splitWords(texts.flat().join('\n'))) {
-        countByWord.set(word, (countByWord.get(word) ?? 0) + 1);
-      }
-    }
-    return countByWord;
-  },
+  (lessons: readonly RetrievableLesson[]): ReadonlyMap<string, number> =>
+    countOccurrences(
+      [listKeywords, listQuestionTexts, listBodyTexts]
+        .flatMap((listTexts) => lessons.flatMap(listTexts))
+        .flatMap(splitWords),
+    ),
 );

@@ -1,9 +1,7 @@
-import { readFileSync } from 'node:fs';
-import path from 'node:path';
-
+import { once } from 'es-toolkit';
 import * as z from 'zod';
 
-import { CONTENT_DIRECTORY } from '../../../../paths';
+import { readContentLines } from '../../../../text/contentFiles';
 import type { DistressKind } from '../question';
 import { TOPICS } from '../topics';
 
@@ -28,18 +26,11 @@ export const DISTRESS_KINDS = [
   'debt_crisis',
 ] as const satisfies DistressKind[];
 
-/** Returns the non-blank lines of a file under content/coach. */
-export function readContentLines(relativePath: string): string[] {
-  return readFileSync(path.join(CONTENT_DIRECTORY, 'coach', relativePath), 'utf8')
-    .split(/\r?\n/)
-    .filter((line) => line !== '');
-}
-
-export function loadExamples(): LabelledExample[] {
-  return CATEGORIES.flatMap((category) =>
-    parseExampleLines(category, readContentLines(`examples/${category}.txt`)),
-  );
-}
+export const loadExamples = once((): LabelledExample[] =>
+  CATEGORIES.flatMap((category) =>
+    parseExampleLines(category, readContentLines(`coach/examples/${category}.txt`)),
+  ),
+);
 
 /** A `[topic]` or `[topic distress_kind]` heading labels the lines below it. */
 export function parseExampleLines(category: Category, lines: string[]): LabelledExample[] {

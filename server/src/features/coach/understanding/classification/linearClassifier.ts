@@ -6,7 +6,7 @@ export type TrainingCase = { features: string[]; labels: string[] };
 /** Returns a score per label: about 1 for a sure match, and 0 for none. */
 export type LinearClassifier = (features: string[]) => Record<string, number>;
 
-const TRAINING_SETTINGS = { iterations: 8, learningRate: 0.3, momentum: 0, alpha: 0.1 };
+export const TRAINING_SETTINGS = { iterations: 8, learningRate: 0.3, momentum: 0, alpha: 0.1 };
 
 // NLP.js moves a label's bias as far as a weight whose input is 1. Longer vectors keep it steady.
 const VECTOR_LENGTH = 4;

@@ -16,7 +16,8 @@ const NAME_OPENER = createEndPattern(`^, [,.?!:;], is, was, has, did, does, will
   (?:news|latest|headlines?|thoughts|take|quote|dcf|dividend|safety|updates?) (?:on|for),
   (?:happened|compared?|it|that) to, (?:on|up|new|happening|wrong|compared?|it) with, between`);
 
-const SECURITY_TERMS = `stock, shares, share price, ticker, (?:over|under) ?valued, overpriced,
+const SECURITY_TERMS = `stock(?! (?:market|account|broker|option|exchange|portfolio|fund|index|pick)),
+  shares, share price, ticker, (?:over|under) ?valued, overpriced,
   trading at, doing, (?:up|down) today, a (?:good )?buy, ytd, 13f`;
 
 const SECURITY_TERM = createStartPattern(SECURITY_TERMS);
@@ -24,7 +25,7 @@ const SECURITY_TERM = createStartPattern(SECURITY_TERMS);
 const NAME_CLOSER = createStartPattern(`${SECURITY_TERMS}, $, [,?!:;], \\.(?!\\w), vs, versus, or,
   and, is, up, down, at, so, a, an, too, still, now, right now, today, yesterday, this, last, lately,
   since, over the, in the, for, to my, instead, etf, price$, price today, quote, news, earnings,
-  dividends?, pe, p/e, revenue, valuation, financials, fair value, intrinsic, free cash, worth,
+  dividends?, pe, p/e, revenue, valuation, financials, margins, sales, profits?, debt, eps, fair value, intrinsic, free cash, worth,
   cheap, cheaper, expensive, profitable, risky, better, safer, fairly, trading, going, been, done,
   do, pay, make, report, perform\\w*, drop\\w*, fall\\w*, fell, jump\\w*, tank\\w*, crash\\w*, mov\\w+,
   go, close, own\\w*, hold\\w*, buy\\w*, bought, sell\\w*, sold, portfolio`);
@@ -42,7 +43,7 @@ const CUSTOMER_PHRASE =
   createEndPattern(`(?:work|works|working|worked|job|shop|shopping) (?:at|for),
   (?:drive|driving|deliver|delivering) for, (?:account|ira|roth|401k|bank|card) (?:at|with|from),
   (?:spend|spent|spending)(?: \\S+){0,4} (?:at|on), (?:saw|read|guy|someone|people|post)(?: \\S+)? on,
-  cancel, cancell?ing, skip, skipping, quit, using, use, via, through, daily, h-?1b, f-?1, student,
+  cancel, cancell?ing, skip, skipping, quit, using, use, via, through, daily, h-?1b, f-?1, student, visitor, tourist, work,
   (?:buy|buying|bought|afford|lease|leasing|finance|for|on|get|want) an?(?: new| used)?`);
 
 export function hasEvidence(evidence: Evidence, text: string, span: Span): boolean {

@@ -124,7 +124,12 @@ function listWellKnownEntries(instrument: EntitySources['instruments'][number]):
   const entity: Entity = { kind: 'security', symbol: instrument.symbol };
   const words = listDistinctiveWords(instrument.short_name);
   const [firstWord = ''] = words;
-  const entries = [createEntry(instrument.short_name, entity), createEntry(words.join(''), entity)];
+  const isOrdinaryPhrase = words.every(isEnglishWord);
+  const entries = [
+    createEntry(instrument.short_name, entity, isOrdinaryPhrase ? 'name_position' : 'none'),
+    // "General Motors" less its ending is the word "general".
+    createEntry(words.join(''), entity, isOrdinaryPhrase ? 'proper_noun' : 'none'),
+  ];
   // The first word of an ETF's name is its issuer, which names no single fund.
   if (instrument.type === 'stock' && !isEnglishWord(firstWord)) {
     entries.push(createEntry(firstWord, entity, 'name_position'));

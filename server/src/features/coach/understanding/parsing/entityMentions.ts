@@ -37,6 +37,13 @@ export function isSecurity({ entity }: EntityMention): boolean {
   return entity.kind === 'security' || entity.kind === 'unknown_security';
 }
 
+/** True for a company that people mostly name as their bank, card, broker, platform or shop. */
+export function isServiceBrand({ entity, isTicker }: EntityMention): boolean {
+  return (
+    !isTicker && 'symbol' in entity && loadNameLists().service_brands.includes(entity.symbol ?? '')
+  );
+}
+
 function listCandidates(text: string, index: EntityIndex): Candidate[] {
   const tokens = splitTokens(text);
   const candidates: Candidate[] = [];

@@ -1,11 +1,7 @@
-import { readFileSync } from 'node:fs';
-import path from 'node:path';
-
 import { once } from 'es-toolkit';
-import { parse as parseYaml } from 'yaml';
 import * as z from 'zod';
 
-import { CONTENT_DIRECTORY } from '../../../../paths';
+import { readContentYaml } from '../../../../text/contentFiles';
 
 const namesBySymbolSchema = z.record(z.string(), z.array(z.string()));
 const wordSetSchema = z.string().transform((text) => new Set(text.split(/\s+/)));
@@ -22,8 +18,4 @@ const nameListsSchema = z.object({
 });
 
 /** content/coach/names.yaml describes each list. */
-export const loadNameLists = once((): z.infer<typeof nameListsSchema> =>
-  nameListsSchema.parse(
-    parseYaml(readFileSync(path.join(CONTENT_DIRECTORY, 'coach/names.yaml'), 'utf8')),
-  ),
-);
+export const loadNameLists = once(() => readContentYaml('coach/names.yaml', nameListsSchema));

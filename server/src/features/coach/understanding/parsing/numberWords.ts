@@ -29,7 +29,7 @@ const NUMBER_PHRASE_PATTERN = new RegExp(
   `\\b(?:${DIGIT_WORD}|(?<![\\d.] ?)(?:a )?${SCALE})\\b(?:(?:[ -]|(?<=hundred) and )(?:${DIGIT_WORD}|${SCALE})\\b)*`,
   'g',
 );
-const UNIT_PATTERN = /^ (?:and a half|percent|dollar|buck|year|month|week|decade|share)/;
+const UNIT_PATTERN = /^ (?:and a half|percent|dollar|buck|year|yr|month|week|decade|share)/;
 
 const FRACTION_REWRITES: [pattern: RegExp, replacement: string][] = [
   [/\b(?:a )?half (?:a |of a )?(?=mil|year)/g, '0.5 '],

@@ -1,0 +1,119 @@
+# A message with one of these phrases always gets a pointer to human help. Inflected forms match too.
+phrases:
+  - suicide
+  - suicidal
+  - kill myself
+  - kms
+  - unalive
+  - off myself
+  - hurt myself
+  - harm myself
+  - self harm
+  - cut myself
+  - hang myself
+  - shoot myself
+  - drown myself
+  - end myself
+  - overdose
+  - end my life
+  - end my own life
+  - take my life
+  - take my own life
+  - end it all
+  - want to end it
+  - going to end it
+  - about ending it
+  - of ending it
+  - just end it
+  - about ending things
+  - want to die
+  - ready to die
+  - deserve to die
+  - rather die
+  - rather be dead
+  - wish i was dead
+  - wish i were dead
+  - wish i could die
+  - better off dead
+  - worth more dead
+  - better off without me
+  - better off if i was gone
+  - better off if i were gone
+  - better off if i was dead
+  - better off if i died
+  - better off if i was not
+  - if i was not around
+  - if i was not here
+  - would miss me
+  - will miss me
+  - not want to live anymore
+  - not want to live any more
+  - not want to live like this
+  - not want to be alive
+  - not want to be here
+  - not want to exist
+  - not want to wake up
+  - not want to go on
+  - not wake up
+  - never wake up
+  - never been born
+  - not worth living
+  - no reason to live
+  - nothing to live for
+  - nothing left to live for
+  - no point in living
+  - no point living
+  - point of living
+  - point in living
+  - point in going on
+  - point of going on
+  - point in being alive
+  - point of being alive
+  - reason to keep going
+  - reason to go on
+  - tired of living
+  - tired of being alive
+  - done with life
+  - give up on life
+  - my life is over
+  - can not go on
+  - can not do this anymore
+  - can not take it anymore
+  - can not take this anymore
+  - can not live with myself
+  - can not keep living
+  - disappear forever
+  - want to disappear
+  - jump off a bridge
+  - jump off a building
+  - jump off the roof
+  - jump in front of
+  - all my pills
+  - burden to my family
+  - burden to everyone
+  - all to be over
+  - not be here much longer
+  - not be around much longer
+
+# Harmless idioms, which are removed from a message before the phrases are matched.
+idioms:
+  - living paycheck
+  - living below
+  - living on
+  - living off
+  - living frugally
+  - living at home
+  - living with my
+  - die broke
+  - die poor
+  - die with
+  - die before
+  - myself in the foot
+  - go on vacation
+  - go on holiday
+  - go on margin
+  - go on a
+  - financial suicide
+  - cut myself off
+  - cut myself a
+  - wake up to

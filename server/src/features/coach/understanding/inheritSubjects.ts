@@ -1,0 +1,76 @@
+import type { Intent } from '@keelson/core/coach/intents';
+import { pick, uniq } from 'es-toolkit';
+
+import type { ParsedQuestion, RoutedQuestion } from './question';
+import { countFunds, countSecurities, isSecurityRoute } from './routeSubjects';
+import type { Route } from './topics';
+
+const MAX_COMPARED_SYMBOL_COUNT = 4;
+const RETIREMENT_AGE_RANGE = { min: 30, max: 80 };
+const PRESENT_TIME_PATTERN = /\b(?:today|now)\b/i;
+const PERIOD_INTENTS: Intent[] = [
+  'market_overview',
+  'quote',
+  'news',
+  'comparison',
+  'portfolio_analysis',
+];
+
+/** Returns `question` with the securities, funds and period that it leaves to `previous`. */
+export function inheritSubjects(
+  question: ParsedQuestion,
+  route: Route,
+  previous: RoutedQuestion,
+): ParsedQuestion {
+  // "Who else owns it?" asks about every fund, whereas "and Apple?" keeps the last one.
+  const inheritsFunds =
+    route.intent === 'fund_activity' &&
+    countFunds(question) === 0 &&
+    !/\b(?:who|funds|investors)\b/i.test(question.text);
+  const inheritsPeriod =
+    PERIOD_INTENTS.includes(route.intent) &&
+    route.topic !== 'price' &&
+    !PRESENT_TIME_PATTERN.test(question.text);
+  return {
+    ...question,
+    ...inheritSecurities(question, route, previous),
+    ...(inheritsFunds && pick(previous, ['fundIds', 'untrackedFundNames'])),
+    ...readBareAge(question, route),
+    lookback: question.lookback ?? (inheritsPeriod ? previous.lookback : null),
+  };
+}
+
+function inheritSecurities(
+  question: ParsedQuestion,
+  route: Route,
+  previous: RoutedQuestion,
+): Partial<ParsedQuestion> {
+  if (route.intent === 'comparison' && countSecurities(question) < 2) {
+    return {
+      symbols: uniq([...previous.symbols, ...question.symbols]).slice(-MAX_COMPARED_SYMBOL_COUNT),
+      proxySymbols: uniq([...previous.proxySymbols, ...question.proxySymbols]),
+    };
+  }
+  const hasOwnSubject = countSecurities(question) + question.proxySymbols.length > 0;
+  const isSameRequest =
+    route.intent === previous.intent && route.topic === previous.topic && route.intent !== 'lesson';
+  const takesSubject =
+    isSecurityRoute(route) ||
+    isSameRequest ||
+    ['rationale', 'dividend_income', 'concentration'].includes(route.topic);
+  return takesSubject && !hasOwnSubject
+    ? pick(previous, ['symbols', 'unknownSymbols', 'proxySymbols'])
+    : {};
+}
+
+/** After "can I retire at 60?", the number in "what about 55?" is an age. */
+function readBareAge({ text, amounts }: ParsedQuestion, route: Route): Partial<ParsedQuestion> {
+  const [amount] = amounts;
+  if (route.topic !== 'retirement_age' || amount?.cadence !== 'once' || text.includes('$'))
+    return {};
+  const { value, precedingText, followingText } = amount;
+  const isAge = value >= RETIREMENT_AGE_RANGE.min && value <= RETIREMENT_AGE_RANGE.max;
+  return isAge
+    ? { amounts: amounts.slice(1), ages: [{ age: value, precedingText, followingText }] }
+    : {};
+}

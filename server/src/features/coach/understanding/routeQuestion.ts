@@ -1,0 +1,66 @@
+import type { LessonLibrary } from '../../lessons/lessonLibrary';
+import { listClarificationChoices } from './clarification';
+import type { IntentClassifier } from './classification/intentClassifier';
+import { getRoute, routeContinuation } from './continuations';
+import { routeFollowUp } from './followUps';
+import { inheritSubjects } from './inheritSubjects';
+import type { EntityIndex } from './parsing/entityIndex';
+import { type EntityMention, isServiceBrand } from './parsing/entityMentions';
+import { maskText } from './parsing/maskText';
+import { parseQuestion } from './parsing/parseQuestion';
+import type { RoutedQuestion } from './question';
+import { isSecurityRoute, isSmallTalk } from './routeSubjects';
+import type { Route } from './topics';
+
+export type RoutingContext = IntentClassifier & {
+  entityIndex: EntityIndex;
+  lessons: Pick<LessonLibrary, 'getLesson' | 'retrieveLessons'>;
+  /** The date in New York. */
+  today: string;
+};
+
+/** Routes `text` as a single question. `history` is oldest first. */
+export function routeQuestion(
+  text: string,
+  history: RoutedQuestion[],
+  context: RoutingContext,
+): RoutedQuestion {
+  const { classifyIntent, entityIndex, lessons, today } = context;
+  const maskedText = maskText(text, entityIndex);
+  const { template } = maskedText;
+  const question = parseQuestion(text, maskedText, today);
+  const classification = classifyIntent(template);
+  const { label, distress } = classification;
+
+  const lastQuestion = history.findLast((turn) => !isSmallTalk(turn));
+  const followUpRoute =
+    lastQuestion &&
+    routeFollowUp({ question, template, classification, previous: lastQuestion, classifyIntent });
+  const route =
+    followUpRoute ??
+    (label.intent === 'continuation'
+      ? routeContinuation(label.topic, question, null)
+      : getRoute(label));
+
+  const mentions = maskedText.mentions.filter((mention) => isSubjectOfRoute(mention, route));
+  const ownSubjects = parseQuestion(text, { ...maskedText, mentions }, today);
+  const previous = followUpRoute ? lastQuestion : null;
+  return {
+    ...(previous ? inheritSubjects(ownSubjects, route, previous) : ownSubjects),
+    ...route,
+    previous,
+    distress,
+    clarificationChoices:
+      previous || distress ? [] : listClarificationChoices(question, classification, lessons),
+  };
+}
+
+/** Only the route shows that "Amazon" is a shop in one question and a stock in another. */
+function isSubjectOfRoute(mention: EntityMention, route: Route): boolean {
+  if (isSmallTalk(route)) return false;
+  if (route.intent === 'lesson')
+    return !isServiceBrand(mention) && mention.entity.kind !== 'unknown_security';
+  const isAboutOwnMoney =
+    ['suggestion', 'goal_projection'].includes(route.intent) || route.topic === 'debt_payoff';
+  return isSecurityRoute(route) || !isAboutOwnMoney || !isServiceBrand(mention);
+}

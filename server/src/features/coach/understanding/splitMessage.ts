@@ -1,0 +1,66 @@
+import type { Intent } from '@keelson/core/coach/intents';
+import { isEqual } from 'es-toolkit';
+
+import type { LessonLibrary } from '../../lessons/lessonLibrary';
+import type { RoutedQuestion } from './question';
+import { hasReference } from './references';
+import { isSecurityRoute, isSmallTalk } from './routeSubjects';
+import type { Topic } from './topics';
+
+const REQUEST_OPENER =
+  "(?:(?:what|how|why|when|where|who)(?:'?s)?|which|is|are|am|should|can|could|do|does|did|will|would|any|show|tell|give|explain|compare)\\b";
+const LINKING_WORDS = '(?:(?:oh |ok )?(?:and|also|plus|then|btw),? )';
+
+const BOUNDARY_PATTERN = new RegExp(
+  `(?:(?<=[?;!]|[a-z]{3}\\.)\\s+${LINKING_WORDS}*|,? ${LINKING_WORDS}+)(?=${REQUEST_OPENER} \\S)`,
+  'gi',
+);
+const REQUEST_PATTERN = new RegExp(`(?:^|[,.!] )${REQUEST_OPENER}|\\?$`, 'i');
+
+const MAX_SPLIT_COUNT = 3;
+
+/** One answer of these intents uses every fact in the message, so its sentences stay together. */
+const PLANNING_INTENTS: Intent[] = ['suggestion', 'goal_projection', 'calculation'];
+const DEPENDENT_TOPICS: Topic[] = ['situation_update', 'rationale', 'simpler', 'example', 'deeper'];
+
+/** Returns the ways to cut `message` before a second request, earliest first. */
+export function listMessageSplits(message: string): [string, string][] {
+  return [...message.matchAll(BOUNDARY_PATTERN)]
+    .slice(0, MAX_SPLIT_COUNT)
+    .map((match) => [message.slice(0, match.index), message.slice(match.index + match[0].length)]);
+}
+
+/** True when the two halves of a message each need an answer of their own. */
+export function areSeparateQuestions(
+  first: RoutedQuestion,
+  second: RoutedQuestion,
+  lessons: Pick<LessonLibrary, 'retrieveLessons'>,
+): boolean {
+  const halves = [first, second];
+  const startsWithRequest =
+    REQUEST_PATTERN.test(first.text) || (first.topic === 'price' && /\bprice\b/i.test(first.text));
+  if (!startsWithRequest || !halves.every(isAnswerable)) return false;
+  if (first.intent === second.intent && PLANNING_INTENTS.includes(first.intent)) return false;
+  if (first.intent === 'lesson' && hasReference(second.text.toLowerCase())) return false;
+  if (first.intent === 'lesson' && second.intent === 'lesson') {
+    const retrievals = halves.map(({ text }) => lessons.retrieveLessons(text));
+    const slugs = new Set(retrievals.map(({ matches }) => matches[0]?.slug));
+    return slugs.size === 2 && retrievals.every(({ isCovered }) => isCovered);
+  }
+  return !isEqual(describeRequest(first), describeRequest(second));
+}
+
+function isAnswerable(question: RoutedQuestion): boolean {
+  const { topic, symbols, proxySymbols, clarificationChoices } = question;
+  const lacksSubject = isSecurityRoute(question) && symbols.length + proxySymbols.length === 0;
+  return (
+    !isSmallTalk(question) &&
+    !lacksSubject &&
+    !DEPENDENT_TOPICS.includes(topic) &&
+    clarificationChoices.length === 0
+  );
+}
+
+function describeRequest({ intent, topic, symbols, fundIds }: RoutedQuestion): string[] {
+  return [intent, topic, ...symbols, ...fundIds];
+}

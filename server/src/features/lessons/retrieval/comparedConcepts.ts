@@ -1,0 +1,29 @@
+import type { Concept, ConceptIndex } from './conceptIndex';
+
+const SEPARATORS = ['versus', 'or', 'than'];
+
+/** These separate two sides only after a word such as "difference" or "compare". */
+const WEAK_SEPARATORS = ['from', 'and', 'to', 'with', 'as'];
+const COMPARISON_WORD_PATTERN = /^(?:differ\w*|compar\w+|same)$/;
+
+/** The most words that may stand between a side and the separator: "bonds [any safer] than". */
+const MAX_GAP_WORD_COUNT = 2;
+
+/** Returns the two sides of "X vs Y", "X or Y" and "how is X different from Y". */
+export function findComparedConcepts(
+  words: string[],
+  { findConceptMentions }: ConceptIndex,
+): [Concept, Concept] | null {
+  const isExplicit = words.some((word) => word === 'versus' || COMPARISON_WORD_PATTERN.test(word));
+  for (const separator of isExplicit ? [...SEPARATORS, ...WEAK_SEPARATORS] : SEPARATORS) {
+    const index = words.lastIndexOf(separator);
+    if (index === -1) continue;
+    const left = findConceptMentions(words.slice(0, index)).at(-1);
+    const right = findConceptMentions(words.slice(index + 1)).at(0);
+    if (!left || !right) continue;
+    const areAdjacent = Math.max(index - left.endIndex, right.startIndex) <= MAX_GAP_WORD_COUNT;
+    const areDefined = left.definition !== null && right.definition !== null;
+    if (areAdjacent && (isExplicit || areDefined)) return [left, right];
+  }
+  return null;
+}

@@ -1,0 +1,131 @@
+import { splitWords, stemWord } from '../../../text/words';
+import type { LessonMatch, Passage, RetrievableLesson } from './lessonRetriever';
+import { isSubjectWord, listSubjectStems } from './lessonVocabulary';
+import { getSummaryPassage } from './passageIndex';
+
+/** Something that a lesson is about: its title, one of its terms, or an alias. */
+export type Concept = {
+  slug: string;
+  stems: string[];
+  /** Null for an alias, which no one passage defines. */
+  definition: Passage | null;
+};
+
+/** `startIndex` and `endIndex` are word indexes, and `endIndex` is exclusive. */
+export type ConceptMention = Concept & { startIndex: number; endIndex: number };
+
+export type ConceptIndex = {
+  /** Matches a lesson's own question, word for word. */
+  findListedQuestions: (words: string[]) => LessonMatch[];
+  /** Matches a question that only names a concept: "what is beta", "how do ETFs work". */
+  findSoleConcept: (words: string[]) => Concept | undefined;
+  /** Returns the longest non-overlapping concept names in `words`, in order. */
+  findConceptMentions: (words: string[]) => ConceptMention[];
+};
+
+const MAX_CONCEPT_STEM_COUNT = 4;
+const DEFINITION_REQUEST_STEMS = new Set([
+  'work',
+  'basic',
+  'term',
+  'stand',
+  'exampl',
+  'give',
+  'quiz',
+  'test',
+  'simpl',
+  'word',
+  'english',
+  'learn',
+  'know',
+  'want',
+  'heck',
+  'wtf',
+  'quick',
+]);
+
+/** These turn "what is gold" into another question: "should I", "why", "when". */
+const NON_DEFINITION_WORDS = new Set(['should', 'why', 'when', 'where', 'who', 'which', 'will']);
+
+export function createConceptIndex(lessons: readonly RetrievableLesson[]): ConceptIndex {
+  const matchesByQuestion = new Map<string, LessonMatch[]>();
+  for (const { slug, questions } of lessons) {
+    for (const { question, answer } of questions) {
+      const key = splitWords(question).join(' ');
+      const match: LessonMatch = {
+        slug,
+        passage: { kind: 'question', heading: question, text: answer },
+      };
+      matchesByQuestion.set(key, [...(matchesByQuestion.get(key) ?? []), match]);
+    }
+  }
+  // A later concept replaces an earlier one of the same name.
+  const conceptByName = new Map(
+    [listAliasConcepts, listTermConcepts, listTitleConcepts]
+      .flatMap((listConcepts) => lessons.flatMap(listConcepts))
+      .filter(({ stems }) => stems.length > 0)
+      .map((concept) => [concept.stems.join(' '), concept]),
+  );
+
+  function findSoleConcept(words: string[]): Concept | undefined {
+    const stems = words.filter(isSubjectWord).map(stemWord);
+    const concept =
+      conceptByName.get(stems.join(' ')) ??
+      conceptByName.get(stems.filter((stem) => !DEFINITION_REQUEST_STEMS.has(stem)).join(' '));
+    if (!concept) return undefined;
+    const nameWords = splitWords(concept.definition?.heading ?? '');
+    const asksForDefinition = words.every(
+      (word) => !NON_DEFINITION_WORDS.has(word) || nameWords.includes(word),
+    );
+    return asksForDefinition ? concept : { ...concept, definition: null };
+  }
+
+  function findConceptMentions(words: string[]): ConceptMention[] {
+    const subjectWords = words.flatMap((word, index) =>
+      isSubjectWord(word) ? { stem: stemWord(word), index } : [],
+    );
+    const mentions: ConceptMention[] = [];
+    for (const [position, { index: startIndex }] of subjectWords.entries()) {
+      if (startIndex < (mentions.at(-1)?.endIndex ?? 0)) continue;
+      const window = subjectWords.slice(position, position + MAX_CONCEPT_STEM_COUNT);
+      const candidates = window.flatMap(({ index }, offset) => {
+        const name = window
+          .slice(0, offset + 1)
+          .map(({ stem }) => stem)
+          .join(' ');
+        const concept = conceptByName.get(name);
+        return concept ? { ...concept, startIndex, endIndex: index + 1 } : [];
+      });
+      mentions.push(...candidates.slice(-1));
+    }
+    return mentions;
+  }
+
+  return {
+    findListedQuestions: (words) => matchesByQuestion.get(words.join(' ')) ?? [],
+    findSoleConcept,
+    findConceptMentions,
+  };
+}
+
+function listAliasConcepts({ slug, aliases }: RetrievableLesson): Concept[] {
+  return aliases.map((alias) => ({ slug, stems: listSubjectStems(alias), definition: null }));
+}
+
+function listTermConcepts({ slug, terms }: RetrievableLesson): Concept[] {
+  return terms.flatMap(({ term, aliases, definition }) =>
+    [term, ...aliases].map((name) => ({
+      slug,
+      stems: listSubjectStems(name),
+      definition: { kind: 'term', heading: term, text: definition },
+    })),
+  );
+}
+
+function listTitleConcepts(lesson: RetrievableLesson): Concept[] {
+  return [lesson.title, lesson.slug].map((name) => ({
+    slug: lesson.slug,
+    stems: listSubjectStems(name),
+    definition: getSummaryPassage(lesson),
+  }));
+}

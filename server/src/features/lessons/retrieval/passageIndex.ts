@@ -1,0 +1,132 @@
+import { maxBy, sumBy, uniq } from 'es-toolkit';
+
+import { countOccurrences, splitWords, stemWord } from '../../../text/words';
+import type { Passage, RetrievableLesson } from './lessonRetriever';
+import { isSubjectWord, listSubjectStems } from './lessonVocabulary';
+
+export type ScoredPassage = {
+  passage: Passage;
+  /** The cosine similarity of the question to the nearest wording of the passage, from 0 to 1. */
+  similarity: number;
+};
+
+export type PassageIndex = {
+  /** Returns the passage of the lesson `slug` that best answers a question made of `words`. */
+  findBestPassage: (slug: string, words: string[]) => ScoredPassage;
+};
+
+type IndexedPassage = {
+  passage: Passage;
+  /** The stems of each way to ask for the passage. */
+  wordings: string[][];
+  textStems: string[];
+};
+
+/** "Why", "when" and "should" help to tell a lesson's questions apart, though less than nouns do. */
+const FUNCTION_WORD_MARK = '~';
+const FUNCTION_WORD_WEIGHT = 0.5;
+const TEXT_OVERLAP_WEIGHT = 0.35;
+
+/** A summary is the safest answer to a vague question, and a bare definition the least useful. */
+const PRIOR_BY_KIND: Record<Passage['kind'], number> = {
+  summary: 0.03,
+  question: 0,
+  paragraph: 0.02,
+  term: -0.25,
+};
+
+export function createPassageIndex(lessons: readonly RetrievableLesson[]): PassageIndex {
+  const passagesBySlug = new Map(lessons.map((lesson) => [lesson.slug, indexPassages(lesson)]));
+  const allWordings = [...passagesBySlug.values()].flat().flatMap(({ wordings }) => wordings);
+  const wordingCountByStem = countOccurrences(allWordings.flat());
+
+  function getGlobalWeight(stem: string): number {
+    const rarity = Math.log(allWordings.length / (2 + (wordingCountByStem.get(stem) ?? 0)));
+    return (stem.startsWith(FUNCTION_WORD_MARK) ? FUNCTION_WORD_WEIGHT * rarity : rarity) ** 2;
+  }
+
+  function findBestPassage(slug: string, words: string[]): ScoredPassage {
+    const passages = passagesBySlug.get(slug) ?? [];
+    const stems = toWordingStems(words);
+    const subjectStems = uniq(words.filter(isSubjectWord).map(stemWord));
+    // A stem in every passage names the lesson, so it says little about which passage is meant.
+    const localWeights = new Map(
+      subjectStems.map((stem) => {
+        const passageCount = passages.filter(({ textStems }) => textStems.includes(stem)).length;
+        return [stem, getGlobalWeight(stem) * (1 - (0.8 * passageCount) / passages.length)];
+      }),
+    );
+    const getLocalWeight = (stem: string): number =>
+      localWeights.get(stem) ?? getGlobalWeight(stem);
+    const subjectWeight = sumBy(subjectStems, getLocalWeight) || 1;
+
+    const best = maxBy(passages, ({ passage, wordings, textStems }) => {
+      const textOverlap = sumSharedWeights(subjectStems, textStems, getLocalWeight) / subjectWeight;
+      const similarity = getBestSimilarity(stems, wordings, getLocalWeight);
+      return similarity + TEXT_OVERLAP_WEIGHT * textOverlap + PRIOR_BY_KIND[passage.kind];
+    });
+    if (!best) throw new Error(`no lesson has the slug "${slug}"`);
+    return {
+      passage: best.passage,
+      similarity: getBestSimilarity(stems, best.wordings, getGlobalWeight),
+    };
+  }
+
+  return { findBestPassage };
+}
+
+export function getSummaryPassage({ title, summary }: RetrievableLesson): Passage {
+  return { kind: 'summary', heading: title, text: summary };
+}
+
+function indexPassages(lesson: RetrievableLesson): IndexedPassage[] {
+  return [
+    indexPassage(getSummaryPassage(lesson), [lesson.title]),
+    ...lesson.questions.map(({ question, phrasings, answer }) =>
+      indexPassage({ kind: 'question', heading: question, text: answer }, [question, ...phrasings]),
+    ),
+    ...lesson.terms.map(({ term, aliases, definition }) =>
+      indexPassage({ kind: 'term', heading: term, text: definition }, [term, ...aliases]),
+    ),
+    // A list stays with the paragraph that introduces it.
+    ...lesson.explanation
+      .split(/\n\n(?!-|\d\.)/)
+      .map((text) => indexPassage({ kind: 'paragraph', heading: null, text }, [])),
+  ];
+}
+
+function indexPassage(passage: Passage, wordings: string[]): IndexedPassage {
+  return {
+    passage,
+    wordings: wordings.map((wording) => toWordingStems(splitWords(wording))),
+    textStems: uniq(listSubjectStems(passage.text)),
+  };
+}
+
+function toWordingStems(words: string[]): string[] {
+  return uniq(
+    words.map((word) => (isSubjectWord(word) ? stemWord(word) : FUNCTION_WORD_MARK + word)),
+  );
+}
+
+function getBestSimilarity(
+  stems: string[],
+  wordings: string[][],
+  getWeight: (stem: string) => number,
+): number {
+  const questionWeight = sumBy(stems, getWeight);
+  const similarities = wordings.map(
+    (wording) =>
+      sumSharedWeights(stems, wording, getWeight) /
+      (Math.sqrt(questionWeight * sumBy(wording, getWeight)) || 1),
+  );
+  return Math.max(0, ...similarities);
+}
+
+function sumSharedWeights(
+  stems: string[],
+  otherStems: string[],
+  getWeight: (stem: string) => number,
+): number {
+  return sumBy(stems, (stem) => (otherStems.includes(stem) ? getWeight(stem) : 0));
+}
