@@ -40,6 +40,7 @@ export function setRouteParams(params: Record<string, string>) {
 export const useRouter = () => router;
 export const useNavigation = () => navigation;
 export const useLocalSearchParams = () => useRouteParams();
+export const usePathname = () => '/';
 export const useIsFocused = () => true;
 export const useScrollToTop = () => undefined;
 
