@@ -2,6 +2,7 @@ import * as z from 'zod';
 
 import { calculatorIdSchema, calculatorInputsSchema } from './calculators';
 import { timestampSchema, userTextSchema } from './common';
+import { lessonChartSchema } from './lessonChart';
 
 /** In curriculum order. */
 export const TRACK_IDS = [
@@ -66,6 +67,8 @@ export const lessonSchema = lessonPreviewSchema.extend({
     .min(4),
   terms: z.array(termSchema),
   quiz: z.array(quizQuestionSchema).length(QUIZ_QUESTION_COUNT),
+  /** Draws the figures of `example`, and can be read without it. */
+  chart: lessonChartSchema,
   /** Slugs. */
   related: z.array(z.string()).min(1),
   /** Markdown, like `example` and `common_mistake`. */

@@ -1,7 +1,12 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 
-import { calculateGrowth, calculateMonthsToTarget, calculateRequiredContribution } from './growth';
+import {
+  calculateGrowth,
+  calculateMonthsToTarget,
+  calculateRequiredContribution,
+  calculateRequiredReturnPct,
+} from './growth';
 
 const MONTHLY_PLAN = {
   amount: 0,
@@ -111,4 +116,17 @@ test('a target is not reached without contributions or growth', () => {
   };
 
   expect(calculateMonthsToTarget(inputs)).toBeNull();
+});
+
+test('the required return is the inverse of growth', () => {
+  fc.assert(
+    fc.property(growthInputsArbitrary, (inputs) => {
+      const target_amount = calculateGrowth(inputs).endingValue;
+
+      expect(calculateRequiredReturnPct({ ...inputs, target_amount })).toBeCloseTo(
+        inputs.return_pct,
+        6,
+      );
+    }),
+  );
 });

@@ -5,6 +5,7 @@ export const MAX_MONTH_COUNT = MAX_CALCULATOR_YEARS * MONTHS_PER_YEAR;
 
 /** Amounts closer than half a cent are equal, which absorbs floating-point error. */
 export const AMOUNT_TOLERANCE = 0.005;
+const RATE_TOLERANCE_PCT = 1e-9;
 
 export type GrowthInputs = Pick<
   CalculatorInputs,
@@ -65,4 +66,20 @@ export function calculateMonthsToTarget(inputs: Omit<TargetInputs, 'years'>): nu
     if (endingValue >= inputs.target_amount - AMOUNT_TOLERANCE) return monthCount;
   }
   return null;
+}
+
+/** Solved by bisection between 0% and 100% a year. Returns null when 100% is not enough. */
+export function calculateRequiredReturnPct(
+  inputs: Omit<TargetInputs, 'return_pct'>,
+): number | null {
+  const reachesTarget = (return_pct: number): boolean =>
+    calculateGrowth({ ...inputs, return_pct }).endingValue >= inputs.target_amount;
+  let [lowerPct, upperPct] = [0, 100];
+  if (!reachesTarget(upperPct)) return null;
+  while (upperPct - lowerPct > RATE_TOLERANCE_PCT) {
+    const middlePct = (lowerPct + upperPct) / 2;
+    if (reachesTarget(middlePct)) upperPct = middlePct;
+    else lowerPct = middlePct;
+  }
+  return lowerPct;
 }

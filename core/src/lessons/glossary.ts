@@ -29,5 +29,6 @@ function normalizeName(name: string): string {
   return name
     .trim()
     .toLowerCase()
+    .replace('’', "'")
     .replace(/(\w{3})s$/, '$1');
 }

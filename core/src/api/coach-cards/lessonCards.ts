@@ -1,12 +1,14 @@
 import * as z from 'zod';
 
 import { calculatorIdSchema, calculatorInputsSchema } from '../calculators';
+import { lessonChartSchema } from '../lessonChart';
 import { lessonPreviewSchema, quizQuestionSchema } from '../lessons';
 
 const lessonLinkCardSchema = lessonPreviewSchema.extend({
   type: z.literal('lesson'),
   /** The passages that the answer used, so that a follow-up does not repeat them. */
   passage_ids: z.array(z.string()),
+  chart: lessonChartSchema.optional(),
 });
 export type LessonLinkCard = z.infer<typeof lessonLinkCardSchema>;
 
@@ -22,12 +24,9 @@ const calculatorCardSchema = z.object({
 export type CalculatorCard = z.infer<typeof calculatorCardSchema>;
 
 /** Compares the amounts of a calculation that has no interactive calculator. */
-const amountBarsCardSchema = z.object({
-  type: z.literal('amount_bars'),
-  title: z.string(),
-  headline: z.string(),
-  bars: z.array(z.object({ label: z.string(), amount: z.number() })),
-});
+const amountBarsCardSchema = lessonChartSchema
+  .omit({ format: true })
+  .extend({ type: z.literal('amount_bars'), headline: z.string() });
 export type AmountBarsCard = z.infer<typeof amountBarsCardSchema>;
 
 export const lessonCardSchema = z.discriminatedUnion('type', [

@@ -25,8 +25,9 @@ export function createTimelineBars(
   const step =
     STEP_MONTH_COUNTS.find((monthCount) => totalMonthCount / monthCount <= MAX_STEP_COUNT) ??
     LARGEST_STEP_MONTH_COUNT;
-  const monthCounts = Array.from({ length: Math.ceil(totalMonthCount / step) }, (_, index) =>
-    Math.min((index + 1) * step, totalMonthCount),
+  const stepCount = Math.round(totalMonthCount / step);
+  const monthCounts = Array.from({ length: stepCount }, (_, index) =>
+    index === stepCount - 1 ? totalMonthCount : (index + 1) * step,
   );
   return (includesStart ? [0, ...monthCounts] : monthCounts).map((monthCount) => ({
     ...getReading(monthCount),

@@ -25,7 +25,7 @@ import {
   type CalculatorReading,
 } from './calculatorOutput';
 
-const WITHDRAWAL_CHART_YEARS = 50;
+const MAX_WITHDRAWAL_CHART_YEARS = 50;
 
 export function presentGrowth(inputs: CalculatorInputs): CalculatorOutput {
   function getReading(monthCount: number): CalculatorReading {
@@ -103,7 +103,7 @@ export function presentWithdrawal(inputs: CalculatorInputs): CalculatorOutput {
     };
   }
   const isDepletedEarly = fundedYearCount !== null && fundedYearCount < STANDARD_RETIREMENT_YEARS;
-  const chartYears = isDepletedEarly ? STANDARD_RETIREMENT_YEARS : WITHDRAWAL_CHART_YEARS;
+  const chartYears = Math.min(fundedYearCount ?? Infinity, MAX_WITHDRAWAL_CHART_YEARS);
   return {
     result: {
       headline: formatAmount(monthlyIncome),

@@ -7,12 +7,12 @@ import { spacing } from '@/theme/tokens';
 
 import { LessonRow } from './LessonRow';
 
-type LessonLinkProps = { lesson: LessonPreview; subtitle: string; hasCoachEdge?: boolean };
+type LessonLinkProps = { lesson: LessonPreview; subtitle: string };
 
 /** One lesson in a card of its own. */
-export function LessonLink({ lesson, subtitle, hasCoachEdge }: LessonLinkProps): ReactElement {
+export function LessonLink({ lesson, subtitle }: LessonLinkProps): ReactElement {
   return (
-    <Card hasCoachEdge={hasCoachEdge} style={styles.card}>
+    <Card style={styles.card}>
       <LessonRow lesson={lesson} subtitle={subtitle} />
     </Card>
   );

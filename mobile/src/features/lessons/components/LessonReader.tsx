@@ -20,6 +20,7 @@ import { Calculator } from '../calculators/Calculator';
 import { useLessonProgress, useSaveProgress } from '../hooks/useLessonProgress';
 import { useTracks } from '../hooks/useLessons';
 import { getLessonStatus, listIncompleteLessons } from '../lessonProgress';
+import { LessonChartView } from './LessonChartView';
 import { LessonIntroduction } from './LessonIntroduction';
 import { LessonQuiz } from './LessonQuiz';
 import { LessonRow } from './LessonRow';
@@ -68,7 +69,7 @@ export function LessonReader({ lesson }: LessonReaderProps): ReactElement {
 }
 
 function LessonBody({ lesson }: LessonReaderProps): ReactElement {
-  const { calculator, calculator_inputs, terms, tax_year } = lesson;
+  const { calculator, calculator_inputs, chart, terms, tax_year } = lesson;
   return (
     <>
       {calculator ? (
@@ -79,16 +80,22 @@ function LessonBody({ lesson }: LessonReaderProps): ReactElement {
           isCompact
         />
       ) : (
-        <Callout label="In plain words" icon="lightbulb" color="coach">
-          <Text color="text">{lesson.simple_explanation}</Text>
-        </Callout>
+        <Card hasCoachEdge>
+          <LessonChartView chart={chart} />
+        </Card>
       )}
+      <Callout label="In plain words" icon="lightbulb" color="coach">
+        <Text>{lesson.simple_explanation}</Text>
+      </Callout>
       <SectionHeading title="How it works" />
       <View style={styles.explanation}>
         <LessonText markdown={lesson.explanation} terms={terms} />
       </View>
       <Callout label="Example" icon="calculator" color="primary">
-        <LessonText markdown={lesson.example} terms={terms} />
+        <Column gap="lg">
+          <LessonText markdown={lesson.example} terms={terms} />
+          {calculator && <LessonChartView chart={chart} />}
+        </Column>
       </Callout>
       <Callout label="Common mistake" icon="warning" color="warning">
         <LessonText markdown={lesson.common_mistake} terms={terms} />
@@ -107,7 +114,7 @@ function LessonBody({ lesson }: LessonReaderProps): ReactElement {
 
 function Callout({ label, icon, color, children }: CalloutProps): ReactElement {
   return (
-    <Card hasCoachEdge={color === 'coach'} style={styles.callout}>
+    <Card style={styles.callout}>
       <Row>
         <Icon name={icon} color={color} size={18} />
         <Text role="heading" variant="label" color={color}>

@@ -6,7 +6,8 @@ import { IconTile } from '@/components/IconTile';
 import { ListRow } from '@/components/ListRow';
 
 import { useLessonProgress } from '../hooks/useLessonProgress';
-import { describeLesson, TRACK_ICONS } from '../lessonDisplay';
+import { describeLesson } from '../lessonDisplay';
+import { getLessonIcon } from '../lessonIcons';
 import { getLessonStatus } from '../lessonProgress';
 
 type LessonRowProps = { lesson: LessonPreview; subtitle?: string; hasDivider?: boolean };
@@ -26,7 +27,7 @@ export function LessonRow({
         isCompleted ? (
           <IconTile icon="check" tone="gain" />
         ) : (
-          <IconTile icon={TRACK_ICONS[lesson.track]} />
+          <IconTile icon={getLessonIcon(lesson)} />
         )
       }
       hasChevron

@@ -10,7 +10,7 @@ import { Notice } from '@/components/Notice';
 import { Text } from '@/components/Text';
 import { useIsNarrow } from '@/components/useIsNarrow';
 
-import { TRACK_ICONS } from '../lessonDisplay';
+import { getLessonIcon } from '../lessonIcons';
 
 type NextLessonCardProps = { lesson: RecommendedLesson | null };
 
@@ -29,7 +29,7 @@ export function NextLessonCard({ lesson }: NextLessonCardProps): ReactElement {
   return (
     <Card hasCoachEdge onPress={() => router.push(`/lessons/${lesson.slug}`)}>
       <Row gap="md">
-        {!isNarrow && <IconTile icon={TRACK_ICONS[lesson.track]} tone="coach" size={52} />}
+        {!isNarrow && <IconTile icon={getLessonIcon(lesson)} tone="coach" size={52} />}
         <Column gap="xs" flex={1}>
           <Text variant="label" color="coach">
             {`Next for you · ${lesson.reading_minutes} min`}

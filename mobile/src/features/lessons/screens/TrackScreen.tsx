@@ -6,29 +6,21 @@ import { View } from 'react-native';
 
 import { Button } from '@/components/Button';
 import { Column, Row } from '@/components/Flex';
-import { Icon } from '@/components/Icon';
-import { ListRow } from '@/components/ListRow';
 import { QueryView } from '@/components/QueryView';
 import { Screen } from '@/components/Screen';
 import { Skeleton, SkeletonRows } from '@/components/Skeleton';
 import { StackHeader } from '@/components/StackHeader';
-import { StepNumber } from '@/components/StepNumber';
 import { Text } from '@/components/Text';
 
+import { LessonRow } from '../components/LessonRow';
 import { MissingContentView } from '../components/MissingContentView';
 import { ProgressErrorNotice } from '../components/ProgressErrorNotice';
 import { TrackRing } from '../components/TrackRing';
 import { useLessonProgress } from '../hooks/useLessonProgress';
 import { useTracks } from '../hooks/useLessons';
-import { getLessonStatus, listIncompleteLessons, type LessonStatus } from '../lessonProgress';
+import { getLessonStatus, listIncompleteLessons } from '../lessonProgress';
 
 type TrackProps = { track: Track };
-
-const STATUS_PREFIXES: Record<LessonStatus, string> = {
-  unopened: '',
-  opened: 'Started · ',
-  completed: 'Done · ',
-};
 
 export function TrackScreen(): ReactElement {
   const params = useLocalSearchParams<{ track: string }>();
@@ -100,24 +92,14 @@ function TrackLessons({ track }: TrackProps): ReactElement {
   const progress = useLessonProgress().data;
   return (
     <View>
-      {track.lessons.map(({ slug, title, reading_minutes }, index) => {
-        const status = getLessonStatus(slug, progress);
+      {track.lessons.map((lesson, index) => {
+        const status = getLessonStatus(lesson.slug, progress) === 'opened' ? 'Started · ' : '';
         return (
-          <ListRow
-            key={slug}
-            title={title}
-            subtitle={`${STATUS_PREFIXES[status]}${reading_minutes} min`}
-            maxLineCount={2}
-            leading={
-              status === 'completed' ? (
-                <Icon name="checkCircleFilled" color="gain" size={26} />
-              ) : (
-                <StepNumber number={index + 1} tone={status === 'opened' ? 'primary' : 'neutral'} />
-              )
-            }
-            hasChevron
+          <LessonRow
+            key={lesson.slug}
+            lesson={lesson}
+            subtitle={`${status}Lesson ${index + 1} · ${lesson.reading_minutes} min`}
             hasDivider={index > 0}
-            onPress={() => router.push(`/lessons/${slug}`)}
           />
         );
       })}

@@ -1,15 +1,14 @@
 import { joinList, joinSentences } from '@keelson/core/formatting/text';
 import { compact, uniq } from 'es-toolkit';
 
+import { countWords } from '../../../lessons/lessonFile';
 import type { RoutedQuestion, SuggestedQuestion } from '../../understanding/question';
 import { createTextResult } from '../commonResults';
 import type { ToolContext, ToolResult } from '../tool';
-import {
-  type Calculation,
-  type CalculationRequest,
-  InvalidInputError,
-} from './calculations/calculation';
-import { compareWithPreviousResult } from './calculations/previousResult';
+import { splitAlternatives } from './calculations/alternatives';
+import { type Calculation, InvalidInputError } from './calculations/calculation';
+import { compareOutcomes } from './calculations/compareOutcomes';
+import { loadSecurityYield } from './calculations/securityYield';
 import { selectSolver } from './calculations/selectSolver';
 import { listContinuedQuestions } from './calculations/typedFigures';
 import { type InvestorDataKind, loadInvestorSource } from './investorSource';
@@ -29,45 +28,82 @@ const EXAMPLE_QUESTIONS: SuggestedQuestion[] = [
   { text: 'What is my gain if I bought at $42 and sold at $57?', intent: 'calculation' },
 ];
 
+/** "With a 1% fee?" is too short to stand alone, although nothing in it refers back. */
+const MAX_FRAGMENT_WORD_COUNT = 5;
+
 export async function answerCalculation(
-  question: RoutedQuestion<'calculation'>,
+  routedQuestion: RoutedQuestion<'calculation'>,
   context: ToolContext,
 ): Promise<ToolResult> {
-  const questions = listContinuedQuestions({
-    ...question,
-    previous: findPrevious(question, context),
-  });
+  const question = { ...routedQuestion, previous: findPrevious(routedQuestion, context) };
+  const securityYield = await loadSecurityYield(question, context);
   const assumptions: Assumption[] = [];
-  const request: CalculationRequest = {
-    questions,
-    text: questions.map(({ text }) => text.toLowerCase()).join(' '),
-    investor: context.investor,
-    currentYear: context.now.getUTCFullYear(),
-    assumeValue(value, description, dataKind) {
-      assumptions.push({ description, dataKind });
-      return value;
-    },
-  };
+
+  function solveQuestion(alternative: RoutedQuestion<'calculation'>): Calculation {
+    const questions = listContinuedQuestions(alternative);
+    const text = questions
+      .map((continuedQuestion) => continuedQuestion.text.toLowerCase())
+      .join(' ');
+    return selectSolver(
+      alternative.topic,
+      text,
+    )({
+      questions,
+      text,
+      investor: context.investor,
+      currentYear: context.now.getUTCFullYear(),
+      securityYield,
+      assumeValue(value, description, dataKind) {
+        assumptions.push({ description, dataKind });
+        return value;
+      },
+    });
+  }
+
   try {
-    const calculation = selectSolver(question.topic, request.text)(request);
-    const isComparable = questions.length > 1 && !calculation.hasComparison;
-    const comparison = isComparable && compareWithPreviousResult(calculation, context.history);
-    const reason = joinSentences(comparison, calculation.reason);
-    return await createCalculationResult({ ...calculation, reason }, assumptions, context);
+    const calculation = solveWithComparison(question, solveQuestion, context);
+    const result = await createCalculationResult(calculation, assumptions, context);
+    return { ...result, sources: compact([...result.sources, securityYield?.source]) };
   } catch (error) {
     if (!(error instanceof InvalidInputError)) throw error;
-    const text = `**I can't work that out with those figures.** ${error.message}.`;
-    return createTextResult(text, EXAMPLE_QUESTIONS);
+    return createTextResult(`**I can't work that one out.** ${error.message}.`, EXAMPLE_QUESTIONS);
   }
 }
 
-/** A question with no figures of its own, such as "how long to double?", continues a calculation. */
 function findPrevious(question: RoutedQuestion, { history }: ToolContext): RoutedQuestion | null {
   const latestQuestion = history.at(-1)?.question;
-  const hasFigures = question.amounts.length + question.rates.length > 0;
-  return !hasFigures && latestQuestion?.intent === 'calculation'
+  const isFragment =
+    question.amounts.length === 0 && countWords(question.text) <= MAX_FRAGMENT_WORD_COUNT;
+  return isFragment && latestQuestion?.intent === 'calculation'
     ? latestQuestion
     : question.previous;
+}
+
+/** Compares the two figures of "A vs B" with each other, and a follow-up with the answer before. */
+function solveWithComparison(
+  question: RoutedQuestion<'calculation'>,
+  solveQuestion: (question: RoutedQuestion<'calculation'>) => Calculation,
+  { history }: ToolContext,
+): Calculation {
+  const [firstQuestion, secondQuestion] = splitAlternatives(question);
+  const first = solveQuestion(firstQuestion);
+  if (secondQuestion) {
+    const second = solveQuestion(secondQuestion);
+    const difference = compareOutcomes(second.card, first.card);
+    return {
+      ...first,
+      answer: `${first.answer} ${second.answer}`,
+      reason: difference ? `The second means ${difference}.` : 'The card below shows the first.',
+      variations: first.variations.slice(-1),
+    };
+  }
+  const previousCard = history.at(-1)?.cards.find((card) => card.type === 'calculator');
+  const difference =
+    question.previous && !first.hasComparison && compareOutcomes(first.card, previousCard);
+  return {
+    ...first,
+    reason: joinSentences(difference && `That is ${difference} than before.`, first.reason),
+  };
 }
 
 async function createCalculationResult(

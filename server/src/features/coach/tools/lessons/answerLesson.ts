@@ -1,5 +1,8 @@
+import type { CalculatorId } from '@keelson/core/api/calculators';
+
 import type { RoutedQuestion } from '../../understanding/question';
 import type { ToolContext, ToolResult } from '../tool';
+import { answerCalculation } from './answerCalculation';
 import {
   askQuizQuestion,
   deepenLesson,
@@ -23,7 +26,12 @@ export async function answerLesson(
   context: ToolContext,
 ): Promise<ToolResult> {
   if (question.topic === 'next_lesson') return suggestNextLessons(context);
-  if (question.topic === 'explanation') return explainQuestion(question, context);
+  if (question.topic === 'explanation') {
+    const topic = findContinuedCalculator(question, context);
+    return topic
+      ? answerCalculation({ ...question, intent: 'calculation', topic }, context)
+      : explainQuestion(question, context);
+  }
   const slug = await findRequestedSlug(question, context);
   if (!slug) return suggestNextLessons(context);
   return CONTINUATIONS[question.topic](context.lessons.getLesson(slug), context);
@@ -42,4 +50,15 @@ async function findRequestedSlug(
   if (threadSlug || question.topic !== 'quiz') return threadSlug;
   const [nextLesson] = await loadRecommendedLessons(context);
   return (nextLesson ?? context.lessons.listLessons()[0])?.slug;
+}
+
+/** "What if I pay $200 a month?" after a lesson is an input for that lesson's calculator. */
+function findContinuedCalculator(
+  { previous, amounts, text }: RoutedQuestion,
+  { history, lessons }: ToolContext,
+): CalculatorId | null {
+  const isWhatIf =
+    previous && amounts.length > 0 && /^(?:and|what if|(?:what|how) about)\b/i.test(text);
+  const slug = isWhatIf ? findThreadLessonSlug(history) : undefined;
+  return slug ? lessons.getLesson(slug).calculator : null;
 }

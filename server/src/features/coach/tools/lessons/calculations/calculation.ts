@@ -12,6 +12,7 @@ import type { Investor } from '@keelson/core/planning/investor';
 import type { RoutedQuestion } from '../../../understanding/question';
 import type { InvestorDataKind } from '../investorSource';
 import { getPortfolioValue } from '../personal-notes/portfolioNotes';
+import type { SecurityYield } from './securityYield';
 
 export type CalculationRequest = {
   /** The question and those that it continues, oldest first. */
@@ -20,6 +21,7 @@ export type CalculationRequest = {
   text: string;
   investor: Investor | null;
   currentYear: number;
+  securityYield: SecurityYield | null;
   /** Returns `value`, and adds `description` to the answer's "I assumed …" sentence. */
   assumeValue: (value: number, description: string, dataKind?: InvestorDataKind) => number;
 };

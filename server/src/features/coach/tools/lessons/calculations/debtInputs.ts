@@ -2,6 +2,7 @@ import type { DebtType } from '@keelson/core/api/situation';
 import { formatAmount, formatRate } from '@keelson/core/calculators/calculatorFormatting';
 import { listOpenDebts } from '@keelson/core/planning/fundingNeeds';
 import { DEBT_PHRASES } from '@keelson/core/planning/labels';
+import { sum, sumBy } from 'es-toolkit';
 
 import { assumeExampleAmount, type CalculationRequest, findTypedYears } from './calculation';
 import { assignFigures, type FigureSlot } from './typedFigures';
@@ -97,7 +98,7 @@ const DEBT_SLOTS = [
 
 export function readDebtQuestion(request: CalculationRequest): DebtQuestion {
   const { text, investor, assumeValue } = request;
-  const typed = assignFigures(request.questions, DEBT_SLOTS);
+  const typed = { ...assignFigures(request.questions, DEBT_SLOTS), ...combineDebts(request) };
   const profile =
     PROFILES_BY_PATTERN.find(([pattern]) => pattern.test(text))?.[1] ?? GENERIC_PROFILE;
   const isPrincipalUnknown =
@@ -140,4 +141,23 @@ function isPaymentSuperseded({ questions }: CalculationRequest): boolean {
   const paymentIndex = questions.findLastIndex(({ amounts }) => amounts.length > 0);
   const durationIndex = questions.findLastIndex(({ durations }) => durations.length > 0);
   return durationIndex > paymentIndex && assignFigures(questions, DEBT_SLOTS).amount !== undefined;
+}
+
+/** Treats "12k at 18% and 4k at 24%" as one debt at the balance-weighted rate. */
+function combineDebts({
+  questions,
+  assumeValue,
+}: CalculationRequest): { amount: number; aprPct: number } | null {
+  const {
+    rates = [],
+    amounts = [],
+    text = '',
+  } = questions.findLast((question) => question.rates.length > 0) ?? {};
+  const balances = amounts.filter(({ cadence }) => cadence === 'once').slice(0, rates.length);
+  const amount = sumBy(balances, ({ value }) => value);
+  if (rates.length < 2 || balances.length < rates.length || amount === 0 || /\bdown\b/i.test(text))
+    return null;
+  const aprPct =
+    sum(balances.map(({ value }, index) => value * (rates[index]?.valuePct ?? 0))) / amount;
+  return { amount, aprPct: assumeValue(aprPct, 'one combined debt at the average rate') };
 }

@@ -54,7 +54,8 @@ export function findCompoundsPerYear(
   const frequency = Object.entries(COMPOUNDS_BY_PREFIX).find(([prefix]) =>
     words.some(([, word]) => word?.startsWith(prefix)),
   );
-  return frequency?.[1] ?? (hasContributions ? MONTHS_PER_YEAR : 1);
+  // An APY already includes compounding within the year.
+  return frequency?.[1] ?? (hasContributions && !/\bapy\b/.test(text) ? MONTHS_PER_YEAR : 1);
 }
 
 export function assumeReturnPct({ assumeValue }: CalculationRequest): number {
@@ -74,4 +75,13 @@ export function describeContributions({
 
 export function createRateVariation(ratePct: number, changePct: number): string {
   return `What about ${formatRate(ratePct + changePct > 0 ? ratePct + changePct : ratePct - changePct)}?`;
+}
+
+/** Says so when a weekly or yearly contribution was converted to a monthly one. */
+export function describeConversion({ questions }: CalculationRequest): string | null {
+  const contribution = questions
+    .flatMap(({ amounts }) => amounts)
+    .findLast(({ cadence }) => cadence !== 'once');
+  if (!contribution || contribution.cadence === 'monthly') return null;
+  return `I turned your ${contribution.cadence} ${formatAmount(contribution.value)} into a monthly amount.`;
 }

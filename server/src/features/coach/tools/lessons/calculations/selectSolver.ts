@@ -41,6 +41,8 @@ const MULTIPLE_PATTERN = /doubl|tripl|twice|\b[23]x\b|\b72\b/;
 export function selectSolver(topic: CalculationTopic, text: string): Solver {
   if (/^(?:what'?s|what is|how much is)? ?[\d.]+ ?(?:%|percent) of \$?\d/.test(text))
     return solvePercentageOf;
+  if (topic === 'percentage_gain' && /\bhow (?:long|many years)\b/.test(text))
+    return solveSavingsTarget;
   if (!GROWTH_TOPICS.includes(topic)) return SOLVERS[topic];
   const override = GROWTH_OVERRIDES.find(([pattern]) => pattern.test(text));
   if (override) return override[1];

@@ -44,26 +44,29 @@ export function solveFeeDrag(request: CalculationRequest): Calculation {
   const defaults = COMMON_DEFAULT_INPUTS;
   const typed = assignFigures(questions, [STARTING_AMOUNT_SLOT, CONTRIBUTION_SLOT]);
   const { feesPct, returnPct } = readFeeRates(request);
+  const typedYears = findTypedYears(request);
   const inputs = validateInputs('fee_drag', {
     amount: typed.amount ?? (typed.monthlyAmount ? 0 : assumeInvestedAmount(request)),
     monthly_amount: typed.monthlyAmount ?? 0,
     fee_pct: feesPct[0] ?? assumeValue(defaults.fee_pct, `a ${formatRate(defaults.fee_pct)} fee`),
     comparison_fee_pct: feesPct[1] ?? 0,
     return_pct: returnPct ?? assumeReturnPct(request),
-    years: findTypedYears(request) ?? assumeValue(defaults.years, formatYears(defaults.years)),
+    years: typedYears ?? assumeValue(defaults.years, formatYears(defaults.years)),
   });
   const { endingValue, comparisonEndingValue, extraCost, firstYearFee } = calculateFeeDrag(inputs);
   const comparison =
     inputs.comparison_fee_pct > 0 ? `a ${formatRate(inputs.comparison_fee_pct)} fee` : 'no fee';
-  const firstYearNote =
-    firstYearFee > 0 ? `It starts at ${formatAmount(firstYearFee)} a year, but every` : 'Every';
+  const firstYearCost =
+    typedYears === undefined && firstYearFee > 0
+      ? `${formatAmount(firstYearFee)} in the first year and `
+      : '';
   return {
-    answer: `A ${formatRate(inputs.fee_pct)} fee on ${describeContributions(inputs)} costs you ${formatAmount(extraCost)} over ${formatYears(inputs.years)}, compared with ${comparison}.`,
-    reason: `${firstYearNote} dollar taken also stops growing. You would end with ${formatAmount(endingValue)} instead of ${formatAmount(comparisonEndingValue)}.`,
+    answer: `A ${formatRate(inputs.fee_pct)} fee on ${describeContributions(inputs)} costs you ${firstYearCost}${formatAmount(extraCost)} over ${formatYears(inputs.years)}, compared with ${comparison}.`,
+    reason: `It adds up because every dollar taken also stops growing. You would end with ${formatAmount(endingValue)} instead of ${formatAmount(comparisonEndingValue)}.`,
     card: createCalculatorCard('fee_drag', inputs),
     lessonSlug: 'investment-fees',
     variations: [
-      `What about a ${formatRate(inputs.fee_pct / 2 || 0.5, 2)} fee?`,
+      `What about a ${formatRate(inputs.fee_pct === 0.25 ? 1 : 0.25)} fee?`,
       `What about ${inputs.years === 10 ? 20 : 10} years?`,
     ],
   };

@@ -56,7 +56,7 @@ function selectSolution(debt: DebtQuestion, request: CalculationRequest): Soluti
   }
   if (paysMinimum) return solveMinimumPayments(inputs);
   if (payment !== undefined) return solvePayoffTime(inputs);
-  const asksForInterest = /\b(?:much|monthly|the) interest\b|^interest\b/.test(request.text);
+  const asksForInterest = /\b(?:much|monthly|the|total) interest\b|^interest\b/.test(request.text);
   return solvePayment(inputs, debt, asksForInterest);
 }
 

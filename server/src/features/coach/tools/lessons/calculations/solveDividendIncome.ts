@@ -36,7 +36,9 @@ export function solveDividendIncome(request: CalculationRequest): Calculation {
 
   const typed = assignFigures(request.questions, DIVIDEND_SLOTS);
   const yieldPct =
-    typed.yieldPct ?? request.assumeValue(DEFAULT_YIELD_PCT, `a ${DEFAULT_YIELD_PCT}% yield`);
+    assumeSecurityYield(request) ??
+    typed.yieldPct ??
+    request.assumeValue(DEFAULT_YIELD_PCT, `a ${DEFAULT_YIELD_PCT}% yield`);
   if (yieldPct <= 0) throw new InvalidInputError('Enter a yield above 0%');
   const targetIncome =
     typed.amount === undefined ? (typed.monthlyIncome ?? 0) * MONTHS_PER_YEAR : 0;
@@ -57,6 +59,13 @@ export function solveDividendIncome(request: CalculationRequest): Calculation {
     lessonSlug: 'dividend-yield',
     variations: [createRateVariation(Math.floor(yieldPct), 1)],
   };
+}
+
+function assumeSecurityYield({ securityYield, assumeValue }: CalculationRequest): number | null {
+  if (!securityYield) return null;
+  const { symbol, yieldPct } = securityYield;
+  if (yieldPct === 0) throw new InvalidInputError(`${symbol} paid no dividend in the past year`);
+  return assumeValue(yieldPct, `${symbol}'s yield over the past year`);
 }
 
 function solvePerShareIncome({
@@ -96,9 +105,9 @@ function createIncomeCard(yearlyIncome: number): AmountBarsCard {
     title: 'Dividend income',
     headline: `${formatAmount(yearlyIncome)} a year`,
     bars: [
-      { label: 'A month', amount: yearlyIncome / MONTHS_PER_YEAR },
-      { label: 'A quarter', amount: yearlyIncome / QUARTERS_PER_YEAR },
-      { label: 'A year', amount: yearlyIncome },
+      { label: 'A month', value: yearlyIncome / MONTHS_PER_YEAR },
+      { label: 'A quarter', value: yearlyIncome / QUARTERS_PER_YEAR },
+      { label: 'A year', value: yearlyIncome },
     ],
   };
 }

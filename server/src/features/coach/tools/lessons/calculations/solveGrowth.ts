@@ -1,3 +1,4 @@
+import { MAX_CALCULATOR_YEARS } from '@keelson/core/api/calculators';
 import { COMMON_DEFAULT_INPUTS } from '@keelson/core/calculators/calculatorCatalog';
 import {
   describeCompounding,
@@ -12,8 +13,8 @@ import {
   calculateYearsToMultiply,
 } from '@keelson/core/calculators/returns';
 import { formatDecimal } from '@keelson/core/formatting/numbers';
+import { joinSentences } from '@keelson/core/formatting/text';
 import { clamp } from 'es-toolkit';
-import { MAX_CALCULATOR_YEARS } from '@keelson/core/api/calculators';
 
 import { createCalculatorCard } from '../lessonReferences';
 import {
@@ -29,6 +30,7 @@ import {
   CONTRIBUTION_SLOT,
   createRateVariation,
   describeContributions,
+  describeConversion,
   findCompoundsPerYear,
   INFLATION_SLOT,
   RETURN_SLOT,
@@ -91,9 +93,11 @@ export function solveGrowth(request: CalculationRequest): Calculation {
   return {
     ...common,
     answer: `${subject} becomes ${formatAmount(endingValue)} in ${period}.${inflationNote}`,
-    reason:
-      `You put in ${formatAmount(contributedAmount)} and ${growthAmount < 0 ? 'losses take' : 'growth adds'} ${formatAmount(Math.abs(growthAmount))}, ${compounding}. ` +
+    reason: joinSentences(
+      `You put in ${formatAmount(contributedAmount)} and ${growthAmount < 0 ? 'losses take' : 'growth adds'} ${formatAmount(Math.abs(growthAmount))}, ${compounding}.`,
+      describeConversion(request),
       'Real returns vary from year to year, and this is before tax.',
+    ),
   };
 }
 

@@ -74,8 +74,8 @@ export function solvePercentageGain(request: CalculationRequest): Calculation {
       title: endValue < startValue ? 'Loss' : 'Gain',
       headline: formatSignedPct(calculateChangePct(startValue, endValue)),
       bars: [
-        { label: 'Start', amount: startValue },
-        { label: 'End', amount: endValue },
+        { label: 'Start', value: startValue },
+        { label: 'End', value: endValue },
       ],
     },
     lessonSlug: 'measuring-returns',
@@ -141,8 +141,8 @@ export function solveBreakEven(request: CalculationRequest): Calculation {
       title: 'Gain to break even',
       headline: formatSignedPct(gainPct),
       bars: [
-        { label: 'Before the fall', amount: startValue },
-        { label: 'After the fall', amount: remainingValue },
+        { label: 'Before the fall', value: startValue },
+        { label: 'After the fall', value: remainingValue },
       ],
     },
     lessonSlug: 'volatility-and-drawdown',
@@ -165,8 +165,8 @@ export function solvePercentageOf(request: CalculationRequest): Calculation {
       title,
       headline: formatExactUsd(part),
       bars: [
-        { label: formatRate(ratePct), amount: part },
-        { label: 'The whole', amount: whole },
+        { label: formatRate(ratePct), value: part },
+        { label: 'The whole', value: whole },
       ],
     },
     lessonSlug: 'measuring-returns',

@@ -10,8 +10,11 @@ import {
   calculateGrowthFactors,
   calculateMonthsToTarget,
   calculateRequiredContribution,
+  calculateRequiredReturnPct,
   MONTHS_PER_YEAR,
 } from '@keelson/core/calculators/growth';
+import { formatUsd } from '@keelson/core/formatting/numbers';
+import { RETURN_ASSUMPTIONS } from '@keelson/core/planning/returnAssumptions';
 
 import { createCalculatorCard } from '../lessonReferences';
 import {
@@ -19,6 +22,7 @@ import {
   type Calculation,
   type CalculationRequest,
   findTypedYears,
+  InvalidInputError,
   validateInputs,
 } from './calculation';
 import {
@@ -35,60 +39,89 @@ import { assignFigures } from './typedFigures';
 
 type Solution = Pick<Calculation, 'answer' | 'reason' | 'card'>;
 
+type SavingsPlan = Pick<CalculatorInputs, 'target_amount' | 'amount' | 'monthly_amount'>;
+/** The input that the question asks for. */
+type Unknown = 'contribution' | 'time' | 'return' | 'lump_sum' | 'none';
+
 const TARGET_SLOTS = [TARGET_SLOT, STARTING_AMOUNT_SLOT, CONTRIBUTION_SLOT, RETURN_SLOT];
 
 /** Money that is needed within this many years is assumed to be saved rather than invested. */
 const MAX_SAVING_YEARS = 5;
 const MILLION = 1_000_000;
+const MIN_LONG_TERM_TARGET = 250_000;
+const LONG_TERM_YEARS = 30;
+const WEEKS_PER_YEAR = 52;
+const RETURN_QUESTION_PATTERN = /\b(?:what|which) (?:\w+ )?(?:rate|return|interest|growth)\b/;
 const LUMP_SUM_PATTERN =
   /\b(?:invest|put in|deposit|need) (?:right )?(?:today|now)\b|lump sum|present value/;
 
-/** Solves for whichever of the time, the contribution and the starting amount was not typed. */
+const SOLVERS_BY_UNKNOWN: Record<Unknown, (inputs: CalculatorInputs) => Solution> = {
+  contribution: solveContribution,
+  time: solveTime,
+  return: solveReturn,
+  lump_sum: solveLumpSum,
+  none: checkContribution,
+};
+
 export function solveSavingsTarget(request: CalculationRequest): Calculation {
-  const { text, assumeValue } = request;
-  const {
-    amount = 0,
-    monthlyAmount = 0,
-    ...typed
-  } = assignFigures(request.questions, TARGET_SLOTS);
-  const targetAmount =
-    typed.targetAmount ?? (text.includes('millionaire') ? MILLION : assumeExampleAmount(request));
+  const typed = assignFigures(request.questions, TARGET_SLOTS);
+  const plan: SavingsPlan = {
+    target_amount:
+      typed.targetAmount ??
+      (request.text.includes('millionaire') ? MILLION : assumeExampleAmount(request)),
+    amount: typed.amount ?? 0,
+    monthly_amount: typed.monthlyAmount ?? 0,
+  };
   const typedYears = findTypedYears(request);
-  const isTimeUnknown = typedYears === undefined && amount + monthlyAmount > 0;
-  const isLumpSumUnknown = amount + monthlyAmount === 0 && LUMP_SUM_PATTERN.test(text);
-  const defaultYears = targetAmount >= MILLION / 4 ? 30 : MAX_SAVING_YEARS;
+  const unknown = findUnknown(plan, typedYears, typed.returnPct, request.text);
   const years =
     typedYears ??
-    (isTimeUnknown ? defaultYears : assumeValue(defaultYears, formatYears(defaultYears)));
-
-  const yearsWithoutGrowth = isTimeUnknown
-    ? (targetAmount - amount) / monthlyAmount / MONTHS_PER_YEAR
-    : years;
-  const assumeRate = (): number =>
-    yearsWithoutGrowth <= MAX_SAVING_YEARS
-      ? assumeValue(0, 'no interest')
-      : assumeReturnPct(request);
-  const hasContributions = isTimeUnknown ? monthlyAmount > 0 : !isLumpSumUnknown;
+    (unknown === 'time' ? estimateYearsWithoutGrowth(plan) : assumeYears(plan, request));
   const inputs = validateInputs('savings_target', {
-    target_amount: targetAmount,
-    amount,
-    monthly_amount: monthlyAmount,
+    ...plan,
     years,
-    return_pct: typed.returnPct ?? assumeRate(),
-    compounds_per_year: findCompoundsPerYear(request, hasContributions),
+    return_pct: typed.returnPct ?? (unknown === 'return' ? 0 : assumeRate(years, request)),
+    compounds_per_year: findCompoundsPerYear(
+      request,
+      unknown === 'contribution' || plan.monthly_amount > 0,
+    ),
   });
-  const common = {
-    lessonSlug: 'time-horizon',
-    variations: [createRateVariation(inputs.return_pct, -3)],
-  };
-
-  if (isTimeUnknown) return { ...common, ...solveTime(inputs) };
-  if (monthlyAmount > 0) return { ...common, ...checkContribution(inputs) };
+  const timeVariations =
+    unknown === 'time' ? [] : [`What about ${formatYears(Math.ceil(years * 1.25))}?`];
   return {
-    ...common,
-    ...(isLumpSumUnknown ? solveLumpSum(inputs) : solveContribution(inputs)),
-    variations: [...common.variations, `What about ${Math.ceil(years * 1.25)} years?`],
+    ...SOLVERS_BY_UNKNOWN[unknown](inputs),
+    lessonSlug: 'time-horizon',
+    variations: [createRateVariation(inputs.return_pct, -3), ...timeVariations],
   };
+}
+
+function findUnknown(
+  plan: SavingsPlan,
+  years: number | undefined,
+  returnPct: number | undefined,
+  text: string,
+): Unknown {
+  if (plan.amount + plan.monthly_amount === 0)
+    return LUMP_SUM_PATTERN.test(text) ? 'lump_sum' : 'contribution';
+  if (years === undefined) return 'time';
+  if (returnPct === undefined && RETURN_QUESTION_PATTERN.test(text)) return 'return';
+  return plan.monthly_amount > 0 ? 'none' : 'contribution';
+}
+
+function estimateYearsWithoutGrowth(plan: SavingsPlan): number {
+  const monthCount = calculateMonthsToTarget({ ...plan, return_pct: 0, compounds_per_year: 1 });
+  return monthCount === null ? MAX_CALCULATOR_YEARS : Math.max(monthCount / MONTHS_PER_YEAR, 1);
+}
+
+function assumeYears({ target_amount }: SavingsPlan, { assumeValue }: CalculationRequest): number {
+  const years = target_amount >= MIN_LONG_TERM_TARGET ? LONG_TERM_YEARS : MAX_SAVING_YEARS;
+  return assumeValue(years, formatYears(years));
+}
+
+function assumeRate(years: number, request: CalculationRequest): number {
+  return years <= MAX_SAVING_YEARS
+    ? request.assumeValue(0, 'no interest')
+    : assumeReturnPct(request);
 }
 
 function solveContribution(inputs: CalculatorInputs): Solution {
@@ -114,7 +147,7 @@ function solveContribution(inputs: CalculatorInputs): Solution {
       : '';
   return {
     answer: `Set aside ${formatAmount(monthly_amount)} a month to reach ${goal}.`,
-    reason: `${start}${growth}An automatic transfer on payday makes it much easier to keep up.`,
+    reason: `${start}${growth}It comes to about ${formatUsd((monthly_amount * MONTHS_PER_YEAR) / WEEKS_PER_YEAR, 0)} a week, and an automatic transfer on payday makes it easier to keep up.`,
     card,
   };
 }
@@ -160,5 +193,15 @@ function solveLumpSum(inputs: CalculatorInputs): Solution {
     answer: `${formatAmount(amount)} today becomes ${formatAmount(inputs.target_amount)} in ${formatYears(inputs.years)}.`,
     reason: `That is at a steady ${formatRate(inputs.return_pct)} a year, with nothing added. Real returns vary, so leave yourself some room.`,
     card: createCalculatorCard('compound_growth', { ...inputs, amount }),
+  };
+}
+
+function solveReturn(inputs: CalculatorInputs): Solution {
+  const return_pct = calculateRequiredReturnPct(inputs);
+  if (return_pct === null) throw new InvalidInputError('It would take a return above 100% a year');
+  return {
+    answer: `${describeContributions(inputs)} needs about ${formatRate(return_pct, 1)} a year to reach ${formatAmount(inputs.target_amount)} in ${formatYears(inputs.years)}.`,
+    reason: `For comparison, I plan on about ${formatRate(RETURN_ASSUMPTIONS.classes.us_stocks.compoundReturnPct)} a year from stocks. More time or bigger contributions lower the return you need.`,
+    card: createCalculatorCard('compound_growth', { ...inputs, return_pct }),
   };
 }

@@ -1,7 +1,7 @@
 import { MONTHS_PER_YEAR } from '@keelson/core/calculators/growth';
 import { minBy } from 'es-toolkit';
 
-import type { RoutedQuestion } from '../../../understanding/question';
+import type { AmountMention, RoutedQuestion } from '../../../understanding/question';
 import type { Topic } from '../../../understanding/topics';
 import { convertToMonthlyAmount, getMentionPhrase } from '../../planning/amountRoles';
 
@@ -23,6 +23,9 @@ type Mention = { kind: FigureKind; value: number; phrase: string };
 
 /** In "I spend 48k", an amount this large with no stated period is yearly rather than monthly. */
 const MIN_IMPLIED_YEARLY_AMOUNT = 15_000;
+
+/** In "the interest on $5,000 a month", the period belongs to the result. */
+const BALANCE_PATTERN = /\b(?:pay|pays|earn|interest|yield|dividends) on #/;
 
 /** A follow-up keeps the earlier figures when both topics are in one group. */
 const TOPIC_GROUPS: readonly Topic[][] = [
@@ -110,18 +113,24 @@ function convertToSlotUnit({ kind, value }: Mention, slot: FigureSlot): number {
 
 function listMentions({ amounts, rates }: RoutedQuestion): Mention[] {
   return [
-    ...amounts.map((amount): Mention => ({
-      kind: amount.cadence === 'once' ? 'lump_sum' : 'monthly',
-      value:
-        amount.cadence === 'yearly'
-          ? amount.value / MONTHS_PER_YEAR
-          : convertToMonthlyAmount(amount).toNumber(),
-      phrase: getMentionPhrase(amount),
-    })),
+    ...amounts.map(toAmountMention),
     ...rates.map((rate): Mention => ({
       kind: 'rate',
       value: rate.valuePct,
       phrase: getMentionPhrase(rate),
     })),
   ];
+}
+
+function toAmountMention(amount: AmountMention): Mention {
+  const phrase = getMentionPhrase(amount);
+  if (amount.cadence === 'once' || BALANCE_PATTERN.test(phrase)) {
+    return { kind: 'lump_sum', value: amount.value, phrase };
+  }
+  // Rounding to cents would keep a yearly amount from converting back exactly.
+  const value =
+    amount.cadence === 'yearly'
+      ? amount.value / MONTHS_PER_YEAR
+      : convertToMonthlyAmount(amount).toNumber();
+  return { kind: 'monthly', value, phrase };
 }

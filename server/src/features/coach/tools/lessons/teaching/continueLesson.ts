@@ -54,7 +54,9 @@ export function giveExample(lesson: Lesson, context: ToolContext): ToolResult {
       paragraphs: [`${introduction} ${passage.text}`],
       passageIds: [passage.id],
       extraCard:
-        isExample && lesson.calculator ? createCalculatorCard(lesson.calculator) : undefined,
+        isExample && lesson.calculator
+          ? createCalculatorCard(lesson.calculator, lesson.calculator_inputs)
+          : undefined,
     },
     context,
   );
@@ -88,10 +90,14 @@ export function askQuizQuestion(startLesson: Lesson, context: ToolContext): Tool
       const text = `**Here is one from “${lesson.title}”.** Tap your answer and I'll tell you why.`;
       const result = createLessonResult(
         lesson,
-        { paragraphs: [text], passageIds: [passageId] },
+        {
+          paragraphs: [text],
+          passageIds: [passageId],
+          extraCard: { type: 'quiz', ...quizQuestion },
+        },
         context,
       );
-      return { ...result, cards: [{ type: 'quiz', ...quizQuestion }, ...result.cards] };
+      return { ...result, cards: result.cards.toReversed() };
     }
   }
   return offerRelatedLesson(startLesson, context);

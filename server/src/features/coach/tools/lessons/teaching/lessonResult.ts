@@ -11,12 +11,13 @@ import { listUsedPassageIds, splitIntoPassages } from './passages';
 export type LessonReply = {
   paragraphs: string[];
   passageIds: string[];
-  /** Shown after the lesson card. */
+  /** Shown after the lesson card, in place of the lesson's chart. */
   extraCard?: LessonCard;
   followUp?: SuggestedQuestion;
 };
 
 const MAX_FOLLOW_UP_COUNT = 3;
+const CHART_ID = 'chart';
 
 export const NEXT_LESSON_QUESTION = createLessonQuestion(
   'What should I learn next?',
@@ -41,10 +42,14 @@ export function createLessonResult(
 ): ToolResult {
   const usedIds = [...listUsedPassageIds(context.history, lesson.slug), ...passageIds];
   const followUps = [...(followUp ? [followUp] : []), ...listFollowUps(lesson, usedIds, context)];
+  const showsChart = !extraCard && !usedIds.includes(CHART_ID);
+  const lessonCard = showsChart
+    ? { ...createLessonCard(lesson, [...passageIds, CHART_ID]), chart: lesson.chart }
+    : createLessonCard(lesson, passageIds);
   return {
     text: paragraphs.join('\n\n'),
     figures: [],
-    cards: [createLessonCard(lesson, passageIds), ...(extraCard ? [extraCard] : [])],
+    cards: extraCard ? [lessonCard, extraCard] : [lessonCard],
     sources: listLessonSources(lesson),
     followUps: followUps.slice(0, MAX_FOLLOW_UP_COUNT),
   };

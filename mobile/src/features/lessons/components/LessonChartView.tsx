@@ -1,0 +1,57 @@
+import type { LessonChart } from '@keelson/core/api/lessonChart';
+import { formatChartValue } from '@keelson/core/lessons/chartValues';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { FittedText } from '@/components/FittedText';
+import { Column, Row } from '@/components/Flex';
+import { Text } from '@/components/Text';
+import { spacing } from '@/theme/tokens';
+import { getChartColor } from '@/theme/tones';
+
+type LessonChartViewProps = { chart: LessonChart; headline?: string };
+
+export function LessonChartView({
+  chart: { title, format, bars },
+  headline,
+}: LessonChartViewProps): ReactElement {
+  const maxValue = Math.max(...bars.map(({ value }) => value)) || 1;
+  return (
+    <Column>
+      {headline === undefined ? (
+        <Text variant="bodyStrong">{title}</Text>
+      ) : (
+        <View>
+          <Text variant="label">{title}</Text>
+          <FittedText variant="title">{headline}</FittedText>
+        </View>
+      )}
+      {bars.map(({ label, value }, index) => (
+        <Column key={label} accessible gap="xs">
+          <Row>
+            <Text variant="caption" style={styles.label}>
+              {label}
+            </Text>
+            <Text variant="bodyStrong" isTabular>
+              {formatChartValue(value, format)}
+            </Text>
+          </Row>
+          <View
+            style={[
+              styles.bar,
+              {
+                width: `${(Math.max(value, 0) / maxValue) * 100}%`,
+                backgroundColor: getChartColor(index),
+              },
+            ]}
+          />
+        </Column>
+      ))}
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  label: { flex: 1 },
+  bar: { minWidth: spacing.xs, height: spacing.md, borderRadius: spacing.xs },
+});
