@@ -21,7 +21,7 @@ const valuationSummarySchema = valuationSchema.pick({
 });
 
 export const filingCardSchema = z.discriminatedUnion('type', [
-  valuationSummarySchema.extend({ type: z.literal('valuation') }),
+  valuationSummarySchema.extend({ type: z.literal('valuation'), is_what_if: z.boolean() }),
   z.object({ type: z.literal('valuation_list'), valuations: z.array(valuationSummarySchema) }),
   z.object({ type: z.literal('multiples'), ...companyShape, multiples: multiplesSchema }),
   valuationSchema

@@ -66,7 +66,10 @@ export function FundTrendsCoachCard({ card }: FilingCardProps<'fund_trends'>): R
       trailing={<Badge label={formatQuarter(card.period)} />}
     >
       <ActivityRanking ranking={card.ranking} entries={card.entries} />
-      <CardLink label="See all funds" onPress={() => router.navigate('/community?section=funds')} />
+      <CardLink
+        label="See all funds"
+        onPress={() => router.dismissTo('/community?section=funds')}
+      />
     </Card>
   );
 }

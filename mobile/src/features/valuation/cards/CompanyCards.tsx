@@ -6,11 +6,11 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { Card } from '@/components/Card';
+import { BarList } from '@/components/charts/BarList';
 import { LabeledValue, TileGrid } from '@/components/LabeledValue';
 import { ListRow } from '@/components/ListRow';
 import { Text } from '@/components/Text';
 import type { CardViewProps } from '@/features/coach/cards/cardViews';
-import { BarList } from '@/features/market/components/BarList';
 import { openTicker } from '@/features/market/openTicker';
 
 import { CardLink } from '../components/CardLink';
@@ -24,7 +24,11 @@ export type FilingCardProps<Type extends FilingCard['type']> = CardViewProps<
 
 export function ValuationCoachCard({ card }: FilingCardProps<'valuation'>): ReactElement {
   return (
-    <Card hasCoachEdge title={card.name} trailing={<ValuationBadge label={card.label} />}>
+    <Card
+      hasCoachEdge
+      title={card.is_what_if ? `${card.name}, what if…` : card.name}
+      trailing={<ValuationBadge label={card.label} />}
+    >
       <ValueSummary valuation={card} />
       <CardLink label="How we got this" onPress={() => router.push(`/valuation/${card.symbol}`)} />
     </Card>

@@ -109,9 +109,7 @@ function describeHoldings(fund: FundQuarter, commonPositions: FundPosition[]): W
   const { firm, quarter, report, top_positions } = fund;
   const [largest] = top_positions;
   return {
-    headline: largest
-      ? `${firm} has the most money in ${joinNames(top_positions)}.`
-      : `${firm} reported no shares.`,
+    headline: `${firm} ${describeTopPositions(fund)}.`,
     details: [
       `At the end of ${quarter} it had ${formatCountWithNoun(report.position_count, 'position')} worth ${formatAbbreviatedUsd(report.total_value_usd)}.`,
       largest
@@ -128,7 +126,11 @@ function describeCommonPositions(fund: FundQuarter, positions: FundPosition[]): 
   const holdings = describeHoldings(fund, []);
   if (positions.length === 0) {
     const headline = `You and ${fund.firm} have no holdings in common.`;
-    return { ...holdings, headline, details: [holdings.headline, ...holdings.details] };
+    return {
+      ...holdings,
+      headline,
+      details: [`It ${describeTopPositions(fund)}.`, ...holdings.details],
+    };
   }
   return {
     ...holdings,
@@ -142,7 +144,11 @@ function describeTrades(fund: FundQuarter, topic: Topic<'fund_activity'>): Wordi
   if (!report.change_counts) {
     const holdings = describeHoldings(fund, []);
     const headline = `I can’t tell what ${firm} traded in ${quarter}, since I have no filing for the quarter before.`;
-    return { ...holdings, headline, details: [holdings.headline, ...holdings.details] };
+    return {
+      ...holdings,
+      headline,
+      details: [`It ${describeTopPositions(fund)}.`, ...holdings.details],
+    };
   }
 
   const sides = compact([
@@ -191,54 +197,52 @@ function describePositions(
   { symbols, topic }: Question,
   positions: FundPosition[],
 ): Wording {
-  const [headline = '', ...details] = symbols.flatMap((symbol) =>
-    describePosition(
-      fund,
-      symbol,
-      positions.find((position) => position.symbol === symbol),
-      isTradeTopic(topic),
-    ),
+  const absentSymbols = symbols.filter(
+    (symbol) => !positions.some((position) => position.symbol === symbol),
   );
-  const isAnyHeld = positions.some(({ shares }) => shares > 0);
+  const clauses = positions.flatMap((position) =>
+    describePosition(position, fund.quarter, isTradeTopic(topic)),
+  );
+  if (absentSymbols.length > 0) {
+    clauses.push(`reported no shares of ${joinList(absentSymbols, 'or')} for ${fund.quarter}`);
+  }
+  if (positions.every(({ shares }) => shares === 0)) clauses.push(describeTopPositions(fund));
   const otherPositions = fund.top_positions.filter(({ symbol }) => !symbols.includes(symbol ?? ''));
   return {
-    headline,
-    details: [...details, isAnyHeld ? null : describeHoldings(fund, []).headline],
+    headline: `${fund.firm} ${clauses[0]}.`,
+    details: clauses.slice(1).map((clause) => `It ${clause}.`),
     positions: [...positions, ...otherPositions].slice(0, MAX_CARD_ROW_COUNT),
     measure: 'weight_pct',
   };
 }
 
+/** Each clause completes "The fund …". */
 function describePosition(
-  { firm, quarter }: FundQuarter,
-  symbol: string,
-  position: FundPosition | undefined,
+  position: FundPosition,
+  quarter: string,
   isAboutTrades: boolean,
 ): string[] {
-  if (!position) return [`${firm} reported no shares of ${symbol} for ${quarter}.`];
+  const { value_usd, traded_value_usd, shares, weight_pct } = position;
   const company = joinNames([position]);
   if (position.change === 'sold') {
-    const value = formatAbbreviatedUsd(-position.traded_value_usd);
     return [
-      `${firm} sold all of its ${company} shares in ${quarter}.`,
-      `They were worth ${value} the quarter before.`,
+      `sold all of its ${company} shares in ${quarter}`,
+      `held ${formatAbbreviatedUsd(-traded_value_usd)} of them the quarter before`,
     ];
   }
   const change = describeChange(position);
-  const value = formatAbbreviatedUsd(position.value_usd);
-  const size = `That is ${formatAbbreviated(position.shares)} shares, or ${formatPct(position.weight_pct)} of the stocks it reports.`;
-  if (isAboutTrades && change) {
-    return [
-      `In ${quarter}, ${firm} ${change} in ${company}.`,
-      `It ended the quarter with ${value}.`,
-      size,
-    ];
-  }
-  return compact([
-    `${firm} held ${value} of ${company} at the end of ${quarter}.`,
-    size,
-    change && `That quarter it ${change}.`,
-  ]);
+  const trade = change && `${change} in ${company} during ${quarter}`;
+  const stake = [
+    `held ${formatAbbreviatedUsd(value_usd)} of ${company} at the end of ${quarter}`,
+    `had ${formatAbbreviated(shares)} shares, ${formatPct(weight_pct)} of all that it reports`,
+  ];
+  return compact(isAboutTrades ? [trade, ...stake] : [...stake, trade]);
+}
+
+function describeTopPositions({ top_positions }: FundQuarter): string {
+  return top_positions.length > 0
+    ? `has the most money in ${joinNames(top_positions)}`
+    : 'reported no shares';
 }
 
 function isTradeTopic(topic: Topic<'fund_activity'>): boolean {

@@ -17,7 +17,7 @@ import { isAboutOwnHoldings, PORTFOLIO_ACCESS_OFFER } from './questionScope';
 type Question = RoutedQuestion<'valuation'>;
 type Answer = Pick<ToolResult, 'text' | 'cards'>;
 
-const MAX_COMPANY_COUNT = 6;
+const MAX_COMPANY_COUNT = 8;
 const MAX_CARD_COUNT = 2;
 
 const TOPIC_DESCRIBERS = {

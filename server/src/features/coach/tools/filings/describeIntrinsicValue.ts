@@ -66,6 +66,7 @@ function buildCard({ symbol, name, inputs, price }: Estimate): ValuationCard {
   const intrinsic_value = projectCashFlows(inputs).valuePerShare;
   return {
     type: 'valuation',
+    is_what_if: false,
     symbol,
     name,
     price,
@@ -110,7 +111,7 @@ function describeMethod(estimate: Estimate): CompanyAnswer {
 
 function describeWhatIf(estimate: Estimate, assumptions: Partial<Assumptions>): CompanyAnswer {
   const inputs = { ...estimate.inputs, ...assumptions };
-  const card = buildCard({ ...estimate, inputs });
+  const card = { ...buildCard({ ...estimate, inputs }), is_what_if: true };
   const describeRates = ({ growth_rate, discount_rate }: Assumptions): string =>
     `${formatRate(growth_rate)} yearly growth and a discount rate of ${formatRate(discount_rate)}`;
   return {
