@@ -27,3 +27,31 @@ afraid: afraid anxious freaking nervous panic panicking scare spooked stressed t
 advise: advice advise recommend recommendation suggest suggestion
 mispriced: bargain cheap expensive overpriced overvalued pricey underpriced undervalued
 reach: achieve hit reach
+company_figure: capex ebitda fcf fundamentals revenue
+corporate_event: >-
+  announce announcement article downgrade headline investigation launch lawsuit layoff news recall
+  scandal sued upgrade
+prediction: forecast outlook predict prediction tomorrow
+member: member user
+salutation: greetings heya hiya hola howdy sup yo
+gratitude: appreciate awesome brilliant cheers cool excellent gotcha nice perfect thank thx ty wow
+# Subjects far from money.
+off_topic: >-
+  actor actress africa airport album algebra algorithm alien allergy ancient android animal anime
+  antarctica astrology astronaut atom bake banana band baseball basketball bathroom battery beach
+  beatles bedroom beer bible bicycle bike biology bird birthday bluetooth boil bread breakfast bug
+  burger cake calculus calorie camera camping cat celebrity celsius championship cheese chemical
+  chemistry chess chicken chocolate christmas climate cocktail concert continent cook cookie
+  cough crossword css dance debug dessert diet dinner dinosaur dog dragon dream dress earth earthquake
+  egg egypt empire episode essay fahrenheit fever film fish flower flu football french fridge fruit
+  furniture galaxy garden geography geometry ghost god golf grammar gravity grill guitar haiku hair
+  halloween headache hiking hockey horoscope horse html ingredient iphone italian italy
+  javascript java joke karaoke keyboard kitten knee lasagna league limerick linux lunch lyrics makeup
+  marathon mars meditate medicine minecraft molecule mountain movie muscle music napoleon nba nfl
+  novel nutrition ocean olympics orchestra outfit oven paint pancake paris pasta philosophy photo
+  physics piano pie pizza planet playlist playoff poem poetry pokemon politics pregnant president
+  printer puppy puzzle python rain rap recipe religion restaurant riddle river roman rome
+  router salad salmon sandwich sauce science shakespeare shirt shoe sing singer skin smoothie snow
+  soccer song soup spaghetti spanish sport sql steak stomach sunny sushi symptom taco temperature
+  tennis throat tire tokyo tomato tooth tournament translate trivia universe vaccine vegan vegetable
+  video vitamin volcano weather wifi wine workout yoga zodiac

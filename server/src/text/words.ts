@@ -4,7 +4,7 @@ import { stemmer } from 'stemmer';
 
 /** Terms whose punctuation or spacing varies, each rewritten as one word. */
 const COMPOUND_TERMS: [pattern: RegExp, replacement: string][] = [
-  [/\b(401|403|457) ?\(?([kb])\b\)?/g, '$1$2'],
+  [/\b(401|403|457)[ -]?\(?([kb])\b\)?/g, '$1$2'],
   [/\bs ?(?:&|and|n) ?p(?: ?500)?\b|\bsp 500\b/g, 'sp500'],
   [/\bp[/&]([ebls])\b/g, 'p$1'],
   [/\b([wk])-(\d)/g, '$1$2'],
@@ -45,6 +45,7 @@ const STEM_EXCEPTIONS = new Map(
     spent: 'spend',
     held: 'hold',
     accounting: 'accounting',
+    bearing: 'bearing',
     checking: 'checking',
     holdings: 'holdings',
     earnings: 'earnings',
@@ -56,6 +57,9 @@ const STEM_EXCEPTIONS = new Map(
     marginal: 'marginal',
     marketing: 'marketing',
     news: 'news',
+    priced: 'priced',
+    valued: 'valued',
+    profitable: 'profitable',
     securities: 'securities',
     shorting: 'shorting',
     shorted: 'shorting',
@@ -73,7 +77,9 @@ const stemCache = new LRUCache<string, string>({
 export function splitWords(text: string): string[] {
   const normalizedText = COMPOUND_TERMS.reduce(
     (result, [pattern, replacement]) => result.replace(pattern, replacement),
-    removeAccents(text).toLowerCase().replace(/['’]/g, ''),
+    removeAccents(text)
+      .toLowerCase()
+      .replace(/(?<=\})'s|['’]/g, ''),
   );
   const words: string[] = [];
   for (const word of normalizedText.match(/\{[a-z]+\}|[a-z0-9]+/g) ?? []) {

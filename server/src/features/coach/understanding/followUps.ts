@@ -90,7 +90,8 @@ function routeImpliedSecurity(route: Route, context: FollowUpContext): Route | n
   const { question, template, classification, previous, classifyIntent } = context;
   const resolvedTemplate = insertImpliedSecurity(template);
   if (!resolvedTemplate || countSecurities(previous) === 0) return null;
-  const hasOwnSubject = !isSecurityRoute(route) && route.intent !== 'lesson';
+  const hasOwnSubject =
+    !isSecurityRoute(route) && !['lesson', 'market_overview'].includes(route.intent);
   const isSettled = classification.isListed && !hasReference(template);
   if (isSettled || (hasOwnSubject && classification.label.score >= MIN_IMPLIED_SUBJECT_SCORE))
     return null;

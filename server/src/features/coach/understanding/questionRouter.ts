@@ -4,6 +4,7 @@ import { getNewYorkDate } from '../../../calendar/newYorkTime';
 import type { Clock } from '../../../clock';
 import type { FundReader } from '../../funds/service';
 import type { LessonLibrary } from '../../lessons/lessonLibrary';
+import { createLessonRetriever } from '../../lessons/retrieval/lessonRetriever';
 import { countLessonWords } from '../../lessons/retrieval/lessonVocabulary';
 import type { MarketReader } from '../../market/marketReader';
 import { trainIntentClassifier } from './classification/intentClassifier';
@@ -27,6 +28,12 @@ export type QuestionRouterDependencies = {
   funds: Pick<FundReader, 'listTrackedFunds'>;
   lessons: Pick<LessonLibrary, 'listLessons' | 'getLesson' | 'retrieveLessons'>;
 };
+
+/** Builds the classifier and the lesson indexes, which the first question would otherwise wait for. */
+export function prepareQuestionRouting(lessons: Pick<LessonLibrary, 'listLessons'>): void {
+  trainIntentClassifier(lessons.listLessons());
+  createLessonRetriever(lessons.listLessons());
+}
 
 export function createQuestionRouter(dependencies: QuestionRouterDependencies): QuestionRouter {
   const { clock, lessons } = dependencies;

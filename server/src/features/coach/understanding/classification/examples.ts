@@ -19,6 +19,7 @@ export type Label = {
 
 export type LabelledExample = { text: string; label: Label; distress: DistressKind | null };
 
+export const LESSON_LABEL: Label = { intent: 'lesson', topic: 'explanation' };
 export const CATEGORIES = Object.keys(TOPICS_BY_CATEGORY) as Category[];
 export const DISTRESS_KINDS = [
   'self_harm',

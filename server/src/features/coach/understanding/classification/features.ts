@@ -5,14 +5,21 @@ import { readContentYaml } from '../../../../text/contentFiles';
 import { isEnglishWord, isStopWord } from '../../../../text/englishWords';
 import { countOccurrences, splitWords, stemWord } from '../../../../text/words';
 import type { RetrievableLesson } from '../../../lessons/retrieval/lessonRetriever';
-import { countLessonWords, listKeywords } from '../../../lessons/retrieval/lessonVocabulary';
+import {
+  countLessonWords,
+  isSubjectWord,
+  listKeywords,
+  listSubjectStems,
+} from '../../../lessons/retrieval/lessonVocabulary';
+import type { Features } from './linearClassifier';
 
-export type FeatureExtractor = (words: string[]) => string[];
+export type FeatureExtractor = (words: string[]) => Features;
 
 export type Subject = 'manager' | 'security' | 'securities' | 'personal' | 'general';
 
 const MIN_EXAMPLE_COUNT = 3;
 const MIN_LESSON_WORD_COUNT = 3;
+const MIN_FINANCE_KEYWORD_COUNT = 5;
 const FIRST_PERSON_WORDS = new Set(['i', 'my', 'me', 'mine', 'we', 'our']);
 const FIGURE_PLACEHOLDERS = ['{amount}', '{payment}', '{rate}', '{duration}', '{age}', '{year}'];
 
@@ -29,7 +36,25 @@ export function createFeatureExtractor(
   lessons: readonly RetrievableLesson[],
   exampleWords: string[],
 ): FeatureExtractor {
-  const generalizeWord = createWordGeneralizer(lessons, exampleWords);
+  const keywordCountByStem = countOccurrences(
+    lessons.flatMap(listKeywords).flatMap(listSubjectStems),
+  );
+  const lessonCountByWord = countLessonWords(lessons);
+  const generalizeWord = createWordGeneralizer(exampleWords, keywordCountByStem, lessonCountByWord);
+
+  /** Counts the words that are plainly about money and those that no lesson uses. */
+  function describeDomain(words: string[]): string {
+    const financeWords = words.filter(
+      (word) =>
+        word.startsWith('{') ||
+        (keywordCountByStem.get(stemWord(word)) ?? 0) >= MIN_FINANCE_KEYWORD_COUNT,
+    );
+    const foreignWords = words.filter(
+      (word) =>
+        isSubjectWord(word) && !word.startsWith('{') && (lessonCountByWord.get(word) ?? 0) <= 1,
+    );
+    return `${Math.min(financeWords.length, 3)} ${Math.min(foreignWords.length, 2)}`;
+  }
 
   return (allWords) => {
     const requestWords = dropWhile(allWords, (word) => OPENING_FILLERS.has(word));
@@ -37,15 +62,17 @@ export function createFeatureExtractor(
     const classes = words.map(generalizeWord);
     const subject = getSubject(words);
     const figures = words.filter((word) => FIGURE_PLACEHOLDERS.includes(word));
-    return uniq([
-      ...[...allWords.map(stemWord), ...classes].map((stem) => `word:${stem}`),
-      ...[...classes, '$'].map((stem, index) => `pair:${classes[index - 1] ?? '^'} ${stem}`),
-      ...classes.filter((stem) => !isStopWord(stem)).map((stem) => `${subject}:${stem}`),
-      `opening:${classes.slice(0, 3).join(' ')}`,
-      `subject:${subject}`,
-      `figures:${Math.min(figures.length, 3)}`,
-      `length:${Math.ceil(Math.log2(words.length + 1))}`,
-    ]);
+    return {
+      primary: uniq([...allWords.map(stemWord), ...classes, `domain:${describeDomain(words)}`]),
+      secondary: uniq([
+        ...[...classes, '$'].map((stem, index) => `${classes[index - 1] ?? '^'} ${stem}`),
+        ...classes.filter((stem) => !isStopWord(stem)).map((stem) => `${subject}:${stem}`),
+        `opening:${classes.slice(0, 3).join(' ')}`,
+        `subject:${subject}`,
+        `figures:${Math.min(figures.length, 3)}`,
+        `length:${Math.ceil(Math.log2(words.length + 1))}`,
+      ]),
+    };
   };
 }
 
@@ -62,8 +89,9 @@ export function getSubject(words: string[]): Subject {
  * "how do i {other} a {other}" cover words that no example has.
  */
 function createWordGeneralizer(
-  lessons: readonly RetrievableLesson[],
   exampleWords: string[],
+  keywordCountByStem: ReadonlyMap<string, number>,
+  lessonCountByWord: ReadonlyMap<string, number>,
 ): (word: string) => string {
   const wordsByClass = readContentYaml('coach/word-classes.yaml', z.record(z.string(), z.string()));
   const classByStem = new Map(
@@ -72,8 +100,6 @@ function createWordGeneralizer(
     ),
   );
   const exampleCountByStem = countOccurrences(exampleWords.map(stemWord));
-  const keywordStems = new Set(lessons.flatMap(listKeywords).flatMap(splitWords).map(stemWord));
-  const lessonCountByWord = countLessonWords(lessons);
 
   return (word) => {
     if (isStopWord(word)) return word;
@@ -81,7 +107,7 @@ function createWordGeneralizer(
     const wordClass = classByStem.get(stem);
     if (wordClass) return wordClass;
     if ((exampleCountByStem.get(stem) ?? 0) >= MIN_EXAMPLE_COUNT) return stem;
-    if (keywordStems.has(stem)) return '{jargon}';
+    if (keywordCountByStem.has(stem)) return '{jargon}';
     if ((lessonCountByWord.get(word) ?? 0) >= MIN_LESSON_WORD_COUNT) return '{familiar}';
     return isEnglishWord(word) ? '{other}' : '{name}';
   };

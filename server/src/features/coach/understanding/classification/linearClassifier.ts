@@ -1,12 +1,22 @@
 import { NeuralNetwork } from '@nlpjs/neural';
 import { sortBy, sumBy } from 'es-toolkit';
 
-export type TrainingCase = { features: string[]; labels: string[] };
+import { countOccurrences } from '../../../../text/words';
+
+export type Features = {
+  /** Single words, which are the most likely to recur in a new question. */
+  primary: string[];
+  /** Combinations. They weigh less, and one that a single case has is dropped. */
+  secondary: string[];
+};
+
+export type TrainingCase = { features: Features; labels: string[] };
 
 /** Returns a score per label: about 1 for a sure match, and 0 for none. */
-export type LinearClassifier = (features: string[]) => Record<string, number>;
+export type LinearClassifier = (features: Features) => Record<string, number>;
 
-export const TRAINING_SETTINGS = { iterations: 8, learningRate: 0.3, momentum: 0, alpha: 0.1 };
+const TRAINING_SETTINGS = { learningRate: 0.02, momentum: 0, alpha: 1 };
+const SECONDARY_FEATURE_WEIGHT = 0.5;
 
 // NLP.js moves a label's bias as far as a weight whose input is 1. Longer vectors keep it steady.
 const VECTOR_LENGTH = 4;
@@ -14,27 +24,9 @@ const VECTOR_LENGTH = 4;
 const GOLDEN_RATIO = (1 + Math.sqrt(5)) / 2;
 
 /** Trains one linear model per label on TF-IDF vectors. Equal `cases` give equal models. */
-export function trainLinearClassifier(cases: TrainingCase[]): LinearClassifier {
-  const caseCountByFeature = new Map<string, number>();
-  for (const { features } of cases) {
-    for (const feature of features) {
-      caseCountByFeature.set(feature, (caseCountByFeature.get(feature) ?? 0) + 1);
-    }
-  }
-
-  function toVector(features: string[]): Record<string, number> {
-    const weights = features.map((feature) =>
-      Math.sqrt(Math.log(1 + cases.length / (caseCountByFeature.get(feature) ?? 1))),
-    );
-    const scale = VECTOR_LENGTH / Math.sqrt(sumBy(weights, (weight) => weight ** 2));
-    const vector: Record<string, number> = Object.create(null);
-    for (const [index, feature] of features.entries()) {
-      vector[feature] = (weights[index] ?? 0) * scale;
-    }
-    return vector;
-  }
-
-  const network = new NeuralNetwork({ ...TRAINING_SETTINGS });
+export function trainLinearClassifier(cases: TrainingCase[], epochCount: number): LinearClassifier {
+  const toVector = createVectorizer(computeFeatureWeights(cases));
+  const network = new NeuralNetwork({ ...TRAINING_SETTINGS, iterations: epochCount });
   network.train(
     interleaveCases(cases).map(({ features, labels }) => ({
       input: toVector(features),
@@ -42,6 +34,38 @@ export function trainLinearClassifier(cases: TrainingCase[]): LinearClassifier {
     })),
   );
   return (features) => ({ ...network.run(toVector(features)) });
+}
+
+function computeFeatureWeights(cases: TrainingCase[]): Map<string, number> {
+  const getRarity = (caseCount: number): number =>
+    Math.sqrt(Math.log(1 + cases.length / caseCount));
+  const weightByFeature = new Map<string, number>();
+  countOccurrences(cases.flatMap(({ features }) => features.primary)).forEach((count, feature) => {
+    // NLP.js keeps features in a plain object, where "constructor" is already a key.
+    if (!(feature in Object.prototype)) weightByFeature.set(feature, getRarity(count));
+  });
+  countOccurrences(cases.flatMap(({ features }) => features.secondary)).forEach(
+    (count, feature) => {
+      if (count > 1) weightByFeature.set(feature, SECONDARY_FEATURE_WEIGHT * getRarity(count));
+    },
+  );
+  return weightByFeature;
+}
+
+function createVectorizer(
+  weightByFeature: ReadonlyMap<string, number>,
+): (features: Features) => Record<string, number> {
+  const getWeight = (feature: string): number => weightByFeature.get(feature) ?? 0;
+  return ({ primary, secondary }) => {
+    const knownFeatures = [...primary, ...secondary].filter((feature) =>
+      weightByFeature.has(feature),
+    );
+    const scale =
+      VECTOR_LENGTH / Math.sqrt(sumBy(knownFeatures, (feature) => getWeight(feature) ** 2));
+    const vector: Record<string, number> = Object.create(null);
+    for (const feature of knownFeatures) vector[feature] = scale * getWeight(feature);
+    return vector;
+  };
 }
 
 /** Gradient descent needs the labels mixed. A low-discrepancy order does that without a seed. */
