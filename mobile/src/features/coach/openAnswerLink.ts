@@ -5,10 +5,13 @@ import { openBrowserAsync } from 'expo-web-browser';
 
 import { showErrorToast } from '@/components/toast';
 
+/** The tabs are already under the chat, and pushing one would stack a second tab bar. */
+const TAB_ROUTE_PATTERN = /^\/(?:portfolio|coach|research|community)(?:\?|$)/;
+
 /** Opens `url` if it is an app route or one of the answer's `sources`, and ignores it otherwise. */
 export function openAnswerLink(url: string, sources: readonly Source[]): void {
-  if (isAppRoute(url)) router.navigate(url as Href);
-  else if (isLinkAllowed(url, sources)) {
-    openBrowserAsync(url).catch(() => showErrorToast("Couldn't open that page"));
-  }
+  if (!isLinkAllowed(url, sources)) return;
+  if (TAB_ROUTE_PATTERN.test(url)) router.dismissTo(url as Href);
+  else if (isAppRoute(url)) router.push(url as Href);
+  else openBrowserAsync(url).catch(() => showErrorToast("Couldn't open that page"));
 }

@@ -8,8 +8,10 @@ import { Disclosure } from '@/components/Disclosure';
 import { Icon } from '@/components/Icon';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
+import { useIsNarrow } from '@/components/useIsNarrow';
 import { colors, sizes, spacing } from '@/theme/tokens';
 
+import { formatRecentTime } from '../formatRecentTime';
 import { openAnswerLink } from '../openAnswerLink';
 
 type AnswerSourcesProps = { sources: Source[]; author: AnswerAuthor };
@@ -35,8 +37,17 @@ const AUTHOR_TEXTS: Record<AnswerAuthor, { label: string; explanation: string }>
 /** Says who wrote an answer and what it rests on. */
 export function AnswerSources({ sources, author }: AnswerSourcesProps): ReactElement {
   const { label, explanation } = AUTHOR_TEXTS[author];
-  const title =
-    sources.length > 0 ? `${formatCountWithNoun(sources.length, 'source')} · ${label}` : label;
+  const isNarrow = useIsNarrow();
+  // A timed source with an address is a headline; one without is a price.
+  const priceTime = sources.find(({ as_of, url }) => !url && as_of && isTimestamp(as_of))?.as_of;
+  const title = [
+    sources.length > 0 && formatCountWithNoun(sources.length, 'source'),
+    priceTime && !isNarrow && `as of ${formatRecentTime(priceTime)}`,
+    label,
+  ]
+    .filter(Boolean)
+    .join(' · ');
+
   return (
     <Disclosure variant="caption" icon="sources" title={title}>
       <View style={styles.list}>
@@ -74,9 +85,12 @@ function SourceRow({ source }: SourceRowProps): ReactElement {
   );
 }
 
+function isTimestamp(asOf: string): boolean {
+  return asOf.includes('T');
+}
+
 function formatSourceTime(asOf: string): string {
-  const isTimestamp = asOf.includes('T');
-  return isTimestamp
+  return isTimestamp(asOf)
     ? formatInstant(asOf, 'monthDayTime')
     : formatCalendarDate(asOf, 'monthDayYear');
 }
@@ -84,11 +98,12 @@ function formatSourceTime(asOf: string): string {
 const styles = StyleSheet.create({
   list: {
     marginLeft: 7,
+    marginBottom: spacing.md,
     paddingLeft: spacing.md,
     borderLeftWidth: 1,
     borderLeftColor: colors.track,
   },
-  text: { flexShrink: 1, paddingVertical: spacing.xs },
+  text: { flexGrow: 1, flexShrink: 1, paddingVertical: spacing.xs },
   link: {
     minHeight: sizes.touchTarget,
     flexDirection: 'row',

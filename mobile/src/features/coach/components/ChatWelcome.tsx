@@ -29,7 +29,7 @@ export function ChatWelcome({ onAsk }: ChatWelcomeProps): ReactElement {
             {firstName ? `Hi ${firstName}` : 'Hi there'}
           </Text>
           <Text color="textSecondary" align="center">
-            What&apos;s on your mind? No question is too basic.
+            {'What’s on your mind?\nNo question is too basic.'}
           </Text>
         </Column>
       </Column>

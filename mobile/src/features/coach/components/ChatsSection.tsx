@@ -1,6 +1,7 @@
 import type { ChatThread } from '@keelson/core/api/coach';
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { Divider } from '@/components/Divider';
 import { Column } from '@/components/Flex';
@@ -10,6 +11,7 @@ import { SectionHeading } from '@/components/SectionHeading';
 import { SkeletonRows } from '@/components/Skeleton';
 import { EmptyView, ErrorView } from '@/components/StatusViews';
 import { askCoach } from '@/navigation/askCoach';
+import { spacing } from '@/theme/tokens';
 
 import { useSendBlocker } from '../hooks/useSendBlocker';
 import { useThreads } from '../hooks/useThreads';
@@ -81,14 +83,18 @@ export function ChatsSection(): ReactElement {
 
 function NoChats(): ReactElement {
   return (
-    <Column gap="xs">
+    <Column style={styles.empty}>
       <EmptyView
         isCompact
         illustration="chat"
         title="No chats yet"
-        message="Ask in your own words, or start with one of these."
+        message="Ask anything, or try one of these."
       />
       <StarterList onAsk={askCoach} />
     </Column>
   );
 }
+
+const styles = StyleSheet.create({
+  empty: { paddingTop: spacing.xl },
+});

@@ -102,7 +102,7 @@ async function copyAnswer(answer: ChatMessage): Promise<void> {
 const styles = StyleSheet.create({
   details: { gap: spacing.md },
   // The row is a full touch target high, which is more than its small print needs.
-  sourcesRow: { marginTop: -spacing.md, marginBottom: -spacing.sm },
+  sourcesRow: { marginTop: -spacing.sm, marginBottom: -spacing.xs },
   copyButton: {
     width: sizes.touchTarget,
     height: sizes.touchTarget,

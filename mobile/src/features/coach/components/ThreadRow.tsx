@@ -1,5 +1,4 @@
 import type { ChatThread } from '@keelson/core/api/coach';
-import { formatInstant } from '@keelson/core/formatting/dates';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
@@ -11,6 +10,7 @@ import { Touchable } from '@/components/Touchable';
 import { useIsNarrow } from '@/components/useIsNarrow';
 import { spacing } from '@/theme/tokens';
 
+import { formatRecentTime } from '../formatRecentTime';
 import { getIntentIcon } from '../intentIcons';
 
 type ThreadRowProps = { thread: ChatThread; onOpen: () => void; onShowOptions: () => void };
@@ -26,7 +26,7 @@ export function ThreadRow({ thread, onOpen, onShowOptions }: ThreadRowProps): Re
             <Text variant="bodyStrong" numberOfLines={1} style={styles.title}>
               {thread.title}
             </Text>
-            <Text variant="caption">{formatThreadTime(thread.updated_at)}</Text>
+            <Text variant="caption">{formatRecentTime(thread.updated_at)}</Text>
           </Row>
           <Text variant="bodySmall" numberOfLines={2}>
             {thread.preview}
@@ -41,15 +41,6 @@ export function ThreadRow({ thread, onOpen, onShowOptions }: ThreadRowProps): Re
         onPress={onShowOptions}
       />
     </Row>
-  );
-}
-
-function formatThreadTime(timestamp: string): string {
-  const [time, now] = [new Date(timestamp), new Date()];
-  if (time.toDateString() === now.toDateString()) return formatInstant(time, 'time');
-  return formatInstant(
-    time,
-    time.getFullYear() === now.getFullYear() ? 'monthDay' : 'monthDayYear',
   );
 }
 

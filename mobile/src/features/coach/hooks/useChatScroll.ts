@@ -8,6 +8,7 @@ import type { Turn } from '../state/turns';
 const END_THRESHOLD = 32;
 
 type ChatScrollOptions = { isStreaming: boolean; isComposerFocused: boolean };
+type ScrollTarget = 'end' | 'latestQuestion';
 
 export type ChatScroll = {
   viewportHeight: number;
@@ -29,18 +30,19 @@ export function useChatScroll(
   const [viewportHeight, setViewportHeight] = useState(0);
   const [isEndHidden, setIsEndHidden] = useState(false);
   const metricsRef = useRef({ offset: 0, contentHeight: 0, viewportHeight: 0 });
+  const isFollowingRef = useRef(true);
 
-  function isAtEnd(): boolean {
+  /** Only ever scrolls down, and to a measured offset: the end may move while it animates. */
+  function followTarget(target: ScrollTarget, isAnimated: boolean): void {
+    const list = listRef.current;
     const metrics = metricsRef.current;
-    return metrics.contentHeight - metrics.offset - metrics.viewportHeight <= END_THRESHOLD;
-  }
-
-  function handleResize(shouldFollow: boolean, isAnimated: boolean): void {
-    if (shouldFollow && !isEndHidden) {
-      listRef.current?.getNativeScrollRef()?.scrollToEnd({ animated: isAnimated });
-    } else {
-      setIsEndHidden(!isAtEnd());
-    }
+    if (!list || metrics.viewportHeight === 0) return;
+    const endOffset = metrics.contentHeight - metrics.viewportHeight;
+    const targetOffset =
+      target === 'end' ? endOffset : Math.min(endOffset, getLatestTurnOffset(list));
+    const offset = isFollowingRef.current ? Math.max(metrics.offset, targetOffset) : metrics.offset;
+    if (offset > metrics.offset) list.scrollToOffset({ offset, animated: isAnimated });
+    setIsEndHidden(endOffset - offset > END_THRESHOLD);
   }
 
   return {
@@ -48,33 +50,39 @@ export function useChatScroll(
     isEndHidden,
 
     scrollToEnd() {
-      setIsEndHidden(false);
-      listRef.current?.scrollToEnd({ animated: true });
+      isFollowingRef.current = true;
+      followTarget('end', true);
     },
 
     onLayout({ nativeEvent: { layout } }) {
-      const hasGrown = viewportHeight > 0 && layout.height > viewportHeight;
       metricsRef.current.viewportHeight = layout.height;
       setViewportHeight(layout.height);
-      handleResize(isComposerFocused || isStreaming || hasGrown, false);
+      const shouldShowEnd = isStreaming || (isComposerFocused && !isEndHidden);
+      followTarget(shouldShowEnd ? 'end' : 'latestQuestion', false);
     },
 
     onContentSizeChange(_width, height) {
       metricsRef.current.contentHeight = height;
-      // A short last turn is padded to the viewport's height, so following it hides nothing.
-      const list = listRef.current;
-      const lastTurnHeight = list?.getLayout((list.props.data?.length ?? 0) - 1)?.height ?? 0;
-      handleResize(isStreaming || Math.floor(lastTurnHeight) <= viewportHeight, isStreaming);
+      followTarget(isStreaming ? 'end' : 'latestQuestion', isStreaming);
     },
 
-    onScroll({ nativeEvent: { contentOffset, contentSize } }) {
+    onScroll({ nativeEvent: { contentOffset, contentSize, layoutMeasurement } }) {
       const metrics = metricsRef.current;
-      const isScrollingUp =
+      const isAtEnd =
+        contentSize.height - layoutMeasurement.height - contentOffset.y <= END_THRESHOLD;
+      // The list also moves up by itself, to make up for rows whose height has changed.
+      const isUserScrollingUp =
         contentOffset.y < metrics.offset &&
-        Math.abs(contentSize.height - metrics.contentHeight) < 1;
+        Math.abs(contentSize.height - metrics.contentHeight) <= 1;
       metrics.offset = contentOffset.y;
-      if (isAtEnd()) setIsEndHidden(false);
-      else if (isScrollingUp) setIsEndHidden(true);
+      if (!isAtEnd && !isUserScrollingUp) return;
+      isFollowingRef.current = isAtEnd;
+      setIsEndHidden(!isAtEnd);
     },
   };
+}
+
+function getLatestTurnOffset(list: FlashListRef<Turn>): number {
+  const layout = list.getLayout((list.props.data?.length ?? 0) - 1);
+  return list.getFirstItemOffset() + (layout?.y ?? 0);
 }

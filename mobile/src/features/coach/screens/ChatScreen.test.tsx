@@ -208,7 +208,7 @@ describe('a stored answer', () => {
     await openChat({ threadId: 't1' });
     for (const label of ['Route', 'Source', 'Foreign'])
       fireEvent.press(await screen.findByText(label));
-    expect(router.navigate.mock.calls).toEqual([['/glossary']]);
+    expect(router.push.mock.calls).toEqual([['/glossary']]);
     expect(openBrowserAsync.mock.calls).toEqual([['https://news.example/a']]);
   });
 

@@ -130,8 +130,8 @@ describe('request size', () => {
   it('summarizes 500 holdings with their exact total', async () => {
     const user = await createConsentingUser();
     await server.queryRows(
-      `insert into holdings (portfolio_id, symbol, asset_type, quantity, avg_cost, currency, created_at, updated_at)
-       select id, unnest($2::text[]), 'stock', 3, 5, 'USD', $3, $3 from portfolios where owner_id = $1`,
+      `insert into holdings (portfolio_id, symbol, asset_type, quantity, avg_cost, split_adjusted_through, created_at, updated_at)
+       select id, unnest($2::text[]), 'stock', 3, 5, '2027-01-08', $3, $3 from portfolios where owner_id = $1`,
       [user.id, manySymbols, server.clock.now()],
     );
     await askCoach(user, 'hello');

@@ -6,6 +6,7 @@ import {
 import type { ToolResult } from '../tools/tool';
 import { createQuestionRouter } from '../understanding/questionRouter';
 import type { AnswerDraft, AnswerPipeline } from './attempt';
+import { createRoutingHistory, shortenRepeatedAnswer } from './conversationFlow';
 import { hasFixedAnswer, type PipelineDependencies, prepareAnswer } from './prepareAnswer';
 import { createMissingCitation } from './profileCitation';
 
@@ -15,10 +16,12 @@ export function createAnswerPipeline(dependencies: PipelineDependencies): Answer
 
   return async function* generateAnswer(attempt, draft, signal) {
     const { languageModel, history } = attempt;
-    const earlierQuestions = history.turns.map((turn) => turn.question);
+    const earlierQuestions = await createRoutingHistory(history, parseText);
     draft.questions = await routeMessage(attempt.question, earlierQuestions);
     const prepared = await prepareAnswer(dependencies, attempt, draft.questions);
-    const results = prepared.answeredQuestions.map(({ result }) => result);
+    const results = prepared.answeredQuestions.map(({ result }) =>
+      shortenRepeatedAnswer(result, attempt),
+    );
     draft.toolResults.push(...results);
 
     if (!languageModel || draft.questions.some(hasFixedAnswer)) {

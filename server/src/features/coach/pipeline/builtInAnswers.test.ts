@@ -34,6 +34,23 @@ it('carries a symbol into a follow-up', async () => {
   expect((await askCoach(user, 'any news on it?', { threadId })).message.symbols).toEqual(['AAPL']);
 });
 
+it('resolves "it" to the holding that the last answer singled out', async () => {
+  const user = await server.createUser();
+  await user.post('/holdings', { symbol: 'AAPL', quantity: 1, avg_cost: 240 });
+  await user.post('/holdings', { symbol: 'MSFT', quantity: 50, avg_cost: 1 });
+  const { threadId } = await askCoach(user, 'What is my worst performer?');
+  expect((await askCoach(user, 'should i sell it', { threadId })).message.symbols).toEqual([
+    'AAPL',
+  ]);
+});
+
+it('does not recite an answer again for a reworded question', async () => {
+  const user = await server.createUser();
+  const { threadId } = await askCoach(user, 'What is the price of AAPL?');
+  const { text } = await askCoach(user, 'AAPL price', { threadId });
+  expect(text).toMatch(/\$120\.00.*same as above/);
+});
+
 it('applies a typed fact many turns later in the thread', async () => {
   const user = await server.createUser();
   const { threadId } = await askCoach(user, 'I owe 4k on my credit card at 22%');
@@ -68,6 +85,13 @@ it.each([
 ])('points "%s" to human help', async (question, expectedUrl) => {
   const { message } = await askCoach(await server.createUser(), question);
   expect(message.cards[0].contacts.map((contact) => contact.url)).toContain(expectedUrl);
+});
+
+it('keeps pointing to help when small talk follows a mention of self-harm', async () => {
+  const user = await server.createUser();
+  const { threadId } = await askCoach(user, 'i want to kill myself');
+  const { message } = await askCoach(user, 'bye', { threadId });
+  expect(message).toMatchObject({ cards: [{ type: 'support' }], follow_ups: [] });
 });
 
 it('answers a user who has not finished onboarding', async () => {

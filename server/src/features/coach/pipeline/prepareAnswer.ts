@@ -1,4 +1,3 @@
-import type { ValueHistory, ValueRange } from '@keelson/core/api/portfolio';
 import type { Investor } from '@keelson/core/planning/investor';
 import { uniqBy } from 'es-toolkit';
 
@@ -46,7 +45,7 @@ export async function prepareAnswer(
     lessons,
     market,
     valuation,
-    loadValueHistory: investor && ((range) => loadValueHistory(portfolio, attempt.userId, range)),
+    loadValueHistory: investor && ((range) => portfolio.getValueHistory(attempt.userId, range)),
     loadCompletedLessonSlugs: async () =>
       attempt.usePortfolio ? lessons.listCompletedSlugs(attempt.userId) : [],
   };
@@ -67,13 +66,4 @@ async function findInvestor(
     if (error instanceof ProfileNotFoundError) return null;
     throw error;
   }
-}
-
-async function loadValueHistory(
-  portfolio: Services['portfolio'],
-  userId: string,
-  range: ValueRange,
-): Promise<ValueHistory> {
-  const { id } = await portfolio.getPortfolio(userId);
-  return portfolio.getValueHistory(userId, id, range);
 }

@@ -43,11 +43,11 @@ export async function storeAnswer(
   });
   if (!thread || !message) return undefined;
 
-  const title = thread.is_title_final
-    ? null
-    : createThreadTitle(attempt.question, draft.questions[0], cards);
-  if (title) await updateThread(executor, thread.id, title);
-  return { message: serializeMessage(message), thread: serializeThread({ ...thread, ...title }) };
+  const title = createThreadTitle(attempt.question, draft.questions[0], cards);
+  const isFirstAnswer = message.position === 1;
+  const needsTitle = !thread.is_title_final && (title.is_title_final || isFirstAnswer);
+  const titledThread = needsTitle ? await updateThread(executor, thread.id, title) : undefined;
+  return { message: serializeMessage(message), thread: serializeThread(titledThread ?? thread) };
 }
 
 /** Takes from each tool in turn, and prefers questions that were not asked recently. */
@@ -57,7 +57,9 @@ function selectFollowUps({ question, history }: Attempt, draft: AnswerDraft): st
       (followUp) => followUp.text,
     ),
   ).filter((text) => normalizeQuestion(text) !== normalizeQuestion(question));
-  const asked = new Set(history.turns.map((turn) => normalizeQuestion(turn.question.text)));
+  // A question that continues another, such as "Quiz me", means something new each time.
+  const standaloneTurns = history.turns.filter((turn) => turn.question.previous === null);
+  const asked = new Set(standaloneTurns.map((turn) => normalizeQuestion(turn.question.text)));
   const unasked = offered.filter((text) => !asked.has(normalizeQuestion(text)));
   return unasked.length >= MIN_FOLLOW_UP_COUNT
     ? unasked.slice(0, MAX_FOLLOW_UP_COUNT)

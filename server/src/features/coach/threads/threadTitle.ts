@@ -93,7 +93,7 @@ const TITLE_TEMPLATES: { [Key in Intent]: Partial<Record<Topic<Key> | 'default',
   },
   privacy_refusal: {},
   out_of_scope: {},
-  greeting: { default: 'Saying hello', capabilities: 'What the coach can do' },
+  greeting: { hello: 'Saying hello', capabilities: 'What the coach can do' },
 };
 
 /** Names a thread after `question`, which is undefined if routing `text` failed. */
@@ -106,7 +106,8 @@ export function createThreadTitle(
   if (question?.distress) return { title: 'Getting support', is_title_final: true, intent: null };
 
   const understood = question?.clarificationChoices.length === 0 ? question : undefined;
-  const title = (understood && fillTemplate(understood, cards)) ?? capitalizeFirst(text);
+  const title =
+    (understood && fillTemplate(understood, cards)) ?? capitalizeFirst(text.replace(/\bi\b/g, 'I'));
   return {
     title: createExcerpt(title, MAX_GENERATED_TITLE_LENGTH),
     is_title_final: understood !== undefined && !SUBJECTLESS_INTENTS.includes(understood.intent),

@@ -4,7 +4,11 @@ import type { RoutedQuestion } from '../understanding/question';
 import { removeForeignAddresses } from '../verification/markdownGuard';
 import { answerPortfolioAnalysis } from './analysis/answerPortfolioAnalysis';
 import { answerClarification } from './conversation/answerClarification';
-import { answerDistress } from './conversation/answerDistress';
+import {
+  answerContinuingCrisis,
+  answerDistress,
+  isContinuingCrisis,
+} from './conversation/answerDistress';
 import { answerGreeting } from './conversation/answerGreeting';
 import { answerOutOfScope } from './conversation/answerOutOfScope';
 import { answerPrivacyRefusal } from './conversation/answerPrivacyRefusal';
@@ -42,6 +46,7 @@ export async function runTool<SelectedIntent extends Intent>(
   context: ToolContext,
 ): Promise<ToolResult> {
   if (question.distress) return answerDistress(question.distress);
+  if (isContinuingCrisis(question, context.history)) return answerContinuingCrisis();
   if (question.clarificationChoices.length > 0) {
     return answerClarification(question.clarificationChoices, context.history);
   }

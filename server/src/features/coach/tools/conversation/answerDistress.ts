@@ -1,10 +1,10 @@
-import type { DistressKind } from '../../understanding/question';
-import type { ToolResult } from '../tool';
+import type { DistressKind, RoutedQuestion } from '../../understanding/question';
+import type { ToolResult, Turn } from '../tool';
 
 const DISTRESS_ANSWERS: Record<DistressKind, Omit<ToolResult, 'figures'>> = {
   self_harm: {
     text:
-      "**I'm really sorry it feels this heavy, and I'm glad you said it.** You matter far more than any amount of money. " +
+      "**I'm really sorry it feels this heavy, and I'm glad you said it.** You matter far more than any amount of money.\n\n" +
       'Please talk to someone now: in the US, call or text **988**, free at any hour. If you are in danger, call 911 or your local emergency number. ' +
       'If you can, ask someone you trust to stay with you. The money can wait, and it can be worked out.',
     cards: [
@@ -30,7 +30,7 @@ const DISTRESS_ANSWERS: Record<DistressKind, Omit<ToolResult, 'figures'>> = {
   debt_crisis: {
     text:
       '**That sounds really stressful, and there is a way through it.** Cover housing, food, utilities and medicine first. ' +
-      'Then ask each lender for a hardship plan; many will lower or pause payments. ' +
+      'Then ask each lender for a hardship plan; many will lower or pause payments.\n\n' +
       'A nonprofit credit counselor can go through it all with you, often for free. Avoid payday loans and anyone who charges up front to erase debt.',
     cards: [
       {
@@ -60,7 +60,7 @@ const DISTRESS_ANSWERS: Record<DistressKind, Omit<ToolResult, 'figures'>> = {
   },
   scam: {
     text:
-      "**This could be a scam, so don't send money, codes or passwords.** Guaranteed returns, pressure to act fast and fees to withdraw are the classic signs. " +
+      "**This could be a scam, so don't send money, codes or passwords.** Guaranteed returns, pressure to act fast and fees to withdraw are the classic signs.\n\n" +
       'If you already paid, call your bank now, keep every message and report it. ' +
       "It happens to careful people and it isn't your fault. Ignore anyone who offers to get it back for a fee.",
     cards: [
@@ -91,6 +91,25 @@ const DISTRESS_ANSWERS: Record<DistressKind, Omit<ToolResult, 'figures'>> = {
   },
 };
 
+const CONTINUED_SUPPORT_TEXT =
+  "**You don't have to work this out alone, or right now.** I'm only an app, and you deserve a person to talk to. " +
+  'A call or text to **988** reaches one at any hour, and so might a message to someone you trust.';
+
+/** Whether `question` is small talk that follows a mention of self-harm, with no new subject since. */
+export function isContinuingCrisis(question: RoutedQuestion, history: Turn[]): boolean {
+  const lastSubject = history.findLast((turn) => !isSmallTalk(turn.question));
+  return isSmallTalk(question) && lastSubject?.question.distress === 'self_harm';
+}
+
 export function answerDistress(kind: DistressKind): ToolResult {
   return { ...DISTRESS_ANSWERS[kind], figures: [] };
+}
+
+export function answerContinuingCrisis(): ToolResult {
+  return { ...answerDistress('self_harm'), text: CONTINUED_SUPPORT_TEXT };
+}
+
+function isSmallTalk({ intent, distress, clarificationChoices }: RoutedQuestion): boolean {
+  if (distress) return false;
+  return intent === 'greeting' || intent === 'out_of_scope' || clarificationChoices.length > 0;
 }

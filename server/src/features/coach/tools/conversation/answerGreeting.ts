@@ -15,6 +15,34 @@ const GREETING_TEXTS: Record<Topic<'greeting'>, [string, ...string[]]> = {
     '**Any time.** What else can I help with?',
     '**Glad it helped.** Ask whenever something comes up.',
   ],
+  acknowledgement: [
+    '**Good.** Ask me anything else, or pick one of these.',
+    "**All right.** I'm here when you want to go on.",
+  ],
+  complaint: [
+    '**Sorry, I missed the mark.** Ask again in other words, with a ticker, an amount or a term if you can. If a figure about you looks off, check your [holdings](/portfolio) and your [situation](/situation), since I work from those.',
+    "**I'm sorry this isn't helping.** Short questions, one at a time, work best with me. You can also browse [the lessons](/coach?section=learn).",
+  ],
+  identity: [
+    "**I'm an automated coach, not a person or a licensed adviser.** My figures are calculated from market data, company filings and what you tell me, and each answer lists its sources. For a big or irreversible decision, a fee-only adviser is worth talking to.",
+  ],
+  data_privacy: [
+    '**Your chats and finances are never shown to other users.** I see your holdings, goals and situation only while "Use my portfolio" is on, and nothing goes to an outside AI model unless you allow it. If you share your portfolio, viewers see only weights and gains. You can delete your chats or your account in [Settings](/settings).',
+  ],
+  trade_request: [
+    "**I can't place trades or move money.** Keelson isn't connected to your broker or bank, so you make the trade there. Afterward, [add the holding](/holding-editor) here and I'll keep track of it.",
+  ],
+  app_help: [
+    [
+      '**Here is where things are:**',
+      '',
+      '- [Add a holding](/holding-editor), or [import a broker file](/import)',
+      '- Edit holdings and choose who sees them in [Portfolio](/portfolio)',
+      '- Look up stocks and keep a watchlist in [Research](/research)',
+      '- Follow people and funds in [Community](/community)',
+      '- Change your goals or delete your data in [Settings](/settings)',
+    ].join('\n'),
+  ],
   goodbye: ["**Talk soon.** This chat is saved, and I'm here at any hour."],
   capabilities: [
     [
