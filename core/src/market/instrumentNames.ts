@@ -29,6 +29,7 @@ const EVERYDAY_NAMES = new Map(
     RIVN: 'Rivian',
     SO: 'Southern Company',
     SOFI: 'SoFi',
+    SPOT: 'Spotify',
     TM: 'Toyota',
     TSM: 'TSMC',
     UBER: 'Uber',

@@ -9,6 +9,7 @@ import {
 } from '../risk/riskStatistics';
 import { findDateIndex, type PriceHistory } from './priceHistory';
 import { calculateChangePct } from './quotes';
+import { getNextTradingDate } from './tradingCalendar';
 
 const DAYS_PER_YEAR = 365.25;
 
@@ -20,7 +21,7 @@ export type Performance = PriceHistory & {
   endDate: string;
   startPrice: number;
   endPrice: number;
-  /** False when the history starts after the period's base date. */
+  /** False when the history lacks the period's base date, so the figures run from `startDate`. */
   coversPeriod: boolean;
   priceChangePct: number;
   totalReturnPct: number;
@@ -44,6 +45,10 @@ export function measurePerformance(
 ): Performance | null {
   if (!history) return null;
   const finalQuote = quote && (endDate === null || endDate >= quote.trading_date) ? quote : null;
+  // During an outage a history can end before the period does, or even before it starts.
+  const firstMissingDate = getNextTradingDate(history.dates.at(-1) ?? baseDate);
+  if (!finalQuote && endDate !== null && firstMissingDate <= endDate) return null;
+
   const lastCloseDate = finalQuote ? addDays(finalQuote.trading_date, -1) : endDate;
   const baseIndex = findDateIndex(history.dates, baseDate);
   const endIndex =
@@ -72,7 +77,7 @@ export function measurePerformance(
     endDate: dates.at(-1) ?? baseDate,
     startPrice,
     endPrice,
-    coversPeriod: baseIndex >= 0,
+    coversPeriod: baseIndex >= 0 && firstMissingDate > baseDate,
     priceChangePct: calculateChangePct(startPrice, endPrice),
     totalReturnPct: calculateChangePct(
       totalReturnCloses[0] ?? NaN,

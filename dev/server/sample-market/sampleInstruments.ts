@@ -127,7 +127,7 @@ function buildFund(etf: CatalogEtf): SampleInstrument {
     cusip: null,
     priceModel: {
       anchorPrice: getFundPrice(etf.symbol),
-      pastGrowthPct: growthPct,
+      pastGrowthPct: growthPct - etf.expenseRatioPct,
       exposures: createExposures(factors),
     },
     dividendYieldPct: yieldPct,

@@ -15,14 +15,19 @@ import type { CacheContext } from './cache/upstreamCache';
 const HOLIDAYS_TTL_MS = 12 * HOUR_MS;
 const STATUS_TTL_MS = 5 * MINUTE_MS;
 
+/** A delayed feed has the closing price a quarter of an hour after the close. */
+const CLOSE_SETTLEMENT_DELAY_MS = 20 * MINUTE_MS;
+
 /** The calendar at one instant, with the boundaries that caches expire on. */
 export type MarketTime = {
-  status: MarketStatus;
+  status: Omit<MarketStatus, 'is_sample_data'>;
   lastClosedSession: TradingSession;
   /** Midnight in New York, when splits take effect. */
   dayStartMs: number;
   /** The last opening or closing of the market. */
   transitionMs: number;
+  /** When the last session's closing prices became final; 0 until they have. */
+  closeSettledMs: number;
 };
 
 export type MarketClock = {
@@ -56,8 +61,7 @@ export function createMarketClock(context: CacheContext): MarketClock {
     const holidays = await getAnnouncedHolidays();
     const now = clock.now();
     const key = `${Math.floor(now.getTime() / MINUTE_MS)} ${holidays.length}`;
-    const marketTime =
-      marketTimes.get(key) ?? buildMarketTime(now, holidays, marketData.isSampleData);
+    const marketTime = marketTimes.get(key) ?? buildMarketTime(now, holidays);
     marketTimes.set(key, marketTime);
     return marketTime;
   }
@@ -67,7 +71,8 @@ export function createMarketClock(context: CacheContext): MarketClock {
     getMarketTime,
 
     async getStatus() {
-      const { status, transitionMs } = await getMarketTime();
+      const { status: calendarStatus, transitionMs } = await getMarketTime();
+      const status = { ...calendarStatus, is_sample_data: marketData.isSampleData };
       // The upstream may switch a little late, so its reply counts only from a minute afterwards.
       const trustedSinceMs = transitionMs + MINUTE_MS;
       const nowMs = clock.now().getTime();
@@ -80,21 +85,18 @@ export function createMarketClock(context: CacheContext): MarketClock {
       return {
         ...status,
         is_open: isReportedOpen ?? status.is_open,
-        is_sample_data: marketData.isSampleData,
       };
     },
   };
 }
 
-function buildMarketTime(
-  now: Date,
-  holidays: readonly MarketHoliday[],
-  isSampleData: boolean,
-): MarketTime {
+function buildMarketTime(now: Date, holidays: readonly MarketHoliday[]): MarketTime {
   const currentDate = getNewYorkDate(now);
   const latestSession = getLatestSession(now, holidays);
   const nextSession = getNextSession(now, holidays);
   const isOpen = now < latestSession.closesAt;
+  const lastClosedSession = getLastClosedSession(now, holidays);
+  const closeSettledMs = lastClosedSession.closesAt.getTime() + CLOSE_SETTLEMENT_DELAY_MS;
   return {
     status: {
       is_open: isOpen,
@@ -103,9 +105,9 @@ function buildMarketTime(
       next_open_at: nextSession.opensAt.toISOString(),
       next_close_at: (isOpen ? latestSession : nextSession).closesAt.toISOString(),
       holiday_name: findHoliday(currentDate, holidays)?.name ?? null,
-      is_sample_data: isSampleData,
     },
-    lastClosedSession: getLastClosedSession(now, holidays),
+    lastClosedSession,
+    closeSettledMs: closeSettledMs <= now.getTime() ? closeSettledMs : 0,
     dayStartMs: getNewYorkInstant(currentDate, '00:00').getTime(),
     transitionMs: (isOpen ? latestSession.opensAt : latestSession.closesAt).getTime(),
   };

@@ -53,8 +53,12 @@ export type MarketReader = {
   /**
    * Up to five years of completed sessions. A history is the same object until it changes, so it
    * can key a WeakMap, and histories with equal dates share one `dates` array.
+   * `missTimeoutMs` shortens the wait for those that are not cached.
    */
-  getHistories: (symbols: readonly string[]) => Promise<Map<string, PriceHistory>>;
+  getHistories: (
+    symbols: readonly string[],
+    missTimeoutMs?: number,
+  ) => Promise<Map<string, PriceHistory>>;
   /** The past month's closes. It waits only briefly for histories that are not cached. */
   getSparklines: (symbols: readonly string[]) => Promise<Map<string, number[]>>;
   /** Five years, oldest first, with those declared for a future date. Empty for a non-payer. */

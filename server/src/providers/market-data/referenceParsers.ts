@@ -1,4 +1,5 @@
 import type { InstrumentType } from '@keelson/core/api/market';
+import { findCatalogEtf } from '@keelson/core/market/etfCatalog';
 import * as z from 'zod';
 
 import type {
@@ -111,7 +112,7 @@ export function parseDividends(body: unknown): (ProviderDividend & { currency: s
 }
 
 function buildListing(row: z.infer<typeof listingSchema>): Listing {
-  const upstreamType = row.type ?? 'CS';
+  const upstreamType = row.type ?? (findCatalogEtf(row.ticker) ? 'ETF' : 'CS');
   const type: InstrumentType = ETF_TYPES.includes(upstreamType) ? 'etf' : 'stock';
   return {
     symbol: row.ticker,

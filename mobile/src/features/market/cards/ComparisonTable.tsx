@@ -51,7 +51,7 @@ const METRICS: Metric[] = [
     formatValue: (security) => PRICE_VERDICTS[security.valuation_label ?? 'not_computable'],
   },
   {
-    label: 'Funds in / out',
+    label: 'Funds buy / sell',
     term: '13F filing',
     formatValue: ({ fund_moves }) =>
       fund_moves ? `${fund_moves.buyer_count} / ${fund_moves.seller_count}` : MISSING_VALUE,
@@ -68,14 +68,14 @@ export function ComparisonTable({ securities }: ComparisonTableProps): ReactElem
 
   return (
     <View>
-      <Row style={styles.header}>
+      <View style={[styles.header, !isStacked && styles.inlineRow]}>
         {!isStacked && <View style={styles.label} />}
         <Cells
           values={securities.map(({ symbol }) => symbol)}
           variant="caption"
           isStacked={isStacked}
         />
-      </Row>
+      </View>
       {rows.map(({ label, term, values }) => (
         <View key={label} style={[styles.row, !isStacked && styles.inlineRow]}>
           <View style={!isStacked && styles.label}>

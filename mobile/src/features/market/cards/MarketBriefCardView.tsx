@@ -2,13 +2,13 @@ import type { MarketCardOf } from '@keelson/core/api/coach-cards/marketCards';
 import { formatPct, formatSignedPct, formatSignedUsd } from '@keelson/core/formatting/numbers';
 import type { ReactElement } from 'react';
 
+import { BarList } from '@/components/charts/BarList';
 import { Column } from '@/components/Flex';
 import { LabeledValue, TileGrid } from '@/components/LabeledValue';
 import { Text } from '@/components/Text';
 import type { CardViewProps } from '@/features/coach/cards/cardViews';
 import { getChangeColor } from '@/theme/tones';
 
-import { BarList } from '../components/BarList';
 import { SectorTiles } from '../components/SectorTiles';
 import { openTicker } from '../openTicker';
 import { MarketCardFrame } from './MarketCardFrame';

@@ -3,10 +3,10 @@ import { formatSignedPct } from '@keelson/core/formatting/numbers';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { BarList } from '@/components/charts/BarList';
 import { Divider } from '@/components/Divider';
 import type { CardViewProps } from '@/features/coach/cards/cardViews';
 
-import { BarList } from '../components/BarList';
 import { HeadlineList } from '../components/HeadlineList';
 import { MarketCardFrame } from './MarketCardFrame';
 

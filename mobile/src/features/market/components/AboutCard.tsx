@@ -64,6 +64,7 @@ function getDescription({ symbol, name, type, description }: Instrument): string
 
 function listFacts({
   symbol,
+  name,
   type,
   sector,
   exchange,
@@ -72,6 +73,7 @@ function listFacts({
 }: Instrument): [string, string | null][] {
   const etf = findCatalogEtf(symbol);
   return Object.entries({
+    'Full name': type === 'stock' ? name : null,
     Type: INSTRUMENT_TYPE_LABELS[type],
     Sector: sector && SECTOR_LABELS[sector],
     'Run by': etf?.issuer ?? null,

@@ -4,13 +4,11 @@ import type { ReactElement } from 'react';
 import { Column } from '@/components/Flex';
 import { QueryView } from '@/components/QueryView';
 import { SectionHeading } from '@/components/SectionHeading';
-import { Skeleton } from '@/components/Skeleton';
-import { radii } from '@/theme/tokens';
 
 import { useMarketOverview } from '../hooks/useMarketOverview';
 import { FreshnessBadge } from './FreshnessBadge';
 import { MoversSection } from './MoversSection';
-import { SectorsCard } from './SectorsCard';
+import { SectorsCard, SectorsSkeleton } from './SectorsCard';
 
 /** The heat map and the movers, on Research. */
 export function MarketDigest(): ReactElement {
@@ -25,11 +23,7 @@ export function MarketDigest(): ReactElement {
         }
         action={{ label: 'See all', onPress: () => router.push('/markets') }}
       />
-      <QueryView
-        query={overviewQuery}
-        skeleton={<Skeleton height={300} radius={radii.card} />}
-        isCompact
-      >
+      <QueryView query={overviewQuery} skeleton={<SectorsSkeleton />} isCompact>
         {({ sectors, gainers, losers }) => (
           <>
             <SectorsCard sectors={sectors} />

@@ -26,12 +26,12 @@ export function PerspectiveCard({ overview }: PerspectiveCardProps): ReactElemen
         <LabeledValue
           label="This move"
           value={capitalizeFirst(MOVE_SIZE_LABELS[moveSize.level])}
-          caption={`A typical day is ${formatPct(moveSize.median_move_pct)} up or down`}
+          caption={`Typical day: ±${formatPct(moveSize.median_move_pct)}`}
         />
         <LabeledValue
           label="From its high"
           value={high.distance_pct === 0 ? 'At the high' : formatPct(high.distance_pct)}
-          caption={`The high was on ${formatCalendarDate(high.high_date, 'monthDayYear')}`}
+          caption={`Set ${formatCalendarDate(high.high_date, 'monthDayYear')}`}
         />
       </TileGrid>
     </Card>

@@ -14,6 +14,7 @@ import { openTicker } from '../openTicker';
 type QuoteRowProps = {
   item: {
     symbol: string;
+    name?: string;
     short_name: string;
     logo_url?: string | null;
     quote: Quote | null;
@@ -30,7 +31,7 @@ export function QuoteRow({ item, title, hasDivider, trailing }: QuoteRowProps): 
   return (
     <ListRow
       title={title ?? symbol}
-      subtitle={short_name}
+      subtitle={short_name === symbol ? item.name : short_name}
       leading={<InstrumentLogo symbol={symbol} logoUrl={logo_url} />}
       middle={sparkline && !trailing ? <TrendLine values={sparkline} /> : undefined}
       value={formatUsd(quote?.price ?? null)}

@@ -3,11 +3,15 @@ import {
   SECTOR_PERIODS,
   type SectorPeriod,
 } from '@keelson/core/api/marketOverview';
+import { SECTORS } from '@keelson/core/market/sectors';
 import { type ReactElement, useState } from 'react';
 
 import { Card } from '@/components/Card';
+import { TileGrid } from '@/components/LabeledValue';
 import { SegmentedPills } from '@/components/SegmentedPills';
+import { Skeleton } from '@/components/Skeleton';
 import { Term } from '@/components/Term';
+import { radii, sizes } from '@/theme/tokens';
 
 import { SectorTiles } from './SectorTiles';
 
@@ -31,6 +35,18 @@ export function SectorsCard({ sectors }: SectorsCardProps): ReactElement {
       }
     >
       <SectorTiles sectors={sectors[period]} />
+    </Card>
+  );
+}
+
+export function SectorsSkeleton(): ReactElement {
+  return (
+    <Card title="Sectors">
+      <TileGrid columnCount={3}>
+        {SECTORS.map((sector) => (
+          <Skeleton key={sector} height={sizes.control} radius={radii.tile} />
+        ))}
+      </TileGrid>
     </Card>
   );
 }

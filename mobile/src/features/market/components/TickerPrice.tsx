@@ -7,6 +7,7 @@ import {
   type Ticker,
 } from '@keelson/core/api/ticker';
 import { formatUsd } from '@keelson/core/formatting/numbers';
+import { SHORT_SECTOR_LABELS } from '@keelson/core/market/sectors';
 import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -43,7 +44,7 @@ const RANGE_LABELS: Record<ChartRange, string> = {
 
 /** The price and its chart. While a finger is on the chart, the figures follow it. */
 export function TickerPrice({ ticker, hasRefreshFailed }: TickerPriceProps): ReactElement {
-  const { symbol, name, logo_url, quote } = ticker;
+  const { symbol, name, type, sector, logo_url, quote } = ticker;
   const [range, setRange] = useState<ChartRange>('1Y');
   const [scrubIndex, setScrubIndex] = useState<number | null>(null);
   const chartQuery = usePriceChart(symbol, range);
@@ -54,7 +55,9 @@ export function TickerPrice({ ticker, hasRefreshFailed }: TickerPriceProps): Rea
       <Column gap="none">
         <Row>
           <Text variant="bodySmall" numberOfLines={2} style={styles.name}>
-            {name}
+            {type === 'stock' && sector
+              ? `${ticker.short_name} · ${SHORT_SECTOR_LABELS[sector]}`
+              : name}
           </Text>
           {quote && <FreshnessBadge freshness={quote} hasRefreshFailed={hasRefreshFailed} />}
         </Row>
@@ -84,7 +87,7 @@ export function TickerPrice({ ticker, hasRefreshFailed }: TickerPriceProps): Rea
               />
             ) : (
               <EmptyView
-                illustration="chart"
+                illustration="error"
                 title="No chart for this range"
                 message="Try another range, or pull down to refresh."
                 isCompact

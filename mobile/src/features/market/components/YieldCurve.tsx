@@ -3,7 +3,7 @@ import { formatPct } from '@keelson/core/formatting/numbers';
 import { listYieldPoints } from '@keelson/core/market/marketSummary';
 import type { ReactElement } from 'react';
 
-import { BarList } from './BarList';
+import { BarList } from '@/components/charts/BarList';
 
 type YieldCurveProps = { yields: TreasuryYields };
 

@@ -23,7 +23,7 @@ import { MarketHeadline } from '../components/MarketHeadline';
 import { MoversSection } from '../components/MoversSection';
 import { PerspectiveCard } from '../components/PerspectiveCard';
 import { QuoteRow } from '../components/QuoteRow';
-import { SectorsCard } from '../components/SectorsCard';
+import { SectorsCard, SectorsSkeleton } from '../components/SectorsCard';
 import { YieldCurve } from '../components/YieldCurve';
 import { refetchActiveQueries } from '../hooks/marketQueries';
 import { useMarketOverview } from '../hooks/useMarketOverview';
@@ -47,7 +47,7 @@ export function MarketsScreen(): ReactElement {
               <IndexTiles indexes={overview.indexes.slice(0, 2)} />
               <IndexTiles indexes={overview.indexes.slice(2)} />
               <Footnote>
-                Indexes and sectors are shown through an <Term name="ETF" /> that tracks each one.
+                Each is shown through an <Term name="ETF" /> that tracks it.
               </Footnote>
             </Column>
             <PerspectiveCard overview={overview} />
@@ -71,7 +71,7 @@ function AssetsSection({ assets }: Pick<MarketOverview, 'assets'>): ReactElement
         {assets.map((asset, index) => (
           <QuoteRow
             key={asset.symbol}
-            item={{ ...asset, short_name: `via ${asset.symbol}` }}
+            item={{ ...asset, short_name: `${asset.symbol} share price` }}
             title={asset.label}
             hasDivider={index > 0}
           />
@@ -120,7 +120,7 @@ function MarketsSkeleton(): ReactElement {
       <IndexTilesSkeleton tileCount={2} />
       <IndexTilesSkeleton tileCount={2} />
       <Skeleton height={150} radius={radii.card} />
-      <Skeleton height={300} radius={radii.card} />
+      <SectorsSkeleton />
     </>
   );
 }

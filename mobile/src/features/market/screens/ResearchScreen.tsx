@@ -1,5 +1,6 @@
 import { MAX_SEARCH_LENGTH } from '@keelson/core/api/market';
-import { type ReactElement, useRef, useState } from 'react';
+import { router, useLocalSearchParams } from 'expo-router';
+import { type ReactElement, useEffect, useRef, useState } from 'react';
 import { Keyboard, type ScrollView, type TextInput } from 'react-native';
 
 import { SearchField } from '@/components/fields/SearchField';
@@ -22,6 +23,14 @@ export function ResearchScreen(): ReactElement {
   const { recentSymbols, addRecentSymbol, clearRecentSymbols } = useRecentSearches();
   const inputRef = useRef<TextInput>(null);
   const scrollRef = useRef<ScrollView>(null);
+
+  // The search button in other tabs' headers opens this screen with `?focus=search`.
+  const { focus } = useLocalSearchParams<{ focus?: string }>();
+  useEffect(() => {
+    if (focus !== 'search') return;
+    inputRef.current?.focus();
+    router.setParams({ focus: undefined });
+  }, [focus]);
 
   function changeSearchText(text: string): void {
     setSearchText(text);

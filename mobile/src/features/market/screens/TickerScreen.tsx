@@ -64,7 +64,6 @@ export function TickerScreen(): ReactElement {
 
 function TickerContent({ ticker, hasRefreshFailed }: TickerContentProps): ReactElement {
   const { symbol } = ticker;
-  const isStock = ticker.type === 'stock';
   return (
     <>
       {!ticker.is_active && (
@@ -75,10 +74,10 @@ function TickerContent({ ticker, hasRefreshFailed }: TickerContentProps): ReactE
       )}
       <TickerPrice ticker={ticker} hasRefreshFailed={hasRefreshFailed} />
       <PositionCard symbol={symbol} />
-      {isStock && <FundamentalsSection symbol={symbol} />}
+      {ticker.type === 'stock' && <FundamentalsSection symbol={symbol} />}
       <KeyFiguresCard ticker={ticker} />
       <AboutCard instrument={ticker} />
-      {isStock && <FundHoldersSection symbol={symbol} />}
+      <FundHoldersSection symbol={symbol} />
       <HeadlinesSection symbol={symbol} />
     </>
   );

@@ -67,19 +67,22 @@ export function createUpstreamCache<Value>(
   { clock, logger, upstreamHealth }: CacheContext,
   { name, maxEntryCount, store, batchSize, fetchValues }: CacheOptions<Value>,
 ): UpstreamCache<Value> {
-  const entries = new LRUCache<string, CacheEntry<Value> & { failedAtMs?: number }>({
-    max: maxEntryCount,
-  });
+  const entries = new LRUCache<string, CacheEntry<Value>>({ max: maxEntryCount });
+  const retryTimesMs = new LRUCache<string, number>({ max: maxEntryCount });
   const refreshes = new Map<string, Refresh>();
   const fetchQueue = new PQueue({ concurrency: FETCH_CONCURRENCY });
   const getTimeMs = (): number => clock.now().getTime();
 
-  function listDueKeys(keys: readonly string[], freshSinceMs: number): string[] {
+  /** After a failure, only a read that cannot do without the value retries at once. */
+  function listDueKeys(
+    keys: readonly string[],
+    { freshSinceMs, missTimeoutMs }: ReadOptions,
+  ): string[] {
     return keys.filter((key) => {
-      const entry = entries.get(key);
-      if (!entry) return true;
+      const fetchedAtMs = entries.get(key)?.fetchedAtMs ?? 0;
+      if (fetchedAtMs >= freshSinceMs) return false;
       return (
-        entry.fetchedAtMs < freshSinceMs && getTimeMs() - (entry.failedAtMs ?? 0) >= RETRY_DELAY_MS
+        (fetchedAtMs === 0 && missTimeoutMs !== 0) || getTimeMs() >= (retryTimesMs.get(key) ?? 0)
       );
     });
   }
@@ -110,17 +113,15 @@ export function createUpstreamCache<Value>(
     const failure = results.find((result) => result.status === 'rejected');
     if (!failure) return;
     logger.warn({ err: failure.reason, cache: name }, 'market data refresh failed');
-    for (const entry of keys.map((key) => entries.get(key))) {
-      if (entry) entry.failedAtMs = getTimeMs();
-    }
+    for (const key of keys) retryTimesMs.set(key, getTimeMs() + RETRY_DELAY_MS);
   }
 
-  function startRefresh(keys: string[], freshSinceMs: number): void {
+  function startRefresh(keys: string[], options: ReadOptions): void {
     const loaded = loadStoredEntries(keys);
     // Readers await `loaded` themselves, and so receive a database error.
     const fetched = loaded
       .then(
-        () => fetchInBatches(listDueKeys(keys, freshSinceMs)),
+        () => fetchInBatches(listDueKeys(keys, options)),
         () => undefined,
       )
       .finally(() => keys.forEach((key) => refreshes.delete(key)));
@@ -133,9 +134,9 @@ export function createUpstreamCache<Value>(
     dueKeys: string[],
     options: ReadOptions,
   ): Promise<void> {
-    const { freshSinceMs, missTimeoutMs = DEFAULT_MISS_TIMEOUT_MS, acceptsPartialResult } = options;
+    const { missTimeoutMs = DEFAULT_MISS_TIMEOUT_MS, acceptsPartialResult } = options;
     const idleKeys = [...new Set(dueKeys)].filter((key) => !refreshes.has(key));
-    if (idleKeys.length > 0) startRefresh(idleKeys, freshSinceMs);
+    if (idleKeys.length > 0) startRefresh(idleKeys, options);
     const pending = [...new Set(dueKeys.flatMap((key) => refreshes.get(key) ?? []))];
     await Promise.all(pending.map(({ loaded }) => loaded));
 
@@ -155,7 +156,7 @@ export function createUpstreamCache<Value>(
     clearMemory: () => entries.clear(),
 
     async readEntries(keys, options) {
-      const dueKeys = listDueKeys(keys, options.freshSinceMs);
+      const dueKeys = listDueKeys(keys, options);
       if (dueKeys.length > 0) await waitForRefresh(keys, dueKeys, options);
       const hits = new Map<string, CacheHit<Value>>();
       for (const key of keys) {

@@ -10,7 +10,17 @@ const MIN_CORRECTABLE_LENGTH = 4;
 const MIN_TWO_EDIT_LENGTH = 8;
 
 /** A match costs its weight times its popularity rank, and the cheapest comes first. */
-const MATCH_WEIGHTS = { wholeName: 0.01, symbolPrefix: 1, namePrefix: 1.5, wordPrefixes: 4 };
+const MATCH_WEIGHTS = { wholeName: 0.01, symbolPrefix: 1, namePrefix: 1.5, wordPrefixes: 8 };
+
+/** Keeps the very top ranks from outweighing the kind of match. */
+const RANK_OFFSET = 25;
+
+/** Nearly every name has one of these, so they would make "co" match everything. */
+const IGNORED_WORDS = new Set(
+  'and class co com common company corp corporation inc incorporated limited ltd plc shares stock the'.split(
+    ' ',
+  ),
+);
 
 type SearchEntry = {
   instrument: ListedInstrument;
@@ -40,14 +50,15 @@ export function createInstrumentSearch(instruments: readonly ListedInstrument[])
   function findMatches(words: string[]): ListedInstrument[] {
     if (words.length === 0) return [];
     const compactQuery = words.join('');
-    const wordPrefixes = words.map((word) => ` ${word}`);
+    const keywords = words.filter((word) => !IGNORED_WORDS.has(word));
+    const wordPrefixes = (keywords.length > 0 ? keywords : words).map((word) => ` ${word}`);
     const matches: { instrument: ListedInstrument; cost: number }[] = [];
     for (const entry of entries) {
       const weight = getMatchWeight(entry, compactQuery, wordPrefixes);
       if (weight)
         matches.push({
           instrument: entry.instrument,
-          cost: weight * entry.instrument.popularity_rank,
+          cost: weight * (entry.instrument.popularity_rank + RANK_OFFSET),
         });
     }
     return matches
@@ -57,7 +68,12 @@ export function createInstrumentSearch(instruments: readonly ListedInstrument[])
   }
 
   function correctWord(word: string): string {
-    if (word.length < MIN_CORRECTABLE_LENGTH || bestRanksByWord.has(word)) return word;
+    if (
+      word.length < MIN_CORRECTABLE_LENGTH ||
+      bestRanksByWord.has(word) ||
+      IGNORED_WORDS.has(word)
+    )
+      return word;
     const candidates = [...bestRanksByWord.fuzzyGet(word, 2)]
       .map(([candidate, [rank, distance]]) => ({
         candidate,
@@ -76,13 +92,15 @@ export function createInstrumentSearch(instruments: readonly ListedInstrument[])
 }
 
 function buildEntry(instrument: ListedInstrument): SearchEntry {
-  const { symbol, name, short_name } = instrument;
+  const { symbol, name, short_name, type } = instrument;
   const words = splitWords(`${symbol} ${name} ${short_name} ${SEARCH_ALIASES.get(symbol) ?? ''}`);
   return {
     instrument,
     symbol: splitWords(symbol).join(''),
     compactName: splitWords(short_name).join(''),
-    text: ['', ...new Set(words)].join(' '),
+    text: ['', ...new Set(words.filter((word) => type === 'etf' || !IGNORED_WORDS.has(word)))].join(
+      ' ',
+    ),
   };
 }
 

@@ -1,21 +1,11 @@
 import { and, eq, getTableColumns, inArray, sql } from 'drizzle-orm';
-import { chunk, omit, pick, sortBy, uniqBy } from 'es-toolkit';
+import { omit, pick, uniqBy } from 'es-toolkit';
 
 import type { Executor } from '../../../database/database';
 import { instruments } from '../../../database/schema/market';
 import { getExcludedValues } from '../../../database/upsert';
 import type { InstrumentProfile, Listing } from '../../../providers/market-data/marketDataProvider';
 
-const LISTING_BATCH_SIZE = 500;
-const LISTING_FIELDS = [
-  'symbol',
-  'name',
-  'type',
-  'exchange',
-  'cik',
-  'is_depositary_receipt',
-  'is_preferred',
-] as const;
 const LIST_ONLY_FIELDS = ['is_in_upstream_list', 'dollar_volume'] as const;
 
 export const SUMMARY_COLUMNS = pick(getTableColumns(instruments), [
@@ -47,32 +37,32 @@ export async function replaceListings(
   listings: Listing[],
   dollarVolumes: Map<string, number>,
 ): Promise<void> {
-  const rows = sortBy(
-    uniqBy(listings, ({ symbol }) => symbol),
-    ['symbol'],
-  ).map((listing) => ({
-    ...pick(listing, LISTING_FIELDS),
-    is_active: true,
-    is_in_upstream_list: true,
-    dollar_volume: dollarVolumes.get(listing.symbol) ?? null,
+  const rows = uniqBy(listings, ({ symbol }) => symbol).map((listing) => ({
+    ...listing,
+    dollar_volume: dollarVolumes.get(listing.symbol),
   }));
-  for (const batch of chunk(rows, LISTING_BATCH_SIZE)) {
-    await executor
-      .insert(instruments)
-      .values(batch)
-      .onConflictDoUpdate({
-        target: instruments.symbol,
-        set: {
-          ...pick(getExcludedValues(instruments), [
-            ...LISTING_FIELDS,
-            'is_active',
-            'is_in_upstream_list',
-          ]),
-          cik: sql`coalesce(excluded.cik, ${instruments.cik})`,
-          dollar_volume: sql`coalesce(excluded.dollar_volume, ${instruments.dollar_volume})`,
-        },
-      });
-  }
+  // One JSON parameter, since building 12,000 rows of bound values takes seconds and tens of megabytes.
+  await executor.execute(sql`
+    insert into ${instruments} (
+      symbol, name, type, exchange, cik, is_depositary_receipt, is_preferred, dollar_volume,
+      is_active, is_in_upstream_list
+    )
+    select
+      symbol, name, type, exchange, cik, is_depositary_receipt, is_preferred, dollar_volume,
+      true, true
+    from json_populate_recordset(null::${instruments}, ${JSON.stringify(rows)})
+    order by symbol
+    on conflict (symbol) do update set
+      name = excluded.name,
+      type = excluded.type,
+      exchange = excluded.exchange,
+      cik = coalesce(excluded.cik, ${instruments.cik}),
+      is_depositary_receipt = excluded.is_depositary_receipt,
+      is_preferred = excluded.is_preferred,
+      dollar_volume = coalesce(excluded.dollar_volume, ${instruments.dollar_volume}),
+      is_active = true,
+      is_in_upstream_list = true`);
+
   const symbols = sql.param(rows.map(({ symbol }) => symbol));
   await executor
     .update(instruments)

@@ -74,7 +74,9 @@ export function createChartReader(
   async function getDayChart(symbol: string): Promise<PriceChart | null> {
     const quotes = await getQuotes([symbol]);
     const quote = quotes.get(symbol);
-    const series = (await getIntradaySeries(quotes, CHART_MISS_TIMEOUT_MS)).get(symbol);
+    const series = (
+      await getIntradaySeries(quotes, quote?.is_stale ? 0 : CHART_MISS_TIMEOUT_MS)
+    ).get(symbol);
     if (!quote || !series) return null;
     return { range: '1D', points: listSessionPoints(series, quote), covers_range: true };
   }

@@ -5,7 +5,7 @@ import { addMonths } from '@keelson/core/math/calendarDate';
 import { isEqual } from 'es-toolkit';
 import { LRUCache } from 'lru-cache';
 
-import { getNewYorkDate, MINUTE_MS } from '../../../calendar/newYorkTime';
+import { getNewYorkDate } from '../../../calendar/newYorkTime';
 import type { DailyClose } from '../../../providers/market-data/marketDataProvider';
 import {
   ALL_SYMBOLS_ENTRY_COUNT,
@@ -22,9 +22,6 @@ import {
 } from './corporateActions';
 import type { QuoteReader } from './quoteReader';
 
-/** A delayed feed has the closing price a quarter of an hour after the close. */
-export const CLOSE_PUBLICATION_DELAY_MS = 20 * MINUTE_MS;
-
 type StoredCloses = Pick<PriceHistory, 'dates' | 'closes'>;
 type DerivedHistory = {
   history: PriceHistory;
@@ -32,12 +29,7 @@ type DerivedHistory = {
   splitCount: number;
 };
 
-export type HistoryReader = Pick<MarketReader, 'getSparklines'> & {
-  getHistories: (
-    symbols: readonly string[],
-    missTimeoutMs?: number,
-  ) => Promise<Map<string, PriceHistory>>;
-};
+export type HistoryReader = Pick<MarketReader, 'getHistories' | 'getSparklines'>;
 
 export function createHistoryReader(
   context: CacheContext,
@@ -74,9 +66,8 @@ export function createHistoryReader(
   });
 
   async function getFreshSinceMs(): Promise<number> {
-    const { dayStartMs, lastClosedSession } = await marketClock.getMarketTime();
-    const publishedAtMs = lastClosedSession.closesAt.getTime() + CLOSE_PUBLICATION_DELAY_MS;
-    return Math.max(dayStartMs, publishedAtMs <= context.clock.now().getTime() ? publishedAtMs : 0);
+    const { dayStartMs, closeSettledMs } = await marketClock.getMarketTime();
+    return Math.max(dayStartMs, closeSettledMs);
   }
 
   async function deriveHistory(

@@ -13,7 +13,7 @@ import type { MarketReader } from '../marketReader';
 import type { CorporateActions } from './corporateActions';
 import { createQuoteStore } from './quoteStore';
 
-export const OPEN_QUOTE_TTL_MS = MINUTE_MS;
+const OPEN_QUOTE_TTL_MS = MINUTE_MS;
 export const CLOSED_QUOTE_TTL_MS = 30 * MINUTE_MS;
 
 const QUOTE_BATCH_SIZE = 250;
@@ -58,12 +58,12 @@ export function createQuoteReader(
     async getQuotes(symbols) {
       if (symbols.length === 0) return new Map();
       const { is_open } = await marketClock.getStatus();
-      const { transitionMs } = await marketClock.getMarketTime();
+      const { transitionMs, closeSettledMs } = await marketClock.getMarketTime();
       const expiredAtMs =
         clock.now().getTime() - (is_open ? OPEN_QUOTE_TTL_MS : CLOSED_QUOTE_TTL_MS);
       const hits = await quoteCache.readEntries(symbols, {
         // A price from 3:59 PM must not pass for the close during the next half hour.
-        freshSinceMs: Math.max(expiredAtMs + 1, transitionMs),
+        freshSinceMs: Math.max(expiredAtMs + 1, transitionMs, closeSettledMs),
         missTimeoutMs: QUOTE_MISS_TIMEOUT_MS,
         acceptsPartialResult: true,
       });

@@ -7,7 +7,8 @@ import { describeSecurities } from './answerQuote';
 import { describeInflation, describeRates } from './describeEconomy';
 import { describeDistanceFromHigh, describeMovers } from './describeExtremes';
 import { describeHours } from './describeHours';
-import { describeMarket, describeSectors } from './describeMarket';
+import { CAUSE_PATTERN, describeMarket, describeSectors } from './describeMarket';
+import { explainMove } from './describeNews';
 import { describeReturnRange } from './describeReturnRange';
 import {
   loadMarketRequest,
@@ -16,7 +17,7 @@ import {
   reportUnavailable,
   type Subject,
 } from './marketRequest';
-import type { SubjectAnswer } from './marketResult';
+import { answerEachSubject, type SubjectAnswer } from './marketResult';
 
 const RATES_PATTERN = /\b(rates?|fed|yields?)\b/i;
 const SECTOR_SYMBOLS = Object.values(SECTOR_ETF_SYMBOLS);
@@ -82,6 +83,9 @@ function describeMarketMove(request: MarketRequest): Promise<ToolResult> {
     symbols.length > 0
       ? symbols.every((symbol) => SECTOR_SYMBOLS.includes(symbol))
       : question.topic === 'sectors';
+  const isAboutAsset = subjects.length > 0 && !isAboutOneIndex(request);
+  if (isAboutAsset && CAUSE_PATTERN.test(question.text))
+    return answerEachSubject(request, explainMove);
   if (isAboutSectors) return answerForMarket(request, describeSectors);
   return isAboutOneIndex(request)
     ? answerForIndex(request, describeMarket)

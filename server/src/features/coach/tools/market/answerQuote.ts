@@ -38,9 +38,15 @@ export async function describeSecurities(
 ): Promise<ToolResult> {
   const [subject] = request.subjects;
   if (!subject) return reportMissingSubject(request);
-  const topic = routedTopic === 'price' && request.question.lookback ? 'performance' : routedTopic;
+  const topic = routedTopic === 'price' ? refinePriceTopic(request.question) : routedTopic;
   const comparisonTopic = request.subjects.length > 1 && COMPARISON_TOPICS[topic];
   return comparisonTopic
     ? compareSecurities(request, comparisonTopic)
     : ANSWERS[topic](request, subject);
+}
+
+/** A question can mention the price without asking for the current one. */
+function refinePriceTopic({ text, lookback }: RoutedQuestion): Topic<'quote'> {
+  if (/price (target|prediction|forecast)/i.test(text)) return 'forecast';
+  return lookback ? 'performance' : 'price';
 }

@@ -1,14 +1,24 @@
-import type { ComparedSecurity } from '@keelson/core/api/coach-cards/marketCards';
 import { formatDecimal, formatPct } from '@keelson/core/formatting/numbers';
-import { capitalizeFirst, joinList } from '@keelson/core/formatting/text';
+import { joinList } from '@keelson/core/formatting/text';
 import { findCatalogEtf } from '@keelson/core/market/etfCatalog';
-import { ETF_CATEGORIES } from '@keelson/core/market/etfCategories';
-import { sortBy, uniq } from 'es-toolkit';
+import { uniq } from 'es-toolkit';
 
 import type { Topic } from '../../understanding/topics';
+import {
+  type ComparisonFacts,
+  describeContents,
+  isNearTie,
+  listFalls,
+  listFees,
+  listReturns,
+  listValues,
+  pickDegree,
+  rankSecurities,
+  type Ranking,
+} from './comparisonFacts';
 import { describeYearlyFee } from './describeProfile';
 import type { Sentence } from './marketResult';
-import { describeReturn, formatAmount, formatLead } from './marketWording';
+import { formatAmount, formatLead } from './marketWording';
 
 const EXAMPLE_AMOUNT = 10_000;
 const VALUATION_WORDS = {
@@ -16,24 +26,6 @@ const VALUATION_WORDS = {
   fair: 'fairly priced',
   overvalued: 'overvalued',
 };
-
-export type NamedSecurity = ComparedSecurity & { name: string };
-
-/** `label` names the period: "over the past 5 years". */
-export type ComparisonFacts = {
-  securities: NamedSecurity[];
-  label: string;
-  includesDividends: boolean;
-};
-
-type Metric =
-  | 'total_return_pct'
-  | 'volatility_pct'
-  | 'dividend_yield_pct'
-  | 'expense_ratio_pct'
-  | 'price_to_earnings';
-type RankedSecurity = NamedSecurity & { value: number };
-type Ranking = { lowest: RankedSecurity; highest: RankedSecurity; ascending: RankedSecurity[] };
 
 const VERDICTS: Record<Topic<'comparison'>, (facts: ComparisonFacts) => Sentence[]> = {
   overview: describeOverall,
@@ -57,21 +49,15 @@ function describeOverall(facts: ComparisonFacts): Sentence[] {
         `${joinList(securities.map(({ name }) => name))} hold nearly the same things, so one is enough`,
       ),
       listFees(facts),
-      listReturns(facts),
+      listReturns(facts, label),
       'Owning more than one adds no diversification, so go with the lower fee or the one you already have.',
     ];
   }
-  const best = rankBy(facts, 'total_return_pct')?.highest;
-  const steadiest = rankBy(facts, 'volatility_pct')?.lowest;
-  if (!best || !steadiest) return describeReturns(facts);
-  const [more, steadier] =
-    securities.length > 2 ? ['the most', 'the steadiest'] : ['more', 'steadier'];
-  const contrast =
-    best.symbol === steadiest.symbol
-      ? `and was also ${steadier}`
-      : `while ${steadiest.name} was ${steadier}`;
+  const returns = rankSecurities(facts, 'total_return_pct');
+  const volatilities = rankSecurities(facts, 'volatility_pct');
+  if (!returns || !volatilities) return describeReturns(facts);
   return [
-    formatLead(`${best.name} returned ${more} ${label}, ${contrast}`),
+    formatLead(weighReturnAgainstRisk(facts, returns, volatilities)),
     describeContents(facts),
     listReturns(facts),
     listFalls(facts),
@@ -80,13 +66,31 @@ function describeOverall(facts: ComparisonFacts): Sentence[] {
   ];
 }
 
+function weighReturnAgainstRisk(
+  facts: ComparisonFacts,
+  returns: Ranking,
+  volatilities: Ranking,
+): string {
+  const [best, steadiest] = [returns.highest, volatilities.lowest];
+  const steadier = pickDegree(facts, 'steadier', 'the steadiest');
+  if (isNearTie(returns)) {
+    const risk = isNearTie(volatilities)
+      ? 'with similar ups and downs'
+      : `but ${steadiest.name} was ${steadier}`;
+    return `They returned about the same ${facts.label}, ${risk}`;
+  }
+  const verdict = `${best.name} did ${pickDegree(facts, 'better', 'best')} ${facts.label}`;
+  if (isNearTie(volatilities)) return `${verdict}, with similar ups and downs`;
+  return `${verdict}, ${best.symbol === steadiest.symbol ? 'and was also' : `while ${steadiest.name} was`} ${steadier}`;
+}
+
 function describeReturns(facts: ComparisonFacts): Sentence[] {
-  const ranking = rankBy(facts, 'total_return_pct');
+  const ranking = rankSecurities(facts, 'total_return_pct');
   if (!ranking) return [];
   const endValues = ranking.ascending
     .toReversed()
     .map(({ name, value }) => `${formatAmount(EXAMPLE_AMOUNT * (1 + value / 100))} in ${name}`);
-  const verdict = isTied(ranking, 0.1)
+  const verdict = isNearTie(ranking)
     ? 'They did about the same'
     : `${ranking.highest.name} did ${pickDegree(facts, 'better', 'best')}`;
   return [
@@ -98,7 +102,7 @@ function describeReturns(facts: ComparisonFacts): Sentence[] {
 }
 
 function describeRisks(facts: ComparisonFacts): Sentence[] {
-  const ranking = rankBy(facts, 'volatility_pct');
+  const ranking = rankSecurities(facts, 'volatility_pct');
   if (!ranking)
     return [
       formatLead('That is too short a time to compare their risk fairly'),
@@ -106,7 +110,7 @@ function describeRisks(facts: ComparisonFacts): Sentence[] {
       listReturns(facts),
     ];
   const { lowest, highest, ascending } = ranking;
-  const verdict = isTied(ranking, 1)
+  const verdict = isNearTie(ranking)
     ? `They have been about equally risky ${facts.label}`
     : `${highest.name} has been ${pickDegree(facts, 'riskier', 'the riskiest')} ${facts.label}, and ${lowest.name} ${pickDegree(facts, 'steadier', 'the steadiest')}`;
   return [
@@ -118,7 +122,7 @@ function describeRisks(facts: ComparisonFacts): Sentence[] {
 }
 
 function describeYields(facts: ComparisonFacts): Sentence[] {
-  const ranking = rankBy(facts, 'dividend_yield_pct');
+  const ranking = rankSecurities(facts, 'dividend_yield_pct');
   if (!ranking)
     return [formatLead('I can’t get their dividends right now'), listReturns(facts, facts.label)];
   if (ranking.highest.value === 0)
@@ -131,7 +135,7 @@ function describeYields(facts: ComparisonFacts): Sentence[] {
   const descending = ranking.ascending.toReversed();
   return [
     formatLead(
-      isTied(ranking, 0.05)
+      isNearTie(ranking)
         ? 'Their dividend yields are about the same'
         : `${ranking.highest.name} pays the ${pickDegree(facts, 'higher', 'highest')} dividend yield`,
     ),
@@ -146,9 +150,9 @@ function describeYields(facts: ComparisonFacts): Sentence[] {
 }
 
 function describeFees(facts: ComparisonFacts): Sentence[] {
-  const ranking = rankBy(facts, 'expense_ratio_pct');
+  const ranking = rankSecurities(facts, 'expense_ratio_pct');
   // For single stocks, which charge no fee, "cheaper" means the valuation.
-  if (!ranking && rankBy(facts, 'price_to_earnings')) return describeValuations(facts);
+  if (!ranking && rankSecurities(facts, 'price_to_earnings')) return describeValuations(facts);
   if (!ranking) {
     return [
       formatLead('I can’t rank these by fee'),
@@ -157,7 +161,7 @@ function describeFees(facts: ComparisonFacts): Sentence[] {
       listReturns(facts, facts.label),
     ];
   }
-  const isSameFee = isTied(ranking, 0.005);
+  const isSameFee = ranking.lowest.value === ranking.highest.value;
   return [
     formatLead(
       isSameFee
@@ -173,8 +177,8 @@ function describeFees(facts: ComparisonFacts): Sentence[] {
 }
 
 function describeValuations(facts: ComparisonFacts): Sentence[] {
-  const ranking = rankBy(facts, 'price_to_earnings');
-  if (!ranking && rankBy(facts, 'expense_ratio_pct')) return describeFees(facts);
+  const ranking = rankSecurities(facts, 'price_to_earnings');
+  if (!ranking && rankSecurities(facts, 'expense_ratio_pct')) return describeFees(facts);
   const labels = facts.securities.flatMap(({ name, valuation_label: label }) =>
     label && label !== 'not_computable' ? `${name} looks ${VALUATION_WORDS[label]}` : [],
   );
@@ -186,7 +190,7 @@ function describeValuations(facts: ComparisonFacts): Sentence[] {
   return [
     formatLead(
       ranking
-        ? `${ranking.lowest.name} is ${pickDegree(facts, 'cheaper', 'the cheapest')} for each dollar of profit`
+        ? `${isNearTie(ranking) ? 'They cost about the same' : `${ranking.lowest.name} is ${pickDegree(facts, 'cheaper', 'the cheapest')}`} for each dollar of profit`
         : 'I can’t rank these by price against profit',
     ),
     ranking
@@ -196,70 +200,4 @@ function describeValuations(facts: ComparisonFacts): Sentence[] {
     fundMoves.length > 0 && `In the latest filings of the funds we track, ${fundMoves.join('; ')}.`,
     'A lower price often comes with slower expected growth.',
   ];
-}
-
-/** Null unless at least two securities have the metric. */
-function rankBy({ securities }: ComparisonFacts, metric: Metric): Ranking | null {
-  const ascending = sortBy(listKnown(securities, metric), ['value']);
-  const [lowest, highest] = [ascending[0], ascending.at(-1)];
-  return lowest && highest && lowest !== highest ? { lowest, highest, ascending } : null;
-}
-
-function listKnown(
-  securities: NamedSecurity[],
-  metric: Metric | 'max_drawdown_pct',
-): RankedSecurity[] {
-  return securities.flatMap((security) => {
-    const value = security[metric];
-    return value === null ? [] : { ...security, value };
-  });
-}
-
-function isTied({ lowest, highest }: Ranking, tolerance: number): boolean {
-  return highest.value - lowest.value < tolerance;
-}
-
-function pickDegree(
-  { securities }: ComparisonFacts,
-  comparative: string,
-  superlative: string,
-): string {
-  return securities.length > 2 ? superlative : comparative;
-}
-
-function listValues(securities: RankedSecurity[], formatValue: (value: number) => string): string {
-  return joinList(securities.map(({ name, value }) => `${formatValue(value)} for ${name}`));
-}
-
-function listReturns({ securities, includesDividends }: ComparisonFacts, label?: string): string {
-  const returns = sortBy(securities, ['total_return_pct']).reverse();
-  const measure = includesDividends ? 'With dividends' : 'By price alone';
-  return `${measure}, ${joinList(returns.map(({ name, total_return_pct }) => `${name} ${describeReturn(total_return_pct)}`))}${label ? ` ${label}` : ''}.`;
-}
-
-function listFalls({ securities }: ComparisonFacts): string {
-  return `The worst fall was ${listValues(listKnown(securities, 'max_drawdown_pct'), (value) => formatPct(-value))}.`;
-}
-
-function listFees({ securities }: ComparisonFacts): string | null {
-  // An index has no fee of its own, so the fund that stands in for one is left out.
-  const funds = listKnown(securities, 'expense_ratio_pct').filter(
-    ({ name, symbol }) => name === symbol,
-  );
-  return funds.length > 0
-    ? `The yearly fee is about ${listValues(funds, (value) => formatPct(value, 2))}.`
-    : null;
-}
-
-/** Says how two funds differ in what they hold. */
-function describeContents({ securities }: ComparisonFacts): string | null {
-  const [first, second, third] = securities.map(({ symbol, name }) => ({
-    name,
-    category: findCatalogEtf(symbol)?.category,
-  }));
-  if (!first?.category || !second?.category || third || first.category === second.category)
-    return null;
-  return capitalizeFirst(
-    `${first.name} holds ${ETF_CATEGORIES[first.category].label}; ${second.name} holds ${ETF_CATEGORIES[second.category].label}.`,
-  );
 }

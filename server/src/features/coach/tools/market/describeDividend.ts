@@ -14,7 +14,7 @@ import { getDefaultLookback } from './describePerformance';
 import { listSecurityQuestions, MARKET_QUESTIONS } from './followUps';
 import { type MarketRequest, reportUnavailable, type Subject } from './marketRequest';
 import { buildPricedResult } from './marketResult';
-import { createMarketSource, formatAmount, formatLead } from './marketWording';
+import { createMarketSource, formatAmount, formatLead, getYesOrNoPrefix } from './marketWording';
 import {
   buildListItem,
   buildPeriodCard,
@@ -23,6 +23,7 @@ import {
   loadSessionCard,
 } from './securityParts';
 
+const PAYS_PATTERN = /\b(pay|have|get|give)( an?y?| out)? divi?/i;
 const CARD_PAYMENT_COUNT = 6;
 const EXAMPLE_AMOUNT = 1000;
 const FREQUENCY_LABELS: Record<number, string> = {
@@ -59,7 +60,11 @@ export async function describeDividend(
   return buildPricedResult(request, {
     freshness: quote,
     sentences: [
-      formatLead(`${fullName} ${asksTiming ? timingFact : amountFact}`),
+      formatLead(
+        asksTiming
+          ? `${fullName} ${timingFact}`
+          : `${getYesOrNoPrefix(question.text, PAYS_PATTERN, true)}${fullName} ${amountFact}`,
+      ),
       `It ${asksTiming ? amountFact : `pays ${frequency}`}.`,
       upcoming
         ? describeUpcoming(upcoming)
@@ -104,7 +109,9 @@ async function describeNonPayer(
   return buildPricedResult(request, {
     freshness: subject.quote,
     sentences: [
-      formatLead(`${subject.fullName} has paid no regular dividend in the past year`),
+      formatLead(
+        `${getYesOrNoPrefix(request.question.text, PAYS_PATTERN, false)}${subject.fullName} has paid no regular dividend in the past year`,
+      ),
       upcoming
         ? describeUpcoming(upcoming)
         : `Any return has to come from its price, which is ${formatUsd(subject.quote.price)} now.`,

@@ -1,4 +1,4 @@
-import type { InflationReading, TreasuryYields } from '@keelson/core/api/market';
+import type { TreasuryYields } from '@keelson/core/api/market';
 import { formatCalendarDate } from '@keelson/core/formatting/dates';
 import { formatPct, formatUsd } from '@keelson/core/formatting/numbers';
 import { joinList, joinSentences } from '@keelson/core/formatting/text';
@@ -67,8 +67,8 @@ export async function describeRates({
   return {
     text: joinSentences(
       formatLead(limitation ? `${limitation}, but ${fact}` : fact),
+      `That is what the US government paid on ${formatCalendarDate(yields.date, 'monthDay')} to borrow for that long: about ${formatAmount((EXAMPLE_AMOUNT * point.yieldPct) / 100)} a year on ${formatAmount(EXAMPLE_AMOUNT)}.`,
       relatedRate?.relation,
-      `It is what the US government pays to borrow for that long: about ${formatAmount((EXAMPLE_AMOUNT * point.yieldPct) / 100)} a year on ${formatAmount(EXAMPLE_AMOUNT)}, as of ${formatCalendarDate(yields.date, 'monthDay')}.`,
       describeYieldChange(
         history,
         point,
@@ -99,7 +99,12 @@ export async function describeInflation({
   const latest = readings.at(-1);
   if (!latest) return reportUnavailable('the inflation figures');
 
-  const fact = `US inflation was ${formatPct(latest.annual_pct)} in the year to ${formatCalendarDate(latest.date, 'monthYear')}`;
+  const compareWithEarlier = (monthCount: number): string | undefined => {
+    const earlier = readings.find(({ date }) => date === addMonths(latest.date, -monthCount));
+    return earlier && compareRates(latest.annual_pct, earlier.annual_pct, 1);
+  };
+  const [monthTrend, yearTrend] = [compareWithEarlier(1), compareWithEarlier(12)];
+  const fact = `US inflation was ${formatPct(latest.annual_pct)} in ${formatCalendarDate(latest.date, 'monthYear')}${monthTrend ? `, ${monthTrend} a month before` : ''}`;
   const billPct = yields?.three_month_pct;
   return {
     text: joinSentences(
@@ -107,7 +112,7 @@ export async function describeInflation({
         question.topic === 'forecast' ? `I can’t predict where it goes, but ${fact}` : fact,
       ),
       `So what cost $100 a year earlier cost about ${formatUsd(100 + Number(latest.annual_pct.toFixed(1)))}.`,
-      describeInflationTrend(readings, latest),
+      yearTrend && `The rate is ${yearTrend} a year before.`,
       `The Federal Reserve aims for about ${FED_INFLATION_TARGET_PCT}%.`,
       'Cash that earns less than inflation buys a little less each year.',
       typeof billPct === 'number' &&
@@ -138,20 +143,7 @@ function describeYieldChange(
   const earlier = history.findLast(({ date }) => date <= baseDate) ?? history[0];
   const earlierPct = earlier?.[field];
   if (!earlier || earlier === history.at(-1) || typeof earlierPct !== 'number') return null;
-  return `That is ${compareRates(yieldPct, earlierPct, 2)} on ${formatCalendarDate(earlier.date, 'monthDayYear')}.`;
-}
-
-function describeInflationTrend(
-  readings: readonly InflationReading[],
-  latest: InflationReading,
-): string | null {
-  const comparisons = Object.entries({ 'a month before': 1, 'a year before': 12 }).flatMap(
-    ([label, monthCount]) => {
-      const earlier = readings.find(({ date }) => date === addMonths(latest.date, -monthCount));
-      return earlier ? `${compareRates(latest.annual_pct, earlier.annual_pct, 1)} ${label}` : [];
-    },
-  );
-  return comparisons.length > 0 ? `The rate is ${joinList(comparisons)}.` : null;
+  return `The yield is ${compareRates(yieldPct, earlierPct, 2)} on ${formatCalendarDate(earlier.date, 'monthDayYear')}.`;
 }
 
 /** `up from 4.10%` */

@@ -3,6 +3,7 @@ import { formatCalendarDate } from '@keelson/core/formatting/dates';
 import { escapeMarkdown } from '@keelson/core/formatting/markdown';
 import { formatPct, formatSignedPct, formatUsd } from '@keelson/core/formatting/numbers';
 import { joinList } from '@keelson/core/formatting/text';
+import { combineFreshness } from '@keelson/core/market/freshness';
 import { measureDistanceFromHigh } from '@keelson/core/market/priceStatistics';
 
 import type { ToolResult } from '../tool';
@@ -16,22 +17,23 @@ import {
 } from './marketRequest';
 import { buildPricedResult, listFigures } from './marketResult';
 import { findMentionedDirection, formatLead } from './marketWording';
-import { buildPeriodCard, loadPerformance } from './securityParts';
+import { buildPeriodCard, loadHistory, loadPerformance } from './securityParts';
 
 const CORRECTION_PCT = 10;
 const BEAR_MARKET_PCT = 20;
 
 export async function describeMovers(request: MarketRequest): Promise<ToolResult> {
   const { market, question, investor } = request;
-  const { gainers, losers, freshness } = await market.getOverview();
+  const { gainers, losers } = await market.getOverview();
   const direction = findMentionedDirection(question.text);
   const leadsWithLosers = gainers.length === 0 || (direction === 'down' && losers.length > 0);
   const [[leader, ...others], [opposite]] = leadsWithLosers ? [losers, gainers] : [gainers, losers];
-  if (!leader || !freshness) return reportUnavailable('the day’s biggest movers');
+  if (!leader) return reportUnavailable('the day’s biggest movers');
 
   const { label, isOver } = getSessionPeriod(request, leader.quote);
   const verb = isOver ? 'had' : 'has';
   const items = direction ? [leader, ...others] : [...gainers.slice(0, 3), ...losers.slice(0, 3)];
+  const freshness = combineFreshness(items.map(({ quote }) => quote)) ?? leader.quote;
   const heldItems = items.filter((item) =>
     investor?.portfolio.holdings.some(({ symbol }) => symbol === item.symbol),
   );
@@ -65,7 +67,7 @@ export async function describeDistanceFromHigh(
   index: Subject,
 ): Promise<ToolResult> {
   const { symbol, name, quote } = index;
-  const history = (await request.market.getHistories([symbol])).get(symbol);
+  const history = await loadHistory(request, index);
   const high = history && measureDistanceFromHigh(history, quote);
   const year = getDefaultLookback(request, '1Y');
   const lookback =

@@ -66,7 +66,8 @@ export async function describeHours({
         ? formatLead(describeDate(askedDate, holidays))
         : formatLead(`The US stock market is ${describeStatus(status)}`),
       askedDate && `Right now it is ${describeStatus(status)}.`,
-      'Regular hours are 9:30 AM to 4:00 PM ET, Monday to Friday. An ordinary order placed outside them waits for the next open.',
+      !askedDate && 'Regular hours are 9:30 AM to 4:00 PM ET, Monday to Friday.',
+      'An ordinary order placed while it is closed waits for the next open.',
       nextClosure &&
         `${askedDate ? 'After that, the' : 'The'} next market holiday is ${nextClosure.name}, on ${formatCalendarDate(nextClosure.date, 'weekdayMonthDay')}.`,
     ),

@@ -1,10 +1,9 @@
 import type { MarketCardOf } from '@keelson/core/api/coach-cards/marketCards';
 import type { SectorChange } from '@keelson/core/api/marketOverview';
 import { formatPct, formatSignedPct } from '@keelson/core/formatting/numbers';
-import { joinList } from '@keelson/core/formatting/text';
+import { joinList, joinSentences } from '@keelson/core/formatting/text';
 import { findBenchmark, MARKET_SYMBOL } from '@keelson/core/market/benchmarks';
 import { summarizeMarket } from '@keelson/core/market/marketSummary';
-import { measureMoveSize } from '@keelson/core/market/priceStatistics';
 import { type Sector, SECTOR_ETF_SYMBOLS, SECTOR_LABELS } from '@keelson/core/market/sectors';
 import { sumBy } from 'es-toolkit';
 
@@ -28,9 +27,10 @@ import {
   formatLead,
 } from './marketWording';
 import { summarizePortfolioImpact } from './portfolioImpact';
-import { describeProxy } from './securityParts';
+import { describeProxy, loadMoveSize } from './securityParts';
 
-const CAUSE_PATTERN = /\b(why|driv\w+|behind|caus\w+|reason)\b/i;
+export const CAUSE_PATTERN = /\b(why|driv\w+|behind|caus\w+|reason)\b/i;
+const NEWS_PATTERN = /\b(news|headlines?)\b/i;
 const RARITY_PATTERN = /\b(unusual|normal|rare|typical|big (deal|move|drop))\b/i;
 const SECOND_INDEX_SYMBOL = 'QQQ';
 
@@ -42,45 +42,44 @@ export async function describeMarket(request: MarketRequest, index: Subject): Pr
   const { market, question, status } = request;
   const answerPeriod = getAnswerPeriod(request, index.quote);
   const { period, label, isOver } = answerPeriod;
-  const [card, impact, histories, headlines] = await Promise.all([
+  const asksCause = CAUSE_PATTERN.test(question.text);
+  const [card, impact, moveSize, headlines] = await Promise.all([
     loadBriefCard(request, index, answerPeriod),
     summarizePortfolioImpact(request, answerPeriod),
-    market.getHistories([index.symbol]),
-    CAUSE_PATTERN.test(question.text) ? market.getHeadlines(null) : undefined,
+    period ? null : loadMoveSize(request, index),
+    asksCause || NEWS_PATTERN.test(question.text) ? market.getHeadlines(null) : undefined,
   ]);
   const changePct = card.indexes.find(({ symbol }) => symbol === index.symbol)?.change_pct;
   if (changePct === undefined) return describePerformance(request, index);
 
-  const history = histories.get(index.symbol);
-  const moveSize = history && !period ? measureMoveSize(history, changePct) : null;
   const headline = headlines?.[0];
   const isIndexNamed = request.subjects.length > 0;
   const summary = isIndexNamed
     ? `${index.name} ${describeMove(changePct, isOver)} ${label}`
     : summarizeMarket(changePct, card.sectors, answerPeriod);
+  const correctedSummary = contradictsMove(question.text, changePct)
+    ? `In fact, ${summary.replace(/^Stocks/, 'stocks')}`
+    : summary;
   const asksRarity = moveSize && RARITY_PATTERN.test(question.text);
 
   return buildPricedResult(request, {
     freshness: index.quote,
     sentences: [
-      formatLead(
-        contradictsMove(question.text, changePct)
-          ? `In fact, ${summary.replace(/^Stocks/, 'stocks')}`
-          : summary,
-      ),
+      formatLead(asksRarity ? `This is ${describeMoveSize(moveSize)}` : correctedSummary),
       answerPeriod.note,
       !isIndexNamed &&
         `The S&P 500 ${describeMove(changePct, isOver)}, going by ${MARKET_SYMBOL}, a fund that tracks it.`,
-      moveSize && describeMoveSize(moveSize),
+      moveSize && !asksRarity && `That is ${describeMoveSize(moveSize)}.`,
       asksRarity &&
         `It moved more than this on ${formatPct(100 - moveSize.percentile, 0)} of days in the past year.`,
       isIndexNamed && describeProxy(index),
       period && 'That is the price change, without dividends.',
-      headlines === undefined
-        ? describeBreadth(rankSectors(card.sectors), isOver)
-        : 'Prices alone don’t show why it moved.',
-      headline && `The latest headline is ${citeHeadline(headline, status)}.`,
+      headlines === undefined && describeBreadth(rankSectors(card.sectors), isOver),
     ],
+    evidence: joinSentences(
+      asksCause && 'Prices alone don’t show why it moved.',
+      headline && `The latest headline is ${citeHeadline(headline, status)}.`,
+    ),
     personalNote: impact.note,
     figures: listCardFigures(card, label),
     cards: [{ ...card, contributions: impact.contributions }],

@@ -1,10 +1,9 @@
 import type { LabeledChange } from '@keelson/core/api/coach-cards/marketCards';
 import type { Headline } from '@keelson/core/api/market';
 import { formatUsd } from '@keelson/core/formatting/numbers';
-import { joinList } from '@keelson/core/formatting/text';
+import { capitalizeFirst, joinList } from '@keelson/core/formatting/text';
 import { MARKET_SYMBOL } from '@keelson/core/market/benchmarks';
 import { calculatePriceGain } from '@keelson/core/market/contributions';
-import { measureMoveSize } from '@keelson/core/market/priceStatistics';
 import {
   SECTOR_ETF_SYMBOLS,
   SECTOR_LABELS,
@@ -34,7 +33,7 @@ import {
   formatEasternTime,
   formatLead,
 } from './marketWording';
-import { describePosition, describeShares, loadPerformance } from './securityParts';
+import { describePosition, describeShares, loadMoveSize, loadPerformance } from './securityParts';
 
 /** Events that people ask about, with the words that a headline about one would use. */
 const EVENT_PATTERNS = {
@@ -80,17 +79,15 @@ export async function describeHeadlines(
   const absence = lists.includes(null)
     ? `I can’t get headlines on ${topic} right now`
     : `I have no recent headlines on ${topic}`;
-  const presence =
-    eventName && !match
-      ? `None of my recent headlines on ${topic} mentions ${eventName}`
-      : `Here is the latest on ${topic}`;
+  const presence = eventName
+    ? `${match ? 'A' : 'No'} recent headline on ${topic} mentions ${eventName}`
+    : `Here is the latest on ${topic}`;
 
   return buildPricedResult(request, {
     freshness: subject.quote,
     sentences: [
       formatLead(headline ? presence : absence),
-      headline &&
-        `The ${match ? 'closest to your question' : 'newest'} is ${citeHeadline(headline, status)}.`,
+      headline && `${match ? 'It' : 'The newest'} is ${citeHeadline(headline, status)}.`,
       `As for prices, ${joinList(moves)} ${label}.`,
       headline &&
         `I see only headlines, not ${eventName === 'earnings' ? 'earnings dates, estimates or ' : ''}the articles, so read a story before you act on it.`,
@@ -125,16 +122,14 @@ export async function explainMove(request: MarketRequest, subject: Subject): Pro
   const { symbol, fullName, quote, instrument } = subject;
   const answerPeriod = getAnswerPeriod(request, quote);
   const { period, label, isOver } = answerPeriod;
-  const [moves, allHeadlines, histories] = await Promise.all([
+  const [moves, allHeadlines, moveSize] = await Promise.all([
     loadMoves(request, subject, answerPeriod),
     market.getHeadlines(symbol),
-    market.getHistories([symbol]),
+    period ? null : loadMoveSize(request, subject),
   ]);
   const [ownMove, ...peerMoves] = moves;
   if (ownMove?.symbol !== symbol) return describePerformance(request, subject);
 
-  const history = histories.get(symbol);
-  const moveSize = history && !period ? measureMoveSize(history, ownMove.change_pct) : null;
   const headlines = allHeadlines && selectHeadlines(allHeadlines, subject, answerPeriod);
   const getPeerName = (peer: LabeledChange): string =>
     peer.symbol === MARKET_SYMBOL || !instrument.sector
@@ -154,11 +149,11 @@ export async function explainMove(request: MarketRequest, subject: Subject): Pro
         `${contradictsMove(question.text, ownMove.change_pct) ? 'In fact, ' : ''}${fullName} ${describeMove(ownMove.change_pct, isOver)} ${label}${relation}`,
       ),
       answerPeriod.note,
-      moveSize && describeMoveSize(moveSize),
       `${subject.isProxy ? `${symbol}, a fund that tracks it,` : 'It'} was at ${formatUsd(quote.price)} as of ${formatEasternTime(quote.as_of, status.current_date)}.`,
-      peers.length > 0 && `Over the same time, ${joinList(peers)}.`,
-      describeEvidence(headlines, request),
+      peers.length > 0 && `${capitalizeFirst(joinList(peers))}.`,
+      moveSize && `For ${subject.name}, this is ${describeMoveSize(moveSize)}.`,
     ],
+    evidence: describeEvidence(headlines, request),
     personalNote: await describeCost(request, subject, answerPeriod),
     cards: [
       {

@@ -18,12 +18,17 @@ import { listSecurityQuestions } from './followUps';
 import { getAnswerPeriod, loadSubjects, type MarketRequest, type Subject } from './marketRequest';
 import { buildPricedResult, listFigures, type Sentence } from './marketResult';
 import { describeMove, describeReturn, formatAmount, formatLead } from './marketWording';
-import { buildPeriodCard, describeProxy, getCoveredLabel, loadPerformance } from './securityParts';
+import {
+  buildPeriodCard,
+  describeProxy,
+  getCoveredLabel,
+  loadPerformance,
+  loadSessionCard,
+} from './securityParts';
 
 const RISK_PATTERN = /\b(risk\w*|volatil\w*|swings?|safe|stable|beta|drawdown)\b/i;
 const RECORD_PATTERN = /all[ -]?time|\b(ath|record|peak|top|ever)\b/i;
 const MIN_ANNUALIZED_DAY_COUNT = 700;
-const MISSING_HISTORY_NOTE = 'I don’t have its prices for the period you asked about.';
 
 type Measurement = {
   subject: Subject;
@@ -46,12 +51,7 @@ export async function describePerformance(
   const asksRisk = RISK_PATTERN.test(request.question.text);
   const lookback = request.question.lookback ?? getDefaultLookback(request, asksRisk ? '5Y' : '1Y');
   const performance = await loadPerformance(request, subject, lookback);
-  if (!performance)
-    return describePrice(
-      request,
-      subject,
-      getAnswerPeriod(request, subject.quote).note ?? MISSING_HISTORY_NOTE,
-    );
+  if (!performance) return describeMissingPeriod(request, subject, lookback);
 
   const [marketSubject] =
     subject.symbol === MARKET_SYMBOL ? [] : await loadSubjects(request, [MARKET_SYMBOL]);
@@ -68,12 +68,15 @@ export async function describePerformance(
     label: getCoveredLabel(lookback.label, performance),
   };
   const { volatility_pct, max_drawdown_pct } = measureRisk(performance);
+  const [lead, ...details] =
+    (asksRisk && describeRisk(measurement)) || describeGrowth(measurement, request);
 
   return buildPricedResult(request, {
     freshness: subject.quote,
     sentences: [
-      ...((asksRisk && describeRisk(measurement)) || describeGrowth(measurement, request)),
+      lead,
       !performance.coversPeriod && 'That is as far back as my prices go.',
+      ...details,
       describeProxy(subject),
     ],
     personalNote: asksRisk ? describeOwnFall(subject, max_drawdown_pct) : describeOwnGain(subject),
@@ -100,7 +103,7 @@ export async function describeRange(request: MarketRequest, subject: Subject): P
     (isDefaultPeriod ? null : question.lookback) ??
     getDefaultLookback(request, asksRecord ? '5Y' : '1Y');
   const performance = await loadPerformance(request, subject, lookback);
-  if (!performance) return describePrice(request, subject, MISSING_HISTORY_NOTE);
+  if (!performance) return describeMissingPeriod(request, subject, lookback);
 
   const { closes, dates } = performance;
   const price = Number(subject.quote.price);
@@ -135,6 +138,35 @@ export async function describeRange(request: MarketRequest, subject: Subject): P
   });
 }
 
+async function describeMissingPeriod(
+  request: MarketRequest,
+  subject: Subject,
+  { label }: LookbackPeriod,
+): Promise<ToolResult> {
+  const { symbol, fullName, quote } = subject;
+  const { note } = getAnswerPeriod(request, quote);
+  if (note) return describePrice(request, subject, note);
+
+  const longest = getDefaultLookback(request, '5Y');
+  const performance = await loadPerformance(request, subject, longest);
+  return buildPricedResult(request, {
+    freshness: quote,
+    sentences: [
+      formatLead(`I don’t have prices for ${fullName} ${label}`),
+      performance
+        ? `Mine go back five years at most. What I can tell you is that its price ${describeMove(performance.priceChangePct, false)} ${getCoveredLabel(longest.label, performance)}.`
+        : 'I can’t get its history right now, and I won’t guess.',
+      describeProxy(subject) ?? `The latest price is ${formatUsd(quote.price)}.`,
+    ],
+    cards: [
+      performance
+        ? buildPeriodCard(subject, performance, longest.label)
+        : await loadSessionCard(request, subject),
+    ],
+    followUps: listSecurityQuestions(symbol, 'headlines', 'dividend'),
+  });
+}
+
 function describeGrowth(
   { subject, performance, marketPerformance, label }: Measurement,
   { question }: MarketRequest,
@@ -148,17 +180,20 @@ function describeGrowth(
   const { max_drawdown_pct } = measureRisk(performance);
   return [
     amount
-      ? `${formatLead(`${formatAmount(amount)} in ${subject.fullName} would have become ${formatAmount(new Decimal(amount).times(1 + totalReturnPct / 100))} ${label}`)} The price ${describeMove(priceChangePct, true, 1)}, ${prices}.`
+      ? formatLead(
+          `${formatAmount(amount)} in ${subject.fullName} would have become ${formatAmount(new Decimal(amount).times(1 + totalReturnPct / 100))} ${label}`,
+        )
       : formatLead(
           `${subject.fullName} ${describeMove(priceChangePct, isOver)} ${label}${subject.isProxy ? '' : `, ${prices}`}`,
         ),
+    amount ? `The price ${describeMove(priceChangePct, true, 1)}, ${prices}.` : null,
     !includesDividends &&
       'That is the price change alone, because I can’t get its dividends right now.',
     totalReturnPct - priceChangePct >= 0.1 &&
       `With dividends reinvested it ${describeReturn(totalReturnPct)}.`,
     isLong && `That works out to ${formatPct(calculateAnnualReturnPct(performance))} a year.`,
     marketPerformance?.includesDividends === includesDividends &&
-      `Measured the same way, the S&P 500 ${describeReturn(marketPerformance.totalReturnPct)}.`,
+      `Over the same time the S&P 500 ${describeReturn(marketPerformance.totalReturnPct)}${includesDividends ? ', counting dividends' : ''}.`,
     max_drawdown_pct <= -1 &&
       performance.dates.length > 2 &&
       `Its worst fall along the way was ${formatPct(-max_drawdown_pct)}.`,

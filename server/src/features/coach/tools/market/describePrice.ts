@@ -6,7 +6,6 @@ import {
 } from '@keelson/core/formatting/numbers';
 import { joinList } from '@keelson/core/formatting/text';
 import { combineFreshness } from '@keelson/core/market/freshness';
-import { measureMoveSize } from '@keelson/core/market/priceStatistics';
 import { Decimal } from '@keelson/core/math/decimal';
 
 import type { ToolResult } from '../tool';
@@ -20,7 +19,13 @@ import {
   formatEasternTime,
   formatLead,
 } from './marketWording';
-import { buildListItem, describePosition, describeProxy, loadSessionCard } from './securityParts';
+import {
+  buildListItem,
+  describePosition,
+  describeProxy,
+  loadMoveSize,
+  loadSessionCard,
+} from './securityParts';
 
 const EXTENDED_HOURS_PATTERN = /after[ -]?(hours|market)|pre[ -]?market|overnight|futures/i;
 const THRESHOLD_PATTERN = /\b(?:(under|below|less than)|over|above|more than|past)$/;
@@ -33,13 +38,11 @@ export async function describePrice(
   if (request.subjects.length > 1) return describePrices(request, subject);
   const { market, question } = request;
   const { symbol, quote } = subject;
-  const [card, { statistics }, histories] = await Promise.all([
+  const [card, { statistics }, moveSize] = await Promise.all([
     loadSessionCard(request, subject),
     market.getTicker(subject.instrument),
-    market.getHistories([symbol]),
+    loadMoveSize(request, subject),
   ]);
-  const history = histories.get(symbol);
-  const moveSize = history && measureMoveSize(history, quote.change_pct);
   const range = statistics.year_range;
 
   return buildPricedResult(request, {
@@ -47,10 +50,12 @@ export async function describePrice(
     sentences: [
       ...describeQuote(request, subject),
       note,
-      moveSize && quote.change_pct !== 0 && describeMoveSize(moveSize),
+      moveSize &&
+        quote.change_pct !== 0 &&
+        `For ${subject.name}, that is ${describeMoveSize(moveSize)}.`,
       describeProxy(subject),
       range &&
-        `Over the past year it has closed between ${formatUsd(range.low)} and ${formatUsd(range.high)}.`,
+        `Over the past year ${subject.isProxy ? 'the fund' : 'it'} has ranged between ${formatUsd(range.low)} and ${formatUsd(range.high)}.`,
       EXTENDED_HOURS_PATTERN.test(question.text) &&
         'I only have prices from regular trading hours.',
     ],
@@ -76,17 +81,15 @@ function describeQuote(request: MarketRequest, subject: Subject): string[] {
   if (quote.is_stale)
     return [
       formatLead(`The last price I have for ${fullName} is ${price}`),
-      `By then it ${describeMove(quote.change_pct, false).replace(/^is/, 'was')} for the day.`,
+      `Up to then, it ${describeMove(quote.change_pct, true)} that day.`,
     ];
   if (isOver)
     return [
       formatLead(`${fullName} closed at ${price} ${label}`),
       `It ${describeMove(quote.change_pct, true)} from ${formatUsd(quote.prev_close)}.`,
     ];
-  return [
-    formatLead(`${fullName} is at ${price}, ${move.replace(/^is /, '')}`),
-    `That is the price at ${formatEasternTime(quote.as_of, request.status.current_date)}.`,
-  ];
+  const time = formatEasternTime(quote.as_of, request.status.current_date);
+  return [formatLead(`${fullName} is at ${price} as of ${time}`), `It ${move}.`];
 }
 
 /** Answers "what do 10 shares cost", "what does $1,000 buy" and "is it under $100". */
@@ -103,7 +106,7 @@ function describeCalculation(
   if (!amount) return null;
   const threshold = THRESHOLD_PATTERN.exec(amount.precedingText.trim());
   const isBelow = price.lt(amount.value);
-  const position = `${fullName} is ${isBelow ? 'below' : 'at or above'} ${formatAmount(amount.value)}`;
+  const position = `${fullName} is ${isBelow ? 'below' : 'at or above'} ${formatUsd(amount.value)}`;
   if (threshold) return `${isBelow === Boolean(threshold[1]) ? 'Yes' : 'No'}, ${position}`;
   if (!/\b(shares?|buy|get|afford)\b/i.test(question.text)) return position;
   return `${formatAmount(amount.value)} buys about ${formatDecimal(new Decimal(amount.value).div(price), 2)} shares of ${fullName}`;

@@ -52,9 +52,9 @@ export async function describeProfile(
         : describeFund(request, subject, etf)),
       `A share costs ${formatUsd(quote.price)} and ${describeMove(quote.change_pct, isOver)} ${label}.`,
       statistics.year_return_pct !== null &&
-        `Counting any dividends, it ${describeReturn(statistics.year_return_pct)} over the past year.`,
+        `It ${describeReturn(statistics.year_return_pct)} over the past year${statistics.dividend_yield_pct ? ', counting dividends' : ''}.`,
     ],
-    personalNote: describePosition(request, subject),
+    personalNote: describeOwnFee(request, subject, etf) ?? describePosition(request, subject),
     figures: listFigures(symbol, 'pct', {
       'dividend yield': statistics.dividend_yield_pct,
       'worst fall in the past year': statistics.max_drawdown_pct,
@@ -92,7 +92,10 @@ function describeCompany(
       description,
     ];
   }
-  return [formatLead(`${fullName} is a company${sector}${size ? `, ${size}` : ''}`), description];
+  const summary = `is a company${sector}${size ? `, ${size}` : ''}`;
+  if (description && !/sector|industry/i.test(question.text))
+    return [`**${description}**`, `It ${summary}.`];
+  return [formatLead(`${fullName} ${summary}`), description];
 }
 
 function describeFund(
@@ -116,6 +119,16 @@ function describeFund(
     /holdings|what'?s in|inside/i.test(question.text) &&
       'I don’t have its list of holdings; its issuer publishes one.',
   ];
+}
+
+function describeOwnFee(
+  { question }: MarketRequest,
+  { holding }: Subject,
+  etf: CatalogEtf | undefined,
+): string | null {
+  if (!etf || !holding?.value || !FEE_PATTERN.test(question.text)) return null;
+  const yearlyFee = new Decimal(holding.value).times(etf.expenseRatioPct).div(100);
+  return `On your ${formatAmount(holding.value)} position, the fee comes to about ${formatAmount(yearlyFee)} a year.`;
 }
 
 function getFirstSentence(description: string | null): string | null {

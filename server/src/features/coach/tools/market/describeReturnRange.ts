@@ -12,7 +12,7 @@ import { listSecurityQuestions, MARKET_QUESTIONS } from './followUps';
 import type { MarketRequest, Subject } from './marketRequest';
 import { buildPricedResult, listFigures } from './marketResult';
 import { formatAmount, formatLead } from './marketWording';
-import { loadSessionCard } from './securityParts';
+import { loadHistory, loadSessionCard } from './securityParts';
 
 /** `spanName` is plural: "8 in 10 days". */
 type Horizon = { tradingDayCount: number; spanName: string };
@@ -24,11 +24,14 @@ export async function describeReturnRange(
 ): Promise<ToolResult> {
   const { symbol, name, quote, holding, isProxy } = subject;
   const { tradingDayCount, spanName } = getHorizon(request.question);
-  const history = (await request.market.getHistories([symbol])).get(symbol);
+  const history = await loadHistory(request, subject);
   const distribution = history && measureReturnDistribution(history, tradingDayCount);
   const isMarket = symbol === MARKET_SYMBOL && isProxy;
+  const marketEvent = /\b(recession|crash|correction)\b/i
+    .exec(request.question.text)?.[0]
+    .toLowerCase();
   const lead = formatLead(
-    `Nobody can reliably predict ${isMarket ? 'the market' : `where ${name} goes next`}, and I won’t pretend to`,
+    `Nobody can reliably predict ${isMarket ? `the ${marketEvent ? `next ${marketEvent}` : 'market'}` : `where ${name} goes next`}, and I won’t pretend to`,
   );
   const followUps = isMarket
     ? [
@@ -63,7 +66,10 @@ export async function describeReturnRange(
     freshness: quote,
     sentences: [
       lead,
-      `History gives a range instead. Since ${formatCalendarDate(startDate, 'monthYear')}, ${name} gained in ${formatPct(gain_frequency_pct, 0)} of all ${spanName}.`,
+      (request.question.durations[0]?.monthCount ?? 0) > 12
+        ? 'My history is too short for a span that long, but it gives a one-year range.'
+        : 'History gives a range instead.',
+      `Since ${formatCalendarDate(startDate, 'monthYear')}, ${name} gained in ${formatPct(gain_frequency_pct, 0)} of all ${spanName}.`,
       `Eight in ten ended between ${formatSignedPct(percentile10_pct)} and ${formatSignedPct(percentile90_pct)}, and the worst was ${formatSignedPct(min_pct)}.`,
       citesStressYear
         ? `It can be worse: in 2008 it lost ${formatPct(-STRESS_RETURNS_PCT[2008].us_stocks)}.`

@@ -56,8 +56,8 @@ export function listSecurityQuestions(
   symbol: string,
   ...names: SecurityQuestionName[]
 ): SuggestedQuestion[] {
-  // The dollar sign keeps a short ticker, such as F or SO, from being read as a word.
-  const mention = symbol.length < 3 ? `$${symbol}` : symbol;
+  // The dollar sign keeps a one-letter ticker from being read as a word.
+  const mention = symbol.length === 1 ? `$${symbol}` : symbol;
   return names.map((name) => ({
     ...SECURITY_QUESTIONS[name],
     text: SECURITY_QUESTIONS[name].text.replace('{symbol}', () => mention),

@@ -17,7 +17,9 @@ type PricedAnswer = Pick<ToolResult, 'cards' | 'followUps'> &
   Partial<Pick<ToolResult, 'figures' | 'sources'>> & {
     freshness: PriceFreshness;
     sentences: Sentence[];
-    /** What it means for the user's own holdings, which becomes a second paragraph. */
+    /** What the headlines say, as a paragraph of its own. */
+    evidence?: Sentence;
+    /** What it means for the user's own holdings, as the last paragraph. */
     personalNote?: Sentence;
   };
 
@@ -41,7 +43,7 @@ export async function buildPricedResult(
     describeFreshness(freshness, request.status),
   );
   return {
-    text: personalNote ? `${paragraph}\n\n${personalNote}` : paragraph,
+    text: [paragraph, answer.evidence, personalNote].filter(Boolean).join('\n\n'),
     figures: [
       ...request.subjects.flatMap(({ symbol, quote }) => [
         ...listFigures(symbol, 'usd', {

@@ -25,6 +25,12 @@ export function formatLead(sentence: string): string {
   return `**${capitalizeFirst(sentence)}.**`;
 }
 
+/** "Yes, " or "No, " when `text` is a yes-or-no question about `subjectPattern`. */
+export function getYesOrNoPrefix(text: string, subjectPattern: RegExp, isYes: boolean): string {
+  if (!/^\W*(is|are|does|do|did|was)\b/i.test(text) || !subjectPattern.test(text)) return '';
+  return isYes ? 'Yes, ' : 'No, ';
+}
+
 /** `9:40 AM ET`, with the date unless it is today. */
 export function formatEasternTime(instant: string, currentDate: string): string {
   const style = getNewYorkDate(new Date(instant)) === currentDate ? 'time' : 'monthDayTime';
@@ -34,7 +40,7 @@ export function formatEasternTime(instant: string, currentDate: string): string 
 /** Without its sign, and with cents only where they matter. */
 export function formatAmount(amount: DecimalValue): string {
   const size = new Decimal(amount).abs();
-  return formatUsd(size, size.lt(100) && !size.toDecimalPlaces(2).isInteger() ? 2 : 0);
+  return formatUsd(size, size.lt(10) && !size.toDecimalPlaces(2).isInteger() ? 2 : 0);
 }
 
 /** `is up 1.25%`, or `rose 1.25%` once the period is over. */
@@ -50,9 +56,10 @@ export function describeReturn(returnPct: number): string {
   return `${returnPct < 0 ? 'lost' : 'gained'} ${formatPct(Math.abs(returnPct))}`;
 }
 
+/** Completes "That is …". */
 export function describeMoveSize({ level, median_move_pct }: MoveSize): string {
   const article = level === 'ordinary' ? 'an' : 'a';
-  return `That is ${article} ${MOVE_SIZE_LABELS[level]} move: its typical day is about ${formatPct(median_move_pct, median_move_pct < 0.1 ? 2 : 1)} up or down.`;
+  return `${article} ${MOVE_SIZE_LABELS[level]} move: a typical day is about ${formatPct(median_move_pct, median_move_pct < 0.1 ? 2 : 1)} up or down`;
 }
 
 /** The direction that a question's words speak of; null for both or neither. */

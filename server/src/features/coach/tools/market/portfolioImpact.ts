@@ -69,7 +69,7 @@ function describeContributors({ contributions }: PortfolioImpact): string | null
     .slice(0, NAMED_CONTRIBUTION_COUNT)
     .map(
       ({ symbol, amount }) =>
-        `${symbol} ${Number(amount) < 0 ? 'took off' : 'added'} ${formatAmount(amount)}`,
+        `${symbol} ${Number(amount) < 0 ? 'cost you' : 'added'} ${formatAmount(amount)}`,
     );
   return `${joinList(clauses)}.`;
 }

@@ -1,6 +1,6 @@
 import type { MarketCardOf } from '@keelson/core/api/coach-cards/marketCards';
 import { instrumentSummarySchema } from '@keelson/core/api/market';
-import type { Mover } from '@keelson/core/api/marketOverview';
+import type { Mover, MoveSize } from '@keelson/core/api/marketOverview';
 import { formatCalendarDate } from '@keelson/core/formatting/dates';
 import { formatPct, formatQuantity, formatUsd } from '@keelson/core/formatting/numbers';
 import { ETF_CATALOG_DATE } from '@keelson/core/market/etfRows';
@@ -11,6 +11,8 @@ import {
   type Performance,
   type Period,
 } from '@keelson/core/market/performance';
+import type { PriceHistory } from '@keelson/core/market/priceHistory';
+import { measureMoveSize } from '@keelson/core/market/priceStatistics';
 import type { InvestorHolding } from '@keelson/core/planning/investor';
 
 import type { Source } from '../tool';
@@ -27,12 +29,28 @@ export const FUND_FEE_SOURCE: Source = {
 
 type QuoteCard = MarketCardOf<'quote'>;
 
-export async function loadPerformance(
+export async function loadHistory(
   { market }: MarketRequest,
   { symbol, quote }: Subject,
+): Promise<PriceHistory | undefined> {
+  // A stale quote means an outage, in which waiting for an uncached history would only delay the answer.
+  return (await market.getHistories([symbol], quote.is_stale ? 0 : undefined)).get(symbol);
+}
+
+export async function loadPerformance(
+  request: MarketRequest,
+  subject: Subject,
   period: Period,
 ): Promise<Performance | null> {
-  return measurePerformance((await market.getHistories([symbol])).get(symbol), quote, period);
+  return measurePerformance(await loadHistory(request, subject), subject.quote, period);
+}
+
+export async function loadMoveSize(
+  request: MarketRequest,
+  subject: Subject,
+): Promise<MoveSize | null> {
+  const history = await loadHistory(request, subject);
+  return history ? measureMoveSize(history, subject.quote.change_pct) : null;
 }
 
 /** `label`, unless the history is shorter than the period that it names. */
@@ -87,7 +105,7 @@ export function describePosition(
 
 export function describeProxy({ isProxy, symbol, quote }: Subject): string | null {
   return isProxy
-    ? `I follow it through ${symbol}, a fund that tracks it and costs ${formatUsd(quote.price)} a share.`
+    ? `I don’t have its own price, so I go by ${symbol}, a fund that tracks it and is at ${formatUsd(quote.price)}.`
     : null;
 }
 
