@@ -25,7 +25,7 @@ test('plan while scrubbing, sliding and offline', async ({ app, page, network, c
   await page
     .getByRole('slider', { name: 'Monthly contribution' })
     .click({ position: { x: 40, y: 20 } });
-  await getButton(page, /^Use \$/).waitFor();
+  await page.getByText('Plan on $').waitFor();
   await captureScreen('plan-slider');
   await network.goOffline();
   await captureScreen('plan-offline');

@@ -1,10 +1,9 @@
 import type { Goal, RiskBand } from '../api/profile';
 import { type Allocation, getStockPct } from './allocation';
-import { FIGURES_REVIEW_DATE } from './thresholds';
 
 export const ALLOCATION_SOURCE = {
   title: 'Target mixes, adapted from Schwab and Vanguard models',
-  as_of: FIGURES_REVIEW_DATE,
+  as_of: null,
   url: 'https://workplace.schwab.com/node/20381',
 };
 
@@ -19,7 +18,7 @@ export const ALL_STOCKS: Allocation = {
 };
 const ALL_CASH: Allocation = { us_stocks: 0, international_stocks: 0, bonds: 0, cash: 100 };
 
-// Schwab's model portfolios, longest horizon first.
+// Schwab's model portfolios as of 2027-01-08, longest horizon first.
 const FIXED_DATE_ROWS: { minYears: number; allocation: Allocation }[] = [
   { minYears: 15, allocation: { us_stocks: 70, international_stocks: 25, bonds: 0, cash: 5 } },
   { minYears: 10, allocation: { us_stocks: 60, international_stocks: 20, bonds: 15, cash: 5 } },

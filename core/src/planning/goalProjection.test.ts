@@ -4,7 +4,7 @@ import { describe, expect, it } from 'vitest';
 import { createTestInvestor } from '../../../test/support/testInvestor';
 import { Decimal } from '../math/decimal';
 import { mapClasses } from './allocation';
-import { findEarliestHorizon, fundGoals, planGoal, projectGoal } from './goalProjection';
+import { findEarliestHorizons, fundGoals, planGoal, projectGoal } from './goalProjection';
 import { RETURN_ASSUMPTIONS } from './returnAssumptions';
 import { createReturnModel, DEFAULT_RETURN_MODEL } from './returnModel';
 import { calculateDepletionProbabilityPct, calculateOutcomes, simulateGrowth } from './simulation';
@@ -120,10 +120,10 @@ it('each slider stop equals the projection at that contribution', () => {
   expect(stop).toEqual(projectSaver({ monthly_contribution: stop.monthly_contribution }).scenario);
 });
 
-it('findEarliestHorizon returns the first year that reaches the probability', () => {
+it('findEarliestHorizons returns the first year that reaches the probability', () => {
   const investor = createSaver();
   const [goal] = fundGoals(investor);
-  const earliestYears = findEarliestHorizon(goal, investor, 80, () => new Decimal(700_000));
+  const [earliestYears] = findEarliestHorizons(goal, investor, [80], () => new Decimal(700_000));
   const reachesTarget = (horizonYears) =>
     projectGoal({ ...goal, horizonYears }, investor).scenario.success_probability_pct >= 80;
   expect([reachesTarget(earliestYears - 1), reachesTarget(earliestYears)]).toEqual([false, true]);

@@ -89,22 +89,29 @@ export function planGoal(goal: FundedGoal, investor: Investor): GoalPlan {
 }
 
 /**
- * The fewest years in which `goal` reaches `getTargetAmount(horizonYears)` with `probabilityPct`;
- * null when that takes more than `MAX_HORIZON_YEARS`. Each horizon has its own glide path.
+ * For each of `probabilitiesPct`, the fewest years in which `goal` reaches
+ * `getTargetAmount(horizonYears)` with that probability; null beyond `MAX_HORIZON_YEARS`.
  */
-export function findEarliestHorizon(
+export function findEarliestHorizons(
   goal: FundedGoal,
   investor: Investor,
-  probabilityPct: number,
+  probabilitiesPct: readonly number[],
   getTargetAmount: (horizonYears: number) => Decimal,
-): number | null {
-  const funding = getFunding(goal, investor);
-  const earliestYears = findSmallestInteger(1, MAX_HORIZON_YEARS + 1, (horizonYears) => {
-    const simulation = simulateGoal({ ...goal, horizonYears }, investor);
-    const targetAmount = getTargetAmount(horizonYears).toNumber();
-    return calculateSuccessProbabilityPct(simulation, funding, targetAmount) >= probabilityPct;
+): (number | null)[] {
+  // Each horizon has its own glide path and so its own simulation, which the searches share.
+  const probabilityPctByHorizon: number[] = [];
+  const getProbabilityPct = (horizonYears: number): number =>
+    (probabilityPctByHorizon[horizonYears] ??= calculateSuccessProbabilityPct(
+      simulateGoal({ ...goal, horizonYears }, investor),
+      getFunding({ ...goal, horizonYears }, investor),
+      getTargetAmount(horizonYears).toNumber(),
+    ));
+  return probabilitiesPct.map((probabilityPct) => {
+    const isReached = (horizonYears: number): boolean =>
+      getProbabilityPct(horizonYears) >= probabilityPct;
+    const earliestYears = findSmallestInteger(1, MAX_HORIZON_YEARS + 1, isReached);
+    return earliestYears > MAX_HORIZON_YEARS ? null : earliestYears;
   });
-  return earliestYears > MAX_HORIZON_YEARS ? null : earliestYears;
 }
 
 /** Follows the goal's glide path: each year holds the allocation for the years then remaining. */

@@ -1,5 +1,4 @@
 import type { AllocationClass } from './allocation';
-import { FIGURES_REVIEW_DATE } from './thresholds';
 
 export type ReturnAssumptions = {
   /** The compound return is nominal. */
@@ -13,7 +12,7 @@ export type ReturnAssumptions = {
 
 export const RETURN_ASSUMPTIONS_SOURCE = {
   title: 'Long-run return assumptions, after J.P. Morgan, Vanguard and Schwab forecasts',
-  as_of: FIGURES_REVIEW_DATE,
+  as_of: '2027-01-08',
   url: null,
 };
 

@@ -36,11 +36,12 @@ export type Point = { isFavorable: boolean; text: string };
 export function summarizeSecurity(
   evidence: SecurityEvidence,
   points: readonly Point[],
+  maxPointCount = MAX_POINT_COUNT,
 ): SecuritySummary {
   const selectTexts = (isFavorable: boolean): string[] =>
     points
       .filter((point) => point.isFavorable === isFavorable)
-      .slice(0, MAX_POINT_COUNT)
+      .slice(0, maxPointCount)
       .map((point) => point.text);
   const { symbol, short_name, logo_url } = evidence.instrument;
   return {
@@ -100,14 +101,14 @@ function assessFundOverlap({ portfolio }: Investor, etf: CatalogEtf): Point | nu
 }
 
 function assessValuation(valuation: Valuation | null): Point {
-  const estimate = `our ${formatUsd(valuation?.intrinsic_value ?? null, 0)} estimate of its value`;
+  const estimate = `our ${formatUsd(valuation?.intrinsic_value ?? null, 0)} value estimate`;
   switch (valuation?.label) {
     case 'undervalued':
-      return { isFavorable: true, text: `The price is below ${estimate}` };
+      return { isFavorable: true, text: `Priced below ${estimate}` };
     case 'fair':
-      return { isFavorable: true, text: `The price is close to ${estimate}` };
+      return { isFavorable: true, text: `Priced close to ${estimate}` };
     case 'overvalued':
-      return { isFavorable: false, text: `The price is above ${estimate}` };
+      return { isFavorable: false, text: `Priced above ${estimate}` };
     default:
       return {
         isFavorable: false,

@@ -12,6 +12,7 @@ import {
 } from './securityPoints';
 
 const IDEA_COUNT = 3;
+const MAX_POINT_COUNT = 3;
 /** More than one, so that the valuation label alone never makes a candidate. */
 const MIN_FAVORABLE_POINT_COUNT = 2;
 const MAX_VOLATILITY_PCT: Record<RiskBand, number> = {
@@ -60,7 +61,14 @@ export function selectStockIdeas(
         ) === index,
     )
     .slice(0, IDEA_COUNT)
-    .map(({ evidence, points }) => summarizeSecurity(evidence, [...points, COMPANY_RISK]));
+    .map(({ evidence, points }) => {
+      const hasRisk = points.some((point) => !point.isFavorable);
+      return summarizeSecurity(
+        evidence,
+        hasRisk ? points : [...points, COMPANY_RISK],
+        MAX_POINT_COUNT,
+      );
+    });
 }
 
 /** Points for, less points against. A dividend counts three times toward an income goal. */

@@ -1,13 +1,12 @@
 import { type Decimal, sumDecimals } from '../math/decimal';
 import { ALLOCATION_CLASSES, type AllocationClass, type ClassValues } from './allocation';
-import { FIGURES_REVIEW_DATE } from './thresholds';
 
 export const STRESS_YEARS = [2008, 2022] as const;
 export type StressYear = (typeof STRESS_YEARS)[number];
 
 export const STRESS_YEAR_SOURCE = {
   title: 'Returns in 2008 and 2022, Aswath Damodaran, NYU Stern',
-  as_of: FIGURES_REVIEW_DATE,
+  as_of: null,
   url: 'https://pages.stern.nyu.edu/~adamodar/New_Home_Page/datafile/histretSP.html',
 };
 

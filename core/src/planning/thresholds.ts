@@ -1,11 +1,10 @@
 import type { RiskBand } from '../api/profile';
 
-/** When the planning figures were last compared with their sources. */
-export const FIGURES_REVIEW_DATE = '2027-01-08';
+// The figures in this module are as of 2027-01-08.
 
 export const FUNDING_ORDER_SOURCE = {
   title: 'Order of priorities, after the Bogleheads wiki',
-  as_of: FIGURES_REVIEW_DATE,
+  as_of: null,
   url: 'https://www.bogleheads.org/wiki/Prioritizing_investments',
 };
 

@@ -76,6 +76,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'flex-start',
     gap: 10,
+    paddingVertical: 2,
     marginRight: -spacing.xs,
   },
   title: { flex: 1 },

@@ -85,7 +85,7 @@ export function GoalCard({ goal, totalContribution }: GoalCardProps): ReactEleme
       {contribution !== savedContribution && (
         <Button
           variant="secondary"
-          label={`Use ${formatExactUsd(contribution)} a month`}
+          label={`Plan on ${formatExactUsd(contribution)} a month`}
           isLoading={saveMutation.isPending}
           onPress={saveContribution}
         />

@@ -5,6 +5,7 @@ import { View } from 'react-native';
 
 import { Chip } from '@/components/Chip';
 import { NumberField } from '@/components/fields/NumberField';
+import { OptionCard } from '@/components/fields/OptionCard';
 import { Column, Row } from '@/components/Flex';
 import { IconButton } from '@/components/IconButton';
 import { Text } from '@/components/Text';
@@ -65,15 +66,15 @@ export function DebtFields({ form }: DebtFieldsProps): ReactElement {
           </View>
         );
       })}
+      {debts.length === 0 && (
+        <OptionCard
+          role="checkbox"
+          label="I have no debts"
+          isSelected={isDebtFree}
+          onPress={() => setDebts(isDebtFree ? null : [])}
+        />
+      )}
       <Row isWrapping>
-        {debts.length === 0 && (
-          <Chip
-            label="No debts"
-
-            isSelected={isDebtFree}
-            onPress={() => setDebts(isDebtFree ? null : [])}
-          />
-        )}
         {DEBT_TYPES.map((type) => (
           <Chip
             key={type}

@@ -78,9 +78,9 @@ export function SituationSectionCard({
   const hasError = Object.keys(errors).some((path) =>
     fields.some((field) => path.startsWith(field)),
   );
-  const isFilled = fields
-    .slice(0, 1)
-    .every((field) => values[field] !== null && values[field] !== '');
+  const isFilled =
+    !hasError &&
+    fields.slice(0, 1).every((field) => values[field] !== null && values[field] !== '');
   if (hasError && !isExpanded) setIsExpanded(true);
 
   return (

@@ -4,7 +4,7 @@ import { Decimal } from '@keelson/core/math/decimal';
 import { getAge } from '@keelson/core/planning/accountTypes';
 import { ALLOCATION_SOURCE } from '@keelson/core/planning/allocationTables';
 import {
-  findEarliestHorizon,
+  findEarliestHorizons,
   type FundedGoal,
   projectGoal,
 } from '@keelson/core/planning/goalProjection';
@@ -73,7 +73,7 @@ export function projectQuestion(question: RoutedQuestion, context: PlanningConte
     investor,
   );
   const isAboutRetirementIncome =
-    question.topic === 'retirement_age' || inputs.spendingBasis !== null;
+    (question.topic === 'retirement_age' && !isHypothetical) || inputs.spendingBasis !== null;
   const subject = inputs.isAboutAllMoney ? 'Your money' : GOAL_TITLES[goal.goal];
   return {
     text: joinParagraphs(
@@ -143,10 +143,8 @@ function findStartingPoint(unfundedGoal: FundedGoal, investor: Investor): Findin
   const goal = { ...unfundedGoal, monthlyContribution: new Decimal(contribution) };
   const projection = projectGoal(goal, investor);
   return {
-    headline: goal.targetAmount
-      ? describeRequiredContribution(projection)
-      : describeExample(projection),
-    advice: 'I see no money going to this goal yet, so that monthly amount is only a suggestion.',
+    headline: `I see no money going to this goal yet. ${goal.targetAmount ? describeRequiredContribution(projection) : describeExample(projection)}`,
+
     isHypothetical: true,
     goal,
     projection,
@@ -166,8 +164,11 @@ function findEarliestDate(
     spendingBasis && age !== null
       ? estimateRetirementTarget(spendingBasis, getWithdrawalRule(age + horizonYears))
       : targetAmount;
-  const [medianYears, likelyYears] = [MEDIAN_PROBABILITY_PCT, TARGET_PROBABILITY_PCT].map(
-    (probabilityPct) => findEarliestHorizon(inputs.goal, investor, probabilityPct, getTargetAmount),
+  const [medianYears, likelyYears] = findEarliestHorizons(
+    inputs.goal,
+    investor,
+    [MEDIAN_PROBABILITY_PCT, TARGET_PROBABILITY_PCT],
+    getTargetAmount,
   );
   if (!medianYears || !likelyYears) return null;
 

@@ -103,6 +103,21 @@ describe('money questions', () => {
     expect(text).toMatch(/^\*\*Invest, and pay your student loan on schedule/);
   });
 
+  it('never invests the emergency fund', async () => {
+    expect((await askAs('new', 'where should i put my emergency fund')).text).toMatch(
+      /^\*\*[^*]*savings account/,
+    );
+  });
+
+  it.each([
+    ['something safer?', { amount: '20000', target_allocation: { bonds: 45 } }],
+    ['what if i only invest half', { amount: '10000' }],
+  ])('carries the amount into the follow-up "%s"', async (followUp, expected) => {
+    const user = await server.createUser();
+    const { threadId } = await askCoach(user, 'What should I do with $20,000?');
+    expect((await askCoach(user, followUp, { threadId })).message.cards[0]).toMatchObject(expected);
+  });
+
   it('states what it assumed', async () => {
     expect((await askAs('new', 'What should I do with $500?')).text).toContain(
       'I assumed you have no high-interest debt',
@@ -139,9 +154,15 @@ describe('single securities', () => {
     const [card] = (await askAs('mid-career', 'Should I buy AAPL?')).cards;
     expect([...card.points_for, ...card.points_against]).toEqual(
       expect.arrayContaining([
-        expect.stringContaining('estimate of its value'),
+        expect.stringContaining('value estimate'),
         expect.stringContaining('tracked fund'),
       ]),
+    );
+  });
+
+  it('declines options on a stock', async () => {
+    expect((await askAs('new', 'should i buy options on tesla')).text).toMatch(
+      /^\*\*I never suggest options/,
     );
   });
 

@@ -11,12 +11,14 @@ import { explainRationale } from './explainRationale';
 import { completeResult } from './completeResult';
 import { answerInGeneral } from './generalAnswers';
 import { suggestAccountType } from './suggestAccountType';
-import { suggestRiskChange, suggestTargetAllocation } from './suggestAllocation';
+import { suggestTargetAllocation } from './suggestAllocation';
 import { suggestDebtOrInvest } from './suggestDebtOrInvest';
+import { asksAboutEmergencyFund, suggestEmergencyFund } from './suggestEmergencyFund';
 import { suggestIncome } from './suggestIncome';
 import { suggestMarketResponse } from './suggestMarketResponse';
 import { suggestMoneyPlan, suggestStarterPortfolio } from './suggestMoneyPlan';
 import { suggestRebalancing } from './suggestRebalancing';
+import { suggestRiskChange } from './suggestRiskChange';
 import { suggestSecurityTrade } from './suggestSecurityTrade';
 import { suggestStockIdeas } from './suggestStockIdeas';
 import { extractFacts } from './threadFacts';
@@ -38,8 +40,8 @@ const HANDLERS: Record<Topic<'suggestion'>, TopicHandler> = {
   income: suggestIncome,
   market_fall: suggestMarketResponse,
   stock_ideas: suggestStockIdeas,
-  reduce_risk: (question, context) => suggestRiskChange(-1, question, context),
-  increase_risk: (question, context) => suggestRiskChange(1, question, context),
+  reduce_risk: (question, context) => suggestRiskChange('less', question, context),
+  increase_risk: (question, context) => suggestRiskChange('more', question, context),
   account_type: suggestAccountType,
   rationale: explainRationale,
   situation_update: answerSituationUpdate,
@@ -59,8 +61,12 @@ export async function answerSuggestion(
   const { investor } = context;
   if (!investor) return answerInGeneral(question, context);
   const planningContext = { ...context, investor };
-  const result = await HANDLERS[resolveTopic(question)](question, planningContext);
+  const result = await selectHandler(question)(question, planningContext);
   return completeResult(result, question, planningContext);
+}
+
+function selectHandler(question: RoutedQuestion<'suggestion'>): TopicHandler {
+  return asksAboutEmergencyFund(question) ? suggestEmergencyFund : HANDLERS[resolveTopic(question)];
 }
 
 /** The routed topic can be a neighbour of the right one, which the figures and symbols reveal. */
@@ -118,5 +124,5 @@ async function answerAgain(
 ): Promise<ToolResult | null> {
   if (question?.intent === 'goal_projection') return projectQuestion(question, context);
   if (question?.intent !== 'suggestion') return null;
-  return HANDLERS[resolveTopic(question as RoutedQuestion<'suggestion'>)](question, context);
+  return selectHandler(question as RoutedQuestion<'suggestion'>)(question, context);
 }

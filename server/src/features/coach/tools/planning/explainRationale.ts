@@ -31,6 +31,7 @@ import {
 import { formatSizeLimit } from './verdictSentences';
 
 const SUBJECT_PATTERNS = {
+  shortfall: /\bnot? (?:any |more )?(?:bonds|international|us stocks)/i,
   employer_match: /\bmatch\b/i,
   debt: /\b(?:debt|card|loan|pay)/i,
   savings: /\b(?:sav(?:e|ings)|emergency)/i,
@@ -107,6 +108,11 @@ function explainSubject(
   const { situation } = investor;
   const stockReturn = formatExactPct(RETURN_ASSUMPTIONS.classes.us_stocks.compoundReturnPct);
   switch (subject) {
+    case 'shortfall':
+      return [
+        'New money goes to your biggest gap first.',
+        `That moves you toward your target of ${describeAllocation(target)} without selling anything. The other parts get their turn as the gaps even out.`,
+      ];
     case 'employer_match':
       return [
         'A match is an instant return that no investment can promise.',

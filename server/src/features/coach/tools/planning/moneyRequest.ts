@@ -13,8 +13,8 @@ const EXAMPLE_AMOUNT = 1000;
 const MIN_AMOUNT = 0.01;
 
 export type ParsedMoneyRequest = MoneyRequest & {
-  /** Whether the amount was typed, is the stored monthly contribution, or is only an example. */
-  origin: 'question' | 'situation' | 'example';
+  /** `contribution` is the stored monthly one, and `surplus` is income less expenses. */
+  origin: 'question' | 'contribution' | 'surplus' | 'example';
 };
 
 export function parseMoneyRequest(
@@ -22,14 +22,15 @@ export function parseMoneyRequest(
   investor: Investor,
 ): ParsedMoneyRequest {
   const chain = listQuestionChain(question).filter(({ intent }) => intent === 'suggestion');
-  const typedRequest = chain.map(findTypedRequest).find(Boolean);
-  const earmark = chain.map((link) => findEarmark(link, investor)).find(Boolean);
-  const options = { earmark, preferredSymbol: [...question.symbols, ...question.proxySymbols][0] };
-  if (typedRequest) return { ...typedRequest, ...options, origin: 'question' };
-  const contribution = new Decimal(investor.situation.monthly_contribution ?? 0);
-  return contribution.gt(0)
-    ? { ...options, amount: contribution, cadence: 'monthly', origin: 'situation' }
-    : { ...options, amount: new Decimal(EXAMPLE_AMOUNT), cadence: 'once', origin: 'example' };
+  const typedRequest = chain.reduceRight<MoneyRequest | undefined>(
+    (earlier, link) => findTypedRequest(link) ?? (earlier && scaleRequest(earlier, link.text)),
+    undefined,
+  );
+  return {
+    ...(typedRequest ? { ...typedRequest, origin: 'question' } : getDefaultRequest(investor)),
+    earmark: chain.map((link) => findEarmark(link, investor)).find(Boolean),
+    preferredSymbol: [...question.symbols, ...question.proxySymbols][0],
+  };
 }
 
 /** The amount that this message alone asks about. */
@@ -52,4 +53,25 @@ function findEarmark(question: RoutedQuestion, investor: Investor): MoneyRequest
   if (matchingGoal) return datedGoals.length > 1 ? matchingGoal : undefined;
   const horizonYears = findHorizonYears(question, investor.currentYear);
   return horizonYears ? { goal: namedGoal ?? 'other', horizonYears } : undefined;
+}
+
+/** Applies "what about half?" or "and double that?" to the earlier amount. */
+function scaleRequest(request: MoneyRequest, text: string): MoneyRequest {
+  const { amount } = request;
+  if (/\bhalf\b/i.test(text)) return { ...request, amount: amount.div(2).toDecimalPlaces(2) };
+  return /\b(?:double|twice) (?:that|as much)\b/i.test(text)
+    ? { ...request, amount: amount.times(2) }
+    : request;
+}
+
+function getDefaultRequest({ situation }: Investor): ParsedMoneyRequest {
+  const { monthly_contribution, monthly_income, monthly_expenses } = situation;
+  const contribution = new Decimal(monthly_contribution ?? 0);
+  if (contribution.gt(0))
+    return { amount: contribution, cadence: 'monthly', origin: 'contribution' };
+  const surplus =
+    monthly_income && monthly_expenses ? new Decimal(monthly_income).minus(monthly_expenses) : null;
+  return surplus?.gt(0)
+    ? { amount: surplus, cadence: 'monthly', origin: 'surplus' }
+    : { amount: new Decimal(EXAMPLE_AMOUNT), cadence: 'once', origin: 'example' };
 }

@@ -65,9 +65,8 @@ export async function buildPlanResult(
     cards: [card, ...createPromptCards(findFactToAsk(question, context), question)],
     sources: [
       ...(await listPriceSources(context, quotes.values())),
-      FUNDING_ORDER_SOURCE,
-      ALLOCATION_SOURCE,
-      ...(hasPurchases ? [FUND_FEES_SOURCE] : []),
+      ...(plan.payments.length > 0 ? [FUNDING_ORDER_SOURCE] : []),
+      ...(hasPurchases ? [ALLOCATION_SOURCE, FUND_FEES_SOURCE] : []),
       STRESS_YEAR_SOURCE,
     ],
     followUps: followUps ?? listPlanFollowUps(plan),

@@ -78,12 +78,10 @@ export function describeRequiredContribution(projection: GoalProjection): string
 
 export function describeRange(projection: GoalProjection, { profile }: Investor): string {
   const { scenario, assigned_assets } = projection;
-  const [poor, typical, strong] = [
-    scenario.percentile10,
-    scenario.median,
-    scenario.percentile90,
-  ].map((series) => formatApproximateUsd(getFinalValue(series)));
-  return `With ${formatApproximateUsd(assigned_assets)} set aside and ${formatExactUsd(scenario.monthly_contribution)} a month, in the mix for ${describeInvestor(profile)}, a typical run ends near ${typical} in today’s dollars: ${poor} in a poor one, ${strong} in a strong one.`;
+  const [percentile10, median] = [scenario.percentile10, scenario.median].map((series) =>
+    formatApproximateUsd(getFinalValue(series)),
+  );
+  return `I start from ${formatApproximateUsd(assigned_assets)} and add ${formatExactUsd(scenario.monthly_contribution)} a month, in the mix for ${describeInvestor(profile)}. In today’s dollars, a typical run of markets ends near ${median} and a poor one near ${percentile10}.`;
 }
 
 export function describeDelay({ scenario: { delay_months } }: GoalProjection): OptionalSentence {

@@ -1,6 +1,4 @@
 import type { AllocationOptionsCard } from '@keelson/core/api/coach-cards/planningCards';
-import { RISK_BANDS } from '@keelson/core/api/profile';
-import { formatPct } from '@keelson/core/formatting/numbers';
 import { Decimal } from '@keelson/core/math/decimal';
 import {
   type Allocation,
@@ -15,7 +13,6 @@ import { describeAllocation, formatApproximateUsd } from '@keelson/core/planning
 import { listTargetFunds } from '@keelson/core/planning/purchases';
 import { calculateWorstStressLoss, STRESS_YEAR_SOURCE } from '@keelson/core/planning/stressYears';
 import { calculateTargetAllocation } from '@keelson/core/planning/targetAllocation';
-import { DRIFT_THRESHOLD_PCT } from '@keelson/core/planning/thresholds';
 
 import type { RoutedQuestion, SuggestedQuestion } from '../../understanding/question';
 import type { ToolResult } from '../tool';
@@ -28,7 +25,6 @@ import {
 } from './answerParts';
 import { FOLLOW_UPS } from './followUps';
 import { describeNeedSubject } from './planSentences';
-import { suggestRebalancing } from './suggestRebalancing';
 
 /** Losses are shown on this amount when nothing is held. */
 const EXAMPLE_VALUE = 10_000;
@@ -70,60 +66,6 @@ export function suggestTargetAllocation(
   return buildAllocationResult({ text, showsFunds: true }, context);
 }
 
-/** `direction` is −1 for less risk and 1 for more. */
-export function suggestRiskChange(
-  direction: -1 | 1,
-  question: RoutedQuestion,
-  context: PlanningContext,
-): ToolResult | Promise<ToolResult> {
-  const { investor } = context;
-  const comparison = compareAllocations(investor);
-  // Returning to the target already changes the risk in the requested direction.
-  if (-direction * comparison.stockDriftPct >= DRIFT_THRESHOLD_PCT) {
-    return suggestRebalancing(question, context);
-  }
-  const { profile } = investor;
-  const { target } = comparison;
-  const riskBand =
-    RISK_BANDS[RISK_BANDS.indexOf(profile.risk_band) + direction] ?? profile.risk_band;
-  const allocation = calculateTargetAllocation({
-    ...investor,
-    profile: { ...profile, risk_band: riskBand },
-  });
-  const currentTarget = `As ${citeProfile(investor)}, your target is ${describeAllocation(target)}.`;
-
-  if (getStockPct(allocation) === getStockPct(target)) {
-    const text = joinParagraphs(
-      [
-        direction === 1
-          ? '**I wouldn’t add risk.**'
-          : '**Your target is already as careful as I would go.**',
-        currentTarget,
-        direction === 1
-          ? 'Saving more is a surer way to get there than bigger bets, borrowing or options.'
-          : 'Going safer still would leave rising prices eating into your money.',
-      ],
-      [describeAllocationRisk('your target', target, comparison), describePrerequisite(investor)],
-    );
-    return buildAllocationResult({ text }, context);
-  }
-  const text = joinParagraphs(
-    [
-      `**Step ${direction === 1 ? 'up' : 'down'} to ${formatPct(getStockPct(allocation), 0)} stocks, in broad funds.**`,
-      currentTarget,
-      direction === 1
-        ? 'More stocks may grow faster, but only if you can hold on through deeper falls.'
-        : 'Fewer stocks mean smaller falls, and probably slower growth.',
-    ],
-    [
-      describeAllocationRisk('the new mix', allocation, comparison),
-      'If that fits you better, update your risk answers in [Settings](/settings) and your plan will follow.',
-    ],
-  );
-  const alternative = { label: direction === 1 ? 'Bolder' : 'Safer', allocation };
-  return buildAllocationResult({ text, alternative }, context);
-}
-
 export function compareAllocations(investor: Investor): AllocationComparison {
   const { allocation: current, classifiedValue } = calculateCurrentAllocation(
     investor.portfolio.holdings,
@@ -141,9 +83,12 @@ export function compareAllocations(investor: Investor): AllocationComparison {
 export function describeAllocationRisk(
   name: string,
   allocation: Allocation,
-  { stressedValue }: AllocationComparison,
+  { current, stressedValue }: AllocationComparison,
 ): string {
-  const subject = `${formatApproximateUsd(stressedValue)} in ${name}`;
+  const subject =
+    allocation === current
+      ? 'your portfolio'
+      : `${formatApproximateUsd(stressedValue)} held in ${name}`;
   return describeStressLoss(subject, applyAllocation(allocation, stressedValue));
 }
 

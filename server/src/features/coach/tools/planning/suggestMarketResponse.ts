@@ -19,6 +19,7 @@ import {
 
 const MARKET_SYMBOL = 'SPY';
 const SELLING_PATTERN = /\b(?:sell|get out|pull|cash out|withdraw|stop|pause|move)/i;
+const ANXIETY_PATTERN = /\b(?:scared|afraid|worr|panic|nervous|anxious|freak)/i;
 const BUYING_PATTERN = /\b(?:buy|invest|wait|get in|good time)/i;
 
 /** Answers "the market is falling, should I sell?" and "is now a good time to buy?". */
@@ -35,7 +36,8 @@ export async function suggestMarketResponse(
 
   const text = joinParagraphs(
     [
-      `**${describeVerdict(comparison, isBuying)}**`,
+      `**${describeVerdict(comparison, isBuying, question)}**`,
+      ANXIETY_PATTERN.test(question.text) && 'It is natural to feel uneasy.',
       describeMarketMove(quotes.get(MARKET_SYMBOL), context.now),
       target.cash === 100
         ? `You are ${citeProfile(investor)}, which leaves no time to recover from a fall.`
@@ -64,11 +66,19 @@ export async function suggestMarketResponse(
   };
 }
 
-function describeVerdict({ current, target }: AllocationComparison, isBuying: boolean): string {
+function describeVerdict(
+  { current, target }: AllocationComparison,
+  isBuying: boolean,
+  { text }: RoutedQuestion,
+): string {
   if (target.cash === 100)
     return 'Keep money you need this soon out of stocks, whatever the market does.';
   if (isBuying) return 'Invest on a schedule instead of waiting for the right moment.';
-  return current ? 'Don’t sell because prices fall.' : 'A fall is no reason to change your plan.';
+  if (/\bcash\b/i.test(text))
+    return 'No, I wouldn’t move to cash: you would also have to guess when to get back in.';
+  return current
+    ? 'A fall, or the fear of one, is no reason to sell.'
+    : 'A fall is no reason to change your plan.';
 }
 
 function describeMarketMove(quote: Quote | undefined, now: Date): string {

@@ -30,6 +30,9 @@ import {
 } from './planSentences';
 import { applyFacts, asksAboutSavings } from './threadFacts';
 
+const PHASING_PATTERN =
+  /\b(?:lump sum|all at once|spread (?:it )?out|gradually|dollar[- ]cost|dca)\b/i;
+
 /** Answers "what should I do with $X?" and, with no amount, "what should I do next?". */
 export function suggestMoneyPlan(
   question: RoutedQuestion,
@@ -56,6 +59,8 @@ export function suggestMoneyPlan(
     ],
     [
       concentration && `${concentration.title}, so look at that next.`,
+      PHASING_PATTERN.test(question.text) &&
+        'Investing all at once usually ends ahead, but a few monthly steps are fine if they calm your nerves.',
       describePlanRisk(plan),
       isOnlySavings && 'I took this to be all of your savings.',
       ...describeCaveats(request, question, investor),
@@ -102,10 +107,13 @@ export function describeCaveats(
   question: RoutedQuestion,
   investor: Investor,
 ): OptionalSentence[] {
+  const amount = formatRequestAmount(request);
   const undatedGoal = findUndatedNamedGoal(question, investor) ?? listUndatedGoals(investor)[0];
   return [
     describeAssumptions(investor),
-    request.origin === 'example' && `The ${formatRequestAmount(request)} is only an example.`,
+    request.origin === 'contribution' && `I used the ${amount} that you set aside.`,
+    request.origin === 'surplus' && `I used the ${amount} left after your spending.`,
+    request.origin === 'example' && `The ${amount} is only an example.`,
     undatedGoal &&
       `None of this is set aside for ${GOAL_PHRASES[undatedGoal]} yet: tell me the year you need that money.`,
   ];

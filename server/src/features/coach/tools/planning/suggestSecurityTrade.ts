@@ -7,6 +7,8 @@ import { ALL_STOCKS } from '@keelson/core/planning/allocationTables';
 import type { Investor } from '@keelson/core/planning/investor';
 import { formatApproximateUsd, FUND_ROLE_PHRASES } from '@keelson/core/planning/labels';
 import { type MoneyPlan, type MoneyRequest, planMoney } from '@keelson/core/planning/moneyPlan';
+import { describeSaleGain } from '@keelson/core/planning/planSteps';
+import { createSale } from '@keelson/core/planning/sales';
 import {
   listSecurityPoints,
   type SecurityEvidence,
@@ -41,6 +43,8 @@ import {
 
 const MAX_SYMBOL_COUNT = 3;
 const EXAMPLE_POSITION_VALUE = 1000;
+const DERIVATIVE_PATTERN =
+  /\b(?:options (?:on|for)|(?:call|put) options?|calls|puts|on margin|(?:i|to) short)\b/i;
 
 export type Trade = { side: 'buy' | 'sell'; symbols: readonly string[] };
 
@@ -61,15 +65,18 @@ export async function suggestSecurityTrade(
   const request = parseMoneyRequest(question, investor);
   const typedRequest = side === 'buy' && findTypedRequest(question) ? request : undefined;
   const [first, ...others] = evidence.map((item) =>
-    assessTrade(side, item, investor, typedRequest),
+    assessTrade(side, item, investor, typedRequest ?? { ...request, amount: new Decimal(0) }),
   );
   if (!first) return answerWithoutSecurity(question, investor);
 
   const plan = planMoney(investor, request);
   const text = joinParagraphs(
     [
-      `**${first.headline}**`,
+      DERIVATIVE_PATTERN.test(question.text)
+        ? `**I never suggest options, shorting or borrowed money.** As for plain shares: ${first.headline}`
+        : `**${first.headline}**`,
       first.reason,
+      side === 'sell' && describeTypedSale(first.card.symbol, question, investor),
       describeValuation(first.evidence),
       first.card.verdict === 'unsuitable' && describeBetterUse(plan, first),
     ],
@@ -95,7 +102,7 @@ function assessTrade(
   side: Trade['side'],
   evidence: SecurityEvidence,
   investor: Investor,
-  request?: MoneyRequest,
+  request: MoneyRequest,
 ): Assessment {
   const { symbol } = evidence.instrument;
   const holding = investor.portfolio.holdings.find((candidate) => candidate.symbol === symbol);
@@ -128,7 +135,7 @@ function assessTrade(
   const suitability = assessPurchase(investor, symbol, request);
   const wording = describePurchaseVerdict(
     suitability,
-    { symbol, weightPct, amount: request?.amount },
+    { symbol, weightPct, amount: request.amount },
     investor,
   );
   if (side === 'buy') return buildAssessment(suitability.verdict, wording);
@@ -137,6 +144,21 @@ function assessTrade(
     headline: `I don’t see ${symbol} in your portfolio.`,
     reason: `[Add it](/holding-editor?symbol=${symbol}) and I can weigh it. For ${citeProfile(investor)}, I would trim any one stock that passes ${formatSizeLimit(investor)} of the total.`,
   });
+}
+
+function describeTypedSale(
+  symbol: string,
+  question: RoutedQuestion,
+  { portfolio }: Investor,
+): OptionalSentence {
+  const holding = portfolio.holdings.find((candidate) => candidate.symbol === symbol);
+  const request = findTypedRequest(question);
+  if (!holding || !request) return null;
+  const { amount, estimatedGain } = createSale(holding, request.amount);
+  return (
+    estimatedGain &&
+    `Selling ${formatApproximateUsd(amount)} would mean ${describeSaleGain(estimatedGain)}.`
+  );
 }
 
 function describeValuation({ valuation }: SecurityEvidence): OptionalSentence {

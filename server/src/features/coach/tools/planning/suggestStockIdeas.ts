@@ -1,11 +1,13 @@
 import type { Instrument } from '@keelson/core/api/market';
 import { escapeMarkdown } from '@keelson/core/formatting/markdown';
 import { joinList } from '@keelson/core/formatting/text';
+import { findCatalogEtf } from '@keelson/core/market/etfCatalog';
 import { Decimal } from '@keelson/core/math/decimal';
 import { applyAllocation } from '@keelson/core/planning/allocation';
 import { ALL_STOCKS } from '@keelson/core/planning/allocationTables';
 import { formatApproximateUsd } from '@keelson/core/planning/labels';
 import { calculateSizeLimit } from '@keelson/core/planning/positionLimits';
+import { NOTABLE_YIELD_PCT } from '@keelson/core/planning/securityPoints';
 import { fillsPortfolioGap, selectStockIdeas } from '@keelson/core/planning/stockIdeas';
 import { STRESS_YEAR_SOURCE } from '@keelson/core/planning/stressYears';
 import { calculateTargetAllocation } from '@keelson/core/planning/targetAllocation';
@@ -31,6 +33,8 @@ import { formatSizeLimit } from './verdictSentences';
 const POPULAR_STOCK_COUNT = 40;
 const MAX_CANDIDATES_PER_SECTOR = 2;
 
+const DIVIDEND_PATTERN = /\b(?:dividend|income|yield)/i;
+
 export async function suggestStockIdeas(
   question: RoutedQuestion,
   context: PlanningContext,
@@ -38,14 +42,21 @@ export async function suggestStockIdeas(
   const { investor } = context;
   if (calculateTargetAllocation(investor).cash === 100) return suggestMoneyPlan(question, context);
 
-  const { evidence, sources } = await loadSecurityEvidence(await listCandidates(context), context);
-  const ideas = selectStockIdeas(investor, evidence);
+  const { evidence, sources } = await loadSecurityEvidence(
+    await listCandidates(question, context),
+    context,
+  );
+  const minYieldPct = DIVIDEND_PATTERN.test(question.text) ? NOTABLE_YIELD_PCT : 0;
+  const ideas = selectStockIdeas(
+    investor,
+    evidence.filter(({ dividendYieldPct }) => (dividendYieldPct ?? 0) >= minYieldPct),
+  );
   const [firstIdea] = ideas;
   if (!firstIdea) {
     const result = await suggestMoneyPlan(question, context);
     return {
       ...result,
-      text: `No single stock passes my checks for you right now. ${result.text}`,
+      text: `**I found no such stock that suits your risk level and fills a gap in what you own.** Here is what I would do instead.\n\n${result.text}`,
     };
   }
 
@@ -80,7 +91,11 @@ export async function suggestStockIdeas(
 }
 
 /** The best-known stocks and those that tracked funds hold most, a few from each open sector. */
-async function listCandidates({ investor, market, funds }: PlanningContext): Promise<Instrument[]> {
+async function listCandidates(
+  { proxySymbols }: RoutedQuestion,
+  { investor, market, funds }: PlanningContext,
+): Promise<Instrument[]> {
+  const namedSector = proxySymbols.map((symbol) => findCatalogEtf(symbol)?.sector).find(Boolean);
   const [listed, trends] = await Promise.all([
     market.listActiveInstruments(),
     funds.getFundTrends(),
@@ -90,6 +105,7 @@ async function listCandidates({ investor, market, funds }: PlanningContext): Pro
   const instruments = await market.getInstruments(symbols);
   const candidates = symbols
     .flatMap((symbol) => instruments.get(symbol) ?? [])
+    .filter(({ sector }) => sector === (namedSector ?? sector))
     .filter((instrument) => instrument.is_active && fillsPortfolioGap(investor, instrument));
   return Object.values(groupBy(candidates, ({ sector }) => String(sector))).flatMap(
     (sectorStocks) => sectorStocks.slice(0, MAX_CANDIDATES_PER_SECTOR),

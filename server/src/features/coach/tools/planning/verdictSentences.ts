@@ -20,7 +20,8 @@ const BUSINESS_CONDITION = 'Your reason for owning it stops being true';
 
 export type VerdictWording = { headline: string; reason: string; conditions: string[] };
 
-type PurchaseSubject = { symbol: string; weightPct: number; amount?: Decimal };
+/** `amount` is 0 when the question names none. */
+type PurchaseSubject = { symbol: string; weightPct: number; amount: Decimal };
 
 export function describePurchaseVerdict(
   suitability: PurchaseSuitability,
@@ -67,7 +68,10 @@ export function describePurchaseVerdict(
       const { assetClass, currentPct, targetPct } = suitability;
       const className = FUND_ROLE_PHRASES[assetClass];
       return {
-        headline: `${symbol} is a sound fund, but not what your mix needs next.`,
+        headline:
+          weightPct > 0
+            ? `${symbol} is a sound fund to own, but you don’t need more right now.`
+            : `${symbol} is a sound fund, but not what your mix needs next.`,
         reason: `You hold ${formatPct(currentPct, 0)} in ${className}, and the target is ${formatPct(targetPct, 0)} for ${profile}.`,
         conditions: [`Your share of ${className} falls below its target`],
       };
@@ -78,9 +82,10 @@ export function describePurchaseVerdict(
         ? `about ${formatApproximateUsd(maxAmount)}`
         : `${limit} of what you invest`;
       return {
-        headline: amount?.lte(maxAmount)
-          ? `That much ${symbol} fits, as a small part of your money.`
-          : `Only a little: up to ${size}${weightPct > 0 ? ' more' : ''} in ${symbol}.`,
+        headline:
+          amount.gt(0) && amount.lte(maxAmount)
+            ? `That much ${symbol} fits, as a small part of your money.`
+            : `Only a little: up to ${size}${weightPct > 0 ? ' more' : ''} in ${symbol}.`,
         reason: `A single bet can fall much further than the market, so I cap it at ${limit} of the portfolio for ${profile}.`,
         conditions: [`It grows past ${limit} of your portfolio`, BUSINESS_CONDITION],
       };
