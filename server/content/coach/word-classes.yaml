@@ -37,7 +37,7 @@ salutation: greetings heya hiya hola howdy sup yo
 gratitude: appreciate awesome brilliant cheers cool excellent gotcha nice perfect thank thx ty wow
 # Subjects far from money.
 off_topic: >-
-  actor actress africa airport album algebra algorithm alien allergy ancient android animal anime
+  actor actress africa airport album algebra algorithm  allergy ancient android animal anime
   antarctica astrology astronaut atom bake banana band baseball basketball bathroom battery beach
   beatles bedroom beer bible bicycle bike biology bird birthday bluetooth boil bread breakfast bug
   burger cake calculus calorie camera camping cat celebrity celsius championship cheese chemical
@@ -49,7 +49,7 @@ off_topic: >-
   javascript java joke karaoke keyboard kitten knee lasagna league limerick linux lunch lyrics makeup
   marathon mars meditate medicine minecraft molecule mountain movie muscle music napoleon nba nfl
   novel nutrition ocean olympics orchestra outfit oven paint pancake paris pasta philosophy photo
-  physics piano pie pizza planet playlist playoff poem poetry pokemon politics pregnant president
+  physics piano pie pizza planet playlist playoff poem poetry pokemon  pregnant president
   printer puppy puzzle python rain rap recipe religion restaurant riddle river roman rome
   router salad salmon sandwich sauce science shakespeare shirt shoe sing singer skin smoothie snow
   soccer song soup spaghetti spanish sport sql steak stomach sunny sushi symptom taco temperature

@@ -2,6 +2,8 @@ import { deburr } from 'es-toolkit';
 import { LRUCache } from 'lru-cache';
 import { stemmer } from 'stemmer';
 
+export const PAIR_SEPARATOR = '_';
+
 /** Terms whose punctuation or spacing varies, each rewritten as one word. */
 const COMPOUND_TERMS: [pattern: RegExp, replacement: string][] = [
   [/\b(401|403|457)[ -]?\(?([kb])\b\)?/g, '$1$2'],
@@ -100,4 +102,9 @@ export function countOccurrences(words: Iterable<string>): Map<string, number> {
   const countByWord = new Map<string, number>();
   for (const word of words) countByWord.set(word, (countByWord.get(word) ?? 0) + 1);
   return countByWord;
+}
+
+/** `['roth', 'ira', 'limit']` gives `['roth_ira', 'ira_limit']`. */
+export function listAdjacentPairs(words: string[]): string[] {
+  return words.slice(1).map((word, index) => `${words[index]}${PAIR_SEPARATOR}${word}`);
 }

@@ -1,3 +1,4 @@
+import { createLessonRequest } from '@keelson/core/lessons/lessonRequest';
 import { formatDecimal } from '@keelson/core/formatting/numbers';
 
 import type { LessonLibrary } from '../../lessons/lessonLibrary';
@@ -8,8 +9,8 @@ import { isSmallTalk } from './routeSubjects';
 
 type LessonSource = Pick<LessonLibrary, 'getLesson' | 'retrieveLessons'>;
 
-const MIN_CONFIDENT_SCORE = 0.3;
-const MIN_CONFIDENT_MARGIN = 0.08;
+const MIN_CONFIDENT_SCORE = 0.28;
+const MIN_CONFIDENT_MARGIN = 0.06;
 const MAX_CHOICE_COUNT = 3;
 
 /** Returns the likeliest readings of `question`, or none when `classification` is confident. */
@@ -50,7 +51,7 @@ function createLessonChoice(
 ): SuggestedQuestion | null {
   const [match] = lessons.retrieveLessons(text).matches;
   return match
-    ? { text: `Teach me: ${lessons.getLesson(match.slug).title}`, intent: 'lesson' }
+    ? { text: createLessonRequest(lessons.getLesson(match.slug).title), intent: 'lesson' }
     : null;
 }
 

@@ -1,11 +1,12 @@
 import type { Label } from './classification/examples';
 import type { ParsedQuestion, RoutedQuestion } from './question';
+import { namesPresentTime } from './references';
 import { countFigures, countFunds, countSecurities, isSecurityRoute } from './routeSubjects';
 import type { Route } from './topics';
 
 type ContinuationKind = Extract<Label, { intent: 'continuation' }>['topic'];
 
-const EXPLANATION: Route = { intent: 'lesson', topic: 'explanation' };
+export const EXPLANATION_ROUTE: Route = { intent: 'lesson', topic: 'explanation' };
 
 /** Returns the route of a message that has no request of its own, such as "and Microsoft?". */
 export function routeContinuation(
@@ -38,7 +39,7 @@ function routeSubstitution(question: ParsedQuestion, previous: RoutedQuestion): 
     return { intent: 'fund_activity', topic: previous.symbols.length > 0 ? 'holders' : 'moves' };
   }
   if (countSecurities(question) > 0) return routeNewSecurity(question, previous);
-  if (previous.intent === 'lesson') return EXPLANATION;
+  if (previous.intent === 'lesson') return EXPLANATION_ROUTE;
   if (
     question.proxySymbols.length > 0 &&
     ['quote', 'news', 'market_overview'].includes(previous.intent)
@@ -56,11 +57,20 @@ function routeSubstitution(question: ParsedQuestion, previous: RoutedQuestion): 
   ) {
     return { intent: 'goal_projection', topic: 'contribution_change' };
   }
+  const hasNewInput =
+    countFigures(question) > 0 || question.lookback || namesPresentTime(question.text);
+  if (!hasNewInput) return routeNewConcept(question, previous);
   // "Why?" interrupts a request without replacing it.
   if (previous.topic === 'rationale' && previous.previous) {
     return routeSubstitution(question, previous.previous);
   }
   return getRoute(previous);
+}
+
+/** "What about bonds?" after a question that was not about the market. */
+function routeNewConcept({ proxySymbols }: ParsedQuestion, previous: RoutedQuestion): Route {
+  const takesAssets = isSecurityRoute(previous) || previous.intent === 'portfolio_analysis';
+  return proxySymbols.length > 0 && takesAssets ? getRoute(previous) : EXPLANATION_ROUTE;
 }
 
 function routeNewSecurity(question: ParsedQuestion, previous: RoutedQuestion): Route {
@@ -88,5 +98,5 @@ function routeBySubject(question: ParsedQuestion): Route {
   if (question.ages.length > 0) return { intent: 'goal_projection', topic: 'retirement_age' };
   return countFigures(question) > 0
     ? { intent: 'calculation', topic: 'compound_growth' }
-    : EXPLANATION;
+    : EXPLANATION_ROUTE;
 }

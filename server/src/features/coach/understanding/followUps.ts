@@ -1,5 +1,5 @@
 import type { Classification, IntentClassifier } from './classification/intentClassifier';
-import { getRoute, routeContinuation } from './continuations';
+import { EXPLANATION_ROUTE, getRoute, routeContinuation } from './continuations';
 import type { ParsedQuestion, RoutedQuestion } from './question';
 import {
   hasConnective,
@@ -28,6 +28,7 @@ export type FollowUpContext = IntentClassifier & {
 type FollowUpRule = (route: Route, context: FollowUpContext) => Route | null;
 
 const FOLLOW_UP_RULES: FollowUpRule[] = [
+  routeSamePerson,
   routeDependentTopic,
   routeImpliedManager,
   routeImpliedSecurity,
@@ -58,7 +59,11 @@ const OWN_HOLDINGS_PATTERN =
 export function routeFollowUp(context: FollowUpContext): Route | null {
   const { question, template, classification, previous } = context;
   const { label } = classification;
-  if (label.intent === 'continuation') return routeContinuation(label.topic, question, previous);
+  if (label.intent === 'continuation') {
+    const route = routeContinuation(label.topic, question, previous);
+    // "What about the dividend?" names a concept, but asks about the last security.
+    return (route === EXPLANATION_ROUTE && routeImpliedSecurity(route, context)) || route;
+  }
   if (isBareSubject(template) && label.intent !== 'privacy_refusal') {
     return routeContinuation('substitution', question, previous);
   }
@@ -67,6 +72,16 @@ export function routeFollowUp(context: FollowUpContext): Route | null {
     if (route) return route;
   }
   return null;
+}
+
+/** "But he shared it with me" is still about another user. */
+function routeSamePerson(
+  _route: Route,
+  { question, template, previous }: FollowUpContext,
+): Route | null {
+  const isAboutSamePerson =
+    /\b(?:he|she|his|her|him|their)\b/.test(template) && countFunds(question) === 0;
+  return previous.intent === 'privacy_refusal' && isAboutSamePerson ? getRoute(previous) : null;
 }
 
 /** "Simpler", "why that fund?", "something safer?" */
@@ -124,7 +139,7 @@ function routeMissingSecurity(
   }
   const isAboutConcept =
     previous.intent === 'lesson' && countSecurities(previous) + subjectCount === 0;
-  return isAboutConcept ? { intent: 'lesson', topic: 'explanation' } : route;
+  return isAboutConcept ? EXPLANATION_ROUTE : route;
 }
 
 /** "And if I add $100 a month?" changes a calculation, though alone it would be about a goal. */

@@ -2,12 +2,13 @@ import type { Intent } from '@keelson/core/coach/intents';
 import { pick, uniq } from 'es-toolkit';
 
 import type { ParsedQuestion, RoutedQuestion } from './question';
+import { namesPresentTime } from './references';
 import { countFunds, countSecurities, isSecurityRoute } from './routeSubjects';
 import type { Route } from './topics';
 
 const MAX_COMPARED_SYMBOL_COUNT = 4;
 const RETIREMENT_AGE_RANGE = { min: 30, max: 80 };
-const PRESENT_TIME_PATTERN = /\b(?:today|now)\b/i;
+
 const PERIOD_INTENTS: Intent[] = [
   'market_overview',
   'quote',
@@ -30,7 +31,7 @@ export function inheritSubjects(
   const inheritsPeriod =
     PERIOD_INTENTS.includes(route.intent) &&
     route.topic !== 'price' &&
-    !PRESENT_TIME_PATTERN.test(question.text);
+    !namesPresentTime(question.text);
   return {
     ...question,
     ...inheritSecurities(question, route, previous),

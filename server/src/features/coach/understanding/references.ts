@@ -36,7 +36,9 @@ export function insertImpliedSecurity(template: string): string | null {
   const isElliptical =
     ELLIPSIS_PATTERN.test(template) &&
     !/\b(?:an?|my|i|explain|define)\b|^what(?:'?s| is| are) (?!the)/.test(template);
-  return isElliptical ? `${template.replace(/\W+$/, '')} of {security}` : null;
+  return isElliptical
+    ? `${template.replace(/^(?:and|(?:what|how) about) |\W+$/g, '')} of {security}`
+    : null;
 }
 
 /** Returns `template` with "he" or "they" written out as a fund manager, or null without one. */
@@ -53,4 +55,8 @@ export function hasConnective(template: string): boolean {
 /** True when `template` is one name or figure and nothing else: "microsoft?", "10k?". */
 export function isBareSubject(template: string): boolean {
   return BARE_SUBJECT_PATTERN.test(template);
+}
+
+export function namesPresentTime(text: string): boolean {
+  return /\b(?:today|now)\b/i.test(text);
 }

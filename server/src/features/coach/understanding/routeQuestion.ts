@@ -1,14 +1,15 @@
 import type { LessonLibrary } from '../../lessons/lessonLibrary';
 import { listClarificationChoices } from './clarification';
+import type { Label } from './classification/examples';
 import type { IntentClassifier } from './classification/intentClassifier';
-import { getRoute, routeContinuation } from './continuations';
+import { EXPLANATION_ROUTE, getRoute, routeContinuation } from './continuations';
 import { routeFollowUp } from './followUps';
 import { inheritSubjects } from './inheritSubjects';
 import type { EntityIndex } from './parsing/entityIndex';
 import { type EntityMention, isServiceBrand } from './parsing/entityMentions';
 import { maskText } from './parsing/maskText';
 import { parseQuestion } from './parsing/parseQuestion';
-import type { RoutedQuestion } from './question';
+import type { ParsedQuestion, RoutedQuestion } from './question';
 import { isSecurityRoute, isSmallTalk } from './routeSubjects';
 import type { Route } from './topics';
 
@@ -36,11 +37,7 @@ export function routeQuestion(
   const followUpRoute =
     lastQuestion &&
     routeFollowUp({ question, template, classification, previous: lastQuestion, classifyIntent });
-  const route =
-    followUpRoute ??
-    (label.intent === 'continuation'
-      ? routeContinuation(label.topic, question, null)
-      : getRoute(label));
+  const route = followUpRoute ?? routeAlone(label, question);
 
   const mentions = maskedText.mentions.filter((mention) => isSubjectOfRoute(mention, route));
   const ownSubjects = parseQuestion(text, { ...maskedText, mentions }, today);
@@ -55,9 +52,15 @@ export function routeQuestion(
   };
 }
 
+function routeAlone(label: Label, question: ParsedQuestion): Route {
+  if (label.intent === 'continuation') return routeContinuation(label.topic, question, null);
+  // With no suggestion to explain, "why bonds?" asks about bonds.
+  return label.topic === 'rationale' ? EXPLANATION_ROUTE : getRoute(label);
+}
+
 /** Only the route shows that "Amazon" is a shop in one question and a stock in another. */
 function isSubjectOfRoute(mention: EntityMention, route: Route): boolean {
-  if (isSmallTalk(route)) return false;
+  if (isSmallTalk(route)) return route.topic === 'trade_request';
   if (route.intent === 'lesson')
     return !isServiceBrand(mention) && mention.entity.kind !== 'unknown_security';
   const isAboutOwnMoney =

@@ -1,14 +1,15 @@
 import type { Intent } from '@keelson/core/coach/intents';
-import { isEqual } from 'es-toolkit';
+import { isEqual, uniq } from 'es-toolkit';
 
 import type { LessonLibrary } from '../../lessons/lessonLibrary';
+import { listSubjectStems } from '../../lessons/retrieval/lessonVocabulary';
 import type { RoutedQuestion } from './question';
 import { hasReference } from './references';
 import { isSecurityRoute, isSmallTalk } from './routeSubjects';
 import type { Topic } from './topics';
 
 const REQUEST_OPENER =
-  "(?:(?:what|how|why|when|where|who)(?:'?s)?|which|is|are|am|should|can|could|do|does|did|will|would|any|show|tell|give|explain|compare)\\b";
+  "(?:(?:what|how|why)(?:'?s)?|(?:when|where)(?:'?s|(?= (?:is|are|do|does|did|can|will|should)))|who|which|is|are|am|should|can|could|do|does|did|will|would|any|show|tell|give|explain|compare)\\b";
 const LINKING_WORDS = '(?:(?:oh |ok )?(?:and|also|plus|then|btw),? )';
 
 const BOUNDARY_PATTERN = new RegExp(
@@ -18,6 +19,9 @@ const BOUNDARY_PATTERN = new RegExp(
 const REQUEST_PATTERN = new RegExp(`(?:^|[,.!] )${REQUEST_OPENER}|\\?$`, 'i');
 
 const MAX_SPLIT_COUNT = 3;
+
+/** Longer teaching questions in one message are parts of one situation. */
+const MAX_CONCEPT_WORD_COUNT = 3;
 
 /** One answer of these intents uses every fact in the message, so its sentences stay together. */
 const PLANNING_INTENTS: Intent[] = ['suggestion', 'goal_projection', 'calculation'];
@@ -43,11 +47,26 @@ export function areSeparateQuestions(
   if (first.intent === second.intent && PLANNING_INTENTS.includes(first.intent)) return false;
   if (first.intent === 'lesson' && hasReference(second.text.toLowerCase())) return false;
   if (first.intent === 'lesson' && second.intent === 'lesson') {
-    const retrievals = halves.map(({ text }) => lessons.retrieveLessons(text));
-    const slugs = new Set(retrievals.map(({ matches }) => matches[0]?.slug));
-    return slugs.size === 2 && retrievals.every(({ isCovered }) => isCovered);
+    return areSeparateConcepts([first.text, second.text], lessons);
   }
   return !isEqual(describeRequest(first), describeRequest(second));
+}
+
+function areSeparateConcepts(
+  texts: string[],
+  lessons: Pick<LessonLibrary, 'retrieveLessons'>,
+): boolean {
+  const stemLists = texts.map(listSubjectStems);
+  const allStems = stemLists.flat();
+  if (
+    stemLists.some((stems) => stems.length > MAX_CONCEPT_WORD_COUNT) ||
+    uniq(allStems).length < allStems.length
+  ) {
+    return false;
+  }
+  const retrievals = texts.map((text) => lessons.retrieveLessons(text));
+  const slugs = uniq(retrievals.map(({ matches }) => matches[0]?.slug));
+  return slugs.length === texts.length && retrievals.every(({ isCovered }) => isCovered);
 }
 
 function isAnswerable(question: RoutedQuestion): boolean {

@@ -81,7 +81,18 @@ export const TOPICS = {
   ],
   privacy_refusal: ['other_user'],
   out_of_scope: ['off_topic'],
-  greeting: ['hello', 'thanks', 'goodbye', 'capabilities'],
+  greeting: [
+    'hello',
+    'thanks',
+    'goodbye',
+    'capabilities',
+    'acknowledgement',
+    'complaint',
+    'identity',
+    'data_privacy',
+    'trade_request',
+    'app_help',
+  ],
 } as const satisfies Record<Intent, readonly string[]>;
 
 export type Topic<SelectedIntent extends Intent = Intent> = (typeof TOPICS)[SelectedIntent][number];

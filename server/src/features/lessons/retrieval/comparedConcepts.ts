@@ -9,6 +9,9 @@ const COMPARISON_WORD_PATTERN = /^(?:differ\w*|compar\w+|same)$/;
 /** The most words that may stand between a side and the separator: "bonds [any safer] than". */
 const MAX_GAP_WORD_COUNT = 2;
 
+/** In so short a question, "or" can only be a comparison. */
+const MAX_TERSE_WORD_COUNT = 5;
+
 /** Returns the two sides of "X vs Y", "X or Y" and "how is X different from Y". */
 export function findComparedConcepts(
   words: string[],
@@ -22,8 +25,9 @@ export function findComparedConcepts(
     const right = findConceptMentions(words.slice(index + 1)).at(0);
     if (!left || !right) continue;
     const areAdjacent = Math.max(index - left.endIndex, right.startIndex) <= MAX_GAP_WORD_COUNT;
+    const isTerse = words.length <= MAX_TERSE_WORD_COUNT;
     const areDefined = left.definition !== null && right.definition !== null;
-    if (areAdjacent && (isExplicit || areDefined)) return [left, right];
+    if (areAdjacent && (isExplicit || isTerse || areDefined)) return [left, right];
   }
   return null;
 }

@@ -1,3 +1,5 @@
+import { createLessonRequest } from '@keelson/core/lessons/lessonRequest';
+
 import { splitWords, stemWord } from '../../../text/words';
 import type { LessonMatch, Passage, RetrievableLesson } from './lessonRetriever';
 import { isSubjectWord, listSubjectStems } from './lessonVocabulary';
@@ -24,32 +26,32 @@ export type ConceptIndex = {
 };
 
 const MAX_CONCEPT_STEM_COUNT = 4;
-const DEFINITION_REQUEST_STEMS = new Set([
-  'work',
-  'basic',
-  'term',
-  'stand',
-  'exampl',
-  'give',
-  'quiz',
-  'test',
-  'simpl',
-  'word',
-  'english',
-  'learn',
-  'know',
-  'want',
-  'heck',
-  'wtf',
-  'quick',
-]);
+const DEFINITION_REQUEST_STEMS = new Set(
+  listSubjectStems(
+    'work basics term stand example give quiz test simple words english learn know want heck wtf quick',
+  ),
+);
 
-/** These turn "what is gold" into another question: "should I", "why", "when". */
-const NON_DEFINITION_WORDS = new Set(['should', 'why', 'when', 'where', 'who', 'which', 'will']);
+/** With one of these, a question asks for more than a definition: "how do I budget". */
+const NON_DEFINITION_WORDS = new Set([
+  'should',
+  'why',
+  'when',
+  'where',
+  'who',
+  'which',
+  'will',
+  'i',
+  'my',
+]);
 
 export function createConceptIndex(lessons: readonly RetrievableLesson[]): ConceptIndex {
   const matchesByQuestion = new Map<string, LessonMatch[]>();
-  for (const { slug, questions } of lessons) {
+  for (const lesson of lessons) {
+    const { slug, title, questions } = lesson;
+    matchesByQuestion.set(splitWords(createLessonRequest(title)).join(' '), [
+      { slug, passage: getSummaryPassage(lesson) },
+    ]);
     for (const { question, answer } of questions) {
       const key = splitWords(question).join(' ');
       const match: LessonMatch = {

@@ -1,7 +1,7 @@
 import { uniq } from 'es-toolkit';
 import MiniSearch from 'minisearch';
 
-import { countOccurrences } from '../../../text/words';
+import { countOccurrences, listAdjacentPairs, PAIR_SEPARATOR } from '../../../text/words';
 import { listSubjectStems } from './lessonVocabulary';
 
 export type SubjectDocument = {
@@ -27,7 +27,7 @@ const BM25_PARAMETERS = { k: 6, b: 0.1, d: 0 };
 const SMOOTHING_DOCUMENT_COUNT = 12;
 /** A term with this many occurrences gets half its weight, since its concentration may be chance. */
 const RARE_TERM_COUNT = 5;
-const PAIR_SEPARATOR = '_';
+
 const PAIR_WEIGHT = 0.5;
 
 /**
@@ -73,7 +73,7 @@ export function createLessonIndex(documents: SubjectDocument[]): LessonIndex {
   return {
     scoreDocuments: (stems) =>
       index
-        .search(uniq([...stems, ...listPairs(stems)]).join(' '), {
+        .search(uniq([...stems, ...listAdjacentPairs(stems)]).join(' '), {
           bm25: BM25_PARAMETERS,
           boostTerm: getTermBoost,
         })
@@ -86,7 +86,7 @@ export function createLessonIndex(documents: SubjectDocument[]): LessonIndex {
 function listWeightedTerms({ keywords, questions, bodyTexts }: SubjectDocument): string[] {
   const keywordStems = keywords.map(listSubjectStems);
   const wholeKeywords = keywordStems.flatMap((stems) =>
-    stems.length === 1 ? stems : listPairs(stems),
+    stems.length === 1 ? stems : listAdjacentPairs(stems),
   );
   return [
     ...repeatTerms(wholeKeywords, OCCURRENCE_WEIGHTS.wholeKeyword),
@@ -94,10 +94,6 @@ function listWeightedTerms({ keywords, questions, bodyTexts }: SubjectDocument):
     ...repeatTerms(questions.flatMap(listSubjectStems), OCCURRENCE_WEIGHTS.question),
     ...bodyTexts.flatMap(listSubjectStems),
   ];
-}
-
-function listPairs(stems: string[]): string[] {
-  return stems.slice(1).map((stem, index) => `${stems[index]}${PAIR_SEPARATOR}${stem}`);
 }
 
 function repeatTerms(terms: string[], repeatCount: number): string[] {

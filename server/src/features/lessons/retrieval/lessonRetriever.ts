@@ -1,20 +1,14 @@
-import { memoize, sortBy, uniqBy } from 'es-toolkit';
+import { memoize, uniqBy } from 'es-toolkit';
 
 import { readContentLines } from '../../../text/contentFiles';
 import { createSpellingCorrector } from '../../../text/spellingCorrector';
-import { splitWords, stemWord } from '../../../text/words';
+import { countOccurrences, splitWords } from '../../../text/words';
 import { findComparedConcepts } from './comparedConcepts';
-import { type Concept, type ConceptIndex, createConceptIndex } from './conceptIndex';
-import { createLessonIndex, type LessonIndex } from './lessonIndex';
-import {
-  countLessonWords,
-  isSubjectWord,
-  listBodyTexts,
-  listKeywords,
-  listQuestionTexts,
-  listSubjectStems,
-} from './lessonVocabulary';
-import { createPassageIndex, type PassageIndex } from './passageIndex';
+import type { Concept } from './conceptIndex';
+import { rankFollowUp } from './followUpRanking';
+import { createRetrievalIndexes, rankLessons, type RetrievalIndexes } from './lessonRanking';
+import { createLessonSearch } from './lessonSearch';
+import { countLessonWords, listSubjectStems } from './lessonVocabulary';
 
 /** The fields of a lesson that retrieval reads. */
 export type RetrievableLesson = {
@@ -55,33 +49,20 @@ export type LessonRetriever = {
   searchLessons: (query: string) => string[];
 };
 
-type Indexes = LessonIndex & PassageIndex & ConceptIndex;
-type RankedMatch = LessonMatch & { score: number };
-
-/** The document of finance subjects that no lesson teaches. It competes with the lessons. */
-const UNCOVERED_ID = 'uncovered-subjects';
 const MATCH_COUNT = 5;
-const RERANKED_LESSON_COUNT = 8;
-const SIMILARITY_WEIGHT = 0.9;
-/** Only a near-duplicate of a listed question should outweigh the vocabulary. */
-const SIMILARITY_EXPONENT = 3;
-const SOLE_CONCEPT_BONUS = 2;
-const PREVIOUS_LESSON_BONUS = 0.15;
-const MIN_COVERED_SCORE = 0.5;
-const UNCOVERED_SCORE_WEIGHT = 1.3;
-const MIN_SEARCH_SCORE_RATIO = 0.4;
-const MAX_COMPLETION_COUNT = 3;
-const PRONOUNS = new Set(['it', 'its', 'they', 'them', 'one', 'that', 'this', 'those', 'these']);
+const MIN_COVERED_SCORE = 0.42;
+
+/** The list of uncovered subjects has no body text to match, so its score is scaled up. */
+const UNCOVERED_SCORE_WEIGHT = 1.5;
 
 /** Every server in a process shares the indexes of one `lessons` array. */
 export const createLessonRetriever = memoize(
   (lessons: readonly RetrievableLesson[]): LessonRetriever => {
     const uncoveredSubjects = readContentLines('coach/uncovered-subjects.txt');
-    const indexes = createIndexes(lessons, uncoveredSubjects);
-    const countByWord = countLessonWords(lessons);
+    const indexes = createRetrievalIndexes(lessons, uncoveredSubjects);
     const correctSpelling = createSpellingCorrector([
-      ...uncoveredSubjects.flatMap(splitWords).map((word): [string, number] => [word, 1]),
-      ...countByWord,
+      ...countOccurrences(uncoveredSubjects.flatMap(splitWords)),
+      ...countLessonWords(lessons),
     ]);
 
     return {
@@ -90,111 +71,42 @@ export const createLessonRetriever = memoize(
         const previousLesson = lessons.find(({ slug }) => slug === previousSlug);
         return retrieveLessons(words, previousLesson, indexes);
       },
-      searchLessons(query) {
-        const words = completeLastWord(splitWords(query), countByWord).map(correctSpelling);
-        const { matches } = rankLessons(words, undefined, indexes);
-        const minScore = MIN_SEARCH_SCORE_RATIO * Math.min(1, matches[0]?.score ?? 0);
-        return matches.filter(({ score }) => score >= minScore).map(({ slug }) => slug);
-      },
+      searchLessons: createLessonSearch(lessons, indexes, correctSpelling),
     };
   },
 );
 
-function createIndexes(
-  lessons: readonly RetrievableLesson[],
-  uncoveredSubjects: string[],
-): Indexes {
-  const documents = lessons.map((lesson) => ({
-    id: lesson.slug,
-    keywords: listKeywords(lesson),
-    questions: listQuestionTexts(lesson),
-    bodyTexts: listBodyTexts(lesson),
-  }));
-  const uncovered = { id: UNCOVERED_ID, keywords: uncoveredSubjects, questions: [], bodyTexts: [] };
-  return {
-    ...createLessonIndex([...documents, uncovered]),
-    ...createPassageIndex(lessons),
-    ...createConceptIndex(lessons),
-  };
-}
-
 function retrieveLessons(
-  ownWords: string[],
+  words: string[],
   previousLesson: RetrievableLesson | undefined,
-  indexes: Indexes,
+  indexes: RetrievalIndexes,
 ): LessonRetrieval {
-  const listedMatches = indexes.findListedQuestions(ownWords);
+  const { matches, uncoveredScore } = previousLesson
+    ? rankFollowUp(words, previousLesson, indexes)
+    : rankLessons(words, new Map(), indexes);
+  const listedMatches = indexes.findListedQuestions(words);
   const listed =
     listedMatches.find(({ slug }) => slug === previousLesson?.slug) ?? listedMatches[0];
-  const words = previousLesson && !listed ? addPreviousSubject(ownWords, previousLesson) : ownWords;
-  const { matches, uncoveredScore } = rankLessons(words, previousLesson?.slug, indexes);
   if (listed) return createRetrieval([listed, ...matches], null);
 
   const concepts = findComparedConcepts(words, indexes);
   if (concepts) return compareConcepts(concepts, matches, indexes);
-  const isCovered =
-    (matches[0]?.score ?? 0) >=
-    Math.max(MIN_COVERED_SCORE, UNCOVERED_SCORE_WEIGHT * uncoveredScore);
-  return { ...createRetrieval(matches, null), isCovered };
-}
-
-/** After the lesson on dividends, "how are they taxed" reads "how are dividends taxed". */
-function addPreviousSubject(words: string[], { aliases, title }: RetrievableLesson): string[] {
-  const subjectWords = splitWords(aliases[0] ?? title);
-  const pronounIndex = words.findIndex((word) => PRONOUNS.has(word));
-  if (pronounIndex !== -1) return words.toSpliced(pronounIndex, 1, ...subjectWords);
-  return words.some(isSubjectWord) ? words : [...words, ...subjectWords];
-}
-
-/** Finds lessons by their vocabulary, then favours those that list a similar question. */
-function rankLessons(
-  words: string[],
-  previousSlug: string | undefined,
-  indexes: Indexes,
-): { matches: RankedMatch[]; uncoveredScore: number } {
-  const documents = indexes.scoreDocuments(words.filter(isSubjectWord).map(stemWord));
-  const concept = indexes.findSoleConcept(words);
-  const candidates = documents
-    .filter(({ id }) => id !== UNCOVERED_ID)
-    .map(({ id: slug, score }) => ({
-      slug,
-      score:
-        score +
-        (slug === concept?.slug ? SOLE_CONCEPT_BONUS : 0) +
-        (slug === previousSlug ? PREVIOUS_LESSON_BONUS : 0),
-    }));
-  const matches = sortByScore(candidates)
-    .slice(0, RERANKED_LESSON_COUNT)
-    .map(({ slug, score }) => {
-      const { passage, similarity } = indexes.findBestPassage(slug, words);
-      const definition = slug === concept?.slug ? concept.definition : null;
-      return {
-        slug,
-        passage: definition && !isAbout(passage, concept?.stems ?? []) ? definition : passage,
-        score: score + SIMILARITY_WEIGHT * similarity ** SIMILARITY_EXPONENT,
-      };
-    });
-  const uncoveredScore = documents.find(({ id }) => id === UNCOVERED_ID)?.score ?? 0;
-  return { matches: sortByScore(matches), uncoveredScore };
-}
-
-/** True for a listed "What is X?" or "How does X work?", whose answer is fuller than a definition. */
-function isAbout({ kind, heading }: Passage, stems: string[]): boolean {
-  const headingStems = listSubjectStems(heading ?? '').filter((stem) => stem !== 'work');
-  return kind === 'question' && headingStems.join() === stems.join();
+  const minScore = Math.max(MIN_COVERED_SCORE, UNCOVERED_SCORE_WEIGHT * uncoveredScore);
+  return { ...createRetrieval(matches, null), isCovered: (matches[0]?.score ?? 0) >= minScore };
 }
 
 function compareConcepts(
   concepts: [Concept, Concept],
   matches: LessonMatch[],
-  indexes: Indexes,
+  indexes: RetrievalIndexes,
 ): LessonRetrieval {
+  const conceptStems = concepts.flatMap(({ stems }) => stems);
   const comparison = matches.find(({ passage }, index) => {
     // The best match may name a side in its answer alone; the others must ask about both.
     const stems = listSubjectStems(`${passage.heading} ${index === 0 ? passage.text : ''}`);
     return (
-      passage.kind !== 'paragraph' &&
-      concepts.every((concept) => concept.stems.every((stem) => stems.includes(stem)))
+      ['question', 'summary'].includes(passage.kind) &&
+      conceptStems.every((stem) => stems.includes(stem))
     );
   });
   if (comparison) return createRetrieval([comparison, ...matches], null);
@@ -203,11 +115,8 @@ function compareConcepts(
     slug,
     passage: definition ?? indexes.findBestPassage(slug, stems).passage,
   });
-  const sides: [LessonMatch, LessonMatch] = [
-    defineConcept(concepts[0]),
-    defineConcept(concepts[1]),
-  ];
-  return createRetrieval(matches, sides[0].passage.text === sides[1].passage.text ? null : sides);
+  const [left, right] = [defineConcept(concepts[0]), defineConcept(concepts[1])];
+  return createRetrieval(matches, left.passage.text === right.passage.text ? null : [left, right]);
 }
 
 function createRetrieval(
@@ -220,20 +129,4 @@ function createRetrieval(
     isCovered: true,
     comparedSides,
   };
-}
-
-/** Replaces an incomplete last word with the most frequent words that start with it. */
-function completeLastWord(words: string[], countByWord: ReadonlyMap<string, number>): string[] {
-  const lastWord = words.at(-1);
-  if (lastWord === undefined || countByWord.has(lastWord)) return words;
-  const completions = [...countByWord]
-    .filter(([word]) => word.startsWith(lastWord) && isSubjectWord(word))
-    .sort(([, firstCount], [, secondCount]) => secondCount - firstCount)
-    .slice(0, MAX_COMPLETION_COUNT)
-    .map(([word]) => word);
-  return completions.length > 0 ? [...words.slice(0, -1), ...completions] : words;
-}
-
-function sortByScore<Item extends { score: number }>(items: Item[]): Item[] {
-  return sortBy(items, [({ score }) => -score]);
 }

@@ -6,7 +6,7 @@ import type { RetrievableLesson } from './lessonRetriever';
 
 /** Words that ask for an explanation and say nothing about its subject. */
 const REQUEST_WORDS = new Set(
-  `concept define definition describe eli5 explain explained explanation mean meaning means meant
+  `concept confused confusing define definition describe eli5 explain explained explanation mean meaning means meant
   plain simply teach tell understand understanding wondering`.split(/\s+/),
 );
 

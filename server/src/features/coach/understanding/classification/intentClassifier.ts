@@ -1,4 +1,5 @@
-import { maxBy, memoize } from 'es-toolkit';
+import { createLessonRequest } from '@keelson/core/lessons/lessonRequest';
+import { maxBy, memoize, partition } from 'es-toolkit';
 
 import {
   createSpellingCorrector,
@@ -6,7 +7,11 @@ import {
 } from '../../../../text/spellingCorrector';
 import { countOccurrences, splitWords } from '../../../../text/words';
 import type { RetrievableLesson } from '../../../lessons/retrieval/lessonRetriever';
-import { countLessonWords, listQuestionTexts } from '../../../lessons/retrieval/lessonVocabulary';
+import {
+  countLessonWords,
+  listKeywords,
+  listQuestionTexts,
+} from '../../../lessons/retrieval/lessonVocabulary';
 import { createEntityIndex } from '../parsing/entityIndex';
 import { maskText } from '../parsing/maskText';
 import type { DistressKind } from '../question';
@@ -18,8 +23,10 @@ import {
   LESSON_LABEL,
   loadExamples,
 } from './examples';
-import { createFeatureExtractor, type FeatureExtractor, getSubject } from './features';
+import { createFeatureExtractor, type FeatureExtractor } from './features';
 import { type IntentModels, trainIntentModels } from './intentModels';
+import { type LessonLikelihood, trainLessonLikelihood } from './lessonLikelihood';
+import { isPlausible } from './plausibility';
 import { hasSelfHarmPhrase, listSelfHarmWords } from './selfHarm';
 
 /** `score` is about 1 for a sure match and 0 for none. */
@@ -41,14 +48,16 @@ export type IntentClassifier = {
 
 type TrainedState = IntentModels & {
   extractFeatures: FeatureExtractor;
+  getLessonLikelihood: LessonLikelihood;
   correctSpelling: SpellingCorrector;
   listingByText: ReadonlyMap<string, Pick<LabelledExample, 'label' | 'distress'>>;
 };
 
-const MIN_DISTRESS_SCORE = 0.3;
+const MIN_DISTRESS_SCORE = 0.45;
+const IMPLAUSIBLE_LABEL_WEIGHT = 0.4;
 
-/** Offsets the lessons' share of the training cases, less so for an impersonal question. */
-const LESSON_SCORE_WEIGHTS = { general: 0.75, other: 0.55 };
+/** The score of the lesson intent is a weighted sum of two models. */
+const LESSON_SCORE_WEIGHTS = { linear: 0.4, naiveBayes: 0.5 };
 
 /** Training takes about a second, so every server in a process shares the result. */
 export const trainIntentClassifier = memoize(
@@ -70,11 +79,24 @@ function trainOnContent(lessons: readonly RetrievableLesson[]): TrainedState {
   const offeredQuestions = lessons
     .flatMap(listOfferedQuestions)
     .map((text) => ({ words: toWords(text), label: LESSON_LABEL, distress: null }));
+  const lessonQuestions = lessons.flatMap(listQuestionTexts).map(toWords);
+  const [lessonExamples, otherExamples] = partition(
+    examples,
+    ({ label }) => label.intent === 'lesson',
+  );
   return {
     ...trainIntentModels(
       examples.map((example) => ({ ...example, features: extractFeatures(example.words) })),
-      lessons.flatMap(listQuestionTexts),
-      (text) => extractFeatures(toWords(text)),
+      lessonQuestions,
+      extractFeatures,
+    ),
+    getLessonLikelihood: trainLessonLikelihood(
+      [
+        ...lessonQuestions,
+        ...lessons.flatMap(listKeywords).map(splitWords),
+        ...lessonExamples.map(({ words }) => words),
+      ],
+      otherExamples.map(({ words }) => words),
     ),
     extractFeatures,
     correctSpelling: createSpellingCorrector([
@@ -92,19 +114,25 @@ function trainOnContent(lessons: readonly RetrievableLesson[]): TrainedState {
 
 /** The questions that the app offers as buttons for `lesson`. */
 function listOfferedQuestions({ title, questions }: RetrievableLesson): string[] {
-  return [`Teach me: ${title}`, ...questions.map(({ question }) => question)];
+  return [createLessonRequest(title), ...questions.map(({ question }) => question)];
 }
 
 function classifyIntent(template: string, state: TrainedState): Classification {
   const words = splitWords(template).map(state.correctSpelling);
   const features = state.extractFeatures(words);
   const scores = state.scoreIntents(features);
-  const lessonWeight = LESSON_SCORE_WEIGHTS[getSubject(words) === 'general' ? 'general' : 'other'];
+  const lessonScore =
+    LESSON_SCORE_WEIGHTS.linear * (scores.lesson ?? 0) +
+    LESSON_SCORE_WEIGHTS.naiveBayes * state.getLessonLikelihood(words);
   const labels = CATEGORIES.map((intent) => {
     const topicScores = Object.entries(state.scoreTopicsByIntent[intent](features));
     const [topic] = maxBy(topicScores, ([, score]) => score) ?? [];
-    const weight = intent === 'lesson' ? lessonWeight : 1;
-    return { intent, topic, score: weight * (scores[intent] ?? 0) } as ScoredLabel;
+    const label = { intent, topic } as Label;
+    const score = intent === 'lesson' ? lessonScore : (scores[intent] ?? 0);
+    return {
+      ...label,
+      score: isPlausible(label, words) ? score : IMPLAUSIBLE_LABEL_WEIGHT * score,
+    };
   }).sort((first, second) => second.score - first.score);
 
   const listing = state.listingByText.get(words.join(' '));

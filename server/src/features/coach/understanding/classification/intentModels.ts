@@ -1,6 +1,7 @@
 import { groupBy, mapValues } from 'es-toolkit';
 
 import { type Category, type LabelledExample, LESSON_LABEL } from './examples';
+import type { FeatureExtractor } from './features';
 import { type Features, type LinearClassifier, trainLinearClassifier } from './linearClassifier';
 
 export type IntentModels = {
@@ -12,7 +13,7 @@ export type IntentModels = {
 type FeaturizedExample = Pick<LabelledExample, 'label' | 'distress'> & { features: Features };
 
 const INTENT_EPOCH_COUNT = 4;
-const TOPIC_EPOCH_COUNT = 4;
+const TOPIC_EPOCH_COUNT = 5;
 
 // The lessons' questions outnumber the examples and share one label, so a sample trains as well.
 const INTENT_SAMPLE_INTERVAL = 2;
@@ -20,13 +21,13 @@ const TOPIC_SAMPLE_INTERVAL = 5;
 
 export function trainIntentModels(
   examples: FeaturizedExample[],
-  lessonQuestions: string[],
-  extractFeatures: (text: string) => Features,
+  lessonQuestions: string[][],
+  extractFeatures: FeatureExtractor,
 ): IntentModels {
-  const lessonExamples = sampleEvenly(lessonQuestions, INTENT_SAMPLE_INTERVAL).map((text) => ({
+  const lessonExamples = sampleEvenly(lessonQuestions, INTENT_SAMPLE_INTERVAL).map((words) => ({
     label: LESSON_LABEL,
     distress: null,
-    features: extractFeatures(text),
+    features: extractFeatures(words),
   }));
   const intentCases = [...examples, ...lessonExamples].map(({ features, label, distress }) => ({
     features,

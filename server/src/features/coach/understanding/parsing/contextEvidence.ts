@@ -37,7 +37,7 @@ const PRODUCT_TERM = createStartPattern(`(?:credit |debit |gift |rewards |store 
   order, delivery, driver, gig, host, rental, income, bill, balance, checking, savings, loan,
   mortgage, ira, roth, 401k, brokerage, finance, sheets, docs, maps, excel, watch, music, store, pie,
   juice, phone, laptop, trip, vacation, habit, coffee, latte, lease, truck, model [3sxy], status,
-  holder, application`);
+  holder, application, hours, near, open(?! (?:at|higher|lower|up|down))`);
 
 const CUSTOMER_PHRASE =
   createEndPattern(`(?:work|works|working|worked|job|shop|shopping) (?:at|for),

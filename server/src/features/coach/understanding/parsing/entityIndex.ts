@@ -31,7 +31,7 @@ export type EntityIndex = {
 
 export type EntitySources = Pick<EntityIndex, 'isLessonWord'> & {
   /** Best known first. */
-  instruments: readonly Pick<ListedInstrument, 'symbol' | 'short_name' | 'type'>[];
+  instruments: readonly Pick<ListedInstrument, 'symbol' | 'name' | 'short_name' | 'type'>[];
   funds: readonly Pick<TrackedFund, 'id' | 'name' | 'manager'>[];
 };
 
@@ -122,6 +122,12 @@ function listNicknameEntries(isListed: (symbol: string) => boolean): NamedEntry[
 
 function listWellKnownEntries(instrument: EntitySources['instruments'][number]): NamedEntry[] {
   const entity: Entity = { kind: 'security', symbol: instrument.symbol };
+  // Without its issuer, an ETF's name ("S&P 500 ETF") is a kind of fund and not one fund.
+  if (instrument.type === 'etf') {
+    return [instrument.name, instrument.name.replace(/ ETF$/, '')].map((name) =>
+      createEntry(name, entity),
+    );
+  }
   const words = listDistinctiveWords(instrument.short_name);
   const [firstWord = ''] = words;
   const isOrdinaryPhrase = words.every(isEnglishWord);
@@ -130,8 +136,7 @@ function listWellKnownEntries(instrument: EntitySources['instruments'][number]):
     // "General Motors" less its ending is the word "general".
     createEntry(words.join(''), entity, isOrdinaryPhrase ? 'proper_noun' : 'none'),
   ];
-  // The first word of an ETF's name is its issuer, which names no single fund.
-  if (instrument.type === 'stock' && !isEnglishWord(firstWord)) {
+  if (!isEnglishWord(firstWord)) {
     entries.push(createEntry(firstWord, entity, 'name_position'));
   }
   return entries.filter(isUsableEntry);

@@ -32,6 +32,7 @@ const NUMBER_PHRASE_PATTERN = new RegExp(
 const UNIT_PATTERN = /^ (?:and a half|percent|dollar|buck|year|yr|month|week|decade|share)/;
 
 const FRACTION_REWRITES: [pattern: RegExp, replacement: string][] = [
+  [/\b(?:a|one) year and a half\b/g, '1.5 years'],
   [/\b(?:a )?half (?:a |of a )?(?=mil|year)/g, '0.5 '],
   [/\b(?:a )?quarter (?:of a )?(?=mil)/g, '0.25 '],
   [/\b(?:a )?couple (?:of )?(?=hundred|thousand|grand|mil|years|months|weeks|decades)/g, '2 '],
