@@ -12,7 +12,7 @@ export type CalculatorOutput = {
   assumptions: string;
 };
 
-const MAX_STEP_COUNT = 6;
+const MAX_STEP_COUNT = 7;
 const STEP_MONTH_COUNTS = [1, 2, 3, 6, 12, 24, 36, 48, 60, 120];
 const LARGEST_STEP_MONTH_COUNT = 240;
 
@@ -22,9 +22,7 @@ export function createTimelineBars(
   getReading: (monthCount: number) => CalculatorReading,
   { includesStart = false } = {},
 ): CalculatorOutput['bars'] {
-  const step =
-    STEP_MONTH_COUNTS.find((monthCount) => totalMonthCount / monthCount <= MAX_STEP_COUNT) ??
-    LARGEST_STEP_MONTH_COUNT;
+  const step = selectStep(totalMonthCount);
   const stepCount = Math.round(totalMonthCount / step);
   const monthCounts = Array.from({ length: stepCount }, (_, index) =>
     index === stepCount - 1 ? totalMonthCount : (index + 1) * step,
@@ -33,6 +31,15 @@ export function createTimelineBars(
     ...getReading(monthCount),
     label: formatBarLabel(monthCount, step),
   }));
+}
+
+/** Of the two smallest steps that fit, prefers one that divides `totalMonthCount` evenly. */
+function selectStep(totalMonthCount: number): number {
+  const steps = STEP_MONTH_COUNTS.filter((step) => totalMonthCount / step <= MAX_STEP_COUNT).slice(
+    0,
+    2,
+  );
+  return steps.find((step) => totalMonthCount % step === 0) ?? steps[0] ?? LARGEST_STEP_MONTH_COUNT;
 }
 
 function formatBarLabel(monthCount: number, step: number): string {

@@ -15,7 +15,7 @@ export function LessonCardView({ card }: CardViewProps<LessonLinkCard>): ReactEl
   if (!card.chart) return <LessonLink lesson={card} subtitle={subtitle} />;
   return (
     <Card hasCoachEdge style={styles.card}>
-      <LessonChartView chart={card.chart} />
+      <LessonChartView chart={card.chart} label="For example" />
       <LessonRow lesson={card} subtitle={subtitle} hasDivider />
     </Card>
   );

@@ -9,28 +9,38 @@ import { Text } from '@/components/Text';
 import { spacing } from '@/theme/tokens';
 import { getChartColor } from '@/theme/tones';
 
-type LessonChartViewProps = { chart: LessonChart; headline?: string };
+type LessonChartViewProps = {
+  chart: LessonChart;
+  /** Sits above the title. */
+  label?: string;
+  /** A large figure, for which the title becomes the label. */
+  headline?: string;
+};
 
 export function LessonChartView({
   chart: { title, format, bars },
+  label,
   headline,
 }: LessonChartViewProps): ReactElement {
   const maxValue = Math.max(...bars.map(({ value }) => value)) || 1;
   return (
     <Column>
       {headline === undefined ? (
-        <Text variant="bodyStrong">{title}</Text>
+        <Column gap="xs">
+          {label !== undefined && <Text variant="label">{label}</Text>}
+          <Text variant="bodyStrong">{title}</Text>
+        </Column>
       ) : (
         <View>
           <Text variant="label">{title}</Text>
           <FittedText variant="title">{headline}</FittedText>
         </View>
       )}
-      {bars.map(({ label, value }, index) => (
-        <Column key={label} accessible gap="xs">
+      {bars.map(({ label: barLabel, value }, index) => (
+        <Column key={barLabel} accessible gap="xs">
           <Row>
             <Text variant="caption" style={styles.label}>
-              {label}
+              {barLabel}
             </Text>
             <Text variant="bodyStrong" isTabular>
               {formatChartValue(value, format)}

@@ -81,7 +81,7 @@ function LessonBody({ lesson }: LessonReaderProps): ReactElement {
         />
       ) : (
         <Card hasCoachEdge>
-          <LessonChartView chart={chart} />
+          <LessonChartView chart={chart} label="For example" />
         </Card>
       )}
       <Callout label="In plain words" icon="lightbulb" color="coach">

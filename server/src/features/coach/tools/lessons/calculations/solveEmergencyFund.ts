@@ -1,7 +1,7 @@
 import type { CalculatorInputs } from '@keelson/core/api/calculators';
 import { formatAmount, formatMonthCount } from '@keelson/core/calculators/calculatorFormatting';
 import { calculateEmergencyFund } from '@keelson/core/calculators/emergencyFund';
-import { formatCountWithNoun } from '@keelson/core/formatting/text';
+import { formatCountWithNoun, joinSentences } from '@keelson/core/formatting/text';
 import { Decimal } from '@keelson/core/math/decimal';
 import {
   estimateMonthlyExpenses,
@@ -9,6 +9,7 @@ import {
 } from '@keelson/core/planning/fundingNeeds';
 import { describeMonthsCovered } from '@keelson/core/planning/labels';
 import { UNKNOWN_SITUATION } from '@keelson/core/planning/situation';
+import { compact } from 'es-toolkit';
 
 import { createCalculatorCard } from '../lessonReferences';
 import { type Calculation, type CalculationRequest, validateInputs } from './calculation';
@@ -39,10 +40,18 @@ export function solveEmergencyFund(request: CalculationRequest): Calculation {
     : 'Three months suits a steady paycheck, and six or more suits an uneven one.';
   const asksForCoverage =
     hasSavings && /\b(?:last|cover|how many months|enough)\b/.test(request.text);
-  const [answer, context] = asksForCoverage ? [coverage, target] : [target, coverage];
+  const progress = describeProgress(inputs);
+  const facts = asksForCoverage ? [coverage, target] : [target, coverage];
+  // A typed contribution asks how long the saving takes.
+  const [answer = target, ...details] = compact(
+    inputs.monthly_amount > 0 ? [progress, ...facts] : [...facts, progress],
+  );
   return {
     answer,
-    reason: `${context} ${describeShortfall(inputs)}Keep it in an insured savings account, where it is safe and easy to reach.`,
+    reason: joinSentences(
+      ...details,
+      'Keep it in an insured savings account, where it is safe and easy to reach.',
+    ),
     card: createCalculatorCard('emergency_fund', inputs),
     lessonSlug: 'emergency-fund',
     variations: [
@@ -73,11 +82,11 @@ function readInputs({ questions, investor, assumeValue }: CalculationRequest): C
   });
 }
 
-function describeShortfall(inputs: CalculatorInputs): string {
+function describeProgress(inputs: CalculatorInputs): string | null {
   const { shortfall, monthsToTarget } = calculateEmergencyFund(inputs);
-  if (shortfall === 0) return 'You are already there. ';
+  if (shortfall === 0) return 'Your emergency fund is complete.';
   if (monthsToTarget !== null) {
-    return `Saving ${formatAmount(inputs.monthly_amount)} a month gets you there in ${formatMonthCount(monthsToTarget)}. `;
+    return `Saving ${formatAmount(inputs.monthly_amount)} a month completes your fund in ${formatMonthCount(monthsToTarget)}.`;
   }
-  return inputs.amount > 0 ? `That leaves ${formatAmount(shortfall)} to go. ` : '';
+  return inputs.amount > 0 ? `That leaves ${formatAmount(shortfall)} to go.` : null;
 }

@@ -8,6 +8,7 @@ import { joinList } from '@keelson/core/formatting/text';
 import { findCatalogEtf } from '@keelson/core/market/etfCatalog';
 import { ETF_CATEGORIES } from '@keelson/core/market/etfCategories';
 import { calculateCurrentAllocation } from '@keelson/core/planning/allocation';
+import { listDatedGoals } from '@keelson/core/planning/goals';
 import type { Investor } from '@keelson/core/planning/investor';
 import {
   describeAllocation,
@@ -15,6 +16,7 @@ import {
   FUND_ROLE_PHRASES,
 } from '@keelson/core/planning/labels';
 import { hasSizeLimit } from '@keelson/core/planning/positionLimits';
+import { getWithdrawalRule, type WithdrawalRule } from '@keelson/core/planning/retirement';
 import { calculateWorstStressLoss } from '@keelson/core/planning/stressYears';
 import { calculateTargetAllocation } from '@keelson/core/planning/targetAllocation';
 import { SINGLE_STOCK_LIMIT_PCT } from '@keelson/core/planning/thresholds';
@@ -162,14 +164,15 @@ export function describePortfolioGrowth(investor: Investor): LessonNote | null {
 export function describePortfolioWithdrawal(investor: Investor): LessonNote | null {
   const amount = getPortfolioValue(investor);
   if (amount === 0) return null;
-  const inputs = resolveCalculatorInputs('safe_withdrawal', { amount });
+  const { ratePct, yearCount } = getInvestorWithdrawalRule(investor);
+  const inputs = resolveCalculatorInputs('safe_withdrawal', { amount, withdrawal_pct: ratePct });
   const { yearlyIncome, monthlyIncome } = calculateWithdrawal(inputs);
   return {
     text:
-      `At ${formatRate(inputs.withdrawal_pct)}, your ${formatUsd(amount, 0)} portfolio would pay about ` +
+      `For a retirement of ${yearCount} years I plan on ${formatRate(ratePct)}. At that rate, your ${formatUsd(amount, 0)} portfolio would pay about ` +
       `${formatApproximateUsd(yearlyIncome)} a year, or ${formatApproximateUsd(monthlyIncome)} a month, before tax.`,
     dataKind: 'portfolio',
-    calculatorCard: createCalculatorCard('safe_withdrawal', { amount }),
+    calculatorCard: createCalculatorCard('safe_withdrawal', inputs),
   };
 }
 
@@ -181,4 +184,13 @@ export function suggestValuation({ portfolio }: Investor): LessonNote | null {
     dataKind: 'portfolio',
     followUp: { text: `Is ${stock.symbol} overvalued?`, intent: 'valuation' },
   };
+}
+
+/** The planner's rule for the age at which the user plans to retire. */
+export function getInvestorWithdrawalRule(investor: Investor): WithdrawalRule {
+  const { birth_year } = investor.situation;
+  const retirement = listDatedGoals(investor).find(({ goal }) => goal === 'retirement');
+  return getWithdrawalRule(
+    birth_year && retirement ? investor.currentYear + retirement.horizonYears - birth_year : null,
+  );
 }

@@ -24,13 +24,14 @@ import {
   describeMonthsCovered,
   formatApproximateUsd,
 } from '@keelson/core/planning/labels';
-import { estimateRetirementTarget, getWithdrawalRule } from '@keelson/core/planning/retirement';
+import { estimateRetirementTarget } from '@keelson/core/planning/retirement';
 import { describeRiskBand } from '@keelson/core/profile/labels';
 import { getContributionLimits } from '@keelson/core/tax/taxRules';
 import { getTaxLimits } from '@keelson/core/tax/taxLimits';
 
 import { createCalculatorCard } from '../lessonReferences';
 import type { LessonNote } from './lessonNote';
+import { getInvestorWithdrawalRule } from './portfolioNotes';
 
 export function describeBudgetSplit({ situation }: Investor): LessonNote | null {
   const income = Number(situation.monthly_income);
@@ -144,10 +145,10 @@ export function describeGoalHorizon(investor: Investor, selectedGoal?: Goal): Le
   };
 }
 
-export function describeRetirementTarget({ situation }: Investor): LessonNote | null {
-  const monthlyExpenses = Number(situation.monthly_expenses);
+export function describeRetirementTarget(investor: Investor): LessonNote | null {
+  const monthlyExpenses = Number(investor.situation.monthly_expenses);
   if (monthlyExpenses === 0) return null;
-  const rule = getWithdrawalRule(null);
+  const rule = getInvestorWithdrawalRule(investor);
   return {
     text:
       `Covering your ${formatAmount(monthlyExpenses)} a month from savings alone would take about ` +

@@ -1,5 +1,5 @@
 import type { Lesson } from '@keelson/core/api/lessons';
-import { compact, uniqBy } from 'es-toolkit';
+import { compact, uniq, uniqBy } from 'es-toolkit';
 
 import type { LessonMatch } from '../../../../lessons/retrieval/lessonRetriever';
 import type { RoutedQuestion } from '../../../understanding/question';
@@ -92,14 +92,20 @@ function addContext(passage: LessonPassage, lesson: Lesson): LessonPassage[] {
 }
 
 function compareConcepts(matches: readonly LessonMatch[], context: ToolContext): ToolResult {
+  const isOneLesson = uniqBy(matches, ({ slug }) => slug).length === 1;
   const sides = matches.map(({ slug, passage }) => {
     const lesson = context.lessons.getLesson(slug);
-    return { lesson, passage: locatePassage(lesson, passage.text) };
+    // An answer about one detail would not say what the thing is.
+    const isDefinition = passage.kind === 'term' || /^What (?:is|are) /.test(passage.heading ?? '');
+    return {
+      lesson,
+      passage: locatePassage(lesson, isDefinition || isOneLesson ? passage.text : lesson.summary),
+    };
   });
   const distinctSides = uniqBy(sides, ({ lesson }) => lesson.slug);
-  const points = sides.map(({ passage }) => `- ${passage.text}`).join('\n');
+  const paragraphs = uniq(sides.map(({ passage }) => emphasizeFirstSentence(passage.text)));
   return {
-    text: `**Here is how the two differ.**\n\n${points}`,
+    text: paragraphs.join('\n\n'),
     figures: [],
     cards: distinctSides.map(({ lesson, passage }) => createLessonCard(lesson, [passage.id])),
     sources: distinctSides.flatMap(({ lesson }) => listLessonSources(lesson)),

@@ -42,7 +42,8 @@ export function createLessonResult(
 ): ToolResult {
   const usedIds = [...listUsedPassageIds(context.history, lesson.slug), ...passageIds];
   const followUps = [...(followUp ? [followUp] : []), ...listFollowUps(lesson, usedIds, context)];
-  const showsChart = !extraCard && !usedIds.includes(CHART_ID);
+  // A chart's made-up figures could be mistaken for the real limits quoted beside them.
+  const showsChart = !extraCard && lesson.tax_year === null && !usedIds.includes(CHART_ID);
   const lessonCard = showsChart
     ? { ...createLessonCard(lesson, [...passageIds, CHART_ID]), chart: lesson.chart }
     : createLessonCard(lesson, passageIds);
