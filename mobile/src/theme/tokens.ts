@@ -16,6 +16,7 @@ export const colors = {
   coachFill: '#9333EA',
   gain: '#22C55E',
   loss: '#F87171',
+  lossFill: '#EF4444',
   warning: '#F59E0B',
 } as const;
 export type ColorName = keyof typeof colors;
