@@ -12,7 +12,7 @@ export function SearchButton(): ReactElement {
     <IconButton
       icon="search"
       label="Search stocks and ETFs"
-      onPress={() => router.navigate('/research')}
+      onPress={() => router.navigate('/research?focus=search')}
     />
   );
 }
