@@ -18,7 +18,12 @@ function createProject(platform) {
     testMatch: ['<rootDir>/src/**/*.test.{ts,tsx}'],
     resolver: 'react-native-worklets/jest/resolver',
     setupFilesAfterEnv: ['<rootDir>/jest/mockNativeModules.ts', '<rootDir>/jest/resetApp.ts'],
-    moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1' },
+    moduleNameMapper: {
+      '^@/(.*)$': '<rootDir>/src/$1',
+      // Metro bundles this source. In the CommonJS build, Babel does not recognize the worklets.
+      '^react-native-gesture-handler/ReanimatedSwipeable$':
+        'react-native-gesture-handler/src/components/ReanimatedSwipeable',
+    },
     transform: {
       '\\.[jt]sx?$': [
         'babel-jest',

@@ -198,7 +198,7 @@ test('2,000 holdings import and scroll with only the visible rows mounted', asyn
   await page.getByRole('button', { name: 'Import 2,000 holdings' }).click({ timeout: 60_000 });
 
   // 10 × (1 + 2 + … + 2,000)
-  await expect(page.getByText('$20,010,000.00')).toBeVisible({ timeout: 60_000 });
+  await expect(page.getByText('$20,010,000.00').last()).toBeVisible({ timeout: 60_000 });
   await getHoldingRow(page, 'Q2000').hover();
   await expect(async () => {
     await page.mouse.wheel(0, 1_000_000);

@@ -92,7 +92,7 @@ function calculateTotalGain(
 }
 
 /** A delisted holding has its own badge, so it does not mark the whole portfolio as out of date. */
-function getFreshness(quotes: Quote[], { instruments }: Pricing): PriceFreshness | null {
+export function getFreshness(quotes: Quote[], { instruments }: Pricing): PriceFreshness | null {
   const listedQuotes = quotes.filter(({ symbol }) => instruments.get(symbol)?.is_active !== false);
   return combineFreshness(listedQuotes) ?? combineFreshness(quotes);
 }

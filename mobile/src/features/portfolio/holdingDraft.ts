@@ -90,6 +90,16 @@ export function evaluateDraft(
   return noteError ? { ...result, errors: { ...result.errors, note: noteError } } : result;
 }
 
+/** Undefined for a valid draft. */
+export function validateDraft(
+  draft: HoldingDraft,
+  mode: EditorMode,
+  held: Lot | undefined,
+): DraftErrors | undefined {
+  const { errors } = evaluateDraft(draft, mode, held, new Map());
+  return Object.keys(errors).length > 0 ? errors : undefined;
+}
+
 function evaluateFigures(
   draft: HoldingDraft,
   mode: EditorMode,

@@ -1,5 +1,6 @@
 import type { Instrument } from '@keelson/core/api/market';
 import type { ValueHistory, ValuePoint, ValueRange } from '@keelson/core/api/portfolio';
+import { MARKET_SYMBOL } from '@keelson/core/market/benchmarks';
 import { getPreviousTradingDate } from '@keelson/core/market/tradingCalendar';
 import { addMonths } from '@keelson/core/math/calendarDate';
 import { closeSnapshot, type ClosingPrices } from '@keelson/core/portfolio/closingSnapshots';
@@ -18,7 +19,6 @@ import { listSymbols, type PortfolioDependencies, type PortfolioStore } from './
 import { findPortfolio, type StoredPortfolio } from './queries';
 import { listSnapshots, upsertSnapshots } from './snapshotQueries';
 
-const BENCHMARK_SYMBOL = 'SPY';
 const ALL_TIME_ESTIMATE_MONTHS = 12;
 
 export type HistoryService = {
@@ -93,11 +93,11 @@ export function createHistoryService(
 
   async function loadBenchmark(): Promise<Benchmark | null> {
     const [histories, quotes] = await Promise.all([
-      market.getHistories([BENCHMARK_SYMBOL]),
-      market.getQuotes([BENCHMARK_SYMBOL]),
+      market.getHistories([MARKET_SYMBOL]),
+      market.getQuotes([MARKET_SYMBOL]),
     ]);
-    const history = histories.get(BENCHMARK_SYMBOL);
-    const quote = quotes.get(BENCHMARK_SYMBOL);
+    const history = histories.get(MARKET_SYMBOL);
+    const quote = quotes.get(MARKET_SYMBOL);
     return history && quote ? { history, quote } : null;
   }
 

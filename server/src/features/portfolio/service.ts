@@ -29,8 +29,6 @@ export type PortfolioService = HoldingService &
     /** For the largest holdings. */
     getSparklines: (userId: string, portfolioId: string) => Promise<Sparklines>;
     getUsdRates: () => Promise<UsdRatesReply>;
-    /** Brings the stored holdings of `ownerId` up to date with splits. It returns none of them. */
-    applyDueSplits: (ownerId: string) => Promise<void>;
     /** Deletes old undo records and idempotency keys. */
     deleteExpiredEditRecords: () => Promise<void>;
   };
@@ -73,10 +71,6 @@ export function createPortfolioService(dependencies: PortfolioDependencies): Por
 
     async getUsdRates() {
       return Object.fromEntries(await market.getUsdRates(CURRENCY_CODES));
-    },
-
-    async applyDueSplits(ownerId) {
-      await store.readPortfolio(ownerId);
     },
 
     deleteExpiredEditRecords() {

@@ -1,7 +1,7 @@
 import type { Holding } from '@keelson/core/api/portfolio';
 import type { UsdRates } from '@keelson/core/portfolio/currencies';
 import { hasKnownCost, type Lot } from '@keelson/core/portfolio/lots';
-import { useForm, useStore } from '@tanstack/react-form';
+import { revalidateLogic, useForm, useStore } from '@tanstack/react-form';
 import { randomUUID } from 'expo-crypto';
 import { useState } from 'react';
 
@@ -12,6 +12,7 @@ import { showToast } from '@/components/toast';
 import {
   createDraft,
   evaluateDraft,
+  validateDraft,
   type DraftResult,
   type EditorMode,
   type HoldingDraft,
@@ -54,11 +55,18 @@ export function useHoldingForm({ symbol, held, mode, prefill }: HoldingFormOptio
   const [formId] = useState(randomUUID);
   const saveMutation = useSaveHolding();
   const deleteMutation = useDeleteHolding();
-  const form = useForm({ defaultValues: UNCHANGED_VALUES });
-  const { changes, baseVersion } = useStore(form.store, (state) => state.values);
-  const hasSubmitted = useStore(form.store, (state) => state.submissionAttempts > 0);
-
   const initialDraft = createDraft(held, prefill);
+  const form = useForm({
+    defaultValues: UNCHANGED_VALUES,
+    canSubmitWhenInvalid: true,
+    validationLogic: revalidateLogic(),
+    validators: {
+      onDynamic: ({ value }) => validateDraft({ ...initialDraft, ...value.changes }, mode, held),
+    },
+  });
+  const { changes, baseVersion } = useStore(form.store, (state) => state.values);
+  const shownErrors = useStore(form.store, (state) => state.errorMap.onDynamic);
+
   const draft = { ...initialDraft, ...changes };
   const usdRates = useUsdRates([initialDraft.currency, draft.currency, draft.boughtCurrency]);
   const result = evaluateDraft(draft, mode, held, usdRates);
@@ -112,7 +120,7 @@ export function useHoldingForm({ symbol, held, mode, prefill }: HoldingFormOptio
     hasConflict: hasErrorCode(saveMutation.error, 'stale_holding'),
     getFieldProps: (name) => ({
       value: draft[name],
-      error: hasSubmitted ? result.errors[name] : undefined,
+      error: shownErrors?.[name],
       onChangeText: (text) => changeField(name, text),
     }),
     saveHolding,

@@ -52,6 +52,14 @@ test('quantity 0 blocks the save', async () => {
   expect(getRequests('POST /holdings')).toEqual([]);
 });
 
+test('an error clears once its field is corrected', async () => {
+  await renderEditor({ symbol: 'VTI' });
+  pressButton('Save');
+  await screen.findByText('Enter a quantity');
+  enterText('Quantity', '3');
+  await waitFor(() => expect(screen.queryByText('Enter a quantity')).toBeNull());
+});
+
 test('a pasted $2,450.75 is saved as 2450.75', async () => {
   await renderEditor({ symbol: 'VTI', quantity: '2' });
   enterText('Average cost per share', '$2,450.75');

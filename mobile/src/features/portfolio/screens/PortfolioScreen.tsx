@@ -8,6 +8,7 @@ import { PageHeader } from '@/components/PageHeader';
 import { QueryView } from '@/components/QueryView';
 import { Screen } from '@/components/Screen';
 import { Skeleton, SkeletonRows } from '@/components/Skeleton';
+import { useIsNarrow } from '@/components/useIsNarrow';
 import { radii, sizes } from '@/theme/tokens';
 
 import { FirstHoldingCard } from '../components/FirstHoldingCard';
@@ -19,6 +20,7 @@ import { usePortfolio } from '../hooks/usePortfolio';
 
 export function PortfolioScreen(): ReactElement {
   const portfolioQuery = usePortfolio();
+  const isNarrow = useIsNarrow();
   const hasHoldings = Boolean(portfolioQuery.data?.holdings.length);
   return (
     <Screen
@@ -27,7 +29,7 @@ export function PortfolioScreen(): ReactElement {
       header={
         <PageHeader
           title="Portfolio"
-          subtitle={renderSubtitle(portfolioQuery.data)}
+          subtitle={renderSubtitle(portfolioQuery.data, isNarrow)}
           actions={
             <>
               <FileActionsButton hasHoldings={hasHoldings} />
@@ -62,7 +64,7 @@ export function PortfolioScreen(): ReactElement {
   );
 }
 
-function renderSubtitle(portfolio: Portfolio | undefined): ReactNode {
+function renderSubtitle(portfolio: Portfolio | undefined, isNarrow: boolean): ReactNode {
   if (!portfolio?.freshness) return 'Your stocks and ETFs';
   const total = formatUsd(portfolio.total_value);
   if (portfolio.is_partial) return `${total} · partial`;
@@ -74,7 +76,7 @@ function renderSubtitle(portfolio: Portfolio | undefined): ReactNode {
         variant="bodySmall"
         pct={portfolio.total_gain_pct}
         fractionDigits={1}
-        suffix="overall"
+        suffix={isNarrow ? undefined : 'overall'}
       />
     </>
   );

@@ -21,6 +21,7 @@ const COLUMN_NAMES = {
   transaction: 'transactiontype action transcode buysell side settlementdate',
 };
 
+const MIN_HEADER_LENGTH = 3;
 const MAX_HEADER_LENGTH = 80;
 
 export type ColumnRole = keyof typeof COLUMN_NAMES;
@@ -48,8 +49,10 @@ export function matchColumns(cells: readonly string[]): Columns {
 
 /** `Qty (Quantity)` gives `qty`, and `Avg. cost EUR` gives `avgcost`. */
 function normalizeColumnName(cell: string): string {
-  if (cell.length > MAX_HEADER_LENGTH || cell.includes('%')) return '';
+  if (cell.length < MIN_HEADER_LENGTH || cell.length > MAX_HEADER_LENGTH || cell.includes('%'))
+    return '';
   return cell
+    .normalize('NFKC')
     .replace(/\(.*\)/, '')
     .toUpperCase()
     .split(/[^A-Z]+/)

@@ -1,10 +1,12 @@
 import { type DecimalSeparator, parseNumberStrictly } from '@keelson/core/formatting/typedNumber';
 import { Decimal } from '@keelson/core/math/decimal';
+import { once } from 'es-toolkit';
 
 import { CsvError } from './csvError';
 import type { CsvRow, CsvTable } from './csvRows';
 
 const MAX_NUMBER_LENGTH = 50;
+const MAX_SAMPLE_COUNT = 500;
 const CURRENCIES_BY_SIGN = Object.entries({ '€': 'EUR', '£': 'GBP', '¥': 'JPY' });
 const CURRENCY_CODE_PATTERN = /^[A-Z]{3}(?=[ \d])|(?<=[ \d])[A-Z]{3}$/;
 
@@ -20,13 +22,14 @@ export function createNumberReader(
   chosenSeparator: DecimalSeparator | undefined,
 ): NumberReader {
   const separatorsByColumn = new Map<number, DecimalSeparator | undefined>();
+  const inferFileSeparator = once(() => inferSeparator(rows.flatMap(({ cells }) => cells)));
 
   function findSeparator(columnIndex: number): DecimalSeparator | undefined {
     const separator =
       chosenSeparator ??
       separatorsByColumn.get(columnIndex) ??
       inferSeparator(rows.map(({ cells }) => cells[columnIndex] ?? '')) ??
-      inferSeparator(rows.flatMap(({ cells }) => cells)) ??
+      inferFileSeparator() ??
       (delimiter === ',' ? '.' : undefined);
     separatorsByColumn.set(columnIndex, separator);
     return separator;
@@ -60,8 +63,7 @@ export function findAmountCurrency(cell: string): string | undefined {
 
 function inferSeparator(cells: string[]): DecimalSeparator | undefined {
   let pointMajority = 0;
-  for (const cell of new Set(cells)) {
-    if (!/[.,]/.test(cell)) continue;
+  for (const cell of cells.filter((text) => /[.,]\d/.test(text)).slice(0, MAX_SAMPLE_COUNT)) {
     if (parseCell(cell, '.') !== null) pointMajority += 1;
     if (parseCell(cell, ',') !== null) pointMajority -= 1;
   }
@@ -72,7 +74,10 @@ function inferSeparator(cells: string[]): DecimalSeparator | undefined {
 /** Also reads what spreadsheets write: `(5)` for −5, and `1E-06`. */
 function parseCell(cell: string, separator: DecimalSeparator): string | null {
   if (cell.length > MAX_NUMBER_LENGTH) return null;
-  const text = cell.replace(CURRENCY_CODE_PATTERN, '').replace(/^\((.*)\)$/, '-$1');
+  const text = cell
+    .normalize('NFKC')
+    .replace(CURRENCY_CODE_PATTERN, '')
+    .replace(/^\((.*)\)$/, '-$1');
   const [, mantissaText = text, exponent = '0'] = /^(.*\d)e([+-]?\d{1,2})$/i.exec(text) ?? [];
   const mantissa = parseNumberStrictly(mantissaText, separator);
   return mantissa === null ? null : new Decimal(`${mantissa}e${exponent}`).toFixed();

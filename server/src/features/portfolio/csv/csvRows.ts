@@ -10,6 +10,7 @@ const DELIMITERS = ['\t', ';', '|', ','];
 const DETECTION_LENGTH = 20_000;
 const MAX_LINE_COUNT = 20_000;
 const MAX_COLUMN_COUNT = 200;
+const MAX_CELL_LENGTH = 500;
 
 export type CsvRow = { lineNumber: number; cells: string[] };
 export type CsvTable = { rows: CsvRow[]; delimiter: string };
@@ -22,7 +23,7 @@ export function parseCsv(fileText: string): CsvTable {
       "This isn't a CSV text file. Open it in your spreadsheet and save it as CSV UTF-8.",
     );
   }
-  const text = fileText.replace(/\r+\n?/g, '\n').trimEnd();
+  const text = fileText.replace(/\r{1,2}\n|\r/g, '\n').trimEnd();
   if (countLineBreaks(text) >= MAX_LINE_COUNT) {
     const limit = formatDecimal(MAX_LINE_COUNT);
     throw new CsvError('too_many_lines', `This file is too long. The limit is ${limit} lines.`);
@@ -70,7 +71,10 @@ function numberRows(data: string[][]): CsvRow[] {
 
 /** Spreadsheets write `="00123"` to keep a cell as text. */
 function cleanCell(cell: string): string {
-  return cell.trim().replace(/^="(.*)"$/, '$1');
+  return cell
+    .trim()
+    .slice(0, MAX_CELL_LENGTH)
+    .replace(/^="(.*)"$/, '$1');
 }
 
 function countLineBreaks(text: string): number {

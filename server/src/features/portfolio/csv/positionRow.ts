@@ -27,7 +27,7 @@ const NON_POSITION_PATTERNS: { reason: SkipReason; label: RegExp; assetType?: Re
     label: /^-?[A-Z]+ *\d{6}[CP][\d.]+$|\d.* (call|put|[CP])$/i,
     assetType: /^options?$/i,
   },
-  { reason: 'fixed_income', label: /^\d{3}[A-Z\d]{5}\d$| CD / },
+  { reason: 'fixed_income', label: /^\d{3}[A-Z\d]{5}\d$| CD /i },
 ];
 
 export type PositionRow = Lot & { lineNumber: number; symbol: string; note: string };
@@ -63,7 +63,9 @@ export function readPosition(row: CsvRow, context: RowContext): PositionRow | Sk
   return {
     lineNumber: row.lineNumber,
     // Spreadsheet price formulas take a symbol with its exchange: NASDAQ:AAPL.
-    symbol: getRowLabel(row, section).replace(/^((NASDAQ|NYSE\w*|AMEX|BATS):|\$)/i, ''),
+    symbol: getRowLabel(row, section)
+      .normalize('NFKC')
+      .replace(/^((NASDAQ|NYSE\w*|AMEX|BATS):|\$)/i, ''),
     quantity: quantity.data,
     avg_cost: cost.data,
     currency,
@@ -104,11 +106,13 @@ function readShareCost(
   quantity: Decimal,
 ): string | null {
   const totalCost = readNumber(row, section.columns.total_cost);
+  const shareCost = readNumber(row, section.columns.share_cost);
+  if (totalCost === UNKNOWN_COST) return shareCost ?? UNKNOWN_COST;
   if (totalCost !== null) return roundAmount(new Decimal(totalCost).div(quantity));
   const isMissing = listCostCells(row.cells, section).every((cell) =>
     MISSING_VALUE_PATTERN.test(cell),
   );
-  return isMissing ? UNKNOWN_COST : readNumber(row, section.columns.share_cost);
+  return isMissing ? UNKNOWN_COST : shareCost;
 }
 
 function readCurrency(row: CsvRow, { section, defaultCurrency }: RowContext): string {

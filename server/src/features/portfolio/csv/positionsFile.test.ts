@@ -101,6 +101,8 @@ test.each([
   ['a title and empty rows', ['My stocks,,', ',,', 'Ticker,Shares,Cost', ',,', 'KO,1200.5,50.25']],
   ['carriage returns', ['Ticker,Shares,Avg cost\rKO,1200.5,50.25\r']],
   ['scientific notation', ['Ticker,Shares,Avg cost', 'KO,1.2005E+03,50.25']],
+  ['full-width characters', ['Ticker,Shares,Avg cost', 'ＫＯ,１２００.５,50.25']],
+  ['an unfilled total', ['Ticker,Shares,Avg cost,Total cost', 'KO,1200.5,50.25,0']],
   ['an exchange prefix', ['Ticker,Shares,Avg cost', 'NYSE:KO,1200.5,50.25']],
 ])('a spreadsheet with %s is read', (_variant, lines) => {
   expect(listPositions(lines)).toEqual(['KO 1200.5 50.25 USD']);
@@ -183,6 +185,7 @@ test.each([
   ['transaction_history', ['Action,Time,Ticker,No. of shares', 'Market buy,2026-03-02,KO,4']],
   ['transaction_history', ['Date,Type,Symbol,Quantity', '2026-03-02,Sell,KO,4']],
   ['empty_file', ['', ',,']],
+  ['no_rows', ['Ticker,Shares']],
   ['not_csv', ['PK\u0003\u0004\u0000']],
   ['unclosed_quote', ['Ticker,Shares', '"KO,4', 'PG,2']],
   ['too_many_lines', Array(20_001).fill('KO,4')],

@@ -19,6 +19,9 @@ export function readPositionsFile(fileText: string, options: ImportOptions): Pos
         "Export your broker's Positions or Holdings page instead.",
     );
   }
+  if (sections.every(({ rows }) => rows.length === 0)) {
+    throw new CsvError('no_rows', 'This file has column names but no holdings under them.');
+  }
 
   const readNumber = createNumberReader(table, options.decimal_separator);
   const file: PositionsFile = { positions: [], skippedRows: [] };

@@ -65,7 +65,7 @@ function Suggestions({ holdings, onSelect }: TickerPickerProps): ReactElement {
       <EmptyView
         illustration="search"
         title="What do you own?"
-        message="Search for a stock or ETF, such as Apple or VTI."
+        message="Search for a stock or ETF by its name or its ticker, such as Apple or VTI."
         isCompact
       />
     );

@@ -1,6 +1,6 @@
 import type { Portfolio, PricedHolding } from '@keelson/core/api/portfolio';
 import { sortHoldings, type HoldingOrder } from '@keelson/core/portfolio/holdingOrder';
-import { calculateSectorSlices, type SectorSlice } from '@keelson/core/portfolio/sectorSlices';
+import { calculateSectorSlices } from '@keelson/core/portfolio/sectorSlices';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -42,12 +42,13 @@ export function HoldingList({ portfolio }: HoldingListProps): ReactElement {
   const [pressedHolding, setPressedHolding] = useState<PricedHolding>();
   const isNarrow = useIsNarrow();
   const sparklines = useHoldingSparklines(portfolio.id);
-  const { mutate: deleteHolding } = useDeleteHolding();
+  const { mutate: deleteHolding, isPending: isDeleting, variables } = useDeleteHolding();
+  const deletedId = isDeleting ? variables.id : undefined;
 
   const slices = calculateSectorSlices(portfolio.holdings, chartColors.length);
   const selectedSlice = slices.find(({ label }) => label === sliceLabel);
   const shownHoldings = portfolio.holdings.filter(
-    ({ group }) => selectedSlice?.groups.includes(group) ?? true,
+    ({ id, group }) => id !== deletedId && (selectedSlice?.groups.includes(group) ?? true),
   );
 
   return (
@@ -69,6 +70,11 @@ export function HoldingList({ portfolio }: HoldingListProps): ReactElement {
         ItemSeparatorComponent={Divider}
         ListHeaderComponent={
           <Column style={styles.header}>
+            {isNarrow && (
+              <Row>
+                <PortfolioFreshnessBadge />
+              </Row>
+            )}
             <VisibilityControl portfolio={portfolio} />
             <PortfolioNotices portfolio={portfolio} />
             {slices.length > 0 && (
@@ -87,19 +93,14 @@ export function HoldingList({ portfolio }: HoldingListProps): ReactElement {
                 onPress: () => setIsChoosingOrder(true),
               }}
             />
-            {(isNarrow || selectedSlice) && (
-              <Row isWrapping>
-                {selectedSlice && (
-                  <Chip
-                    label={
-                      selectedSlice.groups.length > 1 ? 'Smaller sectors' : selectedSlice.label
-                    }
-                    accessibilityLabel="Show all holdings"
-                    icon="close"
-                    onPress={() => setSliceLabel(undefined)}
-                  />
-                )}
-                {isNarrow && <PortfolioFreshnessBadge />}
+            {selectedSlice && (
+              <Row>
+                <Chip
+                  label={selectedSlice.groups.length > 1 ? 'Smaller sectors' : selectedSlice.label}
+                  accessibilityLabel="Show all holdings"
+                  icon="close"
+                  onPress={() => setSliceLabel(undefined)}
+                />
               </Row>
             )}
           </Column>

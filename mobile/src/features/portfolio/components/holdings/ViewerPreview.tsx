@@ -1,4 +1,4 @@
-import type { PricedHolding } from '@keelson/core/api/portfolio';
+import type { Portfolio } from '@keelson/core/api/portfolio';
 import { formatDecimal, formatPct } from '@keelson/core/formatting/numbers';
 import { roundViewerFigures } from '@keelson/core/portfolio/viewerFigures';
 import type { ReactElement } from 'react';
@@ -10,11 +10,12 @@ import { Footnote } from '@/components/Notice';
 import { Text } from '@/components/Text';
 import { colors, radii, spacing } from '@/theme/tokens';
 
-type ViewerPreviewProps = { holdings: PricedHolding[] };
+type ViewerPreviewProps = { portfolio: Portfolio };
 
 const PREVIEW_ROW_COUNT = 3;
 
-export function ViewerPreview({ holdings }: ViewerPreviewProps): ReactElement {
+export function ViewerPreview({ portfolio }: ViewerPreviewProps): ReactElement {
+  const { holdings, total_gain_pct } = portfolio;
   const rows = holdings.slice(0, PREVIEW_ROW_COUNT).map(roundViewerFigures);
   const remainingCount = holdings.length - rows.length;
   return (
@@ -47,10 +48,20 @@ export function ViewerPreview({ holdings }: ViewerPreviewProps): ReactElement {
             />
           </Row>
         ))}
-        {rows.length === 0 && <Text variant="caption">Each holding, once you add some</Text>}
-        {remainingCount > 0 && (
-          <Text variant="caption">and the same for {formatDecimal(remainingCount)} more</Text>
-        )}
+        <Row justify="space-between" isWrapping>
+          <Text variant="caption">
+            {rows.length === 0 && 'Each holding, once you add some'}
+            {remainingCount > 0 && `The same for ${formatDecimal(remainingCount)} more`}
+          </Text>
+          {total_gain_pct !== null && (
+            <ChangeText
+              variant="caption"
+              pct={total_gain_pct}
+              fractionDigits={0}
+              suffix="overall"
+            />
+          )}
+        </Row>
       </Column>
       <Footnote icon="shield">
         Viewers never see your quantities, costs, notes or total. From a gain and today’s price,

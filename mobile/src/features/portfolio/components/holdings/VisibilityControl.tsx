@@ -9,6 +9,7 @@ import { Notice } from '@/components/Notice';
 import { SegmentedPills } from '@/components/SegmentedPills';
 import { BottomSheet } from '@/components/sheets/BottomSheet';
 import { showToast } from '@/components/toast';
+import { useAskPushPermission } from '@/features/community/hooks/usePushPermission';
 
 import { useSetVisibility } from '../../hooks/useHoldingMutations';
 import { ViewerPreview } from './ViewerPreview';
@@ -27,6 +28,7 @@ const PILL_OPTIONS = VISIBILITIES.map((value) => ({ value, label: LEVELS[value].
 export function VisibilityControl({ portfolio }: VisibilityControlProps): ReactElement {
   const [proposed, setProposed] = useState<Visibility | null>(null);
   const visibilityMutation = useSetVisibility(portfolio.id);
+  const askPushPermission = useAskPushPermission();
   const selected = proposed ?? portfolio.visibility;
   const consequence = describeConsequence(portfolio.visibility, selected);
 
@@ -35,6 +37,7 @@ export function VisibilityControl({ portfolio }: VisibilityControlProps): ReactE
       onSuccess() {
         setProposed(null);
         showToast(`Your portfolio is ${visibility}`, { icon: LEVELS[visibility].icon });
+        if (visibility !== 'private') askPushPermission();
       },
     });
   }
@@ -73,7 +76,7 @@ export function VisibilityControl({ portfolio }: VisibilityControlProps): ReactE
             />
           ))}
         </Column>
-        {selected !== 'private' && <ViewerPreview holdings={portfolio.holdings} />}
+        {selected !== 'private' && <ViewerPreview portfolio={portfolio} />}
       </BottomSheet>
     </>
   );
