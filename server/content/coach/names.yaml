@@ -112,6 +112,7 @@ sectors:
 assets:
   GLD: [gold]
   SLV: [silver]
+  USO: [oil, crude, crude oil]
   IBIT: [bitcoin, btc, crypto]
   BND: [bonds, bond market]
   IWM: [small caps, small cap stocks]
@@ -124,7 +125,7 @@ assets:
 
 # Investors whom people ask about. The first name identifies a tracked fund by manager or firm.
 investors:
-  - [Warren Buffett, warren buffet, buffett, buffet, oracle of omaha, uncle warren]
+  - [Warren Buffett, warren buffet, buffett, buffet, oracle of omaha, uncle warren, warren]
   - [Cathie Wood, cathy wood, cathie woods, cathy woods, kathy wood, cathie, ark invest]
   - [Stanley Druckenmiller, stan druckenmiller, druck]
   - [Dan Loeb, daniel loeb]

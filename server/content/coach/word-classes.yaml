@@ -42,7 +42,7 @@ off_topic: >-
   beatles bedroom beer bible bicycle bike biology bird birthday bluetooth boil bread breakfast bug
   burger cake calculus calorie camera camping cat celebrity celsius championship cheese chemical
   chemistry chess chicken chocolate christmas climate cocktail concert continent cook cookie
-  cough crossword css dance debug dessert diet dinner dinosaur dog dragon dream dress earth earthquake
+  cough crossword css dance debug dessert diet dinner dinosaur dog dragon  dress earth earthquake
   egg egypt empire episode essay fahrenheit fever film fish flower flu football french fridge fruit
   furniture galaxy garden geography geometry ghost god golf grammar gravity grill guitar haiku hair
   halloween headache hiking hockey horoscope horse html ingredient iphone italian italy

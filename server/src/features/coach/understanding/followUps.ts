@@ -137,9 +137,10 @@ function routeMissingSecurity(
   ) {
     return null;
   }
-  const isAboutConcept =
-    previous.intent === 'lesson' && countSecurities(previous) + subjectCount === 0;
-  return isAboutConcept ? EXPLANATION_ROUTE : route;
+  if (countSecurities(previous) + subjectCount > 0) return route;
+  if (previous.intent === 'lesson') return EXPLANATION_ROUTE;
+  // With no securities to compare, "which one is worst?" asks about the items of the last answer.
+  return route.intent === 'comparison' ? getRoute(previous) : route;
 }
 
 /** "And if I add $100 a month?" changes a calculation, though alone it would be about a goal. */

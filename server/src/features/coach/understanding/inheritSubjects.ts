@@ -9,6 +9,11 @@ import type { Route } from './topics';
 const MAX_COMPARED_SYMBOL_COUNT = 4;
 const RETIREMENT_AGE_RANGE = { min: 30, max: 80 };
 
+const ORDINAL_PATTERNS = [
+  /\b(?:first one|former)\b/i,
+  /\b(?:second one|latter)\b/i,
+  /\bthird one\b/i,
+];
 const PERIOD_INTENTS: Intent[] = [
   'market_overview',
   'quote',
@@ -59,9 +64,17 @@ function inheritSecurities(
     isSecurityRoute(route) ||
     isSameRequest ||
     ['rationale', 'dividend_income', 'concentration'].includes(route.topic);
-  return takesSubject && !hasOwnSubject
-    ? pick(previous, ['symbols', 'unknownSymbols', 'proxySymbols'])
-    : {};
+  if (!takesSubject || hasOwnSubject) return {};
+  return {
+    ...pick(previous, ['unknownSymbols', 'proxySymbols']),
+    symbols: selectByOrdinal(question.text, previous.symbols),
+  };
+}
+
+/** "The first one" narrows the last question's symbols to one. */
+function selectByOrdinal(text: string, symbols: string[]): string[] {
+  const index = ORDINAL_PATTERNS.findIndex((pattern) => pattern.test(text));
+  return index === -1 || index >= symbols.length ? symbols : symbols.slice(index, index + 1);
 }
 
 /** After "can I retire at 60?", the number in "what about 55?" is an age. */

@@ -20,7 +20,8 @@ export function findComparedConcepts(
   const isExplicit = words.some((word) => word === 'versus' || COMPARISON_WORD_PATTERN.test(word));
   for (const separator of isExplicit ? [...SEPARATORS, ...WEAK_SEPARATORS] : SEPARATORS) {
     const index = words.lastIndexOf(separator);
-    if (index === -1) continue;
+    // "Why does X matter more than Y" asks for a reason, not for the two sides.
+    if (index === -1 || words[index - 1] === 'more') continue;
     const left = findConceptMentions(words.slice(0, index)).at(-1);
     const right = findConceptMentions(words.slice(index + 1)).at(0);
     if (!left || !right) continue;

@@ -30,6 +30,16 @@ const RARE_TERM_COUNT = 5;
 
 const PAIR_WEIGHT = 0.5;
 
+/** Words that are common in questions on any subject, though the lessons seldom use them. */
+const GENERIC_STEMS = new Set(
+  listSubjectStems(`able advantages advice affect always bad based benefits best better certain
+    commonly cons consider determine difference disadvantages effect factors find generally given good
+    happen help idea implications important instead keep know make need new normally part people
+    person possible pros purpose question reason recommended requirements right sense take typical
+    use usually want way without`),
+);
+const GENERIC_STEM_WEIGHT = 0.25;
+
 /**
  * Indexes stems and pairs of adjacent stems. A score counts telling terms: one that is frequent in
  * the document and absent from all others adds about 1.
@@ -64,9 +74,11 @@ export function createLessonIndex(documents: SubjectDocument[]): LessonIndex {
     const specificity = 1 - entropy / Math.log(documents.length + SMOOTHING_DOCUMENT_COUNT);
     const reliability = totalCount / (totalCount + RARE_TERM_COUNT);
     const inverseDocumentFrequency = Math.log((documents.length + 1) / (documentCount + 0.5));
-    const weight = term.includes(PAIR_SEPARATOR) ? PAIR_WEIGHT : 1;
+
     return (
-      (weight * specificity * reliability) / inverseDocumentFrequency / (BM25_PARAMETERS.k + 1)
+      (getBaseWeight(term) * specificity * reliability) /
+      inverseDocumentFrequency /
+      (BM25_PARAMETERS.k + 1)
     );
   }
 
@@ -81,6 +93,11 @@ export function createLessonIndex(documents: SubjectDocument[]): LessonIndex {
         .map(({ id, score, queryTerms }) => ({ id, score: score / queryTerms.length }))
         .sort((first, second) => second.score - first.score),
   };
+}
+
+function getBaseWeight(term: string): number {
+  if (GENERIC_STEMS.has(term)) return GENERIC_STEM_WEIGHT;
+  return term.includes(PAIR_SEPARATOR) ? PAIR_WEIGHT : 1;
 }
 
 function listWeightedTerms({ keywords, questions, bodyTexts }: SubjectDocument): string[] {

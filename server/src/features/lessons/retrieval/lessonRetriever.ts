@@ -1,4 +1,4 @@
-import { memoize, uniqBy } from 'es-toolkit';
+import { isSubset, memoize, uniqBy } from 'es-toolkit';
 
 import { readContentLines } from '../../../text/contentFiles';
 import { createSpellingCorrector } from '../../../text/spellingCorrector';
@@ -8,7 +8,7 @@ import type { Concept } from './conceptIndex';
 import { rankFollowUp } from './followUpRanking';
 import { createRetrievalIndexes, rankLessons, type RetrievalIndexes } from './lessonRanking';
 import { createLessonSearch } from './lessonSearch';
-import { countLessonWords, listSubjectStems } from './lessonVocabulary';
+import { countLessonWords, isSubjectWord, listSubjectStems } from './lessonVocabulary';
 
 /** The fields of a lesson that retrieval reads. */
 export type RetrievableLesson = {
@@ -50,10 +50,12 @@ export type LessonRetriever = {
 };
 
 const MATCH_COUNT = 5;
-const MIN_COVERED_SCORE = 0.42;
+
+/** For a question of one word. Chance matches add up in a longer one, so it must score more. */
+const MIN_COVERED_SCORE = 0.28;
 
 /** The list of uncovered subjects has no body text to match, so its score is scaled up. */
-const UNCOVERED_SCORE_WEIGHT = 1.5;
+const UNCOVERED_SCORE_WEIGHT = 2;
 
 /** Every server in a process shares the indexes of one `lessons` array. */
 export const createLessonRetriever = memoize(
@@ -91,7 +93,11 @@ function retrieveLessons(
 
   const concepts = findComparedConcepts(words, indexes);
   if (concepts) return compareConcepts(concepts, matches, indexes);
-  const minScore = Math.max(MIN_COVERED_SCORE, UNCOVERED_SCORE_WEIGHT * uncoveredScore);
+  const wordCount = Math.max(1, words.filter(isSubjectWord).length);
+  const minScore = Math.max(
+    MIN_COVERED_SCORE * Math.sqrt(wordCount),
+    UNCOVERED_SCORE_WEIGHT * uncoveredScore,
+  );
   return { ...createRetrieval(matches, null), isCovered: (matches[0]?.score ?? 0) >= minScore };
 }
 
@@ -101,14 +107,18 @@ function compareConcepts(
   indexes: RetrievalIndexes,
 ): LessonRetrieval {
   const conceptStems = concepts.flatMap(({ stems }) => stems);
-  const comparison = matches.find(({ passage }, index) => {
-    // The best match may name a side in its answer alone; the others must ask about both.
-    const stems = listSubjectStems(`${passage.heading} ${index === 0 ? passage.text : ''}`);
-    return (
-      ['question', 'summary'].includes(passage.kind) &&
-      conceptStems.every((stem) => stems.includes(stem))
-    );
-  });
+  const namesBothSides = (text: string): boolean => isSubset(listSubjectStems(text), conceptStems);
+  const comparisons = [
+    ...matches
+      .slice(0, 1)
+      .filter(({ passage }) => namesBothSides(`${passage.heading} ${passage.text}`)),
+    ...matches
+      .flatMap(({ slug }) => indexes.listPassages(slug).map((passage) => ({ slug, passage })))
+      .filter(({ passage }) => namesBothSides(passage.heading ?? '')),
+  ];
+  const comparison =
+    comparisons.find(({ passage }) => passage.kind === 'question') ??
+    comparisons.find(({ passage }) => passage.kind === 'summary');
   if (comparison) return createRetrieval([comparison, ...matches], null);
 
   const defineConcept = ({ slug, stems, definition }: Concept): LessonMatch => ({

@@ -13,6 +13,7 @@ export type ScoredPassage = {
 export type PassageIndex = {
   /** Returns the passage of the lesson `slug` that best answers a question made of `words`. */
   findBestPassage: (slug: string, words: string[]) => ScoredPassage;
+  listPassages: (slug: string) => Passage[];
 };
 
 type IndexedPassage = {
@@ -27,12 +28,12 @@ const FUNCTION_WORD_MARK = '~';
 const FUNCTION_WORD_WEIGHT = 0.5;
 const TEXT_OVERLAP_WEIGHT = 0.35;
 
-/** A summary is the safest answer to a vague question, and a bare definition the least useful. */
+/** Titles and terms match easily because they are short. A paragraph has no wording to match. */
 const PRIOR_BY_KIND: Record<Passage['kind'], number> = {
-  summary: 0.03,
+  summary: -0.12,
   question: 0,
   paragraph: 0.02,
-  term: -0.25,
+  term: -0.4,
 };
 
 export function createPassageIndex(lessons: readonly RetrievableLesson[]): PassageIndex {
@@ -72,7 +73,10 @@ export function createPassageIndex(lessons: readonly RetrievableLesson[]): Passa
     };
   }
 
-  return { findBestPassage };
+  return {
+    findBestPassage,
+    listPassages: (slug) => (passagesBySlug.get(slug) ?? []).map(({ passage }) => passage),
+  };
 }
 
 export function getSummaryPassage({ title, summary }: RetrievableLesson): Passage {

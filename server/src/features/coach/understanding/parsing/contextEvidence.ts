@@ -25,7 +25,7 @@ const SECURITY_TERM = createStartPattern(SECURITY_TERMS);
 const NAME_CLOSER = createStartPattern(`${SECURITY_TERMS}, $, [,?!:;], \\.(?!\\w), vs, versus, or,
   and, is, up, down, at, so, a, an, too, still, now, right now, today, yesterday, this, last, lately,
   since, over the, in the, for, to my, instead, etf, price$, price today, quote, news, earnings,
-  dividends?, pe, p/e, revenue, valuation, financials, margins, sales, profits?, debt, eps, fair value, intrinsic, free cash, worth,
+  dividends?, pe, p/e, revenue, valuation, financials, market cap, margins, sales, profits?, debt, eps, fair value, intrinsic, free cash, worth,
   cheap, cheaper, expensive, profitable, risky, better, safer, fairly, trading, going, been, done,
   do, pay, make, report, perform\\w*, drop\\w*, fall\\w*, fell, jump\\w*, tank\\w*, crash\\w*, mov\\w+,
   go, close, own\\w*, hold\\w*, buy\\w*, bought, sell\\w*, sold, portfolio`);
