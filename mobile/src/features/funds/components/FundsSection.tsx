@@ -64,7 +64,7 @@ function SearchableFundList({ funds }: FundListProps): ReactElement {
           isCompact
           illustration="search"
           title="No match"
-          message={`We track ${formatCountWithNoun(funds.length, 'fund')}. Try a firm or a last name.`}
+          message={`We track ${formatCountWithNoun(funds.length, 'fund')}. Try a last name.`}
           action={{
             label: 'Show all funds',
             variant: 'secondary',

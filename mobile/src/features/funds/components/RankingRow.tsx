@@ -8,12 +8,13 @@ import { ProgressMeter } from '@/components/ProgressMeter';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import { openTicker } from '@/features/market/openTicker';
+import { useIsNarrow } from '@/components/useIsNarrow';
 import { type ColorName, sizes, spacing } from '@/theme/tokens';
 
 type RankingRowProps = {
   security: { symbol: string | null; name: string; logo_url: string | null };
   value: string;
-  /** Muted words before `value`. */
+  /** Muted words before `value`. Narrow screens omit them. */
   detail?: string | null;
   /** The bar's length, from 0 to 1. */
   fraction: number;
@@ -30,6 +31,7 @@ export function RankingRow({
   fraction,
   color,
 }: RankingRowProps): ReactElement {
+  const isNarrow = useIsNarrow();
   const { symbol, name, logo_url } = security;
   const content = (
     <Column flex={1} gap="xs">
@@ -43,7 +45,7 @@ export function RankingRow({
         >
           {name}
         </Text>
-        {detail ? <Text variant="caption">{detail}</Text> : null}
+        {detail && !isNarrow ? <Text variant="caption">{detail}</Text> : null}
         <Text variant="bodySmall" weight="semibold" color="text" isTabular>
           {value}
         </Text>

@@ -9,6 +9,7 @@ import { Legend } from '@/components/charts/Legend';
 import { Column } from '@/components/Flex';
 import { LabeledValue, TileGrid } from '@/components/LabeledValue';
 import { Footnote, Notice } from '@/components/Notice';
+import { useIsNarrow } from '@/components/useIsNarrow';
 import { chartColors } from '@/theme/tokens';
 import { getChartColor } from '@/theme/tones';
 
@@ -29,6 +30,7 @@ export function ReportSummary({
   filter,
   onFilterChange,
 }: ReportSummaryProps): ReactElement | null {
+  const isNarrow = useIsNarrow();
   const { report, positions, common_symbols } = page;
   if (!report) return null;
   const hasCommonSymbols = common_symbols.length > 0;
@@ -38,7 +40,7 @@ export function ReportSummary({
         <LabeledValue label="Value" value={formatAbbreviatedUsd(report.total_value_usd)} />
         <LabeledValue label="Positions" value={formatDecimal(report.position_count)} />
         <LabeledValue
-          label="In common"
+          label={isNarrow ? 'You own' : 'In common'}
           value={formatDecimal(common_symbols.length)}
           valueColor={hasCommonSymbols ? 'primary' : undefined}
           onPress={hasCommonSymbols ? () => onFilterChange('in_common') : undefined}

@@ -29,12 +29,15 @@ type NoReportViewProps = { title: string; message: string };
 export function FundScreen(): ReactElement {
   const { fundId } = useLocalSearchParams<{ fundId: string }>();
   const latestQuery = useFirstPositionsPage({ fundId });
-  const coachButton = latestQuery.data?.report && (
-    <CoachButton question={`What did ${latestQuery.data.fund.name} buy and sell last quarter?`} />
+  const headerActions = latestQuery.data?.report && (
+    <Row>
+      {latestQuery.data.is_sample && <Badge label="Sample data" />}
+      <CoachButton question={`What did ${latestQuery.data.fund.name} buy and sell last quarter?`} />
+    </Row>
   );
 
   return (
-    <Screen variant="fixed" header={<StackHeader actions={coachButton} />}>
+    <Screen variant="fixed" header={<StackHeader actions={headerActions} />}>
       {hasErrorStatus(latestQuery.error, 404) ? (
         <NoReportView title="Fund not found" message="We don’t track this fund any more." />
       ) : (
@@ -56,7 +59,7 @@ export function FundScreen(): ReactElement {
 }
 
 function FundReports({ latestPage, latestPeriod }: FundReportsProps): ReactElement {
-  const { fund, periods, is_sample } = latestPage;
+  const { fund, periods } = latestPage;
   const [earlierPeriod, setEarlierPeriod] = useState<string>();
   const [filter, setFilter] = useState<PositionFilter>();
   const periodPage = useFirstPositionsPage({ fundId: fund.id, period: earlierPeriod }).data;
@@ -81,7 +84,6 @@ function FundReports({ latestPage, latestPeriod }: FundReportsProps): ReactEleme
             onPress={() => void openBrowserAsync(filingUrl)}
           />
         )}
-        {is_sample && <Badge label="Sample data" />}
       </Row>
       {periodPage && <ReportSummary page={periodPage} filter={filter} onFilterChange={setFilter} />}
       {!periodPage && filteredQuery.isFetching && <SummarySkeleton />}
