@@ -33,7 +33,7 @@ export function createServices(dependencies: ServerDependencies): Services {
   const valuation = createValuationService({ ...dependencies, market });
   const funds = createFundsService({ ...dependencies, market });
   const portfolio = createPortfolioService({ ...dependencies, market });
-  const community = createCommunityService({ ...dependencies, market, portfolio });
+  const community = createCommunityService({ ...dependencies, market });
   const planning = createPlanningService({ ...dependencies, market, portfolio, profile });
   const analysis = createAnalysisService({ ...dependencies, market, planning, portfolio });
   const lessons = createLessonsService({ ...dependencies, planning });

@@ -3,15 +3,17 @@ import closeWithGrace from 'close-with-grace';
 import type { Server } from './buildServer';
 import { ConfigurationError } from './config/environment';
 import type { ServerDependencies } from './dependencies';
+import { prepareQuestionRouting } from './features/coach/understanding/questionRouter';
 import { startJobRunner } from './jobs/jobQueue';
 
 const SHUTDOWN_TIMEOUT_MS = 25_000;
 
 /** Serves requests and runs jobs until a signal, then lets work in progress finish. */
 export async function startServer(
-  { router, jobs }: Server,
+  { router, services, jobs }: Server,
   { database, logger, settings }: ServerDependencies,
 ): Promise<void> {
+  prepareQuestionRouting(services.lessons);
   await router.ready();
   await router.listen({ host: settings.HOST, port: settings.PORT }).catch((error: Error) => {
     throw new ConfigurationError(

@@ -34,6 +34,10 @@ export async function createRouter(
     throw new NotFoundError(`No route matches ${request.method} ${request.url}`);
   });
 
+  // iOS would otherwise write replies to its HTTP cache, where they outlive a sign-out.
+  router.addHook('onRequest', async (_request, reply) => {
+    reply.header('cache-control', 'no-store');
+  });
   await router.register(helmet);
   // A route opts in with `config: { rateLimit: { max } }`, counted per user or else per address.
   await router.register(rateLimit, {

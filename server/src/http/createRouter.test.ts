@@ -25,6 +25,10 @@ test('an unknown route gets 404 in the error format', async () => {
   expect(await user.get('/unknown')).toMatchObject({ status: 404, body: { code: 'not_found' } });
 });
 
+test('a reply may not be stored by the phone', async () => {
+  expect((await user.get('/profile')).headers['cache-control']).toBe('no-store');
+});
+
 test('sign-in past its rate limit is refused with the limit', async () => {
   for (let index = 0; index < SIGN_IN_REQUESTS_PER_MINUTE; index++) {
     await server.anonymous.post('/auth/session', {});
