@@ -74,3 +74,10 @@ test('Home shows the indexes to a user without holdings, and leads to Markets', 
   await page.getByRole('button', { name: 'See all' }).click();
   await expect(page.getByText('Treasury yields')).toBeVisible();
 });
+
+test("Home's search button opens Research ready to type", async ({ app, page }) => {
+  await app.openAsNewUser('/');
+  await page.getByRole('button', { name: 'Search stocks and ETFs' }).click();
+
+  await expect(page.getByRole('searchbox')).toBeFocused();
+});

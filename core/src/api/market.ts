@@ -10,7 +10,7 @@ import {
 } from './common';
 
 export const MAX_SEARCH_LENGTH = 20;
-export const MAX_QUOTE_SYMBOL_COUNT = 500;
+const MAX_QUOTE_SYMBOL_COUNT = 500;
 export const MAX_WATCH_ITEM_COUNT = 500;
 
 /** Research shows this many watchlist items, and only they carry a sparkline. */
@@ -57,7 +57,7 @@ export const instrumentSchema = instrumentSummarySchema.extend({
 export type Instrument = z.infer<typeof instrumentSchema>;
 
 export const PRICE_FEEDS = ['live', 'delayed', 'end_of_day'] as const;
-export const priceFeedSchema = z.enum(PRICE_FEEDS);
+const priceFeedSchema = z.enum(PRICE_FEEDS);
 export type PriceFeed = z.infer<typeof priceFeedSchema>;
 
 export const priceFreshnessSchema = z.object({

@@ -32,7 +32,7 @@ export const moverSchema = instrumentSummarySchema.extend({ quote: quoteSchema }
 export type Mover = z.infer<typeof moverSchema>;
 
 /** The highest close in five years, or the current price if that is higher. */
-export const distanceFromHighSchema = z.object({
+const distanceFromHighSchema = z.object({
   high_price: z.number(),
   high_date: dateSchema,
   /** 0 at the high, and negative below it. */
@@ -41,7 +41,7 @@ export const distanceFromHighSchema = z.object({
 export type DistanceFromHigh = z.infer<typeof distanceFromHighSchema>;
 
 /** A day's move against the daily moves of the past year, in either direction. */
-export const moveSizeSchema = z.object({
+const moveSizeSchema = z.object({
   level: z.enum(['quiet', 'ordinary', 'large', 'extreme']),
   median_move_pct: z.number(),
   /** The share of days that moved less. */

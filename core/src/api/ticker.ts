@@ -23,7 +23,7 @@ export const tickerStatisticsSchema = z.object({
 });
 export type TickerStatistics = z.infer<typeof tickerStatisticsSchema>;
 
-export const tickerSchema = instrumentSchema.extend({
+const tickerSchema = instrumentSchema.extend({
   quote: quoteSchema.nullable(),
   statistics: tickerStatisticsSchema,
 });

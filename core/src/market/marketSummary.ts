@@ -13,7 +13,7 @@ export const MOVE_SIZE_LABELS: Record<MoveSize['level'], string> = {
   extreme: 'very large',
 };
 
-export const YIELD_MATURITIES = [
+const YIELD_MATURITIES = [
   { field: 'three_month_pct', monthCount: 3, label: '3-month' },
   { field: 'one_year_pct', monthCount: 12, label: '1-year' },
   { field: 'two_year_pct', monthCount: 24, label: '2-year' },

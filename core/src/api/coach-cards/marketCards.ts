@@ -13,7 +13,7 @@ import { moverSchema, sectorChangeSchema } from '../marketOverview';
 import { pricePointSchema, priceRangeSchema, tickerStatisticsSchema } from '../ticker';
 import { valuationLabelSchema } from '../valuation';
 
-export const labeledChangeSchema = z.object({
+const labeledChangeSchema = z.object({
   symbol: z.string(),
   label: z.string(),
   change_pct: z.number(),
@@ -21,11 +21,11 @@ export const labeledChangeSchema = z.object({
 export type LabeledChange = z.infer<typeof labeledChangeSchema>;
 
 /** What one holding's price move added to the portfolio, in dollars. */
-export const contributionSchema = z.object({ symbol: z.string(), amount: decimalSchema });
+const contributionSchema = z.object({ symbol: z.string(), amount: decimalSchema });
 export type Contribution = z.infer<typeof contributionSchema>;
 
 /** Total returns over every past span of one length. */
-export const returnDistributionSchema = z.object({
+const returnDistributionSchema = z.object({
   min_pct: z.number(),
   percentile10_pct: z.number(),
   median_pct: z.number(),
@@ -36,7 +36,7 @@ export const returnDistributionSchema = z.object({
 });
 export type ReturnDistribution = z.infer<typeof returnDistributionSchema>;
 
-export const comparedSecuritySchema = z.object({
+const comparedSecuritySchema = z.object({
   symbol: z.string(),
   /** The total return up to each of the card's `dates`. */
   return_pcts: z.array(z.number()),

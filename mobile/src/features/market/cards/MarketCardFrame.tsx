@@ -10,7 +10,7 @@ import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import { colors, sizes, spacing } from '@/theme/tokens';
 
-import { formatRecentInstant } from '../freshnessLabel';
+import { formatRecentInstant } from '../priceAge';
 import { openTicker } from '../openTicker';
 
 type MarketCardFrameProps = {

@@ -19,6 +19,10 @@ export function QuoteCardView({ card }: CardViewProps<MarketCardOf<'quote'>>): R
   const [scrubIndex, setScrubIndex] = useState<number | null>(null);
   const startPoint = points[0];
   const point = points.at(scrubIndex ?? -1);
+  const change =
+    startPoint && point
+      ? getPointChange(startPoint, point)
+      : { amount: quote.change, pct: quote.change_pct };
 
   return (
     <MarketCardFrame
@@ -26,28 +30,27 @@ export function QuoteCardView({ card }: CardViewProps<MarketCardOf<'quote'>>): R
       freshness={quote}
       linkedSymbol={instrument.symbol}
     >
-      <Row>
-        <Column flex={1} gap="none">
-          <FittedText variant="title" isTabular>
-            {formatUsd(point?.price ?? quote.price)}
-          </FittedText>
-          {startPoint && point ? (
-            <ChangeText
-              variant="bodySmall"
-              {...getPointChange(startPoint, point)}
-              suffix={scrubIndex === null ? period_label : formatPointTime(point)}
-            />
-          ) : (
-            <ChangeText
-              variant="bodySmall"
-              amount={quote.change}
-              pct={quote.change_pct}
-              suffix={period_label}
-            />
-          )}
-        </Column>
-        <InstrumentLogo symbol={instrument.symbol} logoUrl={instrument.logo_url} />
-      </Row>
+      <Column gap="none">
+        <Row>
+          <Column flex={1}>
+            <FittedText variant="title" isTabular>
+              {formatUsd(point?.price ?? quote.price)}
+            </FittedText>
+          </Column>
+          <InstrumentLogo symbol={instrument.symbol} logoUrl={instrument.logo_url} size={32} />
+        </Row>
+        <ChangeText
+          variant="bodySmall"
+          numberOfLines={1}
+          adjustsFontSizeToFit
+          {...change}
+          suffix={
+            scrubIndex !== null && point
+              ? formatPointTime(point)
+              : period_label.replace(/^over the /, '')
+          }
+        />
+      </Column>
       {points.length > 1 && (
         <PriceLine
           points={points}

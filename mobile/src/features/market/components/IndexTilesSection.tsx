@@ -1,3 +1,4 @@
+import { combineFreshness } from '@keelson/core/market/freshness';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
@@ -6,16 +7,30 @@ import { QueryView } from '@/components/QueryView';
 import { SectionHeading } from '@/components/SectionHeading';
 
 import { useIndexQuotes } from '../hooks/useMarketOverview';
+import { FreshnessBadge } from './FreshnessBadge';
 import { IndexTiles, IndexTilesSkeleton } from './IndexTiles';
+
+type IndexTilesSectionProps = {
+  /** For a screen that has no freshness badge of its own. */
+  hasFreshnessBadge?: boolean;
+};
 
 const TILE_COUNT = 3;
 
-export function IndexTilesSection(): ReactElement {
+export function IndexTilesSection({
+  hasFreshnessBadge = false,
+}: IndexTilesSectionProps): ReactElement {
   const indexesQuery = useIndexQuotes();
+  const freshness = combineFreshness(indexesQuery.data?.flatMap(({ quote }) => quote ?? []) ?? []);
   return (
     <Column>
       <SectionHeading
         title="Markets"
+        trailing={
+          hasFreshnessBadge && (
+            <FreshnessBadge freshness={freshness} hasRefreshFailed={indexesQuery.isError} />
+          )
+        }
         action={{ label: 'See all', onPress: () => router.push('/markets') }}
       />
       <QueryView

@@ -6,21 +6,17 @@ import { QueryView } from '@/components/QueryView';
 import { SectionHeading } from '@/components/SectionHeading';
 
 import { useMarketOverview } from '../hooks/useMarketOverview';
-import { FreshnessBadge } from './FreshnessBadge';
 import { MoversSection } from './MoversSection';
 import { SectorsCard, SectorsSkeleton } from './SectorsCard';
 
 /** The heat map and the movers, on Research. */
 export function MarketDigest(): ReactElement {
   const overviewQuery = useMarketOverview();
-  const { data: overview, isError } = overviewQuery;
   return (
     <Column>
       <SectionHeading
         title="Markets"
-        trailing={
-          overview && <FreshnessBadge freshness={overview.freshness} hasRefreshFailed={isError} />
-        }
+
         action={{ label: 'See all', onPress: () => router.push('/markets') }}
       />
       <QueryView query={overviewQuery} skeleton={<SectorsSkeleton />} isCompact>

@@ -26,7 +26,7 @@ export function PerspectiveCard({ overview }: PerspectiveCardProps): ReactElemen
         <LabeledValue
           label="This move"
           value={capitalizeFirst(MOVE_SIZE_LABELS[moveSize.level])}
-          caption={`Typical day: ±${formatPct(moveSize.median_move_pct)}`}
+          caption={`Typical: ±${formatPct(moveSize.median_move_pct)}`}
         />
         <LabeledValue
           label="From its high"

@@ -8,7 +8,7 @@ import { InstrumentLogo } from '@/components/InstrumentLogo';
 import { ListRow } from '@/components/ListRow';
 import { Text } from '@/components/Text';
 
-import { formatRecentInstant } from '../freshnessLabel';
+import { formatRecentInstant } from '../priceAge';
 import { openTicker } from '../openTicker';
 
 type QuoteRowProps = {

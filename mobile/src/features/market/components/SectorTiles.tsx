@@ -56,7 +56,7 @@ function getTileColor(changePct: number | null, fullStrengthPct: number): string
   if (changePct === null || Math.abs(changePct) < 0.05) return colors.surfaceRaised;
   const opacity =
     MIN_OPACITY + ((MAX_OPACITY - MIN_OPACITY) * Math.abs(changePct)) / fullStrengthPct;
-  return applyOpacity(changePct > 0 ? colors.gain : colors.loss, opacity);
+  return applyOpacity(changePct > 0 ? colors.gain : colors.lossFill, opacity);
 }
 
 const styles = StyleSheet.create({

@@ -1,6 +1,6 @@
 import { WATCH_PREVIEW_COUNT } from '@keelson/core/api/market';
 import { router } from 'expo-router';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 
 import { Card } from '@/components/Card';
 import { Column } from '@/components/Flex';
@@ -12,10 +12,10 @@ import { EmptyView } from '@/components/StatusViews';
 import { useWatchlist } from '../hooks/useWatchlist';
 import { QuoteList } from './QuoteList';
 
-type WatchlistPreviewProps = { onSearch: () => void };
-type EmptyWatchlistProps = WatchlistPreviewProps & { isCompact?: boolean };
+type WatchlistPreviewProps = { badge: ReactNode; onSearch: () => void };
+type EmptyWatchlistProps = { onSearch: () => void; isCompact?: boolean };
 
-export function WatchlistPreview({ onSearch }: WatchlistPreviewProps): ReactElement {
+export function WatchlistPreview({ badge, onSearch }: WatchlistPreviewProps): ReactElement {
   const watchlistQuery = useWatchlist();
   const itemCount = watchlistQuery.data?.length ?? 0;
   const action = {
@@ -25,7 +25,11 @@ export function WatchlistPreview({ onSearch }: WatchlistPreviewProps): ReactElem
 
   return (
     <Column gap="sm">
-      <SectionHeading title="Watchlist" action={itemCount > 0 ? action : undefined} />
+      <SectionHeading
+        title="Watchlist"
+        trailing={badge}
+        action={itemCount > 0 ? action : undefined}
+      />
       <QueryView query={watchlistQuery} skeleton={<SkeletonRows rowCount={3} />} isCompact>
         {(items) =>
           items.length > 0 ? (

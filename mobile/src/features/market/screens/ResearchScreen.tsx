@@ -8,13 +8,16 @@ import { CoachButton, SettingsButton } from '@/components/HeaderButtons';
 import { PageHeader } from '@/components/PageHeader';
 import { Screen } from '@/components/Screen';
 
+import { FreshnessBadge } from '../components/FreshnessBadge';
 import { MarketDigest } from '../components/MarketDigest';
 import { RecentSymbols } from '../components/RecentSymbols';
 import { SearchMatches } from '../components/SearchMatches';
 import { WatchlistPreview } from '../components/WatchlistPreview';
 import { refetchActiveQueries } from '../hooks/marketQueries';
 import { useInstrumentSearch } from '../hooks/useInstrumentSearch';
+import { useMarketOverview } from '../hooks/useMarketOverview';
 import { useRecentSearches } from '../hooks/useRecentSearches';
+import { useWatchlist } from '../hooks/useWatchlist';
 import { openTicker } from '../openTicker';
 
 export function ResearchScreen(): ReactElement {
@@ -73,7 +76,7 @@ export function ResearchScreen(): ReactElement {
             onSelect={selectSymbol}
             onClear={clearRecentSymbols}
           />
-          <WatchlistPreview onSearch={() => inputRef.current?.focus()} />
+          <WatchlistPreview badge={<ResearchBadge />} onSearch={() => inputRef.current?.focus()} />
           <MarketDigest />
         </>
       ) : (
@@ -84,5 +87,17 @@ export function ResearchScreen(): ReactElement {
         />
       )}
     </Screen>
+  );
+}
+
+/** It speaks for the whole screen. A single stale watchlist row says so by itself. */
+function ResearchBadge(): ReactElement {
+  const overviewQuery = useMarketOverview();
+  const watchlistQuery = useWatchlist();
+  return (
+    <FreshnessBadge
+      freshness={overviewQuery.data?.freshness ?? watchlistQuery.data?.[0]?.quote ?? null}
+      hasRefreshFailed={overviewQuery.isRefetchError || watchlistQuery.isRefetchError}
+    />
   );
 }

@@ -137,6 +137,12 @@ describe('a security', () => {
     );
   });
 
+  test('has no figure for a year before its history', async () => {
+    expect((await askAsHolder('How did AAPL do in 2008?')).text).toMatch(
+      /^\*\*I don’t have prices for Apple \(AAPL\) in 2008/,
+    );
+  });
+
   test('that does not exist is named as unknown', async () => {
     expect((await askAsHolder('What is the price of ZZZZQ?')).text).toContain('I can’t find ZZZZQ');
   });
@@ -201,6 +207,10 @@ describe('a comparison', () => {
       { symbol: 'QQQ', expense_ratio_pct: 0.18, ...figures },
     ]);
     expect(card.securities.map(({ return_pcts }) => return_pcts[0])).toEqual([0, 0]);
+  });
+
+  test('names no winner in a near tie', async () => {
+    expect((await askAsHolder('VTI vs VOO')).text).toContain('They returned about the same');
   });
 
   test('of near-identical funds says that one is enough', async () => {
