@@ -6,12 +6,14 @@ import { loadExamples } from './classification/examples';
 import type { Classification, ScoredLabel } from './classification/intentClassifier';
 import type { ParsedQuestion, SuggestedQuestion } from './question';
 import { isSmallTalk } from './routeSubjects';
+import type { Topic } from './topics';
 
 type LessonSource = Pick<LessonLibrary, 'getLesson' | 'retrieveLessons'>;
 
 const MIN_CONFIDENT_SCORE = 0.28;
 const MIN_CONFIDENT_MARGIN = 0.06;
 const MAX_CHOICE_COUNT = 3;
+const UNOFFERED_TOPICS: Topic[] = ['other_user', 'rationale', 'situation_update'];
 
 /** Returns the likeliest readings of `question`, or none when `classification` is confident. */
 export function listClarificationChoices(
@@ -33,7 +35,11 @@ function createChoice(
   question: ParsedQuestion,
   lessons: LessonSource,
 ): SuggestedQuestion | null {
-  if (label.intent === 'continuation' || label.intent === 'privacy_refusal' || isSmallTalk(label)) {
+  if (
+    label.intent === 'continuation' ||
+    isSmallTalk(label) ||
+    UNOFFERED_TOPICS.includes(label.topic)
+  ) {
     return null;
   }
   if (label.intent === 'lesson') return createLessonChoice(question, lessons);

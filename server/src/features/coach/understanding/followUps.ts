@@ -28,6 +28,7 @@ export type FollowUpContext = IntentClassifier & {
 type FollowUpRule = (route: Route, context: FollowUpContext) => Route | null;
 
 const FOLLOW_UP_RULES: FollowUpRule[] = [
+  routeOfferedLessonQuestion,
   routeSamePerson,
   routeDependentTopic,
   routeImpliedManager,
@@ -50,7 +51,8 @@ const DEPENDENT_TOPICS: Topic[] = [
 /** Topics that rework the last answer when that was a suggestion. */
 const SUGGESTION_VARIANT_TOPICS: Topic[] = ['reduce_risk', 'increase_risk', 'account_type'];
 
-const MIN_IMPLIED_SUBJECT_SCORE = 0.4;
+const DEFAULT_SECURITY_TOPICS: Topic[] = ['price', 'profile'];
+const MIN_CONFIDENT_SCORE = 0.4;
 const MAX_CHANGED_FIGURE_COUNT = 2;
 const OWN_HOLDINGS_PATTERN =
   /\bmy (?:\w+ )?(?:stocks?|holdings?|losers|winners|funds|positions)\b|\b(?:what|anything) (?:should i|i should)\b/;
@@ -72,6 +74,14 @@ export function routeFollowUp(context: FollowUpContext): Route | null {
     if (route) return route;
   }
   return null;
+}
+
+/** After a lesson, "Should I save or invest?" is its next question and not a request for advice. */
+function routeOfferedLessonQuestion(
+  _route: Route,
+  { classification, previous }: FollowUpContext,
+): Route | null {
+  return classification.isLessonQuestion && previous.intent === 'lesson' ? EXPLANATION_ROUTE : null;
 }
 
 /** "But he shared it with me" is still about another user. */
@@ -102,25 +112,31 @@ function routeImpliedManager(_route: Route, context: FollowUpContext): Route | n
 
 /** "Is it expensive?", "what's the P/E?", "compare it to AMD" */
 function routeImpliedSecurity(route: Route, context: FollowUpContext): Route | null {
-  const { question, template, classification, previous, classifyIntent } = context;
+  const { question, template, previous, classifyIntent } = context;
   const resolvedTemplate = insertImpliedSecurity(template);
-  if (!resolvedTemplate || countSecurities(previous) === 0) return null;
-  const hasOwnSubject =
-    !isSecurityRoute(route) && !['lesson', 'market_overview'].includes(route.intent);
-  const isSettled = classification.isListed && !hasReference(template);
-  if (isSettled || (hasOwnSubject && classification.label.score >= MIN_IMPLIED_SUBJECT_SCORE))
+  if (!resolvedTemplate || countSecurities(previous) === 0 || isSelfContained(route, context))
     return null;
 
   const { label } = classifyIntent(resolvedTemplate);
-  if (label.intent === 'continuation' || label.score < MIN_IMPLIED_SUBJECT_SCORE) return null;
+  if (label.intent === 'continuation' || label.score < MIN_CONFIDENT_SCORE) return null;
+  const hasPronoun = hasReference(template);
   if (countSecurities(question) > 0)
-    return label.intent === 'comparison' && hasReference(template) ? getRoute(label) : null;
+    return label.intent === 'comparison' && hasPronoun ? getRoute(label) : null;
   // Any noun beside a security reads as a request for its price, so that alone proves nothing.
   const isDefaultReading =
-    ['price', 'profile'].includes(label.topic) &&
-    !hasReference(template) &&
-    !isSecurityRoute(route);
+    DEFAULT_SECURITY_TOPICS.includes(label.topic) && !hasPronoun && !isSecurityRoute(route);
   return isSecurityRoute(label) && !isDefaultReading ? getRoute(label) : null;
+}
+
+/** True when the question makes sense without a security: "how is the market", "is it raining". */
+function isSelfContained(route: Route, { template, classification }: FollowUpContext): boolean {
+  const { label, isListed } = classification;
+  const isConfident =
+    label.score >= MIN_CONFIDENT_SCORE && !isSecurityRoute(route) && route.intent !== 'lesson';
+  // Read alone, "what's going on with them" is about the market.
+  return hasReference(template)
+    ? isConfident && route.intent !== 'market_overview'
+    : isConfident || isListed;
 }
 
 /** "Should I buy more?", "which is cheaper?", "vs AMD?" */

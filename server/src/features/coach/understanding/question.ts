@@ -2,7 +2,10 @@ import type { Intent } from '@keelson/core/coach/intents';
 
 import type { Topic } from './topics';
 
-/** The lower-case words of the same clause around a figure, which tell a tool what it measures. */
+/**
+ * The lower-case words of the same clause around a figure, which tell a tool what it measures.
+ * Names appear as placeholders, such as `{security}`.
+ */
 export type MentionContext = { precedingText: string; followingText: string };
 
 export type AmountMention = MentionContext & {

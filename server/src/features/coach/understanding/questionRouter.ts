@@ -13,7 +13,7 @@ import { maskText } from './parsing/maskText';
 import { parseQuestion } from './parsing/parseQuestion';
 import type { ParsedQuestion, RoutedQuestion } from './question';
 import { routeQuestion } from './routeQuestion';
-import { areSeparateQuestions, listMessageSplits } from './splitMessage';
+import { routeAsTwoQuestions } from './twoQuestions';
 
 export type QuestionRouter = {
   /** Returns one question, or two when the message holds two. `history` is oldest first. */
@@ -49,16 +49,10 @@ export function createQuestionRouter(dependencies: QuestionRouterDependencies): 
       lessons,
       today: getNewYorkDate(clock.now()),
     };
-    const wholeQuestion = routeQuestion(message, history, context);
-    const { isListed } = context.classifyIntent(maskText(message, context.entityIndex).template);
-    if (wholeQuestion.distress || isListed) return [wholeQuestion];
-
-    for (const [firstText, secondText] of listMessageSplits(message)) {
-      const first = routeQuestion(firstText, history, context);
-      const second = routeQuestion(secondText, [...history, first], context);
-      if (areSeparateQuestions(first, second, lessons)) return [first, second];
-    }
-    return [wholeQuestion];
+    const question = routeQuestion(message, history, context);
+    return question.distress
+      ? [question]
+      : (routeAsTwoQuestions(message, history, context) ?? [question]);
   }
 
   async function parseText(text: string): Promise<ParsedQuestion> {

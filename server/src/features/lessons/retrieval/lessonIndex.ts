@@ -1,7 +1,12 @@
 import { uniq } from 'es-toolkit';
 import MiniSearch from 'minisearch';
 
-import { countOccurrences, listAdjacentPairs, PAIR_SEPARATOR } from '../../../text/words';
+import {
+  countOccurrences,
+  listAdjacentPairs,
+  PAIR_SEPARATOR,
+  splitWords,
+} from '../../../text/words';
 import { listSubjectStems } from './lessonVocabulary';
 
 export type SubjectDocument = {
@@ -34,7 +39,7 @@ const PAIR_WEIGHT = 0.5;
 const GENERIC_STEMS = new Set(
   listSubjectStems(`able advantages advice affect always bad based benefits best better certain
     commonly cons consider determine difference disadvantages effect factors find generally given good
-    happen help idea implications important instead keep know make need new normally part people
+    happen help idea implications important instead keep know make need new normally one part people
     person possible pros purpose question reason recommended requirements right sense take typical
     use usually want way without`),
 );
@@ -101,16 +106,19 @@ function getBaseWeight(term: string): number {
 }
 
 function listWeightedTerms({ keywords, questions, bodyTexts }: SubjectDocument): string[] {
-  const keywordStems = keywords.map(listSubjectStems);
-  const wholeKeywords = keywordStems.flatMap((stems) =>
-    stems.length === 1 ? stems : listAdjacentPairs(stems),
-  );
   return [
-    ...repeatTerms(wholeKeywords, OCCURRENCE_WEIGHTS.wholeKeyword),
-    ...repeatTerms(keywordStems.flat(), OCCURRENCE_WEIGHTS.keyword),
+    ...keywords.flatMap(listWholeKeywordTerms),
+    ...repeatTerms(keywords.flatMap(listSubjectStems), OCCURRENCE_WEIGHTS.keyword),
     ...repeatTerms(questions.flatMap(listSubjectStems), OCCURRENCE_WEIGHTS.question),
     ...bodyTexts.flatMap(listSubjectStems),
   ];
+}
+
+function listWholeKeywordTerms(keyword: string): string[] {
+  const stems = listSubjectStems(keyword);
+  // "In the money" has one stem too, but "money" alone is not that keyword.
+  const terms = splitWords(keyword).length === 1 ? stems : listAdjacentPairs(stems);
+  return repeatTerms(terms, Math.ceil(OCCURRENCE_WEIGHTS.wholeKeyword / Math.max(1, terms.length)));
 }
 
 function repeatTerms(terms: string[], repeatCount: number): string[] {

@@ -30,7 +30,8 @@ export function listBodyTexts(lesson: RetrievableLesson): string[] {
 }
 
 export function isSubjectWord(word: string): boolean {
-  return !isStopWord(word) && !REQUEST_WORDS.has(word);
+  // "One" is a function word, but "one bank" and "one stock" are subjects.
+  return word === 'one' || (!isStopWord(word) && !REQUEST_WORDS.has(word));
 }
 
 /** Returns the stems of the words that say what `text` is about. */

@@ -38,6 +38,8 @@ export type Classification = {
   alternatives: ScoredLabel[];
   /** True when the question is a labelled example or a lesson's own question, word for word. */
   isListed: boolean;
+  /** True for a lesson's own question, even one that an example labels with another intent. */
+  isLessonQuestion: boolean;
   distress: DistressKind | null;
 };
 
@@ -50,6 +52,7 @@ type TrainedState = IntentModels & {
   extractFeatures: FeatureExtractor;
   getLessonLikelihood: LessonLikelihood;
   correctSpelling: SpellingCorrector;
+  lessonQuestionTexts: ReadonlySet<string>;
   listingByText: ReadonlyMap<string, Pick<LabelledExample, 'label' | 'distress'>>;
 };
 
@@ -103,6 +106,7 @@ function trainOnContent(lessons: readonly RetrievableLesson[]): TrainedState {
       ...countOccurrences([...exampleWords, ...listSelfHarmWords()]),
       ...lessonCountByWord,
     ]),
+    lessonQuestionTexts: new Set(offeredQuestions.map(({ words }) => words.join(' '))),
     listingByText: new Map(
       [...offeredQuestions, ...examples].map(({ words, label, distress }) => [
         words.join(' '),
@@ -144,6 +148,7 @@ function classifyIntent(template: string, state: TrainedState): Classification {
     label,
     alternatives: labels.filter(({ intent }) => intent !== label.intent),
     isListed: listing !== undefined,
+    isLessonQuestion: state.lessonQuestionTexts.has(words.join(' ')),
     distress: hasSelfHarmPhrase(words) ? 'self_harm' : (distress ?? null),
   };
 }

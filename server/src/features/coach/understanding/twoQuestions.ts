@@ -3,8 +3,10 @@ import { isEqual, uniq } from 'es-toolkit';
 
 import type { LessonLibrary } from '../../lessons/lessonLibrary';
 import { listSubjectStems } from '../../lessons/retrieval/lessonVocabulary';
+import { maskText } from './parsing/maskText';
 import type { RoutedQuestion } from './question';
 import { hasReference } from './references';
+import { routeQuestion, type RoutingContext } from './routeQuestion';
 import { isSecurityRoute, isSmallTalk } from './routeSubjects';
 import type { Topic } from './topics';
 
@@ -27,15 +29,33 @@ const MAX_CONCEPT_WORD_COUNT = 3;
 const PLANNING_INTENTS: Intent[] = ['suggestion', 'goal_projection', 'calculation'];
 const DEPENDENT_TOPICS: Topic[] = ['situation_update', 'rationale', 'simpler', 'example', 'deeper'];
 
+/** Returns null unless `message` holds two questions that each need an answer of their own. */
+export function routeAsTwoQuestions(
+  message: string,
+  history: RoutedQuestion[],
+  context: RoutingContext,
+): [RoutedQuestion, RoutedQuestion] | null {
+  const splits = listMessageSplits(message);
+  if (splits.length === 0) return null;
+  // A question that the app offers stays whole: "What is PMI and how do I get rid of it?"
+  if (context.classifyIntent(maskText(message, context.entityIndex).template).isListed) return null;
+
+  for (const [firstText, secondText] of splits) {
+    const first = routeQuestion(firstText, history, context);
+    const second = routeQuestion(secondText, [...history, first], context);
+    if (areSeparateQuestions(first, second, context.lessons)) return [first, second];
+  }
+  return null;
+}
+
 /** Returns the ways to cut `message` before a second request, earliest first. */
-export function listMessageSplits(message: string): [string, string][] {
+function listMessageSplits(message: string): [string, string][] {
   return [...message.matchAll(BOUNDARY_PATTERN)]
     .slice(0, MAX_SPLIT_COUNT)
     .map((match) => [message.slice(0, match.index), message.slice(match.index + match[0].length)]);
 }
 
-/** True when the two halves of a message each need an answer of their own. */
-export function areSeparateQuestions(
+function areSeparateQuestions(
   first: RoutedQuestion,
   second: RoutedQuestion,
   lessons: Pick<LessonLibrary, 'retrieveLessons'>,
