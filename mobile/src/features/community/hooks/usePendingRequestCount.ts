@@ -1,5 +1,6 @@
-// SCAFFOLD(community)
+import { useFollowers } from './communityQueries';
+
 /** The number on the Community tab. */
 export function usePendingRequestCount(): number {
-  return 0;
+  return useFollowers('pending').data?.totalCount ?? 0;
 }

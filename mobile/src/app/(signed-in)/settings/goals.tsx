@@ -1,0 +1,1 @@
+export { GoalsEditorScreen as default } from '@/features/settings/screens/ProfileEditorScreens';

@@ -1,0 +1,1 @@
+export { RiskEditorScreen as default } from '@/features/settings/screens/ProfileEditorScreens';

@@ -1,0 +1,1 @@
+export { SharedPortfolioScreen as default } from '@/features/community/screens/SharedPortfolioScreen';
