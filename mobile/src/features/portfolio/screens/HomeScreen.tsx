@@ -41,7 +41,7 @@ export function HomeScreen(): ReactElement {
           <>
             {portfolio.holdings.length > 0 ? <Overview portfolio={portfolio} /> : <EmptyOverview />}
             <TopRecommendationCard />
-            <IndexTilesSection />
+            <IndexTilesSection hasFreshnessBadge={portfolio.holdings.length === 0} />
             <HoldingMovers portfolio={portfolio} />
           </>
         )}

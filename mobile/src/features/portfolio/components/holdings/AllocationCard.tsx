@@ -1,10 +1,9 @@
 import { formatDecimal, formatPct } from '@keelson/core/formatting/numbers';
 import type { SectorSlice } from '@keelson/core/portfolio/sectorSlices';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 
 import { Card } from '@/components/Card';
 import { DonutChart } from '@/components/charts/DonutChart';
-import { AnalysisLinkRow } from '@/features/analysis/components/AnalysisLinkRow';
 import { getChartColor } from '@/theme/tones';
 
 type AllocationCardProps = {
@@ -12,6 +11,8 @@ type AllocationCardProps = {
   holdingCount: number;
   selectedLabel: string | undefined;
   onSelect: (sliceLabel: string | undefined) => void;
+  /** Shown under the donut. */
+  children?: ReactNode;
 };
 
 export function AllocationCard({
@@ -19,6 +20,7 @@ export function AllocationCard({
   holdingCount,
   selectedLabel,
   onSelect,
+  children,
 }: AllocationCardProps): ReactElement {
   const donutSlices = slices.map(({ label, weight_pct }, index) => ({
     label,
@@ -38,7 +40,7 @@ export function AllocationCard({
         selectedLabel={selectedLabel ?? null}
         onSelect={(index) => onSelect(index === null ? undefined : slices[index]?.label)}
       />
-      <AnalysisLinkRow />
+      {children}
     </Card>
   );
 }

@@ -11,6 +11,7 @@ import { Footnote } from '@/components/Notice';
 import { ScreenList } from '@/components/ScreenList';
 import { SectionHeading } from '@/components/SectionHeading';
 import { useIsNarrow } from '@/components/useIsNarrow';
+import { AnalysisLinkRow } from '@/features/analysis/components/AnalysisLinkRow';
 import { refetchActiveQueries } from '@/features/market/hooks/marketQueries';
 import { chartColors, spacing } from '@/theme/tokens';
 
@@ -83,7 +84,9 @@ export function HoldingList({ portfolio }: HoldingListProps): ReactElement {
                 holdingCount={portfolio.holdings.length}
                 selectedLabel={sliceLabel}
                 onSelect={setSliceLabel}
-              />
+              >
+                <AnalysisLinkRow />
+              </AllocationCard>
             )}
             <SectionHeading
               title="Holdings"
