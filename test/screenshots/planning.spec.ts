@@ -81,7 +81,7 @@ test('situation editor of a new user', async ({ app, page, network, captureScree
   await captureScreen('situation-error');
   await network.restoreEndpoints();
   await getButton(page, 'Retry').tap();
-  await page.getByText('No debts').waitFor();
+  await page.getByText('I have no debts').waitFor();
   await captureScreen('situation-debts');
 });
 

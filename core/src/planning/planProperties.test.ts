@@ -84,11 +84,15 @@ it('no sale exceeds its holding', () => {
   });
 });
 
-it('no fund is both sold and bought', () => {
+// Selling a balanced fund for one class also lowers its other classes, which may then be bought.
+it('no fund is both sold and bought when every fund has one class', () => {
+  const singleClassArbitrary = investorOptionsArbitrary.map(
+    ({ holdings: { AOR, ...holdings }, ...options }) => ({ ...options, holdings }),
+  );
   assertForAllPlans(({ steps }) => {
     const symbols = steps.flatMap((step) => step.symbol ?? []);
     expect(symbols).toEqual([...new Set(symbols)]);
-  });
+  }, singleClassArbitrary);
 });
 
 it('the target allocation sums to 100', () => {

@@ -1,7 +1,7 @@
 import type { CoachCard } from '@keelson/core/api/coach-cards/coachCard';
 import type { MissingFact } from '@keelson/core/api/coach-cards/planningCards';
 import type { PriceFreshness } from '@keelson/core/api/market';
-import { formatCountWithNoun, joinList, joinSentences } from '@keelson/core/formatting/text';
+import { joinList, joinSentences } from '@keelson/core/formatting/text';
 import { combineFreshness } from '@keelson/core/market/freshness';
 import type { ClassValues } from '@keelson/core/planning/allocation';
 import { listDatedGoals, listUndatedGoals } from '@keelson/core/planning/goals';

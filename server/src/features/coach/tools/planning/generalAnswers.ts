@@ -1,5 +1,3 @@
-import type { CoachCard } from '@keelson/core/api/coach-cards/coachCard';
-
 import type { RoutedQuestion } from '../../understanding/question';
 import type { Topic } from '../../understanding/topics';
 import { createLessonCard } from '../lessons/lessonReferences';
