@@ -27,6 +27,8 @@ afraid: afraid anxious freaking nervous panic panicking scare spooked stressed t
 advise: advice advise recommend recommendation suggest suggestion
 mispriced: bargain cheap expensive overpriced overvalued pricey underpriced undervalued
 reach: achieve hit reach
+losing: dud laggard loser poorest underwater weakest worst
+winning: gainer strongest winner
 company_figure: capex ebitda fcf fundamentals revenue
 corporate_event: >-
   announce announcement article downgrade headline investigation launch lawsuit layoff news recall

@@ -13,6 +13,8 @@ const COMPOUND_TERMS: [pattern: RegExp, replacement: string][] = [
   [/\b(8|10|13)-([fkq])\b/g, '$1$2'],
   [/\b([it])[- ](bill|bond|note)(s?)\b/g, '$1$2$3'],
   [/\b(co|de|non|pre|re)-(?=[a-z])/g, '$1'],
+  // "heyyy", "thanksss"
+  [/(?<=[a-z])([a-z])\1{2,}\b/g, '$1'],
 ];
 
 /** Contractions without their apostrophe, chat abbreviations and British spellings. */
@@ -47,6 +49,7 @@ const STEM_EXCEPTIONS = new Map(
     spent: 'spend',
     held: 'hold',
     accounting: 'accounting',
+    annualized: 'annualized',
     bearing: 'bearing',
     checking: 'checking',
     holdings: 'holdings',

@@ -12,7 +12,13 @@ const QUOTE = { intent: 'quote', topic: 'price' };
 const NEWS = { intent: 'news', topic: 'headlines' };
 
 async function listChoices(text, label, alternative) {
-  const classification = { label, alternatives: [alternative], isListed: false, distress: null };
+  const classification = {
+    label,
+    alternatives: [alternative],
+    isListed: false,
+    isLessonQuestion: false,
+    distress: null,
+  };
   return listClarificationChoices(await parseText(text), classification, lessons);
 }
 

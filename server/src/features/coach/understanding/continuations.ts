@@ -42,7 +42,7 @@ function routeSubstitution(question: ParsedQuestion, previous: RoutedQuestion): 
   if (previous.intent === 'lesson') return EXPLANATION_ROUTE;
   if (
     question.proxySymbols.length > 0 &&
-    ['quote', 'news', 'market_overview'].includes(previous.intent)
+    ['quote', 'news', 'valuation', 'market_overview'].includes(previous.intent)
   ) {
     return routeBySubject(question);
   }

@@ -120,7 +120,7 @@ function routeImpliedSecurity(route: Route, context: FollowUpContext): Route | n
   const { label } = classifyIntent(resolvedTemplate);
   if (label.intent === 'continuation' || label.score < MIN_CONFIDENT_SCORE) return null;
   const hasPronoun = hasReference(template);
-  if (countSecurities(question) > 0)
+  if (countSecurities(question) + question.proxySymbols.length > 0)
     return label.intent === 'comparison' && hasPronoun ? getRoute(label) : null;
   // Any noun beside a security reads as a request for its price, so that alone proves nothing.
   const isDefaultReading =
@@ -169,7 +169,10 @@ function routeChangedFigure(
     hasConnective(template) && figureCount > 0 && figureCount <= MAX_CHANGED_FIGURE_COUNT;
   const isNewRequest =
     /\b(?:should|retire|how (?:much|long))\b/.test(template) || isSecurityRoute(route);
-  return previous.intent === 'calculation' && isChange && !isNewRequest ? getRoute(previous) : null;
+  const takesFigures =
+    previous.intent === 'calculation' ||
+    (previous.intent === 'valuation' && question.rates.length > 0);
+  return takesFigures && isChange && !isNewRequest ? getRoute(previous) : null;
 }
 
 /** "How are they taxed?", "and sold?" */

@@ -1,44 +1,71 @@
-// These functions read a template: a lower-case question whose names and figures are masked.
+import { splitWords } from '../../../text/words';
+import { isSubjectWord } from '../../lessons/retrieval/lessonVocabulary';
+
+// A template is a lower-case question whose names and figures are masked.
 
 const PRONOUN_PATTERN = new RegExp(
   `\\b(?:${[
     '(?:that|this|the) (?:one|stock|company|etf|fund)(?! market)',
     "it's|its|it|they're|they|them|their|both|either",
     // A demonstrative is a pronoun when no noun follows it: "is that a buy", but not "this year".
-    '(?:that|this|those|these)(?= (?:an?|the|so|too|still|to|with|in|for)\\b|(?: \\w+)?\\W*$)(?! (?:year|month|week|morning|quarter))',
+    '(?:that|this|those|these)(?= (?:an?|the|so|too|still|to|with|in|for)\\b|(?: \\w+)?\\W*$)' +
+      '(?! (?:year|quarter|month|week|days|morning|afternoon))',
   ].join('|')})\\b`,
 );
 
-/** An "it" that stands for the clause after it: "is it better to rent", "how long does it take". */
-const DUMMY_SUBJECT_PATTERN =
-  /\bit(?:'?s)? (?:(?!going|likely|compare|close)\w+ ){1,3}(?:to (?!\{(?:security|index)\}|the\b|my\b)|that |when |if )|\bit takes?\b|\b(?:worth|make) it\b/;
+/** An "it" that refers to nothing: "is it better to rent", "how long does it take", "worth it". */
+const DUMMY_PRONOUN_PATTERN = new RegExp(
+  [
+    "\\bit(?:'?s)? (?:(?!going|likely|compare|close)\\w+ ){1,3}(?:to (?!\\{|the\\b|my\\b)|that |when |if )",
+    '\\bit (?:takes?|out there)\\b',
+    '\\b(?:worth|make) it\\b',
+  ].join('|'),
+);
 
 const CONNECTIVE_PATTERN =
   /^(?:(?:ok|okay|hmm|so|now)\W+)?(?:and|but|what if|what about|how about|also|then|suppose|say)\b|\binstead\b/;
 
-/** A short request for a property whose owner is left out: "what's the p/e", "any news?". */
-const ELLIPSIS_PATTERN =
-  /^(?:and |ok |so )?(?:(?:what|how|when)(?:'?s| is| are| was| about) the|what about|how much|any|the|show(?: me)?(?: the)?|)(?: ?\b[\w/-]+\b){1,3}\W*$/;
+/** What precedes a property whose owner is left out: "what's the [p/e]", "any [news]". */
+const ELLIPSIS_OPENER_PATTERN =
+  /^(?:and |ok |so )?(?:(?:what|how|when)(?:'?s| is| are| was| about) the |what about |how much |any |the |show (?:me )?)?/;
+const PROPERTY_PATTERN = /^(?!(?:what|an?|my|explain|define)\b)[\w/-]+(?: [\w/-]+)?\W*$/;
 
 const BARE_SUBJECT_PATTERN =
   /^(?:at |in |for |with )?\{\w+\}(?:%| (?:years?|months?|(?:a|per) \w+))?\W*$/;
 
+const UNIT_WORDS = new Set([
+  'percent',
+  'year',
+  'years',
+  'month',
+  'months',
+  'week',
+  'instead',
+  'one',
+]);
+
+/** A longer question has a subject of its own, which is what its pronouns refer to. */
+const MAX_REFERRING_WORD_COUNT = 4;
+
+/** Counts the words of a template that are neither function words, placeholders nor units. */
+export function countOwnWords(words: string[]): number {
+  return words.filter(
+    (word) => isSubjectWord(word) && !word.startsWith('{') && !UNIT_WORDS.has(word),
+  ).length;
+}
+
 /** True when `template` has a pronoun that may refer to the subject of the last turn. */
 export function hasReference(template: string): boolean {
-  return (
-    PRONOUN_PATTERN.test(template.replace(DUMMY_SUBJECT_PATTERN, '')) || /\bone\W*$/.test(template)
-  );
+  const hasPronoun =
+    PRONOUN_PATTERN.test(template.replace(DUMMY_PRONOUN_PATTERN, '')) || /\bone\W*$/.test(template);
+  return hasPronoun && countOwnWords(splitWords(template)) <= MAX_REFERRING_WORD_COUNT;
 }
 
 /** Returns `template` with its implied security written out, or null when it implies none. */
 export function insertImpliedSecurity(template: string): string | null {
   if (hasReference(template)) return template.replace(PRONOUN_PATTERN, '{security}');
-  const isElliptical =
-    ELLIPSIS_PATTERN.test(template) &&
-    !/\b(?:an?|my|i|explain|define)\b|^what(?:'?s| is| are) (?!the)/.test(template);
-  return isElliptical
-    ? `${template.replace(/^(?:and|(?:what|how) about) |\W+$/g, '')} of {security}`
-    : null;
+  const property = template.replace(ELLIPSIS_OPENER_PATTERN, '');
+  return PROPERTY_PATTERN.test(property) ? `{security} ${property}` : null;
 }
 
 /** Returns `template` with "he" or "they" written out as a fund manager, or null without one. */

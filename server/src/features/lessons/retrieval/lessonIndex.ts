@@ -39,7 +39,7 @@ const PAIR_WEIGHT = 0.5;
 const GENERIC_STEMS = new Set(
   listSubjectStems(`able advantages advice affect always bad based benefits best better certain
     commonly cons consider determine difference disadvantages effect factors find generally given good
-    happen help idea implications important instead keep know make need new normally one part people
+    happen help idea implications important instead issues keep know make need new normally one part people
     person possible pros purpose question reason recommended requirements right sense take typical
     use usually want way without`),
 );

@@ -1,6 +1,5 @@
 import { isSubset, memoize, uniqBy } from 'es-toolkit';
 
-import { readContentLines } from '../../../text/contentFiles';
 import { createSpellingCorrector } from '../../../text/spellingCorrector';
 import { countOccurrences, splitWords } from '../../../text/words';
 import { findComparedConcepts } from './comparedConcepts';
@@ -8,7 +7,12 @@ import type { Concept } from './conceptIndex';
 import { rankFollowUp } from './followUpRanking';
 import { createRetrievalIndexes, rankLessons, type RetrievalIndexes } from './lessonRanking';
 import { createLessonSearch } from './lessonSearch';
-import { countLessonWords, isSubjectWord, listSubjectStems } from './lessonVocabulary';
+import {
+  countLessonWords,
+  isSubjectWord,
+  listSubjectStems,
+  loadUncoveredSubjects,
+} from './lessonVocabulary';
 
 /** The fields of a lesson that retrieval reads. */
 export type RetrievableLesson = {
@@ -60,7 +64,7 @@ const UNCOVERED_SCORE_WEIGHT = 2;
 /** Every server in a process shares the indexes of one `lessons` array. */
 export const createLessonRetriever = memoize(
   (lessons: readonly RetrievableLesson[]): LessonRetriever => {
-    const uncoveredSubjects = readContentLines('coach/uncovered-subjects.txt');
+    const uncoveredSubjects = loadUncoveredSubjects();
     const indexes = createRetrievalIndexes(lessons, uncoveredSubjects);
     const correctSpelling = createSpellingCorrector([
       ...countOccurrences(uncoveredSubjects.flatMap(splitWords)),

@@ -1,5 +1,6 @@
-import { memoize } from 'es-toolkit';
+import { memoize, once } from 'es-toolkit';
 
+import { readContentLines } from '../../../text/contentFiles';
 import { isStopWord } from '../../../text/englishWords';
 import { countOccurrences, splitWords, stemWord } from '../../../text/words';
 import type { RetrievableLesson } from './lessonRetriever';
@@ -9,6 +10,9 @@ const REQUEST_WORDS = new Set(
   `concept confused confusing define definition describe eli5 explain explained explanation mean meaning means meant
   plain simply teach tell understand understanding wondering`.split(/\s+/),
 );
+
+/** Names of finance subjects that no lesson teaches. */
+export const loadUncoveredSubjects = once(() => readContentLines('coach/uncovered-subjects.txt'));
 
 /** The names of a lesson's subject: its title, aliases and terms. */
 export function listKeywords({ title, aliases, terms }: RetrievableLesson): string[] {

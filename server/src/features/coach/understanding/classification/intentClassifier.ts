@@ -1,5 +1,5 @@
 import { createLessonRequest } from '@keelson/core/lessons/lessonRequest';
-import { maxBy, memoize, partition } from 'es-toolkit';
+import { maxBy, memoize } from 'es-toolkit';
 
 import {
   createSpellingCorrector,
@@ -11,6 +11,7 @@ import {
   countLessonWords,
   listKeywords,
   listQuestionTexts,
+  loadUncoveredSubjects,
 } from '../../../lessons/retrieval/lessonVocabulary';
 import { createEntityIndex } from '../parsing/entityIndex';
 import { maskText } from '../parsing/maskText';
@@ -25,7 +26,6 @@ import {
 } from './examples';
 import { createFeatureExtractor, type FeatureExtractor } from './features';
 import { type IntentModels, trainIntentModels } from './intentModels';
-import { type LessonLikelihood, trainLessonLikelihood } from './lessonLikelihood';
 import { isPlausible } from './plausibility';
 import { hasSelfHarmPhrase, listSelfHarmWords } from './selfHarm';
 
@@ -50,8 +50,9 @@ export type IntentClassifier = {
 
 type TrainedState = IntentModels & {
   extractFeatures: FeatureExtractor;
-  getLessonLikelihood: LessonLikelihood;
+
   correctSpelling: SpellingCorrector;
+  greetingWords: ReadonlySet<string>;
   lessonQuestionTexts: ReadonlySet<string>;
   listingByText: ReadonlyMap<string, Pick<LabelledExample, 'label' | 'distress'>>;
 };
@@ -82,30 +83,21 @@ function trainOnContent(lessons: readonly RetrievableLesson[]): TrainedState {
   const offeredQuestions = lessons
     .flatMap(listOfferedQuestions)
     .map((text) => ({ words: toWords(text), label: LESSON_LABEL, distress: null }));
-  const lessonQuestions = lessons.flatMap(listQuestionTexts).map(toWords);
-  const [lessonExamples, otherExamples] = partition(
+  const corpus = {
     examples,
-    ({ label }) => label.intent === 'lesson',
-  );
+    lessonQuestions: lessons.flatMap(listQuestionTexts).map(toWords),
+    lessonKeywords: [...lessons.flatMap(listKeywords), ...loadUncoveredSubjects()].map(splitWords),
+  };
   return {
-    ...trainIntentModels(
-      examples.map((example) => ({ ...example, features: extractFeatures(example.words) })),
-      lessonQuestions,
-      extractFeatures,
-    ),
-    getLessonLikelihood: trainLessonLikelihood(
-      [
-        ...lessonQuestions,
-        ...lessons.flatMap(listKeywords).map(splitWords),
-        ...lessonExamples.map(({ words }) => words),
-      ],
-      otherExamples.map(({ words }) => words),
-    ),
+    ...trainIntentModels(corpus, extractFeatures),
     extractFeatures,
     correctSpelling: createSpellingCorrector([
       ...countOccurrences([...exampleWords, ...listSelfHarmWords()]),
       ...lessonCountByWord,
     ]),
+    greetingWords: new Set(
+      examples.flatMap(({ label, words }) => (label.intent === 'greeting' ? words : [])),
+    ),
     lessonQuestionTexts: new Set(offeredQuestions.map(({ words }) => words.join(' '))),
     listingByText: new Map(
       [...offeredQuestions, ...examples].map(({ words, label, distress }) => [
@@ -135,7 +127,9 @@ function classifyIntent(template: string, state: TrainedState): Classification {
     const score = intent === 'lesson' ? lessonScore : (scores[intent] ?? 0);
     return {
       ...label,
-      score: isPlausible(label, words) ? score : IMPLAUSIBLE_LABEL_WEIGHT * score,
+      score: isPlausible(label, words, state.greetingWords)
+        ? score
+        : IMPLAUSIBLE_LABEL_WEIGHT * score,
     };
   }).sort((first, second) => second.score - first.score);
 

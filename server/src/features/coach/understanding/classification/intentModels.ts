@@ -1,43 +1,62 @@
-import { groupBy, mapValues } from 'es-toolkit';
+import { groupBy, mapValues, partition, sortBy } from 'es-toolkit';
 
 import { type Category, type LabelledExample, LESSON_LABEL } from './examples';
 import type { FeatureExtractor } from './features';
-import { type Features, type LinearClassifier, trainLinearClassifier } from './linearClassifier';
+import { type LessonLikelihood, trainLessonLikelihood } from './lessonLikelihood';
+import { type LinearClassifier, trainLinearClassifier } from './linearClassifier';
 
 export type IntentModels = {
   /** Scores every intent and every kind of distress. */
   scoreIntents: LinearClassifier;
   scoreTopicsByIntent: Record<Category, LinearClassifier>;
+  getLessonLikelihood: LessonLikelihood;
 };
 
-type FeaturizedExample = Pick<LabelledExample, 'label' | 'distress'> & { features: Features };
+export type TokenizedExample = Pick<LabelledExample, 'label' | 'distress'> & { words: string[] };
 
-const INTENT_EPOCH_COUNT = 4;
-const TOPIC_EPOCH_COUNT = 5;
+export type TrainingCorpus = {
+  examples: TokenizedExample[];
+  lessonQuestions: string[][];
+  lessonKeywords: string[][];
+};
 
-// The lessons' questions outnumber the examples and share one label, so a sample trains as well.
-const INTENT_SAMPLE_INTERVAL = 2;
-const TOPIC_SAMPLE_INTERVAL = 5;
+const INTENT_EPOCH_COUNT = 3;
+const TOPIC_EPOCH_COUNT = 4;
+const HARD_QUESTION_RATIO = 0.35;
 
 export function trainIntentModels(
-  examples: FeaturizedExample[],
-  lessonQuestions: string[][],
+  corpus: TrainingCorpus,
   extractFeatures: FeatureExtractor,
 ): IntentModels {
-  const lessonExamples = sampleEvenly(lessonQuestions, INTENT_SAMPLE_INTERVAL).map((words) => ({
-    label: LESSON_LABEL,
-    distress: null,
-    features: extractFeatures(words),
+  const { examples, lessonQuestions, lessonKeywords } = corpus;
+  const [lessonExamples, otherExamples] = partition(
+    examples,
+    ({ label }) => label.intent === 'lesson',
+  );
+  const getLessonLikelihood = trainLessonLikelihood(
+    [...lessonQuestions, ...lessonKeywords, ...lessonExamples.map(({ words }) => words)],
+    otherExamples.map(({ words }) => words),
+  );
+  const cases = examples.map((example) => ({
+    ...example,
+    features: extractFeatures(example.words),
   }));
-  const intentCases = [...examples, ...lessonExamples].map(({ features, label, distress }) => ({
-    features,
-    labels: distress ? [label.intent, distress] : [label.intent],
-  }));
-  const topicExamples = [...examples, ...sampleEvenly(lessonExamples, TOPIC_SAMPLE_INTERVAL)];
+  const intentCases = [
+    ...cases.map(({ features, label, distress }) => ({
+      features,
+      labels: distress ? [label.intent, distress] : [label.intent],
+    })),
+    ...selectHardQuestions(lessonQuestions, getLessonLikelihood).map((words) => ({
+      features: extractFeatures(words),
+      labels: [LESSON_LABEL.intent],
+    })),
+  ];
+
   return {
+    getLessonLikelihood,
     scoreIntents: trainLinearClassifier(intentCases, INTENT_EPOCH_COUNT),
     scoreTopicsByIntent: mapValues(
-      groupBy(topicExamples, ({ label }) => label.intent),
+      groupBy(cases, ({ label }) => label.intent),
       (group) =>
         trainLinearClassifier(
           group.map(({ features, label }) => ({ features, labels: [label.topic] })),
@@ -47,6 +66,10 @@ export function trainIntentModels(
   };
 }
 
-function sampleEvenly<Item>(items: Item[], interval: number): Item[] {
-  return items.filter((_item, index) => index % interval === 0);
+/** The lesson questions that most resemble another intent teach the boundary; the rest cost time. */
+function selectHardQuestions(questions: string[][], getLikelihood: LessonLikelihood): string[][] {
+  const scoredQuestions = questions.map((words) => ({ words, likelihood: getLikelihood(words) }));
+  return sortBy(scoredQuestions, ['likelihood'])
+    .slice(0, Math.round(HARD_QUESTION_RATIO * questions.length))
+    .map(({ words }) => words);
 }

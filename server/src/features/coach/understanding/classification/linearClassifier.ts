@@ -15,8 +15,8 @@ export type TrainingCase = { features: Features; labels: string[] };
 /** Returns a score per label: about 1 for a sure match, and 0 for none. */
 export type LinearClassifier = (features: Features) => Record<string, number>;
 
-const TRAINING_SETTINGS = { learningRate: 0.014, momentum: 0, alpha: 1 };
-const SECONDARY_FEATURE_WEIGHT = 0.5;
+const TRAINING_SETTINGS = { learningRate: 0.018, momentum: 0, alpha: 1 };
+const SECONDARY_FEATURE_WEIGHT = 0.65;
 
 // NLP.js moves a label's bias as far as a weight whose input is 1. Longer vectors keep it steady.
 const VECTOR_LENGTH = 4;

@@ -93,7 +93,7 @@ function readMeasure(mention: NumberMention): Measure | null {
 function isIdentifier({ digits, suffix, hasCurrencySign, before, after }: NumberMention): boolean {
   if (hasCurrencySign) return false;
   return (
-    /^(?:401k?|403|457|529|1099|1040|1031|1098)$/.test(digits + suffix) ||
+    /^(?:101|401k?|403|457|529|1099|1040|1031|1098)$/.test(digits + suffix) ||
     /\b(?:rule of|top|form|chapter|section|every|ftse|fortune|score (?:of|is)|p\/?e (?:ratio )?(?:of|is)|beta of) $/.test(
       before,
     ) ||

@@ -25,7 +25,7 @@ const PLACEHOLDER_BY_KIND: Record<Entity['kind'], string | null> = {
   asset: null,
 };
 
-const HANDLE_OR_EMAIL_PATTERN = /(?<![\w.])[\w.]*@[a-z][\w.]*(?:'s)?/gi;
+const HANDLE_OR_EMAIL_PATTERN = /(?<![\w.])[\w.]*@[a-z][\w.]*(?:'s)?|\b[a-z][a-z\d]*_\w+(?:'s)?/gi;
 
 /** Replaces names and figures with placeholders, so that one example stands for all of them. */
 export function maskText(text: string, index: EntityIndex): MaskedText {
