@@ -7,6 +7,7 @@ import { formatPct, formatUsd } from '@keelson/core/formatting/numbers';
 import { joinList } from '@keelson/core/formatting/text';
 import { findCatalogEtf } from '@keelson/core/market/etfCatalog';
 import { ETF_CATEGORIES } from '@keelson/core/market/etfCategories';
+import { getAge } from '@keelson/core/planning/accountTypes';
 import { calculateCurrentAllocation } from '@keelson/core/planning/allocation';
 import { listDatedGoals } from '@keelson/core/planning/goals';
 import type { Investor } from '@keelson/core/planning/investor';
@@ -188,9 +189,7 @@ export function suggestValuation({ portfolio }: Investor): LessonNote | null {
 
 /** The planner's rule for the age at which the user plans to retire. */
 export function getInvestorWithdrawalRule(investor: Investor): WithdrawalRule {
-  const { birth_year } = investor.situation;
+  const age = getAge(investor);
   const retirement = listDatedGoals(investor).find(({ goal }) => goal === 'retirement');
-  return getWithdrawalRule(
-    birth_year && retirement ? investor.currentYear + retirement.horizonYears - birth_year : null,
-  );
+  return getWithdrawalRule(age && retirement ? age + retirement.horizonYears : null);
 }
