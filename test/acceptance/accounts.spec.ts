@@ -38,6 +38,10 @@ test('check 1: answers 4,4,4,4,4 give score 20, band aggressive and an empty Hom
     risk_score: 20,
     risk_band: 'aggressive',
   });
+
+  await page.getByRole('button', { name: 'Settings' }).tap();
+  await expect(page.getByText('Score 20 of 25')).toBeVisible();
+  await expect(page.getByText('Aggressive', { exact: true })).toBeVisible();
 });
 
 test('the prefilled handle is the one that is saved', async ({ app, page }) => {

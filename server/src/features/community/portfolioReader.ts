@@ -1,7 +1,6 @@
 import type { SharedHolding, SharedPortfolio } from '@keelson/core/api/community';
-import { combineFreshness } from '@keelson/core/market/freshness';
 import { getSectorGroup } from '@keelson/core/market/sectorGroup';
-import type { Pricing } from '@keelson/core/portfolio/portfolioFigures';
+import { getFreshness, type Pricing } from '@keelson/core/portfolio/portfolioFigures';
 import type { SplitsBySymbol } from '@keelson/core/portfolio/splitAdjustment';
 import { uniq } from 'es-toolkit';
 
@@ -83,7 +82,7 @@ function buildPortfolio(
     ...investor,
     follower_count,
     total_gain_pct: holdings[0]?.total_gain_pct ?? null,
-    freshness: combineFreshness(quotes),
+    freshness: getFreshness(quotes, pricing),
     holdings: holdings.map((holding) => buildHolding(holding, pricing)),
   };
 }
