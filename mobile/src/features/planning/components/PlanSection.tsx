@@ -6,8 +6,10 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { Button } from '@/components/Button';
+import { Card } from '@/components/Card';
 import { Disclosure } from '@/components/Disclosure';
 import { Column } from '@/components/Flex';
+import { TileGrid } from '@/components/LabeledValue';
 import { ListRow } from '@/components/ListRow';
 import { Notice } from '@/components/Notice';
 import { QueryView } from '@/components/QueryView';
@@ -120,7 +122,17 @@ function Assumptions({ plan }: PlanProps): ReactElement {
 function PlanSkeleton(): ReactElement {
   return (
     <>
-      <Skeleton height={400} radius={radii.card} />
+      <Card>
+        <Skeleton width={160} height={20} />
+        <Skeleton width={110} height={44} radius={radii.tile} />
+        <Skeleton height={160} radius={radii.tile} />
+        <Skeleton height={20} />
+        <TileGrid>
+          {[0, 1, 2].map((index) => (
+            <Skeleton key={index} height={56} radius={radii.tile} />
+          ))}
+        </TileGrid>
+      </Card>
       <Skeleton width={130} height={20} />
       <SkeletonRows rowCount={3} />
     </>

@@ -69,6 +69,7 @@ export function DebtFields({ form }: DebtFieldsProps): ReactElement {
       {debts.length === 0 && (
         <OptionCard
           role="checkbox"
+          icon="thumbUp"
           label="I have no debts"
           isSelected={isDebtFree}
           onPress={() => setDebts(isDebtFree ? null : [])}
