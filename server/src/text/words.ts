@@ -6,7 +6,7 @@ export const PAIR_SEPARATOR = '_';
 
 /** Terms whose punctuation or spacing varies, each rewritten as one word. */
 const COMPOUND_TERMS: [pattern: RegExp, replacement: string][] = [
-  [/\b(401|403|457)[ -]?\(?([kb])\b\)?/g, '$1$2'],
+  [/\b(401|403|457)[ -]?\(?([kb])s?\b\)?s?/g, '$1$2'],
   [/\bs ?(?:&|and|n) ?p(?: ?500)?\b|\bsp 500\b/g, 'sp500'],
   [/\bp[/&]([ebls])\b/g, 'p$1'],
   [/\b([wk])-(\d)/g, '$1$2'],
@@ -69,6 +69,7 @@ const STEM_EXCEPTIONS = new Map(
     valued: 'valued',
     profitable: 'profitable',
     securities: 'securities',
+    servicer: 'servicer',
     shorting: 'shorting',
     shorted: 'shorting',
     diversification: 'diversifi',

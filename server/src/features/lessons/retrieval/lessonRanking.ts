@@ -2,6 +2,7 @@ import { sortBy } from 'es-toolkit';
 
 import { stemWord } from '../../../text/words';
 import { type Concept, type ConceptIndex, createConceptIndex } from './conceptIndex';
+import { createExpectedStemIndex, type ExpectedStemIndex } from './expectedStems';
 import { createLessonIndex, type LessonIndex } from './lessonIndex';
 import type { LessonMatch, Passage, RetrievableLesson } from './lessonRetriever';
 import {
@@ -13,10 +14,10 @@ import {
 } from './lessonVocabulary';
 import { createPassageIndex, type PassageIndex } from './passageIndex';
 
-export type RetrievalIndexes = LessonIndex & PassageIndex & ConceptIndex;
+export type RetrievalIndexes = LessonIndex & PassageIndex & ConceptIndex & ExpectedStemIndex;
 
 export type LessonRanking = {
-  /** Best first. */
+  /** Best first. `score` is the evidence for a lesson, before the adjustments that order them. */
   matches: (LessonMatch & { score: number })[];
   /** The score that the subjects which no lesson teaches would have as a lesson. */
   uncoveredScore: number;
@@ -25,10 +26,12 @@ export type LessonRanking = {
 const UNCOVERED_ID = 'uncovered-subjects';
 const RERANKED_LESSON_COUNT = 8;
 const SOLE_CONCEPT_BONUS = 2;
-const SIMILARITY_WEIGHT = 0.9;
+const SIMILARITY_WEIGHT = 0.8;
+const SIMILARITY_EXPONENT = 1.7;
+const MISSING_STEM_WEIGHT = 0.32;
 
-/** Only a near-duplicate of a listed question should outweigh the vocabulary. */
-const SIMILARITY_EXPONENT = 3;
+/** In "dividends in a brokerage account", the first concept is the subject and the second its setting. */
+const FIRST_CONCEPT_BONUS = 0.12;
 
 export function createRetrievalIndexes(
   lessons: readonly RetrievableLesson[],
@@ -45,6 +48,7 @@ export function createRetrievalIndexes(
     ...createLessonIndex([...documents, uncovered]),
     ...createPassageIndex(lessons),
     ...createConceptIndex(lessons),
+    ...createExpectedStemIndex(lessons),
   };
 }
 
@@ -54,27 +58,37 @@ export function rankLessons(
   bonusBySlug: ReadonlyMap<string, number>,
   indexes: RetrievalIndexes,
 ): LessonRanking {
-  const documents = indexes.scoreDocuments(words.filter(isSubjectWord).map(stemWord));
-  const concept = indexes.findSoleConcept(words);
+  const stems = words.filter(isSubjectWord).map(stemWord);
+  const documents = indexes.scoreDocuments(stems);
+  const soleConcept = indexes.findSoleConcept(words);
+  const [firstConcept] = indexes.findConceptMentions(words);
   const candidates = documents
     .filter(({ id }) => id !== UNCOVERED_ID)
     .map(({ id: slug, score }) => ({
       slug,
       score:
-        score + (bonusBySlug.get(slug) ?? 0) + (slug === concept?.slug ? SOLE_CONCEPT_BONUS : 0),
+        score +
+        (bonusBySlug.get(slug) ?? 0) +
+        (slug === soleConcept?.slug ? SOLE_CONCEPT_BONUS : 0),
     }));
-  const matches = sortByScore(candidates)
+  const matches = sortBy(candidates, [({ score }) => -score])
     .slice(0, RERANKED_LESSON_COUNT)
     .map(({ slug, score }) => {
       const { passage, similarity } = indexes.findBestPassage(slug, words);
       return {
         slug,
-        passage: slug === concept?.slug ? selectDefinition(concept, passage) : passage,
+        passage: slug === soleConcept?.slug ? selectDefinition(soleConcept, passage) : passage,
         score: score + SIMILARITY_WEIGHT * similarity ** SIMILARITY_EXPONENT,
       };
     });
-  const uncoveredScore = documents.find(({ id }) => id === UNCOVERED_ID)?.score ?? 0;
-  return { matches: sortByScore(matches), uncoveredScore };
+  const getAdjustment = (slug: string): number =>
+    (slug === firstConcept?.slug ? FIRST_CONCEPT_BONUS : 0) -
+    MISSING_STEM_WEIGHT * indexes.sumMissingFrequencies(slug, stems);
+
+  return {
+    matches: sortBy(matches, [({ slug, score }) => -(score + getAdjustment(slug))]),
+    uncoveredScore: documents.find(({ id }) => id === UNCOVERED_ID)?.score ?? 0,
+  };
 }
 
 /** The answer to a listed "What is X?" or "How does X work?" is fuller than a definition. */
@@ -87,8 +101,4 @@ function selectDefinition({ stems, definition }: Concept, bestPassage: Passage):
     headingStems.join() === stems.join() &&
     /^(?:What|How)/.test(bestPassage.heading ?? '');
   return isListed ? bestPassage : (definition ?? bestPassage);
-}
-
-function sortByScore<Item extends { score: number }>(items: Item[]): Item[] {
-  return sortBy(items, [({ score }) => -score]);
 }
