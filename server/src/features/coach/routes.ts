@@ -23,6 +23,15 @@ const NEW_THREADS_PER_MINUTE = 120;
 const EVENT_STREAM_DESCRIPTION =
   'Replies with server-sent events: `delta` {text}, then `done` {message, thread} or `error` {code, message}.';
 
+const EVENT_STREAM_HEADERS = {
+  'content-type': 'text/event-stream; charset=utf-8',
+  // These two keep a reverse proxy from holding events back.
+  'cache-control': 'no-store, no-transform',
+  'x-accel-buffering': 'no',
+  // A connection kept alive after a stream that ends during shutdown would block the exit.
+  connection: 'close',
+};
+
 const indexParameterSchema = z.coerce.number().int().min(0).max(1_000_000);
 
 export function registerCoachRoutes(router: Router, services: Services): void {
@@ -150,11 +159,7 @@ function registerAnswerRoutes(router: Router, { coach }: Services): void {
 }
 
 function sendEvents(reply: FastifyReply, events: AsyncIterable<StreamEvent>): FastifyReply {
-  // `no-transform` and `x-accel-buffering` keep a reverse proxy from holding events back.
-  return reply
-    .type('text/event-stream; charset=utf-8')
-    .headers({ 'cache-control': 'no-store, no-transform', 'x-accel-buffering': 'no' })
-    .send(Readable.from(encodeEvents(events)));
+  return reply.headers(EVENT_STREAM_HEADERS).send(Readable.from(encodeEvents(events)));
 }
 
 async function* encodeEvents(events: AsyncIterable<StreamEvent>): AsyncGenerator<string> {

@@ -101,17 +101,21 @@ async function cacheResult(
   const queryKey = getMessagesKey(threadId);
   // A fetch that began earlier would overwrite this turn when it lands.
   await queryClient.cancelQueries({ queryKey });
-  const messages = [
-    createProvisionalMessage({ position, role: 'user', content: question, status: 'done' }),
+  const answer =
     completion?.message ??
-      createProvisionalMessage({
-        position: position + 1,
-        role: 'assistant',
-        content: text,
-        status: 'streaming',
-      }),
-  ];
-  cacheMessages(threadId, messages, completion?.thread);
+    createProvisionalMessage({
+      position: position + 1,
+      role: 'assistant',
+      content: text,
+      status: 'streaming',
+    });
+  const questionMessage = createProvisionalMessage({
+    position: answer.position - 1,
+    role: 'user',
+    content: question,
+    status: 'done',
+  });
+  cacheMessages(threadId, [questionMessage, answer], completion?.thread);
   // The position differs when another device has written to the thread.
   if (completion?.message.position !== position + 1)
     void queryClient.invalidateQueries({ queryKey });

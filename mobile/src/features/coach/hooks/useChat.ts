@@ -36,30 +36,33 @@ export function useChat(): Chat {
 
   const pages = messagesQuery.data?.pages ?? [];
   const isAnswering = stream.pendingRequest !== null || hasStreamingAnswer(pages);
+  const needsConsent = !blocker && statusQuery.data?.language_model?.consent === 'unasked';
 
   function sendQuestion(question: string, isPortfolioUsed: boolean): void {
     if (blocker || isAnswering) return restoreDraft(chatId, question);
     Keyboard.dismiss();
     playSelectionHaptic();
     const request = { question, isPortfolioUsed, position: getNextPosition(pages) };
-    if (statusQuery.data?.language_model?.consent === 'unasked') setDeferredRequest(request);
+    if (needsConsent) setDeferredRequest(request);
     else stream.requestAnswer(request);
   }
 
   const askInitialQuestion = useEffectEvent((question: string) => {
-    sendQuestion(question, toggle.isOn);
+    if (blocker) restoreDraft(chatId, question);
+    else stream.requestAnswer({ question, isPortfolioUsed: toggle.isOn, position: 0 });
     clearInitialQuestion();
   });
-  const isReady = toggle.isLoaded && !statusQuery.isLoading;
+  const isReady = toggle.isLoaded && !statusQuery.isLoading && !needsConsent;
   useEffect(() => {
     if (isReady && initialQuestion) askInitialQuestion(initialQuestion);
   }, [isReady, initialQuestion]);
 
   const initialTurn = initialQuestion ? { question: initialQuestion, position: 0 } : null;
+  const unsentTurn = deferredRequest ?? initialTurn;
   return {
     chatId,
     messagesQuery: threadId ? messagesQuery : null,
-    turns: groupIntoTurns(pages, stream.pendingRequest ?? deferredRequest ?? initialTurn),
+    turns: groupIntoTurns(pages, stream.pendingRequest ?? unsentTurn),
     isAnswering,
     textStore: stream.textStore,
     stopAnswer: stream.stopAnswer,
@@ -80,13 +83,14 @@ export function useChat(): Chat {
       },
     },
     consent: {
-      isAsking: deferredRequest !== null,
+      isAsking: deferredRequest !== null || (needsConsent && initialTurn !== null),
       onAnswered() {
         if (deferredRequest) stream.requestAnswer(deferredRequest);
         setDeferredRequest(null);
       },
       onDismiss() {
-        if (deferredRequest) restoreDraft(chatId, deferredRequest.question);
+        if (unsentTurn) restoreDraft(chatId, unsentTurn.question);
+        clearInitialQuestion();
         setDeferredRequest(null);
       },
     },

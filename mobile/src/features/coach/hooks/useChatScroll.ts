@@ -39,7 +39,7 @@ export function useChatScroll(
     if (!list || metrics.viewportHeight === 0) return;
     const endOffset = metrics.contentHeight - metrics.viewportHeight;
     const targetOffset =
-      target === 'end' ? endOffset : Math.min(endOffset, getLatestTurnOffset(list));
+      target === 'end' ? endOffset : Math.min(endOffset, getLatestTurnFrame(list).top);
     const offset = isFollowingRef.current ? Math.max(metrics.offset, targetOffset) : metrics.offset;
     if (offset > metrics.offset) list.scrollToOffset({ offset, animated: isAnimated });
     setIsEndHidden(endOffset - offset > END_THRESHOLD);
@@ -55,9 +55,11 @@ export function useChatScroll(
     },
 
     onLayout({ nativeEvent: { layout } }) {
+      // A short turn ends in padding, so showing its end would only scroll its text away.
+      const isTurnPadded = getLatestTurnFrame(listRef.current).height <= viewportHeight + 1;
       metricsRef.current.viewportHeight = layout.height;
       setViewportHeight(layout.height);
-      const shouldShowEnd = isStreaming || (isComposerFocused && !isEndHidden);
+      const shouldShowEnd = isStreaming || (isComposerFocused && !isEndHidden && !isTurnPadded);
       followTarget(shouldShowEnd ? 'end' : 'latestQuestion', false);
     },
 
@@ -82,7 +84,8 @@ export function useChatScroll(
   };
 }
 
-function getLatestTurnOffset(list: FlashListRef<Turn>): number {
-  const layout = list.getLayout((list.props.data?.length ?? 0) - 1);
-  return list.getFirstItemOffset() + (layout?.y ?? 0);
+function getLatestTurnFrame(list: FlashListRef<Turn> | null): { top: number; height: number } {
+  const layout = list?.getLayout((list.props.data?.length ?? 0) - 1);
+  if (!list || !layout) return { top: 0, height: 0 };
+  return { top: list.getFirstItemOffset() + layout.y, height: layout.height };
 }

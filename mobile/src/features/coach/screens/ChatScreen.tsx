@@ -27,7 +27,7 @@ export function ChatScreen(): ReactElement {
 
   const header = (
     <StackHeader
-      title={messagesQuery ? messagesQuery.data?.pages[0]?.thread.title : 'New chat'}
+      title={messagesQuery ? (messagesQuery.data?.pages[0]?.thread.title ?? 'Chat') : 'New chat'}
       actions={
         chat.turns.length > 0 && (
           <IconButton icon="compose" label="New chat" onPress={startNewChat} />

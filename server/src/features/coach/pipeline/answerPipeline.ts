@@ -24,7 +24,8 @@ export function createAnswerPipeline(dependencies: PipelineDependencies): Answer
     );
     draft.toolResults.push(...results);
 
-    if (!languageModel || draft.questions.some(hasFixedAnswer)) {
+    const isFixed = draft.questions.some((question) => hasFixedAnswer(question, history.turns));
+    if (!languageModel || isFixed) {
       yield* writeBuiltInAnswer(results, draft);
     } else {
       try {

@@ -38,6 +38,15 @@ async function createChat() {
   return { user, threadId, getAnswer: async () => (await listMessages(user, threadId))[1] };
 }
 
+function openEventStream(serverUrl: string, token: string, threadId: string, signal?: AbortSignal) {
+  return fetch(`${serverUrl}/coach/threads/${threadId}/messages`, {
+    method: 'POST',
+    headers: { authorization: `Bearer ${token}`, 'content-type': 'application/json' },
+    body: JSON.stringify({ content: 'hello' }),
+    signal,
+  });
+}
+
 async function startPausedAnswer() {
   const chat = await createChat();
   const { paused, resume } = scriptPausedAnswer();
@@ -50,12 +59,7 @@ it('stores the whole answer after the connection drops', async () => {
   const { user, threadId, getAnswer } = await createChat();
   const { resume } = scriptPausedAnswer();
   const controller = new AbortController();
-  await fetch(`${server.url}/coach/threads/${threadId}/messages`, {
-    method: 'POST',
-    headers: { authorization: `Bearer ${user.token}`, 'content-type': 'application/json' },
-    body: JSON.stringify({ content: 'hello' }),
-    signal: controller.signal,
-  });
+  await openEventStream(server.url, user.token, threadId, controller.signal);
   controller.abort();
   await expect.poll(getAnswer, POLL_OPTIONS).toMatchObject({ content: 'First. ' });
   resume();
@@ -147,6 +151,19 @@ describe('Retry', () => {
 });
 
 describe('shutdown', () => {
+  it('finishes an open stream and then closes its connection', async () => {
+    const { user, threadId } = await createChat();
+    const { resume } = scriptPausedAnswer();
+    const { router } = await buildServer(server.dependencies);
+    const serverUrl = await router.listen({ host: '127.0.0.1', port: 0 });
+    const response = await openEventStream(serverUrl, user.token, threadId);
+    const closed = router.close();
+    resume();
+    expect(await response.text()).toContain('event: done');
+    expect(response.headers.get('connection')).toBe('close');
+    await closed;
+  });
+
   it('waits for an answer whose client has gone', async () => {
     const { user, threadId, getAnswer } = await createChat();
     const { paused, resume } = scriptPausedAnswer();

@@ -4,9 +4,10 @@ import { uniqBy } from 'es-toolkit';
 import type { Runtime } from '../../../dependencies';
 import type { Services } from '../../../services';
 import { ProfileNotFoundError } from '../../profile/service';
+import { isContinuingCrisis } from '../tools/conversation/answerDistress';
 import { applyThreadFacts } from '../tools/planning/threadFacts';
 import { runTool } from '../tools/runTool';
-import type { ToolContext, ToolResult } from '../tools/tool';
+import type { ToolContext, ToolResult, Turn } from '../tools/tool';
 import type { RoutedQuestion } from '../understanding/question';
 import type { Attempt } from './attempt';
 
@@ -22,8 +23,9 @@ export type AnsweredQuestion = { question: RoutedQuestion; result: ToolResult };
 export type PreparedAnswer = { answeredQuestions: AnsweredQuestion[]; context: ToolContext };
 
 /** These answers are worded with care and need no data, so no language model rewrites them. */
-export function hasFixedAnswer(question: RoutedQuestion): boolean {
-  return question.distress !== null || question.intent === 'privacy_refusal';
+export function hasFixedAnswer(question: RoutedQuestion, history: Turn[]): boolean {
+  if (question.distress || isContinuingCrisis(question, history)) return true;
+  return question.intent === 'privacy_refusal';
 }
 
 export async function prepareAnswer(
@@ -33,7 +35,9 @@ export async function prepareAnswer(
 ): Promise<PreparedAnswer> {
   const distressedQuestion = routedQuestions.find((question) => question.distress);
   const questions = distressedQuestion ? [distressedQuestion] : routedQuestions;
-  const needsInvestor = attempt.usePortfolio && !questions.every(hasFixedAnswer);
+  const needsInvestor =
+    attempt.usePortfolio &&
+    questions.some((question) => !hasFixedAnswer(question, attempt.history.turns));
   const investor = needsInvestor ? await findInvestor(planning, attempt.userId) : null;
 
   const context: ToolContext = {

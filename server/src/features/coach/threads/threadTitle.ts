@@ -3,6 +3,7 @@ import type { Intent } from '@keelson/core/coach/intents';
 import { formatUsd } from '@keelson/core/formatting/numbers';
 import { capitalizeFirst, joinList } from '@keelson/core/formatting/text';
 
+import { findTypedRequest } from '../tools/planning/moneyRequest';
 import type { RoutedQuestion } from '../understanding/question';
 import type { Topic } from '../understanding/topics';
 import { createExcerpt } from './excerpts';
@@ -125,15 +126,16 @@ function fillTemplate(question: RoutedQuestion, cards: CoachCard[]): string | un
 }
 
 function getPlaceholderValues(
-  { symbols, amounts: [amount] }: RoutedQuestion,
+  question: RoutedQuestion,
   cards: CoachCard[],
 ): Partial<Record<string, string>> {
-  const titleSymbols = symbols.slice(0, MAX_TITLE_SYMBOL_COUNT);
-  const period = amount?.cadence === 'monthly' ? ' a month' : '';
+  const titleSymbols = question.symbols.slice(0, MAX_TITLE_SYMBOL_COUNT);
+  const request = findTypedRequest(question);
+  const period = request?.cadence === 'monthly' ? ' a month' : '';
   return {
     '{symbols}': joinList(titleSymbols),
     '{comparison}': titleSymbols.length > 1 ? titleSymbols.join(' vs ') : undefined,
-    '{amount}': amount && `${formatUsd(amount.value, 0)}${period}`,
+    '{amount}': request && `${formatUsd(request.amount, 0)}${period}`,
     '{lesson}': cards.find((card) => card.type === 'lesson')?.title,
   };
 }

@@ -1,39 +1,40 @@
+import { groupBy } from 'es-toolkit';
 import { expect, it } from 'vitest';
 
 import { setUpTestServer } from '../../../../../test/support/setUpTestServer';
 import { prepareAnswer } from '../pipeline/prepareAnswer';
+import { loadExamples } from '../understanding/classification/examples';
 import type { RoutedQuestion, SuggestedQuestion } from '../understanding/question';
 import { createQuestionRouter } from '../understanding/questionRouter';
 import { selectStarterQuestions } from './conversation/starterQuestions';
 import type { Turn } from './tool';
 
 const MAX_CRAWL_DEPTH = 4;
+const EXAMPLES_PER_TOPIC = 3;
 const CRAWL_TIMEOUT_MS = 300_000;
-
-/** Openings that reach the tools and topics that no starter question leads to. */
-const OPENING_QUESTIONS = [
-  'hello',
-  'What does @maya own?',
-  'Write me a poem',
-  'i think i got scammed',
-  "debt collectors keep calling and i can't pay my rent",
-  'hmm the thing',
-  'What is the price of AAPL?',
-  'What is the price of ZZZZQ?',
-  'Why is NVDA down?',
-  'VTI vs QQQ',
-  'Should I sell TSLA?',
-  'Should I buy VOO?',
-  'What does Buffett own?',
-  'Is 0.75% a high expense ratio?',
-  'How long to pay off $3,000 at 24% paying $150 a month?',
-  'I owe 4k at 22%',
-  'The market is crashing, what should I do?',
-];
 
 const server = await setUpTestServer({ isSeeded: true });
 const dependencies = { ...server.dependencies, ...server.services };
 const { routeMessage } = createQuestionRouter(dependencies);
+
+/** A few examples of every topic, and every lesson, so that each tool offers its follow-ups. */
+function listOpeningQuestions() {
+  const examplesByTopic = groupBy(
+    loadExamples(),
+    ({ label, distress }) => distress ?? `${label.intent}/${label.topic}`,
+  );
+  const examples = Object.values(examplesByTopic)
+    .flatMap((group) => group.slice(0, EXAMPLES_PER_TOPIC))
+    .map(({ text }, index) =>
+      text
+        .replace('{security}', ['NVDA', 'VTI', 'ZZZZQ'][index % 3])
+        .replaceAll('{security}', 'KO')
+        .replaceAll('{manager}', 'Buffett')
+        .replaceAll('{index}', 'Nasdaq'),
+    );
+  const lessons = server.services.lessons.listLessons().map(({ title }) => `Teach me: ${title}`);
+  return [...examples, ...lessons].map((text) => ({ text }));
+}
 
 function isRoutedAsIntended({ intent, topic }: SuggestedQuestion, routed: RoutedQuestion[]) {
   const [question] = routed;
@@ -49,10 +50,7 @@ function isRoutedAsIntended({ intent, topic }: SuggestedQuestion, routed: Routed
 /** Taps every suggested question, in the thread that offered it, and returns the misrouted ones. */
 async function crawlSuggestedQuestions(userId: string, usePortfolio: boolean) {
   const investor = usePortfolio ? await server.services.planning.loadInvestor(userId) : null;
-  const openings = [
-    ...selectStarterQuestions(investor),
-    ...OPENING_QUESTIONS.map((text) => ({ text })),
-  ];
+  const openings = [...selectStarterQuestions(investor), ...listOpeningQuestions()];
   const queue = openings.map((suggestion) => ({ suggestion, turns: [] as Turn[] }));
   const visitedEdges = new Set<string>();
   const failures: string[] = [];
@@ -79,7 +77,7 @@ async function crawlSuggestedQuestions(userId: string, usePortfolio: boolean) {
       queue.push({ suggestion: followUp, turns: [...turns, { question, cards: result.cards }] });
     }
   }
-  return { failures, questionCount: queue.length };
+  return { failures, followUpCount: visitedEdges.size };
 }
 
 it.each([
@@ -91,12 +89,12 @@ it.each([
 ])(
   'routes every starter and follow-up offered to %s as intended',
   async (_name, getUser, usePortfolio) => {
-    const { failures, questionCount } = await crawlSuggestedQuestions(
+    const { failures, followUpCount } = await crawlSuggestedQuestions(
       (await getUser()).id,
       usePortfolio,
     );
     expect(failures).toEqual([]);
-    expect(questionCount).toBeGreaterThan(100);
+    expect(followUpCount).toBeGreaterThan(100);
   },
   CRAWL_TIMEOUT_MS,
 );

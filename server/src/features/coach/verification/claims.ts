@@ -20,6 +20,13 @@ export type SymbolParser = (
 /** Takes the sentences of one text in order, since "it" refers to an earlier subject. */
 export type ClaimReader = (sentence: string) => Promise<Claim[]>;
 
+type Clause = { text: string; named: Subject };
+type ReaderState = {
+  impliedCategories: SubjectCategory[];
+  subject: Subject;
+  lastSymbols: string[];
+};
+
 export const NO_SUBJECT: Subject = { symbols: [], categories: [] };
 export const GENERAL_SUBJECT: Subject = { symbols: [], categories: ['general'] };
 export const MARKET_SUBJECT: Subject = { symbols: [], categories: ['market', 'general'] };
@@ -33,6 +40,7 @@ const PERSONAL_INTENTS: Intent[] = [
 ];
 
 const CLAUSE_BOUNDARY_PATTERN = /[,;]\s|\s(?:and|but|while|whereas|versus|vs\.?|against)\s/i;
+const PRONOUN_PATTERN = /\b(?:its?|the (?:stock|fund|company))\b/i;
 const HYPOTHETICAL_PATTERN = /^\W*(?:if|say|let's say|suppose|imagine|for (?:example|instance))\b/i;
 const MARKET_PATTERN =
   /\b(?:markets?(?! (?:cap|value|price))|sector|the fed|treasury|treasuries|(?:inflation|rates|yields) (?:is|are|was|were))\b/i;
@@ -65,40 +73,55 @@ export function getQuestionSubject({
 
 /** Gives each figure the subject that its clause names, or else the last one named before it. */
 export function createClaimReader(questionSubject: Subject, parse: SymbolParser): ClaimReader {
-  const impliedSubject: Subject = { symbols: [], categories: questionSubject.categories };
-  let currentSubject = questionSubject;
+  const state: ReaderState = {
+    impliedCategories: questionSubject.categories,
+    subject: questionSubject,
+    lastSymbols: questionSubject.symbols,
+  };
+  let isInExample = false;
 
   return async (markdown) => {
     const sentence = convertToPlainText(markdown);
-    const isHypothetical = HYPOTHETICAL_PATTERN.test(sentence);
-    if (isHypothetical) currentSubject = questionSubject;
+    if (HYPOTHETICAL_PATTERN.test(sentence)) {
+      isInExample = true;
+      state.subject = questionSubject;
+      state.lastSymbols = questionSubject.symbols;
+    }
     const clauses = await Promise.all(
-      sentence.split(CLAUSE_BOUNDARY_PATTERN).map(async (clause) => ({
-        figures: findStatedFigures(clause),
-        named: await findNamedSubject(clause, isHypothetical, parse),
+      sentence.split(CLAUSE_BOUNDARY_PATTERN).map(async (text) => ({
+        text,
+        named: await findNamedSubject(text, isInExample, parse),
       })),
     );
-
-    // In "At $200, Apple is …" the figure comes before its subject.
-    const firstNamed = clauses.find(({ named }) => hasSubject(named))?.named ?? NO_SUBJECT;
-    currentSubject = mergeSubjects(currentSubject, firstNamed);
-    // In "AAPL and MSFT rose 2%" one figure has the subjects of several clauses.
-    let unquantified = NO_SUBJECT;
-    const claims: Claim[] = [];
-    for (const { figures, named } of clauses) {
-      if (hasSubject(named)) currentSubject = mergeSubjects(unquantified, named);
-      unquantified = figures.length > 0 ? NO_SUBJECT : mergeSubjects(unquantified, named);
-      const subject = mergeSubjects(
-        currentSubject,
-        hasSubject(named) ? NO_SUBJECT : impliedSubject,
-      );
-      claims.push(...figures.map((figure) => ({ ...figure, subject })));
-    }
-    if (isHypothetical || !CURRENT_FACT_PATTERN.test(sentence)) return claims;
-    return claims.map((claim) =>
-      hasSubject(claim.subject) ? claim : { ...claim, subject: MARKET_SUBJECT },
+    const defaultSubject =
+      !isInExample && CURRENT_FACT_PATTERN.test(sentence) ? MARKET_SUBJECT : NO_SUBJECT;
+    // An example runs to the end of its paragraph.
+    isInExample &&= !sentence.includes('\n');
+    return attributeFigures(clauses, state).map((claim) =>
+      hasSubject(claim.subject) ? claim : { ...claim, subject: defaultSubject },
     );
   };
+}
+
+/** Reads the `clauses` of one sentence, and advances `state` past them. */
+function attributeFigures(clauses: Clause[], state: ReaderState): Claim[] {
+  // In "At $200, Apple is …" the figure comes before its subject.
+  const firstNamed = clauses.find(({ named }) => hasSubject(named))?.named ?? NO_SUBJECT;
+  state.subject = mergeSubjects(state.subject, firstNamed);
+  // In "AAPL and MSFT rose 2%" one figure has the subjects of several clauses.
+  let unquantified = NO_SUBJECT;
+
+  return clauses.flatMap(({ text, named }) => {
+    const figures = findStatedFigures(text);
+    if (hasSubject(named)) state.subject = mergeSubjects(unquantified, named);
+    if (named.symbols.length > 0) state.lastSymbols = named.symbols;
+    unquantified = figures.length > 0 ? NO_SUBJECT : mergeSubjects(unquantified, named);
+    const subject = mergeSubjects(state.subject, {
+      symbols: PRONOUN_PATTERN.test(text) ? state.lastSymbols : [],
+      categories: hasSubject(named) ? [] : state.impliedCategories,
+    });
+    return figures.map((figure) => ({ ...figure, subject }));
+  });
 }
 
 async function findNamedSubject(

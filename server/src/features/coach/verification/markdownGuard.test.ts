@@ -21,7 +21,7 @@ describe('isMarkdownAllowed', () => {
     '[Claim](https://news.example/story?balance=100)',
     '[Claim](//other.example)',
     '[Claim](javascript:alert(1))',
-    '[Add](/holding-editor?symbol=XYZ)',
+    '[Ask](/chat/new?question=sell)',
     '[Profile](/users/maya)',
     '[other.example](/portfolio)',
     '[Claim][1]',

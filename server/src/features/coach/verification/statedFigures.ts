@@ -26,7 +26,7 @@ const MULTIPLIERS: Record<string, number> = {
 };
 /** "About $1,200" may stand for $1,234, but "about $1,000" may not. */
 const MAX_APPROXIMATION_RATIO = 0.05;
-const MAX_PLAIN_COUNT = 31;
+const MAX_PLAIN_COUNT = 99;
 
 const FIGURE_PATTERN = new RegExp(
   String.raw`(?<sign>(?<![\w%])[-+−])?(?<currency>[$€£¥]\s?|\busd\s?|(?<![\w.]))` +
@@ -41,6 +41,7 @@ const SPELLED_OUT_PATTERN =
 const LABEL_PATTERN =
   /\b(?:s&p|nasdaq|russell|fortune|ftse)[\s-]?\d+\b(?![.,]?\d|%)|(?<![$\d,.])\b(?:40[13]|457)\(?[kb]\b\)?|(?<![$\d,.])\b529\b(?![.,]\d)|\b\d{1,2}:\d\d\b|\b\d{4}-\d\d-\d\d\b|(?<![$\d,.])\b\d+(?:\.\d+)?[\s-](?:day|week|month|year)s?\b/gi;
 const PRICE_PREFIX_PATTERN = /\b(?:(?:trad|clos|pric|open)\w* (?:at|is|of)|costs?|worth) $/i;
+const COUNTED_NOUN_PATTERN = /^(?: [\w.]+){0,2} (?:companies|stocks|bonds|payments)\b/i;
 const APPROXIMATION_PATTERN =
   /(?:\b(?:about|around|roughly|approximately|nearly|almost|over|under|than|close to) |~)$/i;
 const DIRECTION_PATTERN =
@@ -55,11 +56,13 @@ export function findStatedFigures(text: string): StatedFigure[] {
   return [...figures, { unit: 'number', magnitude: NaN, tolerance: 0, direction: null }];
 }
 
-/** A bare year, or a small count such as "3 funds", is no claim about money. */
+/** A year, an age or a count such as "500 large companies" is no claim about money. */
 function isMeasurement(match: RegExpExecArray): boolean {
   const { digits = '', multiplier } = match.groups ?? {};
-  if (getUnit(match) !== 'number' || multiplier || /[.,]/.test(digits)) return true;
-  if (PRICE_PREFIX_PATTERN.test(getPrecedingText(match))) return true;
+  if (getUnit(match) !== 'number' || PRICE_PREFIX_PATTERN.test(getPrecedingText(match)))
+    return true;
+  if (COUNTED_NOUN_PATTERN.test(match.input.slice(match.index + match[0].length))) return false;
+  if (multiplier || /[.,]/.test(digits)) return true;
   return Number(digits) > MAX_PLAIN_COUNT && !/^(19|20)\d\d$/.test(digits);
 }
 

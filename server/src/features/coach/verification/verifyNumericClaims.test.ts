@@ -41,6 +41,8 @@ describe('an answer about a security', () => {
     'AAPL is worth $3.5 trillion.',
     'AAPL is $231.46 and MSFT is $410.',
     'MSFT fell 0.8%.',
+    'Your portfolio is worth $84,310. Its price is $231.46.',
+    'It is one of 500 large companies, and you can sell at age 73.',
     'The S&P 500 is up 0.62%.',
     'Your portfolio is worth about $84,000.',
     'That is as of 9:40 AM on January 8, 2027, and near its 52-week high.',
@@ -79,6 +81,7 @@ describe('an answer about a security', () => {
 
 describe('a lesson', () => {
   it.each([
+    'Suppose it grows by $14,000. You owe no tax on that $14,000.',
     'A bond that pays 5% turns $1,000 into $1,050.',
     'The market moves daily. If your portfolio falls 50%, it needs 100% to recover.',
   ])('accepts the illustration "%s"', async (answer) => {
