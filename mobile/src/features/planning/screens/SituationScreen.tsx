@@ -37,8 +37,9 @@ export function SituationScreen(): ReactElement {
         skeleton={
           <>
             <Skeleton width="80%" />
-            <Skeleton height={340} radius={radii.card} />
-            <Skeleton height={240} radius={radii.card} />
+            {SITUATION_SECTIONS.map((section, index) => (
+              <Skeleton key={section} height={index === 0 ? 280 : 74} radius={radii.card} />
+            ))}
           </>
         }
       >
