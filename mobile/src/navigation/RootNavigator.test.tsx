@@ -1,9 +1,12 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { QueryClientProvider } from '@tanstack/react-query';
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { router } from 'expo-router';
 import { renderRouter } from 'expo-router/testing-library';
 
 import { queryClient } from '@/api/queryClient';
 import * as signedInLayout from '@/app/(signed-in)/_layout';
+import * as nativeIntent from '@/app/+native-intent';
 import * as rootLayout from '@/app/_layout';
 import { StackHeader } from '@/components/StackHeader';
 import { ServicesContext } from '@/services/appServices';
@@ -33,14 +36,15 @@ function BrokenScreen(): never {
   throw new Error('render failed');
 }
 
-function renderApp(initialUrl = '/') {
+function renderApp(initialUrl = '/', extraModules = {}) {
   const services = createFakeServices();
   const tabRoutes = TABS.map(({ routeName, label }) => [
     `(signed-in)/(tabs)/${routeName}`,
     createScreen(label),
   ]);
-  renderRouter(
+  return renderRouter(
     {
+      ...extraModules,
       _layout: rootLayout,
       'sign-in': createScreen('Sign-in'),
       onboarding: createScreen('Onboarding'),
@@ -71,6 +75,47 @@ test.each(TABS)('the $label tab opens its screen', async ({ label }) => {
 test('an editor opens as a modal with Close', async () => {
   renderApp('/holding-editor');
   expect(await screen.findByRole('button', { name: 'Close' })).toBeOnTheScreen();
+});
+
+test('a screen opened from a modal is presented above it', async () => {
+  renderApp('/holding-editor');
+  act(() => router.push('/users/maya'));
+  await screen.findByText('User screen');
+  const nativeScreens = screen.UNSAFE_root.findAll(
+    ({ type, props }) => typeof type === 'string' && props.stackPresentation === 'modal',
+  );
+  expect(nativeScreens).toHaveLength(2);
+  expect(screen.getByRole('button', { name: 'Close' })).toBeOnTheScreen();
+});
+
+test.each([
+  ['/users/maya', '/users/maya'],
+  ['/users/maya?question=Sell', '/users/maya'],
+  ['/chat/new?question=Sell', '/'],
+  ['/holding-editor?symbol=AAPL', '/'],
+])('a cold start from the link %s opens %s', async (url, expectedPath) => {
+  const app = renderApp(url, { '+native-intent': nativeIntent });
+  await screen.findByRole('heading');
+  expect(app.getPathnameWithParams()).toBe(expectedPath);
+});
+
+test.each([
+  ['keelson://tickers/BRK.B', '/tickers/BRK.B'],
+  ['keelson://chat/new?question=Sell', null],
+])('while the app runs, the link %s resolves to %s', (path, expectedPath) => {
+  expect(nativeIntent.redirectSystemPath({ path, initial: false })).toBe(expectedPath);
+});
+
+test('an invite survives a restart during onboarding', async () => {
+  await jest.isolateModulesAsync(async () => {
+    jest.doMock('@react-native-async-storage/async-storage', () => AsyncStorage);
+    jest.doMock('expo-router', () => ({}));
+    jest.doMock('expo-linking', () => ({ addEventListener: jest.fn() }));
+    const earlierProcess = jest.requireActual('./pendingLink');
+    await earlierProcess.capturePendingLinks(Promise.resolve('keelson://users/maya'));
+  });
+  renderApp();
+  expect(await screen.findByText('User screen')).toBeOnTheScreen();
 });
 
 test('the end of the session returns to Sign-in', async () => {

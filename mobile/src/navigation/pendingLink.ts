@@ -1,31 +1,36 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import * as Linking from 'expo-linking';
 import { router, type Href } from 'expo-router';
 import { useEffect } from 'react';
 
 import { useSessionStore } from '@/session/sessionStore';
 
-// Only read-only screens are deferred: a link must never act for whoever signs in next.
-const DEFERRABLE_PATH_PATTERN = /\/(users|tickers|funds|lessons)\/[\w.-]+/;
+import { findLinkedPath } from './externalLinks';
 
-let pendingPath: string | undefined;
+const STORAGE_KEY = 'pending-link';
 
-/** Remembers a link that arrives before sign-in and onboarding are finished. */
+/** Stores a link that arrives before sign-in and onboarding are finished, across restarts. */
 export async function capturePendingLinks(initialUrl: Promise<string | null>): Promise<void> {
-  Linking.addEventListener('url', ({ url }) => deferLink(url));
-  deferLink((await initialUrl) ?? '');
+  Linking.addEventListener('url', ({ url }) => void deferLink(url));
+  await deferLink((await initialUrl) ?? '');
 }
 
-/** Opens the remembered link once the signed-in navigator has mounted. */
+/** Opens the stored link once the signed-in navigator has mounted. */
 export function useOpenPendingLink(): void {
-  useEffect(openPendingLink, []);
+  useEffect(() => {
+    void openPendingLink();
+  }, []);
 }
 
-function deferLink(url: string): void {
-  if (useSessionStore.getState().session?.isOnboarded) return;
-  pendingPath = DEFERRABLE_PATH_PATTERN.exec(url)?.[0] ?? pendingPath;
+async function deferLink(url: string): Promise<void> {
+  const path = findLinkedPath(url);
+  if (!path || useSessionStore.getState().session?.isOnboarded) return;
+  await AsyncStorage.setItem(STORAGE_KEY, path);
 }
 
-function openPendingLink(): void {
-  if (pendingPath) router.push(pendingPath as Href);
-  pendingPath = undefined;
+async function openPendingLink(): Promise<void> {
+  const path = await AsyncStorage.getItem(STORAGE_KEY);
+  if (!path) return;
+  await AsyncStorage.removeItem(STORAGE_KEY);
+  router.push(path as Href);
 }
