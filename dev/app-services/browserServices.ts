@@ -39,6 +39,8 @@ const browserFiles: FileService = {
     await setStringAsync(text);
     showToast('Copied. A phone opens the share sheet here.');
   },
+
+  eraseCachedFiles: async () => undefined,
 };
 
 /** Stand-ins for the keychain, push, the file picker and the share sheet. */

@@ -34,6 +34,7 @@ export function createFakeServices(): AppServices {
       pickCsvFile: jest.fn().mockResolvedValue(null),
       shareFile: jest.fn().mockResolvedValue(undefined),
       shareText: jest.fn().mockResolvedValue(undefined),
+      eraseCachedFiles: jest.fn().mockResolvedValue(undefined),
     },
   };
 }

@@ -12,17 +12,31 @@ export function observeConnectivity(): void {
     return () => subscription.remove();
   });
 
-  onlineManager.setEventListener((setOnline) => {
-    let hasReceivedEvent = false;
-    const subscription = addNetworkStateListener(({ isConnected }) => {
-      hasReceivedEvent = true;
-      setOnline(isConnected !== false);
-    });
-    void getNetworkStateAsync().then(({ isConnected }) => {
-      if (!hasReceivedEvent) setOnline(isConnected !== false);
-    });
-    return () => subscription.remove();
+  onlineManager.setEventListener(observeNetwork);
+}
+
+function observeNetwork(setOnline: (isOnline: boolean) => void): () => void {
+  let eventCount = 0;
+  const networkSubscription = addNetworkStateListener(({ isConnected }) => {
+    eventCount += 1;
+    setOnline(isConnected !== false);
   });
+
+  async function readNetworkState(): Promise<void> {
+    const initialEventCount = eventCount;
+    const { isConnected } = await getNetworkStateAsync();
+    if (eventCount === initialEventCount) setOnline(isConnected !== false);
+  }
+
+  void readNetworkState();
+  // A suspended app can miss the event for a connection that has returned.
+  const appStateSubscription = AppState.addEventListener('change', (state) => {
+    if (state === 'active') void readNetworkState();
+  });
+  return () => {
+    networkSubscription.remove();
+    appStateSubscription.remove();
+  };
 }
 
 export function useIsOnline(): boolean {

@@ -39,6 +39,8 @@ export type FileService = {
   pickCsvFile: () => Promise<PickedFile | null>;
   shareFile: (file: SharedFile) => Promise<void>;
   shareText: (text: string) => Promise<void>;
+  /** Deletes the app's copies of picked and shared files. */
+  eraseCachedFiles: () => Promise<void>;
 };
 
 /** Everything that an entry point supplies to the app. */

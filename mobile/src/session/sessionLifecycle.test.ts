@@ -18,10 +18,15 @@ const userStorage = createUserStorage(TEST_SESSION.userId);
 
 const getSession = () => useSessionStore.getState().session;
 
-/** Caches a query and resolves to the stored cache once it includes that query. */
-async function persistPortfolio() {
-  queryClient.setQueryData(['portfolio'], 'own holdings');
-  await waitFor(async () => expect(await userStorage.getItem('queries')).toContain('own holdings'));
+async function persistPortfolio(holdings = 'own holdings') {
+  queryClient.setQueryData(['portfolio'], holdings);
+  await waitFor(async () => expect(await userStorage.getItem('portfolio')).not.toBeNull());
+}
+
+/** Resolves to the entry that all other queries share, once it includes the profile. */
+async function persistProfile() {
+  queryClient.setQueryData(['profile'], 'own profile');
+  await waitFor(async () => expect(await userStorage.getItem('queries')).toContain('own profile'));
   return userStorage.getItem('queries');
 }
 
@@ -73,12 +78,25 @@ describe('query persistence', () => {
       queryFn: () => 'their holdings',
       ...MEMORY_ONLY,
     });
-    expect(await persistPortfolio()).not.toContain('their holdings');
+    expect(await persistProfile()).not.toContain('their holdings');
   });
 
   test('a query too large for storage is left out, and the others are kept', async () => {
     queryClient.setQueryData(['history'], 'x'.repeat(2_000_000));
-    expect(await persistPortfolio()).not.toContain('history');
+    expect(await persistProfile()).not.toContain('history');
+  });
+
+  test('the size limit counts UTF-8 bytes', async () => {
+    queryClient.setQueryData(['history'], '株'.repeat(700_000));
+    expect(await persistProfile()).not.toContain('history');
+  });
+
+  test('newer queries do not evict a large portfolio', async () => {
+    await persistPortfolio('x'.repeat(1_500_000));
+    queryClient.setQueryData(['lessons'], 'x'.repeat(1_500_000));
+    await persistProfile();
+    await startSession(TEST_SESSION);
+    expect(queryClient.getQueryData(['portfolio'])).toHaveLength(1_500_000);
   });
 });
 

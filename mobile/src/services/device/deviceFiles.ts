@@ -1,5 +1,5 @@
 import { getDocumentAsync } from 'expo-document-picker';
-import { File, Paths } from 'expo-file-system';
+import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import { Share } from 'react-native';
 
@@ -14,6 +14,10 @@ const CSV_MIME_TYPES = [
   'application/vnd.ms-excel',
 ];
 
+const EXPORT_DIRECTORY_NAME = 'exports';
+/** Where expo-document-picker copies a picked file. */
+const IMPORT_DIRECTORY_NAME = 'DocumentPicker';
+
 export const deviceFiles: FileService = {
   async pickCsvFile() {
     const { assets } = await getDocumentAsync({ type: CSV_MIME_TYPES });
@@ -24,13 +28,21 @@ export const deviceFiles: FileService = {
   },
 
   async shareFile({ name, mimeType, content }) {
-    const file = new File(Paths.cache, name);
-    file.create({ overwrite: true });
+    const file = new File(new Directory(Paths.cache, EXPORT_DIRECTORY_NAME), name);
+    file.create({ overwrite: true, intermediates: true });
     file.write(content);
+    // The receiving app may read the file after this resolves, so it stays until sign-out.
     await shareAsync(file.uri, { mimeType });
   },
 
   async shareText(text) {
     await Share.share({ message: text });
+  },
+
+  async eraseCachedFiles() {
+    for (const name of [EXPORT_DIRECTORY_NAME, IMPORT_DIRECTORY_NAME]) {
+      const directory = new Directory(Paths.cache, name);
+      if (directory.exists) directory.delete();
+    }
   },
 };
