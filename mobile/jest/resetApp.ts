@@ -3,10 +3,10 @@ import '@testing-library/react-native/dont-cleanup-after-each';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { notifyManager, onlineManager, timeoutManager } from '@tanstack/react-query';
 import { act, cleanupAsync, configure } from '@testing-library/react-native';
-import { Toast } from 'toastify-react-native';
 
 import { httpClient, setApiUrl } from '@/api/apiClient';
 import { queryClient } from '@/api/queryClient';
+import { hideToast } from '@/components/toast';
 import { endSession } from '@/session/sessionLifecycle';
 import { useSessionStore } from '@/session/sessionStore';
 
@@ -41,8 +41,7 @@ beforeEach(async () => {
   useSessionStore.setState({ session: TEST_SESSION, isRestored: true });
 });
 
-// A toast's timer outlives its host, so the toast is hidden before the tree unmounts.
 afterEach(async () => {
-  await act(async () => Toast.hide());
+  await act(async () => hideToast());
   await cleanupAsync();
 });

@@ -92,7 +92,6 @@ function ScrollContent({
     <ScrollView
       ref={ref}
       refreshControl={refreshControl}
-      automaticallyAdjustKeyboardInsets
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
       contentContainerStyle={[styles.content, { paddingBottom }]}

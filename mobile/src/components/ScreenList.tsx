@@ -22,7 +22,6 @@ export function ScreenList<Item>({ onRefresh, ...listProps }: ScreenListProps<It
     <FlashList
       ref={listRef}
       refreshControl={refreshControl}
-      automaticallyAdjustKeyboardInsets
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
       // Anchoring to the first visible row would scroll the list when it is sorted or filtered.

@@ -1,5 +1,10 @@
 import { createContext, use, type ReactElement } from 'react';
-import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from 'react-native';
+import {
+  Text as NativeText,
+  StyleSheet,
+  type TextProps as NativeTextProps,
+  type TextStyle,
+} from 'react-native';
 
 import { colors, type ColorName } from '@/theme/tokens';
 import {
@@ -32,6 +37,9 @@ const DEFAULT_COLORS: Record<TextVariant, ColorName> = {
   label: 'textSecondary',
 };
 
+/** Inter's ascent plus descent, in ems. */
+const NATURAL_LINE_HEIGHT_RATIO = 1.21;
+
 const IsNestedContext = createContext(false);
 
 export function Text({
@@ -54,7 +62,7 @@ export function Text({
         maxFontSizeMultiplier={ownVariant && maxFontScales[isCompact ? 'compact' : 'regular']}
         {...nativeProps}
         style={[
-          ownVariant && variantStyles[ownVariant],
+          ownVariant && getVariantStyle(ownVariant, nativeProps.adjustsFontSizeToFit),
           ownColor && { color: colors[ownColor] },
           weight && { fontFamily: fontFamilies[weight] },
           align && { textAlign: align },
@@ -64,6 +72,17 @@ export function Text({
       />
     </IsNestedContext>
   );
+}
+
+/**
+ * When rounding leaves a frame a fraction shorter than a fixed `lineHeight`, no font size fits and
+ * iOS shrinks the text to 4 points. So shrinkable text gets the same height from padding.
+ */
+function getVariantStyle(variant: TextVariant, isShrinkable = false): TextStyle {
+  if (!isShrinkable) return variantStyles[variant];
+  const { lineHeight, ...fontStyle } = textVariants[variant];
+  const paddingVertical = (lineHeight - fontStyle.fontSize * NATURAL_LINE_HEIGHT_RATIO) / 2;
+  return { ...fontStyle, paddingVertical, includeFontPadding: false };
 }
 
 const variantStyles = StyleSheet.create(textVariants);

@@ -1,8 +1,9 @@
-import type { ReactElement } from 'react';
+import { useEffect, useId, useLayoutEffect, type ReactElement } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { FullWindowOverlay } from 'react-native-screens';
 import ToastManager, { Toast } from 'toastify-react-native';
+import { create } from 'zustand';
 
 import { colors, radii, sizes, spacing } from '@/theme/tokens';
 import { getToneColor } from '@/theme/tones';
@@ -11,19 +12,49 @@ import { Button } from './Button';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
-import type { ToastOptions } from './toast';
+import { hideToast, useToastStore, type ToastContent } from './toast';
 
-type ToastCardProps = ToastOptions & { message: string };
+type ToastOverlayProps = { toast: ToastContent };
+
+const DURATION_MS = 3500;
+const DURATION_WITH_ACTION_MS = 7000;
 
 const TOAST_CONFIG = {
-  default: ({ text1, props }: { text1: string; props: ToastOptions }): ReactElement => (
-    <ToastCard message={text1} {...props} />
-  ),
+  default: ({ props }: { props: ToastContent }): ReactElement => <ToastCard {...props} />,
 };
 
-/** Toasts appear under the header, where neither the keyboard nor a sheet covers them. */
-export function ToastHost(): ReactElement {
+const useHostStore = create<{ hostIds: string[] }>(() => ({ hostIds: [] }));
+
+/**
+ * A sheet is a window above the root view, so the root and each open sheet have a host. The one
+ * that mounted last shows the toast.
+ */
+export function ToastHost(): ReactElement | null {
+  const hostId = useId();
+  const isTopmost = useHostStore(({ hostIds }) => hostIds.at(-1) === hostId);
+  const toast = useToastStore((state) => state.toast);
+
+  useEffect(() => registerHost(hostId), [hostId]);
+
+  return isTopmost && toast ? <ToastOverlay key={toast.id} toast={toast} /> : null;
+}
+
+function registerHost(hostId: string): () => void {
+  useHostStore.setState(({ hostIds }) => ({ hostIds: [...hostIds, hostId] }));
+  return () =>
+    useHostStore.setState(({ hostIds }) => ({ hostIds: hostIds.filter((id) => id !== hostId) }));
+}
+
+/** Sits under the header, where the keyboard cannot cover it. */
+function ToastOverlay({ toast }: ToastOverlayProps): ReactElement {
   const insets = useSafeAreaInsets();
+
+  useLayoutEffect(() => {
+    const visibilityTime = toast.action ? DURATION_WITH_ACTION_MS : DURATION_MS;
+    Toast.show({ props: toast, visibilityTime, onHide: hideToast });
+    return Toast.hide;
+  }, [toast]);
+
   const topOffset = insets.top + sizes.touchTarget + spacing.xl;
   const manager = (
     <ToastManager
@@ -48,9 +79,9 @@ function ToastCard({
   tone = 'gain',
   icon = 'checkCircleFilled',
   action,
-}: ToastCardProps): ReactElement {
+}: ToastContent): ReactElement {
   function runAction(): void {
-    Toast.hide();
+    hideToast();
     action?.onPress();
   }
 
@@ -68,7 +99,7 @@ function ToastCard({
         icon="close"
         color="textSecondary"
         label="Hide message"
-        onPress={Toast.hide}
+        onPress={hideToast}
       />
     </View>
   );

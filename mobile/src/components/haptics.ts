@@ -1,8 +1,17 @@
-import { notificationAsync, NotificationFeedbackType, selectionAsync } from 'expo-haptics';
+import {
+  AndroidHaptics,
+  notificationAsync,
+  NotificationFeedbackType,
+  performAndroidHapticsAsync,
+  selectionAsync,
+} from 'expo-haptics';
+import { Platform } from 'react-native';
 
 /** For a changed choice and for each step of a scrub. */
 export function playSelectionHaptic(): void {
-  void selectionAsync();
+  // On Android, selectionAsync vibrates for 50 ms, which a scrub turns into a constant buzz.
+  if (Platform.OS === 'android') void performAndroidHapticsAsync(AndroidHaptics.Clock_Tick);
+  else void selectionAsync();
 }
 
 /** For a completed save. */

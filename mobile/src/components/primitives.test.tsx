@@ -1,5 +1,5 @@
 import { useQuery } from '@tanstack/react-query';
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen, within } from '@testing-library/react-native';
 import { getLocales } from 'expo-localization';
 
 import { getJson } from '@/api/apiClient';
@@ -15,6 +15,8 @@ import { parseNumberText } from './fields/numberText';
 import { SliderField } from './fields/SliderField';
 import { MarkdownText } from './MarkdownText';
 import { QueryView } from './QueryView';
+import { BottomSheet } from './sheets/BottomSheet';
+import { SheetWindow } from './sheets/SheetWindow';
 import { useDiscardGuard } from './sheets/useDiscardGuard';
 import { StackHeader } from './StackHeader';
 import { Text } from './Text';
@@ -139,6 +141,27 @@ test("a toast's action runs once and hides the toast", () => {
   pressButton('Undo');
   expect(onPress).toHaveBeenCalledTimes(1);
   expect(screen.queryByText('AAPL deleted')).toBeNull();
+});
+
+describe('a toast', () => {
+  const renderSheet = (isVisible: boolean) => (
+    <BottomSheet isVisible={isVisible} title="Rename" onClose={jest.fn()} />
+  );
+
+  beforeEach(() => {
+    renderScreen(renderSheet(false));
+    screen.rerender(renderSheet(true));
+    act(() => showToast('Saved'));
+  });
+
+  test('shows in the window of an open sheet', () => {
+    expect(within(screen.UNSAFE_getByType(SheetWindow)).getByText('Saved')).toBeOnTheScreen();
+  });
+
+  test('stays when the sheet closes', () => {
+    screen.rerender(renderSheet(false));
+    expect(screen.getByText('Saved')).toBeVisible();
+  });
 });
 
 test('a screen reader steps a slider without float noise', () => {

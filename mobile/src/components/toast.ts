@@ -1,5 +1,5 @@
 import { AccessibilityInfo } from 'react-native';
-import { Toast } from 'toastify-react-native';
+import { create } from 'zustand';
 
 import { addSessionEndListener } from '@/session/sessionStore';
 import type { Tone } from '@/theme/tones';
@@ -8,19 +8,18 @@ import type { Action } from './Button';
 import { playErrorHaptic } from './haptics';
 import type { IconName } from './Icon';
 
-export type ToastOptions = { tone?: Tone; icon?: IconName; action?: Action };
+type ToastOptions = { tone?: Tone; icon?: IconName; action?: Action };
+export type ToastContent = ToastOptions & { id: number; message: string };
 
-const DURATION_MS = 3500;
-const DURATION_WITH_ACTION_MS = 7000;
+export const useToastStore = create<{ toast: ToastContent | null }>(() => ({ toast: null }));
+
+let lastToastId = 0;
 
 /** Confirms something that happened. The default look is a green check. */
 export function showToast(message: string, options: ToastOptions = {}): void {
   AccessibilityInfo.announceForAccessibility(message);
-  Toast.show({
-    text1: message,
-    props: options,
-    visibilityTime: options.action ? DURATION_WITH_ACTION_MS : DURATION_MS,
-  });
+  lastToastId += 1;
+  useToastStore.setState({ toast: { ...options, id: lastToastId, message } });
 }
 
 export function showErrorToast(message: string): void {
@@ -28,5 +27,9 @@ export function showErrorToast(message: string): void {
   showToast(message, { tone: 'loss', icon: 'error' });
 }
 
+export function hideToast(): void {
+  useToastStore.setState({ toast: null });
+}
+
 // An Undo left on screen would act for whoever signs in next.
-addSessionEndListener(Toast.hide);
+addSessionEndListener(hideToast);

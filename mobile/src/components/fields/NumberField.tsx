@@ -9,6 +9,8 @@ export function NumberField({ isInteger = false, ...fieldProps }: NumberFieldPro
   return (
     <TextField
       inputMode={isInteger ? 'numeric' : 'decimal'}
+      // The iOS number pad has no return key. This adds a Done bar above it.
+      enterKeyHint="done"
       autoComplete="off"
       autoCorrect={false}
       maxLength={24}

@@ -1,4 +1,4 @@
-import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
+import { useEffect, useLayoutEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { Keyboard, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
@@ -56,13 +56,16 @@ function SheetPanel({
     paddingBottom: Math.max(insets.bottom, spacing.lg),
   };
 
-  // A keyboard left open by the screen underneath would cover the sheet.
-  useEffect(() => Keyboard.dismiss(), []);
+  // A keyboard left open by the screen underneath would cover the sheet. A passive effect could
+  // run after a field in the sheet has taken the focus, and dismiss that keyboard instead.
+  useLayoutEffect(() => Keyboard.dismiss(), []);
 
   return (
     <SheetWindow label={title} onClose={onClose}>
       <KeyboardAvoidingView
         behavior="padding"
+        // The keyboard covers the home bar, so this takes that inset back while it is open.
+        keyboardVerticalOffset={spacing.lg - panelInsets.paddingBottom}
         style={[styles.container, !isVisible && styles.inert]}
       >
         <Animated.View aria-hidden style={[StyleSheet.absoluteFill, scrimStyle]}>
