@@ -117,3 +117,8 @@ test('long handle, huge gain and a missing price', async ({ app, page, server, c
   await captureScreen('community-extreme', { isFullHeight: true });
   await owner.delete('/account');
 });
+
+test('invite page', async ({ page, server, captureScreen }) => {
+  await page.goto(`${server.url}/invite/daniel`);
+  await captureScreen('invite-page');
+});

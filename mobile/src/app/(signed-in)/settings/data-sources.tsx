@@ -1,1 +1,1 @@
-export { DataSourcesScreen as default } from '@/features/settings/screens/DataSourcesScreen';
+export { DataProvenanceScreen as default } from '@/features/settings/screens/DataProvenanceScreen';

@@ -1,4 +1,4 @@
-import type { InvestorIdentity } from '@keelson/core/api/community';
+import type { Investor } from '@keelson/core/api/community';
 import { useState, type ReactElement } from 'react';
 
 import { IconButton } from '@/components/IconButton';
@@ -7,10 +7,11 @@ import { goBack } from '@/navigation/goBack';
 
 import { openReport } from '../communityRoutes';
 import { useBlock } from '../hooks/communityMutations';
+import { FollowButton } from './FollowButton';
 
-type InvestorActionsProps = { investor: InvestorIdentity };
+type InvestorActionsProps = { investor: Investor };
 
-/** The Report and Block buttons of a header. */
+/** The Unfollow, Report and Block buttons of a header. */
 export function InvestorActions({ investor }: InvestorActionsProps): ReactElement {
   const [isConfirming, setIsConfirming] = useState(false);
   const blockMutation = useBlock();
@@ -22,6 +23,7 @@ export function InvestorActions({ investor }: InvestorActionsProps): ReactElemen
 
   return (
     <>
+      {investor.follow_status === 'accepted' && <FollowButton investor={investor} size="small" />}
       <IconButton
         icon="flag"
         color="textSecondary"

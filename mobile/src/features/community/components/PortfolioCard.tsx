@@ -20,7 +20,7 @@ import { SectorBar } from './SectorBar';
 type PortfolioCardProps = { portfolio: PortfolioSummary };
 type HoldingTileProps = { holding: SharedHolding };
 
-const TILE_LOGO_SIZE = 30;
+const TILE_LOGO_SIZE = 26;
 
 export function PortfolioCard({ portfolio }: PortfolioCardProps): ReactElement {
   const { handle, holding_count, total_gain_pct, allocation, top_holdings } = portfolio;
@@ -57,12 +57,12 @@ export function PortfolioCard({ portfolio }: PortfolioCardProps): ReactElement {
 function HoldingTile({
   holding: { symbol, logo_url, weight_pct },
 }: HoldingTileProps): ReactElement {
-  const isNarrow = useIsNarrow();
+  const hasLogo = !useIsNarrow();
   return (
     <Row flex={1} style={styles.tile}>
-      {!isNarrow && <InstrumentLogo symbol={symbol} logoUrl={logo_url} size={TILE_LOGO_SIZE} />}
+      {hasLogo && <InstrumentLogo symbol={symbol} logoUrl={logo_url} size={TILE_LOGO_SIZE} />}
       <Column flex={1} gap="none">
-        <Text variant="bodySmall" weight="semibold" color="text" numberOfLines={1}>
+        <Text variant="caption" weight="bold" color="text" numberOfLines={1} adjustsFontSizeToFit>
           {symbol}
         </Text>
         <Text variant="caption" isTabular>
@@ -79,5 +79,10 @@ function describeHoldingCount(holdingCount: number | null): string {
 }
 
 const styles = StyleSheet.create({
-  tile: { padding: spacing.sm, borderRadius: radii.tile, backgroundColor: colors.surfaceRaised },
+  tile: {
+    gap: 6,
+    padding: spacing.sm,
+    borderRadius: radii.tile,
+    backgroundColor: colors.surfaceRaised,
+  },
 });

@@ -1,10 +1,12 @@
 import type { PortfolioSummary } from '@keelson/core/api/community';
+import { REMAINDER_LABEL } from '@keelson/core/community/portfolioSummary';
 import { formatPct } from '@keelson/core/formatting/numbers';
 import type { ReactElement } from 'react';
 
 import { AllocationBar } from '@/components/charts/AllocationBar';
 import { Legend } from '@/components/charts/Legend';
 import { Column } from '@/components/Flex';
+import { chartColors } from '@/theme/tokens';
 import { getChartColor } from '@/theme/tones';
 
 type SectorBarProps = {
@@ -17,7 +19,7 @@ export function SectorBar({ allocation, legendItemCount }: SectorBarProps): Reac
   const segments = allocation.map(({ label, weight_pct }, index) => ({
     label: `${label} ${formatPct(weight_pct, 0)}`,
     value: weight_pct,
-    color: getChartColor(index),
+    color: getChartColor(label === REMAINDER_LABEL ? chartColors.length : index),
   }));
   return (
     <Column gap="sm">

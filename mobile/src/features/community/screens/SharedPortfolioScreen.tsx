@@ -31,7 +31,10 @@ export function SharedPortfolioScreen(): ReactElement {
       header={
         <StackHeader actions={otherInvestor && <InvestorActions investor={otherInvestor} />} />
       }
-      footer={otherInvestor && <FollowButton investor={otherInvestor} />}
+      footer={
+        otherInvestor &&
+        otherInvestor.follow_status !== 'accepted' && <FollowButton investor={otherInvestor} />
+      }
       onRefresh={portfolioQuery.refetch}
     >
       <QueryView query={portfolioQuery} skeleton={<PortfolioSkeleton />}>

@@ -11,6 +11,7 @@ import { Icon } from '@/components/Icon';
 import { QueryView } from '@/components/QueryView';
 import { Skeleton } from '@/components/Skeleton';
 import { Text } from '@/components/Text';
+import { useIsNarrow } from '@/components/useIsNarrow';
 import { openSituationEditor } from '@/features/planning/planningRoutes';
 import { RiskScoreCard } from '@/features/profile/components/RiskScoreCard';
 import { useProfile } from '@/features/profile/hooks/useProfile';
@@ -44,15 +45,16 @@ export function ProfileSettings(): ReactElement {
 }
 
 function IdentityCard({ profile: { display_name, handle } }: ProfileProps): ReactElement {
+  const isNarrow = useIsNarrow();
   return (
     <Card
       accessibilityLabel={`${display_name}, @${handle}. Edit name and handle`}
       onPress={() => router.push('/settings/identity')}
     >
       <Row gap="md">
-        <Avatar name={display_name} size={AVATAR_SIZE} />
+        <Avatar name={display_name} size={isNarrow ? undefined : AVATAR_SIZE} />
         <Column flex={1} gap="none">
-          <Text variant="heading" numberOfLines={3}>
+          <Text variant={isNarrow ? 'subheading' : 'heading'} numberOfLines={3}>
             {display_name}
           </Text>
           <Text variant="bodySmall" numberOfLines={1}>

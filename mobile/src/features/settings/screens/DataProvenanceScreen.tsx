@@ -11,7 +11,7 @@ import { usePortfolio } from '@/features/portfolio/hooks/usePortfolio';
 import { PageIntroduction } from '../components/PageIntroduction';
 import { TopicCard } from '../components/TopicCard';
 
-export function DataSourcesScreen(): ReactElement {
+export function DataProvenanceScreen(): ReactElement {
   const isSampleData = useMarketStatus().data?.is_sample_data;
   const freshness = usePortfolio().data?.freshness ?? null;
   return (
