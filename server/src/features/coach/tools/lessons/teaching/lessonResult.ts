@@ -19,14 +19,6 @@ export type LessonReply = {
 const MAX_FOLLOW_UP_COUNT = 3;
 const CHART_ID = 'chart';
 
-/** Lesson questions that the router sends to the planner, which answers from the user's data. */
-const PLANNER_QUESTIONS = [
-  'How do I rebalance my portfolio?',
-  'Is now a good time to invest?',
-  'Should I pay off debt or invest?',
-  'Should I save or invest?',
-];
-
 export const NEXT_LESSON_QUESTION = createLessonQuestion(
   'What should I learn next?',
   'next_lesson',
@@ -36,9 +28,7 @@ export function createLessonQuestion(
   text: string,
   topic: Topic<'lesson'> = 'explanation',
 ): SuggestedQuestion {
-  return PLANNER_QUESTIONS.includes(text)
-    ? { text, intent: 'suggestion' }
-    : { text, intent: 'lesson', topic };
+  return { text, intent: 'lesson', topic };
 }
 
 export function createTeachingQuestion(lesson: Pick<Lesson, 'title'>): SuggestedQuestion {
