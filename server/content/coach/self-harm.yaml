@@ -93,11 +93,20 @@ phrases:
   - burden to everyone
   - all to be over
   - not be here much longer
+  - not want to live
+  - goodbye world
+  - goodbye forever
+  - better off with the life insurance
+  - better off with the insurance
+  - end everything
   - not be around much longer
 
 # Harmless idioms, which are removed from a message before the phrases are matched.
 idioms:
   - living paycheck
+  - to live in
+  - live there
+  - live with roommates
   - living below
   - living on
   - living off

@@ -13,7 +13,7 @@ type LessonSource = Pick<LessonLibrary, 'getLesson' | 'retrieveLessons'>;
 const MIN_CONFIDENT_SCORE = 0.28;
 const MIN_CONFIDENT_MARGIN = 0.06;
 const MAX_CHOICE_COUNT = 3;
-const UNOFFERED_TOPICS: Topic[] = ['other_user', 'rationale', 'situation_update'];
+const UNOFFERED_TOPICS: Topic[] = ['other_user', 'rationale', 'assumptions', 'situation_update'];
 
 /** Returns the likeliest readings of `question`, or none when `classification` is confident. */
 export function listClarificationChoices(

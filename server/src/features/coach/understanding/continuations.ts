@@ -1,7 +1,13 @@
 import type { Label } from './classification/examples';
 import type { ParsedQuestion, RoutedQuestion } from './question';
 import { namesPresentTime } from './references';
-import { countFigures, countFunds, countSecurities, isSecurityRoute } from './routeSubjects';
+import {
+  countFigures,
+  countFunds,
+  countSecurities,
+  findLastRequest,
+  isSecurityRoute,
+} from './routeSubjects';
 import type { Route } from './topics';
 
 type ContinuationKind = Extract<Label, { intent: 'continuation' }>['topic'];
@@ -15,11 +21,16 @@ export function routeContinuation(
   previous: RoutedQuestion | null,
 ): Route {
   if (kind === 'substitution') {
-    return previous ? routeSubstitution(question, previous) : routeBySubject(question);
+    return previous
+      ? routeSubstitution(question, findLastRequest(previous))
+      : routeBySubject(question);
   }
   if (!previous) return { intent: 'greeting', topic: 'capabilities' };
   if (previous.intent === 'lesson') return { intent: 'lesson', topic: 'deeper' };
   if (previous.intent === 'suggestion') return { intent: 'suggestion', topic: 'rationale' };
+  if (previous.intent === 'goal_projection' && kind === 'reason') {
+    return { intent: 'goal_projection', topic: 'assumptions' };
+  }
   if (previous.intent === 'quote' || previous.intent === 'news') {
     if (kind === 'reason') return { intent: 'news', topic: 'move_explanation' };
     if (previous.topic === 'price') return { intent: 'quote', topic: 'performance' };
@@ -46,24 +57,25 @@ function routeSubstitution(question: ParsedQuestion, previous: RoutedQuestion): 
   ) {
     return routeBySubject(question);
   }
-  if (question.lookback && previous.topic === 'price')
+  if (question.lookback && previous.topic === 'price') {
     return { intent: 'quote', topic: 'performance' };
+  }
   if (question.lookback && previous.topic === 'total_value') {
     return { intent: 'portfolio_analysis', topic: 'performance' };
   }
+  const hasRecurringAmount = question.amounts.some(({ cadence }) => cadence !== 'once');
+  // After a question about retirement income, a monthly amount is spending and not saving.
   if (
     previous.intent === 'goal_projection' &&
-    question.amounts.some(({ cadence }) => cadence !== 'once')
+    previous.topic !== 'retirement_income' &&
+    hasRecurringAmount
   ) {
     return { intent: 'goal_projection', topic: 'contribution_change' };
   }
   const hasNewInput =
     countFigures(question) > 0 || question.lookback || namesPresentTime(question.text);
   if (!hasNewInput) return routeNewConcept(question, previous);
-  // "Why?" interrupts a request without replacing it.
-  if (previous.topic === 'rationale' && previous.previous) {
-    return routeSubstitution(question, previous.previous);
-  }
+
   return getRoute(previous);
 }
 

@@ -1,5 +1,6 @@
 import type { Classification, IntentClassifier } from './classification/intentClassifier';
 import { EXPLANATION_ROUTE, getRoute, routeContinuation } from './continuations';
+import { routePlanningReply } from './planningReplies';
 import type { ParsedQuestion, RoutedQuestion } from './question';
 import {
   hasConnective,
@@ -35,6 +36,7 @@ const FOLLOW_UP_RULES: FollowUpRule[] = [
   routeImpliedSecurity,
   routeMissingSecurity,
   routeChangedFigure,
+  routePlanningReply,
   routeSameSubject,
 ];
 
@@ -46,10 +48,17 @@ const DEPENDENT_TOPICS: Topic[] = [
   'quiz',
   'rationale',
   'situation_update',
+  'assumptions',
 ];
 
 /** Topics that rework the last answer when that was a suggestion. */
-const SUGGESTION_VARIANT_TOPICS: Topic[] = ['reduce_risk', 'increase_risk', 'account_type'];
+const SUGGESTION_VARIANT_TOPICS: Topic[] = [
+  'reduce_risk',
+  'increase_risk',
+  'account_type',
+  'fund_choice',
+  'stock_ideas',
+];
 
 const DEFAULT_SECURITY_TOPICS: Topic[] = ['price', 'profile'];
 const MIN_CONFIDENT_SCORE = 0.4;
@@ -114,14 +123,16 @@ function routeImpliedManager(_route: Route, context: FollowUpContext): Route | n
 function routeImpliedSecurity(route: Route, context: FollowUpContext): Route | null {
   const { question, template, previous, classifyIntent } = context;
   const resolvedTemplate = insertImpliedSecurity(template);
-  if (!resolvedTemplate || countSecurities(previous) === 0 || isSelfContained(route, context))
+  if (!resolvedTemplate || countSecurities(previous) === 0 || isSelfContained(route, context)) {
     return null;
+  }
 
   const { label } = classifyIntent(resolvedTemplate);
   if (label.intent === 'continuation' || label.score < MIN_CONFIDENT_SCORE) return null;
   const hasPronoun = hasReference(template);
-  if (countSecurities(question) + question.proxySymbols.length > 0)
+  if (countSecurities(question) + question.proxySymbols.length > 0) {
     return label.intent === 'comparison' && hasPronoun ? getRoute(label) : null;
+  }
   // Any noun beside a security reads as a request for its price, so that alone proves nothing.
   const isDefaultReading =
     DEFAULT_SECURITY_TOPICS.includes(label.topic) && !hasPronoun && !isSecurityRoute(route);
@@ -135,7 +146,7 @@ function isSelfContained(route: Route, { template, classification }: FollowUpCon
     label.score >= MIN_CONFIDENT_SCORE && !isSecurityRoute(route) && route.intent !== 'lesson';
   // Read alone, "what's going on with them" is about the market.
   return hasReference(template)
-    ? isConfident && route.intent !== 'market_overview'
+    ? isConfident && !['market_overview', 'fund_activity'].includes(route.intent)
     : isConfident || isListed;
 }
 
@@ -182,7 +193,10 @@ function routeSameSubject(
 ): Route | null {
   if (isSmallTalk(route) || countSecurities(question) > 0) return null;
   const isSameIntent = route.intent === previous.intent;
-  // Lesson retrieval decides by itself whether the last lesson bears on the question.
-  const isLinked = hasConnective(template) || route.intent === 'lesson';
+  // The tools for lessons and goals decide by themselves how much of the last question still holds.
+  const isLinked =
+    hasConnective(template) ||
+    ['lesson', 'goal_projection'].includes(route.intent) ||
+    (route.topic === 'invest_amount' && question.amounts.length === 0);
   return hasReference(template) || (isSameIntent && isLinked) ? route : null;
 }

@@ -6,6 +6,7 @@ import { isSubjectWord } from '../../lessons/retrieval/lessonVocabulary';
 const PRONOUN_PATTERN = new RegExp(
   `\\b(?:${[
     '(?:that|this|the) (?:one|stock|company|etf|fund)(?! market)',
+    'the (?:(?:first|second|third) one|former|latter)',
     "it's|its|it|they're|they|them|their|both|either",
     // A demonstrative is a pronoun when no noun follows it: "is that a buy", but not "this year".
     '(?:that|this|those|these)(?= (?:an?|the|so|too|still|to|with|in|for)\\b|(?: \\w+)?\\W*$)' +

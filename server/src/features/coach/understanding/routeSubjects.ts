@@ -1,12 +1,14 @@
 import type { Intent } from '@keelson/core/coach/intents';
 
-import type { ParsedQuestion } from './question';
+import type { ParsedQuestion, RoutedQuestion } from './question';
 import type { Topic } from './topics';
 
 type IntentAndTopic = { intent: Intent; topic: Topic };
 
 const SECURITY_INTENTS: Intent[] = ['quote', 'news', 'valuation', 'comparison'];
 const SECURITY_TOPICS: Topic[] = ['buy_security', 'sell_security', 'position', 'holders'];
+
+const INTERRUPTING_TOPICS: Topic[] = ['rationale', 'assumptions', 'situation_update'];
 
 /** True for a route whose answer is about one or more named securities. */
 export function isSecurityRoute({ intent, topic }: IntentAndTopic): boolean {
@@ -16,6 +18,16 @@ export function isSecurityRoute({ intent, topic }: IntentAndTopic): boolean {
 /** True for a route that has no financial subject for a later question to continue. */
 export function isSmallTalk({ intent }: Pick<IntentAndTopic, 'intent'>): boolean {
   return intent === 'greeting' || intent === 'out_of_scope';
+}
+
+export function isPlanningRoute({ intent }: Pick<IntentAndTopic, 'intent'>): boolean {
+  return intent === 'suggestion' || intent === 'goal_projection';
+}
+
+/** Looks past "why?" and stated facts, which interrupt a request without replacing it. */
+export function findLastRequest(question: RoutedQuestion): RoutedQuestion {
+  const { topic, previous } = question;
+  return previous && INTERRUPTING_TOPICS.includes(topic) ? findLastRequest(previous) : question;
 }
 
 export function countSecurities({ symbols, unknownSymbols }: ParsedQuestion): number {

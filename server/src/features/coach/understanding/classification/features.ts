@@ -15,7 +15,7 @@ import type { Features } from './linearClassifier';
 
 export type FeatureExtractor = (words: string[]) => Features;
 
-export type Subject = 'manager' | 'security' | 'securities' | 'personal' | 'general';
+type Subject = 'manager' | 'security' | 'securities' | 'personal' | 'general';
 
 const MIN_EXAMPLE_COUNT = 3;
 const MIN_LESSON_WORD_COUNT = 3;
@@ -77,7 +77,7 @@ export function createFeatureExtractor(
 }
 
 /** The same word asks for different things about a security, about the user and in general. */
-export function getSubject(words: string[]): Subject {
+function getSubject(words: string[]): Subject {
   const securityCount = words.filter((word) => word === '{security}').length;
   if (words.includes('{manager}')) return 'manager';
   if (securityCount > 0) return securityCount === 1 ? 'security' : 'securities';

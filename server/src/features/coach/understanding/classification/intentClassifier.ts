@@ -26,6 +26,7 @@ import {
 } from './examples';
 import { createFeatureExtractor, type FeatureExtractor } from './features';
 import { type IntentModels, trainIntentModels } from './intentModels';
+import type { Features } from './linearClassifier';
 import { isPlausible } from './plausibility';
 import { hasSelfHarmPhrase, listSelfHarmWords } from './selfHarm';
 
@@ -50,7 +51,6 @@ export type IntentClassifier = {
 
 type TrainedState = IntentModels & {
   extractFeatures: FeatureExtractor;
-
   correctSpelling: SpellingCorrector;
   greetingWords: ReadonlySet<string>;
   lessonQuestionTexts: ReadonlySet<string>;
@@ -63,7 +63,7 @@ const IMPLAUSIBLE_LABEL_WEIGHT = 0.4;
 /** The score of the lesson intent is a weighted sum of two models. */
 const LESSON_SCORE_WEIGHTS = { linear: 0.4, naiveBayes: 0.5 };
 
-/** Training takes about a second, so every server in a process shares the result. */
+/** Training takes over a second, so every server in a process shares the result. */
 export const trainIntentClassifier = memoize(
   (lessons: readonly RetrievableLesson[]): IntentClassifier => {
     const state = trainOnContent(lessons);
@@ -117,22 +117,7 @@ function classifyIntent(template: string, state: TrainedState): Classification {
   const words = splitWords(template).map(state.correctSpelling);
   const features = state.extractFeatures(words);
   const scores = state.scoreIntents(features);
-  const lessonScore =
-    LESSON_SCORE_WEIGHTS.linear * (scores.lesson ?? 0) +
-    LESSON_SCORE_WEIGHTS.naiveBayes * state.getLessonLikelihood(words);
-  const labels = CATEGORIES.map((intent) => {
-    const topicScores = Object.entries(state.scoreTopicsByIntent[intent](features));
-    const [topic] = maxBy(topicScores, ([, score]) => score) ?? [];
-    const label = { intent, topic } as Label;
-    const score = intent === 'lesson' ? lessonScore : (scores[intent] ?? 0);
-    return {
-      ...label,
-      score: isPlausible(label, words, state.greetingWords)
-        ? score
-        : IMPLAUSIBLE_LABEL_WEIGHT * score,
-    };
-  }).sort((first, second) => second.score - first.score);
-
+  const labels = rankLabels(words, features, scores, state);
   const listing = state.listingByText.get(words.join(' '));
   const label = { score: 1, ...(listing?.label ?? labels[0] ?? LESSON_LABEL) };
   const distress = listing
@@ -145,4 +130,23 @@ function classifyIntent(template: string, state: TrainedState): Classification {
     isLessonQuestion: state.lessonQuestionTexts.has(words.join(' ')),
     distress: hasSelfHarmPhrase(words) ? 'self_harm' : (distress ?? null),
   };
+}
+
+function rankLabels(
+  words: string[],
+  features: Features,
+  linearScores: Record<string, number>,
+  state: TrainedState,
+): ScoredLabel[] {
+  const lessonScore =
+    LESSON_SCORE_WEIGHTS.linear * (linearScores.lesson ?? 0) +
+    LESSON_SCORE_WEIGHTS.naiveBayes * state.getLessonLikelihood(words);
+  return CATEGORIES.map((intent) => {
+    const topicScores = Object.entries(state.scoreTopicsByIntent[intent](features));
+    const [topic] = maxBy(topicScores, ([, score]) => score) ?? [];
+    const label = { intent, topic } as Label;
+    const score = intent === 'lesson' ? lessonScore : (linearScores[intent] ?? 0);
+    const weight = isPlausible(label, words, state.greetingWords) ? 1 : IMPLAUSIBLE_LABEL_WEIGHT;
+    return { ...label, score: weight * score };
+  }).sort((first, second) => second.score - first.score);
 }

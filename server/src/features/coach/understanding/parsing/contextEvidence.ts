@@ -1,3 +1,4 @@
+import { createEndPattern, createStartPattern } from './phrasePatterns';
 import type { Span } from './tokens';
 
 /**
@@ -72,14 +73,4 @@ export function isBrandUsage(text: string, span: Span): boolean {
   const followingText = text.slice(span.end);
   if (SECURITY_TERM.test(followingText)) return false;
   return PRODUCT_TERM.test(followingText) || CUSTOMER_PHRASE.test(text.slice(0, span.start));
-}
-
-/** Matches text that ends with one of the comma-separated `alternatives`. */
-function createEndPattern(alternatives: string): RegExp {
-  return new RegExp(`(?:^|\\b|(?=\\W))(?:${alternatives.split(/,\s+/).join('|')})\\s*$`, 'i');
-}
-
-/** Matches text that starts with one of the comma-separated `alternatives`. */
-function createStartPattern(alternatives: string): RegExp {
-  return new RegExp(`^\\s*(?:${alternatives.split(/,\s+/).join('|')})(?:$|\\b|(?<=\\W))`, 'i');
 }

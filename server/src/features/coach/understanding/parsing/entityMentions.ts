@@ -73,8 +73,9 @@ function matchName(tokens: Token[], { entryByNameKey }: EntityIndex): Candidate 
     key += token.key;
     const entry =
       entryByNameKey.get(key) ?? (token.isPossessive ? entryByNameKey.get(`${key}s`) : undefined);
-    if (entry)
+    if (entry) {
       candidate = { ...entry, start: tokens[0]?.start ?? 0, end: token.end, isTicker: false };
+    }
   }
   return candidate;
 }
@@ -102,15 +103,10 @@ function matchTicker(
   const isCashtag = text[token.start - 1] === '$';
   const span = { start: token.start - Number(isCashtag), end: token.end, isTicker: true };
 
-  if (
-    nextToken &&
-    SHARE_CLASS_PATTERN.test(text.slice(token.end, nextToken.start + nextToken.text.length))
-  ) {
-    const symbol = index.tickerByKey.get(token.key + nextToken.key)?.symbol;
-    if (symbol?.includes('.') && !isEnglishWord(token.key)) {
-      const entity: Entity = { kind: 'security', symbol };
-      return { ...span, end: nextToken.end, entity, requiredEvidence: 'none' };
-    }
+  const classSymbol = nextToken && findShareClassSymbol(text, token, nextToken, index);
+  if (nextToken && classSymbol) {
+    const entity: Entity = { kind: 'security', symbol: classSymbol };
+    return { ...span, end: nextToken.end, entity, requiredEvidence: 'none' };
   }
 
   const isUpperCase = token.text === token.text.toUpperCase() && !isAllCapitals(text);
@@ -122,6 +118,19 @@ function matchTicker(
     ? { kind: 'security', symbol: ticker.symbol }
     : { kind: 'unknown_security', symbol: token.text.toUpperCase() };
   return { ...span, entity, requiredEvidence };
+}
+
+/** "brk b" and "BRK-B" both give `BRK.B`. */
+function findShareClassSymbol(
+  text: string,
+  token: Token,
+  classToken: Token,
+  index: EntityIndex,
+): string | null {
+  const classText = text.slice(token.end, classToken.start) + classToken.text;
+  if (!SHARE_CLASS_PATTERN.test(classText) || isEnglishWord(token.key)) return null;
+  const symbol = index.tickerByKey.get(token.key + classToken.key)?.symbol;
+  return symbol?.includes('.') ? symbol : null;
 }
 
 /** Returns null for a word that is never a ticker in upper case. */

@@ -94,6 +94,7 @@ describe('figures', () => {
     ['half a million', 500_000, 'once'],
     ['2 grand', 2000, 'once'],
     ['i owe 4000', 4000, 'once'],
+    ['my rent is 1975', 1975, 'once'],
     ['250/mo', 250, 'monthly'],
     ['put 200 more into VOO every month', 200, 'monthly'],
     ['my monthly expenses are 3000', 3000, 'monthly'],
@@ -129,6 +130,7 @@ describe('figures', () => {
     ['at 6.5%', 6.5],
     ['seven percent', 7],
     ['24.99 apr', 24.99],
+    ['350k at 6.75', 6.75],
     ['60 basis points', 0.6],
   ])('reads the rate in "%s"', async (text, valuePct) => {
     expect((await parseText(text)).rates).toMatchObject([{ valuePct }]);
