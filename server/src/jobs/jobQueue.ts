@@ -1,17 +1,11 @@
 import { sql } from 'drizzle-orm';
-import {
-  Logger as WorkerLogger,
-  parseCronItems,
-  run,
-  type Runner,
-  type RunnerOptions,
-} from 'graphile-worker';
+import { Logger as WorkerLogger, type RunnerOptions, type Task } from 'graphile-worker';
 
 import type { Database, Executor } from '../database/database';
 import type { Logger } from '../logger';
 
 const JOB_CONCURRENCY = 4;
-const MAX_ATTEMPTS = 12;
+export const MAX_ATTEMPTS = 12;
 
 export type Job = {
   name: string;
@@ -19,7 +13,7 @@ export type Job = {
   schedule?: string;
   /** Also queued whenever a server starts, so that a new database fills without waiting. */
   runsAtStartup?: boolean;
-  /** A rejection is retried with exponential backoff. */
+  /** It must be idempotent: a run that rejects or is interrupted is retried, with backoff. */
   run: (payload: unknown) => Promise<void>;
 };
 
@@ -54,25 +48,13 @@ export function createRunnerOptions(
     logger: new WorkerLogger(() => (level, message) => {
       logger[level === 'error' ? 'error' : 'debug'](message);
     }),
-    taskList: Object.fromEntries(jobs.map((job) => [job.name, job.run])),
+    taskList: Object.fromEntries(jobs.map((job) => [job.name, createTask(job)])),
+    // Without batching, a failure to record a job's result is an unhandled rejection.
+    preset: { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } },
   };
 }
 
-export async function startJobRunner(
-  database: Database,
-  logger: Logger,
-  jobs: Job[],
-): Promise<Runner> {
-  for (const { name } of jobs.filter((job) => job.runsAtStartup)) {
-    await enqueueJob(database.system, { name, key: name });
-  }
-  const cronItems = jobs.flatMap(({ name, schedule }) =>
-    schedule
-      ? [{ task: name, match: schedule, options: { jobKey: name, maxAttempts: MAX_ATTEMPTS } }]
-      : [],
-  );
-  return run({
-    ...createRunnerOptions(database, logger, jobs),
-    parsedCronItems: parseCronItems(cronItems),
-  });
+/** `abortPromise` rejects 5 s into a shutdown, which returns an unfinished job to the queue. */
+function createTask(job: Job): Task {
+  return (payload, { abortPromise }) => Promise.race([job.run(payload), abortPromise]);
 }
