@@ -1,11 +1,18 @@
 import { drizzle, type NodePgDatabase } from 'drizzle-orm/node-postgres';
+import { retry } from 'es-toolkit';
 import pg from 'pg';
 
 import { ConfigurationError } from '../config/environment';
 import type { Logger } from '../logger';
+import { DatabaseConnectionError, isDeadlock } from './errors';
 import { appRole } from './policies';
 
 const CONNECTION_TIMEOUT_MS = 15_000;
+/** Frees the pool when PostgreSQL's host vanishes without closing its connections. */
+const QUERY_TIMEOUT_MS = 30_000;
+/** Frees the row locks of a process that is frozen or cut off in mid-transaction. */
+const IDLE_TRANSACTION_TIMEOUT_MS = 60_000;
+const MAX_DEADLOCK_RETRY_COUNT = 3;
 
 /** What query functions take as their first parameter. */
 export type Executor = NodePgDatabase;
@@ -15,7 +22,8 @@ type Operation<Result> = (executor: Executor) => Promise<Result>;
 export type Database = {
   /**
    * Runs `operation` in one transaction under row-level security. It holds a pooled connection, so
-   * it must not wait for an upstream or for another service, which would need a second one.
+   * it must not wait for an upstream or for another service, which would need a second one. It
+   * runs again if PostgreSQL aborts it to resolve a deadlock.
    */
   runAsUser: <Result>(userId: string, operation: Operation<Result>) => Promise<Result>;
   /** Runs `operation` in one transaction as the schema owner: sign-in, jobs and operator commands. */
@@ -30,6 +38,8 @@ export async function connectDatabase(databaseUrl: string, logger: Logger): Prom
   const pool = new pg.Pool({
     connectionString: databaseUrl,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    query_timeout: QUERY_TIMEOUT_MS,
+    idle_in_transaction_session_timeout: IDLE_TRANSACTION_TIMEOUT_MS,
     keepAlive: true,
   });
   // Without these listeners, a restart of PostgreSQL would end the process.
@@ -52,18 +62,30 @@ export async function connectDatabase(databaseUrl: string, logger: Logger): Prom
   };
 }
 
-// Drizzle's own transaction() cannot send `begin` and the role in one round trip.
-async function runTransaction<Result>(
+// Deleting an account locks rows in cascade order, which concurrent writes cannot all follow.
+function runTransaction<Result>(
   pool: pg.Pool,
   beginStatements: string,
   operation: Operation<Result>,
 ): Promise<Result> {
-  const client = await pool.connect();
+  return retry(() => attemptTransaction(pool, beginStatements, operation), {
+    retries: MAX_DEADLOCK_RETRY_COUNT,
+    shouldRetry: isDeadlock,
+  });
+}
+
+// Drizzle's own transaction() cannot send `begin` and the role in one round trip.
+async function attemptTransaction<Result>(
+  pool: pg.Pool,
+  beginStatements: string,
+  operation: Operation<Result>,
+): Promise<Result> {
+  const client = await pool.connect().catch(throwConnectionError);
   let isConnectionBroken = false;
   try {
-    await client.query(beginStatements);
+    await client.query(beginStatements).catch(throwConnectionError);
     const result = await operation(drizzle(client));
-    await client.query('commit');
+    await client.query('commit').catch(throwConnectionError);
     return result;
   } catch (error) {
     await client.query('rollback').catch(() => (isConnectionBroken = true));
@@ -71,6 +93,10 @@ async function runTransaction<Result>(
   } finally {
     client.release(isConnectionBroken);
   }
+}
+
+function throwConnectionError(cause: Error): never {
+  throw new DatabaseConnectionError(cause.message, { cause });
 }
 
 async function verifyConnection(pool: pg.Pool, databaseUrl: string): Promise<void> {

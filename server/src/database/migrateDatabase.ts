@@ -1,7 +1,7 @@
 import { drizzle } from 'drizzle-orm/node-postgres';
 import { migrate } from 'drizzle-orm/node-postgres/migrator';
 import { runMigrations } from 'graphile-worker';
-import type pg from 'pg';
+import pg from 'pg';
 
 import { ConfigurationError } from '../config/environment';
 import { MIGRATIONS_DIRECTORY } from '../paths';
@@ -10,7 +10,9 @@ import { appRole } from './policies';
 
 /** Brings the schema up to date. Processes that start together take turns on an advisory lock. */
 export async function migrateDatabase(database: Database): Promise<void> {
-  const client = await database.pool.connect();
+  // A migration, or the wait for the lock, may take longer than the main pool's `query_timeout`.
+  const client = new pg.Client(database.pool.options.connectionString);
+  await client.connect();
   try {
     await client.query(`select pg_advisory_lock(hashtext('keelson_migrations'))`);
     await ensureAppRole(client);
@@ -18,12 +20,12 @@ export async function migrateDatabase(database: Database): Promise<void> {
     await runMigrations({ pgPool: database.pool });
   } finally {
     // Closing the connection releases the lock.
-    client.release(true);
+    await client.end();
   }
 }
 
 // A role belongs to the cluster and is absent from a database dump, so no migration can hold it.
-async function ensureAppRole(client: pg.PoolClient): Promise<void> {
+async function ensureAppRole(client: pg.Client): Promise<void> {
   try {
     await client.query(`
       do $$ begin

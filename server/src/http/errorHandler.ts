@@ -1,7 +1,8 @@
 import type { ErrorReply } from '@keelson/core/api/common';
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 
-import { HttpError, ValidationError } from './httpError';
+import { isDatabaseUnavailable, isForeignKeyViolation } from '../database/errors';
+import { HttpError, NotFoundError, ValidationError } from './httpError';
 
 const BYTES_PER_KB = 1024;
 const MAX_FIELD_ERROR_COUNT = 20;
@@ -33,6 +34,11 @@ function convertToHttpError(error: FastifyError, request: FastifyRequest): HttpE
   if (error.statusCode !== undefined && error.statusCode < 500 && error.code?.startsWith('FST_')) {
     return new HttpError(error.statusCode, 'invalid_request', error.message);
   }
+  if (isDatabaseUnavailable(error)) {
+    return new HttpError(503, 'database_unavailable', "We can't reach your data. Try again soon.");
+  }
+  // Services look a row up before they refer to it, so only a concurrent deletion gets here.
+  if (isForeignKeyViolation(error)) return new NotFoundError('That no longer exists');
   return new HttpError(500, 'internal_error', 'Something went wrong on our side. Try again.');
 }
 
