@@ -28,6 +28,23 @@ export function parseSettings<Schema extends z.ZodType>(
   throw new ConfigurationError(lines.join('\n'));
 }
 
+/** Runs every reader, so that one `ConfigurationError` names all the settings to correct. */
+export function validateSettings(
+  environment: Environment,
+  readers: ((environment: Environment) => unknown)[],
+): void {
+  const messages: string[] = [];
+  for (const readSettings of readers) {
+    try {
+      readSettings(environment);
+    } catch (error) {
+      if (!(error instanceof ConfigurationError)) throw error;
+      messages.push(error.message);
+    }
+  }
+  if (messages.length > 0) throw new ConfigurationError(messages.join('\n'));
+}
+
 /** Runs an entry point, and exits with one message if it fails with a `ConfigurationError`. */
 export async function runEntryPoint(
   main: (environment: Environment) => Promise<void>,
