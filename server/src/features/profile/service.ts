@@ -1,5 +1,6 @@
 import type { Profile, ProfileInput } from '@keelson/core/api/profile';
 import { calculateRiskScore, getRiskBand } from '@keelson/core/profile/riskScore';
+import { retry } from 'es-toolkit';
 
 import { isConstraintViolation } from '../../database/errors';
 import { UNIQUE_HANDLE_CONSTRAINT } from '../../database/schema/accounts';
@@ -7,6 +8,8 @@ import type { Runtime } from '../../dependencies';
 import { HttpError, NotFoundError } from '../../http/httpError';
 import { isHandleAllowed, listHandleCandidates } from './handles';
 import { findAvailableHandle, findProfile, upsertProfile } from './queries';
+
+const MAX_HANDLE_RETRY_COUNT = 10;
 
 export type ProfileService = {
   /** Rejects with `ProfileNotFoundError` until onboarding is finished. */
@@ -52,6 +55,25 @@ export function createProfileService({ database, clock }: Runtime): ProfileServi
     return input.handle;
   }
 
+  async function storeProfile(userId: string, input: ProfileInput): Promise<Profile> {
+    const riskScore = calculateRiskScore(input.risk_answers);
+    const profile: Profile = {
+      ...input,
+      id: userId,
+      handle: await resolveHandle(userId, input),
+      risk_score: riskScore,
+      risk_band: getRiskBand(riskScore),
+    };
+    try {
+      await database.runAsUser(userId, (executor) => upsertProfile(executor, profile, clock.now()));
+    } catch (error) {
+      throw isConstraintViolation(error, UNIQUE_HANDLE_CONSTRAINT)
+        ? new HandleUnavailableError()
+        : error;
+    }
+    return profile;
+  }
+
   return {
     suggestHandle,
 
@@ -61,26 +83,12 @@ export function createProfileService({ database, clock }: Runtime): ProfileServi
       return profile;
     },
 
-    async saveProfile(userId, input) {
-      const riskScore = calculateRiskScore(input.risk_answers);
-      const profile: Profile = {
-        ...input,
-        id: userId,
-        handle: await resolveHandle(userId, input),
-        risk_score: riskScore,
-        risk_band: getRiskBand(riskScore),
-      };
-      try {
-        await database.runAsUser(userId, (executor) =>
-          upsertProfile(executor, profile, clock.now()),
-        );
-      } catch (error) {
-        throw isConstraintViolation(error, UNIQUE_HANDLE_CONSTRAINT)
-          ? new HandleUnavailableError()
-          : error;
-      }
-      return profile;
-    },
+    // Another user with the same display name may take a suggested handle before it is stored.
+    saveProfile: (userId, input) =>
+      retry(() => storeProfile(userId, input), {
+        retries: input.handle === undefined ? MAX_HANDLE_RETRY_COUNT : 0,
+        shouldRetry: (error) => error instanceof HandleUnavailableError,
+      }),
 
     async isHandleAvailable(userId, handle) {
       return (
