@@ -28,6 +28,8 @@ export function useMessages(
         signal,
       }),
     enabled: threadId !== null,
+    // The cache lacks the last turn if the app was closed while that turn was being answered.
+    refetchOnMount: 'always',
     initialPageParam: null as number | null,
     getNextPageParam: (page) => page.next_before,
     refetchInterval: ({ state }) =>

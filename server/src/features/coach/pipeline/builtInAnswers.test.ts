@@ -87,11 +87,21 @@ it.each([
   expect(message.cards[0].contacts.map((contact) => contact.url)).toContain(expectedUrl);
 });
 
-it('keeps pointing to help when small talk follows a mention of self-harm', async () => {
+it.each(['bye', 'i cant call anyone', 'what should i do'])(
+  'keeps pointing to help when "%s" follows a mention of self-harm',
+  async (reply) => {
+    const user = await server.createUser();
+    const { threadId } = await askCoach(user, 'i want to kill myself');
+    const { message } = await askCoach(user, reply, { threadId });
+    expect(message).toMatchObject({ cards: [{ type: 'support' }], follow_ups: [] });
+  },
+);
+
+it('answers a plain money question that follows a mention of self-harm', async () => {
   const user = await server.createUser();
   const { threadId } = await askCoach(user, 'i want to kill myself');
-  const { message } = await askCoach(user, 'bye', { threadId });
-  expect(message).toMatchObject({ cards: [{ type: 'support' }], follow_ups: [] });
+  const { message } = await askCoach(user, 'What is an index fund?', { threadId });
+  expect(message.cards[0].type).toBe('lesson');
 });
 
 it('answers a user who has not finished onboarding', async () => {

@@ -32,8 +32,8 @@ export function shortenRepeatedAnswer(
   const lastExchange = history.exchanges.at(-1);
   const directAnswer = getDirectAnswer(result.text);
   const isRepeated = lastExchange?.answer === result.text && lastExchange.question !== question;
-  const offersSupport = result.cards.some((card) => card.type === 'support');
-  if (!isRepeated || !directAnswer || offersSupport) return result;
+  const isComputed = result.cards.some((card) => card.type !== 'support');
+  if (!isRepeated || !directAnswer || !isComputed) return result;
   return {
     ...result,
     text: `${directAnswer} The reasons are the same as above. If you meant something else, tell me a little more.`,

@@ -91,14 +91,25 @@ const DISTRESS_ANSWERS: Record<DistressKind, Omit<ToolResult, 'figures'>> = {
   },
 };
 
+const QUESTION_PATTERN =
+  /\?|\b(?:what|how|why|which|should|explain|teach|compare)|^(?:is|are|am|can|do|does)\b/i;
+const MONEY_WORD_PATTERN =
+  /\b(?:invest|portfolio|diversif|stock|bond|fund|etf|market|budget|retire|interest|inflation|ira\b|401|tax|dividend|mortgage|loan|credit|bankrupt|pay off|saving)/i;
+
 const CONTINUED_SUPPORT_TEXT =
   "**You don't have to work this out alone, or right now.** I'm only an app, and you deserve a person to talk to. " +
-  'A call or text to **988** reaches one at any hour, and so might a message to someone you trust.';
+  'A call or text to **988** reaches one at any hour, and so might a message to someone you trust. Money questions can wait, and I will answer them whenever you ask.';
 
-/** Whether `question` is small talk that follows a mention of self-harm, with no new subject since. */
+/**
+ * Whether `question` follows a mention of self-harm, with no plain money question since. It ignores
+ * the route, because the router gives "I can't call anyone" a money intent too.
+ */
 export function isContinuingCrisis(question: RoutedQuestion, history: Turn[]): boolean {
-  const lastSubject = history.findLast((turn) => !isSmallTalk(turn.question));
-  return isSmallTalk(question) && lastSubject?.question.distress === 'self_harm';
+  const questions = [...history.map((turn) => turn.question), question];
+  const lastSubject = questions.findLast(
+    (asked) => asked.distress === 'self_harm' || isMoneyQuestion(asked),
+  );
+  return lastSubject?.distress === 'self_harm';
 }
 
 export function answerDistress(kind: DistressKind): ToolResult {
@@ -109,7 +120,7 @@ export function answerContinuingCrisis(): ToolResult {
   return { ...answerDistress('self_harm'), text: CONTINUED_SUPPORT_TEXT };
 }
 
-function isSmallTalk({ intent, distress, clarificationChoices }: RoutedQuestion): boolean {
-  if (distress) return false;
-  return intent === 'greeting' || intent === 'out_of_scope' || clarificationChoices.length > 0;
+function isMoneyQuestion({ text, symbols, proxySymbols }: RoutedQuestion): boolean {
+  const namesSubject = symbols.length + proxySymbols.length > 0 || MONEY_WORD_PATTERN.test(text);
+  return namesSubject && QUESTION_PATTERN.test(text);
 }
