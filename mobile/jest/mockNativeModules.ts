@@ -34,6 +34,10 @@ jest.mock('expo-localization', () => ({ getLocales: jest.fn(() => [{ decimalSepa
 jest.mock('expo-crypto', () => ({
   randomUUID: () => jest.requireActual('node:crypto').randomUUID(),
 }));
+jest.mock('expo-haptics', () => ({
+  ...jest.requireActual('expo-haptics'),
+  performAndroidHapticsAsync: jest.fn(),
+}));
 jest.mock('expo-symbols', () => ({ SymbolView: () => null }));
 jest.mock('expo/fetch', () => ({ fetch: jest.requireActual('./fakeApi').fetchFromFakeApi }));
 jest.mock('expo-router', () => jest.requireActual('./fakeRouter'));
