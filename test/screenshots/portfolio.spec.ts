@@ -30,6 +30,8 @@ test('portfolio', async ({ app, page, captureScreen }) => {
   await captureScreen('portfolio-files');
   await pressButton(page, 'Dismiss');
   await pressButton(page, 'Technology');
+  await captureScreen('portfolio-sectors');
+  await page.getByRole('radio', { name: 'Technology' }).click();
   await captureScreen('portfolio-filtered');
   await pressButton(page, 'Sort: value');
   await captureScreen('portfolio-sort');

@@ -30,7 +30,10 @@ export function FittedText({
   const fontScale = Math.min(useWindowDimensions().fontScale, maxFontScales.compact);
   const widthInEms = estimateWidthInEms(children) + estimateWidthInEms(suffix) * SUFFIX_SCALE;
   const fittingSize = width > 0 ? Math.floor(width / (widthInEms * fontScale)) : Infinity;
-  const fontSize = Math.min(textVariants[variant].fontSize, Math.max(fittingSize, MIN_FONT_SIZE));
+  const fontSize = Math.min(
+    textVariants[variant].fontSize,
+    Math.max(fittingSize, MIN_FONT_SIZE / fontScale),
+  );
 
   return (
     <View style={styles.container} onLayout={onLayout}>

@@ -15,8 +15,8 @@ type IconProps = { name: IconName; size?: number; color?: ColorName };
 export function Icon({ name, size = 20, color = 'textSecondary' }: IconProps): ReactElement {
   const { ios, material, path }: IconSymbol = ICON_SYMBOLS[name];
   const { fontScale } = useWindowDimensions();
-  // Android draws the symbol as text, which would grow past its box with the system text size.
-  const symbolSize = Platform.OS === 'android' ? size / fontScale : size;
+  // A Material Symbol is text, which would grow past its box with the system text size.
+  const symbolSize = Platform.OS === 'ios' ? size : size / fontScale;
   const box = { width: size, height: size };
 
   return (

@@ -6,7 +6,7 @@ import { colors, radii, spacing, type ColorName } from '@/theme/tokens';
 import { FittedText } from './FittedText';
 import { TERM_HINT, termUnderline } from './Term';
 import { openTerm } from './termStore';
-import { Text } from './Text';
+import { CompactTextScale, Text } from './Text';
 import { Touchable } from './Touchable';
 
 type LabeledValueProps = {
@@ -33,7 +33,7 @@ export function LabeledValue({
   onPress,
 }: LabeledValueProps): ReactElement {
   const content = (
-    <>
+    <CompactTextScale>
       <Text variant="label" style={term !== undefined && termUnderline}>
         {label}
       </Text>
@@ -43,7 +43,7 @@ export function LabeledValue({
         </FittedText>
         {caption !== undefined && <Text variant="caption">{caption}</Text>}
       </View>
-    </>
+    </CompactTextScale>
   );
   const handlePress = term === undefined ? onPress : () => openTerm(term);
 

@@ -6,6 +6,7 @@ import { colors, spacing, type ColorName } from '@/theme/tokens';
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+import { useHasLargeText } from './useHasLargeText';
 import { useIsNarrow } from './useIsNarrow';
 
 type ListRowProps = AccessibilityProps & {
@@ -51,48 +52,55 @@ export function ListRow({
   ...bodyProps
 }: ListRowProps): ReactElement {
   const hasMiddle = !useIsNarrow() && middle !== undefined;
+  const hasLargeText = useHasLargeText();
+  const lineCount = hasLargeText ? 2 * maxLineCount : maxLineCount;
+  const figures = (value !== undefined || valueDetail !== undefined) && (
+    <View
+      style={[hasLargeText ? styles.stackedValue : styles.value, hasMiddle && styles.alignedValue]}
+    >
+      {value !== undefined && (
+        <Text variant="bodyStrong" isTabular numberOfLines={1} adjustsFontSizeToFit>
+          {value}
+        </Text>
+      )}
+      {valueDetail}
+    </View>
+  );
   const content = (
     <>
       {leading}
       <View style={styles.text}>
-        <Text variant="bodyStrong" color={titleColor} numberOfLines={maxLineCount}>
+        <Text variant="bodyStrong" color={titleColor} numberOfLines={lineCount}>
           {title}
           {titleDetail !== undefined && <Text variant="caption">{` · ${titleDetail}`}</Text>}
         </Text>
         {subtitle ? (
-          <Text variant="caption" numberOfLines={maxLineCount}>
+          <Text variant="caption" numberOfLines={lineCount}>
             {subtitle}
           </Text>
         ) : null}
+        {hasLargeText && figures}
       </View>
       {hasMiddle && middle}
-      {(value !== undefined || valueDetail !== undefined) && (
-        <View style={[styles.value, hasMiddle && styles.alignedValue]}>
-          {value !== undefined && (
-            <Text variant="bodyStrong" isTabular numberOfLines={1} adjustsFontSizeToFit>
-              {value}
-            </Text>
-          )}
-          {valueDetail}
-        </View>
-      )}
+      {!hasLargeText && figures}
       {hasChevron && <Icon name="chevronRight" size={18} />}
     </>
   );
+  const bodyStyle = [styles.body, hasLargeText && styles.wideBody];
 
   return (
-    <View style={[styles.row, hasDivider && styles.divider]}>
+    <View style={[styles.row, hasLargeText && styles.wrappingRow, hasDivider && styles.divider]}>
       {onPress ? (
         <Touchable
           {...bodyProps}
-          style={styles.body}
+          style={bodyStyle}
           onPress={() => onPress()}
           onLongPress={onLongPress}
         >
           {content}
         </Touchable>
       ) : (
-        <View {...bodyProps} style={styles.body}>
+        <View {...bodyProps} style={bodyStyle}>
           {content}
         </View>
       )}
@@ -112,7 +120,16 @@ const styles = StyleSheet.create({
     gap: 10,
     paddingVertical: 11,
   },
+  // With large text, `trailing` moves to its own line unless it is a single icon.
+  wrappingRow: { flexWrap: 'wrap', justifyContent: 'flex-end', paddingBottom: spacing.xs },
+  wideBody: { minWidth: '75%' },
   text: { flex: 1, gap: 1 },
+  stackedValue: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.md,
+  },
   alignedValue: { minWidth: 88 },
   value: { maxWidth: '55%', alignItems: 'flex-end', gap: 1 },
 });

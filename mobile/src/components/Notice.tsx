@@ -8,6 +8,7 @@ import { Button, type Action } from './Button';
 import { Column, Row } from './Flex';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
+import { useHasLargeText } from './useHasLargeText';
 
 type NoticeProps = {
   message: ReactNode;
@@ -35,6 +36,15 @@ export function Notice({
   icon,
   action,
 }: NoticeProps): ReactElement {
+  const hasLargeText = useHasLargeText();
+  const button = action && (
+    <Button
+      {...action}
+      variant="text"
+      size="small"
+      style={hasLargeText ? styles.stackedAction : styles.action}
+    />
+  );
   return (
     <Row
       role={tone === 'loss' ? 'alert' : undefined}
@@ -47,9 +57,10 @@ export function Notice({
           <Text variant="bodySmall" color="textBody">
             {message}
           </Text>
+          {hasLargeText && button}
         </Column>
       </Row>
-      {action && <Button {...action} variant="text" size="small" style={styles.action} />}
+      {!hasLargeText && button}
     </Row>
   );
 }
@@ -69,6 +80,7 @@ export function Footnote({ children, icon = 'info' }: FootnoteProps): ReactEleme
 const styles = StyleSheet.create({
   notice: { padding: spacing.md, borderRadius: radii.control },
   action: { margin: -spacing.sm },
+  stackedAction: { alignSelf: 'flex-start', marginLeft: -spacing.md },
   footnote: { gap: 6 },
   footnoteText: { flexShrink: 1 },
 });

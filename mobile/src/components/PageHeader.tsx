@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { spacing } from '@/theme/tokens';
+import { maxFontScales } from '@/theme/typography';
 
 import { FittedText } from './FittedText';
 import { Column, Row } from './Flex';
@@ -26,7 +27,11 @@ export function PageHeader({ title, subtitle, actions, children }: PageHeaderPro
             {title}
           </FittedText>
           {subtitle ? (
-            <Text variant="bodySmall" numberOfLines={2}>
+            <Text
+              variant="bodySmall"
+              numberOfLines={2}
+              maxFontSizeMultiplier={maxFontScales.compact}
+            >
               {subtitle}
             </Text>
           ) : null}

@@ -8,6 +8,7 @@ import { Button, type Action } from './Button';
 import { Illustration, type IllustrationName } from './Illustration';
 import { Notice } from './Notice';
 import { Text } from './Text';
+import { useHasLargeText } from './useHasLargeText';
 
 type EmptyViewProps = {
   illustration: IllustrationName;
@@ -34,9 +35,10 @@ export function EmptyView({
   action,
   isCompact = false,
 }: EmptyViewProps): ReactElement {
+  const hasLargeText = useHasLargeText();
   return (
     <View style={[styles.view, !isCompact && styles.fullView]}>
-      <Illustration name={illustration} width={isCompact ? 128 : 184} />
+      {!hasLargeText && <Illustration name={illustration} width={isCompact ? 128 : 184} />}
       <Text role="heading" variant={isCompact ? 'subheading' : 'heading'} align="center">
         {title}
       </Text>

@@ -1,4 +1,4 @@
-import { createContext, use, type ReactElement } from 'react';
+import { createContext, use, type ReactElement, type ReactNode } from 'react';
 import {
   Text as NativeText,
   StyleSheet,
@@ -37,10 +37,13 @@ const DEFAULT_COLORS: Record<TextVariant, ColorName> = {
   label: 'textSecondary',
 };
 
+const COMPACT_VARIANTS = new Set<TextVariant | undefined>(['hero', 'title', 'label']);
+
 /** Inter's ascent plus descent, in ems. */
 const NATURAL_LINE_HEIGHT_RATIO = 1.21;
 
 const IsNestedContext = createContext(false);
+const IsCompactContext = createContext(false);
 
 export function Text({
   variant,
@@ -54,12 +57,13 @@ export function Text({
   const isNested = use(IsNestedContext);
   const ownVariant = variant ?? (isNested ? undefined : 'body');
   const ownColor = color ?? (ownVariant && DEFAULT_COLORS[ownVariant]);
-  const isCompact = ownVariant === 'hero' || ownVariant === 'title' || ownVariant === 'label';
+  const isCompact = use(IsCompactContext) || COMPACT_VARIANTS.has(ownVariant);
+  const maxFontScale = isCompact ? maxFontScales.compact : maxFontScales.regular;
 
   return (
     <IsNestedContext value>
       <NativeText
-        maxFontSizeMultiplier={ownVariant && maxFontScales[isCompact ? 'compact' : 'regular']}
+        maxFontSizeMultiplier={isNested ? undefined : maxFontScale}
         {...nativeProps}
         style={[
           ownVariant && getVariantStyle(ownVariant, nativeProps.adjustsFontSizeToFit),
@@ -72,6 +76,11 @@ export function Text({
       />
     </IsNestedContext>
   );
+}
+
+/** Limits the system text size for all text inside a table, tile or gauge that cannot reflow. */
+export function CompactTextScale({ children }: { children: ReactNode }): ReactElement {
+  return <IsCompactContext value>{children}</IsCompactContext>;
 }
 
 /**

@@ -2,12 +2,13 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { DonutChart as KitDonutChart } from 'react-native-chart-kit/v2';
 
-import { colors, spacing } from '@/theme/tokens';
+import { colors, sizes, spacing } from '@/theme/tokens';
 import { applyOpacity } from '@/theme/tones';
 
 import { FittedText } from '../FittedText';
 import { Row } from '../Flex';
 import { playSelectionHaptic } from '../haptics';
+import { ChoiceSheet } from '../sheets/ChoiceSheet';
 import { Text } from '../Text';
 import { Touchable } from '../Touchable';
 import { AxisLabel } from './AxisLabel';
@@ -52,15 +53,19 @@ export function DonutChart({
 }: DonutChartProps): ReactElement {
   const { fontScale } = useWindowDimensions();
   const [ownLabel, setOwnLabel] = useState<string>();
+  const [isChoosing, setIsChoosing] = useState(false);
   const activeLabel = selectedLabel === undefined ? ownLabel : selectedLabel;
   const selectedIndex = slices.findIndex(({ label }) => label === activeLabel);
   const selectedSlice = slices[selectedIndex];
 
+  function selectSlice(index: number | null): void {
+    setOwnLabel(index === null ? undefined : slices[index]?.label);
+    onSelect?.(index);
+  }
+
   function toggleSlice(index: number): void {
-    const isDeselecting = index === selectedIndex;
     playSelectionHaptic();
-    setOwnLabel(isDeselecting ? undefined : slices[index]?.label);
-    onSelect?.(isDeselecting ? null : index);
+    selectSlice(index === selectedIndex ? null : index);
   }
 
   function getSliceColor(slice: DonutSlice): string {
@@ -95,9 +100,14 @@ export function DonutChart({
           </AxisLabel>
         </View>
       </View>
-      <View style={[styles.legend, { flexBasis: MIN_LEGEND_WIDTH * fontScale }]}>
-        {slices.map((slice, index) => (
-          <Touchable key={slice.label} style={styles.legendRow} onPress={() => toggleSlice(index)}>
+      {/* One row is too low for a finger, so the whole legend is the touch target. */}
+      <Touchable
+        accessibilityHint="Lets you show one of these"
+        style={[styles.legend, { flexBasis: MIN_LEGEND_WIDTH * fontScale }]}
+        onPress={() => setIsChoosing(true)}
+      >
+        {slices.map((slice) => (
+          <Row key={slice.label} style={styles.legendRow}>
             <LegendMarker color={getSliceColor(slice)} />
             <Text
               variant="bodySmall"
@@ -110,9 +120,24 @@ export function DonutChart({
             <Text variant="bodySmall" weight="semibold" color="text" isTabular>
               {slice.valueText}
             </Text>
-          </Touchable>
+          </Row>
         ))}
-      </View>
+      </Touchable>
+      <ChoiceSheet
+        isVisible={isChoosing}
+        title="Show"
+        choices={[
+          { value: null, label: 'Everything' },
+          ...slices.map(({ label, valueText }, value) => ({
+            value,
+            label,
+            description: valueText,
+          })),
+        ]}
+        value={selectedSlice ? selectedIndex : null}
+        onChange={selectSlice}
+        onClose={() => setIsChoosing(false)}
+      />
     </Row>
   );
 }
@@ -127,12 +152,7 @@ const styles = StyleSheet.create({
   },
   plot: { position: 'absolute', top: -KIT_PADDING, left: -KIT_PADDING },
   center: { width: RING_SIZE * 0.6, pointerEvents: 'none' },
-  legend: { flexGrow: 1, flexShrink: 1 },
-  legendRow: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.sm,
-    paddingVertical: spacing.xs,
-  },
+  legend: { flexGrow: 1, flexShrink: 1, minHeight: sizes.touchTarget, justifyContent: 'center' },
+  legendRow: { paddingVertical: spacing.xs },
   legendLabel: { flex: 1 },
 });

@@ -6,6 +6,7 @@ import Svg, { G, Line, Polygon } from 'react-native-svg';
 import { colors, radii, spacing } from '@/theme/tokens';
 
 import { Column, Row } from '../Flex';
+import { useHasLargeText } from '../useHasLargeText';
 import { useLayoutSize } from '../useLayoutSize';
 import { AxisLabel } from './AxisLabel';
 import { LinePlot, type LineSeries } from './LinePlot';
@@ -60,6 +61,7 @@ export function LineChart({
   onScrub,
 }: LineChartProps): ReactElement {
   const { width, onLayout } = useLayoutSize();
+  const hasLargeText = useHasLargeText();
   const plotWidth = width - PLOT_INSET;
   const plotHeight = height - PLOT_INSET * 2;
   const pointCount = series[0]?.values.length ?? 0;
@@ -104,7 +106,7 @@ export function LineChart({
       </GestureDetector>
       {xLabels && (
         <Row aria-hidden justify="space-between">
-          {xLabels.map((label, index) => (
+          {(hasLargeText ? [xLabels[0], xLabels.at(-1)] : xLabels).map((label, index) => (
             <AxisLabel key={index}>{label}</AxisLabel>
           ))}
         </Row>

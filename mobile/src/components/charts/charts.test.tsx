@@ -62,5 +62,6 @@ test('selecting a donut slice shows it in the centre', () => {
     <DonutChart summary="Summary" slices={slices} centerValue="2" centerLabel="holdings" />,
   );
   fireEvent.press(screen.getByText('Bonds'));
+  fireEvent.press(screen.getByRole('radio', { name: /^Bonds/ }));
   expect(screen.getByLabelText('Summary')).toHaveTextContent('40%$4k');
 });

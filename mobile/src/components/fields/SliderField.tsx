@@ -85,6 +85,7 @@ export function SliderField({
         role="slider"
         aria-label={label}
         aria-valuetext={valueText}
+        style={styles.track}
         accessibilityActions={[{ name: 'increment' }, { name: 'decrement' }]}
         onAccessibilityAction={({ nativeEvent }) =>
           stepValue(nativeEvent.actionName === 'increment' ? step : -step)
@@ -119,10 +120,9 @@ function roundSliderValue(value: number): number {
 const styles = StyleSheet.create({
   label: { flex: 1 },
   valueButton: { flexDirection: 'row', alignItems: 'center', gap: 6 },
+  track: { marginTop: -spacing.xs, marginBottom: -spacing.sm },
   slider: {
     height: sizes.touchTarget,
-    marginTop: -spacing.xs,
-    marginBottom: -spacing.sm,
     // Android pads the track by the thumb's width.
     marginHorizontal: Platform.OS === 'android' ? -spacing.md : 0,
   },

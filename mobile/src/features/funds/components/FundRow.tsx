@@ -11,6 +11,7 @@ import { Badge } from '@/components/Badge';
 import { Column, Row } from '@/components/Flex';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
+import { useHasLargeText } from '@/components/useHasLargeText';
 import { useIsNarrow } from '@/components/useIsNarrow';
 import { colors, spacing } from '@/theme/tokens';
 
@@ -18,6 +19,8 @@ type FundRowProps = { fund: FundSummary; hasDivider: boolean };
 
 export function FundRow({ fund, hasDivider }: FundRowProps): ReactElement {
   const { id, name, manager, report, top_positions } = fund;
+  const hasLargeText = useHasLargeText();
+  const textStyle = hasLargeText ? styles.fullWidthText : styles.text;
   const badgeCount = useIsNarrow() ? 2 : 3;
   const topPositions = top_positions.filter(({ symbol }) => symbol !== null).slice(0, badgeCount);
   return (
@@ -27,8 +30,8 @@ export function FundRow({ fund, hasDivider }: FundRowProps): ReactElement {
     >
       <Avatar name={name} />
       <Column flex={1} gap="none">
-        <Row align="flex-start">
-          <Text variant="bodyStrong" numberOfLines={2} style={styles.text}>
+        <Row align="flex-start" isWrapping={hasLargeText}>
+          <Text variant="bodyStrong" numberOfLines={2} style={textStyle}>
             {name}
           </Text>
           {report && (
@@ -37,8 +40,8 @@ export function FundRow({ fund, hasDivider }: FundRowProps): ReactElement {
             </Text>
           )}
         </Row>
-        <Row>
-          <Text variant="caption" numberOfLines={1} style={styles.text}>
+        <Row isWrapping={hasLargeText}>
+          <Text variant="caption" numberOfLines={1} style={textStyle}>
             {manager}
           </Text>
           <Text variant="caption">
@@ -60,6 +63,7 @@ export function FundRow({ fund, hasDivider }: FundRowProps): ReactElement {
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: spacing.md, paddingVertical: spacing.md },
   divider: { borderTopWidth: 1, borderTopColor: colors.border },
+  fullWidthText: { width: '100%' },
   text: { flex: 1 },
   holdings: { marginTop: spacing.sm },
 });

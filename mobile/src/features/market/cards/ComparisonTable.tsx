@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { FittedText } from '@/components/FittedText';
 import { Column, Row } from '@/components/Flex';
 import { Term } from '@/components/Term';
+import { CompactTextScale } from '@/components/Text';
 import { useIsNarrow } from '@/components/useIsNarrow';
 import { colors, sizes, spacing } from '@/theme/tokens';
 
@@ -79,9 +80,11 @@ export function ComparisonTable({ securities }: ComparisonTableProps): ReactElem
       {rows.map(({ label, term, values }) => (
         <View key={label} style={[styles.row, !isStacked && styles.inlineRow]}>
           <View style={!isStacked && styles.label}>
-            <Term name={term} variant="caption">
-              {label}
-            </Term>
+            <CompactTextScale>
+              <Term name={term} variant="caption">
+                {label}
+              </Term>
+            </CompactTextScale>
           </View>
           <Cells values={values} variant="bodyStrong" isStacked={isStacked} />
         </View>

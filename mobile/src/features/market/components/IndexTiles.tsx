@@ -8,7 +8,7 @@ import { TrendLine } from '@/components/charts/TrendLine';
 import { FittedText } from '@/components/FittedText';
 import { Column, Row } from '@/components/Flex';
 import { Skeleton } from '@/components/Skeleton';
-import { Text } from '@/components/Text';
+import { CompactTextScale, Text } from '@/components/Text';
 import { radii, spacing } from '@/theme/tokens';
 import { getChangeColor } from '@/theme/tones';
 
@@ -22,29 +22,31 @@ const TILE_HEIGHT = 108;
 /** One row of tiles. Each names the fund that its figure comes from. */
 export function IndexTiles({ indexes }: IndexTilesProps): ReactElement {
   return (
-    <Row align="stretch">
-      {indexes.map(({ symbol, label, quote, sparkline }) => {
-        const changePct = quote?.change_pct ?? null;
-        const changeText = formatSignedPct(changePct, 2);
-        return (
-          <Card
-            key={symbol}
-            accessibilityLabel={`${label}, ${changeText}, via ${symbol}`}
-            style={styles.tile}
-            onPress={() => openTicker(symbol)}
-          >
-            <FittedText variant="caption" color="textBody">
-              {label}
-            </FittedText>
-            <FittedText variant="subheading" color={getChangeColor(changePct)} isTabular>
-              {changeText}
-            </FittedText>
-            <TrendLine values={sparkline} width="100%" height={28} hasArea />
-            <Text variant="caption" numberOfLines={1}>{`via ${symbol}`}</Text>
-          </Card>
-        );
-      })}
-    </Row>
+    <CompactTextScale>
+      <Row align="stretch">
+        {indexes.map(({ symbol, label, quote, sparkline }) => {
+          const changePct = quote?.change_pct ?? null;
+          const changeText = formatSignedPct(changePct, 2);
+          return (
+            <Card
+              key={symbol}
+              accessibilityLabel={`${label}, ${changeText}, via ${symbol}`}
+              style={styles.tile}
+              onPress={() => openTicker(symbol)}
+            >
+              <FittedText variant="caption" color="textBody">
+                {label}
+              </FittedText>
+              <FittedText variant="subheading" color={getChangeColor(changePct)} isTabular>
+                {changeText}
+              </FittedText>
+              <TrendLine values={sparkline} width="100%" height={28} hasArea />
+              <Text variant="caption" numberOfLines={1}>{`via ${symbol}`}</Text>
+            </Card>
+          );
+        })}
+      </Row>
+    </CompactTextScale>
   );
 }
 

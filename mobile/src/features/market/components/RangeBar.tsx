@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Column, Row } from '@/components/Flex';
-import { Text } from '@/components/Text';
+import { CompactTextScale, Text } from '@/components/Text';
 import { colors, radii } from '@/theme/tokens';
 
 type RangeEnd = { label: string; value: number };
@@ -49,21 +49,25 @@ export function RangeBar({
           <View style={[styles.marker, { left: `${getOffsetPct(markerValue)}%` }]} />
         </View>
       </View>
-      <Row justify="space-between">
-        <Column accessible gap="none">
-          <Text variant="bodyStrong" isTabular>
-            {formatValue(low.value)}
-          </Text>
-          <Text variant="caption">{low.label}</Text>
-        </Column>
-        {caption}
-        <Column accessible gap="none" align="flex-end">
-          <Text variant="bodyStrong" isTabular>
-            {formatValue(high.value)}
-          </Text>
-          <Text variant="caption">{high.label}</Text>
-        </Column>
-      </Row>
+      <CompactTextScale>
+        <Row justify="space-between">
+          <Column accessible gap="none">
+            <Text variant="bodyStrong" isTabular>
+              {formatValue(low.value)}
+            </Text>
+            <Text variant="caption">{low.label}</Text>
+          </Column>
+          <Column flex={1} align="center">
+            {caption}
+          </Column>
+          <Column accessible gap="none" align="flex-end">
+            <Text variant="bodyStrong" isTabular>
+              {formatValue(high.value)}
+            </Text>
+            <Text variant="caption">{high.label}</Text>
+          </Column>
+        </Row>
+      </CompactTextScale>
     </Column>
   );
 }

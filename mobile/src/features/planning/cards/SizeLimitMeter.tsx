@@ -16,7 +16,7 @@ export function SizeLimitMeter({ weightPct, limitPct }: SizeLimitMeterProps): Re
     weightPct > 0 ? `${formatProportion(weightPct)} of your money` : 'You hold none';
   return (
     <Column gap="sm">
-      <Row justify="space-between">
+      <Row justify="space-between" isWrapping>
         <Text variant="bodySmall" weight="semibold" color="text">
           {weightText}
         </Text>

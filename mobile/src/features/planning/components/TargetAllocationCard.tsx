@@ -9,7 +9,7 @@ import { Card } from '@/components/Card';
 import { LegendMarker } from '@/components/charts/Legend';
 import { Column, Row } from '@/components/Flex';
 import { Term } from '@/components/Term';
-import { Text } from '@/components/Text';
+import { CompactTextScale, Text } from '@/components/Text';
 
 import { ALLOCATION_SERIES, AllocationBars } from './AllocationBars';
 
@@ -34,36 +34,38 @@ export function TargetAllocationCard({ plan }: TargetAllocationCardProps): React
       trailing={<Badge tone="coach" label={RISK_BAND_LABELS[plan.risk_band]} />}
     >
       <AllocationBars rows={rows} hasLegend={false} />
-      <Column gap="xs">
-        <Row aria-hidden justify="flex-end">
-          {rows.map(({ label }) => (
-            <Text key={label} variant="label" align="right" style={styles.figure}>
-              {label}
-            </Text>
-          ))}
-        </Row>
-        {series.map(({ assetClass, label, color }) => (
-          <Row key={assetClass} aria-hidden>
-            <LegendMarker color={color} />
-            <Text variant="bodySmall" color="textBody" style={styles.name}>
-              {label}
-            </Text>
-            {rows.map((row) => (
-              <Text
-                key={row.label}
-                variant="bodySmall"
-                weight="semibold"
-                color="text"
-                align="right"
-                isTabular
-                style={styles.figure}
-              >
-                {formatPct(row.allocation[assetClass], 0)}
+      <CompactTextScale>
+        <Column gap="xs">
+          <Row aria-hidden justify="flex-end">
+            {rows.map(({ label }) => (
+              <Text key={label} variant="label" align="right" style={styles.figure}>
+                {label}
               </Text>
             ))}
           </Row>
-        ))}
-      </Column>
+          {series.map(({ assetClass, label, color }) => (
+            <Row key={assetClass} aria-hidden>
+              <LegendMarker color={color} />
+              <Text variant="bodySmall" color="textBody" style={styles.name}>
+                {label}
+              </Text>
+              {rows.map((row) => (
+                <Text
+                  key={row.label}
+                  variant="bodySmall"
+                  weight="semibold"
+                  color="text"
+                  align="right"
+                  isTabular
+                  style={styles.figure}
+                >
+                  {formatPct(row.allocation[assetClass], 0)}
+                </Text>
+              ))}
+            </Row>
+          ))}
+        </Column>
+      </CompactTextScale>
       <Text variant="bodySmall" color="textSecondary">
         {plan.allocation_summary}
       </Text>

@@ -3,11 +3,10 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Icon } from '@/components/Icon';
+import { ChoiceSheet, type Choice } from '@/components/sheets/ChoiceSheet';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import { colors, radii, sizes, spacing } from '@/theme/tokens';
-
-import { ChoiceSheet, type Choice } from './ChoiceSheet';
 
 type ChoiceFieldProps<Value> = {
   label: string;

@@ -98,7 +98,8 @@ describe('Portfolio', () => {
 
   test('a donut slice filters the list', async () => {
     await renderPortfolio();
-    await pressButton(/^Bonds/);
+    await pressButton(/Bonds/);
+    fireEvent.press(screen.getByRole('radio', { name: /^Bonds/ }));
     expect(listShownSymbols()).toEqual(['BND']);
   });
 

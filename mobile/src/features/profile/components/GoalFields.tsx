@@ -11,6 +11,7 @@ import { OptionCard } from '@/components/fields/OptionCard';
 import { SliderField } from '@/components/fields/SliderField';
 import { Column } from '@/components/Flex';
 import type { IconName } from '@/components/Icon';
+import { useHasLargeText } from '@/components/useHasLargeText';
 
 import type { ProfileForm } from '../hooks/useProfileForm';
 
@@ -26,6 +27,7 @@ export const GOAL_ICONS: Record<Goal, IconName> = {
 };
 
 export function GoalFields({ form: { api } }: GoalFieldsProps): ReactElement {
+  const layout = useHasLargeText() ? 'row' : 'tile';
   return (
     <Column>
       <api.Field name="goals" validators={{ onSubmit: profileInputSchema.shape.goals }}>
@@ -37,11 +39,11 @@ export function GoalFields({ form: { api } }: GoalFieldsProps): ReactElement {
                 <OptionCard
                   key={goal}
                   role="checkbox"
-                  layout="tile"
+                  layout={layout}
                   label={GOAL_LABELS[goal]}
                   icon={GOAL_ICONS[goal]}
                   isSelected={state.value.includes(goal)}
-                  style={styles.tile}
+                  style={styles[layout]}
                   onPress={() => handleChange((goals) => toggleGoal(goals, goal))}
                 />
               ))}
@@ -73,5 +75,6 @@ function toggleGoal(goals: Goal[], goal: Goal): Goal[] {
 
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', gap: 10 },
+  row: { width: '100%' },
   tile: { flexBasis: '45%', flexGrow: 1 },
 });

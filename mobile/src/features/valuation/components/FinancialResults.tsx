@@ -13,7 +13,7 @@ import { BarChart } from '@/components/charts/BarChart';
 import { Row } from '@/components/Flex';
 import { TERM_HINT, termUnderline } from '@/components/Term';
 import { openTerm } from '@/components/termStore';
-import { Text } from '@/components/Text';
+import { CompactTextScale, Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import { colors, sizes, spacing } from '@/theme/tokens';
 import { getChartColor } from '@/theme/tones';
@@ -36,17 +36,19 @@ export function FinancialResults({ financials, currency }: FinancialResultsProps
         }))}
         onScrub={setScrubIndex}
       />
-      <View style={styles.table}>
-        <TableHeader currency={currency} />
-        {[...financials].reverse().map((year) => (
-          <YearRow
-            key={year.period_end}
-            year={year}
-            currency={currency}
-            isSelected={year === selectedYear}
-          />
-        ))}
-      </View>
+      <CompactTextScale>
+        <View style={styles.table}>
+          <TableHeader currency={currency} />
+          {[...financials].reverse().map((year) => (
+            <YearRow
+              key={year.period_end}
+              year={year}
+              currency={currency}
+              isSelected={year === selectedYear}
+            />
+          ))}
+        </View>
+      </CompactTextScale>
     </>
   );
 }

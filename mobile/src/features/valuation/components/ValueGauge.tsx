@@ -5,7 +5,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Row } from '@/components/Flex';
-import { Text } from '@/components/Text';
+import { CompactTextScale, Text } from '@/components/Text';
 import { colors, spacing } from '@/theme/tokens';
 
 import { LABEL_TONES } from './ValuationBadge';
@@ -28,37 +28,44 @@ export function ValueGauge({ intrinsicValue, price }: ValueGaugeProps): ReactEle
   const summary = `${VALUATION_LABEL_NAMES[label]}: the price is ${formatUsd(price)} and the estimated value is ${formatUsd(intrinsicValue)}.`;
 
   return (
-    <View accessible role="img" aria-label={summary} style={styles.gauge}>
-      <Row gap="none">
-        <View style={{ flex: position }} />
-        <Text variant="caption" weight="semibold" color="text" isTabular>
-          Price {formatUsd(price)}
-        </Text>
-        <View style={{ flex: 1 - position }} />
-      </Row>
-      <View style={styles.track}>
-        {ZONES.map((zone) => (
-          <View
-            key={zone.label}
-            style={[
-              styles.zone,
-              { flex: zone.width, backgroundColor: colors[LABEL_TONES[zone.label]] },
-              zone.label !== label && styles.inactiveZone,
-            ]}
-          />
-        ))}
-        <View style={styles.markerRange}>
-          <View style={[styles.marker, { left: `${100 * position}%` }]} />
-        </View>
-      </View>
-      <Row gap="none">
-        {ZONES.map((zone) => (
-          <Text key={zone.label} variant="caption" align={zone.align} style={{ flex: zone.width }}>
-            {VALUATION_LABEL_NAMES[zone.label]}
+    <CompactTextScale>
+      <View accessible role="img" aria-label={summary} style={styles.gauge}>
+        <Row gap="none">
+          <View style={{ flex: position }} />
+          <Text variant="caption" weight="semibold" color="text" isTabular>
+            Price {formatUsd(price)}
           </Text>
-        ))}
-      </Row>
-    </View>
+          <View style={{ flex: 1 - position }} />
+        </Row>
+        <View style={styles.track}>
+          {ZONES.map((zone) => (
+            <View
+              key={zone.label}
+              style={[
+                styles.zone,
+                { flex: zone.width, backgroundColor: colors[LABEL_TONES[zone.label]] },
+                zone.label !== label && styles.inactiveZone,
+              ]}
+            />
+          ))}
+          <View style={styles.markerRange}>
+            <View style={[styles.marker, { left: `${100 * position}%` }]} />
+          </View>
+        </View>
+        <Row gap="none">
+          {ZONES.map((zone) => (
+            <Text
+              key={zone.label}
+              variant="caption"
+              align={zone.align}
+              style={{ flex: zone.width }}
+            >
+              {VALUATION_LABEL_NAMES[zone.label]}
+            </Text>
+          ))}
+        </Row>
+      </View>
+    </CompactTextScale>
   );
 }
 

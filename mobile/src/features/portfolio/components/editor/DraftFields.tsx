@@ -10,6 +10,7 @@ import { NumberField } from '@/components/fields/NumberField';
 import { formatNumberText } from '@/components/fields/numberText';
 import { TextField } from '@/components/fields/TextField';
 import { Row } from '@/components/Flex';
+import { useHasLargeText } from '@/components/useHasLargeText';
 
 import type { EditorMode } from '../../holdingDraft';
 import type { HoldingForm } from '../../hooks/useHoldingForm';
@@ -116,16 +117,17 @@ function SaleFields({ form, held }: { form: HoldingForm; held: Holding }): React
 }
 
 function CostFields({ form, label, costName, currencyName }: CostFieldsProps): ReactElement {
+  const hasLargeText = useHasLargeText();
   const currency = form.getFieldProps(currencyName);
   return (
-    <Row align="flex-start">
+    <Row align="flex-start" isWrapping={hasLargeText}>
       <NumberField
         {...form.getFieldProps(costName)}
         label={label}
         term={label === AVERAGE_COST_LABEL ? 'Average cost' : undefined}
         placeholder="Optional"
         prefix={currency.value === 'USD' ? '$' : undefined}
-        style={styles.cost}
+        style={hasLargeText ? styles.fullWidthCost : styles.cost}
       />
       <CurrencyField value={currency.value} onChange={currency.onChangeText} />
     </Row>
@@ -134,4 +136,5 @@ function CostFields({ form, label, costName, currencyName }: CostFieldsProps): R
 
 const styles = StyleSheet.create({
   cost: { flex: 1 },
+  fullWidthCost: { width: '100%' },
 });

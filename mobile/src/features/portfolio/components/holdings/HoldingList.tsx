@@ -10,6 +10,7 @@ import { Column, Row } from '@/components/Flex';
 import { Footnote } from '@/components/Notice';
 import { ScreenList } from '@/components/ScreenList';
 import { SectionHeading } from '@/components/SectionHeading';
+import { ChoiceSheet, type Choice } from '@/components/sheets/ChoiceSheet';
 import { useIsNarrow } from '@/components/useIsNarrow';
 import { AnalysisLinkRow } from '@/features/analysis/components/AnalysisLinkRow';
 import { refetchActiveQueries } from '@/features/market/hooks/marketQueries';
@@ -17,7 +18,6 @@ import { chartColors, spacing } from '@/theme/tokens';
 
 import { useDeleteHolding } from '../../hooks/useHoldingMutations';
 import { useHoldingSparklines } from '../../hooks/usePortfolio';
-import { ChoiceSheet, type Choice } from '../ChoiceSheet';
 import { PortfolioFreshnessBadge } from '../PortfolioFreshnessBadge';
 import { PortfolioNotices } from '../PortfolioNotices';
 import { AllocationCard } from './AllocationCard';

@@ -5,12 +5,12 @@ import { Button } from '@/components/Button';
 import { QueryView } from '@/components/QueryView';
 import { Screen } from '@/components/Screen';
 import { SegmentedPills } from '@/components/SegmentedPills';
+import type { Choice } from '@/components/sheets/ChoiceSheet';
 import { Skeleton } from '@/components/Skeleton';
 import { Text } from '@/components/Text';
 
 import { useImportColumns, type CsvFile } from '../../hooks/useHoldingFiles';
 import { ChoiceField, CurrencyField } from '../ChoiceField';
-import type { Choice } from '../ChoiceSheet';
 
 type ColumnPickerProps = {
   header: ReactNode;

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { playSelectionHaptic } from '@/components/haptics';
-import { Icon } from '@/components/Icon';
-import { ListRow } from '@/components/ListRow';
-import { BottomSheet } from '@/components/sheets/BottomSheet';
+import { playSelectionHaptic } from '../haptics';
+import { Icon } from '../Icon';
+import { ListRow } from '../ListRow';
+import { BottomSheet } from './BottomSheet';
 
 export type Choice<Value> = { value: Value; label: string; description?: string };
 
