@@ -25,7 +25,7 @@ export function StackHeader({ title, actions, onBack = goBack }: StackHeaderProp
 
   return (
     <Row justify="space-between" style={styles.header}>
-      <View style={{ minWidth: actionsWidth }}>
+      <View style={{ minWidth: title ? actionsWidth : 0 }}>
         <IconButton
           icon={isModal ? 'close' : 'chevronLeft'}
           label={isModal ? 'Close' : 'Back'}
