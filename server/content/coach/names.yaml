@@ -151,7 +151,7 @@ abbreviations: >-
   fomo fsa ftse fx fy fyi gbp gdp gf gic gst hdhp heloc hoa hr hsa hst hysa id idk imo inc inr ipo
   ira irr irs isa iso itm iv jpy lifo llc lmao lol lt ltd ltv macd max mba mlm mlp mmf nav nba nfl
   nft nj nri nsf nso ny nyc nyse ok omg otc otm pay pb pc pdt pe peg pf pin plc pls pm pmi pos ppf ppi
-  ps pto qe reit rmd rn roa roe roi roic rrsp rsi rsu rv sba sec sep sip sma spac ss ssa ssi ssn tbh tds
+  ps pto qe reit rmd rn roa roe roi roic ror rrsp rsi rsu rv sba sec sep sip sma spac ss ssa ssi ssn tbh tds
   tfsa tip tips tsp ttm tv tx ty uk us usa usd ux va vat vc vix vs wacc wtf yolo yoy ytd ytm
 
 # Company names that are more often an ordinary word, a person or a place.

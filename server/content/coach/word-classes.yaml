@@ -45,7 +45,7 @@ off_topic: >-
   burger cake calculus calorie camera camping cat celebrity celsius championship cheese chemical
   chemistry chess chicken chocolate christmas climate cocktail concert continent cook cookie
   cough crossword css dance debug dessert diet dinner dinosaur dog dragon  dress earth earthquake
-  egg egypt empire episode essay fahrenheit fever film fish flower flu football french fridge fruit
+   egypt empire episode essay fahrenheit fever film fish flower flu football french fridge fruit
   furniture galaxy garden geography geometry ghost god golf grammar gravity grill guitar haiku hair
   halloween headache hiking hockey horoscope horse html ingredient iphone italian italy
   javascript java joke karaoke keyboard kitten knee lasagna league limerick linux lunch lyrics makeup
@@ -56,4 +56,4 @@ off_topic: >-
   router salad salmon sandwich sauce science shakespeare shirt shoe sing singer skin smoothie snow
   soccer song soup spaghetti spanish sport sql steak stomach sunny sushi symptom taco temperature
   tennis throat tire tokyo tomato tooth tournament translate trivia universe vaccine vegan vegetable
-  video vitamin volcano weather wifi wine workout yoga zodiac
+   vitamin volcano weather wifi wine workout yoga zodiac

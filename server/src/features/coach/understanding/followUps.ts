@@ -72,8 +72,10 @@ export function routeFollowUp(context: FollowUpContext): Route | null {
   const { label } = classification;
   if (label.intent === 'continuation') {
     const route = routeContinuation(label.topic, question, previous);
-    // "What about the dividend?" names a concept, but asks about the last security.
-    return (route === EXPLANATION_ROUTE && routeImpliedSecurity(route, context)) || route;
+
+    if (route !== EXPLANATION_ROUTE) return route;
+    // "What about the dividend?" and "and for college?" name a concept, but ask about the last answer.
+    return routeImpliedSecurity(route, context) ?? routePlanningReply(route, context) ?? route;
   }
   if (isBareSubject(template) && label.intent !== 'privacy_refusal') {
     return routeContinuation('substitution', question, previous);

@@ -42,7 +42,8 @@ function isStrayReply({ question, template, classification }: FollowUpContext): 
   const { label } = classification;
   const maxScore = label.intent === 'lesson' ? MAX_STRAY_SCORES.lesson : MAX_STRAY_SCORES.other;
   const isUncertain =
-    label.score <= maxScore || (label.intent === 'lesson' && hasConnective(template));
+    label.score <= maxScore ||
+    (['lesson', 'continuation'].includes(label.intent) && hasConnective(template));
   return (
     isUncertain &&
     countSecurities(question) === 0 &&

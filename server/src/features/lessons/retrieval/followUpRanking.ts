@@ -23,7 +23,7 @@ export function rankFollowUp(
   previousLesson: RetrievableLesson,
   indexes: RetrievalIndexes,
 ): LessonRanking {
-  const subject = previousLesson.aliases[0] ?? previousLesson.title;
+  const subject = (previousLesson.aliases[0] ?? previousLesson.title).replace(/ vs .*/, '');
   const completedWords = insertImpliedSubject(words, splitWords(subject));
   const subjectScores = indexes.scoreDocuments(listSubjectStems(subject));
   const maxBonus = completedWords ? MAX_BONUSES.subjectImplied : MAX_BONUSES.subjectNotImplied;

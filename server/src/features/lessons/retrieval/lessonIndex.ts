@@ -37,8 +37,8 @@ const PAIR_WEIGHT = 0.5;
 
 /** Words that are common in questions on any subject, though the lessons seldom use them. */
 const GENERIC_STEMS = new Set(
-  listSubjectStems(`able advantages advice affect always bad based benefits best better certain
-    commonly cons consider determine difference disadvantages effect factors find generally given good
+  listSubjectStems(`able advantages advice affect always bad based basics benefits best better certain
+    commonly cons consider determine difference disadvantages duplicate effect factors find generally given good
     happen help idea implications important instead issues keep know make need new normally one part people
     person possible pros purpose question reason recommended requirements right sense take typical
     use usually want way without`),

@@ -3,6 +3,7 @@ import { sortBy } from 'es-toolkit';
 import { stemWord } from '../../../text/words';
 import { type Concept, type ConceptIndex, createConceptIndex } from './conceptIndex';
 import { createExpectedStemIndex, type ExpectedStemIndex } from './expectedStems';
+import { type LessonClassifier, trainLessonClassifier } from './lessonClassifier';
 import { createLessonIndex, type LessonIndex } from './lessonIndex';
 import type { LessonMatch, Passage, RetrievableLesson } from './lessonRetriever';
 import {
@@ -14,7 +15,11 @@ import {
 } from './lessonVocabulary';
 import { createPassageIndex, type PassageIndex } from './passageIndex';
 
-export type RetrievalIndexes = LessonIndex & PassageIndex & ConceptIndex & ExpectedStemIndex;
+export type RetrievalIndexes = LessonIndex &
+  PassageIndex &
+  ConceptIndex &
+  ExpectedStemIndex &
+  LessonClassifier;
 
 export type LessonRanking = {
   /** Best first. `score` is the evidence for a lesson, before the adjustments that order them. */
@@ -28,10 +33,11 @@ const RERANKED_LESSON_COUNT = 8;
 const SOLE_CONCEPT_BONUS = 2;
 const SIMILARITY_WEIGHT = 0.8;
 const SIMILARITY_EXPONENT = 1.7;
-const MISSING_STEM_WEIGHT = 0.32;
+const MISSING_STEM_WEIGHT = 0.29;
+const LOGIT_WEIGHT = 0.12;
 
 /** In "dividends in a brokerage account", the first concept is the subject and the second its setting. */
-const FIRST_CONCEPT_BONUS = 0.12;
+const FIRST_CONCEPT_BONUS = 0.2;
 
 export function createRetrievalIndexes(
   lessons: readonly RetrievableLesson[],
@@ -49,6 +55,7 @@ export function createRetrievalIndexes(
     ...createPassageIndex(lessons),
     ...createConceptIndex(lessons),
     ...createExpectedStemIndex(lessons),
+    ...trainLessonClassifier(lessons),
   };
 }
 
@@ -81,7 +88,9 @@ export function rankLessons(
         score: score + SIMILARITY_WEIGHT * similarity ** SIMILARITY_EXPONENT,
       };
     });
+  const logitBySlug = indexes.computeLogits(stems);
   const getAdjustment = (slug: string): number =>
+    LOGIT_WEIGHT * (logitBySlug.get(slug) ?? 0) +
     (slug === firstConcept?.slug ? FIRST_CONCEPT_BONUS : 0) -
     MISSING_STEM_WEIGHT * indexes.sumMissingFrequencies(slug, stems);
 

@@ -27,7 +27,7 @@ import {
 import { createFeatureExtractor, type FeatureExtractor } from './features';
 import { type IntentModels, trainIntentModels } from './intentModels';
 import type { Features } from './linearClassifier';
-import { isPlausible } from './plausibility';
+import { createPlausibilityCheck, type PlausibilityCheck } from './plausibility';
 import { hasSelfHarmPhrase, listSelfHarmWords } from './selfHarm';
 
 /** `score` is about 1 for a sure match and 0 for none. */
@@ -52,7 +52,7 @@ export type IntentClassifier = {
 type TrainedState = IntentModels & {
   extractFeatures: FeatureExtractor;
   correctSpelling: SpellingCorrector;
-  greetingWords: ReadonlySet<string>;
+  isPlausible: PlausibilityCheck;
   lessonQuestionTexts: ReadonlySet<string>;
   listingByText: ReadonlyMap<string, Pick<LabelledExample, 'label' | 'distress'>>;
 };
@@ -61,7 +61,7 @@ const MIN_DISTRESS_SCORE = 0.45;
 const IMPLAUSIBLE_LABEL_WEIGHT = 0.4;
 
 /** The score of the lesson intent is a weighted sum of two models. */
-const LESSON_SCORE_WEIGHTS = { linear: 0.4, naiveBayes: 0.5 };
+const LESSON_SCORE_WEIGHTS = { linear: 0.4, naiveBayes: 0.58 };
 
 /** Training takes over a second, so every server in a process shares the result. */
 export const trainIntentClassifier = memoize(
@@ -95,9 +95,7 @@ function trainOnContent(lessons: readonly RetrievableLesson[]): TrainedState {
       ...countOccurrences([...exampleWords, ...listSelfHarmWords()]),
       ...lessonCountByWord,
     ]),
-    greetingWords: new Set(
-      examples.flatMap(({ label, words }) => (label.intent === 'greeting' ? words : [])),
-    ),
+    isPlausible: createPlausibilityCheck(corpus),
     lessonQuestionTexts: new Set(offeredQuestions.map(({ words }) => words.join(' '))),
     listingByText: new Map(
       [...offeredQuestions, ...examples].map(({ words, label, distress }) => [
@@ -146,7 +144,7 @@ function rankLabels(
     const [topic] = maxBy(topicScores, ([, score]) => score) ?? [];
     const label = { intent, topic } as Label;
     const score = intent === 'lesson' ? lessonScore : (linearScores[intent] ?? 0);
-    const weight = isPlausible(label, words, state.greetingWords) ? 1 : IMPLAUSIBLE_LABEL_WEIGHT;
+    const weight = state.isPlausible(label, words) ? 1 : IMPLAUSIBLE_LABEL_WEIGHT;
     return { ...label, score: weight * score };
   }).sort((first, second) => second.score - first.score);
 }

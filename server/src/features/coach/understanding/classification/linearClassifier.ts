@@ -1,6 +1,7 @@
 import { NeuralNetwork } from '@nlpjs/neural';
-import { sortBy, sumBy } from 'es-toolkit';
+import { sumBy } from 'es-toolkit';
 
+import { interleaveItems } from '../../../../text/trainingOrder';
 import { countOccurrences } from '../../../../text/words';
 
 export type Features = {
@@ -21,14 +22,12 @@ const SECONDARY_FEATURE_WEIGHT = 0.65;
 // NLP.js moves a label's bias as far as a weight whose input is 1. Longer vectors keep it steady.
 const VECTOR_LENGTH = 4;
 
-const GOLDEN_RATIO = (1 + Math.sqrt(5)) / 2;
-
 /** Trains one linear model per label on TF-IDF vectors. Equal `cases` give equal models. */
 export function trainLinearClassifier(cases: TrainingCase[], epochCount: number): LinearClassifier {
   const toVector = createVectorizer(computeFeatureWeights(cases));
   const network = new NeuralNetwork({ ...TRAINING_SETTINGS, iterations: epochCount });
   network.train(
-    interleaveCases(cases).map(({ features, labels }) => ({
+    interleaveItems(cases).map(({ features, labels }) => ({
       input: toVector(features),
       output: Object.fromEntries(labels.map((label) => [label, 1])),
     })),
@@ -66,10 +65,4 @@ function createVectorizer(
     for (const feature of knownFeatures) vector[feature] = scale * getWeight(feature);
     return vector;
   };
-}
-
-/** Gradient descent needs the labels mixed. A low-discrepancy order does that without a seed. */
-function interleaveCases(cases: TrainingCase[]): TrainingCase[] {
-  const keyedCases = cases.map((item, index) => ({ item, key: (index * GOLDEN_RATIO) % 1 }));
-  return sortBy(keyedCases, ['key']).map(({ item }) => item);
 }
