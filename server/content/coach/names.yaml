@@ -44,7 +44,7 @@ nicknames:
   JNJ: [j&j, johnson & johnson]
   JPM: [jp morgan, jp morgan chase, chase]
   KHC: [kraft, heinz]
-  KO: [coke, coca cola]
+  KO: [ko, coke, coca cola]
   LCID: [lucid motors]
   LLY: [lilly, eli lilly, eli lily]
   LMT: [lockheed]

@@ -1,3 +1,4 @@
+import { routeCalculationReply } from './calculationReplies';
 import type { Classification, IntentClassifier } from './classification/intentClassifier';
 import { EXPLANATION_ROUTE, getRoute, routeContinuation } from './continuations';
 import { routePlanningReply } from './planningReplies';
@@ -6,13 +7,14 @@ import {
   hasConnective,
   hasReference,
   insertImpliedManager,
-  insertImpliedSecurity,
+  insertImpliedSubject,
   isBareSubject,
 } from './references';
 import {
   countFigures,
   countFunds,
   countSecurities,
+  isPlanningRoute,
   isSecurityRoute,
   isSmallTalk,
 } from './routeSubjects';
@@ -35,7 +37,8 @@ const FOLLOW_UP_RULES: FollowUpRule[] = [
   routeImpliedManager,
   routeImpliedSecurity,
   routeMissingSecurity,
-  routeChangedFigure,
+  routeCalculationReply,
+  routeLessonPronoun,
   routePlanningReply,
   routeSameSubject,
 ];
@@ -62,7 +65,7 @@ const SUGGESTION_VARIANT_TOPICS: Topic[] = [
 
 const DEFAULT_SECURITY_TOPICS: Topic[] = ['price', 'profile'];
 const MIN_CONFIDENT_SCORE = 0.4;
-const MAX_CHANGED_FIGURE_COUNT = 2;
+
 const OWN_HOLDINGS_PATTERN =
   /\bmy (?:\w+ )?(?:stocks?|holdings?|losers|winners|funds|positions)\b|\b(?:what|anything) (?:should i|i should)\b/;
 
@@ -106,7 +109,14 @@ function routeSamePerson(
 }
 
 /** "Simpler", "why that fund?", "something safer?" */
-function routeDependentTopic(route: Route, { previous }: FollowUpContext): Route | null {
+function routeDependentTopic(route: Route, context: FollowUpContext): Route | null {
+  const { question, previous } = context;
+  if (['rationale', 'assumptions'].includes(route.topic) && !isPlanningRoute(previous)) {
+    return routeContinuation('reason', question, previous);
+  }
+  if (route.topic === 'situation_update' && previous.intent === 'calculation') {
+    return routeCalculationReply(route, context) ?? route;
+  }
   const isVariant =
     previous.intent === 'suggestion' && SUGGESTION_VARIANT_TOPICS.includes(route.topic);
   return isVariant || DEPENDENT_TOPICS.includes(route.topic) ? route : null;
@@ -124,7 +134,11 @@ function routeImpliedManager(_route: Route, context: FollowUpContext): Route | n
 /** "Is it expensive?", "what's the P/E?", "compare it to AMD" */
 function routeImpliedSecurity(route: Route, context: FollowUpContext): Route | null {
   const { question, template, previous, classifyIntent } = context;
-  const resolvedTemplate = insertImpliedSecurity(template);
+  const subject =
+    previous.intent === 'comparison' && !hasReference(template)
+      ? '{security} vs {security}'
+      : '{security}';
+  const resolvedTemplate = insertImpliedSubject(template, subject);
   if (!resolvedTemplate || countSecurities(previous) === 0 || isSelfContained(route, context)) {
     return null;
   }
@@ -172,20 +186,18 @@ function routeMissingSecurity(
   return route.intent === 'comparison' ? getRoute(previous) : route;
 }
 
-/** "And if I add $100 a month?" changes a calculation, though alone it would be about a goal. */
-function routeChangedFigure(
+/** "Where do I keep it?" after a lesson is about the lesson's subject. */
+function routeLessonPronoun(
   route: Route,
   { question, template, previous }: FollowUpContext,
 ): Route | null {
-  const figureCount = countFigures(question);
-  const isChange =
-    hasConnective(template) && figureCount > 0 && figureCount <= MAX_CHANGED_FIGURE_COUNT;
-  const isNewRequest =
-    /\b(?:should|retire|how (?:much|long))\b/.test(template) || isSecurityRoute(route);
-  const takesFigures =
-    previous.intent === 'calculation' ||
-    (previous.intent === 'valuation' && question.rates.length > 0);
-  return takesFigures && isChange && !isNewRequest ? getRoute(previous) : null;
+  const isPersonal = /\b(?:should i|me|my|mine)\b/.test(template) || countFigures(question) > 0;
+  return previous.intent === 'lesson' &&
+    isPlanningRoute(route) &&
+    hasReference(template) &&
+    !isPersonal
+    ? EXPLANATION_ROUTE
+    : null;
 }
 
 /** "How are they taxed?", "and sold?" */

@@ -53,7 +53,9 @@ function inheritSecurities(
 ): Partial<ParsedQuestion> {
   if (route.intent === 'comparison' && countSecurities(question) < 2) {
     return {
-      symbols: uniq([...previous.symbols, ...question.symbols]).slice(-MAX_COMPARED_SYMBOL_COUNT),
+      symbols: uniq([...listRecentSymbols(previous, question), ...question.symbols]).slice(
+        -MAX_COMPARED_SYMBOL_COUNT,
+      ),
       proxySymbols: uniq([...previous.proxySymbols, ...question.proxySymbols]),
     };
   }
@@ -69,6 +71,19 @@ function inheritSecurities(
     ...pick(previous, ['unknownSymbols', 'proxySymbols']),
     symbols: selectByOrdinal(question.text, previous.symbols),
   };
+}
+
+/** "Compare them" reaches back past "and AMD?" for the security before it. */
+function listRecentSymbols(
+  { symbols, previous }: RoutedQuestion,
+  question: ParsedQuestion,
+): string[] {
+  const subjectCount = symbols.length + countSecurities(question) + question.proxySymbols.length;
+  if (subjectCount >= 2 || !previous) return symbols;
+  return listRecentSymbols(
+    { ...previous, symbols: uniq([...previous.symbols, ...symbols]) },
+    question,
+  );
 }
 
 /** "The first one" narrows the last question's symbols to one. */

@@ -32,7 +32,7 @@ const ELLIPSIS_OPENER_PATTERN =
 const PROPERTY_PATTERN = /^(?!(?:what|an?|my|explain|define)\b)[\w/-]+(?: [\w/-]+)?\W*$/;
 
 const BARE_SUBJECT_PATTERN =
-  /^(?:at |in |for |with )?\{\w+\}(?:%| (?:years?|months?|(?:a|per) \w+))?\W*$/;
+  /^(?:at |in |for |over |with )?\{\w+\}(?:%| (?:years?|months?|(?:a|per) \w+))?\W*$/;
 
 const UNIT_WORDS = new Set([
   'percent',
@@ -62,11 +62,11 @@ export function hasReference(template: string): boolean {
   return hasPronoun && countOwnWords(splitWords(template)) <= MAX_REFERRING_WORD_COUNT;
 }
 
-/** Returns `template` with its implied security written out, or null when it implies none. */
-export function insertImpliedSecurity(template: string): string | null {
-  if (hasReference(template)) return template.replace(PRONOUN_PATTERN, '{security}');
+/** Returns `template` with `subject` where one is implied, or null when it implies none. */
+export function insertImpliedSubject(template: string, subject: string): string | null {
+  if (hasReference(template)) return template.replace(PRONOUN_PATTERN, subject);
   const property = template.replace(ELLIPSIS_OPENER_PATTERN, '');
-  return PROPERTY_PATTERN.test(property) ? `{security} ${property}` : null;
+  return PROPERTY_PATTERN.test(property) ? `${subject} ${property}` : null;
 }
 
 /** Returns `template` with "he" or "they" written out as a fund manager, or null without one. */

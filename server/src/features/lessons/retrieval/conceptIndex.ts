@@ -3,7 +3,7 @@ import { createLessonRequest } from '@keelson/core/lessons/lessonRequest';
 import { splitWords, stemWord } from '../../../text/words';
 import type { LessonMatch, Passage, RetrievableLesson } from './lessonRetriever';
 import { isSubjectWord, listSubjectStems } from './lessonVocabulary';
-import { getSummaryPassage } from './passageIndex';
+import { getSummaryPassage, getTermPassage } from './passageIndex';
 
 /** Something that a lesson is about: its title, one of its terms, or an alias. */
 export type Concept = {
@@ -28,7 +28,7 @@ export type ConceptIndex = {
 const MAX_CONCEPT_STEM_COUNT = 4;
 const DEFINITION_REQUEST_STEMS = new Set(
   listSubjectStems(
-    'work basics term stand example give quiz test simple words english learn know want heck wtf quick',
+    'work basics stand example give quiz test simple words english learn know want heck wtf quick',
   ),
 );
 
@@ -63,7 +63,7 @@ export function createConceptIndex(lessons: readonly RetrievableLesson[]): Conce
   }
   // A later concept replaces an earlier one of the same name.
   const conceptByName = new Map(
-    [listAliasConcepts, listTermConcepts, listTitleConcepts]
+    [listAliasConcepts, listTermAliasConcepts, listTermConcepts, listTitleConcepts]
       .flatMap((listConcepts) => lessons.flatMap(listConcepts))
       .filter(({ stems }) => stems.length > 0)
       .map((concept) => [concept.stems.join(' '), concept]),
@@ -111,17 +111,25 @@ export function createConceptIndex(lessons: readonly RetrievableLesson[]): Conce
 }
 
 function listAliasConcepts({ slug, aliases }: RetrievableLesson): Concept[] {
-  return aliases.map((alias) => ({ slug, stems: listSubjectStems(alias), definition: null }));
+  return aliases.flatMap((alias) => createConcept(slug, alias, null) ?? []);
+}
+
+function listTermAliasConcepts({ slug, terms }: RetrievableLesson): Concept[] {
+  return terms.flatMap((term) =>
+    term.aliases.flatMap((alias) => createConcept(slug, alias, getTermPassage(term)) ?? []),
+  );
 }
 
 function listTermConcepts({ slug, terms }: RetrievableLesson): Concept[] {
-  return terms.flatMap(({ term, aliases, definition }) =>
-    [term, ...aliases].map((name) => ({
-      slug,
-      stems: listSubjectStems(name),
-      definition: { kind: 'term', heading: term, text: definition },
-    })),
-  );
+  return terms.flatMap((term) => createConcept(slug, term.term, getTermPassage(term)) ?? []);
+}
+
+/** Returns null for a phrase that its function words reduce to another word: "fee-only" to "fee". */
+function createConcept(slug: string, name: string, definition: Passage | null): Concept | null {
+  const stems = listSubjectStems(name);
+  const isReduced =
+    stems.length === 1 && splitWords(name).filter((word) => word !== 'the').length > 1;
+  return isReduced ? null : { slug, stems, definition };
 }
 
 function listTitleConcepts(lesson: RetrievableLesson): Concept[] {

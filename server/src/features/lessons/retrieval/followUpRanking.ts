@@ -4,14 +4,14 @@ import type { RetrievableLesson } from './lessonRetriever';
 import { isSubjectWord, listSubjectStems } from './lessonVocabulary';
 
 /** The most that a follow-up adds to the score of a lesson on the previous subject. */
-const MAX_BONUSES = { subjectImplied: 0.6, subjectNotImplied: 0.2 };
+const MAX_BONUSES = { subjectImplied: 0.35, subjectNotImplied: 0.2 };
 
-const PRONOUNS = new Set(['it', 'its', 'they', 'them', 'one', 'that', 'those', 'these']);
+const PRONOUNS = new Set(['it', 'its', 'they', 'them', 'one', 'that', 'those', 'these', 'both']);
 
 /** Nouns that are always a property of something else: "what are the risks?". */
 const PROPERTY_STEMS = new Set(
   listSubjectStems(
-    'advantages benefits catch cons costs downsides fees limits point pros risks rules taxes year',
+    'advantages benefits best better catch cons costs downsides fees limits point pros risks rules taxes year',
   ),
 );
 

@@ -28,6 +28,9 @@ const FUNCTION_WORD_MARK = '~';
 const FUNCTION_WORD_WEIGHT = 0.5;
 const TEXT_OVERLAP_WEIGHT = 0.35;
 
+/** Below this, the summary is a safer answer than the nearest question. */
+const MIN_SPECIFIC_PASSAGE_SCORE = 0.3;
+
 /** Titles and terms match easily because they are short. A paragraph has no wording to match. */
 const PRIOR_BY_KIND: Record<Passage['kind'], number> = {
   summary: -0.12,
@@ -64,7 +67,8 @@ export function createPassageIndex(lessons: readonly RetrievableLesson[]): Passa
     const best = maxBy(passages, ({ passage, wordings, textStems }) => {
       const textOverlap = sumSharedWeights(subjectStems, textStems, getLocalWeight) / subjectWeight;
       const similarity = getBestSimilarity(stems, wordings, getLocalWeight);
-      return similarity + TEXT_OVERLAP_WEIGHT * textOverlap + PRIOR_BY_KIND[passage.kind];
+      const score = similarity + TEXT_OVERLAP_WEIGHT * textOverlap + PRIOR_BY_KIND[passage.kind];
+      return passage.kind === 'summary' ? Math.max(score, MIN_SPECIFIC_PASSAGE_SCORE) : score;
     });
     if (!best) throw new Error(`no lesson has the slug "${slug}"`);
     return {
@@ -83,15 +87,17 @@ export function getSummaryPassage({ title, summary }: RetrievableLesson): Passag
   return { kind: 'summary', heading: title, text: summary };
 }
 
+export function getTermPassage({ term, definition }: RetrievableLesson['terms'][number]): Passage {
+  return { kind: 'term', heading: term, text: definition };
+}
+
 function indexPassages(lesson: RetrievableLesson): IndexedPassage[] {
   return [
     indexPassage(getSummaryPassage(lesson), [lesson.title]),
     ...lesson.questions.map(({ question, phrasings, answer }) =>
       indexPassage({ kind: 'question', heading: question, text: answer }, [question, ...phrasings]),
     ),
-    ...lesson.terms.map(({ term, aliases, definition }) =>
-      indexPassage({ kind: 'term', heading: term, text: definition }, [term, ...aliases]),
-    ),
+    ...lesson.terms.map((term) => indexPassage(getTermPassage(term), [term.term, ...term.aliases])),
     // A list stays with the paragraph that introduces it.
     ...lesson.explanation
       .split(/\n\n(?!-|\d\.)/)

@@ -18,13 +18,13 @@ const CADENCE_PHRASES: [Cadence, string][] = [
 
 // Words that may separate an amount from its cadence: "$200 more into my IRA each month".
 const FILLER =
-  '(?: (?!(?:and|plus|then|now|with|at|for|is|pays?|earns?|makes?|gives?|how|what)\\b)[a-z{}]+){0,4}?';
+  '(?: (?!(?:and|plus|then|compound\\w*|now|with|at|for|is|pays?|earns?|makes?|gives?|how|what)\\b)[a-z{}]+){0,4}?';
 
 const CADENCE_PATTERNS = CADENCE_PHRASES.map(([cadence, phrase]) => ({
   cadence,
   following: new RegExp(`^\\+?${FILLER} ?(?:${phrase})\\b`),
   preceding: new RegExp(
-    `(?<!(?:\\d|much|dollars|bucks)k? )\\b(?:${phrase})(?: (?!(?:on|for|to|and)\\b)[a-z]+){0,3}:? $`,
+    `(?<!(?:\\d|much|dollars|bucks|compound(?:ed|ing))k? )\\b(?:${phrase})(?: (?!(?:on|for|to|and)\\b)[a-z]+){0,3}:? $`,
   ),
 }));
 

@@ -11,7 +11,7 @@ export type Evidence = 'none' | 'name_position' | 'security_term' | 'proper_noun
 
 const NAME_OPENER = createEndPattern(`^, [,.?!:;], is, was, has, did, does, will, would, can, about,
   buy, buying, bought, sell, selling, sold, hold, holds, own, owns, add, trim, dump, more, much,
-  compare, vs, versus, or, and, than, against, beat, quote, ticker, symbol, check, up, into,
+  safer, riskier, cheaper, better, meant, compare, vs, versus, or, and, than, against, beat, quote, ticker, symbol, check, up, into,
   (?:what|how|why|where|who)'?s, (?:invest|investing|money|position|stake|it|\\d+k?) in,
   (?:price|shares?|value|valuation|yield|pe|p/e|ratio|cap|revenue|chart|think) (?:of|for|on),
   (?:news|latest|headlines?|thoughts|take|quote|dcf|dividend|safety|updates?) (?:on|for),
@@ -25,7 +25,7 @@ const SECURITY_TERM = createStartPattern(SECURITY_TERMS);
 
 const NAME_CLOSER = createStartPattern(`${SECURITY_TERMS}, $, [,?!:;], \\.(?!\\w), vs, versus, or,
   and, is, up, down, at, so, a, an, too, still, now, right now, today, yesterday, this, last, lately,
-  since, over the, in the, for, to my, instead, etf, price$, price today, quote, news, earnings,
+  since, over the, in the, for, to my, instead, etf, price$, price (?:today|now|in|on|last), quote, news, earnings,
   dividends?, pe, p/e, revenue, valuation, financials, market cap, margins, sales, profits?, debt, eps, fair value, intrinsic, free cash, worth,
   cheap, cheaper, expensive, profitable, risky, better, safer, fairly, trading, going, been, done,
   do, pay, make, report, perform\\w*, drop\\w*, fall\\w*, fell, jump\\w*, tank\\w*, crash\\w*, mov\\w+,

@@ -28,7 +28,7 @@ const BEFORE_MONEY = createEndPattern(
   'have, owe, make, earn, spend, save, pay, invest, put in, is, with',
 );
 const PRICE_CONTEXT =
-  /\b(?:bought|sold|buy|sell|price|stock|shares?|trading|percent|percentage|goes|went|got in)\b/;
+  /\b(?:bought|sold|buy|sell|price|stock|shares?|trading|percent|percentage|goes|went|got in|it'?s at|is at|now at)\b/;
 
 // The optional part is the end of a range, as in "5 to 7%".
 const AFTER_PERCENTAGE = createStartPattern('(?:(?:-|to |or )[\\d.]+ ?)?(?:%|per ?cent|pct)');
@@ -72,7 +72,8 @@ const AFTER_ITEM_COUNT = createStartPattern(`(?:different |more |good |best )?(?
   holdings, positions, companies, cards, accounts, kids, times, points, things, ideas`);
 const BEFORE_DAY_OF_MONTH = createEndPattern(`jan(?:uary)?, feb(?:ruary)?, march, april, may, june,
   july, aug(?:ust)?, sep(?:t|tember)?, oct(?:ober)?, nov(?:ember)?, dec(?:ember)?`);
-const BEFORE_PRICE = createEndPattern('at, now, to, from');
+const BEFORE_PRICE = createEndPattern('at, now, to, from, eps (?:is|of)');
+const CENTS_PATTERN = /\.\d\d$/;
 const MIN_BARE_AMOUNT = 10;
 const ADJACENT_CADENCE_LENGTH = 12;
 
@@ -168,11 +169,14 @@ function readYear({ value, digits, before, after }: NumberMention): Measure | nu
   return BEFORE_YEAR.test(before) || value % 50 !== 0 ? { kind: 'year', value } : null;
 }
 
-function readBareAmount({ value, before, after }: NumberMention): Measure | null {
+function readBareAmount({ value, digits, before, after }: NumberMention): Measure | null {
   if (AFTER_ITEM_COUNT.test(after) || (value <= 31 && BEFORE_DAY_OF_MONTH.test(before)))
     return null;
   const isAmount =
-    value >= MIN_BARE_AMOUNT || BEFORE_PRICE.test(before) || findCadence('', after) !== 'once';
+    value >= MIN_BARE_AMOUNT ||
+    CENTS_PATTERN.test(digits) ||
+    BEFORE_PRICE.test(before) ||
+    findCadence('', after) !== 'once';
   return isAmount ? { kind: 'amount', value } : null;
 }
 

@@ -8,6 +8,10 @@ import type { MaskedText } from './maskText';
 
 const COMPARISON_PATTERN = /\b(?:vs|versus|or|than|against|compared?|beat\w*|outperform\w*)\b/;
 
+/** As one side of a comparison, "the market" and "stocks" mean the S&P 500. */
+const MARKET_AS_SIDE_PATTERN = /\b(?:vs\.?|versus|against) (?:the market|stocks)\b/;
+const MARKET_SYMBOL = 'SPY';
+
 /** `maskedText` is the result of `maskText` for `text`, and `today` is the date in New York. */
 export function parseQuestion(text: string, maskedText: MaskedText, today: string): ParsedQuestion {
   const { mentions, figures, textWithFigures } = maskedText;
@@ -22,7 +26,10 @@ export function parseQuestion(text: string, maskedText: MaskedText, today: strin
   return {
     text,
     symbols,
-    proxySymbols: listSymbols(entities, isProxyRelevant ? ['index', 'sector', 'asset'] : ['index']),
+    proxySymbols: uniq([
+      ...listSymbols(entities, isProxyRelevant ? ['index', 'sector', 'asset'] : ['index']),
+      ...(MARKET_AS_SIDE_PATTERN.test(textWithFigures) ? [MARKET_SYMBOL] : []),
+    ]),
     unknownSymbols: listSymbols(entities, ['unknown_security']),
     fundIds: uniq(entities.flatMap((entity) => (entity.kind === 'fund' ? entity.fundId : []))),
     untrackedFundNames: uniq(
