@@ -23,6 +23,7 @@ export function InvestorRow({
     <ListRow
       title={`@${handle}`}
       subtitle={subtitle}
+      maxLineCount={2}
       leading={<Avatar name={handle} />}
       trailing={children}
       hasDivider={hasDivider}

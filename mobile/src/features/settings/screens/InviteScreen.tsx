@@ -117,5 +117,5 @@ function VisibilityCard({ handle }: HandleProps): ReactElement {
 
 const styles = StyleSheet.create({
   linkBox: { padding: spacing.md, borderRadius: radii.control, backgroundColor: colors.background },
-  link: { flex: 1 },
+  link: { flex: 1, minWidth: 0 },
 });
