@@ -13,7 +13,7 @@ type ComposerInputProps = {
 
 export const COMPOSER_PLACEHOLDER = 'Ask about money or markets';
 const MAX_VISIBLE_LINE_COUNT = 4;
-const VERTICAL_PADDING = 10;
+const VERTICAL_PADDING = 11;
 
 /** A one-line input that grows with its text, and then scrolls. */
 export function ComposerInput({

@@ -7,6 +7,7 @@ import { IconButton } from '@/components/IconButton';
 import { IconTile } from '@/components/IconTile';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
+import { useHasLargeText } from '@/components/useHasLargeText';
 import { useIsNarrow } from '@/components/useIsNarrow';
 import { spacing } from '@/theme/tokens';
 
@@ -17,16 +18,17 @@ type ThreadRowProps = { thread: ChatThread; onOpen: () => void; onShowOptions: (
 
 export function ThreadRow({ thread, onOpen, onShowOptions }: ThreadRowProps): ReactElement {
   const isNarrow = useIsNarrow();
+  const hasLargeText = useHasLargeText();
   return (
     <Row gap="none" style={styles.row}>
       <Touchable style={styles.body} onPress={onOpen} onLongPress={onShowOptions}>
         {!isNarrow && <IconTile icon={getIntentIcon(thread.intent)} tone="coach" />}
         <Column flex={1} style={styles.text}>
           <Row>
-            <Text variant="bodyStrong" numberOfLines={1} style={styles.title}>
+            <Text variant="bodyStrong" numberOfLines={hasLargeText ? 2 : 1} style={styles.title}>
               {thread.title}
             </Text>
-            <Text variant="caption">{formatRecentTime(thread.updated_at)}</Text>
+            {!hasLargeText && <Text variant="caption">{formatRecentTime(thread.updated_at)}</Text>}
           </Row>
           <Text variant="bodySmall" numberOfLines={2}>
             {thread.preview}

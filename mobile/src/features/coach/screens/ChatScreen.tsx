@@ -39,6 +39,7 @@ export function ChatScreen(): ReactElement {
     // The keyboard covers the home bar, so the offset takes that inset back while it is open.
     <KeyboardAvoidingView
       behavior="padding"
+      automaticOffset
       keyboardVerticalOffset={spacing.sm - bottomInset}
       style={styles.screen}
     >
