@@ -6,7 +6,7 @@ export const PAIR_SEPARATOR = '_';
 
 /** Terms whose punctuation or spacing varies, each rewritten as one word. */
 const COMPOUND_TERMS: [pattern: RegExp, replacement: string][] = [
-  [/\b(401|403|457)[ -]?\(?([kb])s?\b\)?s?/g, '$1$2'],
+  [/\b(83|401|403|457)[ -]?\(?([kb])s?\b\)?s?/g, '$1$2'],
   [/\bs ?(?:&|and|n) ?p(?: ?500)?\b|\bsp 500\b/g, 'sp500'],
   [/\bp[/&]([ebls])\b/g, 'p$1'],
   [/\b([wk])-(\d)/g, '$1$2'],
@@ -75,6 +75,10 @@ const STEM_EXCEPTIONS = new Map(
     securities: 'securities',
     servicer: 'servicer',
     shorting: 'shorting',
+    shorts: 'shorting',
+    rating: 'rating',
+    ratings: 'rating',
+    timing: 'timing',
     shorted: 'shorting',
     diversification: 'diversifi',
     taxation: 'tax',

@@ -56,10 +56,10 @@ export type LessonRetriever = {
 const MATCH_COUNT = 5;
 
 /** For a question of one word. Chance matches add up in a longer one, so it must score more. */
-const MIN_COVERED_SCORE = 0.28;
+const MIN_COVERED_SCORE = 0.26;
 
 /** The list of uncovered subjects has no body text to match, so its score is scaled up. */
-const UNCOVERED_SCORE_WEIGHT = 2;
+const UNCOVERED_SCORE_WEIGHT = 1.7;
 
 /** Every server in a process shares the indexes of one `lessons` array. */
 export const createLessonRetriever = memoize(

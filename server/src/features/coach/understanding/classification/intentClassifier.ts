@@ -1,5 +1,5 @@
 import { createLessonRequest } from '@keelson/core/lessons/lessonRequest';
-import { maxBy, memoize } from 'es-toolkit';
+import { clamp, maxBy, memoize } from 'es-toolkit';
 
 import {
   createSpellingCorrector,
@@ -16,6 +16,7 @@ import {
 import { createEntityIndex } from '../parsing/entityIndex';
 import { maskText } from '../parsing/maskText';
 import type { DistressKind } from '../question';
+import { countOwnWords } from '../references';
 import {
   CATEGORIES,
   DISTRESS_KINDS,
@@ -62,6 +63,9 @@ const IMPLAUSIBLE_LABEL_WEIGHT = 0.4;
 
 /** The score of the lesson intent is a weighted sum of two models. */
 const LESSON_SCORE_WEIGHTS = { linear: 0.4, naiveBayes: 0.58 };
+
+/** Long questions are mostly for lessons, so each word of its own in this range adds to that score. */
+const LONG_QUESTION = { minWordCount: 4, maxWordCount: 9, gainPerWord: 0.08 };
 
 /** Training takes over a second, so every server in a process shares the result. */
 export const trainIntentClassifier = memoize(
@@ -136,9 +140,7 @@ function rankLabels(
   linearScores: Record<string, number>,
   state: TrainedState,
 ): ScoredLabel[] {
-  const lessonScore =
-    LESSON_SCORE_WEIGHTS.linear * (linearScores.lesson ?? 0) +
-    LESSON_SCORE_WEIGHTS.naiveBayes * state.getLessonLikelihood(words);
+  const lessonScore = computeLessonScore(words, linearScores.lesson ?? 0, state);
   return CATEGORIES.map((intent) => {
     const topicScores = Object.entries(state.scoreTopicsByIntent[intent](features));
     const [topic] = maxBy(topicScores, ([, score]) => score) ?? [];
@@ -147,4 +149,13 @@ function rankLabels(
     const weight = state.isPlausible(label, words) ? 1 : IMPLAUSIBLE_LABEL_WEIGHT;
     return { ...label, score: weight * score };
   }).sort((first, second) => second.score - first.score);
+}
+
+function computeLessonScore(words: string[], linearScore: number, state: TrainedState): number {
+  const { minWordCount, maxWordCount, gainPerWord } = LONG_QUESTION;
+  const extraWordCount = clamp(countOwnWords(words), minWordCount, maxWordCount) - minWordCount;
+  const score =
+    LESSON_SCORE_WEIGHTS.linear * linearScore +
+    LESSON_SCORE_WEIGHTS.naiveBayes * state.getLessonLikelihood(words);
+  return score * (1 + gainPerWord * extraWordCount);
 }

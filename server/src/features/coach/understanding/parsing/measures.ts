@@ -31,7 +31,9 @@ const PRICE_CONTEXT =
   /\b(?:bought|sold|buy|sell|price|stock|shares?|trading|percent|percentage|goes|went|got in|it'?s at|is at|now at)\b/;
 
 // The optional part is the end of a range, as in "5 to 7%".
-const AFTER_PERCENTAGE = createStartPattern('(?:(?:-|to |or )[\\d.]+ ?)?(?:%|per ?cent|pct)');
+const AFTER_PERCENTAGE = createStartPattern(
+  '(?:(?:-|to |or )[\\d.]+ ?)?(?:%|per ?cent(?! change)|pct)',
+);
 const AFTER_BASIS_POINTS = createStartPattern('bps?, basis points?');
 const AFTER_BARE_RATE = createStartPattern('apr, apy, interest, expense ratio');
 const BEFORE_BARE_RATE = createEndPattern('(?:apr|apy|rate|expense ratio|yield)(?: of| is|:)?');
@@ -47,7 +49,9 @@ const BEFORE_OWN_AGE = createEndPattern(
 );
 const BEFORE_RETIREMENT_AGE = createEndPattern('retir\\w+ (?:early )?(?:at|by|around|before)');
 const BEFORE_DEADLINE_AGE = createEndPattern('at, by, until, till?, before');
-const BEFORE_AGE_RANGE_END = createEndPattern('start\\w* at, from \\d\\d (?:to|until|till)');
+const BEFORE_AGE_RANGE_END = createEndPattern(
+  'start\\w* at, (?:from|age) \\d\\d (?:to|until|till)',
+);
 const AFTER_AGE_RANGE_START = createStartPattern('(?:to|until|till) \\d\\d');
 const AGE_RANGE = { min: 14, max: 100 };
 const MIN_DEADLINE_AGE = 30;
