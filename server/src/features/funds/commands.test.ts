@@ -80,6 +80,20 @@ test('sync imports old filings without market data settings, and prints its prog
   expect(process.exitCode).toBeUndefined();
 });
 
+test("sync tracks a new CIK under the filer's name", async () => {
+  edgar.addFiling('77', { period: '2026-09-30', rows: [ROW] });
+
+  await runFundsCommand('sync', '--cik', '77');
+
+  expect(await findListedFund('77')).toMatchObject({ name: 'Example Capital', report_count: 1 });
+});
+
+test('sync does not reactivate a fund', async () => {
+  await runFundsCommand('deactivate', '--cik', '949509');
+
+  await expect(runFundsCommand('sync', '--cik', '949509')).rejects.toThrow('is deactivated');
+});
+
 test('sync exits with 1 when a filing is malformed', async () => {
   edgar.setDocument(
     edgar.addFiling(BAUPOST_CIK, { period: '2026-09-30' }).tablePath,
@@ -93,7 +107,7 @@ test('sync exits with 1 when a filing is malformed', async () => {
 });
 
 test.each([
-  [['sync', '--cik', '5'], 'No active fund has CIK 5'],
+  [['sync', '--cik', '5'], 'No 13F filer has CIK 5'],
   [['deactivate', '--cik', '5'], 'No fund has CIK 5'],
   [['sync', '--cik', 'berkshire'], 'Expected 1 to 10 digits'],
 ])('%j is refused', async (commandArguments, message) => {

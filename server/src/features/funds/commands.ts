@@ -1,8 +1,11 @@
+import type { TrackedFund } from '@keelson/core/api/funds';
+import { formatIssuerName } from '@keelson/core/funds/labels';
 import { type Command, InvalidArgumentError } from 'commander';
 
 import { ConfigurationError, type Environment } from '../../config/environment';
 import type { Runtime } from '../../dependencies';
 import { configureFilings } from '../../providers/filings/configure';
+import type { EdgarAdapter } from '../../providers/filings/edgarAdapter';
 import { FilingsAccessError } from '../../providers/filings/filingsProvider';
 import { configureMarketData } from '../../providers/market-data/configure';
 import { runWithRuntime } from '../../runtime';
@@ -49,7 +52,7 @@ export function addFundsCommands(program: Command, environment: Environment): vo
   funds
     .command('sync')
     .description('import new filings; exits with 1 if any filing failed')
-    .option('--cik <cik>', 'import only this fund', parseCik)
+    .option('--cik <cik>', 'import only this fund, and track it if it is new', parseCik)
     .action(({ cik }: { cik?: string }) =>
       runWithRuntime(environment, (runtime) => runSync(environment, runtime, cik)),
     );
@@ -62,11 +65,10 @@ async function printFunds({ database }: Runtime): Promise<void> {
 
 async function runSync(environment: Environment, runtime: Runtime, cik?: string): Promise<void> {
   const filings = configureFilings(environment, runtime);
-  const activeFunds = await listActiveFunds(runtime.database.system);
-  const funds = activeFunds.filter((fund) => cik === undefined || fund.cik === cik);
-  if (cik !== undefined && funds.length === 0) {
-    throw new ConfigurationError(`No active fund has CIK ${cik}. Track it with: funds add`);
-  }
+  const funds =
+    cik === undefined
+      ? await listActiveFunds(runtime.database.system)
+      : [await findOrTrackFund(cik, filings, runtime)];
 
   const market = configureOptionalMarket(environment, runtime);
   try {
@@ -79,6 +81,26 @@ async function runSync(environment: Environment, runtime: Runtime, cik?: string)
     if (!(error instanceof FilingsAccessError)) throw error;
     reportFailure(`Stopped: ${error.message}`);
   }
+}
+
+async function findOrTrackFund(
+  cik: string,
+  filings: EdgarAdapter,
+  { database }: Runtime,
+): Promise<TrackedFund> {
+  const knownFund = (await listFundStatuses(database.system)).find((fund) => fund.cik === cik);
+  if (knownFund?.active) return knownFund;
+  if (knownFund) {
+    throw new ConfigurationError(`CIK ${cik} is deactivated. Reactivate it with: funds add`);
+  }
+
+  // A mistyped CIK must not put a company or a person in the users' list of funds.
+  const references = await filings.listHoldingsFilings(cik, 1);
+  const filerName = references?.length ? await filings.fetchFilerName(cik) : null;
+  if (filerName === null) throw new ConfigurationError(`No 13F filer has CIK ${cik}.`);
+  const fund = await upsertFund(database.system, { cik, name: formatIssuerName(filerName) });
+  console.log(`Tracking ${fund.name}. Rename it with: funds add`);
+  return fund;
 }
 
 function configureOptionalMarket(environment: Environment, runtime: Runtime): MarketReader | null {

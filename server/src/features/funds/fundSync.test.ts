@@ -162,6 +162,17 @@ describe('symbols', () => {
     expect(await listStoredPositions(Q1)).toEqual(['null 100 null']);
   });
 
+  test('two CUSIPs of one report that match the same symbol have none', async () => {
+    const cusips = ['111111111', '222222222'];
+    for (const cusip of cusips) server.marketData.setCusip(cusip, 'AAPL');
+    const rows = cusips.map((cusip) => ({ ...APPLE, cusip }));
+    addFiling(Q1, rows);
+
+    await runSync();
+
+    expect(await listStoredPositions(Q1)).toEqual(['null 100 null', 'null 100 null']);
+  });
+
   test('a later sync fills in the symbols of an import without market data', async () => {
     addFiling(Q1, [APPLE]);
     await runSync(null);

@@ -4,7 +4,7 @@ import { buildPositions, type IdentifiedHolding } from '@keelson/core/funds/posi
 import { getPreviousQuarterEnd } from '@keelson/core/funds/quarters';
 import type { ReportedHolding } from '@keelson/core/funds/reportedHoldings';
 import { calculateSplitFactor, type Split } from '@keelson/core/market/splits';
-import { compact, uniq } from 'es-toolkit';
+import { compact, countBy, uniq } from 'es-toolkit';
 
 import type { MarketReader } from '../market/marketReader';
 import type { PeriodHoldings } from './periodImport';
@@ -69,12 +69,16 @@ export function buildPeriodPositions(
   );
 }
 
+/** A symbol that the lookup gives to several CUSIPs of one report identifies none of them. */
 function identifyHoldings(
   holdings: ReportedHolding[],
   lookup: SecurityLookup,
 ): IdentifiedHolding[] {
-  return holdings.map(({ issuer, cusip, value_usd, shares }) => {
-    const symbol = lookup.symbolsByCusip.get(cusip) ?? null;
+  const matches = holdings.map(({ cusip }) => lookup.symbolsByCusip.get(cusip));
+  const cusipCounts = countBy(compact(matches), (symbol) => symbol);
+  return holdings.map(({ issuer, cusip, value_usd, shares }, index) => {
+    const match = matches[index];
+    const symbol = match && cusipCounts[match] === 1 ? match : null;
     const display = symbol === null ? undefined : lookup.displaysBySymbol.get(symbol);
     const { name = formatIssuerName(issuer), logo_url = null } = display ?? {};
     return { issuer, cusip, value_usd, shares, symbol, name, logo_url };

@@ -3,8 +3,12 @@ import * as z from 'zod';
 
 import { type Environment, parseSettings } from '../../config/environment';
 import type { Runtime } from '../../dependencies';
-import { createEdgarAdapter, type EdgarConfig, SEC_WEBSITE_URL } from './edgarAdapter';
-import type { FilingsProvider } from './filingsProvider';
+import {
+  createEdgarAdapter,
+  type EdgarAdapter,
+  type EdgarConfig,
+  SEC_WEBSITE_URL,
+} from './edgarAdapter';
 
 /** Half the SEC's limit of ten requests a second; clients just under the limit have been blocked. */
 const REQUEST_INTERVAL_MS = 200;
@@ -38,7 +42,7 @@ export function readEdgarConfig(environment: Environment): EdgarConfig {
   };
 }
 
-export function configureFilings(environment: Environment, runtime: Runtime): FilingsProvider {
+export function configureFilings(environment: Environment, runtime: Runtime): EdgarAdapter {
   return createEdgarAdapter(readEdgarConfig(environment), runtime);
 }
 

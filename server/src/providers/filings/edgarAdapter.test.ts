@@ -149,6 +149,17 @@ describe('submissions', () => {
     expect((await listFilings()).at(-1).accessionNumber).toBe(later.accessionNumber);
   });
 
+  test('filings without acceptance times are ordered by filing date', async () => {
+    const { acceptanceDateTime, ...recent } = buildFilingColumns([
+      { accessionNumber: '2', period: '2026-03-31', filedOn: '2026-05-15' },
+      { accessionNumber: '1', period: '2026-03-31', filedOn: '2026-05-18' },
+    ]);
+    const path = `/submissions/CIK${CIK.padStart(10, '0')}.json`;
+    edgar.setDocument(path, JSON.stringify({ filings: { recent } }));
+
+    expect(await listFilings()).toMatchObject([{ accessionNumber: '2' }, { accessionNumber: '1' }]);
+  });
+
   test.each([
     ['a notice', { period: '2026-03-31', form: '13F-NT' }],
     ['a text filing from before mid-2013', { period: '2012-12-31' }],

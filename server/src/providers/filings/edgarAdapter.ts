@@ -16,6 +16,7 @@ import {
 } from './form13f';
 import {
   countOriginalPeriods,
+  parseFilerName,
   parseOlderSubmissions,
   parseSubmissions,
   selectLatestPeriods,
@@ -32,9 +33,16 @@ export type EdgarConfig = EdgarClientConfig & {
   cikOverrides: ReadonlyMap<number, number>;
 };
 
-export function createEdgarAdapter(config: EdgarConfig, runtime: Runtime): FilingsProvider {
+export type EdgarAdapter = FilingsProvider & {
+  /** Null when no filer has this `cik`. */
+  fetchFilerName: (cik: string) => Promise<string | null>;
+};
+
+export function createEdgarAdapter(config: EdgarConfig, runtime: Runtime): EdgarAdapter {
   const rateLimiter = createEdgarRateLimiter(config.requestIntervalMs, runtime);
   const fetchDocument = createDocumentFetcher(config, rateLimiter);
+  const getSubmissionsUrl = (cik: string): string =>
+    `${config.dataUrl}/submissions/CIK${padCik(cik)}.json`;
 
   /** Null when the filing has no information table, or when one of its files is missing. */
   async function fetchTableRows(directoryUrl: string): Promise<TableRow[] | null> {
@@ -69,17 +77,15 @@ export function createEdgarAdapter(config: EdgarConfig, runtime: Runtime): Filin
       return facts && { ...facts, filings_url: getFilerPageUrl(paddedCik) };
     },
 
+    fetchFilerName: (cik) => fetchDocument(getSubmissionsUrl(cik), parseFilerName),
+
     async listHoldingsFilings(cik, periodCount) {
-      const baseUrl = `${config.dataUrl}/submissions`;
-      const submissions = await fetchDocument(
-        `${baseUrl}/CIK${padCik(cik)}.json`,
-        parseSubmissions,
-      );
+      const submissions = await fetchDocument(getSubmissionsUrl(cik), parseSubmissions);
       if (!submissions) return null;
       const { rows, olderPageNames } = submissions;
       for (const pageName of olderPageNames) {
         if (countOriginalPeriods(rows) >= periodCount) break;
-        const pageUrl = `${baseUrl}/${encodeURIComponent(pageName)}`;
+        const pageUrl = `${config.dataUrl}/submissions/${encodeURIComponent(pageName)}`;
         rows.push(...((await fetchDocument(pageUrl, parseOlderSubmissions)) ?? []));
       }
       return selectLatestPeriods(rows, periodCount);

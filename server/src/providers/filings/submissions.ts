@@ -15,7 +15,7 @@ const filingColumnsSchema = z.object({
   form: z.array(z.string()),
   filingDate: columnSchema,
   reportDate: columnSchema,
-  acceptanceDateTime: columnSchema,
+  acceptanceDateTime: columnSchema.default([]),
 });
 const submissionsSchema = z.object({
   filings: z.object({
@@ -23,6 +23,7 @@ const submissionsSchema = z.object({
     files: z.array(z.object({ name: z.string() })).default([]),
   }),
 });
+const filerSchema = z.object({ name: z.string().trim().min(1) });
 const filingRowSchema = z.object({
   accessionNumber: z.string().regex(/^[\d-]+$/),
   period: z.iso.date(),
@@ -39,6 +40,10 @@ export function parseSubmissions(json: string): Submissions {
   const { filings } = validateDocument(submissionsSchema, JSON.parse(json));
   const olderPageNames = filings.files.map((file) => file.name);
   return { rows: readHoldingsRows(filings.recent), olderPageNames };
+}
+
+export function parseFilerName(json: string): string {
+  return validateDocument(filerSchema, JSON.parse(json)).name;
 }
 
 export function parseOlderSubmissions(json: string): FilingRow[] {
@@ -65,7 +70,7 @@ function readHoldingsRows(columns: z.infer<typeof filingColumnsSchema>): FilingR
       accessionNumber: columns.accessionNumber[index],
       period: columns.reportDate[index],
       filedOn: columns.filingDate[index],
-      acceptedAt: columns.acceptanceDateTime[index],
+      acceptedAt: columns.acceptanceDateTime[index] || columns.filingDate[index],
       isAmendment: form.endsWith('/A'),
     });
   });
