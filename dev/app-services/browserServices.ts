@@ -24,7 +24,9 @@ const browserFiles: FileService = {
   async pickCsvFile() {
     const { assets } = await getDocumentAsync({ type: 'text/csv', base64: false });
     const file = assets?.[0]?.file;
-    return file ? { name: file.name, byteCount: file.size, readText: () => file.text() } : null;
+    return file
+      ? { name: file.name, byteCount: file.size, readBytes: () => file.arrayBuffer() }
+      : null;
   },
 
   async shareFile({ name, mimeType, content }) {

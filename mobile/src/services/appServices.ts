@@ -31,7 +31,7 @@ export type PushService = {
   addReceiveListener: (listener: PushListener) => () => void;
 };
 
-export type PickedFile = { name: string; byteCount: number; readText: () => Promise<string> };
+export type PickedFile = { name: string; byteCount: number; readBytes: () => Promise<ArrayBuffer> };
 export type SharedFile = { name: string; mimeType: string; content: string };
 
 export type FileService = {

@@ -24,7 +24,7 @@ export const deviceFiles: FileService = {
     const asset = assets?.[0];
     if (!asset) return null;
     const file = new File(asset.uri);
-    return { name: asset.name, byteCount: file.size, readText: () => file.text() };
+    return { name: asset.name, byteCount: file.size, readBytes: () => file.arrayBuffer() };
   },
 
   async shareFile({ name, mimeType, content }) {

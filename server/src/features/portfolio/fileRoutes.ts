@@ -9,7 +9,7 @@ import {
 import * as z from 'zod';
 
 import type { Router } from '../../http/router';
-import { parseCsv } from './csv/csvRows';
+import { decodeCsv, parseCsv } from './csv/csvRows';
 import { describeColumns } from './csv/csvSections';
 import { formatHoldingsCsv } from './csv/holdingsExport';
 import type { PortfolioService } from './service';
@@ -17,9 +17,8 @@ import type { PortfolioService } from './service';
 const fileSchema = z.string('Send the file as text/csv');
 
 export function registerFileRoutes(router: Router, portfolio: PortfolioService): void {
-  // Parsing as a string would refuse a file with bytes that are not UTF-8, such as a ® in a name.
-  router.addContentTypeParser('text/csv', { parseAs: 'buffer' }, (_request, body, done) =>
-    done(null, body.toString()),
+  router.addContentTypeParser<Buffer>('text/csv', { parseAs: 'buffer' }, (_request, body, done) =>
+    done(null, decodeCsv(body)),
   );
 
   router.post(

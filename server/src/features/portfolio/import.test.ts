@@ -56,12 +56,15 @@ test('a preview takes the chosen columns and currency', async () => {
   expect(body.rows).toMatchObject([{ quantity: '3.25', avg_cost: '160.5', currency: 'EUR' }]);
 });
 
-test('a preview accepts a file with bytes that are not UTF-8', async () => {
+test.each([
+  ['Windows-1252', Buffer.from('Symbol;Shares;Average cost (\x80)\nAAPL;2;160,50', 'latin1')],
+  ['UTF-16', Buffer.from('\uFEFFSymbol\tShares\tAverage cost (€)\nAAPL\t2\t160,50', 'utf16le')],
+])('a preview reads a file in %s', async (_encoding, fileBytes) => {
   const { previewImport } = await startImportScenario();
 
-  const { body } = await previewImport(Buffer.from('Name,Symbol,Shares\nApple®,AAPL,2', 'latin1'));
+  const { body } = await previewImport(fileBytes);
 
-  expect(body.rows).toMatchObject([{ symbol: 'AAPL', quantity: '2' }]);
+  expect(body.rows).toMatchObject([{ symbol: 'AAPL', avg_cost: '160.5', currency: 'EUR' }]);
 });
 
 test('an account number appears in neither the preview nor the log', async () => {

@@ -27,7 +27,8 @@ import { addSessionEndListener } from '@/session/sessionStore';
 
 import { refreshPortfolio, useUndoChange } from './useHoldingMutations';
 
-export type CsvFile = { id: string; name: string; text: string };
+/** The server decodes `bytes`, since spreadsheets also save in encodings other than UTF-8. */
+export type CsvFile = { id: string; name: string; bytes: ArrayBuffer };
 
 // The server looks up and prices every new symbol before it replies.
 const IMPORT_TIMEOUT_MS = 60_000;
@@ -45,7 +46,7 @@ export function usePickCsvFile(): UseMutationResult<CsvFile | null, Error, void>
         const message = `That file is too large. The limit is ${MAX_IMPORT_MEGABYTES} MB.`;
         throw new ApiError({ code: 'body_too_large', message });
       }
-      return file && { id: randomUUID(), name: file.name, text: await file.readText() };
+      return file && { id: randomUUID(), name: file.name, bytes: await file.readBytes() };
     },
   });
 }
@@ -120,5 +121,5 @@ function forgetLastImport(): void {
 
 function postCsv<Reply>(path: string, file: CsvFile, params?: ImportOptions): Promise<Reply> {
   const headers = { 'Content-Type': 'text/csv' };
-  return postJson<Reply>(path, file.text, { params, headers, timeout: IMPORT_TIMEOUT_MS });
+  return postJson<Reply>(path, file.bytes, { params, headers, timeout: IMPORT_TIMEOUT_MS });
 }

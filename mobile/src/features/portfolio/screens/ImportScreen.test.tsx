@@ -18,7 +18,7 @@ const CONFLICT_ROW = {
 
 function pickFile(byteCount = 100) {
   const { services } = renderScreen(<ImportScreen />);
-  const file = { name: 'positions.csv', byteCount, readText: async () => 'Symbol,Quantity' };
+  const file = { name: 'positions.csv', byteCount, readBytes: async () => new ArrayBuffer(1) };
   services.files.pickCsvFile.mockResolvedValue(file);
   fireEvent.press(screen.getByRole('button', { name: 'Choose a file' }));
 }

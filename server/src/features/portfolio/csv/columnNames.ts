@@ -48,7 +48,7 @@ export function matchColumns(cells: readonly string[]): Columns {
 }
 
 /** `Qty (Quantity)` gives `qty`, and `Avg. cost EUR` gives `avgcost`. */
-function normalizeColumnName(cell: string): string {
+export function normalizeColumnName(cell: string): string {
   if (cell.length < MIN_HEADER_LENGTH || cell.length > MAX_HEADER_LENGTH || cell.includes('%'))
     return '';
   return cell

@@ -2,13 +2,12 @@ import { type DecimalSeparator, parseNumberStrictly } from '@keelson/core/format
 import { Decimal } from '@keelson/core/math/decimal';
 import { once } from 'es-toolkit';
 
+import { removeCurrency } from './csvCurrencies';
 import { CsvError } from './csvError';
 import type { CsvRow, CsvTable } from './csvRows';
 
 const MAX_NUMBER_LENGTH = 50;
 const MAX_SAMPLE_COUNT = 500;
-const CURRENCIES_BY_SIGN = Object.entries({ '€': 'EUR', '£': 'GBP', '¥': 'JPY' });
-const CURRENCY_CODE_PATTERN = /^[A-Z]{3}(?=[ \d])|(?<=[ \d])[A-Z]{3}$/;
 
 /** Returns the cell as a decimal string, or null if it is not a number. */
 export type NumberReader = (row: CsvRow, columnIndex: number | undefined) => string | null;
@@ -55,12 +54,6 @@ export function isNumber(cell: string): boolean {
   return (parseCell(cell, '.') ?? parseCell(cell, ',')) !== null;
 }
 
-/** The currency in an amount such as `€160` or `160 EUR`. A dollar sign could be one of several. */
-export function findAmountCurrency(cell: string): string | undefined {
-  const signCurrency = CURRENCIES_BY_SIGN.find(([sign]) => cell.includes(sign))?.[1];
-  return signCurrency ?? CURRENCY_CODE_PATTERN.exec(cell)?.[0];
-}
-
 function inferSeparator(cells: string[]): DecimalSeparator | undefined {
   let pointMajority = 0;
   for (const cell of cells.filter((text) => /[.,]\d/.test(text)).slice(0, MAX_SAMPLE_COUNT)) {
@@ -74,10 +67,7 @@ function inferSeparator(cells: string[]): DecimalSeparator | undefined {
 /** Also reads what spreadsheets write: `(5)` for −5, and `1E-06`. */
 function parseCell(cell: string, separator: DecimalSeparator): string | null {
   if (cell.length > MAX_NUMBER_LENGTH) return null;
-  const text = cell
-    .normalize('NFKC')
-    .replace(CURRENCY_CODE_PATTERN, '')
-    .replace(/^\((.*)\)$/, '-$1');
+  const text = removeCurrency(cell).replace(/^\((.*)\)$/, '-$1');
   const [, mantissaText = text, exponent = '0'] = /^(.*\d)e([+-]?\d{1,2})$/i.exec(text) ?? [];
   const mantissa = parseNumberStrictly(mantissaText, separator);
   return mantissa === null ? null : new Decimal(`${mantissa}e${exponent}`).toFixed();

@@ -1,3 +1,5 @@
+import { isUtf8 } from 'node:buffer';
+
 import { formatDecimal } from '@keelson/core/formatting/numbers';
 import { maxBy, sumBy } from 'es-toolkit';
 import Papa from 'papaparse';
@@ -14,6 +16,14 @@ const MAX_CELL_LENGTH = 500;
 
 export type CsvRow = { lineNumber: number; cells: string[] };
 export type CsvTable = { rows: CsvRow[]; delimiter: string };
+
+/** Excel saves "CSV" as Windows-1252 and "Unicode Text" as UTF-16 with a byte-order mark. */
+export function decodeCsv(bytes: Buffer): string {
+  if (isUtf8(bytes)) return bytes.toString();
+  const encoding = bytes[0] === 0xff && bytes[1] === 0xfe ? 'utf-16le' : 'windows-1252';
+  // Without `stream`, Node 20 decodes Windows-1252 as Latin-1, which has no euro sign.
+  return new TextDecoder(encoding).decode(bytes, { stream: true });
+}
 
 /** The rows that are not blank, with trimmed cells. */
 export function parseCsv(fileText: string): CsvTable {

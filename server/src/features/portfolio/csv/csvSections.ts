@@ -67,7 +67,7 @@ function splitAtHeaders(rows: CsvRow[]): Section[] {
   for (const row of rows) {
     const columns = matchColumns(row.cells);
     const currentRows = sections.at(-1)?.rows ?? [];
-    if (!isHeader(columns)) {
+    if (!isHeader(columns) || hasQuantity(row, sections.at(-1))) {
       currentRows.push(row);
       continue;
     }
@@ -77,6 +77,11 @@ function splitAtHeaders(rows: CsvRow[]): Section[] {
     sections.push({ headerCells: row.cells, columns, rows: [] });
   }
   return sections;
+}
+
+/** Tells a data row whose cells happen to be column names, such as `Stock` and `Shares`. */
+function hasQuantity({ cells }: CsvRow, section: Section | undefined): boolean {
+  return isNumber(cells[section?.columns.quantity ?? -1] ?? '');
 }
 
 /** With no known header, the table starts at the first row that has a number beside other cells. */

@@ -10,12 +10,15 @@ import { CURRENCY_CODES } from '@keelson/core/portfolio/currencies';
 import { type Lot, roundAmount, UNKNOWN_COST } from '@keelson/core/portfolio/lots';
 
 import type { ColumnRole } from './columnNames';
-import { findAmountCurrency, type NumberReader } from './csvNumbers';
+import { findAmountCurrency, findSignCurrency } from './csvCurrencies';
+import type { NumberReader } from './csvNumbers';
 import type { CsvRow } from './csvRows';
 import { countFilledCells, type Section } from './csvSections';
 import { unescapeFormula } from './holdingsExport';
 
 const MISSING_VALUE_PATTERN = /^([-–—?]*|#?n\/?a|nan|none|null|unknown|incomplete|not available)$/i;
+/** Excel's accounting format writes 0 as `$ -` or `- €`. */
+const ACCOUNTING_ZERO_PATTERN = /^([$€£]\s*-|-\s*[$€£])$/;
 
 /** Rows that are not a stock or ETF, by their symbol or by the broker's asset type. */
 const NON_POSITION_PATTERNS: { reason: SkipReason; label: RegExp; assetType?: RegExp }[] = [
@@ -109,8 +112,8 @@ function readShareCost(
   const shareCost = readNumber(row, section.columns.share_cost);
   if (totalCost === UNKNOWN_COST) return shareCost ?? UNKNOWN_COST;
   if (totalCost !== null) return roundAmount(new Decimal(totalCost).div(quantity));
-  const isMissing = listCostCells(row.cells, section).every((cell) =>
-    MISSING_VALUE_PATTERN.test(cell),
+  const isMissing = listCostCells(row.cells, section).every(
+    (cell) => MISSING_VALUE_PATTERN.test(cell) || ACCOUNTING_ZERO_PATTERN.test(cell),
   );
   return isMissing ? UNKNOWN_COST : shareCost;
 }
@@ -127,7 +130,7 @@ function readCurrency(row: CsvRow, { section, defaultCurrency }: RowContext): st
   return (
     listCostCells(row.cells, section).map(findAmountCurrency).find(Boolean) ??
     headerWords.find((word) => CURRENCY_CODES.includes(word)) ??
-    findAmountCurrency(costHeaders.join('').replace(/\w/g, '')) ??
+    findSignCurrency(costHeaders.join(' ')) ??
     defaultCurrency
   );
 }

@@ -1,5 +1,6 @@
 import type { ImportOptions, SkippedRow } from '@keelson/core/api/holdingImport';
 
+import { resolveCostColumn } from './costColumn';
 import { CsvError } from './csvError';
 import { createNumberReader } from './csvNumbers';
 import { parseCsv } from './csvRows';
@@ -25,7 +26,9 @@ export function readPositionsFile(fileText: string, options: ImportOptions): Pos
 
   const readNumber = createNumberReader(table, options.decimal_separator);
   const file: PositionsFile = { positions: [], skippedRows: [] };
-  for (const section of sections) {
+  const hasChosenColumns = options.symbol_column !== undefined;
+  for (const foundSection of sections) {
+    const section = hasChosenColumns ? foundSection : resolveCostColumn(foundSection, readNumber);
     const context = { section, readNumber, defaultCurrency: options.currency ?? 'USD' };
     const isTransactionSection = listsTransactions(section);
     for (const row of section.rows) {
