@@ -25,7 +25,7 @@ export type Snapshot = {
 };
 
 export type SnapshotPrices = {
-  quotes: ReadonlyMap<string, Pick<Quote, 'price'>>;
+  quotes: ReadonlyMap<string, Pick<Quote, 'price' | 'is_stale'>>;
   splits: SplitsBySymbol;
 };
 
@@ -43,7 +43,11 @@ export function advanceSnapshot(
   const lastPrices = new Map(previousPositions.map(({ symbol, price }) => [symbol, price]));
   const priceShares = (shares: HeldShares): Position[] => {
     const { symbol, quantity, split_adjusted_through } = shares;
-    const price = quotes.get(symbol)?.price ?? lastPrices.get(symbol);
+    const quote = quotes.get(symbol);
+    // A stale quote can be months old, and the move since then would count as return.
+    const isEnteredOnDate = split_adjusted_through === date && !lastPrices.has(symbol);
+    if (isEnteredOnDate && quote?.is_stale) return [];
+    const price = quote?.price ?? lastPrices.get(symbol);
     return price === undefined ? [] : [{ symbol, quantity, split_adjusted_through, price }];
   };
 
