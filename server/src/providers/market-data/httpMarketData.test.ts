@@ -35,6 +35,16 @@ test.each([
   ]);
 });
 
+test.each([
+  ['after midnight', '2027-01-08T06:30:00Z', '2027-01-07'],
+  ['on the Sunday after a holiday', '2027-01-04T02:00:00Z', '2026-12-31'],
+])('a snapshot updated %s belongs to the last session', async (_name, updatedAt, expectedDate) => {
+  const row = { ...createSnapshotRow('AAPL', 120, 110), updated: Date.parse(updatedAt) * 1e6 };
+  const { adapter } = await startMarketUpstream({ [SNAPSHOT_PATH]: { tickers: [row] } });
+
+  expect(await adapter.fetchQuotes(['AAPL'])).toMatchObject([{ trading_date: expectedDate }]);
+});
+
 test('the list keeps stocks and ETFs, and skips other and malformed rows', async () => {
   const results = [
     { ticker: 'TSM', name: 'TSMC', type: 'ADRC' },

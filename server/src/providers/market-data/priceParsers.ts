@@ -1,7 +1,8 @@
 import { getUtcDate } from '@keelson/core/math/calendarDate';
 import * as z from 'zod';
 
-import { getNewYorkDate, MINUTE_MS } from '../../calendar/newYorkTime';
+import { MINUTE_MS } from '../../calendar/newYorkTime';
+import { getLatestSession } from '../../calendar/tradingSessions';
 import {
   type DailyClose,
   INTRADAY_INTERVAL_MINUTES,
@@ -50,7 +51,8 @@ export function parseSnapshots(body: unknown, fallbackTime: Date): Snapshot[] {
           prev_close: prevDay?.c ?? day.c,
           dollar_volume: day.c * day.v,
           as_of: updatedAt.toISOString(),
-          trading_date: getNewYorkDate(updatedAt),
+          // Overnight trades move `updated` past midnight, while `day` stays the last session.
+          trading_date: getLatestSession(updatedAt).date,
           feed,
         },
       };
