@@ -16,8 +16,7 @@ import { uniq } from 'es-toolkit';
 import { getNewYorkDate } from '../../calendar/newYorkTime';
 import { PortfolioNotFoundError } from './errors';
 import { listSymbols, type PortfolioDependencies, type PortfolioStore } from './portfolioStore';
-import { findPortfolio, type StoredPortfolio } from './queries';
-import { listSnapshots, upsertSnapshots } from './snapshotQueries';
+import { findPortfolioHistory, type StoredHistory, upsertSnapshots } from './snapshotQueries';
 
 const ALL_TIME_ESTIMATE_MONTHS = 12;
 
@@ -33,19 +32,18 @@ export type HistoryService = {
   ) => Promise<ValueHistory>;
 };
 
-type StoredHistory = { portfolio: StoredPortfolio; snapshots: Snapshot[] };
 type ClosingData = ClosingPrices & { instruments: ReadonlyMap<string, Instrument> };
 
 export function createHistoryService(
   { database, clock, market }: PortfolioDependencies,
   store: PortfolioStore,
 ): HistoryService {
-  function querySnapshots(userId: string, startDate: string | null): Promise<StoredHistory> {
-    return database.runAsUser(userId, async (executor) => {
-      const portfolio = await findPortfolio(executor, userId);
-      if (!portfolio) throw new PortfolioNotFoundError();
-      return { portfolio, snapshots: await listSnapshots(executor, portfolio.id, startDate) };
-    });
+  async function querySnapshots(userId: string, startDate: string | null): Promise<StoredHistory> {
+    const stored = await database.runAsUser(userId, (executor) =>
+      findPortfolioHistory(executor, userId, startDate),
+    );
+    if (!stored) throw new PortfolioNotFoundError();
+    return stored;
   }
 
   /** The last snapshot is today's. */

@@ -27,28 +27,30 @@ export type StoredPortfolio = PortfolioRow & {
   latest_snapshot: { date: string; position_count: number } | null;
 };
 
+export const STORED_PORTFOLIO_COLUMNS = {
+  id: portfolios.id,
+  name: portfolios.name,
+  visibility: portfolios.visibility,
+  base_currency: portfolios.base_currency,
+  // Amounts are cast to text because JSON numbers would be parsed as floats.
+  holdings: sql<StoredHolding[]>`(
+    select coalesce(json_agg(holding), '[]') from (
+      select id, symbol, asset_type, quantity::text, avg_cost::text, currency, note, version,
+        split_adjusted_through, split_notice, imported_quantity::text
+      from holdings where portfolio_id = portfolios.id order by symbol
+    ) holding)`,
+  latest_snapshot: sql<StoredPortfolio['latest_snapshot']>`(
+    select json_build_object('date', date, 'position_count', jsonb_array_length(positions))
+    from value_snapshots where portfolio_id = portfolios.id order by date desc limit 1)`,
+};
+
 /** One prepared statement, since every screen that shows a figure starts here. */
 export async function findPortfolio(
   executor: Executor,
   userId: string,
 ): Promise<StoredPortfolio | undefined> {
   const [portfolio] = await executor
-    .select({
-      id: portfolios.id,
-      name: portfolios.name,
-      visibility: portfolios.visibility,
-      base_currency: portfolios.base_currency,
-      // Amounts are cast to text because JSON numbers would be parsed as floats.
-      holdings: sql<StoredHolding[]>`(
-        select coalesce(json_agg(holding), '[]') from (
-          select id, symbol, asset_type, quantity::text, avg_cost::text, currency, note, version,
-            split_adjusted_through, split_notice, imported_quantity::text
-          from holdings where portfolio_id = portfolios.id order by symbol
-        ) holding)`,
-      latest_snapshot: sql<StoredPortfolio['latest_snapshot']>`(
-        select json_build_object('date', date, 'position_count', jsonb_array_length(positions))
-        from value_snapshots where portfolio_id = portfolios.id order by date desc limit 1)`,
-    })
+    .select(STORED_PORTFOLIO_COLUMNS)
     .from(portfolios)
     .where(eq(portfolios.owner_id, userId))
     .prepare('find_portfolio')

@@ -1,9 +1,14 @@
 import type { Snapshot } from '@keelson/core/portfolio/snapshot';
-import { and, desc, eq, gte, sql } from 'drizzle-orm';
+import { desc, eq, sql } from 'drizzle-orm';
 
 import type { Executor } from '../../database/database';
-import { valueSnapshots } from '../../database/schema/portfolio';
+import { portfolios, valueSnapshots } from '../../database/schema/portfolio';
 import { getExcludedValues } from '../../database/upsert';
+import { STORED_PORTFOLIO_COLUMNS, type StoredPortfolio } from './queries';
+
+export type StoredHistory = { portfolio: StoredPortfolio; snapshots: Snapshot[] };
+
+type SnapshotTuple = [string, string, string, number, string, Snapshot['positions']];
 
 const SNAPSHOT_COLUMNS = {
   date: valueSnapshots.date,
@@ -27,22 +32,31 @@ export async function findLatestSnapshot(
   return snapshot;
 }
 
-/** Oldest first, from the last snapshot on or before `startDate`; all of them if there is none. */
-export function listSnapshots(
+/**
+ * The snapshots are oldest first, from the last one on or before `startDate`; all of them if there
+ * is none. They arrive as one JSON array, which parses several times faster than a year of rows.
+ */
+export async function findPortfolioHistory(
   executor: Executor,
-  portfolioId: string,
+  userId: string,
   startDate: string | null,
-): Promise<Snapshot[]> {
-  const baseDate = sql`(
-    select coalesce(max(date), '-infinity') from value_snapshots
-    where portfolio_id = ${portfolioId} and date <= ${startDate})`;
-  return executor
-    .select(SNAPSHOT_COLUMNS)
-    .from(valueSnapshots)
-    .where(and(eq(valueSnapshots.portfolio_id, portfolioId), gte(valueSnapshots.date, baseDate)))
-    .orderBy(valueSnapshots.date)
-    .prepare('list_snapshots')
+): Promise<StoredHistory | undefined> {
+  const [row] = await executor
+    .select({
+      portfolio: STORED_PORTFOLIO_COLUMNS,
+      snapshotTuples: sql<SnapshotTuple[]>`(
+        select coalesce(json_agg(json_build_array(date, total_value::text, net_flow::text,
+          return_index, dividend_income::text, positions) order by date), '[]')
+        from value_snapshots
+        where portfolio_id = portfolios.id and date >= (
+          select coalesce(max(date), '-infinity') from value_snapshots
+          where portfolio_id = portfolios.id and date <= ${startDate}))`,
+    })
+    .from(portfolios)
+    .where(eq(portfolios.owner_id, userId))
+    .prepare('find_portfolio_history')
     .execute();
+  return row && { portfolio: row.portfolio, snapshots: row.snapshotTuples.map(parseSnapshot) };
 }
 
 export async function upsertSnapshots(
@@ -57,4 +71,9 @@ export async function upsertSnapshots(
       target: [valueSnapshots.portfolio_id, valueSnapshots.date],
       set: getExcludedValues(valueSnapshots),
     });
+}
+
+function parseSnapshot(tuple: SnapshotTuple): Snapshot {
+  const [date, total_value, net_flow, return_index, dividend_income, positions] = tuple;
+  return { date, total_value, net_flow, return_index, dividend_income, positions };
 }

@@ -144,6 +144,7 @@ export function createUpstreamCache<Value>(
     const needsMisses = acceptsPartialResult ? missCount === keys.length : missCount > 0;
     const isSlow = getTimeMs() < upstreamHealth.slowUntilMs;
     const timeoutMs = (isSlow ? 0 : REFRESH_TIMEOUT_MS) + (needsMisses ? missTimeoutMs : 0);
+    if (timeoutMs === 0) return;
     const isDone = await waitWithTimeout(
       Promise.all(pending.map(({ fetched }) => fetched)),
       timeoutMs,
@@ -151,21 +152,31 @@ export function createUpstreamCache<Value>(
     if (!isDone && !isSlow) upstreamHealth.slowUntilMs = getTimeMs() + SLOW_UPSTREAM_PERIOD_MS;
   }
 
+  function collectHits(
+    keys: readonly string[],
+    freshSinceMs: number,
+  ): { hits: Map<string, CacheHit<Value>>; staleKeys: string[] } {
+    const hits = new Map<string, CacheHit<Value>>();
+    const staleKeys: string[] = [];
+    for (const key of keys) {
+      const entry = entries.get(key);
+      const isStale = !entry || entry.fetchedAtMs < freshSinceMs;
+      if (isStale) staleKeys.push(key);
+      if (entry) hits.set(key, { value: entry.value, fetchedAtMs: entry.fetchedAtMs, isStale });
+    }
+    return { hits, staleKeys };
+  }
+
   return {
     refetchEntries,
     clearMemory: () => entries.clear(),
 
     async readEntries(keys, options) {
-      const dueKeys = listDueKeys(keys, options);
-      if (dueKeys.length > 0) await waitForRefresh(keys, dueKeys, options);
-      const hits = new Map<string, CacheHit<Value>>();
-      for (const key of keys) {
-        const entry = entries.get(key);
-        if (!entry) continue;
-        const { value, fetchedAtMs } = entry;
-        hits.set(key, { value, fetchedAtMs, isStale: fetchedAtMs < options.freshSinceMs });
-      }
-      return hits;
+      const { hits, staleKeys } = collectHits(keys, options.freshSinceMs);
+      const dueKeys = listDueKeys(staleKeys, options);
+      if (dueKeys.length === 0) return hits;
+      await waitForRefresh(keys, dueKeys, options);
+      return collectHits(keys, options.freshSinceMs).hits;
     },
   };
 }
