@@ -4,10 +4,10 @@ import swagger from '@fastify/swagger';
 import Fastify, { type FastifyBaseLogger } from 'fastify';
 import {
   jsonSchemaTransform,
-  serializerCompiler,
   validatorCompiler,
   type ZodTypeProvider,
 } from 'fastify-type-provider-zod';
+import * as z from 'zod';
 
 import type { ServerSettings } from '../config/serverSettings';
 import { handleError } from './errorHandler';
@@ -28,7 +28,7 @@ export async function createRouter(
     frameworkErrors: handleError,
   }).withTypeProvider<ZodTypeProvider>();
   router.setValidatorCompiler(validatorCompiler);
-  router.setSerializerCompiler(serializerCompiler);
+  router.setSerializerCompiler(compileSerializer);
   router.setErrorHandler(handleError);
   router.setNotFoundHandler((request) => {
     throw new NotFoundError(`No route matches ${request.method} ${request.url}`);
@@ -61,4 +61,10 @@ export async function createRouter(
     },
   });
   return router;
+}
+
+/** Validates a reply and drops undeclared fields. The type provider's own cannot be compiled. */
+function compileSerializer({ schema }: { schema: z.ZodType }): (reply: unknown) => string {
+  const compiledSchema = z.compile(schema);
+  return (reply) => JSON.stringify(compiledSchema.parse(reply));
 }
