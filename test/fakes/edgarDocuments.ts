@@ -27,10 +27,10 @@ export function createShareFact(end: string, val: number, overrides = {}) {
 
 /** Builds a companyfacts reply from facts keyed by `taxonomy:tag`. */
 export function buildCompanyFacts(factsByTag: Record<string, { unit: string }[]>): string {
-  const facts = {};
+  const facts: Record<string, Record<string, object>> = {};
   for (const [qualifiedTag, tagFacts] of Object.entries(factsByTag)) {
-    const [taxonomy, tag] = qualifiedTag.split(':');
-    const units = {};
+    const [taxonomy = '', tag = ''] = qualifiedTag.split(':');
+    const units: Record<string, object[]> = {};
     for (const { unit, ...fact } of tagFacts) (units[unit] ??= []).push(fact);
     (facts[taxonomy] ??= {})[tag] = { label: tag, units };
   }

@@ -26,15 +26,19 @@ export type FakeEdgar = Awaited<ReturnType<typeof startFakeEdgar>>;
 
 /** The parallel arrays of a submissions reply, newest first. */
 export function buildFilingColumns(filings: (FilingFixture & { accessionNumber: string })[]) {
-  const rows = filings.toReversed().map(({ period, filedOn = addDays(period, 45), ...filing }) => ({
-    accessionNumber: filing.accessionNumber,
-    form: filing.form ?? (filing.amendmentType ? '13F-HR/A' : '13F-HR'),
-    filingDate: filedOn,
-    reportDate: period,
-    acceptanceDateTime: filing.acceptedAt ?? `${filedOn}T20:00:00.000Z`,
-    primaryDocument: 'xslForm13F_X02/primary_doc.xml',
-  }));
-  return Object.fromEntries(Object.keys(rows[0]).map((key) => [key, rows.map((row) => row[key])]));
+  const rows: Record<string, string>[] = filings
+    .toReversed()
+    .map(({ period, filedOn = addDays(period, 45), ...filing }) => ({
+      accessionNumber: filing.accessionNumber,
+      form: filing.form ?? (filing.amendmentType ? '13F-HR/A' : '13F-HR'),
+      filingDate: filedOn,
+      reportDate: period,
+      acceptanceDateTime: filing.acceptedAt ?? `${filedOn}T20:00:00.000Z`,
+      primaryDocument: 'xslForm13F_X02/primary_doc.xml',
+    }));
+  return Object.fromEntries(
+    Object.keys(rows[0] ?? {}).map((key) => [key, rows.map((row) => row[key])]),
+  );
 }
 
 /** A loopback server with EDGAR's paths. It answers 404 for every document that was not set. */
