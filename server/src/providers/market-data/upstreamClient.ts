@@ -1,9 +1,12 @@
 import * as z from 'zod';
 
 import type { Clock } from '../../clock';
+import { getField } from './replyFields';
 
 const RATE_LIMIT_PAUSE_MS = 60_000;
 const MAX_PAGE_COUNT = 100;
+/** Every reply but the array of holidays has at least one of these. */
+const REPLY_FIELDS = ['status', 'results', 'resultsCount', 'count', 'tickers', 'market'];
 
 export type UpstreamSettings = { baseUrl: string; apiKey?: string; timeoutMs: number };
 export type Query = Record<string, string | number | boolean>;
@@ -68,7 +71,12 @@ export function createUpstreamClient(
   }
 
   async function getJson(path: string, query?: Query): Promise<unknown> {
-    const body = (await (await getResponse(buildPath(path, query)))?.json()) ?? null;
+    const response = await getResponse(buildPath(path, query));
+    if (!response) return null;
+    const body = await response.json();
+    if (!isContractReply(body)) {
+      throw new MarketDataError(502, `GET ${path} returned JSON that is not a market-data reply`);
+    }
     const { status } = envelopeSchema.parse(body);
     if (status === 'ERROR' || status === 'NOT_AUTHORIZED') {
       throw new MarketDataError(
@@ -123,6 +131,11 @@ export function hasUpstreamStatus(error: unknown, status: number): boolean {
 export function ignoreForbidden(error: unknown): null {
   if (hasUpstreamStatus(error, 403)) return null;
   throw error;
+}
+
+/** Any other JSON, such as a gateway's, would parse as "no rows" and replace good cached data. */
+function isContractReply(body: unknown): boolean {
+  return Array.isArray(body) || REPLY_FIELDS.some((name) => getField(body, name) !== undefined);
 }
 
 function buildPath(path: string, query?: Query): string {
