@@ -1,5 +1,5 @@
 import { type CatalogEtf, ETF_CATALOG, findCatalogEtf } from '../market/etfCatalog';
-import type { AllocationClass } from './allocation';
+import { type Allocation, type AllocationClass, calculateDrift, mapClasses } from './allocation';
 
 /** A held fund is preferred to the default one only if its fee is at most this. */
 const MAX_LOW_EXPENSE_RATIO_PCT = 0.15;
@@ -16,6 +16,9 @@ const ROLE_FUNDS: Record<FundRole, { defaultSymbol: string; overlapGroups: strin
   bonds: { defaultSymbol: 'BND', overlapGroups: ['us_bonds'] },
   cash: { defaultSymbol: 'SGOV', overlapGroups: ['treasury_bills'] },
 };
+
+const SINGLE_FUND_SYMBOLS = ['VT', 'AOA', 'AOR', 'SGOV'];
+const MAX_SINGLE_FUND_DRIFT_PCT = 15;
 
 /** The first low-cost fund of `preferredFunds` that fills `role`, or else the role's default. */
 export function selectFund(
@@ -34,6 +37,18 @@ export function selectFund(
     throw new Error(`the ETF catalog lacks low-cost funds from two issuers for role "${role}"`);
   }
   return { role, fund, alternative };
+}
+
+/** The one fund that is closest to `target`; undefined when none is close in every class. */
+export function selectSingleFund(target: Allocation): CatalogEtf | undefined {
+  const calculateDriftPct = ({ assetClassWeights }: CatalogEtf): number =>
+    calculateDrift(
+      mapClasses((assetClass) => 100 * (assetClassWeights[assetClass] ?? 0)),
+      target,
+    ).maxDriftPct;
+  return SINGLE_FUND_SYMBOLS.flatMap((symbol) => findCatalogEtf(symbol) ?? [])
+    .sort((first, second) => calculateDriftPct(first) - calculateDriftPct(second))
+    .find((etf) => calculateDriftPct(etf) <= MAX_SINGLE_FUND_DRIFT_PCT);
 }
 
 export function isLowCost(etf: CatalogEtf): boolean {

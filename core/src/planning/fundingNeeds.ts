@@ -91,6 +91,32 @@ export function payFundingNeeds(needs: readonly FundingNeed[], budget: Decimal):
   });
 }
 
+/** The savings above `monthCount` months of expenses; 0 when the savings are unknown. */
+export function calculateSpareSavings(situation: Situation, monthCount: number): Decimal {
+  const fund = getEmergencyFund(situation);
+  return Decimal.max(fund?.savings.minus(fund.monthlyExpenses.times(monthCount)) ?? 0, 0);
+}
+
+/** Returns `situation` as it is once `payments`, which were planned for it, have been made. */
+export function applyPayments(
+  situation: Situation,
+  payments: readonly FundingPayment[],
+): Situation {
+  const deposits = payments.filter(({ need }) => need.kind !== 'high_interest_debt');
+  const repayDebt = (debt: Debt): Debt => {
+    const repayments = payments.filter(({ need }) => 'debt' in need && need.debt === debt);
+    return { ...debt, balance: new Decimal(debt.balance).minus(sumAmounts(repayments)).toFixed() };
+  };
+  return {
+    ...situation,
+    debts: situation.debts?.map(repayDebt) ?? null,
+    has_unclaimed_employer_match: situation.has_unclaimed_employer_match === null ? null : false,
+    emergency_savings:
+      situation.emergency_savings &&
+      sumAmounts(deposits).plus(situation.emergency_savings).toFixed(),
+  };
+}
+
 /**
  * The months in which `monthlyBudget` meets all of `needs`; null when it never does. Debts accrue
  * interest while they wait, and no other payment is counted.

@@ -52,7 +52,9 @@ export function fundGoals(
     findRequiredContribution(goal, simulateGoal(goal, investor), (amount) =>
       getFunding(assignContribution(goal, amount), investor),
     ),
-  ).map(({ assignedAmount, ...goal }) => assignContribution(goal, assignedAmount));
+  )
+    .map(({ assignedAmount, ...goal }) => assignContribution(goal, assignedAmount))
+    .sort((first, second) => first.horizonYears - second.horizonYears);
 }
 
 export function projectGoal(

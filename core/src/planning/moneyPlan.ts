@@ -2,6 +2,7 @@ import type { Goal } from '../api/profile';
 import { Decimal } from '../math/decimal';
 import {
   type Allocation,
+  applyAllocation,
   calculateCurrentAllocation,
   calculateDrift,
   type ClassValues,
@@ -13,8 +14,8 @@ import { type FundingPayment, listFundingNeeds, payFundingNeeds, sumAmounts } fr
 import { fundGoals } from './goalProjection';
 import { type DatedGoal, listDatedGoals } from './goals';
 import type { Investor } from './investor';
-import { planPurchases, type Purchase } from './purchases';
-import { planSales, type Sale } from './sales';
+import { fillShortfalls, planPurchases, type Purchase } from './purchases';
+import { netSales, planSales, type Sale } from './sales';
 import { assignAssets, blendGoalAllocations, calculateTargetAllocation } from './targetAllocation';
 
 /** Nothing is sold that this many months of contributions can correct. */
@@ -76,10 +77,9 @@ export function planMoney(
     preferredSymbol: request.preferredSymbol,
     hasIncomeGoal: goals.includes('income'),
   });
+  const boughtValues = sumPurchasesByClass(purchases);
   const resultingValues = mapClasses((assetClass) =>
-    keptValues[assetClass].plus(
-      sumAmounts(purchases.filter(({ fund }) => fund.assetClass === assetClass)),
-    ),
+    keptValues[assetClass].plus(boughtValues[assetClass]),
   );
   return {
     request,
@@ -113,7 +113,29 @@ export function planRebalancing(investor: Investor, request: MoneyRequest): Mone
   const excessValues = mapClasses((assetClass) =>
     currentValues[assetClass].minus(futureTotal.times(target[assetClass]).div(100)),
   );
-  return planMoney(investor, request, planSales(investor, excessValues));
+  const { sales, purchases } = planMoney(investor, request, planSales(investor, excessValues));
+  // Today's target can differ from the one a year ahead, and would then buy back what was sold.
+  return planMoney(investor, request, netSales(sales, sumPurchasesByClass(purchases)));
+}
+
+/** The sales that raise `amount`, or as much of it as they can, from the most overweight classes. */
+export function planWithdrawal(investor: Investor, amount: Decimal): Sale[] {
+  const { classValues, classifiedValue } = calculateCurrentAllocation(investor.portfolio.holdings);
+  const saleAmount = Decimal.min(amount, classifiedValue);
+  const targetValues = applyAllocation(
+    calculateTargetAllocation(investor),
+    classifiedValue.minus(saleAmount),
+  );
+  const excessValues = mapClasses((assetClass) =>
+    classValues[assetClass].minus(targetValues[assetClass]),
+  );
+  return planSales(investor, fillShortfalls(excessValues, saleAmount));
+}
+
+function sumPurchasesByClass(purchases: readonly Purchase[]): ClassValues {
+  return mapClasses((assetClass) =>
+    sumAmounts(purchases.filter(({ fund }) => fund.assetClass === assetClass)),
+  );
 }
 
 function getRequestTarget(

@@ -85,14 +85,11 @@ it('no sale exceeds its holding', () => {
 });
 
 // Selling a balanced fund for one class also lowers its other classes, which may then be bought.
-it('no fund is both sold and bought when every fund has one class', () => {
-  const singleClassArbitrary = investorOptionsArbitrary.map(
-    ({ holdings: { AOR, ...holdings }, ...options }) => ({ ...options, holdings }),
-  );
+it('no fund is both sold and bought', () => {
   assertForAllPlans(({ steps }) => {
     const symbols = steps.flatMap((step) => step.symbol ?? []);
     expect(symbols).toEqual([...new Set(symbols)]);
-  }, singleClassArbitrary);
+  });
 });
 
 it('the target allocation sums to 100', () => {

@@ -92,7 +92,7 @@ function splitAmongRoles(request: PurchaseRequest): { role: FundRole; amount: De
 }
 
 /** Sends each dollar of `amount` to the largest remaining shortfall, so the largest ones level. */
-function fillShortfalls(shortfalls: ClassValues, amount: Decimal): ClassValues {
+export function fillShortfalls(shortfalls: ClassValues, amount: Decimal): ClassValues {
   const descending = Object.values(shortfalls).sort((first, second) => second.comparedTo(first));
   // Sharing `amount` among the n largest leaves each at one level; the right n gives the highest.
   const remainingShortfall = Decimal.max(

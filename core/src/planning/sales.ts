@@ -50,6 +50,21 @@ export function planSales(investor: Investor, excessValues: ClassValues): Sale[]
     .map(([holding, amount]) => createSale(holding, amount));
 }
 
+/** Reduces each sale of a broad fund by what `boughtValues` would put back into its class. */
+export function netSales(sales: readonly Sale[], boughtValues: ClassValues): Sale[] {
+  const remainingValues = { ...boughtValues };
+  return sales.flatMap((sale) => {
+    const weights = getClassWeights(sale.holding);
+    const assetClass = ALLOCATION_CLASSES.find((candidate) => weights[candidate] === 1);
+    if (!assetClass || hasSizeLimit(sale.holding) || remainingValues[assetClass].isZero())
+      return sale;
+    const offset = Decimal.min(sale.amount, remainingValues[assetClass]);
+    remainingValues[assetClass] = remainingValues[assetClass].minus(offset);
+    const netAmount = sale.amount.minus(offset);
+    return netAmount.gte(MIN_SALE_AMOUNT) ? createSale(sale.holding, netAmount) : [];
+  });
+}
+
 /**
  * In selling order: what exceeds the size limit, then other stocks and narrow funds, then broad
  * funds. Within the last two groups, the smallest taxable gain comes first.

@@ -72,6 +72,18 @@ describe('calculateTargetAllocation', () => {
     expect(calculateTargetAllocation(createTestInvestor({ goals, situation }), 1000).cash).toBe(50);
   });
 
+  it('funds a later target amount before growth without an amount', () => {
+    const situation = {
+      goal_targets: { retirement: { target_amount: '9000', target_year: TEST_YEAR + 25 } },
+    };
+    const investor = createTestInvestor({
+      goals: ['growth', 'retirement'],
+      horizon_years: 2,
+      situation,
+    });
+    expect(calculateTargetAllocation(investor, 10_000).cash).toBe(10);
+  });
+
   it('assigns nothing to a house without a year beside retirement', () => {
     expect(calculateTargetAllocation(createTestInvestor({ goals }))).toEqual(
       getGoalAllocation('retirement', 25, 'balanced'),

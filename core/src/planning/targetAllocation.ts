@@ -1,3 +1,5 @@
+import { partition } from 'es-toolkit';
+
 import type { RiskBand } from '../api/profile';
 import { Decimal, type DecimalValue, sumDecimals } from '../math/decimal';
 import { type Allocation, mapClasses } from './allocation';
@@ -7,9 +9,16 @@ import type { Investor } from './investor';
 
 export type AssignedGoal = DatedGoal & { assignedAmount: Decimal };
 
-/** Assigns `assets` to the investor's goals, nearest first, each up to its target amount. */
+/**
+ * Assigns `assets` to the investor's goals, nearest first, each up to its target amount. Growth
+ * and income without an amount owe nothing at their date, so they come last.
+ */
 export function assignAssets(investor: Investor, assets: Decimal): AssignedGoal[] {
-  return assignToGoals(listDatedGoals(investor), assets, (goal) => goal.targetAmount);
+  const [openEndedGoals, otherGoals] = partition(
+    listDatedGoals(investor),
+    ({ goal, targetAmount }) => targetAmount === null && (goal === 'growth' || goal === 'income'),
+  );
+  return assignToGoals([...otherGoals, ...openEndedGoals], assets, (goal) => goal.targetAmount);
 }
 
 /** Weights each goal's allocation by its `assignedAmount`; their sum must be positive. */

@@ -46,7 +46,10 @@ export function assessAllocation({
     status: 'review',
     headline: `You are heavy on ${FUND_ROLE_PHRASES[drift.overweightClass]} and light on ${FUND_ROLE_PHRASES[drift.underweightClass]}.`,
     action: {
-      text: `Send new money to ${FUND_ROLE_PHRASES[drift.underweightClass]} first.`,
+      text:
+        target.cash === 100
+          ? 'Money you need within three years has no time to recover from a fall, so move it to Treasury bills or savings.'
+          : `Send new money to ${FUND_ROLE_PHRASES[drift.underweightClass]} first.`,
       question: 'How do I rebalance?',
     },
   };

@@ -129,6 +129,13 @@ describe('the coach', async () => {
     ['Do I have any bonds?', /^\*\*30% \(\$3,000\)/],
     ['How much would I lose if the market fell 30%?', /^\*\*If stocks fell 30%.*\$2,100/],
     ['How many shares of Tesla do I have?', /don.t hold TSLA/],
+    ['How many shares of Apple do I have?', /^\*\*Your 70 AAPL shares/],
+    ['Am I up or down on BND?', /^\*\*You are down \$750/],
+    ['What do I own?', /^\*\*Your \$10,000 is in 1 stock \(70%\) and 1 fund \(30%\)/],
+    ['How much have I put in?', /^\*\*You paid \$7,250/],
+    ['How much tax would I owe if I sold everything?', /^\*\*[^*]*\$2,750 of taxable gain/],
+    ['What is my net worth?', /^\*\*Your net worth on record is \$10,000/],
+    ['What is my riskiest holding?', /^\*\*AAPL swings the most/],
     ['What is my beta?', /^\*\*Your portfolio.s beta is \d/],
   ])('answers "%s" directly', async (question, expectedText) => {
     expect((await askCoach(user, question)).text).toMatch(expectedText);

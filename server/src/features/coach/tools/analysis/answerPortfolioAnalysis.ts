@@ -22,17 +22,25 @@ import {
   requestPortfolioAccess,
 } from '../commonResults';
 import type { Figure, ToolContext, ToolResult } from '../tool';
-import { type AnalysisAnswer, type AnalysisRequest, presentAssessment } from './analysisAnswer';
+import {
+  type AnalysisAnswer,
+  type AnalysisRequest,
+  asksForJudgment,
+  presentAssessment,
+} from './analysisAnswer';
 import {
   answerAllocation,
   answerForMentionedHoldings,
+  answerRiskiestHolding,
   answerSectors,
   answerStressLoss,
   answerVolatility,
 } from './exposureAnswers';
 import { listFollowUps, STARTING_QUESTIONS } from './followUps';
 import { answerConcentration, answerPosition } from './holdingAnswers';
+import { answerCostBasis, answerHoldings } from './inventoryAnswers';
 import { answerBenchmark, answerPerformance, answerPerformer } from './performanceAnswers';
+import { answerSituation } from './situationAnswer';
 import {
   answerDiversification,
   answerOverview,
@@ -62,6 +70,10 @@ const ANSWERERS: Record<Topic<'portfolio_analysis'>, TopicAnswerer> = {
   total_value: answerTotalValue,
   performance: answerPerformance,
   position: answerPosition,
+  holdings: answerHoldings,
+  cost_basis: answerCostBasis,
+  riskiest_holding: answerRiskiestHolding,
+  situation: ({ question, input }) => answerSituation(question.text, input.investor),
   risk_profile: ({ input }) => answerRiskProfile(input),
 };
 
@@ -72,6 +84,8 @@ const WHOLE_PORTFOLIO_TOPICS: readonly Topic[] = [
   'performance',
   'allocation',
   'diversification',
+  'holdings',
+  'cost_basis',
 ];
 
 export async function answerPortfolioAnalysis(
@@ -85,16 +99,13 @@ export async function answerPortfolioAnalysis(
     return requestPortfolioAccess(question, offer, STARTING_QUESTIONS);
   }
   const input = await context.analysis.loadAnalysisInput(investor);
-  if (!input)
-    return createResult(answerWithoutHoldings(question.topic, investor), STARTING_QUESTIONS);
+  if (!input) return createResult(answerWithoutHoldings(question, investor), STARTING_QUESTIONS);
 
   const followUps = listFollowUps(question.topic, context.history);
-  const hasSymbols = question.symbols.length > 0;
-  if (!hasSymbols && question.unknownSymbols.length > 0)
+  if (question.symbols.length === 0 && question.unknownSymbols.length > 0)
     return reportUnknownSymbols(question, followUps);
-  const topic =
-    hasSymbols && WHOLE_PORTFOLIO_TOPICS.includes(question.topic) ? 'position' : question.topic;
-  const { text, card, sources = [] } = await ANSWERERS[topic]({ question, input, context });
+  const answerTopic = ANSWERERS[resolveTopic(question)];
+  const { text, card, sources = [] } = await answerTopic({ question, input, context });
   return createResult(
     {
       text: joinSentences(text, describeDataGaps(investor)),
@@ -105,7 +116,18 @@ export async function answerPortfolioAnalysis(
   );
 }
 
-function answerWithoutHoldings(topic: Topic, investor: Investor): AnalysisAnswer {
+function resolveTopic(question: AnalysisRequest['question']): Topic<'portfolio_analysis'> {
+  const { topic, symbols } = question;
+  if (symbols.length > 0 && WHOLE_PORTFOLIO_TOPICS.includes(topic)) return 'position';
+  // A return is good or bad only beside the market's.
+  return topic === 'performance' && asksForJudgment(question) ? 'benchmark' : topic;
+}
+
+function answerWithoutHoldings(
+  { topic, text }: RoutedQuestion,
+  investor: Investor,
+): AnalysisAnswer {
+  if (topic === 'situation') return answerSituation(text, investor);
   const targetAllocation = calculateTargetAllocation(investor);
   const profileAnswer = answerRiskProfile({ investor, targetAllocation });
   if (topic === 'risk_profile') return profileAnswer;

@@ -1,7 +1,11 @@
 import type { AnalysisInput } from '@keelson/core/analysis/analysisInput';
 import { formatMetric } from '@keelson/core/analysis/formatMetric';
 import { assessAllocation, describeUnclassified } from '@keelson/core/analysis/rules/allocation';
-import type { Assessment } from '@keelson/core/analysis/rules/assessment';
+import {
+  type Assessment,
+  describeWindowGaps,
+  MAX_BAR_COUNT,
+} from '@keelson/core/analysis/rules/assessment';
 import {
   assessSectors,
   describeSectorExposure,
@@ -14,22 +18,27 @@ import type { FindingId } from '@keelson/core/api/analysis';
 import { joinList, joinSentences } from '@keelson/core/formatting/text';
 import { SECTOR_ETF_SYMBOLS } from '@keelson/core/market/sectors';
 import { sumDecimals } from '@keelson/core/math/decimal';
-import type { AllocationClass } from '@keelson/core/planning/allocation';
 import {
   formatApproximateUsd,
   formatExactPct,
   FUND_ROLE_PHRASES,
 } from '@keelson/core/planning/labels';
 import { STRESS_YEAR_SOURCE, STRESS_YEARS } from '@keelson/core/planning/stressYears';
+import { DRIFT_THRESHOLD_PCT } from '@keelson/core/planning/thresholds';
+import { calculateVolatility } from '@keelson/core/risk/riskStatistics';
+import { orderBy } from 'es-toolkit';
 
-import { type AnalysisAnswer, type AnalysisRequest, presentAssessment } from './analysisAnswer';
+import { findNamedAssetClass } from '../planning/assetClassMentions';
+import {
+  type AnalysisAnswer,
+  type AnalysisRequest,
+  asksForJudgment,
+  presentAssessment,
+} from './analysisAnswer';
 import { answerPosition, listMentionedHoldings } from './holdingAnswers';
 
-const ASSET_CLASS_PATTERNS: [AllocationClass, RegExp][] = [
-  ['international_stocks', /\b(international|foreign|overseas|non.?us)\b/i],
-  ['bonds', /\b(bonds?|fixed income)\b/i],
-  ['cash', /\bcash\b/i],
-];
+const DETAIL_KEYWORD_PATTERN = /\b(?:most|yield|month)/;
+const STEADIEST_PATTERN = /\b(?:safest|steadiest|calmest|least|most stable)\b/i;
 
 /** Applies `assess` to the holdings that the question names, or else to all of them. */
 export function answerForMentionedHoldings(
@@ -37,11 +46,26 @@ export function answerForMentionedHoldings(
   id: FindingId,
   assess: (input: AnalysisInput) => Assessment,
 ): AnalysisAnswer {
-  if (request.question.symbols.length === 0) return presentAssessment(id, assess(request.input));
+  const { symbols, text } = request.question;
+  if (symbols.length === 0)
+    return presentAssessment(id, promoteAskedDetail(assess(request.input), text));
   const [first, ...others] = listMentionedHoldings(request);
   return first
     ? presentAssessment(id, assess({ ...request.input, holdings: [first, ...others] }))
     : answerPosition(request);
+}
+
+/** "Which pays the most?" is answered by the sentence of the explanation that shares its keyword. */
+function promoteAskedDetail(assessment: Assessment, questionText: string): Assessment {
+  const keyword = DETAIL_KEYWORD_PATTERN.exec(questionText.toLowerCase())?.[0];
+  const sentences = assessment.explanation.split(/(?<=\.) /);
+  const detail = keyword && sentences.find((sentence) => sentence.includes(keyword));
+  if (!detail) return assessment;
+  return {
+    ...assessment,
+    headline: `${assessment.headline} ${detail}`,
+    explanation: joinSentences(...sentences.filter((sentence) => sentence !== detail)),
+  };
 }
 
 export function answerSectors({ question, input }: AnalysisRequest): AnalysisAnswer {
@@ -51,26 +75,31 @@ export function answerSectors({ question, input }: AnalysisRequest): AnalysisAns
   );
   if (!exposure) return answer;
   const verdict = exposure.isOverweight
-    ? "So you are heavy in it, and companies in one sector tend to fall together. I'd add elsewhere first."
-    : 'So you are not too heavy in it.';
+    ? "You are heavy in this sector, and its companies tend to fall together. I'd add elsewhere first."
+    : 'You are not too heavy in this sector.';
+  const [weight, detail] = [describeSectorWeight(exposure), describeSectorExposure(exposure)];
   return {
     ...answer,
-    text: `**${describeSectorWeight(exposure)}** ${describeSectorExposure(exposure)}\n\n${verdict}`,
+    text: asksForJudgment(question)
+      ? `**${verdict}** ${weight} ${detail}`
+      : `**${weight}** ${detail}\n\n${verdict}`,
   };
 }
 
 export function answerAllocation({ question, input }: AnalysisRequest): AnalysisAnswer {
   const assessment = assessAllocation(input);
   const { allocation, classValues } = input.currentAllocation;
-  const [assetClass] =
-    ASSET_CLASS_PATTERNS.find(([, pattern]) => pattern.test(question.text)) ?? [];
+  const assetClass = findNamedAssetClass(question.text);
   if (!assetClass || !allocation) return presentAssessment('allocation', assessment);
   const share =
     allocation[assetClass] === 0
       ? 'None'
       : `${formatMetric(allocation[assetClass], 'pct')} (${formatMetric(classValues[assetClass], 'usd')})`;
   const target = formatMetric(input.targetAllocation[assetClass], 'pct');
-  const headline = `${share} of your portfolio is in ${FUND_ROLE_PHRASES[assetClass]}, against a target of ${target}.`;
+  const driftPct = allocation[assetClass] - input.targetAllocation[assetClass];
+  const direction = driftPct < 0 ? 'below' : 'above';
+  const relation = Math.abs(driftPct) < DRIFT_THRESHOLD_PCT ? 'close to' : direction;
+  const headline = `${share} of your portfolio is in ${FUND_ROLE_PHRASES[assetClass]}, ${relation} your target of ${target}.`;
   return {
     ...presentAssessment('allocation', assessment),
     text: `**${headline}** ${assessment.explanation}`,
@@ -89,6 +118,37 @@ export function answerVolatility({ question, input }: AnalysisRequest): Analysis
     headline: `Your portfolio's ${metric.label.toLowerCase()} is ${formatMetric(metric.value, metric.format)}.`,
     action: { ...assessment.action, text: `${assessment.headline} ${assessment.action.text}` },
   });
+}
+
+/** Ranks the holdings by volatility. */
+export function answerRiskiestHolding(request: AnalysisRequest): AnalysisAnswer {
+  const { returnWindow } = request.input;
+  const isSteadiest = STEADIEST_PATTERN.test(request.question.text);
+  const rows = orderBy(
+    (returnWindow?.components ?? []).map(({ symbol, dailyReturns }) => ({
+      label: symbol,
+      symbol,
+      value: 100 * calculateVolatility(dailyReturns),
+    })),
+    ['value'],
+    [isSteadiest ? 'asc' : 'desc'],
+  );
+  const [first, second] = rows;
+  if (!returnWindow || !first) return answerVolatility(request);
+  const benchmarkPct = 100 * calculateVolatility(returnWindow.benchmarkReturns);
+  return {
+    text: joinSentences(
+      `**${first.symbol} swings the ${isSteadiest ? 'least' : 'most'} of your holdings.**`,
+      `Going by ${returnWindow.label}, an ordinary year can move it ${formatMetric(first.value, 'pct')} either way, against ${formatMetric(benchmarkPct, 'pct')} for the S&P 500.`,
+      second && `Next is ${second.symbol}, at ${formatMetric(second.value, 'pct')}.`,
+      describeWindowGaps(returnWindow),
+    ),
+    card: {
+      title: 'Volatility by holding',
+      metrics: [],
+      chart: { kind: 'bars', format: 'pct', rows: rows.slice(0, MAX_BAR_COUNT) },
+    },
+  };
 }
 
 export function answerStressLoss(request: AnalysisRequest): AnalysisAnswer {

@@ -9,6 +9,7 @@ import { SINGLE_STOCK_LIMIT_PCT } from '@keelson/core/planning/thresholds';
 import { describeRiskBand } from '@keelson/core/profile/labels';
 import { sumBy, union } from 'es-toolkit';
 
+import { leadWithAskedFact } from '../planning/answerParts';
 import { type AnalysisAnswer, type AnalysisRequest, presentAssessment } from './analysisAnswer';
 
 export function listMentionedHoldings({ question, input }: AnalysisRequest): WeightedHolding[] {
@@ -57,37 +58,52 @@ export function answerPosition(request: AnalysisRequest): AnalysisAnswer {
       card,
     };
   }
+  if (holdings.length === 1) {
+    const facts = leadWithAskedFact(question.text, listPositionFacts(holding));
+    return { text: joinSentences(facts, judgeSize(request, holding), absence), card };
+  }
   const weight = formatMetric(sumWeights(holdings), 'pct');
-  const symbols = joinList(holdings.map(({ symbol }) => symbol));
   return {
     text: joinSentences(
-      `**${symbols} ${holdings.length === 1 ? 'is' : 'together are'} ${weight} of your money.**`,
+      `**${joinList(holdings.map(({ symbol }) => symbol))} together are ${weight} of your money.**`,
       ...holdings.slice(0, 2).map(describePosition),
-      holdings.length === 1 && judgeSize(request, holding),
       absence,
     ),
     card,
   };
 }
 
-function describePosition({
-  symbol,
-  quantity,
-  value,
-  avg_cost,
-  currency,
-  gain,
-  gain_pct,
-}: WeightedHolding): string {
+function listPositionFacts(holding: WeightedHolding): [RegExp, string][] {
+  return [
+    [
+      /%|\b(?:percent\w*|weight|too (?:much|big))\b/i,
+      `${holding.symbol} is ${formatMetric(holding.weight_pct, 'pct')} of your money.`,
+    ],
+    [
+      /\b(?:up|down|gain\w*|los[st]|losing|made|profit|pa(?:y|id)|cost|doing|return|tax\w*)\b/i,
+      describeGain(holding),
+    ],
+    [/\b(?:shares?|worth|value|how (?:much|many))\b/i, describeShares(holding)],
+  ];
+}
+
+function describePosition(holding: WeightedHolding): string {
+  return `${describeShares(holding)} ${describeGain(holding)}`;
+}
+
+function describeShares({ symbol, quantity, value }: WeightedHolding): string {
   const shares =
     quantity === '1'
-      ? `Your one ${symbol} share is`
-      : `Your ${formatQuantity(quantity)} ${symbol} shares are`;
-  if (gain_pct === null)
-    return `${shares} worth ${formatUsd(value)}; I don't know their cost in dollars.`;
+      ? `one ${symbol} share is`
+      : `${formatQuantity(quantity)} ${symbol} shares are`;
+  return `Your ${shares} worth ${formatUsd(value)}.`;
+}
+
+function describeGain({ symbol, avg_cost, currency, gain, gain_pct }: WeightedHolding): string {
+  if (gain_pct === null) return `I don't know what ${symbol} cost you in dollars.`;
   const cost = currency === 'USD' ? `an average cost of ${formatUsd(avg_cost)}` : 'what you paid';
   const change = `${gain_pct < 0 ? 'down' : 'up'} ${formatMetric(Math.abs(Number(gain)), 'usd')} (${formatPct(Math.abs(gain_pct))})`;
-  return `${shares} worth ${formatUsd(value)}, ${change} on ${cost}.`;
+  return `You are ${change} on ${symbol}, from ${cost}.`;
 }
 
 function judgeSize({ input }: AnalysisRequest, holding: WeightedHolding): string {
@@ -96,8 +112,8 @@ function judgeSize({ input }: AnalysisRequest, holding: WeightedHolding): string
   const limit = `${limitPct}% limit for ${describeRiskBand(risk_band)}`;
   if (!hasSizeLimit(holding)) return `It is a fund, so the ${limit} doesn't apply.`;
   return holding.weight_pct > limitPct
-    ? `That weight is over the ${limit}, so I'd put new money elsewhere.`
-    : `That weight is within the ${limit}.`;
+    ? `Its weight is over the ${limit}, so I'd put new money elsewhere.`
+    : `Its weight is within the ${limit}.`;
 }
 
 function createPositionCard(

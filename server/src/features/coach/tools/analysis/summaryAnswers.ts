@@ -7,7 +7,8 @@ import { assessOverlap } from '@keelson/core/analysis/rules/overlap';
 import { assessSectors } from '@keelson/core/analysis/rules/sectors';
 import { formatUsd } from '@keelson/core/formatting/numbers';
 import { formatCountWithNoun, joinList, joinSentences } from '@keelson/core/formatting/text';
-import { describeAllocation } from '@keelson/core/planning/labels';
+import { listDatedGoals } from '@keelson/core/planning/goals';
+import { describeAllocation, describeDatedGoal } from '@keelson/core/planning/labels';
 import { listOversizedHoldings } from '@keelson/core/planning/positionLimits';
 import { SINGLE_STOCK_LIMIT_PCT } from '@keelson/core/planning/thresholds';
 import { describeInvestor, describeRiskBand } from '@keelson/core/profile/labels';
@@ -106,8 +107,8 @@ export function answerRiskProfile({
   return {
     text: joinSentences(
       `**You are ${describeInvestor(profile)}.**`,
-      `Your five answers scored ${profile.risk_score} out of 25, and you need the money in ${formatCountWithNoun(profile.horizon_years, 'year')}.`,
-      `That points to ${describeAllocation(targetAllocation)}, with at most ${SINGLE_STOCK_LIMIT_PCT[profile.risk_band]}% in one stock.`,
+      `Your five answers scored ${profile.risk_score} out of 25.`,
+      `With ${joinList(listDatedGoals(investor).slice(0, 2).map(describeDatedGoal))}, that points to ${describeAllocation(targetAllocation)}, with at most ${SINGLE_STOCK_LIMIT_PCT[profile.risk_band]}% in one stock.`,
       'You can change your answers in [Settings](/settings).',
     ),
     card: {
@@ -133,7 +134,7 @@ function describeLargestHoldings({ input: { holdings } }: AnalysisRequest): stri
   return `${holdings.length > weights.length ? 'Your largest holdings are' : 'You hold'} ${joinList(weights)}.`;
 }
 
-function createValueCard({
+export function createValueCard({
   input: { investor, holdings },
 }: AnalysisRequest): AnalysisAnswer['card'] {
   return {

@@ -17,6 +17,9 @@ export type AmountRole =
 
 export type ClassifiedAmount = AmountMention & { role: AmountRole };
 
+/** From this amount up, income or spending is a year's, and an unexplained yearly amount is income. */
+export const MIN_IMPLIED_YEARLY_AMOUNT = 20_000;
+
 const PAYMENTS_PER_YEAR: Record<AmountMention['cadence'], number> = {
   once: 12,
   daily: 365,
@@ -103,7 +106,8 @@ function findRole(amount: AmountMention): AmountRole {
   const match = ROLE_PATTERNS.find(
     ([role, pattern]) => role !== impossibleRole && pattern.test(phrase),
   );
-  return match?.[0] ?? 'subject';
+  const isSalarySized = amount.cadence === 'yearly' && amount.value >= MIN_IMPLIED_YEARLY_AMOUNT;
+  return match?.[0] ?? (isSalarySized ? 'income' : 'subject');
 }
 
 function removeFillerWords(text: string): string {

@@ -1,5 +1,6 @@
 import type { GoalProjection } from '@keelson/core/api/planning';
 import { MAX_HORIZON_YEARS } from '@keelson/core/api/profile';
+import { joinSentences } from '@keelson/core/formatting/text';
 import { Decimal } from '@keelson/core/math/decimal';
 import { getAge } from '@keelson/core/planning/accountTypes';
 import { ALLOCATION_SOURCE } from '@keelson/core/planning/allocationTables';
@@ -20,18 +21,21 @@ import type { Figure, ToolContext, ToolResult } from '../tool';
 import {
   createPromptCards,
   joinParagraphs,
+  listQuestionChain,
   type OptionalSentence,
   type PlanningContext,
 } from './answerParts';
-import { completeResult } from './completeResult';
+import { answerPersonally } from './answerPersonally';
 import { FOLLOW_UPS } from './followUps';
 import { answerInGeneral } from './generalAnswers';
+import { explainProjection, explainRetirementIncome } from './projectionExplanations';
 import { type ProjectionInputs, resolveProjectionInputs } from './projectionInputs';
 import {
   describeChange,
   describeDelay,
   describeExample,
   describeImprovement,
+  describeOtherGoals,
   describeProjectionCaveats,
   describeRange,
   describeRequiredContribution,
@@ -43,6 +47,7 @@ const MEDIAN_PROBABILITY_PCT = 50;
 const EXAMPLE_CONTRIBUTION = 200;
 const WHEN_PATTERN =
   /\b(?:when (?:can|could|will|would|do|should)|how (?:long|soon|early|many years)|what age|earliest)\b/i;
+const FEASIBILITY_PATTERN = /(?<!how )\b(?:can|could|will) (?:i|we)\b/i;
 
 type Finding = {
   headline: string;
@@ -60,29 +65,28 @@ export async function answerGoalProjection(
 ): Promise<ToolResult> {
   const { investor } = context;
   if (!investor) return answerInGeneral(question, context);
-  const planningContext = { ...context, investor };
-  return completeResult(projectQuestion(question, planningContext), question, planningContext);
+  return answerPersonally(question, { ...context, investor }, projectQuestion);
 }
 
-export function projectQuestion(question: RoutedQuestion, context: PlanningContext): ToolResult {
+export function projectQuestion(
+  routedQuestion: RoutedQuestion,
+  context: PlanningContext,
+): ToolResult {
   const { investor } = context;
-  const inputs = resolveProjectionInputs(question, investor);
-  const { headline, advice, goal, projection, baseline, isHypothetical } = selectFinding(
-    question,
-    inputs,
-    investor,
-  );
-  const isAboutRetirementIncome =
-    (question.topic === 'retirement_age' && !isHypothetical) || inputs.spendingBasis !== null;
+  const inputs = resolveProjectionInputs(routedQuestion, investor);
+  // "What if I take $3,000 a month?" changes a withdrawal, not a contribution.
+  const isWithdrawal =
+    routedQuestion.previous?.topic === 'retirement_income' &&
+    routedQuestion.amounts.length > 0 &&
+    inputs.spendingBasis !== null;
+  const question: RoutedQuestion = isWithdrawal
+    ? { ...routedQuestion, topic: 'retirement_income' }
+    : routedQuestion;
+  const finding = selectFinding(question, inputs, investor);
+  const { goal, projection, baseline, isHypothetical } = finding;
   const subject = inputs.isAboutAllMoney ? 'Your money' : GOAL_TITLES[goal.goal];
   return {
-    text: joinParagraphs(
-      [`**${headline}**`, describeRange(projection, investor), describeDelay(projection), advice],
-      [
-        isAboutRetirementIncome && describeRetirementIncome(projection, inputs, investor),
-        ...describeProjectionCaveats(inputs, investor),
-      ],
-    ),
+    text: describeFinding(finding, question, inputs, investor),
     figures: listFigures(projection),
     cards: [
       {
@@ -100,6 +104,32 @@ export function projectQuestion(question: RoutedQuestion, context: PlanningConte
   };
 }
 
+function describeFinding(
+  { headline, advice, projection, isHypothetical }: Finding,
+  question: RoutedQuestion,
+  inputs: ProjectionInputs,
+  investor: Investor,
+): string {
+  const topic = isHypothetical && question.topic !== 'assumptions' ? null : question.topic;
+  if (topic === 'assumptions') return explainProjection(question, projection, investor);
+  if (topic === 'retirement_income')
+    return explainRetirementIncome(question, projection, inputs, investor);
+  const isAboutAllGoals = topic === 'on_track' && Object.keys(inputs.overrides).length === 0;
+  return joinParagraphs(
+    [
+      `**${joinSentences(headline, isAboutAllGoals && describeOtherGoals(projection, investor))}**`,
+      describeRange(projection, investor),
+      describeDelay(projection),
+      advice,
+    ],
+    [
+      (topic === 'retirement_age' || inputs.spendingBasis !== null) &&
+        describeRetirementIncome(projection, inputs, investor),
+      ...describeProjectionCaveats(inputs, investor),
+    ],
+  );
+}
+
 function selectFinding(
   question: RoutedQuestion,
   inputs: ProjectionInputs,
@@ -110,8 +140,10 @@ function selectFinding(
   if (goal.assets.isZero() && goal.monthlyContribution.isZero())
     return findStartingPoint(goal, investor);
   const projection = projectGoal(goal, investor);
-  const advice = describeImprovement(projection);
-  if (goal.targetAmount && (topic === 'time_to_goal' || WHEN_PATTERN.test(question.text))) {
+  const advice = describeImprovement(projection, investor);
+  const asksForDate =
+    topic === 'time_to_goal' || (topic !== 'retirement_income' && WHEN_PATTERN.test(question.text));
+  if (goal.targetAmount && asksForDate) {
     const headline = `At this pace, ${formatExactUsd(goal.targetAmount)} is likely more than ${MAX_HORIZON_YEARS} years away.`;
     return (
       findEarliestDate(inputs, goal.targetAmount, investor) ?? {
@@ -128,11 +160,16 @@ function selectFinding(
   const isFundingChanged =
     overrides.lumpSum !== undefined ||
     !goal.monthlyContribution.eq(inputs.baseline.monthlyContribution);
-  if (isFundingChanged && topic === 'contribution_change') {
+  if (
+    isFundingChanged &&
+    (topic === 'contribution_change' || (question.previous && question.amounts.length > 0))
+  ) {
     const baseline = projectGoal(inputs.baseline, investor);
     return { headline: describeChange(projection, baseline), advice, goal, projection, baseline };
   }
-  const isFeasibilityQuestion = /\b(?:can|could|will) (?:i|we)\b/i.test(question.text);
+  const isFeasibilityQuestion = listQuestionChain(question)
+    .slice(0, 2)
+    .some(({ text }) => FEASIBILITY_PATTERN.test(text));
   return { headline: describeStatus(projection, isFeasibilityQuestion), advice, goal, projection };
 }
 
@@ -143,8 +180,10 @@ function findStartingPoint(unfundedGoal: FundedGoal, investor: Investor): Findin
   const goal = { ...unfundedGoal, monthlyContribution: new Decimal(contribution) };
   const projection = projectGoal(goal, investor);
   return {
-    headline: `I see no money going to this goal yet. ${goal.targetAmount ? describeRequiredContribution(projection) : describeExample(projection)}`,
-
+    headline: goal.targetAmount
+      ? describeRequiredContribution(projection)
+      : describeExample(projection),
+    advice: 'I see no money going to this goal yet, so tell me what you can add each month.',
     isHypothetical: true,
     goal,
     projection,

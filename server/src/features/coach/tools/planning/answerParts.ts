@@ -20,12 +20,25 @@ export type PlanningContext = ToolContext & { investor: Investor };
 
 export type OptionalSentence = string | false | null | undefined;
 
+/** With more goals than this, only the nearest one's date is cited. */
+const MAX_DATED_GOAL_COUNT = 2;
+
 /** Each argument is a paragraph. Absent sentences and empty paragraphs are dropped. */
 export function joinParagraphs(...paragraphs: OptionalSentence[][]): string {
   return paragraphs
     .map((sentences) => joinSentences(...sentences))
     .filter(Boolean)
     .join('\n\n');
+}
+
+/** Joins the facts, with the one whose pattern matches `questionText`, or else the first, in bold. */
+export function leadWithAskedFact(
+  questionText: string,
+  facts: [pattern: RegExp, sentence: string][],
+): string {
+  const askedFact = facts.find(([pattern]) => pattern.test(questionText)) ?? facts[0];
+  const otherSentences = facts.filter((fact) => fact !== askedFact).map(([, sentence]) => sentence);
+  return joinSentences(askedFact && `**${askedFact[1]}**`, ...otherSentences);
 }
 
 /** `a **balanced** investor saving for **retirement** in 25 years` */
@@ -37,7 +50,9 @@ export function citeProfile(investor: Investor): string {
     ...datedGoals.map((goal, index) => {
       const phrase = GOAL_PHRASES[goal.goal];
       const sharesDate = datedGoals[index + 1]?.horizonYears === goal.horizonYears;
-      return (sharesDate ? phrase : describeDatedGoal(goal)).replace(phrase, `**${phrase}**`);
+      const citesDate =
+        investor.profile.goals.length > MAX_DATED_GOAL_COUNT ? index === 0 : !sharesDate;
+      return (citesDate ? describeDatedGoal(goal) : phrase).replace(phrase, `**${phrase}**`);
     }),
     ...listUndatedGoals(investor).map((goal) => `**${GOAL_PHRASES[goal]}**`),
   ];

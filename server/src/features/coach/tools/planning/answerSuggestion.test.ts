@@ -52,6 +52,11 @@ describe('every topic, for generated users', async () => {
   it('gives the loss in a bad year in dollars', () =>
     assertForAllAnswers(({ text }) => expect(text).toMatch(/bad year.*\$\d/)));
 
+  it('stays within 125 words', () =>
+    assertForAllAnswers(({ text }) =>
+      expect(text.split(/\s+/).length, text).toBeLessThanOrEqual(125),
+    ));
+
   it('prints no missing figure', () =>
     assertForAllAnswers(({ text }) => expect(text).not.toMatch(/NaN|undefined|null|false|—/)));
 
@@ -187,4 +192,9 @@ it('gives a principle and an offer with "Use my portfolio" off', async () => {
     usePortfolio: false,
   });
   expect(cards.map((card) => card.type)).toEqual(['portfolio_access', 'lesson']);
+});
+
+it('does not treat a broad fund as one company with "Use my portfolio" off', async () => {
+  const { text } = await askAs('mid-career', 'Should I buy VTI?', { usePortfolio: false });
+  expect(text).toMatch(/^\*\*A broad, low-cost fund/);
 });

@@ -1,19 +1,22 @@
 import { listOversizedHoldings } from '@keelson/core/planning/positionLimits';
-import { describeFacts } from '@keelson/core/planning/typedFacts';
 
 import type { RoutedQuestion } from '../../understanding/question';
 import type { Topic } from '../../understanding/topics';
 import type { ToolContext, ToolResult } from '../tool';
+import { acknowledgeUpdate } from './acknowledgeUpdate';
 import { classifyAmounts } from './amountRoles';
 import { projectQuestion } from './answerGoalProjection';
 import type { PlanningContext } from './answerParts';
+import { answerPersonally } from './answerPersonally';
+import { extractRepaidDebts } from './debtMentions';
 import { explainRationale } from './explainRationale';
-import { completeResult } from './completeResult';
 import { answerInGeneral } from './generalAnswers';
+import { findHorizon, findNamedGoal } from './goalMentions';
 import { suggestAccountType } from './suggestAccountType';
 import { suggestTargetAllocation } from './suggestAllocation';
 import { suggestDebtOrInvest } from './suggestDebtOrInvest';
-import { asksAboutEmergencyFund, suggestEmergencyFund } from './suggestEmergencyFund';
+import { isOutOfWork, suggestEmergencyFund } from './suggestEmergencyFund';
+import { suggestFunds } from './suggestFunds';
 import { suggestIncome } from './suggestIncome';
 import { suggestMarketResponse } from './suggestMarketResponse';
 import { suggestMoneyPlan, suggestStarterPortfolio } from './suggestMoneyPlan';
@@ -21,7 +24,7 @@ import { suggestRebalancing } from './suggestRebalancing';
 import { suggestRiskChange } from './suggestRiskChange';
 import { suggestSecurityTrade } from './suggestSecurityTrade';
 import { suggestStockIdeas } from './suggestStockIdeas';
-import { extractFacts } from './threadFacts';
+import { suggestWithdrawal } from './suggestWithdrawal';
 
 type TopicHandler = (
   question: RoutedQuestion,
@@ -43,6 +46,9 @@ const HANDLERS: Record<Topic<'suggestion'>, TopicHandler> = {
   reduce_risk: (question, context) => suggestRiskChange('less', question, context),
   increase_risk: (question, context) => suggestRiskChange('more', question, context),
   account_type: suggestAccountType,
+  emergency_fund: suggestEmergencyFund,
+  raise_cash: suggestWithdrawal,
+  fund_choice: suggestFunds,
   rationale: explainRationale,
   situation_update: answerSituationUpdate,
 };
@@ -50,7 +56,15 @@ const HANDLERS: Record<Topic<'suggestion'>, TopicHandler> = {
 /** With an amount, these topics ask what to do with that money. */
 const TOPICS_OVERRULED_BY_AMOUNT: readonly Topic[] = [
   'target_allocation',
+  'fund_choice',
   'market_fall',
+  'situation_update',
+];
+
+const TOPICS_THAT_NEED_PAY: readonly Topic[] = [
+  'next_step',
+  'invest_amount',
+  'debt_or_invest',
   'situation_update',
 ];
 
@@ -60,31 +74,43 @@ export async function answerSuggestion(
 ): Promise<ToolResult> {
   const { investor } = context;
   if (!investor) return answerInGeneral(question, context);
-  const planningContext = { ...context, investor };
-  const result = await selectHandler(question)(question, planningContext);
-  return completeResult(result, question, planningContext);
+  return answerPersonally(question, { ...context, investor }, answerTopic);
 }
 
-function selectHandler(question: RoutedQuestion<'suggestion'>): TopicHandler {
-  return asksAboutEmergencyFund(question) ? suggestEmergencyFund : HANDLERS[resolveTopic(question)];
+function answerTopic(
+  question: RoutedQuestion<'suggestion'>,
+  context: PlanningContext,
+): ReturnType<TopicHandler> {
+  const topic = resolveTopic(question);
+  const isOnHold = TOPICS_THAT_NEED_PAY.includes(topic) && isOutOfWork(question, context.history);
+  return HANDLERS[isOnHold ? 'emergency_fund' : topic](question, context);
 }
 
 /** The routed topic can be a neighbour of the right one, which the figures and symbols reveal. */
 function resolveTopic(question: RoutedQuestion<'suggestion'>): Topic<'suggestion'> {
   const { topic, symbols } = question;
+  if (
+    topic === 'debt_or_invest' &&
+    extractRepaidDebts(question.text) &&
+    question.rates.length === 0
+  )
+    return 'next_step';
   if ((topic === 'invest_amount' || topic === 'next_step') && symbols.length > 0) {
     return question.previous && question.previous.topic !== 'buy_security' ? topic : 'buy_security';
   }
+  // "I might need it in 2 years" dates the money under discussion.
+  const datesAmount = question.previous && findHorizon(question) && !findNamedGoal(question);
+  if (topic === 'situation_update' && datesAmount) return 'invest_amount';
   const asksAboutAmount = classifyAmounts(question).some(({ role }) => role === 'subject');
   return asksAboutAmount && TOPICS_OVERRULED_BY_AMOUNT.includes(topic) ? 'invest_amount' : topic;
 }
 
 function suggestPurchase(question: RoutedQuestion, context: PlanningContext): Promise<ToolResult> {
   const symbols = [...question.symbols, ...question.proxySymbols];
-  return symbols.length + question.unknownSymbols.length > 0 ||
-    /\b(?:it|more|this|that)\b/i.test(question.text)
-    ? suggestSecurityTrade({ side: 'buy', symbols }, question, context)
-    : suggestMoneyPlan(question, context);
+  const hasSubject = symbols.length + question.unknownSymbols.length > 0;
+  return !hasSubject && /\b(?:what|which|anything|something|stocks|funds)\b/i.test(question.text)
+    ? suggestMoneyPlan(question, context)
+    : suggestSecurityTrade({ side: 'buy', symbols }, question, context);
 }
 
 /** "What should I sell?" is about the most oversized holding, or else about drift. */
@@ -104,18 +130,23 @@ async function answerSituationUpdate(
   question: RoutedQuestion,
   context: PlanningContext,
 ): Promise<ToolResult> {
-  const lastQuestion = context.history.findLast(
-    (turn) => turn.question.topic !== 'situation_update' && turn.question.topic !== 'rationale',
-  )?.question;
-  const result =
-    (await answerAgain(lastQuestion, context)) ?? (await suggestMoneyPlan(question, context));
-  const hasFacts = describeFacts(extractFacts(question, context.investor)).length > 0;
-  return {
-    ...result,
-    text: hasFacts
-      ? result.text.replace('**', '**Got it. ')
-      : `${result.text} If that changes your figures, update [your situation](/situation).`,
+  const lastQuestion = extractRepaidDebts(question.text)?.length
+    ? undefined
+    : context.history.map((turn) => turn.question).findLast(isPlanningRequest);
+  const updatedQuestion = lastQuestion && {
+    ...lastQuestion,
+    text: `${lastQuestion.text} ${question.text}`,
   };
+  const result =
+    (await answerAgain(updatedQuestion, context)) ?? (await suggestMoneyPlan(question, context));
+  return { ...result, text: acknowledgeUpdate(result, question, context) };
+}
+
+function isPlanningRequest(question: RoutedQuestion): boolean {
+  if (question.intent !== 'suggestion')
+    return question.intent === 'goal_projection' && question.topic !== 'assumptions';
+  const topic = resolveTopic(question as RoutedQuestion<'suggestion'>);
+  return topic !== 'situation_update' && topic !== 'rationale';
 }
 
 async function answerAgain(
@@ -124,5 +155,5 @@ async function answerAgain(
 ): Promise<ToolResult | null> {
   if (question?.intent === 'goal_projection') return projectQuestion(question, context);
   if (question?.intent !== 'suggestion') return null;
-  return selectHandler(question as RoutedQuestion<'suggestion'>)(question, context);
+  return answerTopic(question as RoutedQuestion<'suggestion'>, context);
 }

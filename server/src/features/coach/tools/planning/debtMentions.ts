@@ -15,7 +15,7 @@ const DEBT_TYPE_PATTERNS: [DebtType, RegExp][] = [
 const NON_DEBT_RATE_PATTERN =
   /\b(?:earns?|get|returns?|match(?:es)?|pays|yields?)(?: of| up to)? #|# (?:returns?|match|yield|apy|in stocks|savings)/;
 const NO_DEBT_PATTERN =
-  /\b(?:no|zero|(?:don'?t|do not) have(?: any)?) debts?\b|\b(?:am|'?m|are) debt[- ]free\b/i;
+  /\b(?:no|zero|(?:don['’]?t|do not) have(?: any)?) debts?\b|\b(?:am|i?m|are) debt[- ]free\b/i;
 const PAID_OFF_PATTERN = /\b(?:paid off|cleared) (?:my|the|our) ((?:\w+ ?){1,2})/i;
 
 export function findDebtType(text: string): DebtType | undefined {
@@ -36,10 +36,7 @@ export function extractDebts(question: RoutedQuestion, situation: Situation): De
   );
   const ratesPct = listDebtRatesPct(question);
   if (balances.length === 0) {
-    return (
-      extractRepaidDebts(question.text.replace(/’/g, "'")) ??
-      extractCorrectedRate(question, situation)
-    );
+    return extractRepaidDebts(question.text) ?? extractCorrectedRate(question, situation);
   }
 
   return balances.map((balance, index) => {
@@ -58,7 +55,8 @@ export function extractDebts(question: RoutedQuestion, situation: Situation): De
   });
 }
 
-function extractRepaidDebts(text: string): Debt[] | undefined {
+/** The debt that `text` reports as paid off; empty when it reports no debt at all. */
+export function extractRepaidDebts(text: string): Debt[] | undefined {
   const repaidText = PAID_OFF_PATTERN.exec(text)?.[1] ?? '';
   const type = findDebtType(repaidText);
   if (type) return [{ type, balance: '0', apr_pct: 0 }];

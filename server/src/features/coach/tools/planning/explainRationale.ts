@@ -1,4 +1,5 @@
 import type { CoachCard } from '@keelson/core/api/coach-cards/coachCard';
+import type { SuitabilityCard } from '@keelson/core/api/coach-cards/planningCards';
 import { formatPct } from '@keelson/core/formatting/numbers';
 import { findCatalogEtf } from '@keelson/core/market/etfCatalog';
 import type { Allocation } from '@keelson/core/planning/allocation';
@@ -16,21 +17,31 @@ import {
   formatExactPct,
 } from '@keelson/core/planning/labels';
 import { RETURN_ASSUMPTIONS } from '@keelson/core/planning/returnAssumptions';
+import { assessPurchase } from '@keelson/core/planning/suitability';
 import { HIGH_INTEREST_APR_PCT } from '@keelson/core/planning/thresholds';
+import { takeWhile } from 'es-toolkit';
 
 import type { RoutedQuestion } from '../../understanding/question';
 import { createLessonCard } from '../lessons/lessonReferences';
 import type { ToolResult } from '../tool';
-import { citeProfile, joinParagraphs, type PlanningContext } from './answerParts';
+import {
+  citeProfile,
+  joinParagraphs,
+  listQuestionChain,
+  type PlanningContext,
+} from './answerParts';
+import { findDebtType } from './debtMentions';
 import { FOLLOW_UPS } from './followUps';
+import { COMPROMISES, isObjection, type RationaleSubject } from './objections';
 import {
   buildAllocationResult,
   compareAllocations,
   describeAllocationRisk,
+  describePortfolioRisk,
 } from './suggestAllocation';
 import { formatSizeLimit } from './verdictSentences';
 
-const SUBJECT_PATTERNS = {
+const SUBJECT_PATTERNS: Record<RationaleSubject, RegExp> = {
   shortfall: /\bnot? (?:any |more )?(?:bonds|international|us stocks)/i,
   employer_match: /\bmatch\b/i,
   debt: /\b(?:debt|card|loan|pay)/i,
@@ -40,12 +51,11 @@ const SUBJECT_PATTERNS = {
   cash: /\b(?:cash|bills|not? stocks)\b/i,
   size_limit: /\b(?:limit|cap|only \d+ ?%)/i,
   us_stocks: /\b(?:funds?|etfs?|index)\b/i,
-  allocation: /\b(?:mix|split|allocation|stocks)\b/i,
+  allocation: /\b(?:mix|split|allocation|stocks|risky|safe)\b/i,
 };
-type Subject = keyof typeof SUBJECT_PATTERNS;
 
 /** The other subjects are shown with the allocation card. */
-const LESSON_SLUGS: Partial<Record<Subject, string>> = {
+const LESSON_SLUGS: Partial<Record<RationaleSubject, string>> = {
   employer_match: 'employer-match',
   debt: 'pay-debt-or-invest',
   savings: 'emergency-fund',
@@ -54,7 +64,7 @@ const LESSON_SLUGS: Partial<Record<Subject, string>> = {
   us_stocks: 'index-funds',
 };
 
-const STEP_SUBJECTS: Record<string, Subject> = {
+const STEP_SUBJECTS: Record<string, RationaleSubject> = {
   save_cash: 'savings',
   claim_employer_match: 'employer_match',
   repay_debt: 'debt',
@@ -63,12 +73,16 @@ const STEP_SUBJECTS: Record<string, Subject> = {
 /** Answers "why bonds?", and a bare "why?" about the latest suggestion. */
 export function explainRationale(question: RoutedQuestion, context: PlanningContext): ToolResult {
   const { investor } = context;
-  const subject = findNamedSubject(question) ?? findCardSubject(context.history.at(-1)?.cards[0]);
+  const subject = findSubject(question, context);
   const comparison = compareAllocations(investor);
-  const [headline, reason] = explainSubject(subject, investor, comparison.target);
+  const [headline, reason] = explainSubject(subject, question, investor, comparison.target);
   const text = joinParagraphs(
-    [`**${headline}**`, reason, `That suits ${citeProfile(investor)}.`],
-    [describeAllocationRisk('stocks alone', ALL_STOCKS, comparison)],
+    [
+      `**${isObjection(question.text) ? COMPROMISES[subject] : headline}**`,
+      reason,
+      `That suits ${citeProfile(investor)}.`,
+    ],
+    [describeRisk(subject, question, investor)],
   );
   const result = buildAllocationResult(
     {
@@ -84,24 +98,83 @@ export function explainRationale(question: RoutedQuestion, context: PlanningCont
     : result;
 }
 
-function findNamedSubject({ text, symbols }: RoutedQuestion): Subject | undefined {
+/** The subject that `question` names, or else that of the suggestion it follows. */
+function findSubject(
+  question: RoutedQuestion,
+  { history, investor }: PlanningContext,
+): RationaleSubject {
+  const namedSubject = takeWhile(
+    listQuestionChain(question),
+    (link) => link === question || link.topic === 'rationale',
+  )
+    .map(findNamedSubject)
+    .find(Boolean);
+  const lastTurn = history.findLast(
+    (turn) => turn.question.topic !== 'rationale' && turn.cards.length > 0,
+  );
+  // "But stocks are going up" objects to the last suggestion, whatever that was about.
+  const isVagueObjection = isObjection(question.text) && namedSubject === 'allocation';
+  const subject =
+    (isVagueObjection ? undefined : namedSubject) ?? findCardSubject(lastTurn?.cards[0], investor);
+  return subject === 'allocation' && compareAllocations(investor).target.cash === 100
+    ? 'cash'
+    : subject;
+}
+
+/** The loss in a bad year that bears on `subject`. */
+function describeRisk(
+  subject: RationaleSubject,
+  { symbols }: RoutedQuestion,
+  investor: Investor,
+): string {
+  const comparison = compareAllocations(investor);
+  const holding = investor.portfolio.holdings.find(({ symbol }) => symbols.includes(symbol));
+  if (subject === 'size_limit' && holding?.value) {
+    return `If ${holding.symbol} halved in a bad year, you would lose about ${formatApproximateUsd(Number(holding.value) / 2)}.`;
+  }
+  if (subject === 'allocation')
+    return describeAllocationRisk('that mix', comparison.target, comparison);
+  return subject === 'bonds' || subject === 'cash'
+    ? describeAllocationRisk('stocks alone', ALL_STOCKS, comparison)
+    : describePortfolioRisk(comparison);
+}
+
+function findNamedSubject({ text, symbols }: RoutedQuestion): RationaleSubject | undefined {
   const typedSymbol = symbols.find((symbol) => text.toUpperCase().includes(symbol));
-  const etf = typedSymbol ? findCatalogEtf(typedSymbol) : undefined;
-  if (typedSymbol)
-    return etf?.isBroad && etf.assetClass !== 'other' ? etf.assetClass : 'size_limit';
-  return (Object.keys(SUBJECT_PATTERNS) as Subject[]).find((subject) =>
+  if (typedSymbol) {
+    const etf = findCatalogEtf(typedSymbol);
+    if (!etf?.isBroad || etf.assetClass === 'other') return 'size_limit';
+    return /\bwhy not?\b/i.test(text) ? 'shortfall' : etf.assetClass;
+  }
+  return (Object.keys(SUBJECT_PATTERNS) as RationaleSubject[]).find((subject) =>
     SUBJECT_PATTERNS[subject].test(text),
   );
 }
 
-function findCardSubject(card: CoachCard | undefined): Subject {
-  if (card?.type === 'suitability' && card.limit_pct !== null) return 'size_limit';
-  const firstAction = card?.type === 'plan' ? card.steps[0]?.action : undefined;
-  return STEP_SUBJECTS[firstAction ?? ''] ?? 'allocation';
+function findCardSubject(card: CoachCard | undefined, investor: Investor): RationaleSubject {
+  if (card?.type === 'suitability') return findVerdictSubject(card, investor);
+  if (card?.type !== 'plan') return 'allocation';
+  return (
+    STEP_SUBJECTS[card.steps[0]?.action ?? ''] ??
+    (card.target_allocation.cash === 100 ? 'cash' : 'allocation')
+  );
+}
+
+/** The rule that decided a verdict on one security. */
+function findVerdictSubject(
+  { symbol, verdict, limit_pct }: SuitabilityCard,
+  investor: Investor,
+): RationaleSubject {
+  const suitability = verdict === 'unsuitable' ? assessPurchase(investor, symbol) : null;
+  if (suitability?.reason === 'funding_need')
+    return 'debt' in suitability.need ? 'debt' : 'savings';
+  if (suitability?.reason === 'short_horizon') return 'cash';
+  return limit_pct === null ? 'allocation' : 'size_limit';
 }
 
 function explainSubject(
-  subject: Subject,
+  subject: RationaleSubject,
+  question: RoutedQuestion,
   investor: Investor,
   target: Allocation,
 ): [headline: string, reason: string] {
@@ -119,7 +192,8 @@ function explainSubject(
         'Your employer adds money only when you contribute, and a paycheck’s match that you miss is usually gone for good.',
       ];
     case 'debt': {
-      const [debt] = listHighInterestDebts(situation);
+      const debts = listHighInterestDebts(situation);
+      const debt = debts.find(({ type }) => type === findDebtType(question.text)) ?? debts[0];
       const saving = debt
         ? `Each dollar off your ${DEBT_PHRASES[debt.type]} saves ${formatExactPct(debt.apr_pct)} a year`
         : `Each dollar off a costly debt saves ${HIGH_INTEREST_APR_PCT}% a year or more`;

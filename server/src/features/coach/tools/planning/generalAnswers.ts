@@ -1,7 +1,10 @@
+import { findCatalogEtf } from '@keelson/core/market/etfCatalog';
+
 import type { RoutedQuestion } from '../../understanding/question';
 import type { Topic } from '../../understanding/topics';
 import { createLessonCard } from '../lessons/lessonReferences';
 import type { ToolContext, ToolResult } from '../tool';
+import { classifyAmounts } from './amountRoles';
 import { FOLLOW_UPS } from './followUps';
 
 type Principle = { text: string; lessonSlug: string };
@@ -24,6 +27,11 @@ const ALLOCATION: Principle = {
 const PROJECTION: Principle = {
   text: '**It depends on what you have, what you add and how long you have.** As a rough guide for retirement, save about 15% of your pay, and aim for about 25 times what you will spend from savings each year.',
   lessonSlug: 'retirement-savings-target',
+};
+
+const BROAD_FUND: Principle = {
+  text: '**A broad, low-cost fund is a sound core for long-term money.** It spreads you over many investments, so it needs no size limit. How much to hold depends on when you need the money, and costly debt and emergency savings come first.',
+  lessonSlug: 'index-funds',
 };
 
 const PRINCIPLES: Partial<Record<Topic, Principle>> = {
@@ -57,6 +65,19 @@ const PRINCIPLES: Partial<Record<Topic, Principle>> = {
     text: '**In the US, take any 401(k) match first, then fill an IRA.** After that come the rest of the 401(k) and a regular brokerage account. A 529 plan suits education, and money for a house should stay out of retirement accounts.',
     lessonSlug: 'iras',
   },
+  emergency_fund: {
+    text: '**Keep three months of spending in an insured, high-yield savings account.** Make it six if your income varies. It is there for a lost job or a surprise bill, so it stays out of investments.',
+    lessonSlug: 'emergency-fund',
+  },
+  raise_cash: {
+    text: '**Use spare savings first, then sell what you hold too much of.** Holdings with a loss or a small gain cost the least tax. Leave retirement accounts for last, since early withdrawals can bring a penalty.',
+    lessonSlug: 'when-to-sell',
+  },
+  rationale: {
+    text: '**Sure gains come before uncertain ones.** Cash keeps a surprise bill from becoming debt, a match is extra pay, and repaying costly debt saves more than stocks are likely to earn. After that, spreading widely means no one company can sink your plan.',
+    lessonSlug: 'financial-priorities',
+  },
+  fund_choice: BROAD_FUND,
   target_allocation: ALLOCATION,
   reduce_risk: ALLOCATION,
   increase_risk: ALLOCATION,
@@ -64,10 +85,7 @@ const PRINCIPLES: Partial<Record<Topic, Principle>> = {
 
 /** The answer when "Use my portfolio" is off: the principle, and an offer to turn it on. */
 export function answerInGeneral(question: RoutedQuestion, context: ToolContext): ToolResult {
-  const { text, lessonSlug } =
-    question.intent === 'goal_projection'
-      ? PROJECTION
-      : (PRINCIPLES[question.topic] ?? FUNDING_ORDER);
+  const { text, lessonSlug } = selectPrinciple(question);
   return {
     text: `${text}\n\nTurn on “Use my portfolio” and I can work this out with your own figures.`,
     figures: [],
@@ -78,4 +96,12 @@ export function answerInGeneral(question: RoutedQuestion, context: ToolContext):
     sources: [],
     followUps: [FOLLOW_UPS.indexFundLesson, FOLLOW_UPS.emergencyFundLesson],
   };
+}
+
+function selectPrinciple(question: RoutedQuestion): Principle {
+  const { intent, topic, symbols } = question;
+  if (intent === 'goal_projection') return PROJECTION;
+  if (topic === 'buy_security' && findCatalogEtf(symbols[0] ?? '')?.isBroad) return BROAD_FUND;
+  const statesDebt = classifyAmounts(question).some(({ role }) => role === 'debt');
+  return PRINCIPLES[statesDebt ? 'debt_or_invest' : topic] ?? FUNDING_ORDER;
 }

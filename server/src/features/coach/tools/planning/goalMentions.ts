@@ -1,7 +1,7 @@
 import { type Goal, MAX_HORIZON_YEARS } from '@keelson/core/api/profile';
 import { clamp } from 'es-toolkit';
 
-import type { RoutedQuestion } from '../../understanding/question';
+import type { DurationMention, RoutedQuestion } from '../../understanding/question';
 import { getMentionPhrase } from './amountRoles';
 
 const GOAL_PATTERNS: [Goal, RegExp][] = [
@@ -15,10 +15,19 @@ const GOAL_PATTERNS: [Goal, RegExp][] = [
 
 const OWN_AGE_PATTERN = /\b(?:i'?m|i am|turned|turning|as)(?: age)? #|^(?:age )?#/;
 const TARGET_AGE_PATTERN = /\b(?:at|by|until|till|about|before|when i'?m|time i'?m)(?: age)? #/;
-const HORIZON_PATTERN = /\b(?:in|within|for|next|over|after) #|# (?:from now|away|out|horizon)/;
+const HORIZON_PATTERN = /\b(?:in|within|for|next|over|after|to) #|# (?:from now|away|out|horizon)/;
+const NON_HORIZON_PATTERN = /# '?(?:of|worth|saved|ago|expenses|emergency)|\bbeen\b/;
 
 export function findNamedGoal({ text }: RoutedQuestion): Goal | undefined {
   return GOAL_PATTERNS.find(([, pattern]) => pattern.test(text))?.[0];
+}
+
+/** The duration that says when money is needed. In a follow-up, a bare "8 years" does. */
+export function findHorizon({ durations, previous }: RoutedQuestion): DurationMention | undefined {
+  return durations.find((mention) => {
+    const phrase = getMentionPhrase(mention);
+    return !NON_HORIZON_PATTERN.test(phrase) && (previous !== null || HORIZON_PATTERN.test(phrase));
+  });
 }
 
 /** The whole years until the money is needed: "in 18 months" is 1, "by 2035" counts from now. */
@@ -26,9 +35,7 @@ export function findHorizonYears(
   question: RoutedQuestion,
   currentYear: number,
 ): number | undefined {
-  const duration = question.durations.find(
-    (mention) => question.previous !== null || HORIZON_PATTERN.test(getMentionPhrase(mention)),
-  );
+  const duration = findHorizon(question);
   const futureYear = question.calendarYears.find((year) => year > currentYear);
   if (duration) return clamp(Math.floor(duration.monthCount / 12), 1, MAX_HORIZON_YEARS);
   if (futureYear) return Math.min(futureYear - currentYear, MAX_HORIZON_YEARS);

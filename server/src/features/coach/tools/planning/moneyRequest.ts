@@ -3,7 +3,7 @@ import { listDatedGoals } from '@keelson/core/planning/goals';
 import type { Investor } from '@keelson/core/planning/investor';
 import type { MoneyRequest } from '@keelson/core/planning/moneyPlan';
 
-import type { RoutedQuestion } from '../../understanding/question';
+import type { AmountMention, RoutedQuestion } from '../../understanding/question';
 import { type AmountRole, classifyAmounts, convertToMonthlyAmount } from './amountRoles';
 import { listQuestionChain } from './answerParts';
 import { findHorizonYears, findNamedGoal } from './goalMentions';
@@ -11,6 +11,8 @@ import { asksAboutSavings } from './threadFacts';
 
 const EXAMPLE_AMOUNT = 1000;
 const MIN_AMOUNT = 0.01;
+const ALTERNATIVE_PATTERN =
+  /\b(?:or|not|instead|between|of (?:it|that|my|the))\b|\dk?(?:-| to )\$?\d/i;
 
 export type ParsedMoneyRequest = MoneyRequest & {
   /** `contribution` is the stored monthly one, and `surplus` is income less expenses. */
@@ -35,12 +37,43 @@ export function parseMoneyRequest(
 
 /** The amount that this message alone asks about. */
 export function findTypedRequest(question: RoutedQuestion): MoneyRequest | undefined {
+  return listRequestedAmounts(question).map(convertToRequest)[0];
+}
+
+/** Both parts of "$1,000 now and $200 a month"; null unless the message adds one amount to another. */
+export function parseCombinedRequests(
+  question: RoutedQuestion,
+  investor: Investor,
+): [ParsedMoneyRequest, ParsedMoneyRequest] | null {
+  const [first, second] = listRequestedAmounts(question).map((amount): ParsedMoneyRequest => ({
+    ...convertToRequest(amount),
+    origin: 'question',
+    earmark: findEarmark(narrowToClause(question, amount), investor),
+  }));
+  if (!first || !second || ALTERNATIVE_PATTERN.test(question.text)) return null;
+  return first.cadence === 'monthly' && second.cadence === 'once'
+    ? [second, first]
+    : [first, second];
+}
+
+/** In "$5,000 for the house and $2,000 for retirement", each amount has the goal that follows it. */
+function narrowToClause(
+  question: RoutedQuestion,
+  { followingText }: AmountMention,
+): RoutedQuestion {
+  const clause = { ...question, text: followingText };
+  return findNamedGoal(clause) ? clause : question;
+}
+
+export function listRequestedAmounts(question: RoutedQuestion): AmountMention[] {
   const amounts = classifyAmounts(question).filter((amount) => amount.value >= MIN_AMOUNT);
   const roles: AmountRole[] = asksAboutSavings(question)
     ? ['savings']
     : ['subject', 'contribution'];
-  const [amount] = roles.flatMap((role) => amounts.filter((candidate) => candidate.role === role));
-  if (!amount) return undefined;
+  return roles.flatMap((role) => amounts.filter((candidate) => candidate.role === role));
+}
+
+function convertToRequest(amount: AmountMention): MoneyRequest {
   const cadence = amount.cadence === 'once' ? 'once' : 'monthly';
   return { amount: convertToMonthlyAmount(amount), cadence };
 }
@@ -52,7 +85,8 @@ function findEarmark(question: RoutedQuestion, investor: Investor): MoneyRequest
   const matchingGoal = datedGoals.find(({ goal }) => goal === namedGoal);
   if (matchingGoal) return datedGoals.length > 1 ? matchingGoal : undefined;
   const horizonYears = findHorizonYears(question, investor.currentYear);
-  return horizonYears ? { goal: namedGoal ?? 'other', horizonYears } : undefined;
+  const goal = namedGoal ?? findNamedGoal(question.previous ?? question) ?? 'other';
+  return horizonYears ? { goal, horizonYears } : undefined;
 }
 
 /** Applies "what about half?" or "and double that?" to the earlier amount. */
@@ -70,7 +104,9 @@ function getDefaultRequest({ situation }: Investor): ParsedMoneyRequest {
   if (contribution.gt(0))
     return { amount: contribution, cadence: 'monthly', origin: 'contribution' };
   const surplus =
-    monthly_income && monthly_expenses ? new Decimal(monthly_income).minus(monthly_expenses) : null;
+    monthly_income && monthly_expenses
+      ? new Decimal(monthly_income).minus(monthly_expenses).floor()
+      : null;
   return surplus?.gt(0)
     ? { amount: surplus, cadence: 'monthly', origin: 'surplus' }
     : { amount: new Decimal(EXAMPLE_AMOUNT), cadence: 'once', origin: 'example' };

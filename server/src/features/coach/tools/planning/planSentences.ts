@@ -32,9 +32,9 @@ export function describePlanHeadline(plan: MoneyPlan, subject: string): string {
       ? `Keep ${subject} in Treasury bills or high-yield savings, not stocks.`
       : `Invest ${subject} in ${joinList(plan.purchases.map(({ fund }) => fund.symbol))}.`;
   }
-  const paysDebt = cashPayments.some(({ need }) => need.kind === 'high_interest_debt');
+  const debtPayments = cashPayments.filter(({ need }) => need.kind === 'high_interest_debt');
   const [firstPhrase = '', ...laterPhrases] = uniq(
-    cashPayments.map((payment) => describePayment(payment, paysDebt)),
+    cashPayments.map((payment) => describePayment(payment, debtPayments)),
   );
   if (plan.purchases.length > 0) {
     laterPhrases.push(
@@ -53,7 +53,7 @@ export function describePlanHeadline(plan: MoneyPlan, subject: string): string {
 export function describeFirstPayment(plan: MoneyPlan): OptionalSentence {
   const [payment] = listCashPayments(plan);
   if (payment?.need.kind === 'starter_fund') {
-    return 'A month of spending in cash keeps a surprise bill from becoming debt.';
+    return 'That cash keeps a surprise bill from becoming debt.';
   }
   if (payment?.need.kind !== 'high_interest_debt') {
     return payment && 'With enough cash set aside, a bad month never forces you to sell.';
@@ -70,7 +70,7 @@ export function describeFirstPayment(plan: MoneyPlan): OptionalSentence {
 export function describeEmployerMatch({ payments }: MoneyPlan): OptionalSentence {
   return (
     payments.some(({ need }) => need.kind === 'employer_match') &&
-    'Also claim your full employer match through payroll: it is free money.'
+    'Claim your full employer match too.'
   );
 }
 
@@ -102,8 +102,8 @@ export function describeOutlook(plan: MoneyPlan, { situation }: Investor): Optio
     const monthCount = countFundingMonths(needs, plan.request.amount);
     if (monthCount === null) return 'At this pace it would take decades, so add more when you can.';
     if (monthCount <= 1) return 'From next month, all of it can be invested.';
-    const subjects = joinList(uniq(needs.map(describeNeedSubject)));
-    return `Keep it up and your ${subjects} will be done in about ${formatMonthCount(monthCount)}; then you invest.`;
+    const subjects = describeNeeds(needs);
+    return `At ${formatExactUsd(plan.request.amount)} a month you finish your ${subjects} in about ${formatMonthCount(monthCount)}, then invest.`;
   }
   const nextNeed = needs[listCashPayments(plan).length];
   const opening =
@@ -121,10 +121,12 @@ export function describeOutlook(plan: MoneyPlan, { situation }: Investor): Optio
 export function describePlanRisk(plan: MoneyPlan): string {
   const { request, target, purchases, currentValues, resultingValues } = plan;
   if (convertToAllocation(currentValues)) {
-    return describeStressLoss('your whole portfolio', resultingValues);
+    return convertToAllocation(resultingValues)
+      ? describeStressLoss('your whole portfolio', resultingValues)
+      : describeStressLoss('what you hold now', currentValues);
   }
   if (target.cash === 100 || purchases.length === 0) {
-    const subject = `${formatExactUsd(request.amount)} in stocks`;
+    const subject = `${formatApproximateUsd(request.amount)} in stocks`;
     return describeStressLoss(subject, applyAllocation(ALL_STOCKS, request.amount));
   }
   return describeStressLoss(
@@ -142,9 +144,22 @@ export function describeNeedSubject(need: FundingNeed): string {
   return need.kind === 'high_interest_debt' ? DEBT_PHRASES[need.debt.type] : 'emergency fund';
 }
 
-function describePayment({ need, amount }: FundingPayment, paysDebt: boolean): string {
-  if (!paysDebt) return 'fill your emergency fund';
+/** Completes "your …". Several debts are named together. */
+export function describeNeeds(needs: readonly FundingNeed[]): string {
+  const hasSeveralDebts = needs.filter((need) => 'debt' in need).length > 1;
+  return joinList(
+    uniq(
+      needs.map((need) =>
+        hasSeveralDebts && 'debt' in need ? 'costly debts' : describeNeedSubject(need),
+      ),
+    ),
+  );
+}
+
+function describePayment({ need }: FundingPayment, debtPayments: FundingPayment[]): string {
+  if (debtPayments.length === 0) return 'fill your emergency fund';
   if (need.kind === 'starter_fund') return 'save a month of spending';
   if (need.kind !== 'high_interest_debt') return 'top up your savings';
-  return `${amount.gte(need.amount) ? 'clear' : 'pay down'} your ${describeNeedSubject(need)}`;
+  const isCleared = debtPayments.every((payment) => payment.amount.gte(payment.need.amount));
+  return `${isCleared ? 'clear' : 'pay down'} your ${describeNeeds(debtPayments.map((payment) => payment.need))}`;
 }

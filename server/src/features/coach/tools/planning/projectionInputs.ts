@@ -7,7 +7,7 @@ import { type FundedGoal, fundGoals } from '@keelson/core/planning/goalProjectio
 import { listDatedGoals } from '@keelson/core/planning/goals';
 import type { Investor } from '@keelson/core/planning/investor';
 import { estimateRetirementTarget, getWithdrawalRule } from '@keelson/core/planning/retirement';
-import { clamp } from 'es-toolkit';
+import { clamp, pick } from 'es-toolkit';
 
 import type { RoutedQuestion } from '../../understanding/question';
 import { parseProjectionOverrides, type ProjectionOverrides } from './projectionOverrides';
@@ -34,10 +34,11 @@ export function resolveProjectionInputs(
   question: RoutedQuestion,
   investor: Investor,
 ): ProjectionInputs {
-  const overrides = parseProjectionOverrides(question, investor.currentYear);
+  const overrides = parseProjectionOverrides(question, investor);
   const isFutureValue = question.topic === 'future_value';
   const isAboutAllMoney =
-    !overrides.goal && (isFutureValue || overrides.targetAmount !== undefined);
+    !overrides.goal &&
+    (isFutureValue || (overrides.targetAmount ?? overrides.targetFactor) !== undefined);
   const goalName = overrides.goal ?? selectDefaultGoal(investor, isAboutAllMoney);
   const { horizonYears, isDateAssumed } = resolveHorizon(goalName, overrides, investor);
 
@@ -50,8 +51,14 @@ export function resolveProjectionInputs(
     target_year: investor.currentYear + horizonYears,
     ...(typedTarget && { target_amount: typedTarget.toFixed(2) }),
   });
-  const baseline =
-    isFutureValue && !typedTarget ? { ...fundedGoal, targetAmount: null } : fundedGoal;
+  const storedTarget = isFutureValue && !typedTarget ? null : fundedGoal.targetAmount;
+  const baseline = {
+    ...keepAssignedContribution(fundedGoal, investor),
+    targetAmount:
+      overrides.targetFactor && !typedTarget && fundedGoal.assets.gte(1)
+        ? fundedGoal.assets.times(overrides.targetFactor).round()
+        : storedTarget,
+  };
   const goal = applyFundingOverrides(baseline, overrides);
   const missingFact = findMissingInput(question, investor, { overrides, baseline, isDateAssumed });
   return { overrides, baseline, goal, spendingBasis, isDateAssumed, isAboutAllMoney, missingFact };
@@ -104,6 +111,15 @@ function fundGoal(
   const fundedGoal = fundGoals({ ...adjusted, profile }).find(({ goal }) => goal === goalName);
   if (!fundedGoal) throw new Error(`goal "${goalName}" is not among the investor's dated goals`);
   return fundedGoal;
+}
+
+/** A later date needs less a month; giving the difference to other goals would hide its effect. */
+function keepAssignedContribution(goal: FundedGoal, investor: Investor): FundedGoal {
+  if (goal.otherContributions.isZero()) return goal;
+  const storedGoal = fundGoals(investor).find((candidate) => candidate.goal === goal.goal);
+  return storedGoal?.monthlyContribution.gt(goal.monthlyContribution)
+    ? { ...goal, ...pick(storedGoal, ['monthlyContribution', 'otherContributions']) }
+    : goal;
 }
 
 /** A retirement question with no target amount is measured against the spending it must cover. */

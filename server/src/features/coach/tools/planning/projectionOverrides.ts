@@ -1,5 +1,9 @@
 import type { Goal } from '@keelson/core/api/profile';
 import { MAX_AMOUNT } from '@keelson/core/api/situation';
+import { sumAmounts } from '@keelson/core/planning/fundingNeeds';
+import type { Investor } from '@keelson/core/planning/investor';
+import { planMoney } from '@keelson/core/planning/moneyPlan';
+import { pick } from 'es-toolkit';
 
 import type { RoutedQuestion } from '../../understanding/question';
 import {
@@ -10,10 +14,13 @@ import {
 } from './amountRoles';
 import { listQuestionChain } from './answerParts';
 import { findHorizonYears, findNamedGoal, findTargetAge } from './goalMentions';
+import { parseMoneyRequest } from './moneyRequest';
 
 /** Up to this, "what if I save $200 more?" means a month. Above it, the amount is a single one. */
 const MAX_IMPLIED_MONTHLY_AMOUNT = 4999;
 const MAX_TARGET_AGE = 100;
+/** What "retire early" means when it names no date. */
+const EARLY_RETIREMENT_YEARS = 5;
 
 const INCREASE_PATTERN =
   /# (?:more|extra)|\b(?:extra|another|additional|add|added|(?:increase|raise|bump|up)\b.* by) #/;
@@ -22,13 +29,15 @@ const SAVING_PATTERN = /\b(?:sav\w+|invest\w*|contribut\w+|put\w*(?: in| away)?)
 const LUMP_SUM_PATTERN =
   /# (?:now|today|bonus|lump|once|inheritance)|\b(?:inherit\w*|lump sum(?: of)?|one[- ]time) #/;
 const SPENDING_PATTERN =
-  /\b(?:on|want|need|withdraw|draw) #|# (?:in retirement|(?:of |in )?income)/;
+  /\b(?:on|want|need|withdraw|draw|take(?: out)?) #|# (?:in retirement|(?:of |in )?income)/;
 const BALANCE_PATTERN = /(?<!\b(?:will|to) )\b(?:i|we) (?:have|got) #/;
 
 /** What a question changes about the stored plan. Amounts are dollars; contributions are monthly. */
 export type ProjectionOverrides = {
   goal?: Goal;
   targetAmount?: number;
+  /** The target as a multiple of today's portfolio. */
+  targetFactor?: number;
   monthlySpending?: number;
   targetAge?: number;
   horizonYears?: number;
@@ -43,20 +52,41 @@ export type ProjectionOverrides = {
 /** A follow-up keeps the overrides of the questions that it continues, and replaces those it names. */
 export function parseProjectionOverrides(
   question: RoutedQuestion,
-  currentYear: number,
+  investor: Investor,
 ): ProjectionOverrides {
   return listQuestionChain(question)
     .filter(({ intent }) => intent === 'goal_projection')
-    .reduceRight<ProjectionOverrides>((earlier, link) => {
-      const goal = link.topic === 'retirement_age' ? 'retirement' : findNamedGoal(link);
-      const isSameGoal = !goal || goal === (earlier.goal ?? goal);
-      return Object.assign(
-        { ...(isSameGoal && earlier), ...(goal && { goal }) },
-        parseDate(link, currentYear),
-        parseKeywords(link.text),
-        ...classifyAmounts(link).map((amount) => parseAmount(amount, link, earlier)),
-      );
-    }, {});
+    .reduceRight<ProjectionOverrides>(
+      (earlier, link) => {
+        const goal =
+          link.topic === 'retirement_age' || link.topic === 'retirement_income'
+            ? 'retirement'
+            : findNamedGoal(link);
+        const isSameGoal = !goal || goal === (earlier.goal ?? goal);
+        return Object.assign(
+          { ...(isSameGoal && earlier), ...(goal && { goal }) },
+          parseDate(link, investor.currentYear),
+          parseKeywords(link.text),
+          ...classifyAmounts(link).map((amount) => parseAmount(amount, link, earlier)),
+        );
+      },
+      inheritPlannedMoney(question, investor),
+    );
+}
+
+/** "How much will that be?" after a plan projects the money of that plan alone. */
+function inheritPlannedMoney(question: RoutedQuestion, investor: Investor): ProjectionOverrides {
+  const planQuestion = listQuestionChain(question).find(
+    ({ topic, previous }) => topic === 'future_value' && previous?.intent === 'suggestion',
+  )?.previous;
+  if (!planQuestion) return {};
+  const request = parseMoneyRequest(planQuestion, investor);
+  if (request.origin !== 'question') return {};
+  const earmark = request.earmark && pick(request.earmark, ['goal', 'horizonYears']);
+  if (request.cadence === 'monthly')
+    return { ...earmark, assets: 0, contribution: request.amount.toNumber() };
+  const assets = sumAmounts(planMoney(investor, request).purchases).toNumber();
+  return assets > 0 ? { ...earmark, assets, contribution: 0 } : {};
 }
 
 function parseDate(question: RoutedQuestion, currentYear: number): ProjectionOverrides {
@@ -69,13 +99,15 @@ function parseDate(question: RoutedQuestion, currentYear: number): ProjectionOve
   }
   const targetAge = findTargetAge(question);
   const horizonYears = findHorizonYears(question, currentYear);
-  return targetAge || horizonYears
-    ? { targetAge, horizonYears, horizonChangeYears: undefined }
+  if (targetAge || horizonYears) return { targetAge, horizonYears, horizonChangeYears: undefined };
+  return /\bretire (?:early|earlier|sooner)\b/i.test(question.text)
+    ? { horizonChangeYears: -EARLY_RETIREMENT_YEARS }
     : {};
 }
 
 function parseKeywords(text: string): ProjectionOverrides {
   if (/\bmillionaire\b/i.test(text)) return { targetAmount: 1_000_000 };
+  if (/\bdouble my (?:money|portfolio)\b/i.test(text)) return { targetFactor: 2 };
   if (/\b(?:stop(?:ped)?|quit) (?:saving|contributing|investing|adding)/i.test(text)) {
     return replaceContribution({ contributionFactor: 0 });
   }

@@ -1,6 +1,8 @@
 import type { GoalProjection } from '@keelson/core/api/planning';
 import { formatMonthCount } from '@keelson/core/calculators/calculatorFormatting';
 import { calculateYearlyIncome } from '@keelson/core/calculators/withdrawal';
+import { joinList } from '@keelson/core/formatting/text';
+import { fundGoals, projectGoal } from '@keelson/core/planning/goalProjection';
 import type { Investor } from '@keelson/core/planning/investor';
 import {
   formatApproximateUsd,
@@ -17,7 +19,7 @@ import {
   type GoalStatus,
   TARGET_PROBABILITY_PCT,
 } from '@keelson/core/planning/successProbability';
-import { describeInvestor, GOAL_PHRASES } from '@keelson/core/profile/labels';
+import { GOAL_PHRASES } from '@keelson/core/profile/labels';
 
 import type { OptionalSentence } from './answerParts';
 import type { ProjectionInputs } from './projectionInputs';
@@ -81,7 +83,7 @@ export function describeRange(projection: GoalProjection, { profile }: Investor)
   const [percentile10, median] = [scenario.percentile10, scenario.median].map((series) =>
     formatApproximateUsd(getFinalValue(series)),
   );
-  return `I start from ${formatApproximateUsd(assigned_assets)} and add ${formatExactUsd(scenario.monthly_contribution)} a month, in the mix for ${describeInvestor(profile)}. In today’s dollars, a typical run of markets ends near ${median} and a poor one near ${percentile10}.`;
+  return `With ${formatApproximateUsd(assigned_assets)} now and ${formatExactUsd(scenario.monthly_contribution)} a month in your ${profile.risk_band} mix for ${GOAL_PHRASES[projection.goal]}, a typical run of markets ends near ${median} and a poor one near ${percentile10}, in today’s dollars.`;
 }
 
 export function describeDelay({ scenario: { delay_months } }: GoalProjection): OptionalSentence {
@@ -91,15 +93,27 @@ export function describeDelay({ scenario: { delay_months } }: GoalProjection): O
   );
 }
 
-export function describeImprovement({
-  scenario,
-  required_contribution,
-}: GoalProjection): OptionalSentence {
-  const isBelowTarget =
-    Math.round(scenario.success_probability_pct ?? 100) < TARGET_PROBABILITY_PCT;
+export function describeImprovement(
+  { scenario, required_contribution }: GoalProjection,
+  { situation }: Investor,
+): OptionalSentence {
+  if (Math.round(scenario.success_probability_pct ?? 100) >= TARGET_PROBABILITY_PCT) return null;
+  return Number(required_contribution) > Number(situation.monthly_income ?? Infinity)
+    ? 'Closing the gap would take more than you earn, so try a later date or a smaller amount.'
+    : `Saving ${formatExactUsd(required_contribution ?? 0)} a month would lift your chance to ${TARGET_PROBABILITY_PCT}%.`;
+}
+
+/** The success probability of each further goal that has a target amount. */
+export function describeOtherGoals({ goal }: GoalProjection, investor: Investor): OptionalSentence {
+  const probabilities = fundGoals(investor)
+    .filter((other) => other.goal !== goal && other.targetAmount)
+    .map((other) => {
+      const probabilityPct = projectGoal(other, investor).scenario.success_probability_pct ?? 0;
+      return `${describeProbability(probabilityPct)} for ${GOAL_PHRASES[other.goal]}`;
+    });
   return (
-    isBelowTarget &&
-    `Saving ${formatExactUsd(required_contribution ?? 0)} a month would lift your chance to ${TARGET_PROBABILITY_PCT}%.`
+    probabilities.length > 0 &&
+    `That is for ${GOAL_PHRASES[goal]}; it is ${joinList(probabilities)}.`
   );
 }
 
@@ -133,10 +147,17 @@ export function describeProjectionCaveats(
     isDateAssumed &&
       `I don’t know ${missingFact?.kind === 'birth_year' ? 'your age' : 'the year for this goal'}, so I used your ${goal.horizonYears}-year horizon.`,
     isContributionAssumed && 'I assumed you add nothing each month.',
-    missingFact?.kind === 'goal_target' &&
-      !goal.targetAmount &&
-      `Set an amount for ${GOAL_PHRASES[goal.goal]} and I can work out your chance of reaching it.`,
+    goal.otherContributions.gt(0) &&
+      `Another ${formatExactUsd(goal.otherContributions)} a month goes to your other goals.`,
+    !goal.targetAmount && !inputs.isAboutAllMoney && requestTarget(goal.goal),
   ];
+}
+
+function requestTarget(goal: GoalProjection['goal']): string {
+  const request = `Set an amount for ${GOAL_PHRASES[goal]} and I can work out your chance of reaching it`;
+  return goal === 'retirement'
+    ? `${request}; about 25 times a year’s spending is a common guide.`
+    : `${request}.`;
 }
 
 function describeTarget({ target_amount, target_year }: GoalProjection): string {

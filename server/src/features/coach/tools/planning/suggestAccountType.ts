@@ -43,15 +43,11 @@ export function suggestAccountType(question: RoutedQuestion, context: PlanningCo
     text: joinParagraphs(
       [
         `**${headline}**`,
-        reason,
-        `You are ${citeProfile(investor)}.`,
         describePrerequisite(investor),
+        reason,
+        `In any account, hold the mix for ${citeProfile(investor)}.`,
       ],
-      [
-        'An account changes your tax, not your risk.',
-        risk,
-        investor.situation.country === null && 'I assumed you pay tax in the US.',
-      ],
+      [risk, investor.situation.country === null && 'I assumed you pay tax in the US.'],
     ),
     figures: [],
     cards: [{ type: 'account_order', accounts: listAccountOptions(investor, goal) }],
@@ -95,6 +91,6 @@ function describeChoice(
     situation.has_unclaimed_employer_match === false
       ? 'Fill an IRA first, then the rest of your 401(k).'
       : 'Take your full 401(k) match first, then fill an IRA.',
-    `Both shelter your growth from tax. Choose ${ROTH_RULE}`,
+    `An IRA and a 401(k) both shelter your growth from tax. Choose ${ROTH_RULE}`,
   ];
 }

@@ -1,4 +1,5 @@
 import type { AllocationOptionsCard } from '@keelson/core/api/coach-cards/planningCards';
+import { formatPct } from '@keelson/core/formatting/numbers';
 import { Decimal } from '@keelson/core/math/decimal';
 import {
   type Allocation,
@@ -9,20 +10,27 @@ import {
 import { ALLOCATION_SOURCE } from '@keelson/core/planning/allocationTables';
 import { listFundingNeeds } from '@keelson/core/planning/fundingNeeds';
 import type { Investor } from '@keelson/core/planning/investor';
-import { describeAllocation, formatApproximateUsd } from '@keelson/core/planning/labels';
+import {
+  describeAllocation,
+  formatApproximateUsd,
+  FUND_ROLE_PHRASES,
+} from '@keelson/core/planning/labels';
 import { listTargetFunds } from '@keelson/core/planning/purchases';
 import { calculateWorstStressLoss, STRESS_YEAR_SOURCE } from '@keelson/core/planning/stressYears';
 import { calculateTargetAllocation } from '@keelson/core/planning/targetAllocation';
+import { DRIFT_THRESHOLD_PCT } from '@keelson/core/planning/thresholds';
 
 import type { RoutedQuestion, SuggestedQuestion } from '../../understanding/question';
 import type { ToolResult } from '../tool';
 import {
   citeProfile,
+  describeAssumptions,
   describeStressLoss,
   joinParagraphs,
   type OptionalSentence,
   type PlanningContext,
 } from './answerParts';
+import { findNamedAssetClass } from './assetClassMentions';
 import { FOLLOW_UPS } from './followUps';
 import { describeNeedSubject } from './planSentences';
 
@@ -46,24 +54,39 @@ type AllocationAnswer = {
 };
 
 export function suggestTargetAllocation(
-  _question: RoutedQuestion,
+  question: RoutedQuestion,
   context: PlanningContext,
 ): ToolResult {
   const { investor } = context;
   const comparison = compareAllocations(investor);
   const { current, target } = comparison;
+  const assetClass = findNamedAssetClass(question.text);
+  const headline =
+    assetClass && current
+      ? `Aim for ${formatPct(target[assetClass], 0)} in ${FUND_ROLE_PHRASES[assetClass]}; you hold ${formatPct(current[assetClass], 0)}.`
+      : `Aim for ${describeAllocation(target)}.`;
   const text = joinParagraphs(
     [
-      `**Aim for ${describeAllocation(target)}.**`,
+      `**${headline}**`,
       `That fits ${citeProfile(investor)}.`,
+      describeCurrentAllocation(comparison),
       target.cash === 100
         ? 'Money you need within three years has no time to recover from a fall.'
         : 'Stocks do the growing and the rest softens the falls; the mix gets safer as your date nears.',
-      current && `Today you hold ${describeAllocation(current)}.`,
     ],
-    [describeAllocationRisk('this mix', target, comparison), describePrerequisite(investor)],
+    [describeAllocationRisk('the target mix', target, comparison), describePrerequisite(investor)],
   );
   return buildAllocationResult({ text, showsFunds: true }, context);
+}
+
+function describeCurrentAllocation({
+  current,
+  stockDriftPct,
+}: AllocationComparison): OptionalSentence {
+  const direction = stockDriftPct > 0 ? 'bolder than you need' : 'more careful than you need';
+  const verdict =
+    Math.abs(stockDriftPct) < DRIFT_THRESHOLD_PCT ? 'about the right risk' : direction;
+  return current && `Today you hold ${describeAllocation(current)}, which is ${verdict}.`;
 }
 
 export function compareAllocations(investor: Investor): AllocationComparison {
@@ -92,9 +115,21 @@ export function describeAllocationRisk(
   return describeStressLoss(subject, applyAllocation(allocation, stressedValue));
 }
 
-export function describePrerequisite({ situation }: Investor): OptionalSentence {
-  const need = listFundingNeeds(situation).find(({ amount }) => amount.gt(0));
-  return need && `Your ${describeNeedSubject(need)} comes before any new investing.`;
+/** The loss of the holdings, or of an example amount at the target when nothing is held. */
+export function describePortfolioRisk(comparison: AllocationComparison): string {
+  return describeAllocationRisk(
+    'your target mix',
+    comparison.current ?? comparison.target,
+    comparison,
+  );
+}
+
+/** What comes before investing, or else what was assumed about it. */
+export function describePrerequisite(investor: Investor): OptionalSentence {
+  const need = listFundingNeeds(investor.situation).find(({ amount }) => amount.gt(0));
+  return need
+    ? `Your ${describeNeedSubject(need)} comes before any new investing.`
+    : describeAssumptions(investor);
 }
 
 export function buildAllocationResult(

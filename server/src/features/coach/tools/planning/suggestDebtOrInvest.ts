@@ -14,7 +14,7 @@ import { ASSUMED_APR_PCT } from '@keelson/core/planning/typedFacts';
 
 import type { RoutedQuestion } from '../../understanding/question';
 import type { ToolResult } from '../tool';
-import { joinParagraphs, type PlanningContext } from './answerParts';
+import { describeAssumptions, joinParagraphs, type PlanningContext } from './answerParts';
 import { findDebtType, listDebtRatesPct } from './debtMentions';
 import { FOLLOW_UPS } from './followUps';
 import { parseMoneyRequest } from './moneyRequest';
@@ -27,6 +27,7 @@ import {
   describePlanRisk,
   listCashPayments,
 } from './planSentences';
+import { suggestDebtPayoff } from './suggestDebtPayoff';
 import { describeCaveats } from './suggestMoneyPlan';
 
 /** Stands in for a balance that the user has not given, so that no amount clears it. */
@@ -40,12 +41,14 @@ export function suggestDebtOrInvest(
   const isBalanceUnknown = debt?.balance === UNKNOWN_BALANCE;
   const investor = isBalanceUnknown ? addDebt(context.investor, debt) : context.investor;
   const request = parseMoneyRequest(question, investor);
-  const plan = planMoney(investor, request);
+  const isCostly = debt && !isBalanceUnknown && debt.apr_pct >= HIGH_INTEREST_APR_PCT;
+  const payoff = isCostly ? suggestDebtPayoff(question.text, debt, investor) : null;
+  const plan = payoff?.plan ?? planMoney(investor, request);
   const isRateAssumed = isBalanceUnknown && listDebtRatesPct(question).length === 0;
 
   const text = joinParagraphs(
     [
-      `**${describeVerdict(debt, plan)}**`,
+      `**${payoff?.headline ?? describeVerdict(debt, plan)}**`,
       debt
         ? compareWithInvesting(debt)
         : `Only debt at ${HIGH_INTEREST_APR_PCT}% or more would come first.`,
@@ -55,8 +58,11 @@ export function suggestDebtOrInvest(
     ],
     [
       describePlanRisk(plan),
-      isRateAssumed && `That rate is my guess; the line is ${HIGH_INTEREST_APR_PCT}%.`,
-      ...describeCaveats(request, question, investor),
+      isRateAssumed &&
+        `I guessed that rate; any debt at ${HIGH_INTEREST_APR_PCT}% or more comes first.`,
+      ...(payoff?.plan
+        ? [describeAssumptions(investor)]
+        : describeCaveats(request, question, investor)),
     ],
   );
   const followUps = [FOLLOW_UPS.onTrack, FOLLOW_UPS.targetAllocation];
@@ -65,7 +71,7 @@ export function suggestDebtOrInvest(
 
 /** The known debt that the question means, or else one built from the type and rate it names. */
 function findDebtInQuestion(question: RoutedQuestion, { situation }: Investor): Debt | null {
-  const namedType = findDebtType(question.text);
+  const namedType = findDebtType(question.text) ?? findDebtType(question.previous?.text ?? '');
   const typedRatePct = listDebtRatesPct(question).find((ratePct) => ratePct <= MAX_APR_PCT);
   const knownDebt = listOpenDebts(situation).find((debt) =>
     typedRatePct === undefined
@@ -92,7 +98,7 @@ function describeVerdict(debt: Debt | null, plan: MoneyPlan): string {
   const name = DEBT_PHRASES[debt.type];
   if (debt.apr_pct < HIGH_INTEREST_APR_PCT) {
     return firstSubject
-      ? `Your ${firstSubject} comes before either. Then invest, and pay the ${name} on schedule.`
+      ? `Your ${firstSubject} comes first. Then invest, and pay the ${name} on schedule.`
       : `Invest, and pay your ${name} on schedule.`;
   }
   if (firstNeed?.kind === 'starter_fund') {

@@ -63,7 +63,7 @@ export async function suggestIncome(
         ? `**Take care of your ${describeNeedSubject(firstPayment.need)} first, then pair bonds with a dividend fund.**`
         : '**Pair bonds with a dividend fund.**',
       `For ${citeProfile(investor)}, I would hold income money as ${describeAllocation(plan.target)}.`,
-      describeYield(yieldPct, plan, desiredIncome),
+      describeYield(yieldPct, plan, Number(investor.portfolio.total_value), desiredIncome),
       describeEmployerMatch(plan),
     ],
     [
@@ -95,6 +95,7 @@ async function loadBlendedYieldPct(
 function describeYield(
   yieldPct: number | null,
   plan: MoneyPlan,
+  portfolioValue: number,
   desiredIncome?: AmountMention,
 ): string {
   if (!yieldPct) return 'I can’t load these funds’ payouts right now.';
@@ -102,10 +103,12 @@ function describeYield(
   if (desiredIncome) {
     const monthlyIncome = convertToMonthlyAmount(desiredIncome);
     const balance = calculateRequiredBalance(12 * monthlyIncome.toNumber(), yieldPct);
-    return `${opening}, so ${formatExactUsd(monthlyIncome)} a month would take about ${formatApproximateUsd(balance)} invested.`;
+    return `${opening}, so ${formatExactUsd(monthlyIncome)} a month would take about ${formatApproximateUsd(balance)} invested; you hold ${formatApproximateUsd(portfolioValue)}.`;
   }
   const isLumpSum = plan.request.cadence === 'once' && plan.purchases.length > 0;
-  const balance = isLumpSum ? sumAmounts(plan.purchases).toNumber() : EXAMPLE_BALANCE;
+  const balance = isLumpSum
+    ? sumAmounts(plan.purchases).toNumber()
+    : Math.max(portfolioValue, EXAMPLE_BALANCE);
   const yearlyIncome = formatApproximateUsd(calculateYearlyIncome(balance, yieldPct));
-  return `${opening}, or ${yearlyIncome} on ${formatExactUsd(balance)}.`;
+  return `${opening}, or ${yearlyIncome} a year on ${formatApproximateUsd(balance)}.`;
 }

@@ -13,7 +13,7 @@ import {
   type AllocationComparison,
   buildAllocationResult,
   compareAllocations,
-  describeAllocationRisk,
+  describePortfolioRisk,
   describePrerequisite,
 } from './suggestAllocation';
 
@@ -38,7 +38,9 @@ export async function suggestMarketResponse(
     [
       `**${describeVerdict(comparison, isBuying, question)}**`,
       ANXIETY_PATTERN.test(question.text) && 'It is natural to feel uneasy.',
-      describeMarketMove(quotes.get(MARKET_SYMBOL), context.now),
+      context.history.at(-1)?.question.topic === 'market_fall'
+        ? 'The strongest days often follow the worst ones, and missing them is costly.'
+        : describeMarketMove(quotes.get(MARKET_SYMBOL), context.now),
       target.cash === 100
         ? `You are ${citeProfile(investor)}, which leaves no time to recover from a fall.`
         : `Nobody can time the next move, and the plan for ${citeProfile(investor)} already allows for falls.`,
@@ -46,14 +48,7 @@ export async function suggestMarketResponse(
         isOverexposed &&
         `You do hold ${formatPct(getStockPct(current), 0)} in stocks against a ${formatPct(getStockPct(target), 0)} target, which is worth fixing in any market.`,
     ],
-    [
-      describeAllocationRisk(
-        current ? 'your mix' : 'your target mix',
-        current ?? target,
-        comparison,
-      ),
-      isBuying && describePrerequisite(investor),
-    ],
+    [describePortfolioRisk(comparison), isBuying && describePrerequisite(investor)],
   );
   const followUps = [
     isOverexposed ? FOLLOW_UPS.rebalance : FOLLOW_UPS.onTrack,

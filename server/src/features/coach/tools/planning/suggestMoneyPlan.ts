@@ -1,10 +1,18 @@
 import { joinList } from '@keelson/core/formatting/text';
+import { Decimal } from '@keelson/core/math/decimal';
+import {
+  applyPayments,
+  calculateSpareSavings,
+  listHighInterestDebts,
+} from '@keelson/core/planning/fundingNeeds';
 import { listUndatedGoals } from '@keelson/core/planning/goals';
 import type { Investor } from '@keelson/core/planning/investor';
-import { describeAllocation } from '@keelson/core/planning/labels';
-import { planMoney } from '@keelson/core/planning/moneyPlan';
+import { describeAllocation, formatExactUsd } from '@keelson/core/planning/labels';
+import { type MoneyPlan, planMoney } from '@keelson/core/planning/moneyPlan';
 import { listRecommendations } from '@keelson/core/planning/recommendations';
+import { STARTER_FUND_MONTHS } from '@keelson/core/planning/thresholds';
 import { GOAL_PHRASES } from '@keelson/core/profile/labels';
+import { lowerFirst } from 'es-toolkit';
 
 import type { RoutedQuestion } from '../../understanding/question';
 import type { ToolResult } from '../tool';
@@ -16,7 +24,12 @@ import {
   type PlanningContext,
 } from './answerParts';
 import { createSuggestionFollowUp, FOLLOW_UPS } from './followUps';
-import { type ParsedMoneyRequest, parseMoneyRequest } from './moneyRequest';
+import {
+  listRequestedAmounts,
+  parseCombinedRequests,
+  type ParsedMoneyRequest,
+  parseMoneyRequest,
+} from './moneyRequest';
 import { buildPlanResult, findUndatedNamedGoal, formatRequestAmount } from './planResult';
 import {
   describeEmployerMatch,
@@ -32,9 +45,11 @@ import { applyFacts, asksAboutSavings } from './threadFacts';
 
 const PHASING_PATTERN =
   /\b(?:lump sum|all at once|spread (?:it )?out|gradually|dollar[- ]cost|dca)\b/i;
+const BEREAVEMENT_PATTERN = /\b(?:passed (?:away|and left)|died|widow(?:ed|er)?)\b/i;
+const READINESS_PATTERN = /\bam i ready\b/i;
 
 /** Answers "what should I do with $X?" and, with no amount, "what should I do next?". */
-export function suggestMoneyPlan(
+export async function suggestMoneyPlan(
   question: RoutedQuestion,
   context: PlanningContext,
 ): Promise<ToolResult> {
@@ -42,26 +57,37 @@ export function suggestMoneyPlan(
   const isOnlySavings =
     asksAboutSavings(question) && context.investor.situation.emergency_savings === null;
   const investor = applyFacts(context.investor, isOnlySavings ? { emergency_savings: '0' } : {});
-  const request = parseMoneyRequest(question, investor);
+  const [request, secondRequest] = parseCombinedRequests(question, investor) ?? [
+    parseMoneyRequest(question, investor),
+  ];
   const plan = planMoney(investor, request);
-  const isAmountTyped = request.origin === 'question';
-  const concentration = isAmountTyped
-    ? undefined
-    : listRecommendations(investor).find(({ kind }) => kind === 'concentration');
+  const laterInvestor = {
+    ...investor,
+    situation: applyPayments(investor.situation, plan.payments),
+  };
+  const secondPlan = secondRequest && planMoney(laterInvestor, secondRequest);
+  const concentration =
+    request.origin === 'question'
+      ? undefined
+      : listRecommendations(investor).find(({ kind }) => kind === 'concentration');
 
   const text = joinParagraphs(
     [
-      `**${describePlanHeadline(plan, isAmountTyped ? 'it' : 'your next dollars')}**`,
+      `**${describeHeadline(plan, request, question)}**`,
+      secondPlan &&
+        `Then, for the ${formatRequestAmount(secondPlan.request)}: ${lowerFirst(describePlanHeadline(secondPlan, 'it'))}`,
       describeFirstPayment(plan),
       describePlanFit(plan, investor),
-      describeOutlook(plan, investor),
+      !secondPlan && describeOutlook(plan, investor),
       describeEmployerMatch(plan),
     ],
     [
-      concentration && `${concentration.title}, so look at that next.`,
-      PHASING_PATTERN.test(question.text) &&
-        'Investing all at once usually ends ahead, but a few monthly steps are fine if they calm your nerves.',
+      concentration
+        ? `${concentration.title}, so look at that next.`
+        : request.origin !== 'question' && describeSpareSavings(investor),
       describePlanRisk(plan),
+      listRequestedAmounts(question).length > (secondPlan ? 2 : 1) &&
+        `This covers the ${joinList([request, ...(secondRequest ? [secondRequest] : [])].map(formatRequestAmount))} only.`,
       isOnlySavings && 'I took this to be all of your savings.',
       ...describeCaveats(request, question, investor),
     ],
@@ -69,7 +95,53 @@ export function suggestMoneyPlan(
   const followUps = concentration?.question
     ? [createSuggestionFollowUp(concentration.question, 'sell_security'), FOLLOW_UPS.onTrack]
     : undefined;
-  return buildPlanResult({ plan, text, followUps }, question, { ...context, investor });
+  const result = await buildPlanResult({ plan, text, followUps }, question, {
+    ...context,
+    investor,
+  });
+  if (!secondPlan) return result;
+  const { cards, figures } = await buildPlanResult({ plan: secondPlan, text }, question, {
+    ...context,
+    investor: laterInvestor,
+  });
+  return {
+    ...result,
+    cards: [...result.cards.slice(0, 1), ...cards],
+    figures: [...result.figures, ...figures],
+  };
+}
+
+function describeSpareSavings({ situation }: Investor): OptionalSentence {
+  const [debt] = listHighInterestDebts(situation);
+  const amount = Decimal.min(
+    calculateSpareSavings(situation, STARTER_FUND_MONTHS),
+    debt?.balance ?? 0,
+  );
+  return (
+    amount.gt(0) &&
+    `Your savings could repay ${formatExactUsd(amount)} today and still cover a month.`
+  );
+}
+
+function describeHeadline(
+  plan: MoneyPlan,
+  request: ParsedMoneyRequest,
+  { text, amounts }: RoutedQuestion,
+): string {
+  const isOnlyAmount = amounts.length === 1 && request.amount.eq(amounts[0]?.value ?? 0);
+  const typedSubject = isOnlyAmount ? 'it' : `the ${formatRequestAmount(request)}`;
+  const headline = describePlanHeadline(
+    plan,
+    request.origin === 'question' ? typedSubject : 'your next dollars',
+  );
+  if (BEREAVEMENT_PATTERN.test(text)) {
+    return `I’m sorry for your loss. There is no rush: insured savings will do for now. When you are ready, ${lowerFirst(headline)}`;
+  }
+  if (PHASING_PATTERN.test(text) && plan.purchases.length > 0) {
+    return `All at once usually ends ahead, but a few monthly steps are fine if they calm your nerves. ${headline}`;
+  }
+  if (!READINESS_PATTERN.test(text)) return headline;
+  return `${listCashPayments(plan).length > 0 ? 'Not quite yet.' : 'Yes.'} ${headline}`;
 }
 
 export function suggestStarterPortfolio(
@@ -111,10 +183,9 @@ export function describeCaveats(
   const undatedGoal = findUndatedNamedGoal(question, investor) ?? listUndatedGoals(investor)[0];
   return [
     describeAssumptions(investor),
-    request.origin === 'contribution' && `I used the ${amount} that you set aside.`,
+    request.origin === 'contribution' && `I used your usual ${amount}.`,
     request.origin === 'surplus' && `I used the ${amount} left after your spending.`,
     request.origin === 'example' && `The ${amount} is only an example.`,
-    undatedGoal &&
-      `None of this is set aside for ${GOAL_PHRASES[undatedGoal]} yet: tell me the year you need that money.`,
+    undatedGoal && `To include ${GOAL_PHRASES[undatedGoal]}, tell me its year.`,
   ];
 }

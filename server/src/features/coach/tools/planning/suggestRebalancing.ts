@@ -12,10 +12,11 @@ import {
 } from '@keelson/core/planning/labels';
 import { type MoneyPlan, planMoney, planRebalancing } from '@keelson/core/planning/moneyPlan';
 import { describeSaleGain } from '@keelson/core/planning/planSteps';
+import { listOversizedHoldings } from '@keelson/core/planning/positionLimits';
+import type { Sale } from '@keelson/core/planning/sales';
 import { calculateStressLoss, calculateWorstStressLoss } from '@keelson/core/planning/stressYears';
 import { calculateTargetAllocation } from '@keelson/core/planning/targetAllocation';
 import { DRIFT_THRESHOLD_PCT } from '@keelson/core/planning/thresholds';
-import { uniq } from 'es-toolkit';
 
 import type { RoutedQuestion } from '../../understanding/question';
 import type { ToolResult } from '../tool';
@@ -29,8 +30,14 @@ import {
 import { FOLLOW_UPS } from './followUps';
 import { findTypedRequest, parseMoneyRequest } from './moneyRequest';
 import { buildPlanResult, formatRequestAmount } from './planResult';
-import { describeNeedSubject, describePlanRisk, listCashPayments } from './planSentences';
+import { describeNeeds, describePlanRisk, listCashPayments } from './planSentences';
+import { compareAllocations, describePrerequisite } from './suggestAllocation';
 import { describeCaveats } from './suggestMoneyPlan';
+import { formatSizeLimit } from './verdictSentences';
+
+const NO_SALE_PATTERN =
+  /\b(?:don.?t|do not|not|without|never|no|avoid|won.?t|can.?t)\b.{0,12}\bsell/i;
+const MAX_NAMED_SYMBOL_COUNT = 3;
 
 export function suggestRebalancing(
   question: RoutedQuestion,
@@ -44,6 +51,8 @@ export function suggestRebalancing(
 
   const target = calculateTargetAllocation(investor);
   const { needsRebalancing, overweightClass } = calculateDrift(allocation, target);
+  if (needsRebalancing && NO_SALE_PATTERN.test(question.text))
+    return answerWithoutSales(question, context);
   const plan = selectPlan(question, investor, needsRebalancing);
   const drift = needsRebalancing
     ? `You hold ${formatPct(allocation[overweightClass], 0)} in ${FUND_ROLE_PHRASES[overweightClass]}, against a target of ${formatPct(target[overweightClass], 0)}`
@@ -52,12 +61,13 @@ export function suggestRebalancing(
     [
       `**${needsRebalancing ? describeCorrection(plan) : 'You don’t need to rebalance right now.'}**`,
       `${drift} for ${citeProfile(investor)}.`,
-      needsRebalancing
-        ? describeContributions(plan, investor)
-        : 'Check again once or twice a year.',
+      describeRemainingConcentration(plan, investor) ||
+        (needsRebalancing
+          ? describeContributions(plan, investor)
+          : 'Check again once or twice a year.'),
     ],
     [
-      describeTax(plan),
+      describeTax(plan.sales),
       describeRiskChange(plan),
       describeExclusions(unclassifiedSymbols),
       describeAssumptions(investor),
@@ -97,7 +107,7 @@ function describeCorrection(plan: MoneyPlan): string {
     return `No need to sell: send new money to ${destinations || 'what you are light on'}.`;
   }
   const opening = `Sell about ${formatApproximateUsd(sumAmounts(sales))}`;
-  const needs = joinList(uniq(listCashPayments(plan).map(({ need }) => describeNeedSubject(need))));
+  const needs = describeNeeds(listCashPayments(plan).map(({ need }) => need));
   if (!needs) return `${opening} and move it into ${destinations}.`;
   return destinations
     ? `${opening}, take care of your ${needs}, then buy ${destinations}.`
@@ -111,14 +121,29 @@ function describeContributions({ sales }: MoneyPlan, { situation }: Investor): s
     : 'Any new money you add first means less to sell.';
 }
 
-function describeTax({ sales }: MoneyPlan): OptionalSentence {
+/** A mix that is on target can still rest on a few stocks. */
+function describeRemainingConcentration(
+  { sales }: MoneyPlan,
+  investor: Investor,
+): OptionalSentence {
+  const symbols = listOversizedHoldings(investor)
+    .filter((holding) => !sales.some((sale) => sale.holding === holding))
+    .slice(0, MAX_NAMED_SYMBOL_COUNT)
+    .map(({ symbol }) => symbol);
+  return (
+    symbols.length > 0 &&
+    `${joinList(symbols)} would still be over your ${formatSizeLimit(investor)} limit for one holding.`
+  );
+}
+
+export function describeTax(sales: readonly Sale[]): OptionalSentence {
   if (sales.length === 0) return null;
   const gains = sales.flatMap((sale) => sale.estimatedGain ?? []);
   const outcome =
     gains.length < sales.length
       ? 'I can’t total the taxable gain, since a cost is missing'
-      : `These sales mean ${describeSaleGain(sumDecimals(gains))}`;
-  return `${outcome}; inside an IRA or 401(k), selling isn’t taxed.`;
+      : `Selling means ${describeSaleGain(sumDecimals(gains))}`;
+  return `${outcome}; sales inside an IRA or 401(k) aren’t taxed.`;
 }
 
 /** Compares the same stress year before and after, and names the other one if it is then worse. */
@@ -131,8 +156,27 @@ function describeRiskChange(plan: MoneyPlan): string {
   const ending =
     worst.year === 2008 || worst.loss.lte(0)
       ? ''
-      : `; in one like ${worst.year}, when bonds fell too, it would be ${formatApproximateUsd(worst.loss)}`;
+      : `; one like ${worst.year}, when bonds fell too, would cost ${formatApproximateUsd(worst.loss)}`;
   return `Your loss in a bad year like 2008 would go from about ${before} to ${after}${ending}.`;
+}
+
+function answerWithoutSales(
+  question: RoutedQuestion,
+  context: PlanningContext,
+): Promise<ToolResult> {
+  const { investor } = context;
+  const request = parseMoneyRequest(question, investor);
+  const plan = planMoney(investor, request);
+  const { current, target } = compareAllocations(investor);
+  const { overweightClass, underweightClass } = calculateDrift(current ?? target, target);
+  const text = joinParagraphs(
+    [
+      `**You don’t have to sell: send new money and dividends to ${FUND_ROLE_PHRASES[underweightClass]}.**`,
+      `That costs no tax, but it is slower, and meanwhile you hold more in ${FUND_ROLE_PHRASES[overweightClass]} than suits ${citeProfile(investor)}.`,
+    ],
+    [describePlanRisk(plan), describePrerequisite(investor)],
+  );
+  return buildPlanResult({ plan, text, showsLaterFunds: true }, question, context);
 }
 
 function answerWithoutHoldings(

@@ -33,7 +33,8 @@ const DIRECTIONS = {
     action: 'Step down',
     tradeOff: 'Fewer stocks mean smaller falls, and probably slower growth.',
     refusal: 'Your target is already as careful as I would go.',
-    refusalReason: 'Going safer still would leave rising prices eating into your money.',
+    refusalReason:
+      'Keep what you need within three years in cash; beyond that, rising prices would eat into it.',
   },
   more: {
     bandOffset: 1,

@@ -1,5 +1,6 @@
 import type { SuitabilityCard } from '@keelson/core/api/coach-cards/planningCards';
 import { formatPct } from '@keelson/core/formatting/numbers';
+import { joinSentences } from '@keelson/core/formatting/text';
 import { findCatalogEtf } from '@keelson/core/market/etfCatalog';
 import { Decimal } from '@keelson/core/math/decimal';
 import { applyAllocation, calculateCurrentAllocation } from '@keelson/core/planning/allocation';
@@ -45,6 +46,11 @@ const MAX_SYMBOL_COUNT = 3;
 const EXAMPLE_POSITION_VALUE = 1000;
 const DERIVATIVE_PATTERN =
   /\b(?:options (?:on|for)|(?:call|put) options?|calls|puts|on margin|(?:i|to) short)\b/i;
+const SHELTERED_ACCOUNT_PATTERN = /\b(?:in|inside) (?:my|an?|our) (?:roth|ira|40[13])/i;
+const SALE_FRACTIONS: [RegExp, number][] = [
+  [/\bhalf\b/i, 0.5],
+  [/\b(?:all|entire|whole)\b/i, 1],
+];
 
 export type Trade = { side: 'buy' | 'sell'; symbols: readonly string[] };
 
@@ -62,8 +68,9 @@ export async function suggestSecurityTrade(
     symbols.flatMap((symbol) => instruments.get(symbol) ?? []),
     context,
   );
-  const request = parseMoneyRequest(question, investor);
-  const typedRequest = side === 'buy' && findTypedRequest(question) ? request : undefined;
+  const tradeRequest = findTradeRequest(question, evidence[0]?.price);
+  const request = { ...parseMoneyRequest(question, investor), ...tradeRequest };
+  const typedRequest = side === 'buy' && tradeRequest ? request : undefined;
   const [first, ...others] = evidence.map((item) =>
     assessTrade(side, item, investor, typedRequest ?? { ...request, amount: new Decimal(0) }),
   );
@@ -72,15 +79,14 @@ export async function suggestSecurityTrade(
   const plan = planMoney(investor, request);
   const text = joinParagraphs(
     [
-      DERIVATIVE_PATTERN.test(question.text)
-        ? `**I never suggest options, shorting or borrowed money.** As for plain shares: ${first.headline}`
-        : `**${first.headline}**`,
-      first.reason,
+      describeVerdict(first, question),
       side === 'sell' && describeTypedSale(first.card.symbol, question, investor),
       describeValuation(first.evidence),
       first.card.verdict === 'unsuitable' && describeBetterUse(plan, first),
     ],
-    others.map(({ card, headline }) => `**${card.symbol}:** ${headline}`),
+    others.map(({ card, headline }) =>
+      headline.includes(card.symbol) ? `**${headline}**` : `**${card.symbol}:** ${headline}`,
+    ),
     [
       describePositionRisk(first.evidence, investor, typedRequest),
       side === 'buy' && describeAssumptions(investor),
@@ -96,6 +102,28 @@ export async function suggestSecurityTrade(
     sources: [...sources, STRESS_YEAR_SOURCE],
     followUps: listFollowUps(first),
   };
+}
+
+/** Leads with the part of the verdict that the question is about. */
+function describeVerdict(
+  { headline, reason, tax }: VerdictWording,
+  { text }: RoutedQuestion,
+): string {
+  if (DERIVATIVE_PATTERN.test(text)) {
+    return joinSentences(
+      '**I never suggest options, shorting or borrowed money.** As for plain shares:',
+      headline,
+      reason,
+      tax,
+    );
+  }
+  if (tax && SHELTERED_ACCOUNT_PATTERN.test(text)) {
+    return `**${headline} Inside a retirement account, that sale isn’t taxed.** ${reason}`;
+  }
+  if (tax && /\btax/i.test(text)) {
+    return `**${tax}** In the US, gains on shares held over a year are taxed at 0%, 15% or 20%. ${headline} ${reason}`;
+  }
+  return joinSentences(`**${headline}**`, reason, tax);
 }
 
 function assessTrade(
@@ -146,18 +174,33 @@ function assessTrade(
   });
 }
 
+/** The size of the trade, typed in dollars or in shares. */
+function findTradeRequest(
+  question: RoutedQuestion,
+  price?: string | null,
+): MoneyRequest | undefined {
+  const [shareCount] = question.shareCounts;
+  return shareCount && price
+    ? { amount: new Decimal(price).times(shareCount).toDecimalPlaces(2), cadence: 'once' }
+    : findTypedRequest(question);
+}
+
 function describeTypedSale(
   symbol: string,
   question: RoutedQuestion,
   { portfolio }: Investor,
 ): OptionalSentence {
   const holding = portfolio.holdings.find((candidate) => candidate.symbol === symbol);
-  const request = findTypedRequest(question);
-  if (!holding || !request) return null;
-  const { amount, estimatedGain } = createSale(holding, request.amount);
+  if (!holding?.value) return null;
+  const [, fraction] = SALE_FRACTIONS.find(([pattern]) => pattern.test(question.text)) ?? [];
+  const typedAmount = fraction
+    ? new Decimal(holding.value).times(fraction)
+    : findTradeRequest(question, holding.price)?.amount;
+  if (!typedAmount) return null;
+  const { amount, estimatedGain } = createSale(holding, typedAmount);
   return (
     estimatedGain &&
-    `Selling ${formatApproximateUsd(amount)} would mean ${describeSaleGain(estimatedGain)}.`
+    `The ${formatApproximateUsd(amount)} you have in mind would mean ${describeSaleGain(estimatedGain)}.`
   );
 }
 

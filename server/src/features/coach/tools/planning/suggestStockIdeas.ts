@@ -12,7 +12,7 @@ import { fillsPortfolioGap, selectStockIdeas } from '@keelson/core/planning/stoc
 import { STRESS_YEAR_SOURCE } from '@keelson/core/planning/stressYears';
 import { calculateTargetAllocation } from '@keelson/core/planning/targetAllocation';
 import { SINGLE_STOCK_LIMIT_PCT } from '@keelson/core/planning/thresholds';
-import { groupBy, uniq } from 'es-toolkit';
+import { difference, groupBy, uniq } from 'es-toolkit';
 
 import type { RoutedQuestion } from '../../understanding/question';
 import type { ToolResult } from '../tool';
@@ -26,6 +26,7 @@ import {
 import { createSuggestionFollowUp, FOLLOW_UPS } from './followUps';
 import { loadSecurityEvidence } from './securityEvidence';
 import { describePrerequisite } from './suggestAllocation';
+import { suggestFunds } from './suggestFunds';
 import { suggestMoneyPlan } from './suggestMoneyPlan';
 import { formatSizeLimit } from './verdictSentences';
 
@@ -53,11 +54,9 @@ export async function suggestStockIdeas(
   );
   const [firstIdea] = ideas;
   if (!firstIdea) {
-    const result = await suggestMoneyPlan(question, context);
-    return {
-      ...result,
-      text: `**I found no such stock that suits your risk level and fills a gap in what you own.** Here is what I would do instead.\n\n${result.text}`,
-    };
+    const result = suggestFunds(question, context);
+    const opening = 'I found no such stock that suits your risk level and fills a gap. ';
+    return { ...result, text: result.text.replace('**', `**${opening}`) };
   }
 
   const sizeLimit = calculateSizeLimit(investor);
@@ -93,8 +92,12 @@ export async function suggestStockIdeas(
 /** The best-known stocks and those that tracked funds hold most, a few from each open sector. */
 async function listCandidates(
   { proxySymbols }: RoutedQuestion,
-  { investor, market, funds }: PlanningContext,
+  { investor, market, funds, history }: PlanningContext,
 ): Promise<Instrument[]> {
+  const offeredSymbols = history
+    .flatMap(({ cards }) => cards)
+    .flatMap((card) => (card.type === 'stock_ideas' ? card.ideas : []))
+    .map(({ symbol }) => symbol);
   const namedSector = proxySymbols.map((symbol) => findCatalogEtf(symbol)?.sector).find(Boolean);
   const [listed, trends] = await Promise.all([
     market.listActiveInstruments(),
@@ -103,7 +106,7 @@ async function listCandidates(
   const popularStocks = listed.filter(({ type }) => type === 'stock').slice(0, POPULAR_STOCK_COUNT);
   const symbols = uniq([...trends.most_held, ...popularStocks].map(({ symbol }) => symbol));
   const instruments = await market.getInstruments(symbols);
-  const candidates = symbols
+  const candidates = difference(symbols, offeredSymbols)
     .flatMap((symbol) => instruments.get(symbol) ?? [])
     .filter(({ sector }) => sector === (namedSector ?? sector))
     .filter((instrument) => instrument.is_active && fillsPortfolioGap(investor, instrument));

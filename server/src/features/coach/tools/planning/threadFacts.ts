@@ -1,31 +1,46 @@
+import type { Goal } from '@keelson/core/api/profile';
 import { type SituationUpdate, situationUpdateSchema } from '@keelson/core/api/situation';
 import type { Intent } from '@keelson/core/coach/intents';
 import { getAge } from '@keelson/core/planning/accountTypes';
+import { estimateMonthlyExpenses } from '@keelson/core/planning/fundingNeeds';
+import { listDatedGoals } from '@keelson/core/planning/goals';
 import type { Investor } from '@keelson/core/planning/investor';
 import { mergeSituation } from '@keelson/core/planning/situation';
 import { addTypedGoals, convertFactsToUpdate } from '@keelson/core/planning/typedFacts';
 import { isUndefined, omitBy } from 'es-toolkit';
 
 import type { RoutedQuestion } from '../../understanding/question';
-import { type AmountRole, classifyAmounts, convertToMonthlyAmount } from './amountRoles';
+import type { Topic } from '../../understanding/topics';
+import {
+  type AmountRole,
+  classifyAmounts,
+  convertToMonthlyAmount,
+  getMentionPhrase,
+  MIN_IMPLIED_YEARLY_AMOUNT,
+} from './amountRoles';
 import { listQuestionChain } from './answerParts';
 import { extractDebts } from './debtMentions';
 import { findHorizonYears, findNamedGoal, findOwnAge, findTargetAge } from './goalMentions';
 
-/** Income or spending from this amount up, typed without a period, is taken as yearly. */
-const MIN_IMPLIED_YEARLY_AMOUNT = 20_000;
+/** In these topics, typed savings are a fact rather than the money to plan. */
+const SAVINGS_FACT_TOPICS: readonly Topic[] = ['situation_update', 'emergency_fund', 'raise_cash'];
 
 const PLANNING_INTENTS: readonly Intent[] = ['suggestion', 'goal_projection'];
 const FIRST_PERSON_STATEMENT =
   /(?<!\bif )\b(?:i|we) ?(?:'?m|'?ve|am|have|owe|make|earn|spend|got)\b/i;
-const HYPOTHETICAL = /\b(?:what if|suppose|imagine|let'?s say|if i (?:had|was|were|owed|made))\b/i;
+const HYPOTHETICAL =
+  /\b(?:what if|suppose|imagine|let'?s say|if i (?:had|was|were|owed|made|spen[dt]))\b/i;
 
 const NO_SAVINGS =
   /\b(?:no|zero|(?:don'?t|do not) have(?: an| any)?) (?:emergency fund|emergency savings|savings)\b|\bnothing saved\b/i;
+const MONTHS_SAVED =
+  /(?<!should i )\b(?:have|got) # '?(?:worth )?(?:(?:of|in) )?(?:expenses|spending|saved|savings|emergency)/;
+const ALREADY_RETIRED =
+  /(?<!\b(?:when|once|after|until) )\b(?:i['’]?m|i am|we['’]?re|we are|i just) (?:already |now )?retired\b/i;
 const VARIABLE_INCOME =
   /\b(?:freelanc\w+|self[- ]employed|gig work\w*|(?:income|pay) (?:varies|is irregular)|(?:variable|irregular) income)\b/i;
 const UNCLAIMED_MATCH =
-  /\b(?:not|don'?t|never|haven'?t) (?:\w+ )?(?:get|tak|us|claim|contribut)\w*\b.{0,40}\bmatch|\bmatch\w*\b.{0,40}\b(?:not|don'?t) (?:get|tak|us|claim|contribut)/i;
+  /\b(?:not|don'?t|never|haven'?t) (?:\w+ )?(?:get|tak|us|claim|contribut)\w*\b.{0,40}\bmatch|\bmatch\w*\b.{0,40}\b(?:not|don'?t|never|haven'?t) (?:get|tak|us|claim|contribut|sign|enroll|join)/i;
 const SETTLED_MATCH =
   /\b(?:already|i) (?:get|take|max out|have) (?:the|my) (?:full|whole) (?:\S+ )?match|\bno (?:employer |company |401k )?match\b/i;
 
@@ -35,6 +50,7 @@ const COUNTRY_PATTERNS: Record<string, RegExp> = {
   GB: /\b(?:live|'?m|am) in (?:the )?(?:uk|united kingdom|england|scotland|wales)\b/i,
   AU: /\b(?:live|'?m|am) in australia\b/i,
   IN: /\b(?:live|'?m|am) in india\b/i,
+  ZZ: /\b(?:live|'?m|am) (?:abroad|outside the us|not in the us|in (?:europe|germany|france|spain|italy|ireland|the netherlands|japan|singapore|brazil|mexico))\b/i,
 };
 
 /**
@@ -76,6 +92,7 @@ export function extractFacts(question: RoutedQuestion, investor: Investor): Situ
     debts: extractDebts(question, investor.situation),
     goal_targets: extractGoalTargets(question, investor),
     ...extractAmountFacts(question),
+    ...extractMonthsSaved(question, investor),
     ...(NO_SAVINGS.test(text) && { emergency_savings: '0' }),
   };
   return situationUpdateSchema.safeParse(omitBy(facts, isUndefined)).data ?? {};
@@ -86,7 +103,7 @@ export function asksAboutSavings(question: RoutedQuestion): boolean {
   const roles = classifyAmounts(question).map((amount) => amount.role);
   return (
     question.intent === 'suggestion' &&
-    question.topic !== 'situation_update' &&
+    !SAVINGS_FACT_TOPICS.includes(question.topic) &&
     roles.includes('savings') &&
     !roles.includes('subject') &&
     !roles.includes('contribution')
@@ -119,6 +136,28 @@ function extractAmountFacts(question: RoutedQuestion): SituationUpdate {
   };
 }
 
+/** "I have 3 months of expenses saved" */
+function extractMonthsSaved(
+  { durations }: RoutedQuestion,
+  { situation }: Investor,
+): SituationUpdate {
+  const duration = durations.find((mention) => MONTHS_SAVED.test(getMentionPhrase(mention)));
+  return duration
+    ? {
+        emergency_savings: estimateMonthlyExpenses(situation).times(duration.monthCount).toFixed(2),
+      }
+    : {};
+}
+
+/** A bare "in 18 years" dates the goal that the last message named, unless that has a year. */
+function findGoalAwaitingYear(question: RoutedQuestion, investor: Investor): Goal | undefined {
+  const goal = question.previous ? findNamedGoal(question.previous) : undefined;
+  const storedYears = listDatedGoals(investor).find((dated) => dated.goal === goal)?.horizonYears;
+  // The facts of `question` may already be applied to `investor`, which then has this very year.
+  const typedYears = findHorizonYears(question, investor.currentYear);
+  return (storedYears ?? typedYears) === typedYears ? goal : undefined;
+}
+
 function findEmployerMatch(text: string): boolean | undefined {
   if (UNCLAIMED_MATCH.test(text)) return true;
   return SETTLED_MATCH.test(text) ? false : undefined;
@@ -129,7 +168,9 @@ function extractGoalTargets(
   question: RoutedQuestion,
   investor: Investor,
 ): SituationUpdate['goal_targets'] {
-  const goal = findNamedGoal(question);
+  if (ALREADY_RETIRED.test(question.text))
+    return { retirement: { target_year: investor.currentYear } };
+  const goal = findNamedGoal(question) ?? findGoalAwaitingYear(question, investor);
   if (!goal || question.intent !== 'suggestion') return undefined;
   const age = findOwnAge(question) ?? getAge(investor);
   const targetAge = findTargetAge(question);

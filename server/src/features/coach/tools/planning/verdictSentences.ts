@@ -1,6 +1,7 @@
 import { formatPct } from '@keelson/core/formatting/numbers';
 import { formatProportion } from '@keelson/core/funds/labels';
 import type { Decimal } from '@keelson/core/math/decimal';
+import { ALLOCATION_CLASSES, getClassWeights } from '@keelson/core/planning/allocation';
 import type { Investor, InvestorHolding } from '@keelson/core/planning/investor';
 import {
   formatApproximateUsd,
@@ -11,6 +12,7 @@ import { describeSaleGain } from '@keelson/core/planning/planSteps';
 import { hasSizeLimit } from '@keelson/core/planning/positionLimits';
 import type { PurchaseSuitability, SaleSuitability } from '@keelson/core/planning/suitability';
 import { DRIFT_THRESHOLD_PCT, SINGLE_STOCK_LIMIT_PCT } from '@keelson/core/planning/thresholds';
+import { maxBy } from 'es-toolkit';
 
 import { citeProfile } from './answerParts';
 import { describeNeedSubject } from './planSentences';
@@ -18,7 +20,13 @@ import { describeNeedSubject } from './planSentences';
 const LATER_GOAL_CONDITION = 'Your goal moves to three or more years away';
 const BUSINESS_CONDITION = 'Your reason for owning it stops being true';
 
-export type VerdictWording = { headline: string; reason: string; conditions: string[] };
+/** `tax` is set for a suggested sale. */
+export type VerdictWording = {
+  headline: string;
+  reason: string;
+  tax?: string;
+  conditions: string[];
+};
 
 /** `amount` is 0 when the question names none. */
 type PurchaseSubject = { symbol: string; weightPct: number; amount: Decimal };
@@ -49,7 +57,7 @@ export function describePurchaseVerdict(
       const argument =
         need.kind === 'high_interest_debt'
           ? `Repaying it saves a sure ${formatExactPct(need.debt.apr_pct)} a year, which ${symbol} can’t promise.`
-          : `It is ${formatApproximateUsd(need.amount)} short, and a surprise bill could force you to sell ${symbol} at a bad time.`;
+          : `It is ${formatApproximateUsd(need.amount)} short${need.kind === 'starter_fund' ? ' of one month' : ''}, and a surprise bill could force you to sell ${symbol} at a bad time.`;
       return {
         headline: `Not yet: your ${subject} comes first.`,
         reason: `${argument} That order suits ${profile}.`,
@@ -135,22 +143,30 @@ export function describeSaleVerdict(
     case 'short_horizon':
       return {
         headline,
-        reason: `You are ${profile}, and money needed that soon belongs in cash or Treasury bills. ${tax}`,
+        reason: `You are ${profile}, and money needed that soon belongs in cash or Treasury bills.`,
+        tax,
         conditions: [LATER_GOAL_CONDITION],
       };
     case 'over_limit':
       return {
         headline,
-        reason: `It is ${weight} of your money, and my limit for one holding is ${limit} for ${profile}. ${tax}${estimatedGain?.gt(0) ? ` ${alternative}` : ''}`,
+        reason: `It is ${weight} of your money, and my limit for one holding is ${limit} for ${profile}.`,
+        tax: estimatedGain?.gt(0) ? `${tax} ${alternative}` : tax,
         conditions: [`New money elsewhere brings it under ${limit} of your portfolio`],
       };
     case 'overweight_class':
       return {
         headline,
-        reason: `You hold more of its kind than the target for ${profile}, so the money fits better elsewhere. ${tax}`,
+        reason: `That is about your mix, not a verdict on ${symbol}: you hold more in ${describeMainClass(holding)} than suits ${profile}.`,
+        tax,
         conditions: [`Your mix comes within ${DRIFT_THRESHOLD_PCT} points of its target`],
       };
   }
+}
+
+function describeMainClass(holding: InvestorHolding): string {
+  const weights = getClassWeights(holding);
+  return FUND_ROLE_PHRASES[maxBy(ALLOCATION_CLASSES, (assetClass) => weights[assetClass] ?? 0)];
 }
 
 export function formatSizeLimit({ profile }: Investor): string {

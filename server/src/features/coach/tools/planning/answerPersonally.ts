@@ -1,3 +1,4 @@
+import { joinSentences } from '@keelson/core/formatting/text';
 import type { Investor } from '@keelson/core/planning/investor';
 import { formatExactPct } from '@keelson/core/planning/labels';
 import { ASSUMED_APR_PCT, describeFacts } from '@keelson/core/planning/typedFacts';
@@ -6,16 +7,20 @@ import type { RoutedQuestion } from '../../understanding/question';
 import type { ToolResult } from '../tool';
 import { loadInvestorSources, type PlanningContext } from './answerParts';
 import { listDebtRatesPct } from './debtMentions';
+import { convertThreadToUsd } from './foreignAmounts';
 import { extractFacts, isHypothetical } from './threadFacts';
 
-/** Adds what every personal planning answer has: its personal sources and any offer to save facts. */
-export async function completeResult(
-  result: ToolResult,
-  question: RoutedQuestion,
-  context: PlanningContext,
+/** Runs `answer` in US dollars, then adds the personal sources and any offer to save facts. */
+export async function answerPersonally<Question extends RoutedQuestion>(
+  typedQuestion: Question,
+  typedContext: PlanningContext,
+  answer: (question: Question, context: PlanningContext) => ToolResult | Promise<ToolResult>,
 ): Promise<ToolResult> {
+  const { question, context, currencyNote } = await convertThreadToUsd(typedQuestion, typedContext);
+  const result = await answer(question, context);
+  const text = joinSentences(result.text, currencyNote);
   const sources = [...(await loadInvestorSources(context)), ...result.sources];
-  return addFactOffer({ ...result, sources }, question, context.investor);
+  return addFactOffer({ ...result, text, sources }, question, context.investor);
 }
 
 /** Adds the offer to save the facts typed in `question`, and names a rate that was assumed. */

@@ -1,0 +1,189 @@
+import { describe, expect, it } from 'vitest';
+
+import { askCoach, createThread } from '../../../../../../test/support/coachClient';
+import { setUpTestServer } from '../../../../../../test/support/setUpTestServer';
+
+const server = await setUpTestServer();
+const YEAR = server.clock.now().getUTCFullYear();
+
+const FUNDED = { monthly_expenses: '2000', emergency_savings: '6000', debts: [] };
+const WITH_CARD = { situation: { debts: [{ type: 'credit_card', balance: '1100', apr_pct: 22 }] } };
+const WITH_STOCK = { holdings: { AAPL: 50_000, VTI: 50_000 } };
+const NEAR_RETIREMENT = {
+  profile: { goals: ['retirement', 'income'], horizon_years: 4 },
+  situation: {
+    monthly_income: '5000',
+    monthly_contribution: '2000',
+    external_investment_value: '600000',
+    goal_targets: { retirement: { target_amount: '650000' } },
+  },
+};
+
+server.marketData.setUsdRate('EUR', 1.2);
+for (const symbol of ['AAPL', 'VTI'])
+  server.marketData.setQuote(symbol, { price: 100, prev_close: 100 });
+
+/** Asks `questions` in one thread and returns the last answer. Shares are worth $100 and cost $80. */
+async function askInTurn(questions: string[], { profile, situation, holdings = {} } = {}) {
+  const user = await server.createUser(profile);
+  await user.put('/profile/situation', { ...FUNDED, ...situation });
+  for (const [symbol, value] of Object.entries(holdings)) {
+    await user.post('/holdings', { symbol, quantity: value / 100, avg_cost: 80 });
+  }
+  const threadId = await createThread(user);
+  const answers = [];
+  for (const question of questions) answers.push(await askCoach(user, question, { threadId }));
+  const { text, message } = answers.at(-1);
+  return { text, headline: text.split('**')[1], cards: message.cards };
+}
+
+describe('amounts', () => {
+  it('converts another currency to dollars', async () => {
+    expect((await askInTurn(['I have 5000 euros to invest'])).cards[0].amount).toBe('6000');
+  });
+
+  it('names the exchange rate', async () => {
+    expect((await askInTurn(['I have €5,000 to invest'])).text).toContain('$1.2000 per EUR');
+  });
+
+  it('plans a monthly amount after the single amount in the same message', async () => {
+    const { cards } = await askInTurn(['$1,000 now and $200 a month'], WITH_CARD);
+    expect(cards.slice(0, 2).map(({ steps }) => steps[0])).toMatchObject([
+      { action: 'repay_debt', amount: '1000' },
+      { action: 'repay_debt', amount: '100' },
+    ]);
+  });
+
+  it('says which of two alternatives it planned', async () => {
+    expect((await askInTurn(['should i invest 5k or 10k'])).text).toContain(
+      'covers the $5,000 only',
+    );
+  });
+
+  it.each([
+    ['should i sell half my AAPL', '$25,000 you have in mind would mean about $5,000'],
+    ['should i sell 20 shares of AAPL', '$2,000 you have in mind would mean about $400'],
+  ])('sizes the sale in "%s"', async (question, expected) => {
+    expect((await askInTurn([question], WITH_STOCK)).text).toContain(expected);
+  });
+});
+
+describe('the direct answer', () => {
+  it.each([
+    [
+      ['Is my emergency fund big enough?'],
+      { situation: { emergency_savings: '5000' } },
+      '$1,000 short',
+    ],
+    [
+      ['I need $10,000 in cash. What should I sell?'],
+      { ...WITH_STOCK, situation: { emergency_savings: '10000' } },
+      'Take $4,000 from savings, and sell about $6,000 of AAPL',
+    ],
+    [['which bond fund should i get'], {}, 'BND'],
+    [['just give me one fund'], {}, 'AOA'],
+    [['do i need more bonds'], WITH_STOCK, '25% in bonds; you hold 0%'],
+    [['am i ready to invest'], WITH_CARD, 'Not quite yet'],
+    [['should i use my savings to pay off my card'], WITH_CARD, 'put $1,100 of your savings'],
+    [['How do I rebalance?', 'i dont want to sell anything'], WITH_STOCK, 'don’t have to sell'],
+    [['Should I sell AAPL?', 'what about taxes'], WITH_STOCK, '$9,000 of taxable gain'],
+    [
+      ['What should I do with $500?', 'are you sure? stocks are going up so much'],
+      WITH_CARD,
+      'still repay first',
+    ],
+    [['Should I buy AAPL?', 'why?'], WITH_CARD, 'Repaying costly debt'],
+    [['Am I on track?', 'does that include social security'], NEAR_RETIREMENT, 'left out'],
+    [['will my money last'], NEAR_RETIREMENT, 'chance of running out'],
+    [
+      ['my husband passed and left me 250k in life insurance. i dont know what to do'],
+      {},
+      'no rush',
+    ],
+  ])('to %j', async (questions, options, expected) => {
+    expect((await askInTurn(questions, options)).headline).toContain(expected);
+  });
+});
+
+describe('facts given in passing', () => {
+  it.each([
+    ['i have 6 months of expenses saved', { emergency_savings: '12000' }],
+    ['good news i got a new job, 72k a year', { monthly_income: '6000' }],
+    [
+      'im retired with 400k, how should i invest it',
+      { goal_targets: { retirement: { target_year: YEAR } } },
+    ],
+    ['my company matches 4% but i havent signed up', { has_unclaimed_employer_match: true }],
+  ])('reads "%s"', async (statement, expected) => {
+    expect((await askInTurn(['What should I do next?', statement])).cards.at(-1).facts).toEqual(
+      expected,
+    );
+  });
+
+  it('stops repaying a card that is paid off', async () => {
+    const { cards } = await askInTurn(
+      ['pay off my card or invest?', 'i just paid off my card'],
+      WITH_CARD,
+    );
+    expect(cards[0].steps[0].action).toBe('buy');
+  });
+
+  it('applies a later date to the amount under discussion', async () => {
+    const { cards } = await askInTurn([
+      'What should I do with $5,000?',
+      'i might need it in 2 years',
+    ]);
+    expect(cards[0].steps).toMatchObject([{ symbol: 'SGOV', amount: '5000' }]);
+  });
+
+  it('says when a fact leaves the advice unchanged', async () => {
+    const { headline } = await askInTurn(['What should I do with $5,000?', 'i make 90k a year']);
+    expect(headline).toBe('Got it. My advice stays the same.');
+  });
+
+  it('drops the tax on a sale inside a retirement account', async () => {
+    const { text } = await askInTurn(['Should I sell AAPL?', 'its in my roth ira'], WITH_STOCK);
+    expect(text).toContain('that sale isn’t taxed');
+  });
+
+  it('puts cash before debt after a lost job', async () => {
+    const { headline } = await askInTurn(
+      ['i lost my job what do i do', 'pay off my card or invest?'],
+      WITH_CARD,
+    );
+    expect(headline).toContain('protect your cash');
+  });
+});
+
+describe('projections', () => {
+  it('projects the money of the plan just given', async () => {
+    const { cards } = await askInTurn([
+      '400 a month for the kids college',
+      'in 18 years',
+      'how much will that be',
+    ]);
+    expect(cards[0].projection).toMatchObject({
+      goal: 'education',
+      target_year: YEAR + 18,
+      scenario: { monthly_contribution: '400' },
+    });
+  });
+
+  it('raises the success probability for a later date', async () => {
+    const { cards } = await askInTurn(['what if i retire 2 years later'], NEAR_RETIREMENT);
+    expect(cards[0].projection.scenario.success_probability_pct).toBeGreaterThan(80);
+  });
+
+  it('tests a withdrawal at the planned retirement date', async () => {
+    const { cards } = await askInTurn(
+      ['how long will my money last if i spend 4000 a month'],
+      NEAR_RETIREMENT,
+    );
+    expect(cards[0].projection.target_year).toBe(YEAR + 4);
+  });
+
+  it('suggests no contribution above the income', async () => {
+    const { text } = await askInTurn(['can i retire next year on 5000 a month'], NEAR_RETIREMENT);
+    expect(text).toContain('more than you earn');
+  });
+});
