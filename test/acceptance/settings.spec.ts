@@ -14,7 +14,7 @@ test('a handle is checked while it is typed, and the invite link follows it', as
   await tapButton(page, 'Edit name and handle');
 
   await page.getByLabel('Handle', { exact: true }).fill('daniel');
-  await expect(page.getByText("That handle isn't available")).toBeVisible();
+  await expect(page.getByText('That handle isn’t available')).toBeVisible();
   await page.getByLabel('Handle', { exact: true }).fill('renamed');
   await expect(page.getByText('Available', { exact: true })).toBeVisible();
   await tapButton(page, 'Save');

@@ -37,7 +37,7 @@ test('onboarding identity', async ({ app, page, captureScreen }) => {
 
   await page.getByLabel('Handle').fill('maya');
   await submitName(page, 'M');
-  await expect(page.getByText("That handle isn't available")).toBeVisible();
+  await expect(page.getByText('That handle isn’t available')).toBeVisible();
   await captureScreen('onboarding-identity-invalid');
 
   await page.getByRole('button', { name: 'Back' }).tap();

@@ -62,13 +62,31 @@ test('watchlist', async ({ app, page, captureScreen }) => {
   await captureScreen('watchlist');
 });
 
-test('markets', async ({ app, page, captureScreen }) => {
+test('watchlist without items', async ({ app, page, network, captureScreen }) => {
+  await network.hangEndpoint('GET /watch');
+  await app.openAsNewUser('/watchlist');
+  await captureScreen('watchlist-loading');
+
+  await network.failEndpoint('GET /watch');
+  await page.reload();
+  await page.getByRole('button', { name: 'Retry' }).waitFor();
+  await captureScreen('watchlist-error');
+
+  await network.restoreEndpoints();
+  await page.getByRole('button', { name: 'Retry' }).click();
+  await page.getByText('Nothing on your watchlist').waitFor();
+  await captureScreen('watchlist-empty');
+});
+
+test('markets', async ({ app, page, network, captureScreen }) => {
   await app.openAsTestLogin('mid-career', '/markets');
   await page
     .getByText(/Sample Journal/)
     .first()
     .waitFor();
   await captureScreen('markets', FULL_HEIGHT);
+  await network.goOffline();
+  await captureScreen('markets-offline');
 });
 
 test('ticker detail of a held stock', async ({ app, page, network, captureScreen }) => {

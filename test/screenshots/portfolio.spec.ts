@@ -41,7 +41,7 @@ test('portfolio', async ({ app, page, captureScreen }) => {
   await pressButton(page, 'Dismiss');
   await app.dragAcross(getHoldingRow(page, 'AAPL'), 0.9, 0.2);
   await page.mouse.up();
-  await captureScreen('portfolio-swiped');
+  await captureScreen('portfolio-swiped', { isFullHeight: true });
 });
 
 test('first holding', async ({ app, page, captureScreen }) => {
@@ -164,4 +164,24 @@ test('extreme figures, a split and missing prices', async ({
   await captureScreen('home-partial');
   await pressTab(page, 'Portfolio');
   await captureScreen('portfolio-partial', { isFullHeight: true });
+});
+
+test('a huge and a tiny holding', async ({ app, page, server, network, captureScreen }) => {
+  server.marketData.addInstrument({ symbol: 'HUGE', name: 'Huge Holdings Corporation' });
+  server.marketData.setQuote('HUGE', { price: 100, prev_close: 101 });
+  const user = await server.createUser();
+  await user.post('/holdings', { symbol: 'HUGE', quantity: '1234567.8901', avg_cost: '1' });
+  await app.openAsUser(user, '/tickers/HUGE');
+  await page.getByText('$123,456,789.01').scrollIntoViewIfNeeded();
+  await captureScreen('ticker-huge-position');
+  await pressButton(page, 'Your position');
+  await page.getByText('Value now').waitFor();
+  await captureScreen('editor-huge', { isFullHeight: true });
+
+  await page.getByLabel('Quantity').fill('0.000001');
+  await captureScreen('editor-tiny', { isFullHeight: true });
+  await network.goOffline();
+  await pressButton(page, 'Save');
+  await page.getByRole('button', { name: 'Hide message' }).waitFor();
+  await captureScreen('editor-offline');
 });

@@ -24,7 +24,7 @@ export const quantityInputSchema = decimalInputSchema.pipe(
 export const costInputSchema = decimalInputSchema.pipe(
   z
     .string()
-    .refine((text) => new Decimal(text).gte(0), "Cost can't be below 0")
+    .refine((text) => new Decimal(text).gte(0), 'Cost can’t be below 0')
     .refine((text) => new Decimal(text).lte(MAX_HOLDING_AMOUNT), 'Cost can be up to 1 billion')
     .overwrite(normalizeDecimal),
 );

@@ -1,6 +1,12 @@
 import { expect, test } from 'vitest';
 
-import { formatAbbreviatedUsd, formatQuantity, formatSignedPct, formatUsd } from './numbers';
+import {
+  formatAbbreviatedUsd,
+  formatQuantity,
+  formatSignedPct,
+  formatUsd,
+  formatWeightPct,
+} from './numbers';
 
 test.each([
   ['1200', '$1,200.00'],
@@ -34,4 +40,14 @@ test.each([
   [-14_240_000_000, '−$14.2B'],
 ])('formatAbbreviatedUsd(%s) is %s', (value, expected) => {
   expect(formatAbbreviatedUsd(value)).toBe(expected);
+});
+
+test.each([
+  [28.24, 1, '28.2%'],
+  [0.05, 1, '0.1%'],
+  [0.04, 1, '<0.1%'],
+  [0.4, 0, '<1%'],
+  [null, 1, '—'],
+])('formatWeightPct(%s, %s) is %s', (weightPct, fractionDigits, expected) => {
+  expect(formatWeightPct(weightPct, fractionDigits)).toBe(expected);
 });

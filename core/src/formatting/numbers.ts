@@ -48,6 +48,15 @@ export function formatPct(valuePct: OptionalValue, fractionDigits = 1): string {
   return formatStyled(valuePct, { fractionDigits, suffix: '%' });
 }
 
+/** A share of a total. One too small for `fractionDigits` reads `<0.1%`, not `0.0%`. */
+export function formatWeightPct(weightPct: number | null, fractionDigits = 1): string {
+  const smallestPct = 10 ** -fractionDigits;
+  const roundsToZero = weightPct !== null && weightPct < smallestPct / 2;
+  return roundsToZero
+    ? `<${formatPct(smallestPct, fractionDigits)}`
+    : formatPct(weightPct, fractionDigits);
+}
+
 /** `+12.3%` for a `valuePct` of 12.3 */
 export function formatSignedPct(valuePct: OptionalValue, fractionDigits = 1): string {
   return formatStyled(valuePct, { fractionDigits, suffix: '%', isSigned: true });

@@ -1,6 +1,13 @@
 import type { InvestorIdentity } from '@keelson/core/api/community';
 import { router } from 'expo-router';
 
+export const INVITE_ACTION = {
+  label: 'Invite a friend',
+  icon: 'personAdd',
+  variant: 'secondary',
+  onPress: openInvite,
+} as const;
+
 export function openInvestor(handle: string): void {
   router.push(`/users/${handle}`);
 }

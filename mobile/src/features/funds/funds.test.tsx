@@ -8,7 +8,7 @@ import { FundHoldersSection } from './components/FundHoldersSection';
 import { FundsSection } from './components/FundsSection';
 import { FundScreen } from './screens/FundScreen';
 
-jest.mock('expo-web-browser', () => ({ openBrowserAsync: jest.fn() }));
+jest.mock('expo-web-browser', () => ({ openBrowserAsync: jest.fn(async () => ({})) }));
 
 const FUND = { id: 'f1', name: 'Example Capital', manager: 'Ada Example', cik: '1' };
 const APPLE = {
@@ -62,7 +62,7 @@ describe('fund detail', () => {
   test('a position that the user owns is marked and opens its ticker', async () => {
     await renderFund();
 
-    fireEvent.press(screen.getByText('You own · Apple'));
+    fireEvent.press(screen.getByText('You hold · Apple'));
 
     expect(router.push).toHaveBeenCalledWith('/tickers/AAPL');
   });

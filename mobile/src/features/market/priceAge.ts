@@ -5,6 +5,8 @@ import type { Tone } from '@/theme/tones';
 
 export type FreshnessLabel = { label: string; tone: Tone };
 
+export const SAMPLE_DATA_LABEL: FreshnessLabel = { label: 'Sample data', tone: 'warning' };
+
 /** The time for an instant from today, and otherwise the date. */
 export function formatRecentInstant(instant: string, now = new Date()): string {
   const isToday = formatInstant(instant, 'monthDayYear') === formatInstant(now, 'monthDayYear');
@@ -20,7 +22,7 @@ export function getFreshnessLabel(
   if (!status || !isCurrent || freshness?.is_stale) {
     return freshness && { label: `As of ${formatRecentInstant(freshness.as_of)}`, tone: 'neutral' };
   }
-  if (status.is_sample_data) return { label: 'Sample data', tone: 'warning' };
+  if (status.is_sample_data) return SAMPLE_DATA_LABEL;
   if (freshness?.feed === 'end_of_day') return { label: 'End-of-day prices', tone: 'neutral' };
   if (!status.is_open) return { label: 'Closed', tone: 'neutral' };
   if (freshness?.feed === 'delayed') return { label: 'Delayed 15 min', tone: 'warning' };

@@ -5,13 +5,13 @@ import { HttpError, NotFoundError } from '../../http/httpError';
 
 export class PortfolioNotFoundError extends NotFoundError {
   constructor() {
-    super("We couldn't find that portfolio");
+    super('We couldn’t find that portfolio');
   }
 }
 
 export class HoldingNotFoundError extends NotFoundError {
   constructor() {
-    super("That holding isn't in your portfolio any more");
+    super('That holding isn’t in your portfolio any more');
   }
 }
 
@@ -27,7 +27,7 @@ export class StaleHoldingError extends HttpError {
 
 export class UnknownSymbolError extends HttpError {
   constructor(symbol: string) {
-    const message = `${symbol.toUpperCase()} isn't a US-listed stock or ETF that we know`;
+    const message = `${symbol.toUpperCase()} isn’t a US-listed stock or ETF that we know`;
     super(400, 'unknown_symbol', message, { symbol: message });
   }
 }
@@ -37,7 +37,7 @@ export class MissingExchangeRateError extends HttpError {
     super(
       422,
       'missing_exchange_rate',
-      `There's no exchange rate to combine your ${symbol} costs. Enter the cost in ${heldCurrency}.`,
+      `There’s no exchange rate to combine your ${symbol} costs. Enter the cost in ${heldCurrency}.`,
     );
   }
 }

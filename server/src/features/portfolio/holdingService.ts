@@ -78,7 +78,7 @@ export function createHoldingService(
       const changes = await database.runAsUser(userId, (executor) =>
         findUndoChanges(executor, undoId),
       );
-      if (!changes) throw new NotFoundError("That can't be undone any more");
+      if (!changes) throw new NotFoundError('That can’t be undone any more');
       const restored = changes.flatMap(({ previous }) => previous ?? []);
       await store.editHoldings(userId, restored, async (context) => {
         for (const change of changes) revertChange(context, change);

@@ -63,12 +63,12 @@ test.each(['BRK-B', 'BRK/B', 'brk b'])('%s is saved as BRK.B', async (typedSymbo
 });
 
 test.each([
-  ['symbol', 'NOSUCH', "NOSUCH isn't a US-listed stock or ETF that we know"],
+  ['symbol', 'NOSUCH', 'NOSUCH isn’t a US-listed stock or ETF that we know'],
   ['quantity', '0', 'Quantity must be above 0'],
   ['quantity', 'ten', 'Enter a number'],
   ['quantity', '0.0000001', 'Quantity can have up to 6 decimals'],
   ['quantity', '1000000001', 'Quantity can be up to 1 billion'],
-  ['avg_cost', '-1', "Cost can't be below 0"],
+  ['avg_cost', '-1', 'Cost can’t be below 0'],
   ['avg_cost', '1000000001', 'Cost can be up to 1 billion'],
   ['currency', 'XYZ', 'Choose a supported currency, such as USD'],
   ['note', 'n'.repeat(201), 'A note can have up to 200 characters'],

@@ -42,7 +42,7 @@ test("another user's handle gets 409", async () => {
 
   expect(response).toMatchObject({
     status: 409,
-    body: { fields: { handle: "That handle isn't available" } },
+    body: { fields: { handle: 'That handle isn’t available' } },
   });
 });
 

@@ -27,7 +27,7 @@ export class ProfileNotFoundError extends NotFoundError {
 
 class HandleUnavailableError extends HttpError {
   constructor() {
-    const message = "That handle isn't available";
+    const message = 'That handle isn’t available';
     super(409, 'handle_unavailable', message, { handle: message });
   }
 }

@@ -1,16 +1,15 @@
-import { router, useLocalSearchParams } from 'expo-router';
-import { useEffect, useRef, type ReactElement } from 'react';
-import type { ScrollView } from 'react-native';
+import { type ReactElement } from 'react';
 
-import { queryClient } from '@/api/queryClient';
 import { SettingsButton } from '@/components/HeaderButtons';
 import { IconButton } from '@/components/IconButton';
 import { PageHeader } from '@/components/PageHeader';
 import { Screen } from '@/components/Screen';
 import { SegmentedPills } from '@/components/SegmentedPills';
 import { LearnSection } from '@/features/lessons/components/LearnSection';
+import { refetchActiveQueries } from '@/features/market/hooks/marketQueries';
 import { PlanSection } from '@/features/planning/components/PlanSection';
 import { askCoach } from '@/navigation/askCoach';
+import { useSectionParam } from '@/navigation/useSectionParam';
 
 import { ChatsSection } from '../components/ChatsSection';
 
@@ -21,12 +20,7 @@ const SECTIONS = [
 ] as const;
 
 export function CoachScreen(): ReactElement {
-  const params = useLocalSearchParams<{ section?: string }>();
-  const section = SECTIONS.find(({ value }) => value === params.section)?.value ?? 'chats';
-  const scrollRef = useRef<ScrollView>(null);
-  useEffect(() => {
-    scrollRef.current?.scrollTo({ y: 0, animated: false });
-  }, [section]);
+  const { section, selectSection, scrollRef } = useSectionParam(SECTIONS);
 
   const header = (
     <PageHeader
@@ -43,7 +37,7 @@ export function CoachScreen(): ReactElement {
         label="Coach sections"
         options={SECTIONS}
         value={section}
-        onChange={(value) => router.setParams({ section: value })}
+        onChange={selectSection}
       />
     </PageHeader>
   );
@@ -53,7 +47,7 @@ export function CoachScreen(): ReactElement {
       variant={section === 'chats' ? 'fixed' : 'scroll'}
       header={header}
       scrollRef={scrollRef}
-      onRefresh={() => queryClient.refetchQueries({ type: 'active' })}
+      onRefresh={refetchActiveQueries}
     >
       {section === 'chats' && <ChatsSection />}
       {section === 'learn' && <LearnSection />}

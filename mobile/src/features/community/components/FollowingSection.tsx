@@ -11,13 +11,12 @@ import { SectionHeading } from '@/components/SectionHeading';
 import { Skeleton } from '@/components/Skeleton';
 import { EmptyView } from '@/components/StatusViews';
 import { FreshnessBadge } from '@/features/market/components/FreshnessBadge';
-import { radii } from '@/theme/tokens';
 
-import { openInvite } from '../communityRoutes';
+import { INVITE_ACTION } from '../communityRoutes';
 import { useFollowees, useFollowers, type PagedQuery } from '../hooks/communityQueries';
 import { DiscoverSection } from './DiscoverSection';
 import { InvestorSearchResults } from './InvestorSearchResults';
-import { PortfolioCard } from './PortfolioCard';
+import { PortfolioCard, PortfolioCardSkeleton } from './PortfolioCard';
 import { RequestPreview } from './RequestPreview';
 
 type FollowedPortfoliosProps = {
@@ -78,12 +77,7 @@ function FollowedPortfolios({ portfolios, query }: FollowedPortfoliosProps): Rea
         illustration="people"
         title="See how others invest"
         message="Follow friends, family or a public portfolio, and it shows up here."
-        action={{
-          label: 'Invite a friend',
-          icon: 'personAdd',
-          variant: 'secondary',
-          onPress: openInvite,
-        }}
+        action={INVITE_ACTION}
       />
     );
   }
@@ -113,8 +107,8 @@ function FeedSkeleton(): ReactElement {
   return (
     <>
       <Skeleton width={120} height={20} />
-      <Skeleton height={190} radius={radii.card} />
-      <Skeleton height={190} radius={radii.card} />
+      <PortfolioCardSkeleton />
+      <PortfolioCardSkeleton />
     </>
   );
 }

@@ -1,9 +1,12 @@
 import type { Investor } from '@keelson/core/api/community';
 import { useState, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
+import { Row } from '@/components/Flex';
 import { IconButton } from '@/components/IconButton';
 import { ConfirmationSheet } from '@/components/sheets/ConfirmationSheet';
 import { goBack } from '@/navigation/goBack';
+import { sizes } from '@/theme/tokens';
 
 import { openReport } from '../communityRoutes';
 import { useBlock } from '../hooks/communityMutations';
@@ -23,7 +26,11 @@ export function InvestorActions({ investor }: InvestorActionsProps): ReactElemen
 
   return (
     <>
-      {investor.follow_status === 'accepted' && <FollowButton investor={investor} size="small" />}
+      {investor.follow_status === 'accepted' && (
+        <Row align="stretch" style={styles.followButton}>
+          <FollowButton investor={investor} size="small" />
+        </Row>
+      )}
       <IconButton
         icon="flag"
         color="textSecondary"
@@ -49,3 +56,8 @@ export function InvestorActions({ investor }: InvestorActionsProps): ReactElemen
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  // As tall as the icon buttons beside it.
+  followButton: { minHeight: sizes.touchTarget },
+});

@@ -7,7 +7,7 @@ import { QueryView } from '@/components/QueryView';
 import { SkeletonRows } from '@/components/Skeleton';
 import { EmptyView } from '@/components/StatusViews';
 
-import { openInvite } from '../communityRoutes';
+import { INVITE_ACTION } from '../communityRoutes';
 import { useInvestorSearch } from '../hooks/communityQueries';
 import { describeAudience } from '../investorText';
 import { FollowButton } from './FollowButton';
@@ -33,7 +33,7 @@ function ResultList({ investors }: ResultListProps): ReactElement {
         illustration="search"
         title="No match"
         message="No handle starts with that. Check the spelling, or send them your link."
-        action={{ label: 'Invite a friend', variant: 'secondary', onPress: openInvite }}
+        action={INVITE_ACTION}
       />
     );
   }

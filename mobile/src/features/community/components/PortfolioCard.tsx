@@ -1,5 +1,5 @@
 import type { PortfolioSummary, SharedHolding } from '@keelson/core/api/community';
-import { formatPct } from '@keelson/core/formatting/numbers';
+import { formatWeightPct } from '@keelson/core/formatting/numbers';
 import { formatCountWithNoun } from '@keelson/core/formatting/text';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
@@ -8,11 +8,13 @@ import { Avatar } from '@/components/Avatar';
 import { Badge } from '@/components/Badge';
 import { Card } from '@/components/Card';
 import { ChangeText } from '@/components/ChangeText';
+import { FittedText } from '@/components/FittedText';
 import { Column, Row } from '@/components/Flex';
 import { InstrumentLogo } from '@/components/InstrumentLogo';
+import { Skeleton } from '@/components/Skeleton';
 import { Text } from '@/components/Text';
 import { useIsNarrow } from '@/components/useIsNarrow';
-import { colors, radii, spacing } from '@/theme/tokens';
+import { colors, radii, sizes, spacing } from '@/theme/tokens';
 
 import { openInvestor } from '../communityRoutes';
 import { SectorBar } from './SectorBar';
@@ -26,17 +28,17 @@ export function PortfolioCard({ portfolio }: PortfolioCardProps): ReactElement {
   const { handle, holding_count, total_gain_pct, allocation, top_holdings } = portfolio;
   return (
     <Card onPress={() => openInvestor(handle)}>
-      <Row gap="md">
-        <Avatar name={handle} />
-        <Column flex={1} gap="none">
-          <Text variant="subheading" numberOfLines={1}>
-            @{handle}
-          </Text>
-          <Text variant="caption">{describeHoldingCount(holding_count)}</Text>
-        </Column>
+      <Row gap="md" isWrapping>
+        <Row gap="md" style={styles.identity}>
+          <Avatar name={handle} />
+          <Column gap="none" style={styles.identity}>
+            <Text variant="subheading">@{handle}</Text>
+            <Text variant="caption">{describeHoldingCount(holding_count)}</Text>
+          </Column>
+        </Row>
         {holding_count === null && <Badge icon="lock" label="Private" />}
         {total_gain_pct !== null && (
-          <Column gap="none" align="flex-end">
+          <Column gap="none" align="flex-end" style={styles.gain}>
             <ChangeText variant="heading" weight="bold" pct={total_gain_pct} fractionDigits={0} />
             <Text variant="caption">overall</Text>
           </Column>
@@ -54,6 +56,30 @@ export function PortfolioCard({ portfolio }: PortfolioCardProps): ReactElement {
   );
 }
 
+export function PortfolioCardSkeleton(): ReactElement {
+  return (
+    <Card>
+      <Row gap="md">
+        <Skeleton width={sizes.logo} height={sizes.logo} radius={radii.pill} />
+        <Column flex={1} gap="sm">
+          <Skeleton width="60%" />
+          <Skeleton width="35%" height={10} />
+        </Column>
+        <Skeleton width={52} height={20} />
+      </Row>
+      <Skeleton height={10} />
+      <Skeleton width="70%" height={10} />
+      <Row>
+        {[0, 1, 2].map((index) => (
+          <Column key={index} flex={1}>
+            <Skeleton height={sizes.control} />
+          </Column>
+        ))}
+      </Row>
+    </Card>
+  );
+}
+
 function HoldingTile({
   holding: { symbol, logo_url, weight_pct },
 }: HoldingTileProps): ReactElement {
@@ -62,11 +88,11 @@ function HoldingTile({
     <Row flex={1} style={styles.tile}>
       {hasLogo && <InstrumentLogo symbol={symbol} logoUrl={logo_url} size={TILE_LOGO_SIZE} />}
       <Column flex={1} gap="none">
-        <Text variant="caption" weight="bold" color="text" numberOfLines={1} adjustsFontSizeToFit>
+        <FittedText variant="label" color="text">
           {symbol}
-        </Text>
+        </FittedText>
         <Text variant="caption" isTabular>
-          {formatPct(weight_pct)}
+          {formatWeightPct(weight_pct)}
         </Text>
       </Column>
     </Row>
@@ -79,6 +105,9 @@ function describeHoldingCount(holdingCount: number | null): string {
 }
 
 const styles = StyleSheet.create({
+  // The gain wraps to its own line before the handle loses any width.
+  identity: { flexShrink: 1 },
+  gain: { marginLeft: 'auto' },
   tile: {
     gap: 6,
     padding: spacing.sm,

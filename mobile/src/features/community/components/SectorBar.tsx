@@ -1,6 +1,6 @@
 import type { PortfolioSummary } from '@keelson/core/api/community';
 import { REMAINDER_LABEL } from '@keelson/core/community/portfolioSummary';
-import { formatPct } from '@keelson/core/formatting/numbers';
+import { formatWeightPct } from '@keelson/core/formatting/numbers';
 import type { ReactElement } from 'react';
 
 import { AllocationBar } from '@/components/charts/AllocationBar';
@@ -17,7 +17,7 @@ type SectorBarProps = {
 
 export function SectorBar({ allocation, legendItemCount }: SectorBarProps): ReactElement {
   const segments = allocation.map(({ label, weight_pct }, index) => ({
-    label: `${label} ${formatPct(weight_pct, 0)}`,
+    label: `${label} ${formatWeightPct(weight_pct, 0)}`,
     value: weight_pct,
     color: getChartColor(label === REMAINDER_LABEL ? chartColors.length : index),
   }));

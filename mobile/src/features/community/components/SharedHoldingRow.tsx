@@ -1,6 +1,6 @@
 import type { SharedHolding } from '@keelson/core/api/community';
 import type { PricedHolding } from '@keelson/core/api/portfolio';
-import { formatPct } from '@keelson/core/formatting/numbers';
+import { formatWeightPct } from '@keelson/core/formatting/numbers';
 import type { ReactElement } from 'react';
 
 import { ChangeText } from '@/components/ChangeText';
@@ -24,7 +24,7 @@ export function SharedHoldingRow({
   const { symbol, short_name, logo_url, weight_pct, gain_pct } = holding;
   const subtitle = ownHolding ? (
     <>
-      <Text color="primary">You hold {formatPct(ownHolding.weight_pct)}</Text> · {short_name}
+      <Text color="primary">You hold {formatWeightPct(ownHolding.weight_pct)}</Text> · {short_name}
     </>
   ) : (
     short_name
@@ -33,8 +33,9 @@ export function SharedHoldingRow({
     <ListRow
       title={symbol}
       subtitle={subtitle}
+      maxLineCount={2}
       leading={<InstrumentLogo symbol={symbol} logoUrl={logo_url} />}
-      value={formatPct(weight_pct)}
+      value={formatWeightPct(weight_pct)}
       valueDetail={
         weight_pct === null ? (
           <Text variant="caption">No price</Text>

@@ -1,14 +1,13 @@
-import { router, useLocalSearchParams } from 'expo-router';
-import { useEffect, useRef, type ReactElement } from 'react';
-import type { ScrollView } from 'react-native';
+import { type ReactElement } from 'react';
 
-import { queryClient } from '@/api/queryClient';
 import { SettingsButton } from '@/components/HeaderButtons';
 import { IconButton } from '@/components/IconButton';
 import { PageHeader } from '@/components/PageHeader';
 import { Screen } from '@/components/Screen';
 import { SegmentedPills } from '@/components/SegmentedPills';
 import { FundsSection } from '@/features/funds/components/FundsSection';
+import { refetchActiveQueries } from '@/features/market/hooks/marketQueries';
+import { useSectionParam } from '@/navigation/useSectionParam';
 
 import { openInvite } from '../communityRoutes';
 import { ComingSoonSection } from '../components/ComingSoonSection';
@@ -21,12 +20,7 @@ const SECTIONS = [
 ] as const;
 
 export function CommunityScreen(): ReactElement {
-  const params = useLocalSearchParams<{ section?: string }>();
-  const section = SECTIONS.find(({ value }) => value === params.section)?.value ?? 'following';
-  const scrollRef = useRef<ScrollView>(null);
-  useEffect(() => {
-    scrollRef.current?.scrollTo({ y: 0, animated: false });
-  }, [section]);
+  const { section, selectSection, scrollRef } = useSectionParam(SECTIONS);
 
   const header = (
     <PageHeader
@@ -43,17 +37,13 @@ export function CommunityScreen(): ReactElement {
         label="Community sections"
         options={SECTIONS}
         value={section}
-        onChange={(value) => router.setParams({ section: value })}
+        onChange={selectSection}
       />
     </PageHeader>
   );
 
   return (
-    <Screen
-      header={header}
-      scrollRef={scrollRef}
-      onRefresh={() => queryClient.refetchQueries({ type: 'active' })}
-    >
+    <Screen header={header} scrollRef={scrollRef} onRefresh={refetchActiveQueries}>
       {section === 'following' && <FollowingSection />}
       {section === 'funds' && <FundsSection />}
       {section === 'coming-soon' && <ComingSoonSection />}

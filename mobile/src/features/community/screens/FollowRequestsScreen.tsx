@@ -8,7 +8,7 @@ import { StackHeader } from '@/components/StackHeader';
 import { EmptyView } from '@/components/StatusViews';
 import { spacing } from '@/theme/tokens';
 
-import { openInvite, returnToCommunity } from '../communityRoutes';
+import { INVITE_ACTION, returnToCommunity } from '../communityRoutes';
 import { PagedInvestorList } from '../components/PagedInvestorList';
 import { PrivatePortfolioNotice } from '../components/PrivatePortfolioNotice';
 import { ReceivedRequestRow, SentRequestRow } from '../components/RequestRows';
@@ -48,7 +48,7 @@ function ReceivedRequests(): ReactElement {
           illustration="people"
           title="No requests waiting"
           message="When someone asks to follow your portfolio, you decide here."
-          action={{ label: 'Invite a friend', variant: 'secondary', onPress: openInvite }}
+          action={INVITE_ACTION}
         />
       }
     />

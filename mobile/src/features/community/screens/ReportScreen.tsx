@@ -9,10 +9,10 @@ import { SwitchField } from '@/components/fields/SwitchField';
 import { TextField } from '@/components/fields/TextField';
 import { Column } from '@/components/Flex';
 import { playErrorHaptic } from '@/components/haptics';
+import { PageIntroduction } from '@/components/PageIntroduction';
 import { Screen } from '@/components/Screen';
 import { useDiscardGuard } from '@/components/sheets/useDiscardGuard';
 import { StackHeader } from '@/components/StackHeader';
-import { Text } from '@/components/Text';
 
 import { returnToCommunity } from '../communityRoutes';
 import { useBlock, useReport } from '../hooks/communityMutations';
@@ -67,12 +67,10 @@ export function ReportScreen(): ReactElement {
         />
       }
     >
-      <Column gap="xs">
-        <Text role="heading" variant="title">
-          What’s wrong?
-        </Text>
-        <Text variant="bodySmall">@{handle} won’t know who reported them.</Text>
-      </Column>
+      <PageIntroduction
+        title="What’s wrong?"
+        description={`@${handle} won’t know who reported them.`}
+      />
       <FieldError message={hasSubmitted && !category ? 'Choose a reason' : undefined} />
       <Column role="radiogroup" aria-label="Reason" gap="sm">
         {CATEGORIES.map((option) => (

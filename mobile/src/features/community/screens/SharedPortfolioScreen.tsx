@@ -8,6 +8,7 @@ import { Screen } from '@/components/Screen';
 import { Skeleton, SkeletonRows } from '@/components/Skeleton';
 import { StackHeader } from '@/components/StackHeader';
 import { EmptyView } from '@/components/StatusViews';
+import { AllocationSkeleton } from '@/features/portfolio/components/holdings/AllocationCard';
 import { radii } from '@/theme/tokens';
 
 import { returnToCommunity } from '../communityRoutes';
@@ -29,7 +30,10 @@ export function SharedPortfolioScreen(): ReactElement {
     <Screen
       variant={portfolioQuery.data?.holdings?.length ? 'fixed' : 'scroll'}
       header={
-        <StackHeader actions={otherInvestor && <InvestorActions investor={otherInvestor} />} />
+        <StackHeader
+          title={portfolioQuery.data ? undefined : `@${handle}`}
+          actions={otherInvestor && <InvestorActions investor={otherInvestor} />}
+        />
       }
       footer={
         otherInvestor &&
@@ -94,7 +98,7 @@ function PortfolioSkeleton(): ReactElement {
         </Column>
       </Row>
       <Skeleton width={130} height={56} radius={radii.tile} />
-      <Skeleton height={160} radius={radii.card} />
+      <AllocationSkeleton />
       <SkeletonRows rowCount={4} />
     </>
   );

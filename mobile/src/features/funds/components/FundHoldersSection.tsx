@@ -4,7 +4,6 @@ import { listHoldersByRanking } from '@keelson/core/funds/rankings';
 import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
 
-import { Badge } from '@/components/Badge';
 import { Button } from '@/components/Button';
 import { Column } from '@/components/Flex';
 import { LabeledValue, TileGrid } from '@/components/LabeledValue';
@@ -35,13 +34,10 @@ function HolderList({ holders, fund_count, is_sample }: FundHolders): ReactEleme
   const visibleHolders = isExpanded ? holders : holders.slice(0, COLLAPSED_ROW_COUNT);
   return (
     <Column>
-      <SectionHeading
-        title="Superinvestors"
-        trailing={is_sample && <Badge label="Sample data" />}
-      />
+      <SectionHeading title="Superinvestors" />
       <TileGrid>
         <LabeledValue
-          label="Hold it"
+          label="Holders"
           value={`${listHoldersByRanking(holders, 'most_held').length} of ${fund_count}`}
         />
         <LabeledValue
@@ -69,7 +65,10 @@ function HolderList({ holders, fund_count, is_sample }: FundHolders): ReactEleme
           />
         )}
       </View>
-      <Footnote icon="clock">{FILING_LAG_NOTE}</Footnote>
+      <Footnote icon="clock">
+        {is_sample && 'Sample filings. '}
+        {FILING_LAG_NOTE}
+      </Footnote>
     </Column>
   );
 }

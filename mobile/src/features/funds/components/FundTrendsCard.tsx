@@ -5,7 +5,7 @@ import { type ReactElement, useState } from 'react';
 import { Card } from '@/components/Card';
 import { QueryView } from '@/components/QueryView';
 import { SegmentedPills } from '@/components/SegmentedPills';
-import { Skeleton } from '@/components/Skeleton';
+import { Skeleton, SkeletonRows } from '@/components/Skeleton';
 import { Text } from '@/components/Text';
 import { radii } from '@/theme/tokens';
 
@@ -24,11 +24,7 @@ export function FundTrendsCard(): ReactElement {
   const trendsQuery = useFundTrends();
   const [ranking, setRanking] = useState<Ranking>('most_held');
   return (
-    <QueryView
-      query={trendsQuery}
-      skeleton={<Skeleton height={340} radius={radii.card} />}
-      isCompact
-    >
+    <QueryView query={trendsQuery} skeleton={<FundTrendsSkeleton />} isCompact>
       {(trends) =>
         trends.period !== null && (
           <Card
@@ -53,5 +49,15 @@ export function FundTrendsCard(): ReactElement {
         )
       }
     </QueryView>
+  );
+}
+
+export function FundTrendsSkeleton(): ReactElement {
+  return (
+    <Card>
+      <Skeleton width={140} height={20} />
+      <Skeleton height={36} radius={radii.pill} />
+      <SkeletonRows rowCount={4} />
+    </Card>
   );
 }

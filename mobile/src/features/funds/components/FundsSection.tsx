@@ -4,7 +4,6 @@ import { FILING_LAG_NOTE } from '@keelson/core/funds/labels';
 import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
 
-import { Badge } from '@/components/Badge';
 import { SearchField } from '@/components/fields/SearchField';
 import { Column } from '@/components/Flex';
 import { Footnote } from '@/components/Notice';
@@ -13,12 +12,13 @@ import { SectionHeading } from '@/components/SectionHeading';
 import { Skeleton, SkeletonRows } from '@/components/Skeleton';
 import { EmptyView } from '@/components/StatusViews';
 import { openTerm } from '@/components/termStore';
+import { SampleDataBadge } from '@/features/market/components/SampleDataBadge';
 import { radii, sizes } from '@/theme/tokens';
 
 import { useFunds } from '../hooks/fundQueries';
 import { searchFunds } from '../searchFunds';
 import { FundRow } from './FundRow';
-import { FundTrendsCard } from './FundTrendsCard';
+import { FundTrendsCard, FundTrendsSkeleton } from './FundTrendsCard';
 
 type FundListProps = { funds: FundSummary[] };
 
@@ -80,7 +80,7 @@ function FundList({ funds }: FundListProps): ReactElement {
   const isSample = funds.some((fund) => fund.is_sample);
   return (
     <>
-      <SectionHeading title="Superinvestors" trailing={isSample && <Badge label="Sample data" />} />
+      <SectionHeading title="Superinvestors" trailing={isSample && <SampleDataBadge />} />
       <View>
         {funds.map((fund, index) => (
           <FundRow key={fund.id} fund={fund} hasDivider={index > 0} />
@@ -95,7 +95,7 @@ function FundsSkeleton(): ReactElement {
   return (
     <>
       <Skeleton height={sizes.control} radius={radii.control} />
-      <Skeleton height={340} radius={radii.card} />
+      <FundTrendsSkeleton />
       <SkeletonRows rowCount={4} />
     </>
   );

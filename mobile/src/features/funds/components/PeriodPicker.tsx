@@ -3,19 +3,18 @@ import { formatQuarter } from '@keelson/core/funds/labels';
 import { type ReactElement, useState } from 'react';
 
 import { Chip } from '@/components/Chip';
-import { OptionCard } from '@/components/fields/OptionCard';
-import { Column } from '@/components/Flex';
-import { BottomSheet } from '@/components/sheets/BottomSheet';
+import { ChoiceSheet } from '@/components/sheets/ChoiceSheet';
 
 type PeriodPickerProps = { periods: string[]; value: string; onChange: (period: string) => void };
 
 export function PeriodPicker({ periods, value, onChange }: PeriodPickerProps): ReactElement {
   const [isOpen, setIsOpen] = useState(false);
 
-  function selectPeriod(period: string): void {
-    setIsOpen(false);
-    onChange(period);
-  }
+  const choices = periods.map((period) => ({
+    value: period,
+    label: formatQuarter(period),
+    description: `Holdings on ${formatCalendarDate(period, 'monthDayYear')}`,
+  }));
 
   return (
     <>
@@ -25,19 +24,14 @@ export function PeriodPicker({ periods, value, onChange }: PeriodPickerProps): R
         accessibilityLabel={`${formatQuarter(value)}, choose a quarter`}
         onPress={() => setIsOpen(true)}
       />
-      <BottomSheet isVisible={isOpen} title="Choose a quarter" onClose={() => setIsOpen(false)}>
-        <Column gap="sm">
-          {periods.map((period) => (
-            <OptionCard
-              key={period}
-              label={formatQuarter(period)}
-              description={`Holdings on ${formatCalendarDate(period, 'monthDayYear')}`}
-              isSelected={period === value}
-              onPress={() => selectPeriod(period)}
-            />
-          ))}
-        </Column>
-      </BottomSheet>
+      <ChoiceSheet
+        isVisible={isOpen}
+        title="Choose a quarter"
+        choices={choices}
+        value={value}
+        onChange={onChange}
+        onClose={() => setIsOpen(false)}
+      />
     </>
   );
 }

@@ -32,6 +32,7 @@ export function PositionRow({
       <ListRow
         {...rowProps}
         title={name}
+        maxLineCount={2}
         subtitle={weight ? `${weight} · No ticker found` : 'No ticker found'}
         leading={<IconTile icon="company" tone="neutral" />}
       />
@@ -44,7 +45,7 @@ export function PositionRow({
       titleDetail={weight}
       subtitle={
         <>
-          {isHeldByUser && <Text color="primary">You own · </Text>}
+          {isHeldByUser && <Text color="primary">You hold · </Text>}
           {name}
         </>
       }

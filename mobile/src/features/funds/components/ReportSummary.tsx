@@ -1,4 +1,5 @@
 import type { FundPosition, FundPositionsPage, PositionFilter } from '@keelson/core/api/funds';
+import { REMAINDER_LABEL } from '@keelson/core/community/portfolioSummary';
 import { formatCalendarDate } from '@keelson/core/formatting/dates';
 import { formatAbbreviatedUsd, formatDecimal } from '@keelson/core/formatting/numbers';
 import { FILING_LAG_NOTE, formatProportion } from '@keelson/core/funds/labels';
@@ -40,7 +41,7 @@ export function ReportSummary({
         <LabeledValue label="Value" value={formatAbbreviatedUsd(report.total_value_usd)} />
         <LabeledValue label="Positions" value={formatDecimal(report.position_count)} />
         <LabeledValue
-          label={isNarrow ? 'You own' : 'In common'}
+          label={isNarrow ? 'You hold' : 'In common'}
           value={formatDecimal(common_symbols.length)}
           valueColor={hasCommonSymbols ? 'primary' : undefined}
           onPress={hasCommonSymbols ? () => onFilterChange('in_common') : undefined}
@@ -79,7 +80,7 @@ function TopHoldingsBar({ positions }: TopHoldingsBarProps): ReactElement {
   if (heldPositions.length > NAMED_SEGMENT_COUNT) {
     const remainingPct = segments.reduce((rest, { value }) => rest - value, 100);
     segments.push({
-      label: 'Other',
+      label: REMAINDER_LABEL,
       value: remainingPct,
       color: getChartColor(chartColors.length),
     });

@@ -1,20 +1,21 @@
 import type { FundPositionsPage, PositionFilter } from '@keelson/core/api/funds';
 import { useLocalSearchParams } from 'expo-router';
-import { openBrowserAsync } from 'expo-web-browser';
 import { type ReactElement, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { hasErrorStatus } from '@/api/apiError';
-import { Badge } from '@/components/Badge';
 import { Chip } from '@/components/Chip';
 import { Column, Row } from '@/components/Flex';
 import { CoachButton } from '@/components/HeaderButtons';
+import { TileGrid } from '@/components/LabeledValue';
 import { QueryView } from '@/components/QueryView';
 import { Screen } from '@/components/Screen';
 import { Skeleton, SkeletonRows } from '@/components/Skeleton';
 import { StackHeader } from '@/components/StackHeader';
 import { EmptyView } from '@/components/StatusViews';
+import { SampleDataBadge } from '@/features/market/components/SampleDataBadge';
 import { goBack } from '@/navigation/goBack';
+import { openWebPage } from '@/navigation/openWebPage';
 import { radii, spacing } from '@/theme/tokens';
 
 import { FUND_AVATAR_SIZE, FundIdentity } from '../components/FundIdentity';
@@ -31,13 +32,16 @@ export function FundScreen(): ReactElement {
   const latestQuery = useFirstPositionsPage({ fundId });
   const headerActions = latestQuery.data?.report && (
     <Row>
-      {latestQuery.data.is_sample && <Badge label="Sample data" />}
+      {latestQuery.data.is_sample && <SampleDataBadge />}
       <CoachButton question={`What did ${latestQuery.data.fund.name} buy and sell last quarter?`} />
     </Row>
   );
 
   return (
-    <Screen variant="fixed" header={<StackHeader actions={headerActions} />}>
+    <Screen
+      variant="fixed"
+      header={<StackHeader title={headerActions ? undefined : 'Fund'} actions={headerActions} />}
+    >
       {hasErrorStatus(latestQuery.error, 404) ? (
         <NoReportView title="Fund not found" message="We don’t track this fund any more." />
       ) : (
@@ -78,11 +82,7 @@ function FundReports({ latestPage, latestPeriod }: FundReportsProps): ReactEleme
       <Row isWrapping>
         <PeriodPicker periods={periods} value={period} onChange={selectPeriod} />
         {filingUrl && (
-          <Chip
-            icon="externalLink"
-            label="View filing"
-            onPress={() => void openBrowserAsync(filingUrl)}
-          />
+          <Chip icon="externalLink" label="View filing" onPress={() => openWebPage(filingUrl)} />
         )}
       </Row>
       {periodPage && <ReportSummary page={periodPage} filter={filter} onFilterChange={setFilter} />}
@@ -129,9 +129,14 @@ function FundSkeleton(): ReactElement {
 function SummarySkeleton(): ReactElement {
   return (
     <>
-      <Skeleton height={56} radius={radii.tile} />
-      <Skeleton height={62} radius={radii.tile} />
-      <Skeleton height={44} radius={radii.pill} />
+      <TileGrid>
+        {[0, 1, 2].map((index) => (
+          <Skeleton key={index} height={56} />
+        ))}
+      </TileGrid>
+      <Skeleton height={10} />
+      <Skeleton width="70%" height={10} />
+      <Skeleton height={38} radius={radii.pill} />
     </>
   );
 }

@@ -1,6 +1,5 @@
 import type { Lesson } from '@keelson/core/api/lessons';
 import { IRS_GUIDANCE_URL } from '@keelson/core/tax/taxLimits';
-import { openBrowserAsync } from 'expo-web-browser';
 import { Fragment, useEffect, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -14,6 +13,7 @@ import { Notice } from '@/components/Notice';
 import { SectionHeading } from '@/components/SectionHeading';
 import { openTerm } from '@/components/termStore';
 import { Text } from '@/components/Text';
+import { openWebPage } from '@/navigation/openWebPage';
 import { spacing, type ColorName } from '@/theme/tokens';
 
 import { Calculator } from '../calculators/Calculator';
@@ -105,7 +105,7 @@ function LessonBody({ lesson }: LessonReaderProps): ReactElement {
           tone="neutral"
           icon="calendar"
           message={`Limits change every year. Confirm the ${tax_year} figures before you rely on them.`}
-          action={{ label: 'IRS.gov', onPress: () => void openBrowserAsync(IRS_GUIDANCE_URL) }}
+          action={{ label: 'IRS.gov', onPress: () => openWebPage(IRS_GUIDANCE_URL) }}
         />
       )}
     </>

@@ -84,4 +84,4 @@ function listFacts({
   }).filter(([, value]) => value !== null);
 }
 
-const styles = StyleSheet.create({ value: { flexShrink: 1 } });
+const styles = StyleSheet.create({ value: { flex: 1 } });

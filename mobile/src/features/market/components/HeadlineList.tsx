@@ -1,13 +1,12 @@
 import type { Headline } from '@keelson/core/api/market';
 import { formatInstant } from '@keelson/core/formatting/dates';
 import { MILLISECONDS_PER_DAY } from '@keelson/core/math/calendarDate';
-import { openBrowserAsync } from 'expo-web-browser';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { Icon } from '@/components/Icon';
 import { ListRow } from '@/components/ListRow';
-import { showErrorToast } from '@/components/toast';
+import { openWebPage } from '@/navigation/openWebPage';
 
 type HeadlineListProps = { headlines: readonly Headline[] };
 
@@ -24,7 +23,7 @@ export function HeadlineList({ headlines }: HeadlineListProps): ReactElement {
           maxLineCount={3}
           valueDetail={url === null ? undefined : <Icon name="externalLink" size={16} />}
           hasDivider={index > 0}
-          onPress={url === null ? undefined : () => openArticle(url)}
+          onPress={url === null ? undefined : () => openWebPage(url)}
         />
       ))}
     </View>
@@ -34,8 +33,4 @@ export function HeadlineList({ headlines }: HeadlineListProps): ReactElement {
 function formatPublicationTime(publishedAt: string): string {
   const isRecent = Date.now() - Date.parse(publishedAt) < RECENT_PERIOD_MS;
   return formatInstant(publishedAt, isRecent ? 'monthDayTime' : 'monthDayYear');
-}
-
-function openArticle(url: string): void {
-  openBrowserAsync(url).catch(() => showErrorToast("Couldn't open the article"));
 }

@@ -32,7 +32,7 @@ export function InflationChart({ readings }: InflationChartProps): ReactElement 
           series={[{ values, color: colors.primary, variant: 'area' }]}
           referenceLine={{
             value: FED_INFLATION_TARGET_PCT,
-            label: `Fed's goal ${FED_INFLATION_TARGET_PCT}%`,
+            label: `Fed’s goal ${FED_INFLATION_TARGET_PCT}%`,
           }}
           xLabels={downsampleSeries(readings, 3).map(({ date }) =>
             formatCalendarDate(date, 'monthYear'),

@@ -16,7 +16,6 @@ export function MarketDigest(): ReactElement {
     <Column>
       <SectionHeading
         title="Markets"
-
         action={{ label: 'See all', onPress: () => router.push('/markets') }}
       />
       <QueryView query={overviewQuery} skeleton={<SectorsSkeleton />} isCompact>

@@ -7,7 +7,6 @@ import type { ReactElement } from 'react';
 
 import { Card } from '@/components/Card';
 import { LabeledValue, TileGrid } from '@/components/LabeledValue';
-import { Term } from '@/components/Term';
 
 type PerspectiveCardProps = { overview: MarketOverview };
 
@@ -15,13 +14,7 @@ export function PerspectiveCard({ overview }: PerspectiveCardProps): ReactElemen
   const { distance_from_high: high, move_size: moveSize } = overview;
   if (!high || !moveSize) return null;
   return (
-    <Card
-      title={
-        <>
-          The <Term name="S&P 500" /> in perspective
-        </>
-      }
-    >
+    <Card title="The S&P 500 in perspective">
       <TileGrid>
         <LabeledValue
           label="This move"

@@ -1,8 +1,8 @@
 import {
-  formatPct,
   formatSignedPct,
   formatSignedUsd,
   formatUsd,
+  formatWeightPct,
 } from '@keelson/core/formatting/numbers';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
@@ -43,7 +43,7 @@ export function PositionCard({ symbol }: PositionCardProps): ReactElement | null
           caption={
             holding.weight_pct === null
               ? 'No price yet'
-              : `${formatPct(holding.weight_pct)} of portfolio`
+              : `${formatWeightPct(holding.weight_pct)} of portfolio`
           }
         />
         <LabeledValue

@@ -1,17 +1,12 @@
 import type { InstrumentSummary } from '@keelson/core/api/market';
-import { INSTRUMENT_TYPE_LABELS } from '@keelson/core/market/instrumentNames';
 import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 
-import { Badge } from '@/components/Badge';
-import { InstrumentLogo } from '@/components/InstrumentLogo';
-import { ListRow } from '@/components/ListRow';
 import { QueryView } from '@/components/QueryView';
 import { SkeletonRows } from '@/components/Skeleton';
 import { EmptyView } from '@/components/StatusViews';
 
-import { WatchButton } from './WatchButton';
+import { InstrumentList } from './InstrumentList';
 
 type SearchMatchesProps = {
   query: UseQueryResult<InstrumentSummary[]>;
@@ -32,25 +27,11 @@ export function SearchMatches({ query, onSelect, onClear }: SearchMatchesProps):
             isCompact
           />
         ) : (
-          <View>
-            {matches.map(({ symbol, name, type, logo_url }, index) => (
-              <ListRow
-                key={symbol}
-                title={symbol}
-                subtitle={name}
-                leading={<InstrumentLogo symbol={symbol} logoUrl={logo_url} />}
-                valueDetail={
-                  <Badge
-                    label={INSTRUMENT_TYPE_LABELS[type]}
-                    tone={type === 'etf' ? 'primary' : 'neutral'}
-                  />
-                }
-                trailing={<WatchButton symbol={symbol} variant="bare" />}
-                hasDivider={index > 0}
-                onPress={() => onSelect(symbol)}
-              />
-            ))}
-          </View>
+          <InstrumentList
+            instruments={matches}
+            hasWatchButtons
+            onSelect={({ symbol }) => onSelect(symbol)}
+          />
         )
       }
     </QueryView>

@@ -11,6 +11,7 @@ import { TileGrid } from '@/components/LabeledValue';
 import { SegmentedPills } from '@/components/SegmentedPills';
 import { Skeleton } from '@/components/Skeleton';
 import { Term } from '@/components/Term';
+import { Text } from '@/components/Text';
 import { radii, sizes } from '@/theme/tokens';
 
 import { SectorTiles } from './SectorTiles';
@@ -23,7 +24,7 @@ export function SectorsCard({ sectors }: SectorsCardProps): ReactElement {
   const [period, setPeriod] = useState<SectorPeriod>('1D');
   return (
     <Card
-      title={<Term name="Sector">Sectors</Term>}
+      title="Sectors"
       trailing={
         <SegmentedPills
           label="Sector period"
@@ -35,6 +36,9 @@ export function SectorsCard({ sectors }: SectorsCardProps): ReactElement {
       }
     >
       <SectorTiles sectors={sectors[period]} />
+      <Text variant="caption">
+        Tap a <Term name="Sector">sector</Term> to see the fund that tracks it.
+      </Text>
     </Card>
   );
 }

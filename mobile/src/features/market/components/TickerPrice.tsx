@@ -7,7 +7,8 @@ import {
   type Ticker,
 } from '@keelson/core/api/ticker';
 import { formatUsd } from '@keelson/core/formatting/numbers';
-import { SHORT_SECTOR_LABELS } from '@keelson/core/market/sectors';
+import { INSTRUMENT_TYPE_LABELS } from '@keelson/core/market/instrumentNames';
+import { SECTOR_LABELS } from '@keelson/core/market/sectors';
 import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -44,7 +45,7 @@ const RANGE_LABELS: Record<ChartRange, string> = {
 
 /** The price and its chart. While a finger is on the chart, the figures follow it. */
 export function TickerPrice({ ticker, hasRefreshFailed }: TickerPriceProps): ReactElement {
-  const { symbol, name, type, sector, logo_url, quote } = ticker;
+  const { symbol, short_name, type, sector, logo_url, quote } = ticker;
   const [range, setRange] = useState<ChartRange>('1Y');
   const [scrubIndex, setScrubIndex] = useState<number | null>(null);
   const chartQuery = usePriceChart(symbol, range);
@@ -52,21 +53,22 @@ export function TickerPrice({ ticker, hasRefreshFailed }: TickerPriceProps): Rea
 
   return (
     <Column gap="sm">
-      <Column gap="none">
-        <Row>
-          <Text variant="bodySmall" numberOfLines={2} style={styles.name}>
-            {type === 'stock' && sector
-              ? `${ticker.short_name} · ${SHORT_SECTOR_LABELS[sector]}`
-              : name}
+      <Row isWrapping>
+        <InstrumentLogo symbol={symbol} logoUrl={logo_url} />
+        <Column flex={1} gap="none" style={styles.name}>
+          <Text variant="bodyStrong" numberOfLines={2}>
+            {short_name}
           </Text>
-          {quote && <FreshnessBadge freshness={quote} hasRefreshFailed={hasRefreshFailed} />}
-        </Row>
-        <Row>
-          <Column flex={1} testID="ticker-price">
-            <HeroAmount value={scrubbedPoint?.price ?? quote?.price ?? null} cents="full" />
-          </Column>
-          <InstrumentLogo symbol={symbol} logoUrl={logo_url} />
-        </Row>
+          <Text variant="caption">
+            {type === 'stock' && sector ? SECTOR_LABELS[sector] : INSTRUMENT_TYPE_LABELS[type]}
+          </Text>
+        </Column>
+        {quote && <FreshnessBadge freshness={quote} hasRefreshFailed={hasRefreshFailed} />}
+      </Row>
+      <Column gap="none">
+        <View testID="ticker-price">
+          <HeroAmount value={scrubbedPoint?.price ?? quote?.price ?? null} cents="full" />
+        </View>
         <View style={styles.changes}>
           <ChangeLines quote={quote} chart={chartQuery.data} scrubbedPoint={scrubbedPoint} />
         </View>
@@ -138,7 +140,8 @@ function ChangeLines({ quote, chart, scrubbedPoint }: ChangeLinesProps): ReactEl
 }
 
 const styles = StyleSheet.create({
-  name: { flex: 1 },
+  // With large text, the badge wraps to its own line.
+  name: { minWidth: '40%' },
   changes: { minHeight: 40, gap: 2 },
   chart: { minHeight: CHART_HEIGHT + AXIS_HEIGHT, justifyContent: 'center' },
 });

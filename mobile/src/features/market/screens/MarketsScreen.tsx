@@ -31,7 +31,10 @@ import { useMarketOverview } from '../hooks/useMarketOverview';
 export function MarketsScreen(): ReactElement {
   const overviewQuery = useMarketOverview();
   const coachButton = (
-    <CoachButton question="What's going on in the market?" label="Ask the coach about the market" />
+    <CoachButton
+      question="What is going on in the market?"
+      label="Ask the coach about the market"
+    />
   );
 
   return (
@@ -89,18 +92,22 @@ function EconomyCards({
     <>
       {yields && (
         <Card
-          title={<Term name="Yield">Treasury yields</Term>}
+          title="Treasury yields"
           trailing={<Text variant="caption">{formatCalendarDate(yields.date, 'monthDay')}</Text>}
         >
           <YieldCurve yields={yields} />
           <Text variant="caption">
-            What the US government pays each year to borrow for that long.
+            The <Term name="Yield">yield</Term> is what the US government pays each year to borrow
+            for that long.
           </Text>
         </Card>
       )}
       {inflation.length > 0 && (
-        <Card title={<Term name="Inflation" />}>
+        <Card title="Inflation">
           <InflationChart readings={inflation} />
+          <Text variant="caption">
+            <Term name="Inflation" /> is how fast everyday prices rise.
+          </Text>
         </Card>
       )}
       {!yields && <Footnote>Treasury yields are not available right now.</Footnote>}

@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 
 import { hasErrorStatus } from '@/api/apiError';
 import { ButtonRow } from '@/components/ButtonRow';
+import { Column, Row } from '@/components/Flex';
 import { Notice } from '@/components/Notice';
 import { QueryView } from '@/components/QueryView';
 import { Screen } from '@/components/Screen';
@@ -12,8 +13,9 @@ import { StackHeader } from '@/components/StackHeader';
 import { EmptyView } from '@/components/StatusViews';
 import { FundHoldersSection } from '@/features/funds/components/FundHoldersSection';
 import { FundamentalsSection } from '@/features/valuation/components/FundamentalsSection';
+import { GaugeCardSkeleton } from '@/features/valuation/components/ValuationSkeletons';
 import { askCoach } from '@/navigation/askCoach';
-import { radii } from '@/theme/tokens';
+import { radii, sizes } from '@/theme/tokens';
 
 import { AboutCard } from '../components/AboutCard';
 import { HeadlinesSection } from '../components/HeadlinesSection';
@@ -108,13 +110,18 @@ function TickerActions({ symbol, is_active }: Pick<Ticker, 'symbol' | 'is_active
 function TickerSkeleton(): ReactElement {
   return (
     <>
-      <Skeleton width="45%" height={14} />
+      <Row>
+        <Skeleton width={sizes.logo} height={sizes.logo} radius={radii.control} />
+        <Column flex={1} gap="sm">
+          <Skeleton width="40%" />
+          <Skeleton width="25%" height={10} />
+        </Column>
+      </Row>
       <Skeleton width="55%" height={40} />
       <Skeleton width="50%" height={16} />
       <Skeleton height={190} radius={radii.card} />
       <Skeleton height={36} radius={radii.pill} />
-      <Skeleton height={190} radius={radii.card} />
-      <Skeleton height={160} radius={radii.card} />
+      <GaugeCardSkeleton />
     </>
   );
 }

@@ -12,6 +12,7 @@ import { useIsNarrow } from '@/components/useIsNarrow';
 import { radii, sizes } from '@/theme/tokens';
 
 import { FirstHoldingCard } from '../components/FirstHoldingCard';
+import { AllocationSkeleton } from '../components/holdings/AllocationCard';
 import { FileActionsButton } from '../components/holdings/FileActionsButton';
 import { HoldingList } from '../components/holdings/HoldingList';
 import { VisibilityControl } from '../components/holdings/VisibilityControl';
@@ -86,7 +87,7 @@ function HoldingListSkeleton(): ReactElement {
   return (
     <>
       <Skeleton height={sizes.touchTarget} radius={radii.pill} />
-      <Skeleton height={204} radius={radii.card} />
+      <AllocationSkeleton />
       <Skeleton width={96} height={20} />
       <SkeletonRows />
     </>

@@ -12,6 +12,8 @@ import { SliderField } from '@/components/fields/SliderField';
 import { Column } from '@/components/Flex';
 import type { IconName } from '@/components/Icon';
 import { useHasLargeText } from '@/components/useHasLargeText';
+import { useIsNarrow } from '@/components/useIsNarrow';
+import { spacing } from '@/theme/tokens';
 
 import type { ProfileForm } from '../hooks/useProfileForm';
 
@@ -28,6 +30,7 @@ export const GOAL_ICONS: Record<Goal, IconName> = {
 
 export function GoalFields({ form: { api } }: GoalFieldsProps): ReactElement {
   const layout = useHasLargeText() ? 'row' : 'tile';
+  const isCompact = useIsNarrow() && layout === 'tile';
   return (
     <Column>
       <api.Field name="goals" validators={{ onSubmit: profileInputSchema.shape.goals }}>
@@ -43,7 +46,7 @@ export function GoalFields({ form: { api } }: GoalFieldsProps): ReactElement {
                   label={GOAL_LABELS[goal]}
                   icon={GOAL_ICONS[goal]}
                   isSelected={state.value.includes(goal)}
-                  style={styles[layout]}
+                  style={[styles[layout], isCompact && styles.compactTile]}
                   onPress={() => handleChange((goals) => toggleGoal(goals, goal))}
                 />
               ))}
@@ -74,7 +77,9 @@ function toggleGoal(goals: Goal[], goal: Goal): Goal[] {
 }
 
 const styles = StyleSheet.create({
-  grid: { flexDirection: 'row', flexWrap: 'wrap', gap: 10 },
+  grid: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   row: { width: '100%' },
   tile: { flexBasis: '45%', flexGrow: 1 },
+  // Three columns keep the horizon slider on the first screenful of a small phone.
+  compactTile: { flexBasis: '30%', gap: spacing.sm, padding: spacing.sm },
 });

@@ -17,7 +17,7 @@ export function IdentityFields({ form }: IdentityFieldsProps): ReactElement {
   const { api, suggestedHandle, handleStatus } = form;
   const handleInputRef = useRef<TextInput>(null);
   const availabilityError =
-    handleStatus === 'unavailable' ? "That handle isn't available" : undefined;
+    handleStatus === 'unavailable' ? 'That handle isn’t available' : undefined;
 
   return (
     <Column gap="lg">

@@ -1,11 +1,8 @@
-import { profileInputSchema } from '@keelson/core/api/profile';
 import { calculateRiskScore } from '@keelson/core/profile/riskScore';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Card } from '@/components/Card';
-import { FieldError } from '@/components/fields/FieldError';
-import { getFieldError } from '@/components/fields/getFieldError';
 import { OptionCard } from '@/components/fields/OptionCard';
 import { Column } from '@/components/Flex';
 import { ListRow } from '@/components/ListRow';
@@ -26,10 +23,9 @@ type AnswerOptionsProps = QuestionnaireProps & { questionIndex: number };
 /** Asks the first unanswered question, and lists the answered ones for changing. */
 export function RiskFields({ form: { api } }: RiskFieldsProps): ReactElement {
   return (
-    <api.Field name="risk_answers" validators={{ onSubmit: ({ value }) => validateAnswers(value) }}>
+    <api.Field name="risk_answers">
       {({ state, handleChange }) => (
         <Column>
-          <FieldError message={getFieldError(state.meta)} />
           <Questionnaire answers={state.value} onChange={handleChange} />
         </Column>
       )}
@@ -118,11 +114,6 @@ function AnswerOptions({ questionIndex, answers, onChange }: AnswerOptionsProps)
 
 function formatQuestionNumber(questionIndex: number): string {
   return `Question ${questionIndex + 1} of ${RISK_QUESTIONS.length}`;
-}
-
-function validateAnswers(answers: RiskAnswers): string | undefined {
-  const scores = answers.filter((answer) => answer !== null);
-  return profileInputSchema.shape.risk_answers.safeParse(scores).error?.issues[0]?.message;
 }
 
 const styles = StyleSheet.create({

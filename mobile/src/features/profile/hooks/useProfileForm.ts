@@ -38,6 +38,7 @@ export type ProfileForm = {
   suggestedHandle: string | undefined;
   handleStatus: HandleStatus;
   hasChanges: boolean;
+  hasAllRiskAnswers: boolean;
   isSaving: boolean;
   /** Validates the fields on screen and shows their errors. Resolves to true if there are none. */
   validateFields: () => Promise<boolean>;
@@ -92,6 +93,7 @@ export function useProfileForm(profile?: Profile): ProfileForm {
     suggestedHandle,
     handleStatus,
     hasChanges,
+    hasAllRiskAnswers: !values.risk_answers.includes(null),
     isSaving: saveMutation.isPending,
     validateFields,
     saveProfile,

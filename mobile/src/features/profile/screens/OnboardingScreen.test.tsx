@@ -69,7 +69,7 @@ test('a taken handle blocks the first step', async () => {
   stubEndpoint('GET /profile/handle-availability', { is_available: false });
   fireEvent.changeText(screen.getByLabelText('Your name'), 'Maya');
   fireEvent.changeText(screen.getByLabelText('Handle'), 'maya');
-  await screen.findByText("That handle isn't available");
+  await screen.findByText('That handle isn’t available');
   await pressButton('Continue');
   expect(screen.getByText('1 of 3')).toBeVisible();
 });
@@ -91,11 +91,10 @@ test('no risk answer is preselected', async () => {
   expect(screen.getAllByRole('radio', { checked: false })).toHaveLength(5);
 });
 
-test('all five risk answers are required', async () => {
+test('Finish is hidden while a risk question is unanswered', async () => {
   await advanceToRisk();
   answerQuestions([4, 4, 4, 4]);
-  await pressButton('Finish');
-  expect(await screen.findByText('Answer all five questions')).toBeVisible();
+  expect(screen.queryByRole('button', { name: 'Finish' })).toBeNull();
 });
 
 test('changing an answer updates the risk band', async () => {
@@ -129,5 +128,5 @@ test('a failed save shows a toast and keeps the answers', async () => {
 test('a handle taken in the meantime returns to the first step', async () => {
   stubEndpoint('PUT /profile', { code: 'handle_unavailable', message: 'Taken' }, 409);
   await finishOnboarding();
-  expect(await screen.findByText("That handle isn't available")).toBeVisible();
+  expect(await screen.findByText('That handle isn’t available')).toBeVisible();
 });

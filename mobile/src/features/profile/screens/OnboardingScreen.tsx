@@ -4,9 +4,10 @@ import { BackHandler, Platform } from 'react-native';
 import { Button } from '@/components/Button';
 import { Column } from '@/components/Flex';
 import { playErrorHaptic } from '@/components/haptics';
+import { PageIntroduction } from '@/components/PageIntroduction';
 import { Screen } from '@/components/Screen';
 import { ConfirmationSheet } from '@/components/sheets/ConfirmationSheet';
-import { Text } from '@/components/Text';
+import { useIsNarrow } from '@/components/useIsNarrow';
 import { markOnboarded } from '@/session/sessionLifecycle';
 import { signOut } from '@/session/signOut';
 
@@ -37,11 +38,14 @@ const STEPS = [
 
 export function OnboardingScreen(): ReactElement {
   const form = useProfileForm();
+  const isNarrow = useIsNarrow();
   const [stepIndex, setStepIndex] = useState(0);
   const [isConfirmingExit, setIsConfirmingExit] = useState(false);
   const { title, subtitle, Fields } = STEPS[stepIndex] ?? STEPS[0];
   const isFirstStep = stepIndex === 0;
   const isLastStep = stepIndex === STEPS.length - 1;
+  // Each risk answer leads to the next question, so the button has no use until the last.
+  const isAnswering = isLastStep && !form.hasAllRiskAnswers;
 
   useEffect(() => {
     if (Platform.OS !== 'android' || stepIndex === 0) return undefined;
@@ -78,27 +82,24 @@ export function OnboardingScreen(): ReactElement {
         />
       }
       footer={
-        <Button
-          label={isLastStep ? 'Finish' : 'Continue'}
-          isLoading={form.isSaving}
-          onPress={isLastStep ? finishOnboarding : advanceStep}
-        />
+        !isAnswering && (
+          <Button
+            label={isLastStep ? 'Finish' : 'Continue'}
+            isLoading={form.isSaving}
+            onPress={isLastStep ? finishOnboarding : advanceStep}
+          />
+        )
       }
     >
-      <Column gap="xl">
-        <Column gap="xs">
-          <Text role="heading" variant="title">
-            {title}
-          </Text>
-          <Text variant="bodySmall">{subtitle}</Text>
-        </Column>
+      <Column gap={isNarrow ? 'md' : 'xl'}>
+        <PageIntroduction title={title} description={subtitle} />
         <Fields form={form} />
         {isFirstStep && <IdentityPreview form={form} />}
       </Column>
       <ConfirmationSheet
         isVisible={isConfirmingExit}
         title="Leave setup?"
-        message="You'll be signed out, and your answers so far won't be kept."
+        message="You’ll be signed out, and your answers so far won’t be kept."
         confirmLabel="Sign out"
         cancelLabel="Keep going"
         isDestructive

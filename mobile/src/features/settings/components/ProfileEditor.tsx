@@ -3,6 +3,7 @@ import type { ComponentType, ReactElement } from 'react';
 
 import { Button } from '@/components/Button';
 import { playErrorHaptic } from '@/components/haptics';
+import { PageIntroduction } from '@/components/PageIntroduction';
 import { QueryView } from '@/components/QueryView';
 import { Screen } from '@/components/Screen';
 import { useDiscardGuard } from '@/components/sheets/useDiscardGuard';
@@ -12,8 +13,6 @@ import { showToast } from '@/components/toast';
 import { useProfile } from '@/features/profile/hooks/useProfile';
 import { useProfileForm, type ProfileForm } from '@/features/profile/hooks/useProfileForm';
 import { radii } from '@/theme/tokens';
-
-import { PageIntroduction } from './PageIntroduction';
 
 type ProfileEditorProps = {
   title: string;

@@ -27,8 +27,22 @@ export function ProfileSettings(): ReactElement {
   const profileQuery = useProfile();
   const skeleton = (
     <>
-      <Skeleton height={90} radius={radii.card} />
-      <Skeleton height={150} radius={radii.card} />
+      <Card>
+        <Row gap="md">
+          <Skeleton width={AVATAR_SIZE} height={AVATAR_SIZE} radius={radii.pill} />
+          <Column flex={1} gap="sm">
+            <Skeleton width="55%" height={18} />
+            <Skeleton width="30%" />
+          </Column>
+        </Row>
+      </Card>
+      <Card>
+        <Skeleton width={104} height={10} />
+        <Skeleton width="45%" height={28} />
+        <Skeleton height={6} />
+        <Skeleton />
+        <Skeleton width="40%" />
+      </Card>
     </>
   );
   return (
@@ -81,7 +95,7 @@ function InvestorProfileGroup({ profile }: ProfileProps): ReactElement {
       <SettingsRow
         icon="gauge"
         title="Risk answers"
-        subtitle="The five behind your score"
+        subtitle="They set your risk score"
         onPress={() => router.push('/settings/risk')}
       />
       <SettingsRow

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { Notice } from '@/components/Notice';
+import { PageIntroduction } from '@/components/PageIntroduction';
 import { Screen } from '@/components/Screen';
 import { StackHeader } from '@/components/StackHeader';
 import { Term } from '@/components/Term';
@@ -8,7 +9,6 @@ import { FreshnessBadge } from '@/features/market/components/FreshnessBadge';
 import { useMarketStatus } from '@/features/market/hooks/useMarketStatus';
 import { usePortfolio } from '@/features/portfolio/hooks/usePortfolio';
 
-import { PageIntroduction } from '../components/PageIntroduction';
 import { TopicCard } from '../components/TopicCard';
 
 export function DataProvenanceScreen(): ReactElement {

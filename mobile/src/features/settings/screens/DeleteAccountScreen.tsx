@@ -2,13 +2,13 @@ import { useState, type ReactElement } from 'react';
 
 import { Button } from '@/components/Button';
 import { Footnote } from '@/components/Notice';
+import { PageIntroduction } from '@/components/PageIntroduction';
 import { Screen } from '@/components/Screen';
 import { ConfirmationSheet } from '@/components/sheets/ConfirmationSheet';
 import { StackHeader } from '@/components/StackHeader';
 import { useExportHoldings } from '@/features/portfolio/hooks/useHoldingFiles';
 import { usePortfolio } from '@/features/portfolio/hooks/usePortfolio';
 
-import { PageIntroduction } from '../components/PageIntroduction';
 import { SettingsGroup, SettingsRow } from '../components/SettingsGroup';
 import { useDeleteAccount } from '../hooks/useDeleteAccount';
 

@@ -1,10 +1,10 @@
 import { DISCLAIMER } from '@keelson/core/coach/disclaimer';
 import type { ReactElement } from 'react';
 
+import { PageIntroduction } from '@/components/PageIntroduction';
 import { Screen } from '@/components/Screen';
 import { StackHeader } from '@/components/StackHeader';
 
-import { PageIntroduction } from '../components/PageIntroduction';
 import { TopicCard } from '../components/TopicCard';
 
 export function DisclaimerScreen(): ReactElement {

@@ -6,7 +6,7 @@ import { Screen } from '@/components/Screen';
 import { ConfirmationSheet } from '@/components/sheets/ConfirmationSheet';
 import { StackHeader } from '@/components/StackHeader';
 import { EmptyView } from '@/components/StatusViews';
-import { openInvite } from '@/features/community/communityRoutes';
+import { INVITE_ACTION } from '@/features/community/communityRoutes';
 import { InvestorRow } from '@/features/community/components/InvestorRow';
 import { PagedInvestorList } from '@/features/community/components/PagedInvestorList';
 import { PrivatePortfolioNotice } from '@/features/community/components/PrivatePortfolioNotice';
@@ -29,7 +29,7 @@ export function FollowersScreen(): ReactElement {
             illustration="people"
             title="No followers yet"
             message="Send your link to friends and family so they can follow you."
-            action={{ label: 'Invite a friend', icon: 'personAdd', onPress: openInvite }}
+            action={INVITE_ACTION}
           />
         }
       />

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 
+import { PageIntroduction } from '@/components/PageIntroduction';
 import { Screen } from '@/components/Screen';
 import { StackHeader } from '@/components/StackHeader';
 import { Term } from '@/components/Term';
 
-import { PageIntroduction } from '../components/PageIntroduction';
 import { TopicCard } from '../components/TopicCard';
 
 export function PrivacyScreen(): ReactElement {

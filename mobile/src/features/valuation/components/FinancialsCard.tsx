@@ -5,7 +5,6 @@ import { summarizeFinancials } from '@keelson/core/valuation/financialTrends';
 import { formatMultiple } from '@keelson/core/valuation/labels';
 import type { ReactElement } from 'react';
 
-import { Badge } from '@/components/Badge';
 import { Card } from '@/components/Card';
 import { LabeledValue, TileGrid } from '@/components/LabeledValue';
 import { Footnote } from '@/components/Notice';
@@ -21,20 +20,20 @@ export function FinancialsCard({ valuation }: FinancialsCardProps): ReactElement
   const { revenue_growth_pct, net_margin_pct } = summarizeFinancials(financials);
 
   return (
-    <Card title="Financials" trailing={is_sample && <Badge label="Sample data" />}>
+    <Card title="Financials">
       <FinancialResults financials={financials} currency={currency} />
       <TileGrid>
         <LabeledValue
           label="P/E ratio"
           term="P/E ratio"
           value={formatMultiple(multiples?.price_to_earnings ?? null)}
-          caption="yearly profit"
+          caption="earnings"
         />
         <LabeledValue
-          label="Growth"
+          label="Sales"
           term="CAGR"
           value={formatSignedPct(revenue_growth_pct)}
-          caption="sales a year"
+          caption="a year"
         />
         <LabeledValue
           label="Profit"
@@ -44,7 +43,8 @@ export function FinancialsCard({ valuation }: FinancialsCardProps): ReactElement
         />
       </TileGrid>
       <Footnote icon="document">
-        From annual reports, up to {formatCalendarDate(latestYear.period_end, 'monthDayYear')}.
+        From {is_sample ? 'sample' : 'annual'} reports, up to{' '}
+        {formatCalendarDate(latestYear.period_end, 'monthDayYear')}.
       </Footnote>
     </Card>
   );

@@ -2,12 +2,11 @@ import type { ReactElement } from 'react';
 
 import { Column } from '@/components/Flex';
 import { QueryView } from '@/components/QueryView';
-import { Skeleton } from '@/components/Skeleton';
-import { radii } from '@/theme/tokens';
 
 import { useValuation } from '../hooks/useValuation';
 import { FinancialsCard } from './FinancialsCard';
 import { ValuationCard } from './ValuationCard';
+import { BarChartCardSkeleton, GaugeCardSkeleton } from './ValuationSkeletons';
 
 type FundamentalsSectionProps = { symbol: string };
 
@@ -16,8 +15,8 @@ export function FundamentalsSection({ symbol }: FundamentalsSectionProps): React
   const valuationQuery = useValuation(symbol);
   const skeleton = (
     <>
-      <Skeleton height={280} radius={radii.card} />
-      <Skeleton height={420} radius={radii.card} />
+      <GaugeCardSkeleton />
+      <BarChartCardSkeleton />
     </>
   );
   return (

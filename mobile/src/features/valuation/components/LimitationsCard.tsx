@@ -18,7 +18,7 @@ const LIMITATIONS: Limitation[] = [
   },
   {
     icon: 'history',
-    title: 'Change',
+    title: 'Unusual years',
     explanation:
       'Growth comes from the first and last year alone, so one unusual year can sway it.',
   },

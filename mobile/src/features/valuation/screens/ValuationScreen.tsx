@@ -2,10 +2,8 @@ import type { Valuation, ValuationInputs } from '@keelson/core/api/valuation';
 import { DISCLAIMER } from '@keelson/core/coach/disclaimer';
 import { type Assumptions, projectCashFlows } from '@keelson/core/valuation/discountedCashFlow';
 import { useLocalSearchParams } from 'expo-router';
-import { openBrowserAsync } from 'expo-web-browser';
 import { type ReactElement, useState } from 'react';
 
-import { Badge } from '@/components/Badge';
 import { Button } from '@/components/Button';
 import { CoachButton } from '@/components/HeaderButtons';
 import { Footnote } from '@/components/Notice';
@@ -15,13 +13,16 @@ import { SectionHeading } from '@/components/SectionHeading';
 import { Skeleton } from '@/components/Skeleton';
 import { StackHeader } from '@/components/StackHeader';
 import { EmptyView } from '@/components/StatusViews';
+import { SampleDataBadge } from '@/features/market/components/SampleDataBadge';
 import { goBack } from '@/navigation/goBack';
+import { openWebPage } from '@/navigation/openWebPage';
 import { radii } from '@/theme/tokens';
 
 import { CashFlowProjectionCard } from '../components/CashFlowProjectionCard';
 import { ImpliedGrowthNotice } from '../components/ImpliedGrowthNotice';
 import { InputsCard } from '../components/InputsCard';
 import { LimitationsCard } from '../components/LimitationsCard';
+import { BarChartCardSkeleton, GaugeCardSkeleton } from '../components/ValuationSkeletons';
 import { WhatIfCard } from '../components/WhatIfCard';
 import { useValuation } from '../hooks/useValuation';
 
@@ -63,10 +64,7 @@ function ModelExplorer({ valuation, defaultInputs }: ModelExplorerProps): ReactE
 
   return (
     <>
-      <SectionHeading
-        title={`One share of ${name}`}
-        trailing={is_sample && <Badge label="Sample data" />}
-      />
+      <SectionHeading title={`One share of ${name}`} trailing={is_sample && <SampleDataBadge />} />
       <WhatIfCard
         valuePerShare={projection.valuePerShare}
         price={price}
@@ -91,7 +89,7 @@ function ModelExplorer({ valuation, defaultInputs }: ModelExplorerProps): ReactE
           variant="secondary"
           icon="externalLink"
           label="Read the reports at the SEC"
-          onPress={() => void openBrowserAsync(filings_url)}
+          onPress={() => openWebPage(filings_url)}
         />
       )}
       <Footnote>{DISCLAIMER}</Footnote>
@@ -103,9 +101,9 @@ function ValuationSkeleton(): ReactElement {
   return (
     <>
       <Skeleton width="55%" height={28} />
-      <Skeleton height={400} radius={radii.card} />
+      <GaugeCardSkeleton />
       <Skeleton height={84} radius={radii.card} />
-      <Skeleton height={260} radius={radii.card} />
+      <BarChartCardSkeleton />
     </>
   );
 }

@@ -30,7 +30,7 @@ export function parseCsv(fileText: string): CsvTable {
   if (fileText.includes('\0')) {
     throw new CsvError(
       'not_csv',
-      "This isn't a CSV text file. Open it in your spreadsheet and save it as CSV UTF-8.",
+      'This isn’t a CSV text file. Open it in your spreadsheet and save it as CSV UTF-8.',
     );
   }
   const text = fileText.replace(/\r{1,2}\n|\r/g, '\n').trimEnd();

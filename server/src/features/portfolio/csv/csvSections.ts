@@ -25,7 +25,7 @@ export function findSections(rows: CsvRow[], options: ImportOptions): Section[] 
   if (sections.length > 0) return sections;
   throw new CsvError(
     'unknown_layout',
-    "We couldn't find the ticker and quantity columns in this file. Choose them yourself.",
+    'We couldn’t find the ticker and quantity columns in this file. Choose them yourself.',
   );
 }
 
@@ -88,7 +88,7 @@ function hasQuantity({ cells }: CsvRow, section: Section | undefined): boolean {
 function findUnnamedSection(rows: CsvRow[]): Section {
   const startIndex = rows.findIndex((row) => countFilledCells(row) > 1 && hasNumber(row));
   if (startIndex === -1) {
-    throw new CsvError('no_table', "We couldn't find a table of holdings in this file.");
+    throw new CsvError('no_table', 'We couldn’t find a table of holdings in this file.');
   }
   const header = rows[startIndex - 1];
   const headerCells = header && countFilledCells(header) > 1 ? header.cells : [];

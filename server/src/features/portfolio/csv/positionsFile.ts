@@ -17,7 +17,7 @@ export function readPositionsFile(fileText: string, options: ImportOptions): Pos
     throw new CsvError(
       'transaction_history',
       'This file is a transaction history, not a list of what you own now. ' +
-        "Export your broker's Positions or Holdings page instead.",
+        'Export your broker’s Positions or Holdings page instead.',
     );
   }
   if (sections.every(({ rows }) => rows.length === 0)) {

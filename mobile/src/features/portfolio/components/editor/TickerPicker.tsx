@@ -1,17 +1,15 @@
 import { MAX_SEARCH_LENGTH, type InstrumentSummary } from '@keelson/core/api/market';
 import type { PricedHolding } from '@keelson/core/api/portfolio';
-import { INSTRUMENT_TYPE_LABELS } from '@keelson/core/market/instrumentNames';
 import { useState, type ReactElement } from 'react';
-import { View } from 'react-native';
 
-import { Badge } from '@/components/Badge';
+import { Chip } from '@/components/Chip';
 import { SearchField } from '@/components/fields/SearchField';
-import { InstrumentLogo } from '@/components/InstrumentLogo';
-import { ListRow } from '@/components/ListRow';
+import { Row } from '@/components/Flex';
 import { QueryView } from '@/components/QueryView';
 import { SectionHeading } from '@/components/SectionHeading';
 import { SkeletonRows } from '@/components/Skeleton';
 import { EmptyView } from '@/components/StatusViews';
+import { InstrumentList } from '@/features/market/components/InstrumentList';
 import { useInstrumentSearch } from '@/features/market/hooks/useInstrumentSearch';
 
 type TickerPickerProps = {
@@ -19,11 +17,10 @@ type TickerPickerProps = {
   onSelect: (instrument: InstrumentSummary) => void;
 };
 
-type InstrumentRowsProps = Pick<TickerPickerProps, 'onSelect'> & {
-  instruments: InstrumentSummary[];
-};
+type SuggestionsProps = TickerPickerProps & { onSearch: (text: string) => void };
 
 const SUGGESTION_COUNT = 5;
+const EXAMPLE_SEARCHES = ['S&P 500', 'Vanguard', 'iShares', 'Apple', 'Microsoft', 'Nvidia'];
 
 export function TickerPicker({ holdings, onSelect }: TickerPickerProps): ReactElement {
   const [text, setText] = useState('');
@@ -38,12 +35,12 @@ export function TickerPicker({ holdings, onSelect }: TickerPickerProps): ReactEl
         onChangeText={setText}
       />
       {text.trim() === '' ? (
-        <Suggestions holdings={holdings} onSelect={onSelect} />
+        <Suggestions holdings={holdings} onSelect={onSelect} onSearch={setText} />
       ) : (
         <QueryView query={searchQuery} skeleton={<SkeletonRows />} isCompact>
           {(matches) =>
             matches.length > 0 ? (
-              <InstrumentRows instruments={matches} onSelect={onSelect} />
+              <InstrumentList instruments={matches} onSelect={onSelect} />
             ) : (
               <EmptyView
                 illustration="search"
@@ -59,15 +56,22 @@ export function TickerPicker({ holdings, onSelect }: TickerPickerProps): ReactEl
   );
 }
 
-function Suggestions({ holdings, onSelect }: TickerPickerProps): ReactElement {
+function Suggestions({ holdings, onSelect, onSearch }: SuggestionsProps): ReactElement {
   if (holdings.length === 0) {
     return (
-      <EmptyView
-        illustration="search"
-        title="What do you own?"
-        message="Search for a stock or ETF by its name or its ticker, such as Apple or VTI."
-        isCompact
-      />
+      <>
+        <EmptyView
+          illustration="search"
+          title="What do you own?"
+          message="Search for a stock or ETF by its name or its ticker."
+          isCompact
+        />
+        <Row justify="center" isWrapping>
+          {EXAMPLE_SEARCHES.map((text) => (
+            <Chip key={text} icon="search" label={text} onPress={() => onSearch(text)} />
+          ))}
+        </Row>
+      </>
     );
   }
   const instruments = holdings
@@ -76,25 +80,7 @@ function Suggestions({ holdings, onSelect }: TickerPickerProps): ReactElement {
   return (
     <>
       <SectionHeading title="Or add to one you own" />
-      <InstrumentRows instruments={instruments} onSelect={onSelect} />
+      <InstrumentList instruments={instruments} onSelect={onSelect} />
     </>
-  );
-}
-
-function InstrumentRows({ instruments, onSelect }: InstrumentRowsProps): ReactElement {
-  return (
-    <View>
-      {instruments.map((instrument, index) => (
-        <ListRow
-          key={instrument.symbol}
-          title={instrument.symbol}
-          subtitle={instrument.name}
-          leading={<InstrumentLogo symbol={instrument.symbol} logoUrl={instrument.logo_url} />}
-          valueDetail={<Badge label={INSTRUMENT_TYPE_LABELS[instrument.type]} />}
-          hasDivider={index > 0}
-          onPress={() => onSelect(instrument)}
-        />
-      ))}
-    </View>
   );
 }

@@ -1,9 +1,12 @@
-import { formatDecimal, formatPct } from '@keelson/core/formatting/numbers';
+import { formatDecimal, formatWeightPct } from '@keelson/core/formatting/numbers';
 import type { SectorSlice } from '@keelson/core/portfolio/sectorSlices';
 import type { ReactElement, ReactNode } from 'react';
 
 import { Card } from '@/components/Card';
 import { DonutChart } from '@/components/charts/DonutChart';
+import { Column, Row } from '@/components/Flex';
+import { Skeleton } from '@/components/Skeleton';
+import { radii } from '@/theme/tokens';
 import { getChartColor } from '@/theme/tones';
 
 type AllocationCardProps = {
@@ -25,7 +28,7 @@ export function AllocationCard({
   const donutSlices = slices.map(({ label, weight_pct }, index) => ({
     label,
     value: weight_pct,
-    valueText: weight_pct < 0.5 ? '<1%' : formatPct(weight_pct, 0),
+    valueText: formatWeightPct(weight_pct, 0),
     detail: 'of total',
     color: getChartColor(index),
   }));
@@ -41,6 +44,21 @@ export function AllocationCard({
         onSelect={(index) => onSelect(index === null ? undefined : slices[index]?.label)}
       />
       {children}
+    </Card>
+  );
+}
+
+export function AllocationSkeleton(): ReactElement {
+  return (
+    <Card>
+      <Row gap="xl">
+        <Skeleton width={120} height={120} radius={radii.pill} />
+        <Column flex={1} gap="lg">
+          {(['100%', '85%', '95%', '70%', '80%'] as const).map((width) => (
+            <Skeleton key={width} width={width} />
+          ))}
+        </Column>
+      </Row>
     </Card>
   );
 }

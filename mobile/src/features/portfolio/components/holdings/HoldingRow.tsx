@@ -1,6 +1,6 @@
 import type { PricedHolding } from '@keelson/core/api/portfolio';
 import { formatInstant } from '@keelson/core/formatting/dates';
-import { formatPct, formatQuantity, formatUsd } from '@keelson/core/formatting/numbers';
+import { formatQuantity, formatUsd, formatWeightPct } from '@keelson/core/formatting/numbers';
 import { useEffect, useRef, type ReactElement } from 'react';
 import { StyleSheet, View, type AccessibilityActionEvent } from 'react-native';
 import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
@@ -96,7 +96,7 @@ export function HoldingRow({
       <ListRow
         testID="holding-row"
         title={symbol}
-        titleDetail={price === null ? 'No price' : formatPct(holding.weight_pct)}
+        titleDetail={price === null ? 'No price' : formatWeightPct(holding.weight_pct)}
         subtitle={
           price === null
             ? formatShares(quantity)

@@ -1,5 +1,5 @@
 import type { Portfolio } from '@keelson/core/api/portfolio';
-import { formatDecimal, formatPct } from '@keelson/core/formatting/numbers';
+import { formatDecimal, formatWeightPct } from '@keelson/core/formatting/numbers';
 import { roundViewerFigures } from '@keelson/core/portfolio/viewerFigures';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
@@ -38,7 +38,7 @@ export function ViewerPreview({ portfolio }: ViewerPreviewProps): ReactElement {
               {symbol}
             </Text>
             <Text variant="bodySmall" color="text" isTabular style={styles.figure}>
-              {formatPct(weight_pct)}
+              {formatWeightPct(weight_pct)}
             </Text>
             <ChangeText
               variant="bodySmall"
