@@ -1,17 +1,5 @@
 import { build } from 'esbuild';
 
-import packageManifest from './package.json' with { type: 'json' };
+import { BUNDLE_OPTIONS } from './bundleOptions';
 
-await build({
-  entryPoints: ['src/main.ts'],
-  outdir: 'dist',
-  bundle: true,
-  platform: 'node',
-  format: 'esm',
-  target: 'node20',
-  sourcemap: true,
-  // The workspace's own packages are TypeScript source, so only they are bundled.
-  external: Object.keys(packageManifest.dependencies).filter(
-    (name) => !name.startsWith('@keelson/'),
-  ),
-});
+await build({ ...BUNDLE_OPTIONS, entryPoints: ['src/main.ts'], outdir: 'dist' });

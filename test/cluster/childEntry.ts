@@ -1,0 +1,3 @@
+import { startChildServer } from './childServer';
+
+await startChildServer();
