@@ -3,8 +3,9 @@ import { getRoute, routeContinuation } from './continuations';
 import type { FollowUpContext } from './followUps';
 import { countOwnWords, hasConnective } from './references';
 import { countFigures, countSecurities, findLastRequest, isPlanningRoute } from './routeSubjects';
-import type { Route } from './topics';
+import type { Route, Topic } from './topics';
 
+const SALE_TOPICS: Topic[] = ['sell_security', 'raise_cash'];
 const MAX_REPLY_WORD_COUNT = 4;
 
 /** A reply that another intent scores above this has changed the subject. */
@@ -29,7 +30,8 @@ export function routePlanningReply(route: Route, context: FollowUpContext): Rout
   if (!isPlanningRoute(previous) || isPlanningRoute(route) || !isStrayReply(context)) return null;
   const lastRequest = findLastRequest(previous);
 
-  if (lastRequest.topic === 'sell_security' && /\btax/.test(template)) return getRoute(lastRequest);
+  if (SALE_TOPICS.includes(lastRequest.topic) && /\btax/.test(template))
+    return getRoute(lastRequest);
   if (DEBT_PATTERN.test(template)) return { intent: 'suggestion', topic: 'debt_or_invest' };
   if (countFigures(question) > 0) return routeContinuation('substitution', question, lastRequest);
   if (OBJECTION_PATTERN.test(template)) return routeContinuation('reason', question, lastRequest);

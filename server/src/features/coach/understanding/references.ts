@@ -88,3 +88,10 @@ export function isBareSubject(template: string): boolean {
 export function namesPresentTime(text: string): boolean {
   return /\b(?:today|now)\b/i.test(text);
 }
+
+/** True for a change to the user's own facts: "actually I need it in a year", "what if I add 5k". */
+export function isPersonalCorrection(template: string): boolean {
+  return /^(?:(?:ok|so|and|but)\W+)?(?:actually|wait|no|what if)\W+(?:i|we)\b.*\{(?:amount|payment|duration|age)\}/.test(
+    template,
+  );
+}

@@ -10,7 +10,8 @@ import { type EntityMention, isServiceBrand } from './parsing/entityMentions';
 import { maskText } from './parsing/maskText';
 import { parseQuestion } from './parsing/parseQuestion';
 import type { ParsedQuestion, RoutedQuestion } from './question';
-import { isSecurityRoute, isSmallTalk } from './routeSubjects';
+import { isPersonalCorrection } from './references';
+import { isPlanningRoute, isSecurityRoute, isSmallTalk } from './routeSubjects';
 import type { Route } from './topics';
 
 export type RoutingContext = IntentClassifier & {
@@ -33,7 +34,7 @@ export function routeQuestion(
   const classification = classifyIntent(template);
   const { label, distress } = classification;
 
-  const lastQuestion = history.findLast((turn) => !isSmallTalk(turn));
+  const lastQuestion = findContinuedQuestion(template, history);
   const followUpRoute =
     lastQuestion &&
     routeFollowUp({ question, template, classification, previous: lastQuestion, classifyIntent });
@@ -50,6 +51,21 @@ export function routeQuestion(
     clarificationChoices:
       previous || distress ? [] : listClarificationChoices(question, classification, lessons),
   };
+}
+
+/** Returns the last question with a subject, or the plan that one other question interrupted. */
+function findContinuedQuestion(
+  template: string,
+  history: RoutedQuestion[],
+): RoutedQuestion | undefined {
+  const [last, beforeLast] = history.filter((turn) => !isSmallTalk(turn)).reverse();
+  const isInterrupted =
+    last &&
+    beforeLast &&
+    isPlanningRoute(beforeLast) &&
+    !isPlanningRoute(last) &&
+    last.intent !== 'calculation';
+  return isInterrupted && isPersonalCorrection(template) ? beforeLast : last;
 }
 
 function routeAlone(label: Label, question: ParsedQuestion): Route {

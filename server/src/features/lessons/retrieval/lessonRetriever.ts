@@ -130,7 +130,10 @@ function compareConcepts(
     passage: definition ?? indexes.findBestPassage(slug, stems).passage,
   });
   const [left, right] = [defineConcept(concepts[0]), defineConcept(concepts[1])];
-  return createRetrieval(matches, left.passage.text === right.passage.text ? null : [left, right]);
+  // A third lesson that outranks both sides is about the choice itself: "mortgage or stocks".
+  const isSideFirst = [left.slug, right.slug].includes(matches[0]?.slug ?? '');
+  const areDistinct = left.passage.text !== right.passage.text;
+  return createRetrieval(matches, isSideFirst && areDistinct ? [left, right] : null);
 }
 
 function createRetrieval(

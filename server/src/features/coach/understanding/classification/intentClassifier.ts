@@ -28,7 +28,7 @@ import {
 import { createFeatureExtractor, type FeatureExtractor } from './features';
 import { type IntentModels, trainIntentModels } from './intentModels';
 import type { Features } from './linearClassifier';
-import { createPlausibilityCheck, type PlausibilityCheck } from './plausibility';
+import { createPlausibilityModel, type PlausibilityModel } from './plausibility';
 import { hasSelfHarmPhrase, listSelfHarmWords } from './selfHarm';
 
 /** `score` is about 1 for a sure match and 0 for none. */
@@ -53,16 +53,15 @@ export type IntentClassifier = {
 type TrainedState = IntentModels & {
   extractFeatures: FeatureExtractor;
   correctSpelling: SpellingCorrector;
-  isPlausible: PlausibilityCheck;
+  getPlausibility: PlausibilityModel;
   lessonQuestionTexts: ReadonlySet<string>;
   listingByText: ReadonlyMap<string, Pick<LabelledExample, 'label' | 'distress'>>;
 };
 
 const MIN_DISTRESS_SCORE = 0.45;
-const IMPLAUSIBLE_LABEL_WEIGHT = 0.4;
 
 /** The score of the lesson intent is a weighted sum of two models. */
-const LESSON_SCORE_WEIGHTS = { linear: 0.4, naiveBayes: 0.58 };
+const LESSON_SCORE_WEIGHTS = { linear: 0.38, naiveBayes: 0.53 };
 
 /** Long questions are mostly for lessons, so each word of its own in this range adds to that score. */
 const LONG_QUESTION = { minWordCount: 4, maxWordCount: 9, gainPerWord: 0.08 };
@@ -99,7 +98,7 @@ function trainOnContent(lessons: readonly RetrievableLesson[]): TrainedState {
       ...countOccurrences([...exampleWords, ...listSelfHarmWords()]),
       ...lessonCountByWord,
     ]),
-    isPlausible: createPlausibilityCheck(corpus),
+    getPlausibility: createPlausibilityModel(corpus),
     lessonQuestionTexts: new Set(offeredQuestions.map(({ words }) => words.join(' '))),
     listingByText: new Map(
       [...offeredQuestions, ...examples].map(({ words, label, distress }) => [
@@ -146,8 +145,7 @@ function rankLabels(
     const [topic] = maxBy(topicScores, ([, score]) => score) ?? [];
     const label = { intent, topic } as Label;
     const score = intent === 'lesson' ? lessonScore : (linearScores[intent] ?? 0);
-    const weight = state.isPlausible(label, words) ? 1 : IMPLAUSIBLE_LABEL_WEIGHT;
-    return { ...label, score: weight * score };
+    return { ...label, score: score * state.getPlausibility(label, words) };
   }).sort((first, second) => second.score - first.score);
 }
 

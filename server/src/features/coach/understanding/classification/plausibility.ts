@@ -1,12 +1,19 @@
 import { isEnglishWord } from '../../../../text/englishWords';
 import { countOccurrences, stemWord } from '../../../../text/words';
+import { isSubjectWord } from '../../../lessons/retrieval/lessonVocabulary';
 import { countOwnWords, hasConnective } from '../references';
 import { isSecurityRoute } from '../routeSubjects';
-import type { Category, Label } from './examples';
+import { CATEGORIES, type Category, type Label } from './examples';
 import type { TrainingCorpus } from './intentModels';
 
-/** False when `words` lack what an answer to `label` needs, such as a security for a quote. */
-export type PlausibilityCheck = (label: Label, words: string[]) => boolean;
+/** Returns the factor, from 0 to 1, by which the wording of `words` lowers the score of `label`. */
+export type PlausibilityModel = (label: Label, words: string[]) => number;
+
+/** For words that lack what an answer needs, such as a security for a quote. */
+const MISSING_INPUT_FACTOR = 0.4;
+
+/** For each keyword of the lessons that no example of the intent has. */
+const FOREIGN_KEYWORD_FACTOR = 0.75;
 
 /** A message with more words of its own than this does not depend on the last turn. */
 const MAX_FOLLOW_UP_WORD_COUNT = 2;
@@ -53,13 +60,16 @@ const PRESENT_TIME_WORDS = [
   'moment',
 ];
 
-export function createPlausibilityCheck({
+export function createPlausibilityModel({
   examples,
   lessonKeywords,
-}: TrainingCorpus): PlausibilityCheck {
+}: TrainingCorpus): PlausibilityModel {
   const listWords = (intent: Category): string[] =>
     examples.flatMap(({ label, words }) => (label.intent === intent ? words : []));
   const greetingWords = new Set(listWords('greeting'));
+  const stemsByIntent = new Map(
+    CATEGORIES.map((intent) => [intent, new Set(listWords(intent).map(stemWord))]),
+  );
   const offTopicCountByStem = countOccurrences(listWords('out_of_scope').map(stemWord));
   const keywordCountByStem = countOccurrences(lessonKeywords.flat().map(stemWord));
 
@@ -71,7 +81,7 @@ export function createPlausibilityCheck({
     return isJargon || keywordCount >= MIN_FINANCE_WORD_RATIO * (offTopicCount + 1);
   }
 
-  return (label, words) => {
+  function hasRequiredInput(label: Label, words: string[]): boolean {
     if (label.intent === 'out_of_scope')
       return !words.some(isFinanceWord) && !words.includes('{payment}');
     if (label.intent !== 'greeting') return isPlausibleRequest(label, words);
@@ -80,6 +90,19 @@ export function createPlausibilityCheck({
       countOwnWords(words) <= MAX_GREETING_WORD_COUNT &&
       words.slice(0, 1).every((word) => greetingWords.has(word))
     );
+  }
+
+  function countForeignKeywords(intent: Category, words: string[]): number {
+    const stems = words.filter(isSubjectWord).map(stemWord);
+    return stems.filter(
+      (stem) => keywordCountByStem.has(stem) && !stemsByIntent.get(intent)?.has(stem),
+    ).length;
+  }
+
+  return (label, words) => {
+    if (label.intent === 'lesson') return 1;
+    const inputFactor = hasRequiredInput(label, words) ? 1 : MISSING_INPUT_FACTOR;
+    return inputFactor * FOREIGN_KEYWORD_FACTOR ** countForeignKeywords(label.intent, words);
   };
 }
 
