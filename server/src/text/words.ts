@@ -85,10 +85,7 @@ const STEM_EXCEPTIONS = new Map(
   }),
 );
 
-const stemCache = new LRUCache<string, string>({
-  max: 20_000,
-  memoMethod: (word) => STEM_EXCEPTIONS.get(word) ?? stemmer(word),
-});
+const stemCache = new LRUCache<string, string>({ max: 12_000 });
 
 /** Returns the lower-case words of `text` in standard form. A `{placeholder}` stays one word. */
 export function splitWords(text: string): string[] {
@@ -100,13 +97,19 @@ export function splitWords(text: string): string[] {
   );
   const words: string[] = [];
   for (const word of normalizedText.match(/\{[a-z]+\}|[a-z0-9]+/g) ?? []) {
-    words.push(...(STANDARD_FORMS.get(word) ?? [word]));
+    const standardForm = STANDARD_FORMS.get(word);
+    if (standardForm) words.push(...standardForm);
+    else words.push(word);
   }
   return words;
 }
 
 export function stemWord(word: string): string {
-  return stemCache.memo(word);
+  const cachedStem = stemCache.peek(word);
+  if (cachedStem !== undefined) return cachedStem;
+  const stem = STEM_EXCEPTIONS.get(word) ?? stemmer(word);
+  stemCache.set(word, stem);
+  return stem;
 }
 
 export function removeAccents(text: string): string {

@@ -46,6 +46,10 @@ describe('follow-ups', () => {
     ['voo vs vti', 'add qqq', 'comparison', ['VOO', 'VTI', 'QQQ']],
     ['apple vs microsoft', 'any news on the second one', 'news', ['MSFT']],
     ['10k at 7% for 20 years', 'and if i add 100 a month?', 'calculation', []],
+    ['payment on 300k at 6% for 30 years', 'actually the rate is 5.9', 'calculation', []],
+    ['voo or qqq', 'fees?', 'comparison', ['VOO', 'QQQ']],
+    ['where should i put 20k for 3 years', 'no wait more like 8 years', 'suggestion', []],
+    ['am i on track', 'and for college?', 'goal_projection', []],
     ['what are bonds', 'are they risky', 'lesson', []],
   ])('after "%s", continues with "%s"', async (first, second, intent, symbols) => {
     expect(await routeThread(first, second)).toMatchObject({
@@ -59,6 +63,7 @@ describe('follow-ups', () => {
     ['what is a dividend', 'lesson'],
     ['is it better to rent or buy', 'lesson'],
     ['am i diversified', 'portfolio_analysis'],
+    ['how is the market doing', 'market_overview'],
     ['what should i do with 2000', 'suggestion'],
     ['is it going to snow', 'out_of_scope'],
   ])('inherits no symbol when the subject changes to "%s"', async (message, intent) => {
@@ -81,6 +86,13 @@ describe('follow-ups', () => {
   it('keeps the fund for "he"', async () => {
     expect((await routeThread('what did buffett buy', 'does he own apple')).fundIds).toEqual([
       'berkshire',
+    ]);
+  });
+
+  it('compares the securities of the last two questions', async () => {
+    expect((await routeThread('hows nvda', 'and amd?', 'compare them')).symbols).toEqual([
+      'NVDA',
+      'AMD',
     ]);
   });
 

@@ -1,4 +1,4 @@
-import { maxBy, sumBy, uniq } from 'es-toolkit';
+import { maxBy, memoize, sumBy, uniq } from 'es-toolkit';
 
 import { countOccurrences, splitWords, stemWord } from '../../../text/words';
 import type { Passage, RetrievableLesson } from './lessonRetriever';
@@ -38,6 +38,9 @@ const PRIOR_BY_KIND: Record<Passage['kind'], number> = {
   paragraph: 0.02,
   term: -0.4,
 };
+
+// Memoized, so that thousands of wordings share one string for each function word.
+const markFunctionWord = memoize((word: string) => FUNCTION_WORD_MARK + word);
 
 export function createPassageIndex(lessons: readonly RetrievableLesson[]): PassageIndex {
   const passagesBySlug = new Map(lessons.map((lesson) => [lesson.slug, indexPassages(lesson)]));
@@ -114,9 +117,7 @@ function indexPassage(passage: Passage, wordings: string[]): IndexedPassage {
 }
 
 function toWordingStems(words: string[]): string[] {
-  return uniq(
-    words.map((word) => (isSubjectWord(word) ? stemWord(word) : FUNCTION_WORD_MARK + word)),
-  );
+  return uniq(words.map((word) => (isSubjectWord(word) ? stemWord(word) : markFunctionWord(word))));
 }
 
 function getBestSimilarity(

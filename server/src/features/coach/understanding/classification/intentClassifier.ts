@@ -66,7 +66,7 @@ const LESSON_SCORE_WEIGHTS = { linear: 0.38, naiveBayes: 0.53 };
 /** Long questions are mostly for lessons, so each word of its own in this range adds to that score. */
 const LONG_QUESTION = { minWordCount: 4, maxWordCount: 9, gainPerWord: 0.08 };
 
-/** Training takes over a second, so every server in a process shares the result. */
+/** Training takes seconds, so every server in a process shares the result. */
 export const trainIntentClassifier = memoize(
   (lessons: readonly RetrievableLesson[]): IntentClassifier => {
     const state = trainOnContent(lessons);

@@ -19,21 +19,26 @@ export function trainLessonLikelihood(
   lessonTexts: string[][],
   otherTexts: string[][],
 ): LessonLikelihood {
-  const lessonTerms = lessonTexts.flatMap(listTerms);
-  const otherTerms = otherTexts.flatMap(listTerms);
+  const logOddsByTerm = computeLogOdds(
+    lessonTexts.flatMap(listTerms),
+    otherTexts.flatMap(listTerms),
+  );
+  return (words) => {
+    const logOdds = sumBy(listTerms(words), (term) => logOddsByTerm.get(term) ?? 0);
+    return 1 / (1 + Math.exp((LOG_ODDS_OFFSET - logOdds) / LOG_ODDS_SCALE));
+  };
+}
+
+function computeLogOdds(lessonTerms: string[], otherTerms: string[]): Map<string, number> {
   const sizeRatio = otherTerms.length / lessonTerms.length;
   const lessonCountByTerm = countOccurrences(lessonTerms);
   const otherCountByTerm = countOccurrences(otherTerms);
-
-  return (words) => {
-    const logOdds = sumBy(listTerms(words), (term) =>
-      Math.log(
-        (sizeRatio * (lessonCountByTerm.get(term) ?? 0) + PSEUDO_COUNT) /
-          ((otherCountByTerm.get(term) ?? 0) + PSEUDO_COUNT),
-      ),
-    );
-    return 1 / (1 + Math.exp((LOG_ODDS_OFFSET - logOdds) / LOG_ODDS_SCALE));
-  };
+  return new Map(
+    [...lessonCountByTerm.keys(), ...otherCountByTerm.keys()].map((term) => {
+      const lessonCount = sizeRatio * (lessonCountByTerm.get(term) ?? 0) + PSEUDO_COUNT;
+      return [term, Math.log(lessonCount / ((otherCountByTerm.get(term) ?? 0) + PSEUDO_COUNT))];
+    }),
+  );
 }
 
 function listTerms(words: string[]): string[] {
