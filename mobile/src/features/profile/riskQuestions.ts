@@ -1,17 +1,22 @@
 import type { RiskBand } from '@keelson/core/api/profile';
 
+import type { IconName } from '@/components/Icon';
+
 /** An answer's score is its position, 1 to 5. The last option is always the most tolerant. */
 export type RiskQuestion = {
+  icon: IconName;
   prompt: string;
   options: readonly [string, string, string, string, string];
 };
 
 export const RISK_QUESTIONS: readonly RiskQuestion[] = [
   {
+    icon: 'trendDown',
     prompt: 'Your investments fall 20% in a month. What do you do?',
     options: ['Sell everything', 'Sell some', 'Wait it out', 'Buy a little more', 'Buy a lot more'],
   },
   {
+    icon: 'target',
     prompt: 'What matters most to you?',
     options: [
       'Never losing money',
@@ -22,6 +27,7 @@ export const RISK_QUESTIONS: readonly RiskQuestion[] = [
     ],
   },
   {
+    icon: 'balance',
     prompt: 'You invest $10,000 for a year. Which range would you pick?',
     options: [
       '$9,900 to $10,400',
@@ -32,6 +38,7 @@ export const RISK_QUESTIONS: readonly RiskQuestion[] = [
     ],
   },
   {
+    icon: 'hourglass',
     prompt: 'If your income stopped, how long until you had to sell?',
     options: [
       'Less than a month',
@@ -42,6 +49,7 @@ export const RISK_QUESTIONS: readonly RiskQuestion[] = [
     ],
   },
   {
+    icon: 'education',
     prompt: 'How much investing have you done?',
     options: [
       'None yet',

@@ -80,5 +80,5 @@ test('a suspended account is told so', async () => {
 test("a provider's error is not shown verbatim", async () => {
   requestCredential.mockRejectedValue(new Error('DEVELOPER_ERROR'));
   pressSignIn();
-  expect(await screen.findByText("Sign-in didn't finish, try again")).toBeVisible();
+  expect(await screen.findByText('Sign-in didn’t finish, try again')).toBeVisible();
 });

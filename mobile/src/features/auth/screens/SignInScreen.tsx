@@ -74,7 +74,7 @@ function SignInControls(): ReactElement {
 }
 
 function describeSignInError(error: Error): string {
-  if (!(error instanceof ApiError)) return "Sign-in didn't finish, try again";
+  if (!(error instanceof ApiError)) return 'Sign-in didn’t finish, try again';
   const isUnreachable = error.status === null || error.status >= 500;
   return isUnreachable ? "Can't reach sign-in, try again" : error.message;
 }

@@ -25,13 +25,14 @@ export function SharedPortfolioScreen(): ReactElement {
   const { handle } = useLocalSearchParams<{ handle: string }>();
   const portfolioQuery = useSharedPortfolio(handle);
   const otherInvestor = portfolioQuery.data?.is_self ? null : portfolioQuery.data;
+  const hasHeadline = portfolioQuery.isLoading || Boolean(portfolioQuery.data);
 
   return (
     <Screen
       variant={portfolioQuery.data?.holdings?.length ? 'fixed' : 'scroll'}
       header={
         <StackHeader
-          title={portfolioQuery.data ? undefined : `@${handle}`}
+          title={hasHeadline ? undefined : `@${handle}`}
           actions={otherInvestor && <InvestorActions investor={otherInvestor} />}
         />
       }

@@ -44,6 +44,8 @@ export function RankingRow({
           style={styles.name}
         >
           {name}
+          {/* Two share classes of one company have the same name. */}
+          {symbol !== null && symbol !== name && <Text variant="caption">{` · ${symbol}`}</Text>}
         </Text>
         {detail && !isNarrow ? <Text variant="caption">{detail}</Text> : null}
         <Text variant="bodySmall" weight="semibold" color="text" isTabular>

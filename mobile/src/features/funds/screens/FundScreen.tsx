@@ -30,6 +30,7 @@ type NoReportViewProps = { title: string; message: string };
 export function FundScreen(): ReactElement {
   const { fundId } = useLocalSearchParams<{ fundId: string }>();
   const latestQuery = useFirstPositionsPage({ fundId });
+  const hasHeadline = latestQuery.isLoading || Boolean(latestQuery.data?.report);
   const headerActions = latestQuery.data?.report && (
     <Row>
       {latestQuery.data.is_sample && <SampleDataBadge />}
@@ -40,7 +41,7 @@ export function FundScreen(): ReactElement {
   return (
     <Screen
       variant="fixed"
-      header={<StackHeader title={headerActions ? undefined : 'Fund'} actions={headerActions} />}
+      header={<StackHeader title={hasHeadline ? undefined : 'Fund'} actions={headerActions} />}
     >
       {hasErrorStatus(latestQuery.error, 404) ? (
         <NoReportView title="Fund not found" message="We don’t track this fund any more." />

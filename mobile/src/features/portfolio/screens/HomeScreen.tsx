@@ -4,12 +4,14 @@ import type { ReactElement } from 'react';
 
 import { Button } from '@/components/Button';
 import { ButtonRow } from '@/components/ButtonRow';
+import { Card } from '@/components/Card';
 import { Column, Row } from '@/components/Flex';
 import { CoachButton, SearchButton, SettingsButton } from '@/components/HeaderButtons';
 import { PageHeader } from '@/components/PageHeader';
 import { QueryView } from '@/components/QueryView';
 import { Screen } from '@/components/Screen';
 import { Skeleton } from '@/components/Skeleton';
+import { IndexTilesSkeleton } from '@/features/market/components/IndexTiles';
 import { IndexTilesSection } from '@/features/market/components/IndexTilesSection';
 import { refetchActiveQueries } from '@/features/market/hooks/marketQueries';
 import { TopRecommendationCard } from '@/features/planning/components/TopRecommendationCard';
@@ -116,7 +118,14 @@ function OverviewSkeleton(): ReactElement {
           <Skeleton height={sizes.control} radius={radii.control} />
         </Column>
       </Row>
-      <Skeleton height={124} radius={radii.card} />
+      <Card>
+        <Skeleton width={104} height={10} />
+        <Skeleton width="55%" height={18} />
+        <Skeleton />
+        <Skeleton width="70%" />
+      </Card>
+      <Skeleton width={88} height={20} />
+      <IndexTilesSkeleton tileCount={3} />
     </>
   );
 }

@@ -29,8 +29,9 @@ export const GOAL_ICONS: Record<Goal, IconName> = {
 };
 
 export function GoalFields({ form: { api } }: GoalFieldsProps): ReactElement {
-  const layout = useHasLargeText() ? 'row' : 'tile';
-  const isCompact = useIsNarrow() && layout === 'tile';
+  // Compact options keep the horizon slider on the first screenful of a small phone.
+  const layout = useIsNarrow() ? 'row' : 'tile';
+  const hasLargeText = useHasLargeText();
   return (
     <Column>
       <api.Field name="goals" validators={{ onSubmit: profileInputSchema.shape.goals }}>
@@ -44,9 +45,9 @@ export function GoalFields({ form: { api } }: GoalFieldsProps): ReactElement {
                   role="checkbox"
                   layout={layout}
                   label={GOAL_LABELS[goal]}
-                  icon={GOAL_ICONS[goal]}
+                  icon={layout === 'tile' ? GOAL_ICONS[goal] : undefined}
                   isSelected={state.value.includes(goal)}
-                  style={[styles[layout], isCompact && styles.compactTile]}
+                  style={[styles[layout], hasLargeText && styles.fullWidth]}
                   onPress={() => handleChange((goals) => toggleGoal(goals, goal))}
                 />
               ))}
@@ -78,8 +79,7 @@ function toggleGoal(goals: Goal[], goal: Goal): Goal[] {
 
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  row: { width: '100%' },
+  row: { flexBasis: '45%', flexGrow: 1, paddingRight: spacing.sm, paddingLeft: spacing.md },
   tile: { flexBasis: '45%', flexGrow: 1 },
-  // Three columns keep the horizon slider on the first screenful of a small phone.
-  compactTile: { flexBasis: '30%', gap: spacing.sm, padding: spacing.sm },
+  fullWidth: { flexBasis: '100%' },
 });

@@ -4,8 +4,10 @@ import { StyleSheet } from 'react-native';
 
 import { Card } from '@/components/Card';
 import { OptionCard } from '@/components/fields/OptionCard';
-import { Column } from '@/components/Flex';
+import { Column, Row } from '@/components/Flex';
+import { IconTile } from '@/components/IconTile';
 import { ListRow } from '@/components/ListRow';
+import { ProgressMeter } from '@/components/ProgressMeter';
 import { BottomSheet } from '@/components/sheets/BottomSheet';
 import { StepNumber } from '@/components/StepNumber';
 import { Text } from '@/components/Text';
@@ -18,7 +20,8 @@ import { RiskScoreCard } from './RiskScoreCard';
 type RiskAnswers = ProfileValues['risk_answers'];
 type RiskFieldsProps = { form: ProfileForm };
 type QuestionnaireProps = { answers: RiskAnswers; onChange: (answers: RiskAnswers) => void };
-type AnswerOptionsProps = QuestionnaireProps & { questionIndex: number };
+type QuestionProgressProps = { questionIndex: number };
+type AnswerOptionsProps = QuestionnaireProps & QuestionProgressProps;
 
 /** Asks the first unanswered question, and lists the answered ones for changing. */
 export function RiskFields({ form: { api } }: RiskFieldsProps): ReactElement {
@@ -48,10 +51,8 @@ function Questionnaire({ answers, onChange }: QuestionnaireProps): ReactElement 
       {unansweredIndex === -1 ? (
         <RiskScoreCard score={calculateRiskScore(scores)} />
       ) : (
-        <Column gap="xs">
-          <Text variant="label" color="primary">
-            {formatQuestionNumber(unansweredIndex)}
-          </Text>
+        <Column>
+          <QuestionProgress questionIndex={unansweredIndex} />
           <AnswerOptions questionIndex={unansweredIndex} answers={answers} onChange={onChange} />
         </Column>
       )}
@@ -83,6 +84,25 @@ function Questionnaire({ answers, onChange }: QuestionnaireProps): ReactElement 
         />
       </BottomSheet>
     </>
+  );
+}
+
+function QuestionProgress({ questionIndex }: QuestionProgressProps): ReactElement {
+  const icon = RISK_QUESTIONS[questionIndex]?.icon;
+  return (
+    <Row gap="md">
+      {icon && <IconTile icon={icon} tone="primary" />}
+      <Column flex={1} gap="sm">
+        <Text variant="label" color="primary">
+          {formatQuestionNumber(questionIndex)}
+        </Text>
+        <ProgressMeter
+          label="Risk questions"
+          fraction={(questionIndex + 1) / RISK_QUESTIONS.length}
+          height={4}
+        />
+      </Column>
+    </Row>
   );
 }
 
