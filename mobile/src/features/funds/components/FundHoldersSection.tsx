@@ -66,7 +66,7 @@ function HolderList({ holders, fund_count, is_sample }: FundHolders): ReactEleme
         )}
       </View>
       <Footnote icon="clock">
-        {is_sample && 'Sample filings. '}
+        {is_sample && 'Sample data. '}
         {FILING_LAG_NOTE}
       </Footnote>
     </Column>

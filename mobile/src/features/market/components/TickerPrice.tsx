@@ -7,6 +7,7 @@ import {
   type Ticker,
 } from '@keelson/core/api/ticker';
 import { formatUsd } from '@keelson/core/formatting/numbers';
+import { findCatalogEtf } from '@keelson/core/market/etfCatalog';
 import { INSTRUMENT_TYPE_LABELS } from '@keelson/core/market/instrumentNames';
 import { SECTOR_LABELS } from '@keelson/core/market/sectors';
 import { type ReactElement, useState } from 'react';
@@ -45,7 +46,7 @@ const RANGE_LABELS: Record<ChartRange, string> = {
 
 /** The price and its chart. While a finger is on the chart, the figures follow it. */
 export function TickerPrice({ ticker, hasRefreshFailed }: TickerPriceProps): ReactElement {
-  const { symbol, short_name, type, sector, logo_url, quote } = ticker;
+  const { symbol, short_name, logo_url, quote } = ticker;
   const [range, setRange] = useState<ChartRange>('1Y');
   const [scrubIndex, setScrubIndex] = useState<number | null>(null);
   const chartQuery = usePriceChart(symbol, range);
@@ -59,9 +60,7 @@ export function TickerPrice({ ticker, hasRefreshFailed }: TickerPriceProps): Rea
           <Text variant="bodyStrong" numberOfLines={2}>
             {short_name}
           </Text>
-          <Text variant="caption">
-            {type === 'stock' && sector ? SECTOR_LABELS[sector] : INSTRUMENT_TYPE_LABELS[type]}
-          </Text>
+          <Text variant="caption">{describeCategory(ticker)}</Text>
         </Column>
         {quote && <FreshnessBadge freshness={quote} hasRefreshFailed={hasRefreshFailed} />}
       </Row>
@@ -107,6 +106,12 @@ export function TickerPrice({ ticker, hasRefreshFailed }: TickerPriceProps): Rea
       />
     </Column>
   );
+}
+
+/** A short name leaves out an ETF's issuer, so it is named here. */
+function describeCategory({ symbol, type, sector }: Ticker): string {
+  if (type === 'stock' && sector) return SECTOR_LABELS[sector];
+  return findCatalogEtf(symbol)?.issuer ?? INSTRUMENT_TYPE_LABELS[type];
 }
 
 function ChangeLines({ quote, chart, scrubbedPoint }: ChangeLinesProps): ReactElement {

@@ -3,6 +3,7 @@ import { formatCountWithNoun } from '@keelson/core/formatting/text';
 import { combineFreshness } from '@keelson/core/market/freshness';
 import { router } from 'expo-router';
 import { type ReactElement, useState } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { Column, Row } from '@/components/Flex';
 import { QueryView } from '@/components/QueryView';
@@ -12,6 +13,7 @@ import { SegmentedPills } from '@/components/SegmentedPills';
 import { SkeletonRows } from '@/components/Skeleton';
 import { StackHeader } from '@/components/StackHeader';
 import { Text } from '@/components/Text';
+import { spacing } from '@/theme/tokens';
 
 import { FreshnessBadge } from '../components/FreshnessBadge';
 import { QuoteRow } from '../components/QuoteRow';
@@ -49,7 +51,7 @@ export function WatchedTickersScreen(): ReactElement {
               maintainVisibleContentPosition={{ disabled: true }}
               onRefresh={watchlistQuery.refetch}
               ListHeaderComponent={
-                <Column>
+                <Column style={styles.header}>
                   <SegmentedPills
                     label="Sort by"
                     options={SORT_OPTIONS}
@@ -79,3 +81,5 @@ export function WatchedTickersScreen(): ReactElement {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ header: { paddingBottom: spacing.sm } });

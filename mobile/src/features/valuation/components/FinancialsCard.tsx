@@ -18,6 +18,7 @@ export function FinancialsCard({ valuation }: FinancialsCardProps): ReactElement
   const latestYear = financials.at(-1);
   if (!latestYear) return null;
   const { revenue_growth_pct, net_margin_pct } = summarizeFinancials(financials);
+  const priceToEarnings = multiples?.price_to_earnings ?? null;
 
   return (
     <Card title="Financials">
@@ -26,8 +27,8 @@ export function FinancialsCard({ valuation }: FinancialsCardProps): ReactElement
         <LabeledValue
           label="P/E ratio"
           term="P/E ratio"
-          value={formatMultiple(multiples?.price_to_earnings ?? null)}
-          caption="earnings"
+          value={formatMultiple(priceToEarnings)}
+          caption={priceToEarnings === null ? 'no figure' : 'earnings'}
         />
         <LabeledValue
           label="Sales"
