@@ -99,7 +99,7 @@ async function findOrTrackFund(
   const filerName = references?.length ? await filings.fetchFilerName(cik) : null;
   if (filerName === null) throw new ConfigurationError(`No 13F filer has CIK ${cik}.`);
   const fund = await upsertFund(database.system, { cik, name: formatIssuerName(filerName) });
-  console.log(`Tracking ${fund.name}. Rename it with: funds add`);
+  console.log(`Tracking CIK ${cik} as "${fund.name}". Rename it with: funds add`);
   return fund;
 }
 

@@ -158,6 +158,18 @@ describe('outages', () => {
     expect(await getValuation('NKE')).toMatchObject({ computed_at, intrinsic_value });
   });
 
+  test("yesterday's financials are served while the filings provider hangs", async () => {
+    await storeFlatValuation('MCD');
+    server.clock.advanceTime(MILLISECONDS_PER_DAY);
+    const service = createValuationService({
+      ...server.dependencies,
+      market: server.services.market,
+      filings: { ...server.filings, fetchFundamentals: () => new Promise(() => {}) },
+    });
+
+    expect(await service.getFinancials('MCD')).toHaveLength(5);
+  });
+
   test('a split during an outage still divides the stored value', async () => {
     await storeFlatValuation('SBUX');
     server.filings.startOutage();

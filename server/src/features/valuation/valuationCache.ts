@@ -12,6 +12,8 @@ import { findValuation, saveValuation, type StoredValuation } from './queries';
 
 /** How long a caller that can do without fresh filings waits for them. The fetch continues. */
 export const REFRESH_TIMEOUT_MS = 2500;
+/** Below `REFRESH_TIMEOUT_MS`, so that such a caller still receives the stored valuation. */
+const STORED_FALLBACK_TIMEOUT_MS = 1500;
 const RETRY_INTERVAL_MS = MINUTE_MS;
 const MAX_CACHED_VALUATION_COUNT = 3000;
 
@@ -63,7 +65,7 @@ export function createValuationCache(dependencies: ValuationDependencies): Valua
       if (!stored || stored.is_sample !== filings.isSampleData) return computeValuation(instrument);
       if (getNewYorkDate(stored.computed_at) === getNewYorkDate(clock.now())) return stored;
       try {
-        return await withTimeout(() => computeValuation(instrument), REFRESH_TIMEOUT_MS);
+        return await withTimeout(() => computeValuation(instrument), STORED_FALLBACK_TIMEOUT_MS);
       } catch (error) {
         logger.warn({ err: error, symbol: stored.symbol }, 'serving the last stored valuation');
         options.ttl = RETRY_INTERVAL_MS;

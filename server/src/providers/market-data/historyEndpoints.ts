@@ -6,10 +6,16 @@ import type { Clock } from '../../clock';
 import { INTRADAY_INTERVAL_MINUTES, type MarketDataProvider } from './marketDataProvider';
 import { parseDailyCloses, parseIntradayPrices } from './priceParsers';
 import { parseDividends, parseSplits } from './referenceParsers';
-import { hasUpstreamStatus, startPaging, type UpstreamClient } from './upstreamClient';
+import {
+  hasUpstreamStatus,
+  ignoreForbidden,
+  startPaging,
+  type UpstreamClient,
+} from './upstreamClient';
 
 /** How far back the smaller plans go. */
 const PLAN_HISTORY_MONTHS = [60, 24];
+const SPLITS_PATH = '/stocks/v1/splits';
 const BAR_QUERY = { adjusted: true, sort: 'asc', limit: 50_000 };
 
 type HistoryEndpoints = Pick<
@@ -88,8 +94,10 @@ export function createHistoryEndpoints(client: UpstreamClient, clock: Clock): Hi
         [startDate, endDate],
         parseIntradayPrices,
       ),
-    fetchSplits: (symbols, startDate) =>
-      fetchEvents('/stocks/v1/splits', 'execution_date', symbols, startDate, parseSplits),
+    async fetchSplits(symbols, startDate) {
+      const splits = fetchEvents(SPLITS_PATH, 'execution_date', symbols, startDate, parseSplits);
+      return (await splits.catch(ignoreForbidden)) ?? [];
+    },
     fetchDividendRows: (symbols, startDate) =>
       fetchEvents('/stocks/v1/dividends', 'ex_dividend_date', symbols, startDate, parseDividends),
   };

@@ -231,3 +231,9 @@ test('an SVG logo is refused', async () => {
 
   expect(await adapter.fetchLogo('/icon')).toBeNull();
 });
+
+test('a plan that forbids splits has none, which is not an outage', async () => {
+  const { adapter } = await startMarketUpstream({ '/stocks/v1/splits': replyWithError(403) });
+
+  expect(await adapter.fetchSplits(['AAPL'], '2017-01-08')).toEqual([]);
+});
