@@ -15,7 +15,12 @@ import { uniq } from 'es-toolkit';
 
 import { getNewYorkDate } from '../../calendar/newYorkTime';
 import { PortfolioNotFoundError } from './errors';
-import { listSymbols, type PortfolioDependencies, type PortfolioStore } from './portfolioStore';
+import {
+  listSymbols,
+  type PortfolioDependencies,
+  type PortfolioStore,
+  type Prices,
+} from './portfolioStore';
 import { findPortfolioHistory, type StoredHistory, upsertSnapshots } from './snapshotQueries';
 
 const ALL_TIME_ESTIMATE_MONTHS = 12;
@@ -32,24 +37,26 @@ export type HistoryService = {
   ) => Promise<ValueHistory>;
 };
 
+type PricedHistory = StoredHistory & { portfolio: Prices };
 type ClosingData = ClosingPrices & { instruments: ReadonlyMap<string, Instrument> };
 
 export function createHistoryService(
   { database, clock, market }: PortfolioDependencies,
   store: PortfolioStore,
 ): HistoryService {
-  async function querySnapshots(userId: string, startDate: string | null): Promise<StoredHistory> {
+  async function querySnapshots(userId: string, startDate: string | null): Promise<PricedHistory> {
     const stored = await database.runAsUser(userId, (executor) =>
       findPortfolioHistory(executor, userId, startDate),
     );
     if (!stored) throw new PortfolioNotFoundError();
-    return stored;
+    const prices = await store.loadPrices(listSymbols(stored.portfolio.holdings));
+    return { ...stored, portfolio: { ...stored.portfolio, ...prices } };
   }
 
   /** The last snapshot is today's. */
-  async function readSnapshots(userId: string, startDate: string | null): Promise<StoredHistory> {
+  async function readSnapshots(userId: string, startDate: string | null): Promise<PricedHistory> {
     const stored = await querySnapshots(userId, startDate);
-    if (await store.isUpToDate(stored.portfolio)) return stored;
+    if (store.isUpToDate(stored.portfolio)) return stored;
     await store.readPortfolio(userId);
     return querySnapshots(userId, startDate);
   }
@@ -71,6 +78,9 @@ export function createHistoryService(
     pastSnapshots: Snapshot[],
     currentDate: string,
   ): Promise<{ snapshots: Snapshot[]; hasDividends: boolean }> {
+    if (pastSnapshots.every(({ positions }) => !positions)) {
+      return { snapshots: pastSnapshots, hasDividends: true };
+    }
     const symbols = uniq(listSymbols(pastSnapshots.flatMap(({ positions }) => positions ?? [])));
     const data = await loadClosingData(symbols);
     const finalSnapshots: Snapshot[] = [];
@@ -123,9 +133,8 @@ export function createHistoryService(
         return { range, estimated_points: [], points: [], includes_dividends: true };
       }
 
-      const [past, quotes, benchmark, estimatedPoints] = await Promise.all([
+      const [past, benchmark, estimatedPoints] = await Promise.all([
         closePastSnapshots(userId, portfolio.id, snapshots.slice(0, -1), latest.date),
-        market.getQuotes(listSymbols(latest.positions ?? [])),
         loadBenchmark(),
         estimateEarlierValues(latest, startDate, first.date),
       ]);
@@ -135,7 +144,7 @@ export function createHistoryService(
         range,
         estimated_points: estimatedPoints,
         points: calculateReturnPoints(
-          [...past.snapshots, repriceSnapshot(latest, quotes)],
+          [...past.snapshots, repriceSnapshot(latest, portfolio.quotes)],
           options,
         ),
         includes_dividends: includesDividends,

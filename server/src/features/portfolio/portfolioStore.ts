@@ -1,4 +1,5 @@
 import { MAX_HOLDING_COUNT } from '@keelson/core/api/holdings';
+import type { Quote } from '@keelson/core/api/market';
 import type { UsdRates } from '@keelson/core/portfolio/currencies';
 import { advanceSnapshot, type SnapshotPrices } from '@keelson/core/portfolio/snapshot';
 import {
@@ -20,6 +21,7 @@ import {
   findPortfolio,
   listHoldings,
   lockPortfolio,
+  type PortfolioState,
   type StoredPortfolio,
   upsertHoldings,
 } from './queries';
@@ -37,14 +39,17 @@ export type EditContext = {
   currentDate: string;
 };
 
+export type Prices = { quotes: ReadonlyMap<string, Quote>; splits: SplitsBySymbol };
+
 type Edit<Result> = (context: EditContext) => Result | Promise<Result>;
 
 /** Every change to holdings passes through here, so splits and snapshots cannot fall behind. */
 export type PortfolioStore = {
   /** Writes only if a split or the day's snapshot is due. */
-  readPortfolio: (userId: string) => Promise<StoredPortfolio>;
+  readPortfolio: (userId: string) => Promise<StoredPortfolio & Prices>;
+  loadPrices: (symbols: string[]) => Promise<Prices>;
   /** Whether `portfolio` reflects every split and has today's snapshot. */
-  isUpToDate: (portfolio: StoredPortfolio) => Promise<boolean>;
+  isUpToDate: (portfolio: PortfolioState & Prices) => boolean;
   /** Runs `edit` in one transaction. Prices and rates are loaded first, also for `additions`. */
   editHoldings: <Result>(
     userId: string,
@@ -66,7 +71,7 @@ export function createPortfolioStore({
     return portfolio;
   }
 
-  async function loadPrices(symbols: string[]): Promise<SnapshotPrices> {
+  async function loadPrices(symbols: string[]): Promise<Prices> {
     const [quotes, splits] = await Promise.all([
       market.getQuotes(symbols),
       market.getSplits(symbols),
@@ -74,8 +79,13 @@ export function createPortfolioStore({
     return { quotes, splits };
   }
 
-  async function isUpToDate({ holdings, latest_snapshot }: StoredPortfolio): Promise<boolean> {
-    const { quotes, splits } = await loadPrices(listSymbols(holdings));
+  async function loadPortfolioWithPrices(userId: string): Promise<StoredPortfolio & Prices> {
+    const portfolio = await loadPortfolio(userId);
+    return { ...portfolio, ...(await loadPrices(listSymbols(portfolio.holdings))) };
+  }
+
+  function isUpToDate(portfolio: PortfolioState & Prices): boolean {
+    const { holdings, latest_snapshot, quotes, splits } = portfolio;
     if (holdings.some((holding) => findDueSplit(holding, splits))) return false;
     if (!latest_snapshot) return quotes.size === 0;
     const hasNewlyPricedHolding = quotes.size > latest_snapshot.position_count;
@@ -113,14 +123,15 @@ export function createPortfolioStore({
   };
 
   return {
+    loadPrices,
     isUpToDate,
     editHoldings,
 
     async readPortfolio(userId) {
-      const portfolio = await loadPortfolio(userId);
-      if (await isUpToDate(portfolio)) return portfolio;
+      const portfolio = await loadPortfolioWithPrices(userId);
+      if (isUpToDate(portfolio)) return portfolio;
       await editHoldings(userId, [], () => {});
-      return loadPortfolio(userId);
+      return loadPortfolioWithPrices(userId);
     },
   };
 }

@@ -27,6 +27,11 @@ export type StoredPortfolio = PortfolioRow & {
   latest_snapshot: { date: string; position_count: number } | null;
 };
 
+/** What decides whether a split or today's snapshot is due. */
+export type PortfolioState = Pick<StoredPortfolio, 'id' | 'latest_snapshot'> & {
+  holdings: Pick<StoredHolding, 'symbol' | 'split_adjusted_through'>[];
+};
+
 export const STORED_PORTFOLIO_COLUMNS = {
   id: portfolios.id,
   name: portfolios.name,

@@ -38,11 +38,10 @@ export function createPortfolioService(dependencies: PortfolioDependencies): Por
   const store = createPortfolioStore(dependencies);
 
   async function getPortfolio(userId: string): Promise<Portfolio> {
-    const { id, name, visibility, base_currency, holdings } = await store.readPortfolio(userId);
-    const symbols = listSymbols(holdings);
-    const [quotes, instruments, usdRates] = await Promise.all([
-      market.getQuotes(symbols),
-      market.getInstruments(symbols),
+    const { id, name, visibility, base_currency, holdings, quotes } =
+      await store.readPortfolio(userId);
+    const [instruments, usdRates] = await Promise.all([
+      market.getInstruments(listSymbols(holdings)),
       market.getUsdRates(listCurrencies(holdings)),
     ]);
     const figures = calculatePortfolioFigures(holdings, { quotes, instruments, usdRates });

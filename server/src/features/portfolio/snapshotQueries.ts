@@ -4,11 +4,11 @@ import { desc, eq, sql } from 'drizzle-orm';
 import type { Executor } from '../../database/database';
 import { portfolios, valueSnapshots } from '../../database/schema/portfolio';
 import { getExcludedValues } from '../../database/upsert';
-import { STORED_PORTFOLIO_COLUMNS, type StoredPortfolio } from './queries';
+import { type PortfolioState, STORED_PORTFOLIO_COLUMNS } from './queries';
 
-export type StoredHistory = { portfolio: StoredPortfolio; snapshots: Snapshot[] };
+export type StoredHistory = { portfolio: PortfolioState; snapshots: Snapshot[] };
 
-type SnapshotTuple = [string, string, string, number, string, Snapshot['positions']];
+type SnapshotFields = [string, string, string, string, string, string?];
 
 const SNAPSHOT_COLUMNS = {
   date: valueSnapshots.date,
@@ -34,7 +34,7 @@ export async function findLatestSnapshot(
 
 /**
  * The snapshots are oldest first, from the last one on or before `startDate`; all of them if there
- * is none. They arrive as one JSON array, which parses several times faster than a year of rows.
+ * is none. They arrive as tab-separated lines, since a year of result rows is slow to parse.
  */
 export async function findPortfolioHistory(
   executor: Executor,
@@ -43,10 +43,17 @@ export async function findPortfolioHistory(
 ): Promise<StoredHistory | undefined> {
   const [row] = await executor
     .select({
-      portfolio: STORED_PORTFOLIO_COLUMNS,
-      snapshotTuples: sql<SnapshotTuple[]>`(
-        select coalesce(json_agg(json_build_array(date, total_value::text, net_flow::text,
-          return_index, dividend_income::text, positions) order by date), '[]')
+      portfolio: {
+        id: portfolios.id,
+        latest_snapshot: STORED_PORTFOLIO_COLUMNS.latest_snapshot,
+        holdings: sql<PortfolioState['holdings']>`(
+          select coalesce(json_agg(holding), '[]') from (
+            select symbol, split_adjusted_through from holdings where portfolio_id = portfolios.id
+          ) holding)`,
+      },
+      snapshotLines: sql<string | null>`(
+        select string_agg(concat_ws('\t', date, total_value, net_flow, return_index,
+          dividend_income, positions), '\n' order by date)
         from value_snapshots
         where portfolio_id = portfolios.id and date >= (
           select coalesce(max(date), '-infinity') from value_snapshots
@@ -56,7 +63,8 @@ export async function findPortfolioHistory(
     .where(eq(portfolios.owner_id, userId))
     .prepare('find_portfolio_history')
     .execute();
-  return row && { portfolio: row.portfolio, snapshots: row.snapshotTuples.map(parseSnapshot) };
+  const snapshots = row?.snapshotLines?.split('\n').map(parseSnapshot) ?? [];
+  return row && { portfolio: row.portfolio, snapshots };
 }
 
 export async function upsertSnapshots(
@@ -73,7 +81,16 @@ export async function upsertSnapshots(
     });
 }
 
-function parseSnapshot(tuple: SnapshotTuple): Snapshot {
-  const [date, total_value, net_flow, return_index, dividend_income, positions] = tuple;
-  return { date, total_value, net_flow, return_index, dividend_income, positions };
+/** `concat_ws` omits null `positions`, and JSON text has no raw tab or line break. */
+function parseSnapshot(line: string): Snapshot {
+  const fields = line.split('\t') as SnapshotFields;
+  const [date, total_value, net_flow, returnIndex, dividend_income, positionsJson] = fields;
+  return {
+    date,
+    total_value,
+    net_flow,
+    return_index: Number(returnIndex),
+    dividend_income,
+    positions: positionsJson ? JSON.parse(positionsJson) : null,
+  };
 }
