@@ -6,6 +6,7 @@ import {
 } from '@keelson/core/api/funds';
 import {
   and,
+  between,
   desc,
   eq,
   getTableColumns,
@@ -56,18 +57,19 @@ export function listPositionsPage(
   key: ReportKey,
   { change, symbols, page }: PositionSelection,
 ): Promise<FundPosition[]> {
+  const skippedCount = (page - 1) * POSITIONS_PAGE_SIZE;
+  const filter = and(
+    change && eq(fundPositions.change, change),
+    symbols && inArray(fundPositions.symbol, symbols),
+  );
+  // Ranks are consecutive, so an unfiltered page reads only its own rows.
+  const rankRange = between(rank, skippedCount + 1, skippedCount + POSITIONS_PAGE_SIZE + 1);
   return executor
     .select(positionColumns)
     .from(fundPositions)
-    .where(
-      and(
-        matchReport(key),
-        change && eq(fundPositions.change, change),
-        symbols && inArray(fundPositions.symbol, symbols),
-      ),
-    )
+    .where(and(matchReport(key), filter ?? rankRange))
     .orderBy(rank)
-    .offset((page - 1) * POSITIONS_PAGE_SIZE)
+    .offset(filter ? skippedCount : 0)
     .limit(POSITIONS_PAGE_SIZE + 1);
 }
 
