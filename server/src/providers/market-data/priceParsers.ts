@@ -1,4 +1,5 @@
 import { getUtcDate } from '@keelson/core/math/calendarDate';
+import { LRUCache } from 'lru-cache';
 import * as z from 'zod';
 
 import { MINUTE_MS } from '../../calendar/newYorkTime';
@@ -13,10 +14,10 @@ import { getField, makeOptional, parseRows, tickerField } from './replyFields';
 
 const NANOSECONDS_PER_MS = 1e6;
 
-/** The upstream writes 0 for a price that it does not have. */
-const priceField = z.number().positive();
+/** The upstream writes 0 for a price that it does not have. The bounds keep every ratio finite. */
+const priceField = z.number().min(1e-9).max(1e15);
 const barSchema = z.object({ c: priceField, v: z.number().catch(0) });
-const timedBarSchema = z.object({ c: priceField, t: z.number().min(0).max(1e13) });
+const timedBarSchema = z.compile(z.object({ c: priceField, t: z.number().min(0).max(1e13) }));
 
 const snapshotSchema = z.object({
   ticker: tickerField,
@@ -24,6 +25,12 @@ const snapshotSchema = z.object({
   prevDay: makeOptional(barSchema),
   // Nanoseconds, which exceed the safe integers that `z.int()` accepts.
   updated: makeOptional(z.number().min(1e17).max(1e19)),
+});
+
+/** Every symbol's bars start at the same times, and formatting a date is slower than parsing a bar. */
+const barDates = new LRUCache<number, string>({
+  max: 2000,
+  memoMethod: (timeMs) => getUtcDate(new Date(timeMs)),
 });
 
 export type SessionBar = { close: number; dollarVolume: number };
@@ -63,7 +70,7 @@ export function parseSnapshots(body: unknown, fallbackTime: Date): Snapshot[] {
 /** A daily bar starts at midnight in New York, which is the same date in UTC. */
 export function parseDailyCloses(body: unknown): DailyClose[] {
   return parseRows(getField(body, 'results'), timedBarSchema).map(({ c, t }) => ({
-    date: getUtcDate(new Date(t)),
+    date: barDates.memo(t),
     close: c,
   }));
 }

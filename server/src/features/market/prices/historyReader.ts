@@ -22,6 +22,9 @@ import {
 } from './corporateActions';
 import type { QuoteReader } from './quoteReader';
 
+/** Total-return closes double a history's memory, and take microseconds to derive again. */
+const DERIVED_ENTRY_COUNT = 600;
+
 type StoredCloses = Pick<PriceHistory, 'dates' | 'closes'>;
 type DerivedHistory = {
   history: PriceHistory;
@@ -38,7 +41,7 @@ export function createHistoryReader(
   { getQuotes }: QuoteReader,
 ): HistoryReader {
   const internDates = createDateInterner();
-  const derivedHistories = new WeakMap<StoredCloses, DerivedHistory>();
+  const derivedHistories = new LRUCache<StoredCloses, DerivedHistory>({ max: DERIVED_ENTRY_COUNT });
 
   async function fetchCloses(symbol: string, monthCount: number): Promise<DailyClose[]> {
     const { status, lastClosedSession } = await marketClock.getMarketTime();
