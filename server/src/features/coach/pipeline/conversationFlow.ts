@@ -8,7 +8,13 @@ import type { Attempt } from './attempt';
 const DIRECT_ANSWER_PATTERN = /^\*\*[^*]+[.!?]\*\*/;
 
 /** The question names no security, and the answer singles one out. */
-const SELECTING_TOPICS: Topic[] = ['best_performer', 'worst_performer', 'concentration', 'movers'];
+const SELECTING_TOPICS: Topic[] = [
+  'best_performer',
+  'worst_performer',
+  'riskiest_holding',
+  'concentration',
+  'movers',
+];
 
 /** Returns the earlier questions, so that "it" after "What is my worst performer?" is the answer. */
 export async function createRoutingHistory(
