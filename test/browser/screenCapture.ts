@@ -3,6 +3,7 @@ import { fileURLToPath } from 'node:url';
 import { AxeBuilder } from '@axe-core/playwright';
 import { expect, type CDPSession, type Page } from '@playwright/test';
 
+import { emulateFontScale, findOverflowingText, findSmallTouchTargets } from './layoutChecks';
 import { PHONE_SIZES, type PhoneSizeName } from './phoneSizes';
 
 type CaptureOptions = {
@@ -13,6 +14,8 @@ type CaptureOptions = {
 export type ScreenCapture = (name: string, options?: CaptureOptions) => Promise<void>;
 
 const OUTPUT_DIRECTORY = fileURLToPath(new URL('../../screenshots', import.meta.url));
+const FONT_SCALE = Number(process.env.FONT_SCALE ?? 1);
+const DIRECTORY_SUFFIX = FONT_SCALE === 1 ? '' : `-text-${FONT_SCALE}`;
 const MAX_PICTURE_HEIGHT = 4000;
 const LAYOUT_DELAY_MS = 200;
 
@@ -28,17 +31,24 @@ const ACCESSIBILITY_RULES = [
   'role-img-alt',
 ];
 
-/** Writes screenshots/<size>/<name>.png for each size in SCREEN_SIZES, by default all three. */
+/**
+ * Writes screenshots/<size>/<name>.png for each size in SCREEN_SIZES, by default all three.
+ * FONT_SCALE=2 doubles the system text size and writes to screenshots/<size>-text-2.
+ */
 export async function createScreenCapture(page: Page): Promise<ScreenCapture> {
   const devTools = await page.context().newCDPSession(page);
   await emulatePhone(page, devTools, 'medium');
+  await emulateFontScale(page, FONT_SCALE);
 
   return async (name, { isFullHeight = false } = {}) => {
     for (const sizeName of readSizeNames()) {
       await emulatePhone(page, devTools, sizeName);
       await waitForLayout(page);
       if (isFullHeight) await growToContent(page, sizeName);
-      await page.screenshot({ path: `${OUTPUT_DIRECTORY}/${sizeName}/${name}.png` });
+      await page.screenshot({
+        path: `${OUTPUT_DIRECTORY}/${sizeName}${DIRECTORY_SUFFIX}/${name}.png`,
+      });
+      expect.soft(await findLayoutViolations(page), `layout of ${name}, ${sizeName}`).toEqual([]);
     }
     await emulatePhone(page, devTools, 'medium');
     await waitForLayout(page);
@@ -88,6 +98,10 @@ async function growToContent(page: Page, sizeName: PhoneSizeName) {
     height: Math.min(height + hiddenHeight, MAX_PICTURE_HEIGHT),
   });
   await waitForLayout(page);
+}
+
+async function findLayoutViolations(page: Page) {
+  return [...(await findSmallTouchTargets(page)), ...(await findOverflowingText(page))];
 }
 
 async function findAccessibilityViolations(page: Page) {
