@@ -13,9 +13,16 @@ import {
   OFFLINE_EXPO_ENVIRONMENT,
 } from '../../dev/server/expoCli';
 
-/** Exports and serves the browser preview, unless PREVIEW_URL names one that is running. */
+/** Playwright's global setup. Its workers inherit PREVIEW_URL. */
 export default async function servePreview() {
-  if (process.env.PREVIEW_URL) return undefined;
+  const preview = await startPreview();
+  process.env.PREVIEW_URL = preview.url;
+  return preview.stop;
+}
+
+/** Exports and serves the browser preview, unless PREVIEW_URL names one that is running. */
+export async function startPreview() {
+  if (process.env.PREVIEW_URL) return { url: process.env.PREVIEW_URL, stop: () => undefined };
 
   await promisify(execFile)(
     process.execPath,
@@ -29,6 +36,6 @@ export default async function servePreview() {
     sirv(join(DEV_PROJECT_DIRECTORY, 'dist'), { single: true, ignores: false }),
   );
   await once(server.listen(0, '127.0.0.1'), 'listening');
-  process.env.PREVIEW_URL = `http://127.0.0.1:${(server.address() as AddressInfo).port}`;
-  return () => void server.close();
+  const { port } = server.address() as AddressInfo;
+  return { url: `http://127.0.0.1:${port}`, stop: () => void server.close() };
 }

@@ -31,8 +31,9 @@ export function createControllableFilings(clock: Clock) {
     },
     async listHoldingsFilings(cik, periodCount) {
       recordCall();
-      if (!holdingsByCik.has(cik)) return sample.listHoldingsFilings(cik, periodCount);
-      return Object.keys(holdingsByCik.get(cik)).map((period) => ({
+      const holdingsByPeriod = holdingsByCik.get(cik);
+      if (!holdingsByPeriod) return sample.listHoldingsFilings(cik, periodCount);
+      return Object.keys(holdingsByPeriod).map((period) => ({
         accessionNumber: `override-${period}`,
         period,
         filedOn: addDays(period, 45),
@@ -61,7 +62,9 @@ export function createControllableFilings(clock: Clock) {
         };
         return addFreeCashFlow({ ...figures, fiscal_year, period_end: `${fiscal_year}-12-31` });
       });
-      fundamentalsByCik.set(SAMPLE_INSTRUMENTS.get(symbol).profile.cik, {
+      const cik = SAMPLE_INSTRUMENTS.get(symbol)?.profile.cik;
+      if (!cik) throw new Error(`symbol ${symbol} is not a sample instrument with a CIK`);
+      fundamentalsByCik.set(cik, {
         currency: 'USD',
         financials,
         share_count: {
