@@ -47,7 +47,7 @@ export function createAuthService({
         ? new HttpError(
             401,
             'invalid_identity_token',
-            "We couldn't confirm that sign-in, try again",
+            'We couldn’t confirm that sign-in, try again',
           )
         : new HttpError(503, 'sign_in_unavailable', "Can't reach sign-in, try again");
     }

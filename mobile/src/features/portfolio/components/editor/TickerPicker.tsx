@@ -63,7 +63,7 @@ function Suggestions({ holdings, onSelect, onSearch }: SuggestionsProps): ReactE
         <EmptyView
           illustration="search"
           title="What do you own?"
-          message="Search for a stock or ETF by its name or its ticker."
+          message="Search for a stock or ETF, or start from one of these."
           isCompact
         />
         <Row justify="center" isWrapping>
