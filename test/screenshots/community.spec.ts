@@ -53,12 +53,12 @@ for (const [name, path, endpoint] of [
 
     await network.failEndpoint(endpoint);
     await page.reload();
-    await page.getByText("This didn't load").waitFor();
+    await page.getByText('This didn’t load').waitFor();
     await captureScreen(`${name}-error`);
 
     await network.goOffline();
     await page.reload();
-    await page.getByText("You're offline").waitFor();
+    await page.getByText('You’re offline').waitFor();
     await captureScreen(`${name}-offline`);
   });
 }

@@ -46,7 +46,8 @@ export function Button({
   accessibilityLabel,
   style,
 }: ButtonProps): ReactElement {
-  const color = CONTENT_COLORS[variant];
+  const isMuted = isDisabled && variant === 'primary';
+  const color = isMuted ? 'textSecondary' : CONTENT_COLORS[variant];
   const isSmall = size === 'small';
   return (
     <Touchable
@@ -54,7 +55,13 @@ export function Button({
       aria-busy={isLoading}
       disabled={isDisabled || isLoading}
       hitSlop={isSmall ? (sizes.touchTarget - SMALL_HEIGHT) / 2 : 0}
-      style={[styles.button, styles[variant], isSmall && styles.small, style]}
+      style={[
+        styles.button,
+        styles[variant],
+        isSmall && styles.small,
+        isMuted && styles.muted,
+        style,
+      ]}
       onPress={() => onPress()}
     >
       {isLoading && <ActivityIndicator aria-hidden size="small" color={colors[color]} />}
@@ -86,6 +93,7 @@ const styles = StyleSheet.create({
     borderRadius: radii.control,
   },
   small: { minHeight: SMALL_HEIGHT, paddingHorizontal: spacing.md, borderRadius: radii.tile },
+  muted: { opacity: 1, backgroundColor: colors.surfaceRaised },
   label: { flexShrink: 1 },
   primary: { backgroundColor: colors.primary },
   secondary: outline,

@@ -9,6 +9,7 @@ import { Illustration, type IllustrationName } from './Illustration';
 import { Notice } from './Notice';
 import { Text } from './Text';
 import { useHasLargeText } from './useHasLargeText';
+import { useIsNarrow } from './useIsNarrow';
 
 type EmptyViewProps = {
   illustration: IllustrationName;
@@ -35,15 +36,18 @@ export function EmptyView({
   action,
   isCompact = false,
 }: EmptyViewProps): ReactElement {
+  const isNarrow = useIsNarrow();
   const hasLargeText = useHasLargeText();
   return (
     <View style={[styles.view, !isCompact && styles.fullView]}>
-      {!hasLargeText && <Illustration name={illustration} width={isCompact ? 128 : 184} />}
+      {!hasLargeText && (
+        <Illustration name={illustration} width={isCompact || isNarrow ? 128 : 184} />
+      )}
       <Text role="heading" variant={isCompact ? 'subheading' : 'heading'} align="center">
         {title}
       </Text>
       {message !== undefined && (
-        <Text variant="bodySmall" align="center" style={styles.message}>
+        <Text variant="bodySmall" align="center" style={!hasLargeText && styles.message}>
           {message}
         </Text>
       )}
@@ -59,7 +63,7 @@ export function ErrorView({ error, onRetry, isCompact = false }: ErrorViewProps)
   return (
     <EmptyView
       illustration="error"
-      title="This didn't load"
+      title="This didn’t load"
       message={message}
       action={createRetryAction(onRetry)}
     />
@@ -71,7 +75,7 @@ export function OfflineView({ onRetry, isCompact = false }: OfflineViewProps): R
     return (
       <Notice
         icon="offline"
-        message="You're offline. Connect to see this."
+        message="You’re offline. Connect to see this."
         action={{ label: 'Retry', onPress: onRetry }}
       />
     );
@@ -79,8 +83,8 @@ export function OfflineView({ onRetry, isCompact = false }: OfflineViewProps): R
   return (
     <EmptyView
       illustration="offline"
-      title="You're offline"
-      message="This will load as soon as you're connected again."
+      title="You’re offline"
+      message="This will load as soon as you’re connected again."
       action={createRetryAction(onRetry)}
     />
   );
@@ -93,6 +97,6 @@ function createRetryAction(onRetry: () => void): EmptyViewProps['action'] {
 const styles = StyleSheet.create({
   view: { alignItems: 'center', justifyContent: 'center', gap: 6, paddingVertical: spacing.sm },
   fullView: { flexGrow: 1, paddingVertical: spacing.xl, paddingHorizontal: spacing.lg },
-  message: { maxWidth: 290 },
+  message: { maxWidth: 256 },
   action: { minWidth: 168, marginTop: spacing.md },
 });

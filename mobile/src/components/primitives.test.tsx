@@ -53,7 +53,7 @@ describe('QueryView', () => {
     stubEndpoint('GET /greeting', 'Hello');
     setOnline(false);
     renderScreen(<Greeting />);
-    await screen.findByText("You're offline");
+    await screen.findByText('You’re offline');
     setOnline(true);
     expect(await screen.findByText('Hello')).toBeVisible();
   });

@@ -18,7 +18,7 @@ export function useRefreshControl(
 
   const startRefresh = (): void => {
     if (!isOnline) {
-      showToast("You're offline. Showing saved data.", { icon: 'offline', tone: 'neutral' });
+      showToast('You’re offline. Showing saved data.', { icon: 'offline', tone: 'neutral' });
       return;
     }
     setIsRefreshing(true);

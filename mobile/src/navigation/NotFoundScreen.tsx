@@ -9,7 +9,7 @@ export function NotFoundScreen(): ReactElement {
     <Screen>
       <EmptyView
         illustration="search"
-        title="This page doesn't exist"
+        title="This page doesn’t exist"
         message="The link may be old or mistyped."
         action={{ label: 'Go to Home', onPress: () => router.replace('/') }}
       />

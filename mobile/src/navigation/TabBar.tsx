@@ -90,7 +90,8 @@ const styles = StyleSheet.create({
     borderTopColor: colors.border,
     backgroundColor: colors.tabBar,
   },
-  item: { flex: 1, alignItems: 'center', gap: 3, paddingVertical: spacing.sm },
+  // Sized from their content, so that the longest label keeps a margin on a narrow screen.
+  item: { flexGrow: 1, flexShrink: 1, alignItems: 'center', gap: 3, paddingVertical: spacing.sm },
   pill: {
     width: 54,
     height: 30,

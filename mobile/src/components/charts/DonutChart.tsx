@@ -11,6 +11,7 @@ import { playSelectionHaptic } from '../haptics';
 import { ChoiceSheet } from '../sheets/ChoiceSheet';
 import { Text } from '../Text';
 import { Touchable } from '../Touchable';
+import { useIsNarrow } from '../useIsNarrow';
 import { AxisLabel } from './AxisLabel';
 import { CHART_THEME } from './chartKit';
 import { LegendMarker } from './Legend';
@@ -37,10 +38,10 @@ type DonutChartProps = {
   onSelect?: (index: number | null) => void;
 };
 
-const RING_SIZE = 120;
+const REGULAR_LAYOUT = { ringSize: 120, minLegendWidth: 150 };
+const NARROW_LAYOUT = { ringSize: 92, minLegendWidth: 130 };
 // chart-kit keeps this much around the ring.
 const KIT_PADDING = 10;
-const MIN_LEGEND_WIDTH = 150;
 
 /** For a Card. The legend moves under the ring when the two do not fit side by side. */
 export function DonutChart({
@@ -52,6 +53,8 @@ export function DonutChart({
   onSelect,
 }: DonutChartProps): ReactElement {
   const { fontScale } = useWindowDimensions();
+  const { ringSize, minLegendWidth } =
+    useIsNarrow() && fontScale <= 1 ? NARROW_LAYOUT : REGULAR_LAYOUT;
   const [ownLabel, setOwnLabel] = useState<string>();
   const [isChoosing, setIsChoosing] = useState(false);
   const activeLabel = selectedLabel === undefined ? ownLabel : selectedLabel;
@@ -74,15 +77,20 @@ export function DonutChart({
 
   return (
     <Row gap="lg" justify="center" isWrapping>
-      <View accessible role="img" aria-label={summary} style={styles.ring}>
+      <View
+        accessible
+        role="img"
+        aria-label={summary}
+        style={[styles.ring, { width: ringSize, height: ringSize }]}
+      >
         <View aria-hidden style={styles.plot}>
           <KitDonutChart
             data={slices.map(({ label, value }) => ({ label, value }))}
             valueKey="value"
             labelKey="label"
             colors={slices.map(getSliceColor)}
-            width={RING_SIZE + KIT_PADDING * 2}
-            height={RING_SIZE + KIT_PADDING * 2}
+            width={ringSize + KIT_PADDING * 2}
+            height={ringSize + KIT_PADDING * 2}
             theme={CHART_THEME}
             innerRadiusRatio={0.68}
             legend={false}
@@ -91,7 +99,7 @@ export function DonutChart({
             interaction={{ mode: 'tap', onSelect: ({ index }) => toggleSlice(index) }}
           />
         </View>
-        <View style={styles.center}>
+        <View style={[styles.center, { width: ringSize * 0.6 }]}>
           <FittedText variant="heading" align="center">
             {selectedSlice?.valueText ?? centerValue}
           </FittedText>
@@ -102,8 +110,8 @@ export function DonutChart({
       </View>
       {/* One row is too low for a finger, so the whole legend is the touch target. */}
       <Touchable
-        accessibilityHint="Lets you show one of these"
-        style={[styles.legend, { flexBasis: MIN_LEGEND_WIDTH * fontScale }]}
+        accessibilityHint="Filters by one of these"
+        style={[styles.legend, { flexBasis: minLegendWidth * fontScale }]}
         onPress={() => setIsChoosing(true)}
       >
         {slices.map((slice) => (
@@ -125,7 +133,7 @@ export function DonutChart({
       </Touchable>
       <ChoiceSheet
         isVisible={isChoosing}
-        title="Show"
+        title="Filter"
         choices={[
           { value: null, label: 'Everything' },
           ...slices.map(({ label, valueText }, value) => ({
@@ -144,14 +152,12 @@ export function DonutChart({
 
 const styles = StyleSheet.create({
   ring: {
-    width: RING_SIZE,
-    height: RING_SIZE,
     alignItems: 'center',
     justifyContent: 'center',
     marginHorizontal: spacing.xs,
   },
   plot: { position: 'absolute', top: -KIT_PADDING, left: -KIT_PADDING },
-  center: { width: RING_SIZE * 0.6, pointerEvents: 'none' },
+  center: { pointerEvents: 'none' },
   legend: { flexGrow: 1, flexShrink: 1, minHeight: sizes.touchTarget, justifyContent: 'center' },
   legendRow: { paddingVertical: spacing.xs },
   legendLabel: { flex: 1 },

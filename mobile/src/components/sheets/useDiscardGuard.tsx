@@ -38,7 +38,7 @@ export function useDiscardGuard(hasChanges: boolean): DiscardGuard {
     <ConfirmationSheet
       isVisible={blockedAction !== null}
       title="Discard your changes?"
-      message="What you entered here hasn't been saved."
+      message="What you entered here hasn’t been saved."
       confirmLabel="Discard"
       cancelLabel="Keep editing"
       isDestructive

@@ -12,7 +12,7 @@ import { FittedText } from '@/components/FittedText';
 import { Column, Row } from '@/components/Flex';
 import { InstrumentLogo } from '@/components/InstrumentLogo';
 import { Skeleton } from '@/components/Skeleton';
-import { Text } from '@/components/Text';
+import { CompactTextScale, Text } from '@/components/Text';
 import { useIsNarrow } from '@/components/useIsNarrow';
 import { colors, radii, sizes, spacing } from '@/theme/tokens';
 
@@ -59,14 +59,16 @@ export function PortfolioCard({ portfolio }: PortfolioCardProps): ReactElement {
 export function PortfolioCardSkeleton(): ReactElement {
   return (
     <Card>
-      <Row gap="md">
-        <Skeleton width={sizes.logo} height={sizes.logo} radius={radii.pill} />
-        <Column flex={1} gap="sm">
-          <Skeleton width="60%" />
-          <Skeleton width="35%" height={10} />
-        </Column>
-        <Skeleton width={52} height={20} />
-      </Row>
+      <CompactTextScale>
+        <Row gap="md">
+          <Skeleton width={sizes.logo} height={sizes.logo} radius={radii.pill} />
+          <Column flex={1} gap="sm">
+            <Skeleton width="60%" />
+            <Skeleton width="35%" height={10} />
+          </Column>
+          <Skeleton width={52} height={20} />
+        </Row>
+      </CompactTextScale>
       <Skeleton height={10} />
       <Skeleton width="70%" height={10} />
       <Row>

@@ -5,7 +5,7 @@ import { Column, Row } from '@/components/Flex';
 import { IconTile } from '@/components/IconTile';
 import { InstrumentLogo } from '@/components/InstrumentLogo';
 import { ProgressMeter } from '@/components/ProgressMeter';
-import { Text } from '@/components/Text';
+import { CompactTextScale, Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import { openTicker } from '@/features/market/openTicker';
 import { useIsNarrow } from '@/components/useIsNarrow';
@@ -35,23 +35,25 @@ export function RankingRow({
   const { symbol, name, logo_url } = security;
   const content = (
     <Column flex={1} gap="xs">
-      <Row>
-        <Text
-          variant="bodySmall"
-          weight="semibold"
-          color="text"
-          numberOfLines={1}
-          style={styles.name}
-        >
-          {name}
-          {/* Two share classes of one company have the same name. */}
-          {symbol !== null && symbol !== name && <Text variant="caption">{` · ${symbol}`}</Text>}
-        </Text>
-        {detail && !isNarrow ? <Text variant="caption">{detail}</Text> : null}
-        <Text variant="bodySmall" weight="semibold" color="text" isTabular>
-          {value}
-        </Text>
-      </Row>
+      <CompactTextScale>
+        <Row>
+          <Text
+            variant="bodySmall"
+            weight="semibold"
+            color="text"
+            numberOfLines={1}
+            style={styles.name}
+          >
+            {name}
+            {/* Two share classes of one company have the same name. */}
+            {symbol !== null && symbol !== name && <Text variant="caption">{` · ${symbol}`}</Text>}
+          </Text>
+          {detail && !isNarrow ? <Text variant="caption">{detail}</Text> : null}
+          <Text variant="bodySmall" weight="semibold" color="text" isTabular>
+            {value}
+          </Text>
+        </Row>
+      </CompactTextScale>
       <View aria-hidden>
         <ProgressMeter label={name} fraction={fraction} color={color} height={4} />
       </View>
