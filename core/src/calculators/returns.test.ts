@@ -6,6 +6,7 @@ import {
   calculateAnnualizedReturnPct,
   calculateBreakEvenGainPct,
   calculateChangePct,
+  calculateRealReturnPct,
   calculateYearsToMultiply,
 } from './returns';
 
@@ -40,4 +41,8 @@ test('the doubling time at 8% is ln 2 / ln 1.08', () => {
 
 test('an amount never doubles at 0%', () => {
   expect(calculateYearsToMultiply(2, 0)).toBeNull();
+});
+
+test('the real return divides by inflation instead of subtracting it', () => {
+  expect(calculateRealReturnPct(50, 25)).toBe(20);
 });

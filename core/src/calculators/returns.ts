@@ -25,3 +25,12 @@ export function calculateBreakEvenGainPct(lossPct: number): number | null {
 export function calculateYearsToMultiply(multiple: number, returnPct: number): number | null {
   return returnPct > 0 ? Math.log(multiple) / Math.log1p(returnPct / 100) : null;
 }
+
+/** The growth in purchasing power. `inflationPct` must be above -100. */
+export function calculateRealReturnPct(returnPct: number, inflationPct: number): number {
+  return calculateChangePct(100 + inflationPct, 100 + returnPct);
+}
+
+export function calculatePercentageOf(ratePct: number, amount: number): number {
+  return (amount * ratePct) / 100;
+}

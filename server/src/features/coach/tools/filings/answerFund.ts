@@ -38,6 +38,8 @@ type Wording = {
 };
 
 const TRADE_COUNT_PER_DIRECTION = 3;
+const LARGEST_POSITION_PATTERN =
+  /\b(biggest|largest|top|main|favou?rite) (position|holding|stock|bet|stake)\b/i;
 
 /** Answers about one fund, or about its positions in `question.symbols`. */
 export async function answerFund(
@@ -100,9 +102,13 @@ async function selectWording(
   const commonPositions = (await funds.findPositions(key, ownSymbols)).filter(
     ({ shares }) => shares > 0,
   );
-  return investor && isAboutOwnHoldings(question)
-    ? describeCommonPositions(fund, commonPositions)
-    : describeHoldings(fund, commonPositions);
+  if (investor && isAboutOwnHoldings(question))
+    return describeCommonPositions(fund, commonPositions);
+  const holdings = describeHoldings(fund, commonPositions);
+  const [largest] = fund.top_positions;
+  return largest && LARGEST_POSITION_PATTERN.test(question.text)
+    ? { ...holdings, headline: `${joinNames([largest])} is the largest holding of ${fund.firm}.` }
+    : holdings;
 }
 
 function describeHoldings(fund: FundQuarter, commonPositions: FundPosition[]): Wording {
@@ -194,14 +200,15 @@ function describeLargestTrade(noun: string, [trade]: FundPosition[]): string | n
 
 function describePositions(
   fund: FundQuarter,
-  { symbols, topic }: Question,
+  question: Question,
   positions: FundPosition[],
 ): Wording {
+  const { symbols } = question;
   const absentSymbols = symbols.filter(
     (symbol) => !positions.some((position) => position.symbol === symbol),
   );
   const clauses = positions.flatMap((position) =>
-    describePosition(position, fund.quarter, isTradeTopic(topic)),
+    describePosition(position, fund.quarter, question),
   );
   if (absentSymbols.length > 0) {
     clauses.push(`reported no shares of ${joinList(absentSymbols, 'or')} for ${fund.quarter}`);
@@ -220,7 +227,7 @@ function describePositions(
 function describePosition(
   position: FundPosition,
   quarter: string,
-  isAboutTrades: boolean,
+  { topic, text }: Question,
 ): string[] {
   const { value_usd, traded_value_usd, shares, weight_pct } = position;
   const company = joinNames([position]);
@@ -236,7 +243,8 @@ function describePosition(
     `held ${formatAbbreviatedUsd(value_usd)} of ${company} at the end of ${quarter}`,
     `had ${formatAbbreviated(shares)} shares, ${formatPct(weight_pct)} of all that it reports`,
   ];
-  return compact(isAboutTrades ? [trade, ...stake] : [...stake, trade]);
+  if (isTradeTopic(topic)) return compact([trade, ...stake]);
+  return compact([...(/how many/i.test(text) ? stake.toReversed() : stake), trade]);
 }
 
 function describeTopPositions({ top_positions }: FundQuarter): string {

@@ -10,13 +10,16 @@ import { answerFund } from './answerFund';
 import { answerFundHolders } from './answerFundHolders';
 import { answerFundTrends } from './answerFundTrends';
 import { FILING_CAVEAT, joinNames, LESSON_FOLLOW_UP, TREND_FOLLOW_UPS } from './fundWording';
-import { isAboutOwnHoldings } from './questionScope';
+import { isAboutOwnHoldings, resolveSymbols } from './questionScope';
 
 type Question = RoutedQuestion<'fund_activity'>;
 
 const MAX_SUBJECT_COUNT = 3;
 const FUNDS_LINK = '[Funds](/community?section=funds)';
 
+const FILING_CARD_TYPES = ['fund_positions', 'fund_holders', 'fund_trends'];
+
+const OTHER_HOLDERS_PATTERN = /\b(who|anyone|anybody) else\b/i;
 const FUND_LIST_PATTERN = /\b(you|we|app|i) (track|follow|cover)\b/i;
 const POLITICIAN_PATTERN = /politician|congress|senat|lawmaker|president|pelosi/i;
 /** Tells a question about funds in general from one about an investor whom we do not track. */
@@ -27,7 +30,17 @@ export async function answerFundActivity(
   routed: Question,
   context: ToolContext,
 ): Promise<ToolResult> {
-  const question = { ...routed, topic: selectTopic(routed) };
+  const question: Question = OTHER_HOLDERS_PATTERN.test(routed.text)
+    ? { ...routed, fundIds: [], symbols: resolveSymbols(routed, context.history) }
+    : routed;
+  const result = await answerQuestion({ ...question, topic: selectTopic(question) }, context);
+  const isCaveatRepeated = context.history.some(({ cards }) =>
+    cards.some(({ type }) => FILING_CARD_TYPES.includes(type)),
+  );
+  return isCaveatRepeated ? { ...result, text: removeCaveat(result.text) } : result;
+}
+
+async function answerQuestion(question: Question, context: ToolContext): Promise<ToolResult> {
   if (POLITICIAN_PATTERN.test(question.text)) {
     return createTextResult(
       `**Politicians’ trades are coming later.** For now I follow well-known investors and hedge funds through their quarterly filings. You can browse them under ${FUNDS_LINK}.`,
@@ -116,10 +129,14 @@ async function mergeResults(
 ): Promise<ToolResult> {
   const results = await Promise.all(pendingResults);
   return results.reduce((merged, result) => ({
-    text: `${merged.text.replace(FILING_CAVEAT, '').trim()}\n\n${result.text}`,
+    text: `${removeCaveat(merged.text)}\n\n${result.text}`,
     figures: [...merged.figures, ...result.figures],
     cards: [...merged.cards, ...result.cards],
     sources: uniqBy([...merged.sources, ...result.sources], (source) => source.title),
     followUps: result.followUps,
   }));
+}
+
+function removeCaveat(text: string): string {
+  return text.replace(FILING_CAVEAT, '').trim();
 }

@@ -10,9 +10,9 @@ import { createTextResult, reportUnknownSymbols, requestPortfolioAccess } from '
 import type { ToolContext, ToolResult } from '../tool';
 import { listValuationFigures, listValuationSources } from './companyAnswer';
 import { describeFinancials } from './describeFinancials';
-import { describeIntrinsicValue, LABEL_PHRASES } from './describeIntrinsicValue';
+import { describeIntrinsicValue, LABEL_PHRASES, METHOD_PATTERN } from './describeIntrinsicValue';
 import { describeMultiples, mentionsMultiple } from './describeMultiples';
-import { isAboutOwnHoldings, PORTFOLIO_ACCESS_OFFER } from './questionScope';
+import { isAboutOwnHoldings, PORTFOLIO_ACCESS_OFFER, resolveSymbols } from './questionScope';
 
 type Question = RoutedQuestion<'valuation'>;
 type Answer = Pick<ToolResult, 'text' | 'cards'>;
@@ -35,7 +35,8 @@ export async function answerValuation(routed: Question, context: ToolContext): P
   const question: Question = mentionsMultiple(routed.text)
     ? { ...routed, topic: 'multiples' }
     : routed;
-  if (question.symbols.length > 0) return answerForSymbols(question.symbols, question, context);
+  const symbols = resolveSymbols(question, context.history);
+  if (symbols.length > 0) return answerForSymbols(symbols, question, context);
   if (question.unknownSymbols.length > 0) return reportUnknownSymbols(question, GENERAL_FOLLOW_UPS);
   if (isAboutOwnHoldings(question)) return answerForHoldings(question, context);
   const [proxySymbol] = question.proxySymbols;
@@ -86,8 +87,13 @@ async function answerForSymbols(
     return createTextResult(text, GENERAL_FOLLOW_UPS.slice(1));
   }
 
+  // The method is the same for every company, so the first one serves as the example.
+  const asksForMethod =
+    question.previous?.topic === 'intrinsic_value' &&
+    question.topic === 'intrinsic_value' &&
+    METHOD_PATTERN.test(question.text);
   const { text, cards } =
-    stocks.length === 1
+    stocks.length === 1 || asksForMethod
       ? describeCompany(firstStock, question, context.investor)
       : describeCompanies(stocks, question);
   const notes = joinSentences(

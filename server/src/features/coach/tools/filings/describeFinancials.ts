@@ -17,7 +17,7 @@ import {
 } from '@keelson/core/valuation/labels';
 import { compact } from 'es-toolkit';
 
-import type { ParsedQuestion } from '../../understanding/question';
+import type { ParsedQuestion, RoutedQuestion } from '../../understanding/question';
 import { buildFinancialsCard, type CompanyAnswer } from './companyAnswer';
 
 const BALANCE_SHEET_PATTERN =
@@ -25,7 +25,7 @@ const BALANCE_SHEET_PATTERN =
 const CASH_FLOW_PATTERN = /cash ?flow|fcf|burn|generat\w+.*cash|cash.*generat/i;
 const PROFIT_PATTERN = /profit|earn|income|los[se]|losing|mak(e|ing) (any )?money/i;
 
-export function describeFinancials(valuation: Valuation, question: ParsedQuestion): CompanyAnswer {
+export function describeFinancials(valuation: Valuation, question: RoutedQuestion): CompanyAnswer {
   const { financials, currency } = valuation;
   const company = escapeMarkdown(valuation.name);
   const year =
@@ -37,7 +37,7 @@ export function describeFinancials(valuation: Valuation, question: ParsedQuestio
     return { headline: `I have no annual reports for ${company}.`, detail, card: null };
   }
 
-  const metric = selectMetric(question.text);
+  const metric = selectMetric(question);
   const otherResults = FINANCIAL_METRICS.filter((other) => other !== metric).map((other) =>
     describeResult(year, other, currency),
   );
@@ -63,9 +63,12 @@ export function describeFinancials(valuation: Valuation, question: ParsedQuestio
   };
 }
 
-function selectMetric(text: string): FinancialMetric {
+/** A follow-up that names no metric, such as "how about GM?", keeps the previous one. */
+function selectMetric({ text, previous }: RoutedQuestion): FinancialMetric {
   if (CASH_FLOW_PATTERN.test(text)) return 'free_cash_flow';
-  return PROFIT_PATTERN.test(text) && !/revenue|sales/i.test(text) ? 'net_income' : 'revenue';
+  if (/revenue|sales/i.test(text)) return 'revenue';
+  if (PROFIT_PATTERN.test(text)) return 'net_income';
+  return previous?.topic === 'financials' ? selectMetric(previous) : 'revenue';
 }
 
 function describeMissingData(

@@ -32,7 +32,7 @@ export const LABEL_PHRASES: Record<ValuationLabel, string> = {
   not_computable: 'not computable',
 };
 
-const METHOD_PATTERN =
+export const METHOD_PATTERN =
   /^\W*why\W*$|how (did|do|is|was)|explain|calculat|work(ed)? (it |that )?out/i;
 const DISCOUNT_RATE_PATTERN = /discount|return|wacc/;
 const ASSUMPTION_PATTERN = /grow|discount|wacc/i;

@@ -113,3 +113,32 @@ describe('fund activity', () => {
     ]);
   });
 });
+
+describe('follow-ups', () => {
+  async function askFollowUp(question, followUp) {
+    const { threadId } = await askCoach(user, question);
+    return (await askCoach(user, followUp, { threadId })).text;
+  }
+
+  test('"it" refers to the first position of the previous card', async () => {
+    expect(await askFollowUp('whats buffetts biggest holding', 'is it undervalued')).toContain(
+      'Apple looks undervalued',
+    );
+  });
+
+  test('the method is explained after a valuation of several companies', async () => {
+    expect(await askFollowUp('intrinsic value of AAPL and KO', 'how did you get that')).toContain(
+      'four steps',
+    );
+  });
+
+  test('the filing caveat appears once in a thread', async () => {
+    expect(await askFollowUp('what did buffett buy', 'and sell?')).not.toContain('45 days');
+  });
+
+  test('a new company keeps the metric of the previous question', async () => {
+    expect(await askFollowUp('is ford profitable', 'how about apple')).toContain(
+      '**Apple made a profit',
+    );
+  });
+});

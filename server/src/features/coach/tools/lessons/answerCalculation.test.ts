@@ -50,6 +50,37 @@ test.each([
   ['total interest on a 300k 30 yr mortgage at 7%', '$418,527'],
   ['what does a 4% yield pay on 25000 per month', '$83.33 a month'],
   ['what does a 0.5% expense ratio cost on 20000', '$100 in the first year'],
+  ['adding 250 monthly to my 15,000 for 10 years at 5%', '$63,526'],
+  ['i make 80k and save 15% for 30 years at 7%', '$1,219,971'],
+  ['i put in 500 a month and my employer adds 250 a month for 30 years', '$750 a month'],
+  ['what would $50 a week be worth in 30 years', '$50 a week ($217 a month)'],
+  ['what will i have if i save 400 a month for 3 years no interest', '$14,400'],
+  ['how much interest does 25k make per month at 4%', 'earns about $83.33 a month'],
+  ['5k in a 6 month cd at 5%', 'earns $123'],
+  ['simple interest on 5000 at 4% for 3 years', 'is $600'],
+  ['what does maxing out my roth ira grow to in 30 years at 7%', 'a month at 7%'],
+  ['how much can i pull from 2.1m a year', '$84,000 a year'],
+  ['balance 6700 apr 23.5 payment 260', '$260 a month clears $6,700'],
+  ['how long to 10x at 10%', '24.2 years'],
+  ['need 5000 in 18 months how much a week', '$64 a week'],
+  ['is 300 a month enough for 100k in 15 years', 'short of your $100,000 goal'],
+  ['200 vs 300 a month on a 6000 card at 21%', '$200 a month clears $6,000'],
+  ['car is 32k, trade in 7k, 5 years at 6%', '$483.32'],
+  ['how much house can i afford on 90k salary', '$261,048'],
+  ['i earn 4% and inflation is 3% whats my real return', 'about 1% a year'],
+  ['rent 1500 food 500 car 400 how much emergency fund', '$7,200'],
+  ['can i retire with 800k spending 45k a year', 'Drawing $45,000 a year, $800,000'],
+  ['is withdrawing 50k a year from 900k safe', 'above the usual 4% guide'],
+  [
+    'i want 5000 a month in retirement and get 2000 from social security how much do i need',
+    '$900,000',
+  ],
+  ['stock pays 2 dollars a year and costs 50 whats the yield', 'a yield of 4%'],
+  ['if my 20k drops 30% what do i have left', '$14,000'],
+  ['bought 40 shares at 25 now 31 whats my profit', '$240 on 40 shares'],
+  ['bought 10 shares at 100 and 10 more at 80 whats my average cost', '$90 a share'],
+  ['my employer matches 50% up to 6% and i make 70k how much is the match', '$2,100 a year'],
+  ['stock is $150 and eps is $6 whats the pe', 'P/E ratio of 25.0'],
 ])('"%s" is answered with %s', async (question, expectedText) => {
   expect(getDirectAnswer(await askInSequence(question))).toContain(expectedText);
 });
@@ -58,6 +89,12 @@ test.each([
   [['what about 10%?'], '$200 a month at 10% becomes $452,098 in 30 years.'],
   [['what about 10%?', 'and 300?'], '$300 a month at 10% becomes $678,146 in 30 years.'],
   [['what about 20 years?'], '$200 a month at 7% becomes $104,185 in 20 years.'],
+  [['what about 40'], '$200 a month at 7% becomes $524,963 in 40 years.'],
+  [['what about 40', 'and 6'], '$200 a month at 6% becomes $398,298 in 40 years.'],
+  [
+    ['with a 1% fee', 'how long to get to a million'],
+    '$200 a month reaches $1,000,000 in 54 years 6 months.',
+  ],
 ])('the follow-ups %j keep the other inputs', async (followUps, expectedAnswer) => {
   const answer = await askInSequence('$200 a month at 7% for 30 years', ...followUps);
 
@@ -126,4 +163,38 @@ test("a dividend question about a security uses the security's yield", async () 
   const answer = await askInSequence('how much would 10k in SCHD pay in dividends');
 
   expect(answer.text).toContain('$400 a year');
+});
+
+test('a figure that does not affect the result is named before the result', async () => {
+  const answer = await askInSequence('mortgage 320k 6.2% plus 400 a month taxes');
+
+  expect(getDirectAnswer(answer)).toBe("I'm not sure where to put your $400.");
+});
+
+test('a follow-up about interest leads with the interest', async () => {
+  const answer = await askInSequence(
+    'how long to pay off 5000 at 22% paying 200 a month',
+    'how much interest is that',
+  );
+
+  expect(getDirectAnswer(answer)).toContain('$1,750 of interest');
+});
+
+test('a corrected rate does not replace the down payment', async () => {
+  const answer = await askInSequence(
+    'mortgage on a 450k house with 20% down',
+    'actually the rate is 5.9',
+  );
+
+  expect(getDirectAnswer(answer)).toContain('$360,000 at 5.9%');
+});
+
+test('a statement between two calculations keeps the earlier figures', async () => {
+  const answer = await askInSequence(
+    'how much to save for 25k in 3 years',
+    'i already have 5k',
+    'at 4%',
+  );
+
+  expect(getDirectAnswer(answer)).toBe('Set aside $507 a month to reach $25,000 in 3 years.');
 });

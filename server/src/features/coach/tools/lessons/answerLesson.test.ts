@@ -177,3 +177,9 @@ test('a question that no lesson covers gets that answer and the three nearest le
     cards: [{ type: 'lesson' }, { type: 'lesson' }, { type: 'lesson' }],
   });
 });
+
+test('a follow-up that no new passage answers says so', async () => {
+  const [, { text }] = await askInThread(['whats an index fund', 'which is better']);
+
+  expect(text).toContain("I don't have an exact answer");
+});

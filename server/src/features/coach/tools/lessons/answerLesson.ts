@@ -3,6 +3,7 @@ import type { CalculatorId } from '@keelson/core/api/calculators';
 import type { RoutedQuestion } from '../../understanding/question';
 import type { ToolContext, ToolResult } from '../tool';
 import { answerCalculation } from './answerCalculation';
+import { findFigureVerdict } from './figure-verdicts/findFigureVerdict';
 import {
   askQuizQuestion,
   deepenLesson,
@@ -54,11 +55,17 @@ async function findRequestedSlug(
 
 /** "What if I pay $200 a month?" after a lesson is an input for that lesson's calculator. */
 function findContinuedCalculator(
-  { previous, amounts, text }: RoutedQuestion,
-  { history, lessons }: ToolContext,
+  question: RoutedQuestion,
+  { history, lessons, investor }: ToolContext,
 ): CalculatorId | null {
+  const { previous, amounts, rates, text } = question;
   const isWhatIf =
-    previous && amounts.length > 0 && /^(?:and|what if|(?:what|how) about)\b/i.test(text);
+    previous &&
+    amounts.length + rates.length > 0 &&
+    /^(?:and|what if|(?:what|how) about)\b/i.test(text);
   const slug = isWhatIf ? findThreadLessonSlug(history) : undefined;
-  return slug ? lessons.getLesson(slug).calculator : null;
+  if (!slug) return null;
+  const lesson = lessons.getLesson(slug);
+  const hasRateVerdict = amounts.length === 0 && findFigureVerdict(lesson, question, investor);
+  return hasRateVerdict ? null : lesson.calculator;
 }

@@ -40,15 +40,24 @@ export async function answerMarketOverview(
     case 'hours':
       return describeHours(request);
     case 'forecast':
-      if (/inflation/i.test(question.text)) return describeInflation(request);
-      return RATES_PATTERN.test(question.text)
-        ? describeRates(request)
-        : answerForIndex(request, describeReturnRange);
+      return describeOutlook(request);
     case 'distance_from_high':
       return isAboutOneIndex(request)
         ? answerForIndex(request, describeDistanceFromHigh)
         : describeSecurities(request, 'range');
   }
+}
+
+/** A follow-up that names no subject, such as "will they go down?", keeps the previous topic. */
+function describeOutlook(request: MarketRequest): Promise<ToolResult> {
+  const { text, previous } = request.question;
+  const namesStocks = request.subjects.length > 0 || /\b(market|stocks)\b/i.test(text);
+  const previousTopic = namesStocks ? undefined : previous?.topic;
+  if (/inflation/i.test(text)) return describeInflation(request);
+  if (RATES_PATTERN.test(text) || previousTopic === 'rates') return describeRates(request);
+  return previousTopic === 'inflation'
+    ? describeInflation(request)
+    : answerForIndex(request, describeReturnRange);
 }
 
 /** Whether the question names one stock index, or nothing and so means the S&P 500. */

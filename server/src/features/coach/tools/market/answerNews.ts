@@ -4,6 +4,7 @@ import type { ToolContext, ToolResult } from '../tool';
 import { answerForIndex, isAboutOneIndex } from './answerMarketOverview';
 import { describeMarket } from './describeMarket';
 import { describeHeadlines, explainMove } from './describeNews';
+import { describeSplits } from './describeSplits';
 import { MARKET_QUESTIONS } from './followUps';
 import { loadMarketRequest, reportMissingSubject } from './marketRequest';
 import { answerEachSubject } from './marketResult';
@@ -41,6 +42,8 @@ export async function answerNews(
   }
   const [subject, ...otherSubjects] = request.subjects;
   if (!subject) return reportMissingSubject(request);
+  if (!asksCause && /\bsplit/i.test(question.text))
+    return answerEachSubject(request, describeSplits);
   return asksCause
     ? answerEachSubject(request, explainMove)
     : describeHeadlines(request, [subject, ...otherSubjects], false);

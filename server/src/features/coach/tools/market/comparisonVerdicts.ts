@@ -137,12 +137,12 @@ function describeYields(facts: ComparisonFacts): Sentence[] {
     formatLead(
       isNearTie(ranking)
         ? 'Their dividend yields are about the same'
-        : `${ranking.highest.name} pays the ${pickDegree(facts, 'higher', 'highest')} dividend yield`,
+        : `${describeTiedLeaders(ranking, ranking.highest.value, 'pays', 'pay')} the ${pickDegree(facts, 'higher', 'highest')} dividend yield`,
     ),
     `Over the past year the yield was ${listValues(descending, (value) => formatPct(value, 2))}.`,
     `On ${formatAmount(EXAMPLE_AMOUNT)}, that is about ${joinList(
       descending.map(({ value }) => formatAmount(Math.round((EXAMPLE_AMOUNT * value) / 100))),
-      'against',
+      pickDegree(facts, 'against', 'and'),
     )} a year.`,
     'Income is only part of the return.',
     listReturns(facts, facts.label),
@@ -166,7 +166,7 @@ function describeFees(facts: ComparisonFacts): Sentence[] {
     formatLead(
       isSameFee
         ? 'They cost the same to hold'
-        : `${ranking.lowest.name} is ${pickDegree(facts, 'cheaper', 'the cheapest')} to hold`,
+        : `${describeTiedLeaders(ranking, ranking.lowest.value, 'is', 'are')} ${pickDegree(facts, 'cheaper', 'the cheapest')} to hold`,
     ),
     listFees(facts),
     !isSameFee &&
@@ -200,4 +200,17 @@ function describeValuations(facts: ComparisonFacts): Sentence[] {
     fundMoves.length > 0 && `In the latest filings of the funds we track, ${fundMoves.join('; ')}.`,
     'A lower price often comes with slower expected growth.',
   ];
+}
+
+/** The securities whose displayed percentage equals `leadingPct`, with a verb: "VOO and VTI are". */
+function describeTiedLeaders(
+  { ascending }: Ranking,
+  leadingPct: number,
+  singularVerb: string,
+  pluralVerb: string,
+): string {
+  const names = ascending
+    .filter(({ value }) => formatPct(value, 2) === formatPct(leadingPct, 2))
+    .map(({ name }) => name);
+  return `${joinList(names)} ${names.length > 1 ? pluralVerb : singularVerb}`;
 }

@@ -1,7 +1,7 @@
 import type { TreasuryYields } from '@keelson/core/api/market';
 import { formatCalendarDate } from '@keelson/core/formatting/dates';
 import { formatPct, formatUsd } from '@keelson/core/formatting/numbers';
-import { joinList, joinSentences } from '@keelson/core/formatting/text';
+import { capitalizeFirst, joinList, joinSentences } from '@keelson/core/formatting/text';
 import {
   FED_INFLATION_TARGET_PCT,
   listYieldPoints,
@@ -63,10 +63,14 @@ export async function describeRates({
     question.topic === 'forecast'
       ? 'I can’t predict rates'
       : relatedRate && `I don’t have ${relatedRate.name}`;
+  const verdict = limitation
+    ? null
+    : (describeCurve(question, yields) ?? describeYieldLevel(question, history, point));
 
   return {
     text: joinSentences(
-      formatLead(limitation ? `${limitation}, but ${fact}` : fact),
+      formatLead(verdict ?? (limitation ? `${limitation}, but ${fact}` : fact)),
+      verdict && `${capitalizeFirst(fact)}.`,
       `That is what the US government paid on ${formatCalendarDate(yields.date, 'monthDay')} to borrow for that long: about ${formatAmount((EXAMPLE_AMOUNT * point.yieldPct) / 100)} a year on ${formatAmount(EXAMPLE_AMOUNT)}.`,
       relatedRate?.relation,
       describeYieldChange(
@@ -133,6 +137,32 @@ function getAskedMaturity({ text }: RoutedQuestion): number {
     /(?<!past |last )\b(\d{1,2})[ -]?(m|y)(?:o|onth|r|ear)?\b/i.exec(text) ?? [];
   if (count) return Number(count) * (unit?.toLowerCase() === 'y' ? 12 : 1);
   return /bills?\b/i.test(text) ? 3 : 120;
+}
+
+/** Null unless `text` asks about the yield curve. */
+function describeCurve(
+  { text }: RoutedQuestion,
+  { two_year_pct, ten_year_pct }: TreasuryYields,
+): string | null {
+  if (!/curve|invert/i.test(text) || two_year_pct === null || ten_year_pct === null) return null;
+  return two_year_pct > ten_year_pct
+    ? 'the yield curve is inverted: the 2-year Treasury pays more than the 10-year'
+    : 'the yield curve is not inverted: the 10-year Treasury pays at least as much as the 2-year';
+}
+
+/** Null unless `text` asks whether the yield is high or low. */
+function describeYieldLevel(
+  { text }: RoutedQuestion,
+  history: readonly TreasuryYields[],
+  { field, yieldPct }: YieldPoint,
+): string | null {
+  const [firstReading] = history;
+  if (!/\b(high|low|normal)\b(?![ -]yield)/i.test(text) || !firstReading) return null;
+  const yieldsPct = history.flatMap((reading) => reading[field] ?? []);
+  const [lowPct, highPct] = [Math.min(...yieldsPct), Math.max(...yieldsPct)];
+  if (lowPct === highPct) return null;
+  const half = yieldPct > (lowPct + highPct) / 2 ? 'upper' : 'lower';
+  return `rates are in the ${half} half of their range since ${formatCalendarDate(firstReading.date, 'monthYear')}, ${formatPct(lowPct, 2)} to ${formatPct(highPct, 2)}`;
 }
 
 function describeYieldChange(

@@ -18,7 +18,7 @@ import {
   reportUnavailable,
   type Subject,
 } from './marketRequest';
-import { buildPricedResult, listFigures } from './marketResult';
+import { buildPricedResult, listFigures, type Sentence } from './marketResult';
 import {
   contradictsMove,
   describeMove,
@@ -61,26 +61,29 @@ export async function describeMarket(request: MarketRequest, index: Subject): Pr
     ? `In fact, ${summary.replace(/^Stocks/, 'stocks')}`
     : summary;
   const asksRarity = moveSize && RARITY_PATTERN.test(question.text);
+  const isCauseFollowUp = asksCause && question.previous?.intent === 'market_overview';
 
   return buildPricedResult(request, {
     freshness: index.quote,
-    sentences: [
-      formatLead(asksRarity ? `This is ${describeMoveSize(moveSize)}` : correctedSummary),
-      answerPeriod.note,
-      !isIndexNamed &&
-        `The S&P 500 ${describeMove(changePct, isOver)}, going by ${MARKET_SYMBOL}, a fund that tracks it.`,
-      moveSize && !asksRarity && `That is ${describeMoveSize(moveSize)}.`,
-      asksRarity &&
-        `It moved more than this on ${formatPct(100 - moveSize.percentile, 0)} of days in the past year.`,
-      isIndexNamed && describeProxy(index),
-      period && 'That is the price change, without dividends.',
-      headlines === undefined && describeBreadth(rankSectors(card.sectors), isOver),
-    ],
+    sentences: isCauseFollowUp
+      ? describeSectorSpread(card)
+      : [
+          formatLead(asksRarity ? `This is ${describeMoveSize(moveSize)}` : correctedSummary),
+          answerPeriod.note,
+          !isIndexNamed &&
+            `The S&P 500 ${describeMove(changePct, isOver)}, going by ${MARKET_SYMBOL}, a fund that tracks it.`,
+          moveSize && !asksRarity && `That is ${describeMoveSize(moveSize)}.`,
+          asksRarity &&
+            `It moved more than this on ${formatPct(100 - moveSize.percentile, 0)} of days in the past year.`,
+          isIndexNamed && describeProxy(index),
+          period && 'That is the price change, without dividends.',
+          headlines === undefined && describeBreadth(rankSectors(card.sectors), isOver),
+        ],
     evidence: joinSentences(
-      asksCause && 'Prices alone don’t show why it moved.',
+      asksCause && !isCauseFollowUp && 'Prices alone don’t show why it moved.',
       headline && `The latest headline is ${citeHeadline(headline, status)}.`,
     ),
-    personalNote: impact.note,
+    personalNote: !isCauseFollowUp && impact.note,
     figures: listCardFigures(card, label),
     cards: [{ ...card, contributions: impact.contributions }],
     sources: listHeadlineSources(headline ? [headline] : [], status),
@@ -188,6 +191,17 @@ function rankSectors(sectors: SectorChange[]): RankedSector[] {
 
 function formatSector({ name, changePct }: RankedSector): string {
   return `${name} (${formatSignedPct(changePct)})`;
+}
+
+/** Answers "why?" without repeating the summary that the previous answer gave. */
+function describeSectorSpread({ sectors }: BriefCard): Sentence[] {
+  const ranked = rankSectors(sectors);
+  const [best, worst] = [ranked[0], ranked.at(-1)];
+  return [
+    formatLead('Prices alone don’t show why the market moved, only where'),
+    best && worst && `The sectors run from ${formatSector(best)} down to ${formatSector(worst)}.`,
+    'Most moves have no single cause.',
+  ];
 }
 
 function describeBreadth(ranked: RankedSector[], isOver: boolean): string | null {

@@ -82,15 +82,19 @@ export async function describeHeadlines(
   const presence = eventName
     ? `${match ? 'A' : 'No'} recent headline on ${topic} mentions ${eventName}`
     : `Here is the latest on ${topic}`;
+  const finding = headline ? presence : absence;
+  const asksEarningsDate = eventName === 'earnings' && /\b(when|date)/i.test(question.text);
 
   return buildPricedResult(request, {
     freshness: subject.quote,
     sentences: [
-      formatLead(headline ? presence : absence),
+      asksEarningsDate
+        ? `${formatLead(`I don’t have earnings dates for ${topic}`)} The company’s investor relations page lists them. ${finding}.`
+        : formatLead(finding),
       headline && `${match ? 'It' : 'The newest'} is ${citeHeadline(headline, status)}.`,
       `As for prices, ${joinList(moves)} ${label}.`,
       headline &&
-        `I see only headlines, not ${eventName === 'earnings' ? 'earnings dates, estimates or ' : ''}the articles, so read a story before you act on it.`,
+        `I see only headlines, not ${eventName === 'earnings' ? 'results, estimates or ' : ''}the articles, so read a story before you act on it.`,
     ],
     personalNote: subjects.length === 1 && !isMarketWide && describePosition(request, subject),
     cards: [
@@ -138,6 +142,8 @@ export async function explainMove(request: MarketRequest, subject: Subject): Pro
   const relation = peerMoves[0]
     ? `, ${describeRelation(ownMove.change_pct, peerMoves[0].change_pct)} ${peerMoves.length > 1 ? 'its sector' : getPeerName(peerMoves[0])}`
     : '';
+  const followsOwnQuote =
+    question.previous?.topic === 'price' && question.previous.symbols.includes(symbol) && !period;
   const peers = peerMoves.map(
     (peer) => `${getPeerName(peer)} ${describeMove(peer.change_pct, isOver)}`,
   );
@@ -154,7 +160,7 @@ export async function explainMove(request: MarketRequest, subject: Subject): Pro
       moveSize && `For ${subject.name}, this is ${describeMoveSize(moveSize)}.`,
     ],
     evidence: describeEvidence(headlines, request),
-    personalNote: await describeCost(request, subject, answerPeriod),
+    personalNote: !followsOwnQuote && (await describeCost(request, subject, answerPeriod)),
     cards: [
       {
         type: 'news',

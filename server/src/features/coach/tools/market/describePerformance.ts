@@ -1,3 +1,5 @@
+import { formatMonthCount } from '@keelson/core/calculators/calculatorFormatting';
+import { MAX_MONTH_COUNT } from '@keelson/core/calculators/growth';
 import { formatCalendarDate } from '@keelson/core/formatting/dates';
 import { formatDecimal, formatPct, formatUsd } from '@keelson/core/formatting/numbers';
 import { MARKET_SYMBOL } from '@keelson/core/market/benchmarks';
@@ -8,7 +10,7 @@ import {
   type Performance,
 } from '@keelson/core/market/performance';
 import { calculateChangePct } from '@keelson/core/market/quotes';
-import { countDaysBetween } from '@keelson/core/math/calendarDate';
+import { addMonths, countDaysBetween } from '@keelson/core/math/calendarDate';
 import { Decimal } from '@keelson/core/math/decimal';
 
 import type { LookbackPeriod } from '../../understanding/question';
@@ -28,6 +30,7 @@ import {
 
 const RISK_PATTERN = /\b(risk\w*|volatil\w*|swings?|safe|stable|beta|drawdown)\b/i;
 const RECORD_PATTERN = /all[ -]?time|\b(ath|record|peak|top|ever)\b/i;
+const PAST_PRICE_PATTERN = /\b(price|clos(e|ed|ing)|trad(e|ed|ing) at|cost)\b/i;
 const MIN_ANNUALIZED_DAY_COUNT = 700;
 
 type Measurement = {
@@ -44,12 +47,26 @@ export function getDefaultLookback({ status }: MarketRequest, range: '1Y' | '5Y'
   };
 }
 
+/** In a question about past performance, "in 3 years" means the past 3 years. */
+function findDurationLookback({ question, status }: MarketRequest): LookbackPeriod | null {
+  const monthCount = Math.round(question.durations[0]?.monthCount ?? 0);
+  if (monthCount < 1 || monthCount > MAX_MONTH_COUNT) return null;
+  return {
+    baseDate: addMonths(status.current_date, -monthCount),
+    endDate: null,
+    label: `over the past ${formatMonthCount(monthCount)}`,
+  };
+}
+
 export async function describePerformance(
   request: MarketRequest,
   subject: Subject,
 ): Promise<ToolResult> {
   const asksRisk = RISK_PATTERN.test(request.question.text);
-  const lookback = request.question.lookback ?? getDefaultLookback(request, asksRisk ? '5Y' : '1Y');
+  const lookback =
+    request.question.lookback ??
+    findDurationLookback(request) ??
+    getDefaultLookback(request, asksRisk ? '5Y' : '1Y');
   const performance = await loadPerformance(request, subject, lookback);
   if (!performance) return describeMissingPeriod(request, subject, lookback);
 
@@ -178,14 +195,21 @@ function describeGrowth(
   const isLong =
     countDaysBetween(performance.startDate, performance.endDate) >= MIN_ANNUALIZED_DAY_COUNT;
   const { max_drawdown_pct } = measureRisk(performance);
+  const move = `${describeMove(priceChangePct, isOver)} ${label}`;
+  if (isOver && !amount && !subject.isProxy && PAST_PRICE_PATTERN.test(question.text)) {
+    const endDate = formatCalendarDate(performance.endDate, 'monthDayYear');
+    return [
+      formatLead(`${subject.fullName} closed at ${formatUsd(endPrice)} on ${endDate}`),
+      `It ${move}, from ${formatUsd(startPrice)}, and is now at ${formatUsd(subject.quote.price)}.`,
+      'Past prices are adjusted for any later stock split.',
+    ];
+  }
   return [
     amount
       ? formatLead(
           `${formatAmount(amount)} in ${subject.fullName} would have become ${formatAmount(new Decimal(amount).times(1 + totalReturnPct / 100))} ${label}`,
         )
-      : formatLead(
-          `${subject.fullName} ${describeMove(priceChangePct, isOver)} ${label}${subject.isProxy ? '' : `, ${prices}`}`,
-        ),
+      : formatLead(`${subject.fullName} ${move}${subject.isProxy ? '' : `, ${prices}`}`),
     amount ? `The price ${describeMove(priceChangePct, true, 1)}, ${prices}.` : null,
     !includesDividends &&
       'That is the price change alone, because I can’t get its dividends right now.',

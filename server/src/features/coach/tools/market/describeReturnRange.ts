@@ -30,8 +30,11 @@ export async function describeReturnRange(
   const marketEvent = /\b(recession|crash|correction)\b/i
     .exec(request.question.text)?.[0]
     .toLowerCase();
+  const asksValue = /(over|under)(valued|priced)|expensive|bubble/i.test(request.question.text);
   const lead = formatLead(
-    `Nobody can reliably predict ${isMarket ? `the ${marketEvent ? `next ${marketEvent}` : 'market'}` : `where ${name} goes next`}, and I won’t pretend to`,
+    asksValue && isMarket
+      ? 'I can’t value the whole market, and a high price says little about the next year'
+      : `Nobody can reliably predict ${isMarket ? `the ${marketEvent ? `next ${marketEvent}` : 'market'}` : `where ${name} goes next`}, and I won’t pretend to`,
   );
   const followUps = isMarket
     ? [

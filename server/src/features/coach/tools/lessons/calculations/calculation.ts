@@ -19,6 +19,8 @@ export type CalculationRequest = {
   questions: RoutedQuestion[];
   /** The text of `questions`, in lower case. */
   text: string;
+  /** The text of the last question alone, in lower case. It selects the result to lead with. */
+  latestText: string;
   investor: Investor | null;
   currentYear: number;
   securityYield: SecurityYield | null;
@@ -33,6 +35,8 @@ export type Calculation = {
   lessonSlug: string;
   /** Whether the text already compares two scenarios. */
   hasComparison?: boolean;
+  /** Whether the solver read its figures from `text` rather than from the parsed mentions. */
+  isParsedFromText?: boolean;
   /** Follow-up questions that change one input. */
   variations: string[];
 };

@@ -1,11 +1,12 @@
 import type { DebtType } from '@keelson/core/api/situation';
 import { formatAmount, formatRate } from '@keelson/core/calculators/calculatorFormatting';
+import { calculatePercentageOf } from '@keelson/core/calculators/returns';
 import { listOpenDebts } from '@keelson/core/planning/fundingNeeds';
 import { DEBT_PHRASES } from '@keelson/core/planning/labels';
 import { sum, sumBy } from 'es-toolkit';
 
 import { assumeExampleAmount, type CalculationRequest, findTypedYears } from './calculation';
-import { assignFigures, type FigureSlot } from './typedFigures';
+import { assignFigures, type FigureSlot, SALARY_SLOT } from './typedFigures';
 
 type DebtProfile = {
   type: DebtType;
@@ -72,9 +73,23 @@ const PROFILES_BY_PATTERN: [RegExp, DebtProfile][] = [
   ],
 ];
 
-const DOWN_PAYMENT_CUE = /# (?:down|deposit)|\b(?:down ?payment(?: of| is)?|put(?:ting)? down) #/;
+const DOWN_PAYMENT_CUE =
+  /# (?:down|deposit|trade[ -]?in)|\b(?:down ?payment(?: of| is)?|put(?:ting)? down|trade[ -]?in(?: of| is)?) #/;
+
+/** The usual guide is 28% of gross income for housing; this is the part left after tax and insurance. */
+const MORTGAGE_SHARE_OF_INCOME_PCT = 22;
+const OTHER_LOAN_SHARE_OF_INCOME_PCT = 8;
 
 const DEBT_SLOTS = [
+  SALARY_SLOT,
+  // Keeps an escrow amount from being read as the loan payment.
+  {
+    name: 'escrow',
+    kind: 'monthly',
+    cue: /# (?:\w+ )?(?:tax|insurance|hoa)|\b(?:tax(?:es)?|insurance|hoa)(?: \w+)? #/,
+    isCueRequired: true,
+    isSummed: true,
+  },
   { name: 'downPayment', kind: 'lump_sum', cue: DOWN_PAYMENT_CUE, isCueRequired: true },
   { name: 'downPaymentPct', kind: 'rate', cue: DOWN_PAYMENT_CUE, isCueRequired: true },
   {
@@ -91,9 +106,13 @@ const DEBT_SLOTS = [
   {
     name: 'payment',
     kind: 'monthly',
-    cue: /\b(?:(?<!to )pay|paying|paid|payments?(?: of| is| are)|throw\w*) #|# payments?\b/,
+    cue: /\b(?:(?<!to )pay|paying|paid|payments?(?: of| is| are)|(?<=\d.*)payment|throw\w*) #|# payments?\b/,
   },
-  { name: 'aprPct', kind: 'rate' },
+  {
+    name: 'aprPct',
+    kind: 'rate',
+    cue: /\b(?:at|(?:rate|apr|interest)(?: [a-z]+){0,2}) #|# (?:rate|apr|interest)/,
+  },
 ] as const satisfies readonly FigureSlot[];
 
 export function readDebtQuestion(request: CalculationRequest): DebtQuestion {
@@ -101,9 +120,14 @@ export function readDebtQuestion(request: CalculationRequest): DebtQuestion {
   const typed = { ...assignFigures(request.questions, DEBT_SLOTS), ...combineDebts(request) };
   const profile =
     PROFILES_BY_PATTERN.find(([pattern]) => pattern.test(text))?.[1] ?? GENERIC_PROFILE;
+  const payment =
+    typed.payment ??
+    (typed.amount === undefined && typed.monthlySalary
+      ? assumeAffordablePayment(typed.monthlySalary, profile, request)
+      : undefined);
   const isPrincipalUnknown =
     typed.amount === undefined &&
-    typed.payment !== undefined &&
+    payment !== undefined &&
     /\b(?:afford|borrow|how much (?:house|home|car))\b/.test(text);
   const storedDebt =
     investor && typed.amount === undefined && !isPrincipalUnknown
@@ -130,10 +154,23 @@ export function readDebtQuestion(request: CalculationRequest): DebtQuestion {
       typed.aprPct ??
       storedDebt?.apr_pct ??
       assumeValue(profile.aprPct, `a rate of ${formatRate(profile.aprPct)}`),
-    payment: isPaymentSuperseded(request) ? undefined : typed.payment,
+    payment: isPaymentSuperseded(request) ? undefined : payment,
     extraPayment: typed.extraPayment ?? 0,
     years: findTypedYears(request),
   };
+}
+
+function assumeAffordablePayment(
+  monthlySalary: number,
+  { type }: DebtProfile,
+  { assumeValue }: CalculationRequest,
+): number {
+  const sharePct =
+    type === 'mortgage' ? MORTGAGE_SHARE_OF_INCOME_PCT : OTHER_LOAN_SHARE_OF_INCOME_PCT;
+  return assumeValue(
+    calculatePercentageOf(sharePct, monthlySalary),
+    `a payment of ${formatRate(sharePct)} of your pay before tax`,
+  );
 }
 
 /** "And to be done in 2 years?" asks for a new payment, so the earlier one no longer applies. */

@@ -2,13 +2,14 @@ import { COMMON_DEFAULT_INPUTS } from '@keelson/core/calculators/calculatorCatal
 import { formatAmount, formatRate } from '@keelson/core/calculators/calculatorFormatting';
 import { type GrowthInputs, MONTHS_PER_YEAR } from '@keelson/core/calculators/growth';
 
+import type { AmountMention } from '../../../understanding/question';
 import type { CalculationRequest } from './calculation';
 import type { FigureSlot } from './typedFigures';
 
 export const TARGET_SLOT: FigureSlot<'targetAmount'> = {
   name: 'targetAmount',
   kind: 'lump_sum',
-  cue: /\b(?:reach\w*|hit|need|want|afford|becomes?|(?:in)?to|(?:to|until i|till i) (?:have|get|save|save up)|(?:goal|target)(?: is| of)?|(?:retire|end up) with) #|# (?:goal|target)/,
+  cue: /\b(?:reach\w*|hit|need|want|afford|costs?|enough for|until|till?|becomes?|(?<!\badd\w* \S+(?: per| each| every)?(?: \w+)? )(?:in)?to|(?:to|until i|till i) (?:have|get|save|save up)|(?:goal|target)(?: is| of)?|(?:retire|end up) with) #|# (?:goal|target)/,
 };
 
 export const STARTING_AMOUNT_SLOT: FigureSlot<'amount'> = {
@@ -20,7 +21,8 @@ export const STARTING_AMOUNT_SLOT: FigureSlot<'amount'> = {
 export const CONTRIBUTION_SLOT: FigureSlot<'monthlyAmount'> = {
   name: 'monthlyAmount',
   kind: 'monthly',
-  cue: /\b(?:add|adding|contribut\w+|monthly(?: \w+){0,2}) #/,
+  isSummed: true,
+  cue: /\b(?:adds?|adding|put(?: in)?|contribut\w+|monthly(?: \w+){0,2}) #/,
 };
 
 export const INFLATION_SLOT: FigureSlot<'inflationPct'> = {
@@ -30,7 +32,25 @@ export const INFLATION_SLOT: FigureSlot<'inflationPct'> = {
   isCueRequired: true,
 };
 
-export const RETURN_SLOT: FigureSlot<'returnPct'> = { name: 'returnPct', kind: 'rate' };
+export const FEE_SLOT: FigureSlot<'feePct'> = {
+  name: 'feePct',
+  kind: 'rate',
+  cue: /# (?:[a-z]+ )?(?:fee|expense ratio)|\b(?:fees?|expense ratio)(?: [a-z]+)? #/,
+  isCueRequired: true,
+};
+
+export const RETURN_SLOT: FigureSlot<'returnPct'> = {
+  name: 'returnPct',
+  kind: 'rate',
+  cue: /# (?:returns?|growth)\b|\breturns?(?: [a-z]+)? #/,
+};
+
+const CADENCE_PHRASES: Partial<Record<AmountMention['cadence'], string>> = {
+  daily: 'a day',
+  weekly: 'a week',
+  biweekly: 'every two weeks',
+  yearly: 'a year',
+};
 
 const COMPOUNDS_BY_PREFIX = {
   dai: 365,
@@ -58,9 +78,12 @@ export function findCompoundsPerYear(
   return frequency?.[1] ?? (hasContributions && !/\bapy\b/.test(text) ? MONTHS_PER_YEAR : 1);
 }
 
-export function assumeReturnPct({ assumeValue }: CalculationRequest): number {
+export function assumeReturnPct({ questions, text, assumeValue }: CalculationRequest): number {
+  if (/\b(?:no|zero|without(?: any)?) (?:interest|growth|returns?)\b/.test(text)) return 0;
   const { return_pct } = COMMON_DEFAULT_INPUTS;
-  return assumeValue(return_pct, `a ${formatRate(return_pct)} yearly return`);
+  const symbol = questions.at(-1)?.symbols[0];
+  const caveat = symbol ? ` (not a forecast for ${symbol})` : '';
+  return assumeValue(return_pct, `a ${formatRate(return_pct)} yearly return${caveat}`);
 }
 
 /** `$10,000 plus $200 a month` */
@@ -77,11 +100,16 @@ export function createRateVariation(ratePct: number, changePct: number): string 
   return `What about ${formatRate(ratePct + changePct > 0 ? ratePct + changePct : ratePct - changePct)}?`;
 }
 
-/** Says so when a weekly or yearly contribution was converted to a monthly one. */
-export function describeConversion({ questions }: CalculationRequest): string | null {
-  const contribution = questions
-    .flatMap(({ amounts }) => amounts)
-    .findLast(({ cadence }) => cadence !== 'once');
-  if (!contribution || contribution.cadence === 'monthly') return null;
-  return `I turned your ${contribution.cadence} ${formatAmount(contribution.value)} into a monthly amount.`;
+/** Like `describeContributions`, but in the cadence that was typed: `$10,000 plus $50 a week`. */
+export function describeTypedContributions(
+  inputs: Pick<GrowthInputs, 'amount' | 'monthly_amount'>,
+  { questions }: CalculationRequest,
+): string {
+  const latestAmounts = questions.findLast(({ amounts }) => amounts.length > 0)?.amounts ?? [];
+  const [contribution, ...others] = latestAmounts.filter(({ cadence }) => cadence !== 'once');
+  const phrase = contribution && CADENCE_PHRASES[contribution.cadence];
+  if (!phrase || others.length > 0 || inputs.monthly_amount === 0)
+    return describeContributions(inputs);
+  const start = inputs.amount > 0 ? `${formatAmount(inputs.amount)} plus ` : '';
+  return `${start}${formatAmount(contribution.value)} ${phrase} (${formatAmount(inputs.monthly_amount)} a month)`;
 }

@@ -6,6 +6,7 @@ import {
 } from '@keelson/core/calculators/calculatorFormatting';
 import { calculateFeeDrag } from '@keelson/core/calculators/feeDrag';
 import { calculateInflation } from '@keelson/core/calculators/inflation';
+import { calculateYearsToMultiply } from '@keelson/core/calculators/returns';
 
 import { createCalculatorCard } from '../lessonReferences';
 import {
@@ -25,6 +26,7 @@ import {
   RETURN_SLOT,
   STARTING_AMOUNT_SLOT,
 } from './growthInputs';
+import { solveRealReturn } from './solveArithmetic';
 import { solveGrowth } from './solveGrowth';
 import { assignFigures } from './typedFigures';
 
@@ -90,19 +92,28 @@ function readFeeRates({ questions }: CalculationRequest): {
 export function solveInflation(request: CalculationRequest): Calculation {
   const { questions, text, currentYear, assumeValue } = request;
   const typed = assignFigures(questions, INFLATION_SLOTS);
+  const { inflation_pct } = COMMON_DEFAULT_INPUTS;
+  const getInflationPct = (): number =>
+    typed.inflationPct ??
+    assumeValue(inflation_pct, `a steady ${formatRate(inflation_pct)} inflation`);
+  const hasOnlyRates =
+    (typed.amount ?? typed.monthlyAmount ?? findTypedYears(request)) === undefined;
+  if (typed.returnPct !== undefined && hasOnlyRates)
+    return solveRealReturn(typed.returnPct, getInflationPct());
   const isAboutGrowth =
-    typed.returnPct !== undefined || questions.some(({ topic }) => topic === 'compound_growth');
+    typed.returnPct !== undefined ||
+    questions.slice(0, -1).some(({ topic }) => topic === 'compound_growth');
   if (isAboutGrowth) return solveGrowth(request);
 
-  const { inflation_pct } = COMMON_DEFAULT_INPUTS;
   const typedAmount = questions.flatMap(({ amounts }) => amounts).at(-1)?.value;
   const inputs = validateInputs('inflation', {
     amount: typedAmount ?? assumeExampleAmount(request),
-    inflation_pct:
-      typed.inflationPct ??
-      assumeValue(inflation_pct, `a steady ${formatRate(inflation_pct)} inflation`),
+    inflation_pct: getInflationPct(),
     years:
       findTypedYears(request) ??
+      (/\b(?:hal(?:f|ve)(?! a)|double)/.test(text)
+        ? calculateYearsToMultiply(2, getInflationPct())
+        : null) ??
       assumeValue(DEFAULT_INFLATION_YEARS, formatYears(DEFAULT_INFLATION_YEARS)),
   });
   const { purchasingPower, futureCost } = calculateInflation(inputs);

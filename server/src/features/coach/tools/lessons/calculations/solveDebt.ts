@@ -23,8 +23,6 @@ import { createRateVariation } from './growthInputs';
 
 type Solution = Omit<Calculation, 'lessonSlug'>;
 
-const SUGGESTED_PAYOFF_YEARS = 3;
-
 /** Solves for whichever of the payment, the time and the principal was not typed. */
 export function solveDebt(request: CalculationRequest): Calculation {
   const debt = readDebtQuestion(request);
@@ -44,7 +42,7 @@ function selectSolution(debt: DebtQuestion, request: CalculationRequest): Soluti
     monthly_amount: payment ?? 0,
     years: debt.years ?? (isTermNeeded ? assumeYears() : profile.years),
   });
-  if (principal === undefined) return solvePrincipal(inputs);
+  if (principal === undefined) return solvePrincipal(inputs, debt.downPayment);
   if (extraPayment > 0) {
     const requiredPayment = paysMinimum
       ? calculateMinimumPayment(principal, aprPct)
@@ -55,9 +53,18 @@ function selectSolution(debt: DebtQuestion, request: CalculationRequest): Soluti
     );
   }
   if (paysMinimum) return solveMinimumPayments(inputs);
-  if (payment !== undefined) return solvePayoffTime(inputs);
-  const asksForInterest = /\b(?:much|monthly|the|total) interest\b|^interest\b/.test(request.text);
-  return solvePayment(inputs, debt, asksForInterest);
+  const asksForInterest = /\b(?:much|monthly|the|total) interest\b|^interest\b/.test(
+    request.latestText,
+  );
+  if (payment !== undefined) return solvePayoffTime(inputs, asksForInterest);
+  return solvePayment(
+    inputs,
+    {
+      ...debt,
+      years: /\b(?:total|in all|overall)\b/.test(request.latestText) ? inputs.years : debt.years,
+    },
+    asksForInterest,
+  );
 }
 
 function solveMinimumPayments(inputs: CalculatorInputs): Solution {
@@ -117,19 +124,17 @@ function solvePayment(
   };
 }
 
-function solvePayoffTime(inputs: CalculatorInputs): Solution {
+function solvePayoffTime(inputs: CalculatorInputs, asksForInterest = false): Solution {
   const { amount, apr_pct, monthly_amount } = inputs;
   const payoff = calculateDebtPayoff(inputs);
   const card = createCalculatorCard('debt_payoff', inputs);
   const debt = `${formatAmount(amount)} at ${formatRate(apr_pct)}`;
   const monthlyInterest = formatAmount(calculateMonthlyInterest(amount, apr_pct));
   if (!payoff) {
-    const payment = formatAmount(
-      Math.ceil(calculateLoan({ ...inputs, years: SUGGESTED_PAYOFF_YEARS }).monthlyPayment),
-    );
+    const payment = formatAmount(Math.ceil(calculateLoan(inputs).monthlyPayment));
     return {
       answer: `${formatAmount(monthly_amount)} a month would never clear ${debt}.`,
-      reason: `Interest alone is ${monthlyInterest} a month, so the payment makes no headway. Paying ${payment} a month would clear it in ${SUGGESTED_PAYOFF_YEARS} years. If that is out of reach, ask the lender about a lower rate or a hardship plan.`,
+      reason: `Interest alone is ${monthlyInterest} a month, so the payment makes no headway. Paying ${payment} a month would clear it in ${formatYears(inputs.years)}. If that is out of reach, ask the lender about a lower rate or a hardship plan.`,
       card,
       variations: [`What if I pay ${payment} a month?`],
     };
@@ -138,9 +143,11 @@ function solvePayoffTime(inputs: CalculatorInputs): Solution {
     apr_pct > 0
       ? ` In the first month, ${monthlyInterest} of your payment goes to interest, so anything extra speeds things up.`
       : '';
+  const time = `${formatAmount(monthly_amount)} a month clears ${debt} in ${formatMonthCount(payoff.monthCount)}.`;
+  const interest = `You would pay ${formatAmount(payoff.totalInterest)} of interest in all, over ${formatCountWithNoun(payoff.monthCount, 'payment')}.`;
   return {
-    answer: `${formatAmount(monthly_amount)} a month clears ${debt} in ${formatMonthCount(payoff.monthCount)}.`,
-    reason: `You would make ${formatCountWithNoun(payoff.monthCount, 'payment')}, with ${formatAmount(payoff.totalInterest)} of interest in all.${firstPaymentNote}`,
+    answer: asksForInterest ? interest : time,
+    reason: `${asksForInterest ? time : interest}${firstPaymentNote}`,
     card,
     variations: ['What if I pay $100 extra a month?', createRateVariation(apr_pct, -5)],
   };
@@ -160,12 +167,15 @@ function solveExtraPayment(inputs: CalculatorInputs, extraPayment: number): Solu
   };
 }
 
-function solvePrincipal(inputs: CalculatorInputs): Solution {
+function solvePrincipal(inputs: CalculatorInputs, downPayment: number): Solution {
   const amount = calculateLoanPrincipal(inputs);
+  const price =
+    downPayment > 0
+      ? `With ${formatAmount(downPayment)} down, that is a price of ${formatAmount(amount + downPayment)}.`
+      : 'Add your down payment to get the price you could pay.';
   return {
     answer: `${formatAmount(inputs.monthly_amount)} a month repays a loan of ${formatAmount(amount)} at ${formatRate(inputs.apr_pct)} over ${formatYears(inputs.years)}.`,
-    reason:
-      'Add your down payment to get the price you could pay. Tax, insurance and upkeep come on top, so leave room for them.',
+    reason: `${price} Tax, insurance and upkeep come on top, so leave room for them.`,
     card: createCalculatorCard('loan_payment', { ...inputs, amount }),
     variations: [createRateVariation(inputs.apr_pct, -1)],
   };

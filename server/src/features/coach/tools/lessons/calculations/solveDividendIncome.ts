@@ -35,6 +35,14 @@ export function solveDividendIncome(request: CalculationRequest): Calculation {
   if (perShareSolution) return perShareSolution;
 
   const typed = assignFigures(request.questions, DIVIDEND_SLOTS);
+  if (
+    typed.amount &&
+    typed.monthlyIncome &&
+    typed.yieldPct === undefined &&
+    !request.securityYield
+  ) {
+    return solveYield(typed.amount, typed.monthlyIncome * MONTHS_PER_YEAR);
+  }
   const yieldPct =
     assumeSecurityYield(request) ??
     typed.yieldPct ??
@@ -58,6 +66,16 @@ export function solveDividendIncome(request: CalculationRequest): Calculation {
     card: createIncomeCard(yearlyIncome),
     lessonSlug: 'dividend-yield',
     variations: [createRateVariation(Math.floor(yieldPct), 1)],
+  };
+}
+
+function solveYield(amount: number, yearlyIncome: number): Calculation {
+  return {
+    answer: `${formatAmount(yearlyIncome)} a year on ${formatAmount(amount)} is a yield of ${formatRate((yearlyIncome * 100) / amount, 2)}.`,
+    reason: `A yield is a year of dividends divided by the price. ${CAUTION}`,
+    card: createIncomeCard(yearlyIncome),
+    lessonSlug: 'dividend-yield',
+    variations: [],
   };
 }
 

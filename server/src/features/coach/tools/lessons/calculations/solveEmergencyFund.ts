@@ -23,11 +23,16 @@ const EMERGENCY_FUND_SLOTS = [
     isCueRequired: true,
   },
   {
-    name: 'monthlyExpenses',
-    kind: 'monthly',
-    cue: /\b(?:spend\w*|expenses|bills|costs?|rent|live on|burn)(?: \w+)? #|# (?:\w+ )?(?:expenses|spending|bills)/,
+    name: 'savedAmount',
+    kind: 'lump_sum',
+    cue: /\b(?:have|got|saved) #(?! (?:\w+ )?(?:expenses|spending|bills)(?! \S*\d))|# (?:saved|in savings)/,
   },
-  { name: 'savedAmount', kind: 'lump_sum' },
+  {
+    name: 'monthlyExpenses',
+    isSummed: true,
+    kind: 'monthly',
+    cue: /\b(?:spend\w*|expenses|bills|costs?|live on|burn|rent|mortgage|food|groceries|car|utilities|insurance|else|other)(?: \w+)? #|# (?:\w+ )?(?:expenses|spending|bills|rent|mortgage|food|groceries|utilities)/,
+  },
 ] as const satisfies readonly FigureSlot[];
 
 export function solveEmergencyFund(request: CalculationRequest): Calculation {

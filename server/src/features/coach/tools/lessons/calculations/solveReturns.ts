@@ -22,7 +22,6 @@ import {
   findTypedYears,
   InvalidInputError,
 } from './calculation';
-import { createRateVariation } from './growthInputs';
 import { assignFigures, type FigureSlot } from './typedFigures';
 
 const VALUE_SLOTS = [
@@ -46,7 +45,7 @@ const VALUE_SLOTS = [
   {
     name: 'endValue',
     kind: 'lump_sum',
-    cue: /\b(?:(?:in)?to|worth|(?:sold|sell|now)(?: [a-z']+){0,2}) #/,
+    cue: /\b(?:(?:in)?to|worth|(?:sold|sell|now)(?: [a-z']+){0,2}) #|# (?:now|today)$/,
   },
 ] as const satisfies readonly FigureSlot[];
 
@@ -104,11 +103,11 @@ function describeChange(
   }
   const shareCount = request.questions.flatMap(({ shareCounts }) => shareCounts).at(-1);
   const total = shareCount
-    ? ` On ${formatQuantity(shareCount)} shares, that is ${formatAmount(difference * shareCount)}.`
+    ? `, or ${formatAmount(difference * shareCount)} on ${formatQuantity(shareCount)} shares`
     : '';
   return {
-    answer: `${span} is ${change}.`,
-    reason: `That is the ${formatExactUsd(difference)} ${direction} divided by the ${formatExactUsd(startValue)} you started with.${total} It leaves out dividends, fees and tax.`,
+    answer: `${span} is ${change}${total}.`,
+    reason: `That is the ${formatExactUsd(difference)} ${direction} divided by the ${formatExactUsd(startValue)} you started with. It leaves out dividends, fees and tax.`,
   };
 }
 
@@ -147,30 +146,6 @@ export function solveBreakEven(request: CalculationRequest): Calculation {
     },
     lessonSlug: 'volatility-and-drawdown',
     variations: [`What about ${lossPct === 50 ? 75 : 50}%?`],
-  };
-}
-
-export function solvePercentageOf(request: CalculationRequest): Calculation {
-  const ratePct = listLatestRates(request)[0]?.valuePct ?? 0;
-  const whole =
-    request.questions.flatMap(({ amounts }) => amounts).at(-1)?.value ??
-    assumeExampleAmount(request);
-  const part = (whole * ratePct) / 100;
-  const title = `${formatRate(ratePct)} of ${formatExactUsd(whole)}`;
-  return {
-    answer: `${title} is ${formatExactUsd(part)}.`,
-    reason: `Adding it gives ${formatExactUsd(whole + part)}, and taking it off leaves ${formatExactUsd(whole - part)}.`,
-    card: {
-      type: 'amount_bars',
-      title,
-      headline: formatExactUsd(part),
-      bars: [
-        { label: formatRate(ratePct), value: part },
-        { label: 'The whole', value: whole },
-      ],
-    },
-    lessonSlug: 'measuring-returns',
-    variations: [createRateVariation(ratePct, 5)],
   };
 }
 

@@ -30,12 +30,14 @@ import {
   CONTRIBUTION_SLOT,
   createRateVariation,
   describeContributions,
+  FEE_SLOT,
   findCompoundsPerYear,
+  INFLATION_SLOT,
   RETURN_SLOT,
   STARTING_AMOUNT_SLOT,
   TARGET_SLOT,
 } from './growthInputs';
-import { assignFigures } from './typedFigures';
+import { assignFigures, SALARY_SLOT } from './typedFigures';
 
 type Solution = Pick<Calculation, 'answer' | 'reason' | 'card'>;
 
@@ -43,7 +45,15 @@ type SavingsPlan = Pick<CalculatorInputs, 'target_amount' | 'amount' | 'monthly_
 /** The input that the question asks for. */
 type Unknown = 'contribution' | 'time' | 'return' | 'lump_sum' | 'none';
 
-const TARGET_SLOTS = [TARGET_SLOT, STARTING_AMOUNT_SLOT, CONTRIBUTION_SLOT, RETURN_SLOT];
+const TARGET_SLOTS = [
+  SALARY_SLOT,
+  TARGET_SLOT,
+  STARTING_AMOUNT_SLOT,
+  CONTRIBUTION_SLOT,
+  FEE_SLOT,
+  INFLATION_SLOT,
+  RETURN_SLOT,
+];
 
 /** Money that is needed within this many years is assumed to be saved rather than invested. */
 const MAX_SAVING_YEARS = 5;
@@ -52,10 +62,15 @@ const MIN_LONG_TERM_TARGET = 250_000;
 const LONG_TERM_YEARS = 30;
 const WEEKS_PER_YEAR = 52;
 const RETURN_QUESTION_PATTERN = /\b(?:what|which) (?:\w+ )?(?:rate|return|interest|growth)\b/;
+const YEARLY_CONTRIBUTION_PATTERN =
+  /\b(?:(?:much|save|invest) a|per|each|every) year\b|\b(?<!compounded )(?:yearly|annually)\b/;
 const LUMP_SUM_PATTERN =
   /\b(?:invest|put in|deposit|need) (?:right )?(?:today|now)\b|lump sum|present value/;
 
-const SOLVERS_BY_UNKNOWN: Record<Unknown, (inputs: CalculatorInputs) => Solution> = {
+const SOLVERS_BY_UNKNOWN: Record<
+  Unknown,
+  (inputs: CalculatorInputs, request: CalculationRequest) => Solution
+> = {
   contribution: solveContribution,
   time: solveTime,
   return: solveReturn,
@@ -72,15 +87,23 @@ export function solveSavingsTarget(request: CalculationRequest): Calculation {
     amount: typed.amount ?? 0,
     monthly_amount: typed.monthlyAmount ?? 0,
   };
-  const typedYears = findTypedYears(request);
+  // "How long to a million?" asks for the time, so an earlier question's span no longer applies.
+  const asksForTime = /\b(?:how long|how many years|when)\b/.test(request.latestText);
+  const typedYears = findTypedYears(
+    asksForTime ? { ...request, questions: request.questions.slice(-1) } : request,
+  );
   const unknown = findUnknown(plan, typedYears, typed.returnPct, request.text);
   const years =
     typedYears ??
     (unknown === 'time' ? estimateYearsWithoutGrowth(plan) : assumeYears(plan, request));
+  const returnPct = typed.returnPct ?? (unknown === 'return' ? 0 : assumeRate(years, request));
+  const feePct = typed.feePct
+    ? request.assumeValue(typed.feePct, `a ${formatRate(typed.feePct)} fee taken off the return`)
+    : 0;
   const inputs = validateInputs('savings_target', {
     ...plan,
     years,
-    return_pct: typed.returnPct ?? (unknown === 'return' ? 0 : assumeRate(years, request)),
+    return_pct: returnPct - feePct,
     compounds_per_year: findCompoundsPerYear(
       request,
       unknown === 'contribution' || plan.monthly_amount > 0,
@@ -89,7 +112,7 @@ export function solveSavingsTarget(request: CalculationRequest): Calculation {
   const timeVariations =
     unknown === 'time' ? [] : [`What about ${formatYears(Math.ceil(years * 1.25))}?`];
   return {
-    ...SOLVERS_BY_UNKNOWN[unknown](inputs),
+    ...SOLVERS_BY_UNKNOWN[unknown](inputs, request),
     lessonSlug: 'time-horizon',
     variations: [createRateVariation(inputs.return_pct, -3), ...timeVariations],
   };
@@ -124,7 +147,7 @@ function assumeRate(years: number, request: CalculationRequest): number {
     : assumeReturnPct(request);
 }
 
-function solveContribution(inputs: CalculatorInputs): Solution {
+function solveContribution(inputs: CalculatorInputs, { latestText }: CalculationRequest): Solution {
   const monthly_amount = calculateRequiredContribution(inputs);
   const { endingValue, contributedAmount, growthAmount } = calculateGrowth({
     ...inputs,
@@ -145,9 +168,16 @@ function solveContribution(inputs: CalculatorInputs): Solution {
     growthAmount > 0
       ? `You put in ${formatAmount(contributedAmount)} in all, and growth at ${formatRate(inputs.return_pct)} a year adds ${formatAmount(growthAmount)}. `
       : '';
+  const monthly = `${formatAmount(monthly_amount)} a month`;
+  const weekly = `${formatUsd((monthly_amount * MONTHS_PER_YEAR) / WEEKS_PER_YEAR, 0)} a week`;
+  const yearly = `${formatAmount(monthly_amount * MONTHS_PER_YEAR)} a year`;
+  const asked =
+    (/\bweek(?:ly)?\b/.test(latestText) && weekly) ||
+    (YEARLY_CONTRIBUTION_PATTERN.test(latestText) && yearly);
+  const [contribution, equivalent] = asked ? [asked, monthly] : [monthly, weekly];
   return {
-    answer: `Set aside ${formatAmount(monthly_amount)} a month to reach ${goal}.`,
-    reason: `${start}${growth}It comes to about ${formatUsd((monthly_amount * MONTHS_PER_YEAR) / WEEKS_PER_YEAR, 0)} a week, and an automatic transfer on payday makes it easier to keep up.`,
+    answer: `Set aside ${contribution} to reach ${goal}.`,
+    reason: `${start}${growth}It comes to about ${equivalent}, and an automatic transfer on payday makes it easier to keep up.`,
     card,
   };
 }

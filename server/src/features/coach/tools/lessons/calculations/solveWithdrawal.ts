@@ -14,12 +14,20 @@ import {
   assumeInvestedAmount,
   type Calculation,
   type CalculationRequest,
+  InvalidInputError,
   validateInputs,
 } from './calculation';
 import { createRateVariation } from './growthInputs';
-import { assignFigures, type FigureSlot } from './typedFigures';
+import { assignFigures, type FigureSlot, type TypedFigures } from './typedFigures';
 
 const WITHDRAWAL_SLOTS = [
+  {
+    name: 'monthlyPension',
+    kind: 'monthly',
+    cue: /# (?:\w+ )?(?:social security|ss|pension)\b|\b(?:social security|ss|pension)(?: \w+){0,2} #/,
+    isCueRequired: true,
+    isSummed: true,
+  },
   {
     name: 'monthlyIncome',
     kind: 'monthly',
@@ -41,7 +49,7 @@ const HISTORY_NOTE = `In US history, ${WITHDRAWAL_RATE_PCT.standardRetirement}% 
 /** Solves for whichever of the income, the savings and the duration was not typed. */
 export function solveWithdrawal(request: CalculationRequest): Calculation {
   const typed = assignFigures(request.questions, WITHDRAWAL_SLOTS);
-  const yearlyIncome = (typed.monthlyIncome ?? 0) * MONTHS_PER_YEAR;
+  const yearlyIncome = calculateIncomeGap(typed, request) * MONTHS_PER_YEAR;
   if (typed.amount && yearlyIncome > 0) {
     const { return_pct } = DEFAULT_INPUTS;
     return solveDuration(
@@ -55,6 +63,7 @@ export function solveWithdrawal(request: CalculationRequest): Calculation {
             `a steady ${formatRate(return_pct)} return after inflation`,
           ),
       }),
+      request,
     );
   }
 
@@ -70,6 +79,7 @@ export function solveWithdrawal(request: CalculationRequest): Calculation {
         : (typed.amount ?? assumeInvestedAmount(request, DEFAULT_INPUTS.amount)),
     return_pct: typed.returnPct ?? DEFAULT_INPUTS.return_pct,
   });
+  if (/\b(?:last|run out)\b/.test(request.latestText)) return solveDuration(inputs, request);
   const withdrawal = calculateWithdrawal(inputs);
   const income = `${formatAmount(withdrawal.yearlyIncome)} a year`;
   return {
@@ -77,24 +87,49 @@ export function solveWithdrawal(request: CalculationRequest): Calculation {
       yearlyIncome > 0
         ? `You need ${formatAmount(inputs.amount)} to draw ${income} at ${formatRate(ratePct)}.`
         : `${formatAmount(inputs.amount)} pays ${income} at ${formatRate(ratePct)}.`,
-    reason: `That is ${formatAmount(withdrawal.monthlyIncome)} a month before tax, raised each year with inflation. ${HISTORY_NOTE}`,
+    reason: `That is ${formatAmount(withdrawal.monthlyIncome)} a month before tax, raised each year with inflation. ${describeUncertainty(request)}`,
     card: createCalculatorCard('safe_withdrawal', inputs),
     lessonSlug: 'safe-withdrawal-rate',
     variations: [createRateVariation(ratePct, -0.5)],
   };
 }
 
-function solveDuration(inputs: CalculatorInputs): Calculation {
+/** The monthly spending that a pension does not cover; 0 when no spending was typed. */
+function calculateIncomeGap(
+  { monthlyIncome = 0, monthlyPension = 0 }: TypedFigures<'monthlyIncome' | 'monthlyPension'>,
+  { assumeValue }: CalculationRequest,
+): number {
+  if (monthlyIncome === 0 || monthlyPension === 0) return monthlyIncome;
+  if (monthlyPension >= monthlyIncome)
+    throw new InvalidInputError(
+      'Your other income already covers that spending, so there is nothing to withdraw',
+    );
+  return assumeValue(
+    monthlyIncome - monthlyPension,
+    `${formatAmount(monthlyPension)} a month from your other income`,
+  );
+}
+
+function solveDuration(inputs: CalculatorInputs, request: CalculationRequest): Calculation {
   const { yearlyIncome, fundedYearCount } = calculateWithdrawal(inputs);
   const duration =
     fundedYearCount === null
       ? 'would not run out'
       : `lasts about ${formatCountWithNoun(fundedYearCount, 'year')}`;
+  const isWithinRule = inputs.withdrawal_pct <= WITHDRAWAL_RATE_PCT.standardRetirement;
+  const verdict = /\b(?:safe|ok|okay|enough|too much)\b/.test(request.latestText)
+    ? `That is ${isWithinRule ? 'within' : 'above'} the usual ${WITHDRAWAL_RATE_PCT.standardRetirement}% guide. `
+    : '';
   return {
-    answer: `Drawing ${formatAmount(yearlyIncome)} a year, ${formatAmount(inputs.amount)} ${duration} at a steady ${formatRate(inputs.return_pct)} return.`,
-    reason: `That is a withdrawal rate of ${formatRate(inputs.withdrawal_pct, 1)}. ${HISTORY_NOTE}`,
+    answer: `${verdict}Drawing ${formatAmount(yearlyIncome)} a year, ${formatAmount(inputs.amount)} ${duration} at a steady ${formatRate(inputs.return_pct)} return.`,
+    reason: `That is a withdrawal rate of ${formatRate(inputs.withdrawal_pct, 1)}. ${describeUncertainty(request)}`,
     card: createCalculatorCard('safe_withdrawal', inputs),
     lessonSlug: 'safe-withdrawal-rate',
     variations: [`What if I spend ${formatAmount(yearlyIncome * 0.8)} a year?`],
   };
+}
+
+function describeUncertainty({ questions }: CalculationRequest): string {
+  const isFollowUp = questions.length > 1;
+  return isFollowUp ? 'Bad years early on would drain the savings faster.' : HISTORY_NOTE;
 }

@@ -1,5 +1,5 @@
 import { MONTHS_PER_YEAR } from '@keelson/core/calculators/growth';
-import { minBy } from 'es-toolkit';
+import { minBy, sortBy } from 'es-toolkit';
 
 import type { AmountMention, RoutedQuestion } from '../../../understanding/question';
 import type { Topic } from '../../../understanding/topics';
@@ -7,7 +7,7 @@ import { convertToMonthlyAmount, getMentionPhrase } from '../../planning/amountR
 
 type FigureKind = 'lump_sum' | 'monthly' | 'rate';
 
-/** An input of a calculation, to which at most one typed figure is assigned. */
+/** An input of a calculation, to which a typed figure is assigned. */
 export type FigureSlot<Name extends string = string> = {
   name: Name;
   kind: FigureKind;
@@ -15,17 +15,30 @@ export type FigureSlot<Name extends string = string> = {
   cue?: RegExp;
   /** Whether the slot refuses a figure that does not match `cue`. */
   isCueRequired?: boolean;
+  /** Whether a question's figures that match `cue` and are of one kind are added together. */
+  isSummed?: boolean;
 };
 
 export type TypedFigures<Name extends string> = Partial<Record<Name, number>>;
 
 type Mention = { kind: FigureKind; value: number; phrase: string };
 
+export const SALARY_CUE =
+  /(?<!\b(?:will|would|do|can) )\b(?:i|we) (?:make|earn) #|\b(?:making|earning|(?:salary|income)(?: is| of)?) #|# (?:salary|income)\b/;
+
+export const SALARY_SLOT: FigureSlot<'monthlySalary'> = {
+  name: 'monthlySalary',
+  kind: 'monthly',
+  cue: SALARY_CUE,
+  isCueRequired: true,
+};
+
 /** In "I spend 48k", an amount this large with no stated period is yearly rather than monthly. */
 const MIN_IMPLIED_YEARLY_AMOUNT = 15_000;
 
 /** In "the interest on $5,000 a month", the period belongs to the result. */
-const BALANCE_PATTERN = /\b(?:pay|pays|earn|interest|yield|dividends) on #/;
+const BALANCE_PATTERN =
+  /\b(?:pay|pays|earn|interest|yield|dividends) on #|\b(?:pull|take|withdraw|draw|get|make|income|dividends)(?: out)? (?:from|off) #/;
 
 /** A follow-up keeps the earlier figures when both topics are in one group. */
 const TOPIC_GROUPS: readonly Topic[][] = [
@@ -36,14 +49,19 @@ const TOPIC_GROUPS: readonly Topic[][] = [
 ];
 
 /** `question` and the earlier questions whose figures still apply to it, oldest first. */
-export function listContinuedQuestions(question: RoutedQuestion): RoutedQuestion[] {
-  const { previous, topic } = question;
+export function listContinuedQuestions(
+  question: RoutedQuestion,
+  followUpTopic = question.topic,
+): RoutedQuestion[] {
+  const { previous } = question;
+  // A turn of another intent, such as "I already have 5k", does not end the calculation.
+  const topic = question.intent === 'calculation' ? question.topic : followUpTopic;
   if (!previous) return [question];
   const isSameSubject =
     previous.intent !== 'calculation' ||
     previous.topic === topic ||
     TOPIC_GROUPS.some((topics) => topics.includes(topic) && topics.includes(previous.topic));
-  return isSameSubject ? [...listContinuedQuestions(previous), question] : [question];
+  return isSameSubject ? [...listContinuedQuestions(previous, topic), question] : [question];
 }
 
 /** Assigns the figures of `questions` to `slots`. A later figure replaces an earlier one. */
@@ -67,21 +85,24 @@ function assignMentions<Name extends string>(
   earlierFigures: TypedFigures<Name>,
 ): TypedFigures<Name> {
   const figures: TypedFigures<Name> = {};
+  const summedKinds = new Map<Name, FigureKind>();
   const listOpenSlots = ({ kind }: Mention): FigureSlot<Name>[] =>
     slots.filter(
       (slot) =>
-        figures[slot.name] === undefined &&
+        (figures[slot.name] === undefined || summedKinds.get(slot.name) === kind) &&
         (slot.kind === kind || (slot.kind === 'monthly' && kind === 'lump_sum')),
     );
 
   const uncuedMentions: Mention[] = [];
-  for (const mention of mentions) {
+  // A recurring amount goes first, since a lump sum beside it can match the same cue.
+  for (const mention of sortBy(mentions, [({ kind }) => Number(kind !== 'monthly')])) {
     const slot = listOpenSlots(mention).find(({ cue }) => cue?.test(mention.phrase));
-    if (slot) figures[slot.name] = convertToSlotUnit(mention, slot);
+    if (slot?.isSummed) summedKinds.set(slot.name, mention.kind);
+    if (slot) figures[slot.name] = (figures[slot.name] ?? 0) + convertToSlotUnit(mention, slot);
     else uncuedMentions.push(mention);
   }
   for (const mention of uncuedMentions) {
-    const openSlots = listOpenSlots(mention);
+    const openSlots = listOpenSlots(mention).filter(({ name }) => figures[name] === undefined);
     const slot =
       findReplacedSlot(mention, openSlots, earlierFigures) ??
       openSlots.find(({ kind, isCueRequired }) => kind === mention.kind && !isCueRequired);
@@ -96,14 +117,14 @@ function findReplacedSlot<Name extends string>(
   slots: readonly FigureSlot<Name>[],
   earlierFigures: TypedFigures<Name>,
 ): FigureSlot<Name> | undefined {
-  const getMagnitude = (value = 0): number => Math.log1p(Math.abs(value));
   return minBy(
     slots.filter(({ name }) => earlierFigures[name] !== undefined),
-    (slot) =>
-      Math.abs(
-        getMagnitude(convertToSlotUnit(mention, slot)) - getMagnitude(earlierFigures[slot.name]),
-      ),
+    (slot) => measureLogDistance(convertToSlotUnit(mention, slot), earlierFigures[slot.name] ?? 0),
   );
+}
+
+export function measureLogDistance(first: number, second: number): number {
+  return Math.abs(Math.log1p(Math.abs(first)) - Math.log1p(Math.abs(second)));
 }
 
 function convertToSlotUnit({ kind, value }: Mention, slot: FigureSlot): number {
@@ -127,10 +148,7 @@ function toAmountMention(amount: AmountMention): Mention {
   if (amount.cadence === 'once' || BALANCE_PATTERN.test(phrase)) {
     return { kind: 'lump_sum', value: amount.value, phrase };
   }
-  // Rounding to cents would keep a yearly amount from converting back exactly.
-  const value =
-    amount.cadence === 'yearly'
-      ? amount.value / MONTHS_PER_YEAR
-      : convertToMonthlyAmount(amount).toNumber();
-  return { kind: 'monthly', value, phrase };
+  // The conversion rounds to cents, which is exact only for a whole year.
+  const yearlyAmount = convertToMonthlyAmount({ ...amount, value: amount.value * MONTHS_PER_YEAR });
+  return { kind: 'monthly', value: yearlyAmount.toNumber() / MONTHS_PER_YEAR, phrase };
 }

@@ -11,8 +11,8 @@ import {
   splitIntoPassages,
 } from './passages';
 
-/** "Go deeper" adds paragraphs until the reply has this many words. */
-const DEEPER_WORD_COUNT = 55;
+/** "Go deeper" adds a further paragraph only if the reply stays within this many words. */
+const MAX_DEEPER_WORD_COUNT = 100;
 const SIMPLER_DEFINITION_COUNT = 3;
 
 export function simplifyLesson(lesson: Lesson, context: ToolContext): ToolResult {
@@ -129,9 +129,9 @@ function takeLeadingPassages(passages: readonly LessonPassage[]): LessonPassage[
   const leadingPassages: LessonPassage[] = [];
   let wordCount = 0;
   for (const passage of passages) {
-    if (wordCount >= DEEPER_WORD_COUNT) break;
-    leadingPassages.push(passage);
     wordCount += countWords(passage.text);
+    if (leadingPassages.length > 0 && wordCount > MAX_DEEPER_WORD_COUNT) break;
+    leadingPassages.push(passage);
   }
   return leadingPassages;
 }

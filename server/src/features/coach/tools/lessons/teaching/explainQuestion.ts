@@ -1,6 +1,7 @@
 import type { Lesson } from '@keelson/core/api/lessons';
-import { compact, uniq, uniqBy } from 'es-toolkit';
+import { compact, sumBy, uniq, uniqBy } from 'es-toolkit';
 
+import { countWords } from '../../../../lessons/lessonFile';
 import type { LessonMatch } from '../../../../lessons/retrieval/lessonRetriever';
 import type { RoutedQuestion } from '../../../understanding/question';
 import type { ToolContext, ToolResult } from '../../tool';
@@ -16,11 +17,13 @@ import {
   type LessonPassage,
   listUsedPassageIds,
   locatePassage,
+  removeLeadingDefinition,
   splitIntoPassages,
 } from './passages';
 import { findThreadLessonSlug } from './threadLesson';
 
 const NEAREST_LESSON_COUNT = 3;
+const MAX_WORD_COUNT_BEFORE_NOTE = 70;
 const PERSONAL_NOTE_ID = 'personal_note';
 
 export async function explainQuestion(
@@ -47,10 +50,38 @@ export async function explainQuestion(
   // The verdict replaces the text of the passage, which still counts as used.
   if (verdict) return quoteLesson(lesson, [{ ...passage, text: '' }], verdict, context);
 
-  const usedIds = listUsedPassageIds(history, lesson.slug);
-  if (question.previous && usedIds.includes(passage.id)) return deepenLesson(lesson, context);
-  const note = usedIds.includes(PERSONAL_NOTE_ID) ? null : findPersonalNote(lesson, investor);
-  return quoteLesson(lesson, addContext(passage, lesson), note, context);
+  const repeatsLatestAnswer = listUsedPassageIds(history.slice(-1), lesson.slug).includes(
+    passage.id,
+  );
+  const repeatsSummary =
+    bestMatch.passage.kind === 'summary' &&
+    listUsedPassageIds(history, lesson.slug).includes(passage.id);
+  if (question.previous && (repeatsLatestAnswer || repeatsSummary))
+    return offerFurtherPassage(lesson, context);
+  const passages = addContext(passage, lesson);
+  return quoteLesson(lesson, passages, selectPersonalNote(lesson, passages, context), context);
+}
+
+/** For a follow-up whose best passage was already quoted. The next one may not answer it. */
+function offerFurtherPassage(lesson: Lesson, context: ToolContext): ToolResult {
+  const result = deepenLesson(lesson, context);
+  const lead = `**I don't have an exact answer to that,** but here is more from “${lesson.title}”.`;
+  return { ...result, text: `${lead}\n\n${result.text.replaceAll('**', '')}` };
+}
+
+/** A note appears once per lesson, never in consecutive answers, and only after a short passage. */
+function selectPersonalNote(
+  lesson: Lesson,
+  passages: readonly LessonPassage[],
+  { history, investor }: ToolContext,
+): LessonNote | null {
+  const latestIds =
+    history.at(-1)?.cards.flatMap((card) => (card.type === 'lesson' ? card.passage_ids : [])) ?? [];
+  const isRepeated = [...latestIds, ...listUsedPassageIds(history, lesson.slug)].includes(
+    PERSONAL_NOTE_ID,
+  );
+  const isTooLong = sumBy(passages, ({ text }) => countWords(text)) > MAX_WORD_COUNT_BEFORE_NOTE;
+  return isRepeated || isTooLong ? null : findPersonalNote(lesson, investor);
 }
 
 async function quoteLesson(
@@ -88,7 +119,10 @@ function addContext(passage: LessonPassage, lesson: Lesson): LessonPassage[] {
   const elaboration =
     paragraphs.find(({ text }) => text.toLowerCase().includes(term)) ??
     answers.find(({ text }) => text.toLowerCase().includes(term));
-  return compact([passage, elaboration]);
+  return compact([
+    passage,
+    elaboration && { ...elaboration, text: removeLeadingDefinition(elaboration.text, term) },
+  ]);
 }
 
 function compareConcepts(matches: readonly LessonMatch[], context: ToolContext): ToolResult {

@@ -61,3 +61,11 @@ export function listUsedPassageIds(history: readonly Turn[], slug: string): stri
 export function emphasizeFirstSentence(text: string): string {
   return text.replaceAll('**', '').replace(FIRST_SENTENCE_PATTERN, '**$&**');
 }
+
+/** Removes a first sentence of the form "A `term` is …". `term` is in lower case. */
+export function removeLeadingDefinition(text: string, term: string): string {
+  const plainText = text.replaceAll('**', '');
+  const opening = plainText.toLowerCase().replace(/^(?:an?|the) /, '');
+  const isDefinition = opening.startsWith(`${term} is `) || opening.startsWith(`${term} are `);
+  return isDefinition ? plainText.replace(FIRST_SENTENCE_PATTERN, '').trim() : text;
+}
