@@ -7,9 +7,9 @@ import { View } from 'react-native';
 
 import { Badge } from '@/components/Badge';
 import { Card } from '@/components/Card';
+import { CardLink } from '@/components/CardLink';
 import { openTicker } from '@/features/market/openTicker';
 import type { FilingCardProps } from '@/features/valuation/cards/CompanyCards';
-import { CardLink } from '@/features/valuation/components/CardLink';
 import { getChangeColor } from '@/theme/tones';
 
 import { ActivityRanking } from '../components/ActivityRanking';

@@ -7,12 +7,11 @@ import { ETF_CATALOG_DATE } from '@keelson/core/market/etfRows';
 import { getExchangeName, INSTRUMENT_TYPE_LABELS } from '@keelson/core/market/instrumentNames';
 import { SECTOR_LABELS } from '@keelson/core/market/sectors';
 import { type ReactElement, useState } from 'react';
-import { StyleSheet } from 'react-native';
 
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { Divider } from '@/components/Divider';
-import { Column, Row } from '@/components/Flex';
+import { FactList, type Fact } from '@/components/FactList';
 import { Text } from '@/components/Text';
 
 type AboutCardProps = { instrument: Instrument };
@@ -32,22 +31,7 @@ export function AboutCard({ instrument }: AboutCardProps): ReactElement {
         <Button variant="text" size="small" label="Read more" onPress={() => setIsExpanded(true)} />
       )}
       <Divider />
-      <Column gap="sm">
-        {listFacts(instrument).map(([label, value]) => (
-          <Row key={label} accessible justify="space-between" align="flex-start" gap="lg">
-            <Text variant="bodySmall">{label}</Text>
-            <Text
-              variant="bodySmall"
-              color="text"
-              weight="semibold"
-              align="right"
-              style={styles.value}
-            >
-              {value}
-            </Text>
-          </Row>
-        ))}
-      </Column>
+      <FactList facts={listFacts(instrument)} />
     </Card>
   );
 }
@@ -70,7 +54,7 @@ function listFacts({
   exchange,
   employee_count,
   list_date,
-}: Instrument): [string, string | null][] {
+}: Instrument): Fact[] {
   const etf = findCatalogEtf(symbol);
   return Object.entries({
     'Full name': type === 'stock' ? name : null,
@@ -81,7 +65,5 @@ function listFacts({
     Employees: employee_count ? formatDecimal(employee_count) : null,
     'Listed since': list_date?.slice(0, 4) ?? null,
     'Fee as of': etf ? formatCalendarDate(ETF_CATALOG_DATE, 'monthYear') : null,
-  }).filter(([, value]) => value !== null);
+  }).flatMap(([label, value]) => (value === null ? [] : [{ label, value }]));
 }
-
-const styles = StyleSheet.create({ value: { flex: 1 } });

@@ -5,7 +5,7 @@ import type { ReactElement } from 'react';
 
 import { Badge } from '@/components/Badge';
 import { Card } from '@/components/Card';
-import { CardLink } from '@/features/valuation/components/CardLink';
+import { CardLink } from '@/components/CardLink';
 import { Column } from '@/components/Flex';
 import { LabeledValue, TileGrid } from '@/components/LabeledValue';
 import { Text } from '@/components/Text';

@@ -3,7 +3,7 @@ import { formatProbability } from '@keelson/core/planning/successProbability';
 import type { ReactElement } from 'react';
 
 import { Card } from '@/components/Card';
-import { CardLink } from '@/features/valuation/components/CardLink';
+import { CardLink } from '@/components/CardLink';
 import type { CardViewProps } from '@/features/coach/cards/cardViews';
 
 import { GoalStatusBadge } from '../components/GoalStatusBadge';

@@ -5,15 +5,13 @@ import {
   describeFacts,
 } from '@keelson/core/planning/typedFacts';
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
 
 import { Badge } from '@/components/Badge';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
-import { Column, Row } from '@/components/Flex';
+import { FactList } from '@/components/FactList';
 import { QueryView } from '@/components/QueryView';
 import { Skeleton } from '@/components/Skeleton';
-import { Text } from '@/components/Text';
 import type { CardViewProps } from '@/features/coach/cards/cardViews';
 import { radii, sizes } from '@/theme/tokens';
 
@@ -29,24 +27,7 @@ export function SaveFactsCard({ card: { facts } }: CardViewProps<TypedFactsCard>
       title={isSaved ? 'In your situation' : 'Remember this for next time?'}
       trailing={isSaved && <Badge tone="gain" icon="check" label="Saved" />}
     >
-      <Column gap="xs">
-        {describeFacts(facts).map(({ label, value }, index) => (
-          <Row key={index} align="flex-start">
-            <Text variant="bodySmall" color="textSecondary">
-              {label}
-            </Text>
-            <Text
-              variant="bodySmall"
-              weight="semibold"
-              color="text"
-              align="right"
-              style={styles.value}
-            >
-              {value}
-            </Text>
-          </Row>
-        ))}
-      </Column>
+      <FactList facts={describeFacts(facts)} />
       {!isSaved && (
         <QueryView
           isCompact
@@ -66,5 +47,3 @@ export function SaveFactsCard({ card: { facts } }: CardViewProps<TypedFactsCard>
     </Card>
   );
 }
-
-const styles = StyleSheet.create({ value: { flex: 1 } });

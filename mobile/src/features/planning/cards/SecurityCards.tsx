@@ -9,7 +9,7 @@ import type { ReactElement } from 'react';
 
 import { Badge } from '@/components/Badge';
 import { Card } from '@/components/Card';
-import { CardLink } from '@/features/valuation/components/CardLink';
+import { CardLink } from '@/components/CardLink';
 import { Column, Row } from '@/components/Flex';
 import { InstrumentLogo } from '@/components/InstrumentLogo';
 import { ListRow } from '@/components/ListRow';

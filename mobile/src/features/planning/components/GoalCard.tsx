@@ -9,7 +9,7 @@ import { useState, type ReactElement } from 'react';
 import { Badge } from '@/components/Badge';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
-import { CardLink } from '@/features/valuation/components/CardLink';
+import { CardLink } from '@/components/CardLink';
 import { SliderField } from '@/components/fields/SliderField';
 import { Term } from '@/components/Term';
 import { Text } from '@/components/Text';

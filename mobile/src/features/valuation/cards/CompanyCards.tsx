@@ -6,6 +6,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { Card } from '@/components/Card';
+import { CardLink } from '@/components/CardLink';
 import { BarList } from '@/components/charts/BarList';
 import { LabeledValue, TileGrid } from '@/components/LabeledValue';
 import { ListRow } from '@/components/ListRow';
@@ -13,7 +14,6 @@ import { Text } from '@/components/Text';
 import type { CardViewProps } from '@/features/coach/cards/cardViews';
 import { openTicker } from '@/features/market/openTicker';
 
-import { CardLink } from '../components/CardLink';
 import { FinancialResults } from '../components/FinancialResults';
 import { ValuationBadge } from '../components/ValuationBadge';
 import { ValueSummary } from '../components/ValueSummary';

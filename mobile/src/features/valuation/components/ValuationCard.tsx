@@ -4,11 +4,11 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { Card } from '@/components/Card';
+import { CardLink } from '@/components/CardLink';
 import { Column, Row } from '@/components/Flex';
 import { IconTile } from '@/components/IconTile';
 import { Text } from '@/components/Text';
 
-import { CardLink } from './CardLink';
 import { ValuationBadge } from './ValuationBadge';
 import { ValueSummary } from './ValueSummary';
 

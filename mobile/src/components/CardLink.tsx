@@ -1,10 +1,11 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { Icon } from '@/components/Icon';
-import { Text } from '@/components/Text';
-import { Touchable } from '@/components/Touchable';
 import { colors, sizes, spacing } from '@/theme/tokens';
+
+import { Icon } from './Icon';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
 
 type CardLinkProps = { label: string; onPress: () => void };
 
@@ -25,6 +26,8 @@ const styles = StyleSheet.create({
     minHeight: sizes.control,
     flexDirection: 'row',
     alignItems: 'center',
+    gap: spacing.sm,
+    paddingVertical: spacing.md,
     marginBottom: -spacing.lg,
     borderTopWidth: 1,
     borderTopColor: colors.border,
