@@ -1,7 +1,7 @@
 import type { PricedHolding } from '@keelson/core/api/portfolio';
 import { formatInstant } from '@keelson/core/formatting/dates';
 import { formatQuantity, formatUsd, formatWeightPct } from '@keelson/core/formatting/numbers';
-import { useEffect, useRef, type ReactElement } from 'react';
+import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { StyleSheet, View, type AccessibilityActionEvent } from 'react-native';
 import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
 
@@ -13,7 +13,7 @@ import { Row } from '@/components/Flex';
 import { Icon } from '@/components/Icon';
 import { InstrumentLogo } from '@/components/InstrumentLogo';
 import { ListRow } from '@/components/ListRow';
-import { Text } from '@/components/Text';
+import { CompactTextScale, Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import { openTicker } from '@/features/market/openTicker';
 import { colors, sizes, spacing, type ColorName } from '@/theme/tokens';
@@ -52,12 +52,19 @@ export function HoldingRow({
   const swipeableRef = useRef<SwipeableMethods>(null);
   // The end of a swipe also arrives as a press.
   const isSwipedRef = useRef(false);
+  // Few rows are ever swiped, so the actions mount on the first drag.
+  const [areActionsMounted, setAreActionsMounted] = useState(false);
 
   // The list reuses this row for another holding.
   useEffect(() => {
     if (isSwipedRef.current) swipeableRef.current?.reset();
     isSwipedRef.current = false;
   }, [id]);
+
+  function startSwipe(): void {
+    isSwipedRef.current = true;
+    setAreActionsMounted(true);
+  }
 
   function runAction(action: (holding: PricedHolding) => void): void {
     swipeableRef.current?.close();
@@ -74,22 +81,26 @@ export function HoldingRow({
       overshootRight={false}
       containerStyle={styles.container}
       childrenContainerStyle={styles.content}
-      onSwipeableOpenStartDrag={() => (isSwipedRef.current = true)}
+      onSwipeableOpenStartDrag={startSwipe}
       onSwipeableClose={() => (isSwipedRef.current = false)}
       renderRightActions={() => (
         <View aria-hidden style={styles.actions}>
-          <SwipeAction
-            label="Edit"
-            icon="edit"
-            color="primary"
-            onPress={() => runAction(openHoldingEditor)}
-          />
-          <SwipeAction
-            label="Delete"
-            icon="delete"
-            color="loss"
-            onPress={() => runAction(onDelete)}
-          />
+          {areActionsMounted && (
+            <CompactTextScale>
+              <SwipeAction
+                label="Edit"
+                icon="edit"
+                color="primary"
+                onPress={() => runAction(openHoldingEditor)}
+              />
+              <SwipeAction
+                label="Delete"
+                icon="delete"
+                color="loss"
+                onPress={() => runAction(onDelete)}
+              />
+            </CompactTextScale>
+          )}
         </View>
       )}
     >
@@ -145,8 +156,8 @@ function SwipeAction({ label, icon, color, onPress }: SwipeActionProps): ReactEl
 const styles = StyleSheet.create({
   container: { marginHorizontal: -spacing.gutter },
   content: { paddingHorizontal: spacing.gutter, backgroundColor: colors.background },
-  actions: { flexDirection: 'row' },
-  action: { minWidth: 72, alignItems: 'center', justifyContent: 'center', gap: 2 },
+  actions: { width: 144, flexDirection: 'row' },
+  action: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: 2 },
   priceTime: {
     marginTop: -spacing.xs,
     paddingBottom: spacing.md,
