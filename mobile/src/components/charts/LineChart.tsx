@@ -174,7 +174,12 @@ const styles = StyleSheet.create({
   frame: { overflow: 'hidden' },
   plot: { flex: 1, marginVertical: PLOT_INSET, pointerEvents: 'none' },
   guides: { position: 'absolute', top: -PLOT_INSET },
-  referenceLabel: { position: 'absolute' },
+  referenceLabel: {
+    position: 'absolute',
+    zIndex: 1,
+    paddingRight: spacing.xs,
+    backgroundColor: colors.surface,
+  },
   cursor: {
     position: 'absolute',
     top: -PLOT_INSET,
