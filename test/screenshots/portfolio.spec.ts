@@ -172,8 +172,8 @@ test('a huge and a tiny holding', async ({ app, page, server, network, captureSc
   const user = await server.createUser();
   await user.post('/holdings', { symbol: 'HUGE', quantity: '1234567.8901', avg_cost: '1' });
   await app.openAsUser(user, '/tickers/HUGE');
-  await page.getByRole('button', { name: '$123,456,789.01' }).scrollIntoViewIfNeeded();
-  await captureScreen('ticker-huge-position');
+  await page.getByRole('button', { name: '$123,456,789.01' }).waitFor();
+  await captureScreen('ticker-huge-position', { isFullHeight: true });
   await pressButton(page, 'Your position');
   await page.getByText('Value now').waitFor();
   await captureScreen('editor-huge', { isFullHeight: true });

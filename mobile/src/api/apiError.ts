@@ -31,7 +31,7 @@ export function createReplyError(status: number, body: unknown): ApiError {
 }
 
 const TRANSPORT_ERROR_MESSAGES = {
-  offline: "Can't reach Keelson. Check your connection.",
+  offline: 'Can’t reach Keelson. Check your connection.',
   timeout: 'Keelson took too long to answer. Try again.',
   aborted: 'The request was cancelled.',
 };

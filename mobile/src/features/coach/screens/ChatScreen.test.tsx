@@ -141,7 +141,7 @@ describe('draft', () => {
     disconnectEndpoint(SEND);
     await openChat();
     await sendDraft('Bonds?');
-    await screen.findByText(/Can't reach Keelson/);
+    await screen.findByText(/Can’t reach Keelson/);
     expect(screen.getByLabelText('Message')).toHaveDisplayValue('Bonds?');
   });
 

@@ -41,7 +41,7 @@ export function RankingRow({
             variant="bodySmall"
             weight="semibold"
             color="text"
-            numberOfLines={1}
+            numberOfLines={2}
             style={styles.name}
           >
             {name}

@@ -2,7 +2,6 @@ import type { MarketCardOf } from '@keelson/core/api/coach-cards/marketCards';
 import { formatCalendarDate } from '@keelson/core/formatting/dates';
 import type { ReactElement } from 'react';
 
-import { Term } from '@/components/Term';
 import { Text } from '@/components/Text';
 import type { CardViewProps } from '@/features/coach/cards/cardViews';
 
@@ -14,7 +13,7 @@ export function YieldsCardView({
   card,
 }: CardViewProps<MarketCardOf<'treasury_yields'>>): ReactElement {
   return (
-    <MarketCardFrame title={<Term name="Yield">Treasury yields</Term>} linkedSymbol={null}>
+    <MarketCardFrame title="Treasury yields" linkedSymbol={null}>
       <YieldCurve yields={card.yields} />
       <Text variant="caption">{`Yearly rates on ${formatCalendarDate(card.yields.date, 'monthDayYear')}`}</Text>
     </MarketCardFrame>
@@ -25,7 +24,7 @@ export function InflationCardView({
   card,
 }: CardViewProps<MarketCardOf<'inflation_rate'>>): ReactElement {
   return (
-    <MarketCardFrame title={<Term name="Inflation">US inflation</Term>} linkedSymbol={null}>
+    <MarketCardFrame title="US inflation" linkedSymbol={null}>
       <InflationChart readings={card.readings} />
     </MarketCardFrame>
   );

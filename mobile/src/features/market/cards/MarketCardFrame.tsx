@@ -1,14 +1,10 @@
 import type { PriceFreshness } from '@keelson/core/api/market';
 import { router } from 'expo-router';
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
 
 import { Badge } from '@/components/Badge';
 import { Card } from '@/components/Card';
-import { Icon } from '@/components/Icon';
-import { Text } from '@/components/Text';
-import { Touchable } from '@/components/Touchable';
-import { colors, sizes, spacing } from '@/theme/tokens';
+import { CardLink } from '@/components/CardLink';
 
 import { formatRecentInstant } from '../priceAge';
 import { openTicker } from '../openTicker';
@@ -38,30 +34,11 @@ export function MarketCardFrame({
     >
       {children}
       {linkedSymbol !== undefined && (
-        <Touchable
-          style={styles.link}
+        <CardLink
+          label={`Open ${linkedSymbol ?? 'Markets'}`}
           onPress={() => (linkedSymbol ? openTicker(linkedSymbol) : router.push('/markets'))}
-        >
-          <Text
-            variant="bodySmall"
-            weight="semibold"
-            color="primary"
-          >{`Open ${linkedSymbol ?? 'Markets'}`}</Text>
-          <Icon name="chevronRight" color="primary" size={18} />
-        </Touchable>
+        />
       )}
     </Card>
   );
 }
-
-const styles = StyleSheet.create({
-  link: {
-    minHeight: sizes.touchTarget,
-    flexDirection: 'row',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    marginBottom: -spacing.lg,
-    borderTopWidth: 1,
-    borderTopColor: colors.border,
-  },
-});

@@ -121,7 +121,7 @@ test('Finish saves the profile and completes the session', async () => {
 test('a failed save shows a toast and keeps the answers', async () => {
   disconnectEndpoint('PUT /profile');
   await finishOnboarding();
-  expect(await screen.findByText(/Can't reach Keelson/)).toBeVisible();
+  expect(await screen.findByText(/Can’t reach Keelson/)).toBeVisible();
   expect(screen.getByText('Score 15 of 25')).toBeVisible();
 });
 

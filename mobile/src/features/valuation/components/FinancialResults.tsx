@@ -21,6 +21,9 @@ import { getChartColor } from '@/theme/tones';
 type FinancialResultsProps = { financials: FinancialYear[]; currency: string };
 type YearRowProps = { year: FinancialYear; currency: string; isSelected: boolean };
 
+/** Each column is as wide as its header needs. */
+const COLUMN_FLEX = { revenue: 1.7, net_income: 2.1, free_cash_flow: 2.5 };
+
 /** A bar chart over a table, whose header is the legend and whose rows follow the finger. */
 export function FinancialResults({ financials, currency }: FinancialResultsProps): ReactElement {
   const [scrubIndex, setScrubIndex] = useState<number | null>(null);
@@ -63,7 +66,7 @@ function TableHeader({ currency }: Pick<FinancialResultsProps, 'currency'>): Rea
         <Touchable
           key={metric}
           accessibilityHint={TERM_HINT}
-          style={[styles.amountCell, styles.headerCell]}
+          style={[styles.headerCell, { flex: COLUMN_FLEX[metric] }]}
           onPress={() => openTerm(FINANCIAL_METRIC_NAMES[metric])}
         >
           <View style={[styles.seriesMarker, { backgroundColor: getChartColor(index) }]} />
@@ -100,7 +103,7 @@ function YearRow({ year, currency, isSelected }: YearRowProps): ReactElement {
           color={Number(year[metric]) < 0 ? 'loss' : amountColor}
           align="right"
           isTabular
-          style={styles.amountCell}
+          style={{ flex: COLUMN_FLEX[metric] }}
         >
           {formatAbbreviated(year[metric], currency === 'USD' ? '$' : '')}
         </Text>
@@ -123,5 +126,4 @@ const styles = StyleSheet.create({
   selectedRow: { backgroundColor: colors.surfaceRaised },
   yearCell: { flex: 1 },
   currency: { alignSelf: 'flex-end', paddingBottom: spacing.sm },
-  amountCell: { flex: 2.2 },
 });

@@ -2,12 +2,12 @@ import type { ImportColumns, ImportOptions } from '@keelson/core/api/holdingImpo
 import { useState, type ReactElement, type ReactNode } from 'react';
 
 import { Button } from '@/components/Button';
+import { PageIntroduction } from '@/components/PageIntroduction';
 import { QueryView } from '@/components/QueryView';
 import { Screen } from '@/components/Screen';
 import { SegmentedPills } from '@/components/SegmentedPills';
 import type { Choice } from '@/components/sheets/ChoiceSheet';
 import { Skeleton } from '@/components/Skeleton';
-import { Text } from '@/components/Text';
 
 import { useImportColumns, type CsvFile } from '../../hooks/useHoldingFiles';
 import { ChoiceField, CurrencyField } from '../ChoiceField';
@@ -46,10 +46,10 @@ export function ColumnPicker({
       header={header}
       footer={<Button label="Preview" isDisabled={!isComplete} onPress={() => onSubmit(options)} />}
     >
-      <Text role="heading" variant="heading">
-        Which column is which?
-      </Text>
-      <Text variant="bodySmall">Show us where {file.name} has each figure.</Text>
+      <PageIntroduction
+        title="Which column is which?"
+        description={`Show us where ${file.name} has each figure.`}
+      />
       <QueryView
         query={columnsQuery}
         skeleton={[0, 1, 2].map((index) => (
