@@ -1,5 +1,10 @@
 import type { Page } from '@playwright/test';
 
+/** The route of a new chat that sends `question` at once. */
+export function getChatPath(question: string) {
+  return `/chat/new?question=${encodeURIComponent(question)}`;
+}
+
 export function getComposer(page: Page) {
   return page.getByRole('textbox', { name: 'Message' });
 }

@@ -1,3 +1,4 @@
+import { getChatPath, getFollowUps } from '../browser/chatSteps';
 import { test } from '../browser/fixtures';
 
 const ENDPOINT = 'GET /portfolio-analysis';
@@ -21,21 +22,27 @@ test('check-up without holdings', async ({ app, page, captureScreen }) => {
   await captureScreen('analysis-empty');
 });
 
-test('check-up with a huge holding and one without a price', async ({
+test('check-up with huge figures and an unpriced holding', async ({
   app,
   page,
   server,
+  network,
   captureScreen,
 }) => {
   const user = await server.createUser();
-  server.marketData.setQuote('NOPR', null);
-  server.marketData.setCloses('NOPR', {});
-  await server.runJob('refresh_instruments');
-  await user.post('/holdings', { symbol: 'NOPR', quantity: '1', avg_cost: '1' });
   await user.post('/holdings', { symbol: 'AAPL', quantity: '987654', avg_cost: '0' });
+  const analysis = (await user.get('/portfolio-analysis')).body;
+  await network.stubEndpoint(ENDPOINT, { ...analysis, unpriced_symbols: ['PG'] });
   await app.openAsUser(user, '/portfolio-analysis');
   await page.getByText('no price yet').waitFor();
   await captureScreen('analysis-partial', { isFullHeight: true });
+});
+
+test('check-up without any price', async ({ app, page, network, captureScreen }) => {
+  await network.stubEndpoint(ENDPOINT, { findings: [], unpriced_symbols: ['PG'] });
+  await app.openAsNewUser('/portfolio-analysis');
+  await page.getByText('Waiting for prices').waitFor();
+  await captureScreen('analysis-unpriced');
 });
 
 test('check-up loading', async ({ app, page, network, captureScreen }) => {
@@ -52,11 +59,13 @@ test('check-up error', async ({ app, page, network, captureScreen }) => {
   await captureScreen('analysis-error');
 });
 
-test('analysis in the chat', async ({ app, page, server, captureScreen }) => {
-  const user = await server.createUser();
-  await user.post('/holdings', { symbol: 'AAPL', quantity: '10', avg_cost: '100' });
-  await user.post('/holdings', { symbol: 'VTI', quantity: '12', avg_cost: '250' });
-  await app.openAsUser(user, '/chat/new?question=How diversified am I?');
-  await page.getByText('How your money is spread').waitFor();
-  await captureScreen('analysis-chat');
-});
+for (const [name, question] of [
+  ['diversification', 'How diversified am I?'],
+  ['benchmark', 'Am I beating the market?'],
+] as const) {
+  test(`${name} card`, async ({ app, page, captureScreen }) => {
+    await app.openAsTestLogin('mid-career', getChatPath(question));
+    await getFollowUps(page).first().waitFor();
+    await captureScreen(`analysis-card-${name}`, { isFullHeight: true });
+  });
+}

@@ -2,18 +2,17 @@ import type { AnalysisCard } from '@keelson/core/api/coach-cards/analysisCards';
 import type { ReactElement } from 'react';
 
 import { Card } from '@/components/Card';
-import { Divider } from '@/components/Divider';
+import { CardLink } from '@/components/CardLink';
 import type { CardViewProps } from '@/features/coach/cards/cardViews';
 
+import { openAnalysis } from '../openAnalysis';
 import { AnalysisFigures } from './AnalysisFigures';
-import { AnalysisLinkRow } from './AnalysisLinkRow';
 
 export function AnalysisCardView({ card }: CardViewProps<AnalysisCard>): ReactElement {
   return (
     <Card hasCoachEdge title={card.title}>
       <AnalysisFigures metrics={card.metrics} chart={card.chart} />
-      <Divider />
-      <AnalysisLinkRow />
+      <CardLink label="See the full check-up" onPress={openAnalysis} />
     </Card>
   );
 }

@@ -1,5 +1,6 @@
 import { formatMetric } from '@keelson/core/analysis/formatMetric';
 import type { AnalysisChart, BarsChart, Finding, MetricFormat } from '@keelson/core/api/analysis';
+import { formatAbbreviatedUsd, formatUsd } from '@keelson/core/formatting/numbers';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -15,6 +16,9 @@ import { CorrelationGrid } from './CorrelationGrid';
 import { ReturnComparison } from './ReturnComparison';
 
 type AnalysisFiguresProps = Pick<Finding, 'metrics' | 'chart'>;
+
+const MIN_WHOLE_DOLLAR_AMOUNT = 100;
+const MIN_ABBREVIATED_AMOUNT = 1_000_000;
 
 /** The chart and tiles of a finding, shared by the check-up and the chat. */
 export function AnalysisFigures({ metrics, chart }: AnalysisFiguresProps): ReactElement {
@@ -56,6 +60,7 @@ function renderChart(chart: AnalysisChart): ReactElement {
 }
 
 function MarkedBars({ chart: { rows, format, marker_label } }: { chart: BarsChart }): ReactElement {
+  const maxMagnitude = Math.max(...rows.map(({ value }) => Math.abs(value)));
   return (
     <Column>
       <BarList
@@ -64,7 +69,7 @@ function MarkedBars({ chart: { rows, format, marker_label } }: { chart: BarsChar
           label,
           value,
           marker,
-          valueText: formatMetric(value, format),
+          valueText: formatBarValue(value, format, maxMagnitude),
           color: is_flagged ? 'warning' : undefined,
         }))}
       />
@@ -77,6 +82,17 @@ function MarkedBars({ chart: { rows, format, marker_label } }: { chart: BarsChar
         </Row>
       )}
     </Column>
+  );
+}
+
+/** Dollar figures in one chart share a precision, and shorten so that the bars keep their width. */
+function formatBarValue(value: number, format: MetricFormat, maxMagnitude: number): string {
+  const isUsd = format === 'usd' || format === 'signed_usd';
+  if (!isUsd || maxMagnitude < MIN_WHOLE_DOLLAR_AMOUNT) return formatMetric(value, format);
+  const sign = format === 'signed_usd' && value > 0 ? '+' : '';
+  return (
+    sign +
+    (maxMagnitude < MIN_ABBREVIATED_AMOUNT ? formatUsd(value, 0) : formatAbbreviatedUsd(value))
   );
 }
 

@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
@@ -10,6 +9,7 @@ import { sizes, spacing } from '@/theme/tokens';
 
 import { listGroupFindings } from '../findingGroups';
 import { usePortfolioAnalysis } from '../hooks/usePortfolioAnalysis';
+import { openAnalysis } from '../openAnalysis';
 
 /** The last row of a card, under a divider. */
 export function AnalysisLinkRow(): ReactElement {
@@ -17,7 +17,7 @@ export function AnalysisLinkRow(): ReactElement {
   const reviewCount = listGroupFindings(findings, 'review').length;
 
   return (
-    <Touchable style={styles.row} onPress={() => router.push('/portfolio-analysis')}>
+    <Touchable style={styles.row} onPress={openAnalysis}>
       <Icon name="checkUp" size={20} color="primary" />
       <Text variant="bodyStrong" style={styles.title}>
         Check-up

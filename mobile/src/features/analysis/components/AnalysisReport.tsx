@@ -1,5 +1,6 @@
 import { describeExclusion } from '@keelson/core/analysis/wording';
 import type { PortfolioAnalysis } from '@keelson/core/api/analysis';
+import { DISCLAIMER } from '@keelson/core/coach/disclaimer';
 import { formatCountWithNoun } from '@keelson/core/formatting/text';
 import { describeRiskBand } from '@keelson/core/profile/labels';
 import { type ReactElement, useState } from 'react';
@@ -73,9 +74,9 @@ export function AnalysisReport({ analysis, hasRefreshFailed }: AnalysisReportPro
         <FindingCard key={finding.id} finding={finding} />
       ))}
       <Footnote>
-        Risk figures hold today’s weights over past prices, with dividends. Educational information,
-        not individual financial advice.
+        Risk figures show how what you own today would have done in the past, with dividends.
       </Footnote>
+      <Text variant="caption">{DISCLAIMER}</Text>
     </>
   );
 }

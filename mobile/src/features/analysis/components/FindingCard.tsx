@@ -4,10 +4,10 @@ import type { ReactElement } from 'react';
 
 import { Card } from '@/components/Card';
 import { Chip } from '@/components/Chip';
-import { Divider } from '@/components/Divider';
 import { Column, Row } from '@/components/Flex';
 import type { IconName } from '@/components/Icon';
 import { IconTile } from '@/components/IconTile';
+import { Notice } from '@/components/Notice';
 import { Text } from '@/components/Text';
 import { askCoach } from '@/navigation/askCoach';
 import type { Tone } from '@/theme/tones';
@@ -49,7 +49,7 @@ export function FindingCard({ finding }: FindingCardProps): ReactElement {
             {title}
           </Text>
           <Text variant="subheading" role="heading">
-            {headline}
+            {headline.replace(/\.$/, '')}
           </Text>
         </Column>
       </Row>
@@ -57,10 +57,11 @@ export function FindingCard({ finding }: FindingCardProps): ReactElement {
         {explanation}
       </Text>
       <AnalysisFigures metrics={finding.metrics} chart={finding.chart} />
-      <Divider />
-      <Text variant="bodySmall" color="text" weight="medium">
-        {action.text}
-      </Text>
+      <Notice
+        icon="lightbulb"
+        tone={status === 'review' ? 'primary' : 'neutral'}
+        message={action.text}
+      />
       <Row isWrapping>
         <Chip
           variant="coach"

@@ -6,6 +6,7 @@ import { type ReactElement, useState } from 'react';
 import { Legend } from '@/components/charts/Legend';
 import { LineChart } from '@/components/charts/LineChart';
 import { Column } from '@/components/Flex';
+import { Text } from '@/components/Text';
 import { colors } from '@/theme/tokens';
 
 type ReturnComparisonProps = { chart: ReturnsChart };
@@ -16,12 +17,22 @@ export function ReturnComparison({
   const [selectedIndex, setSelectedIndex] = useState<number | null>(null);
   const [firstPoint] = points;
   const point = points.at(selectedIndex ?? -1);
-  if (!firstPoint || !point) return null;
+  const lastPoint = points.at(-1);
+  if (!firstPoint || !lastPoint || !point) return null;
   const portfolioLabel = `Your portfolio ${formatSignedPct(point.return_pct)}`;
   const benchmarkLabel = `S&P 500 ${formatSignedPct(point.benchmark_return_pct)}`;
 
   return (
     <Column>
+      <Column gap="xs">
+        <Text variant="label">{`Return by ${formatCalendarDate(point.date, 'monthDayYear')}`}</Text>
+        <Legend
+          items={[
+            { label: portfolioLabel, color: colors.primary },
+            { label: benchmarkLabel, color: colors.textSecondary },
+          ]}
+        />
+      </Column>
       <LineChart
         summary={`${portfolioLabel}, ${benchmarkLabel}`}
         height={140}
@@ -38,14 +49,10 @@ export function ReturnComparison({
           },
         ]}
         referenceLine={{ value: 0 }}
-        xLabels={[firstPoint, point].map(({ date }) => formatCalendarDate(date, 'monthDayYear'))}
+        xLabels={[firstPoint, lastPoint].map(({ date }) =>
+          formatCalendarDate(date, 'monthDayYear'),
+        )}
         onScrub={setSelectedIndex}
-      />
-      <Legend
-        items={[
-          { label: portfolioLabel, color: colors.primary },
-          { label: benchmarkLabel, color: colors.textSecondary },
-        ]}
       />
     </Column>
   );

@@ -36,14 +36,14 @@ function renderAnalysis(findings, unpricedSymbols = []) {
 test('findings to review show first', async () => {
   renderAnalysis([PASSED_FINDING, REVIEW_FINDING]);
 
-  expect(await screen.findByText(REVIEW_FINDING.headline)).toBeOnTheScreen();
-  expect(screen.queryByText(PASSED_FINDING.headline)).toBeNull();
+  expect(await screen.findByText('NVDA is 24% of your money')).toBeOnTheScreen();
+  expect(screen.queryByText('You pay no fund fees')).toBeNull();
 });
 
 test('with nothing to review, the passed checks show', async () => {
   renderAnalysis([PASSED_FINDING]);
 
-  expect(await screen.findByText(PASSED_FINDING.headline)).toBeOnTheScreen();
+  expect(await screen.findByText('You pay no fund fees')).toBeOnTheScreen();
 });
 
 test('a finding opens its lesson', async () => {
@@ -52,6 +52,20 @@ test('a finding opens its lesson', async () => {
   fireEvent.press(await screen.findByText('Lesson'));
 
   expect(router.push).toHaveBeenCalledWith('/lessons/concentration-risk');
+});
+
+test.each([
+  [42.5, '$9.60'],
+  [288, '$10'],
+])('beside a bar of %d dollars, 9.6 dollars reads "%s"', async (maxValue, expectedText) => {
+  const rows = [
+    { label: 'BND', value: maxValue },
+    { label: 'JPM', value: 9.6 },
+  ];
+
+  renderAnalysis([{ ...REVIEW_FINDING, chart: { kind: 'bars', format: 'usd', rows } }]);
+
+  expect(await screen.findByText(expectedText)).toBeOnTheScreen();
 });
 
 test('a holding without a price is named', async () => {

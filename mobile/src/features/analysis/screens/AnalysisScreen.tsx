@@ -1,6 +1,8 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
+import { Card } from '@/components/Card';
+import { Column, Row } from '@/components/Flex';
 import { CoachButton } from '@/components/HeaderButtons';
 import { QueryView } from '@/components/QueryView';
 import { Screen } from '@/components/Screen';
@@ -32,6 +34,7 @@ export function AnalysisScreen(): ReactElement {
               action={{
                 label: 'Retry',
                 icon: 'refresh',
+                variant: 'secondary',
                 onPress: () => void analysisQuery.refetch(),
               }}
             />
@@ -60,8 +63,26 @@ function ReportSkeleton(): ReactElement {
       <Skeleton width="65%" height={30} />
       <Skeleton height={10} />
       <Skeleton height={sizes.touchTarget} radius={radii.pill} />
-      <Skeleton height={320} radius={radii.card} />
-      <Skeleton height={200} radius={radii.card} />
+      <FindingSkeleton />
+      <FindingSkeleton />
     </>
+  );
+}
+
+function FindingSkeleton(): ReactElement {
+  return (
+    <Card>
+      <Row gap="md">
+        <Skeleton width={sizes.logo} height={sizes.logo} radius={radii.control} />
+        <Column gap="sm" flex={1}>
+          <Skeleton width="40%" height={10} />
+          <Skeleton width="80%" height={16} />
+        </Column>
+      </Row>
+      <Skeleton height={12} />
+      <Skeleton width="70%" height={12} />
+      <Skeleton height={120} />
+      <Skeleton width="45%" height={sizes.logo} radius={radii.pill} />
+    </Card>
   );
 }

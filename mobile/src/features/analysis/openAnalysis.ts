@@ -1,0 +1,5 @@
+import { router } from 'expo-router';
+
+export function openAnalysis(): void {
+  router.push('/portfolio-analysis');
+}
