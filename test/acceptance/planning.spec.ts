@@ -1,7 +1,7 @@
-import { getButton } from '../browser/chatSteps';
+import { getButton, getChatPath } from '../browser/chatSteps';
 import { expect, test } from '../browser/fixtures';
 
-const MONEY_QUESTION_PATH = `/chat/new?question=${encodeURIComponent('What should I do with $1,000?')}`;
+const MONEY_QUESTION_PATH = getChatPath('What should I do with $1,000?');
 
 test('a debt entered in the editor becomes the next step on Home', async ({ app, page }) => {
   await app.openAsNewUser('/');
@@ -47,7 +47,7 @@ test('a suggested purchase goes to the watchlist', async ({ app, page }) => {
 });
 
 test('a projection card opens My plan', async ({ app, page }) => {
-  await app.openAsNewUser(`/chat/new?question=${encodeURIComponent('Am I on track?')}`);
+  await app.openAsNewUser(getChatPath('Am I on track?'));
   await getButton(page, 'Try other amounts in My plan').tap();
   await expect(page.getByText('Foundations', { exact: true })).toBeVisible();
 });

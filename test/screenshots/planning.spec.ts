@@ -1,11 +1,7 @@
-import { getButton, getFollowUps } from '../browser/chatSteps';
+import { getButton, getChatPath, getFollowUps } from '../browser/chatSteps';
 import { test } from '../browser/fixtures';
 
 const PLAN_PATH = '/coach?section=plan';
-
-function getChatPath(question: string) {
-  return `/chat/new?question=${encodeURIComponent(question)}`;
-}
 
 for (const login of ['beginner', 'mid-career', 'near-retiree'] as const) {
   test(`plan of ${login}`, async ({ app, page, captureScreen }) => {
@@ -62,13 +58,13 @@ test('situation editor', async ({ app, page, captureScreen }) => {
   await app.openAsTestLogin('mid-career', '/situation?section=goals');
   await page.getByLabel('Retirement target').waitFor();
   await captureScreen('situation');
+  for (const title of ['About you', 'Work', 'Debts']) await getButton(page, title).tap();
+  await captureScreen('situation-expanded', { isFullHeight: true });
   await page.getByLabel('Retirement target').fill('0');
   await page.getByLabel('Year for retirement').fill('52');
   await getButton(page, 'Save').tap();
-  await page.getByText('Enter more than $0').waitFor();
+  await page.getByText('Enter more than $0').scrollIntoViewIfNeeded();
   await captureScreen('situation-invalid');
-  for (const title of ['About you', 'Work', 'Debts']) await getButton(page, title).tap();
-  await captureScreen('situation-expanded', { isFullHeight: true });
 });
 
 test('situation editor of a new user', async ({ app, page, network, captureScreen }) => {

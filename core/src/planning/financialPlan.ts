@@ -1,5 +1,4 @@
 import type { FinancialPlan } from '../api/planning';
-import { formatDecimal } from '../formatting/numbers';
 import { formatCountWithNoun, joinList } from '../formatting/text';
 import { type Allocation, calculateCurrentAllocation, calculateDrift } from './allocation';
 import { listFundingPriorities } from './fundingPriorities';
@@ -49,13 +48,7 @@ export function describeExclusions(symbols: readonly string[]): string | null {
 
 function summarizeDrift(current: Allocation | null, target: Allocation): string {
   if (!current) return `When you invest, aim for ${describeAllocation(target)}.`;
-  const { needsRebalancing, driftPctByClass, overweightClass, underweightClass } = calculateDrift(
-    current,
-    target,
-  );
+  const { needsRebalancing, overweightClass, underweightClass } = calculateDrift(current, target);
   if (!needsRebalancing) return `Every part is within ${DRIFT_THRESHOLD_PCT} points of its target.`;
-  return (
-    `You are ${formatDecimal(driftPctByClass[overweightClass])} points over on ${FUND_ROLE_PHRASES[overweightClass]} ` +
-    `and ${formatDecimal(-driftPctByClass[underweightClass])} under on ${FUND_ROLE_PHRASES[underweightClass]}.`
-  );
+  return `You are heavy on ${FUND_ROLE_PHRASES[overweightClass]} and light on ${FUND_ROLE_PHRASES[underweightClass]}.`;
 }

@@ -4,11 +4,12 @@ import type { CardViews } from '@/features/coach/cards/cardViews';
 
 import { AccountsCard } from './cards/AccountsCard';
 import { AllocationChoicesCard } from './cards/AllocationChoicesCard';
+import { IdeasCard } from './cards/IdeasCard';
 import { MissingFactCard } from './cards/MissingFactCard';
 import { MoneyPlanCard } from './cards/MoneyPlanCard';
 import { ProjectionCard } from './cards/ProjectionCard';
 import { SaveFactsCard } from './cards/SaveFactsCard';
-import { IdeasCard, VerdictCard } from './cards/SecurityCards';
+import { VerdictCard } from './cards/VerdictCard';
 
 export const planningCardViews: CardViews<PlanningCard> = {
   plan: MoneyPlanCard,

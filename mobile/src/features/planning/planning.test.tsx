@@ -6,7 +6,7 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { createTestInvestor } from '../../../../test/support/testInvestor';
 import { failEndpoint, getRequests, stubEndpoint } from '../../../jest/fakeApi';
 import { onScreenRemoved, router } from '../../../jest/fakeRouter';
-import { renderScreen } from '../../../jest/renderScreen';
+import { renderScreen, setOnline } from '../../../jest/renderScreen';
 import { planningCardViews } from './cardViews';
 import { PlanSection } from './components/PlanSection';
 import { TopRecommendationCard } from './components/TopRecommendationCard';
@@ -59,6 +59,14 @@ describe('My plan', () => {
     expect(await waitForSavedUpdate()).toEqual({ monthly_contribution: '500' });
   });
 
+  test('offline, the plan says when it was loaded', async () => {
+    stubEndpoint('GET /plan', plan);
+    renderScreen(<PlanSection />);
+    await screen.findByText('Next steps');
+    setOnline(false);
+    expect(await screen.findByText(/^Your plan as of/)).toBeOnTheScreen();
+  });
+
   test('a failed load offers Retry', async () => {
     failEndpoint('GET /plan');
     renderScreen(<PlanSection />);
@@ -84,6 +92,11 @@ describe('the situation editor', () => {
     fireEvent.changeText(await screen.findByLabelText(label), text);
     fireEvent.press(screen.getByText('Save'));
   }
+
+  test('shows the main fact of a collapsed section', async () => {
+    renderScreen(<SituationScreen />);
+    expect(await screen.findByText('$1,100 a month')).toBeOnTheScreen();
+  });
 
   test('sends only the changed field', async () => {
     await saveField('Monthly spending', '$2,450.75');

@@ -1,12 +1,16 @@
 import type { AccountOrderCard } from '@keelson/core/api/coach-cards/planningCards';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Card } from '@/components/Card';
+import { CardLink } from '@/components/CardLink';
 import { ListRow } from '@/components/ListRow';
 import { StepNumber } from '@/components/StepNumber';
 import type { CardViewProps } from '@/features/coach/cards/cardViews';
+import { spacing } from '@/theme/tokens';
+
+import { openPlan } from '../planningRoutes';
 
 export function AccountsCard({ card }: CardViewProps<AccountOrderCard>): ReactElement {
   return (
@@ -14,7 +18,7 @@ export function AccountsCard({ card }: CardViewProps<AccountOrderCard>): ReactEl
       hasCoachEdge
       title={card.accounts.length > 1 ? 'Fill them in this order' : 'The account that fits'}
     >
-      <View>
+      <View style={styles.accounts}>
         {card.accounts.map(({ title, detail, lesson_slug }, index) => (
           <ListRow
             key={title}
@@ -28,6 +32,9 @@ export function AccountsCard({ card }: CardViewProps<AccountOrderCard>): ReactEl
           />
         ))}
       </View>
+      <CardLink label="Open My plan" onPress={openPlan} />
     </Card>
   );
 }
+
+const styles = StyleSheet.create({ accounts: { marginVertical: -spacing.sm } });

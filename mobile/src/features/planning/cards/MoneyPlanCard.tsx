@@ -6,17 +6,16 @@ import { StyleSheet, View } from 'react-native';
 import { Badge } from '@/components/Badge';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
+import { CardLink } from '@/components/CardLink';
 import { Disclosure } from '@/components/Disclosure';
-import { Divider } from '@/components/Divider';
-import { Column } from '@/components/Flex';
 import { Footnote } from '@/components/Notice';
 import type { CardViewProps } from '@/features/coach/cards/cardViews';
 import { spacing } from '@/theme/tokens';
 
 import { AllocationBars } from '../components/AllocationBars';
 import { PointList } from '../components/PointList';
-import { openSituationEditor } from '../planningRoutes';
-import { PlanStepRow } from './PlanStepRow';
+import { openPlan, openSituationEditor } from '../planningRoutes';
+import { PlanStepList } from './PlanStepList';
 import { TargetFundList } from './TargetFundList';
 
 export function MoneyPlanCard({ card }: CardViewProps<PlanCard>): ReactElement {
@@ -26,14 +25,7 @@ export function MoneyPlanCard({ card }: CardViewProps<PlanCard>): ReactElement {
       title={card.title}
       trailing={<Badge tone="coach" label={RISK_BAND_LABELS[card.risk_band]} />}
     >
-      {card.steps.length > 0 && (
-        <Column gap="sm">
-          {card.steps.map((step, index) => (
-            <PlanStepRow key={index} step={step} number={index + 1} />
-          ))}
-          <Divider />
-        </Column>
-      )}
+      <PlanStepList steps={card.steps} />
       <TargetFundList title="When you are ready to invest" funds={card.later_funds} />
       <AllocationBars
         rows={[
@@ -54,8 +46,9 @@ export function MoneyPlanCard({ card }: CardViewProps<PlanCard>): ReactElement {
           />
         </Disclosure>
       </View>
+      <CardLink label="Open My plan" onPress={openPlan} />
     </Card>
   );
 }
 
-const styles = StyleSheet.create({ basis: { marginTop: -spacing.md, marginBottom: -spacing.sm } });
+const styles = StyleSheet.create({ basis: { marginVertical: -spacing.md } });

@@ -2,20 +2,21 @@ import type { TargetFund } from '@keelson/core/api/coach-cards/planningCards';
 import { formatPct } from '@keelson/core/formatting/numbers';
 import { formatExactPct } from '@keelson/core/planning/labels';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { InstrumentLogo } from '@/components/InstrumentLogo';
 import { ListRow } from '@/components/ListRow';
 import { Text } from '@/components/Text';
 import { WatchButton } from '@/features/market/components/WatchButton';
 import { openTicker } from '@/features/market/openTicker';
+import { spacing } from '@/theme/tokens';
 
 type TargetFundListProps = { title: string; funds: readonly TargetFund[] };
 
 export function TargetFundList({ title, funds }: TargetFundListProps): ReactElement | null {
   if (funds.length === 0) return null;
   return (
-    <View>
+    <View style={styles.list}>
       <Text variant="label">{title}</Text>
       {funds.map(({ symbol, label, weight_pct, expense_ratio_pct }, index) => (
         <ListRow
@@ -34,3 +35,6 @@ export function TargetFundList({ title, funds }: TargetFundListProps): ReactElem
     </View>
   );
 }
+
+// The last row's own padding already separates the list from what follows.
+const styles = StyleSheet.create({ list: { marginBottom: -spacing.sm } });

@@ -1,6 +1,6 @@
 import type { GoalPlan } from '@keelson/core/api/planning';
 import { formatMonthCount } from '@keelson/core/calculators/calculatorFormatting';
-import { formatAbbreviatedUsd } from '@keelson/core/formatting/numbers';
+import { formatUsd } from '@keelson/core/formatting/numbers';
 import type { Decimal } from '@keelson/core/math/decimal';
 import { formatExactUsd, GOAL_TITLES } from '@keelson/core/planning/labels';
 import { TARGET_PROBABILITY_PCT } from '@keelson/core/planning/successProbability';
@@ -10,6 +10,7 @@ import { Badge } from '@/components/Badge';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { CardLink } from '@/components/CardLink';
+import { FactList, type Fact } from '@/components/FactList';
 import { SliderField } from '@/components/fields/SliderField';
 import { Term } from '@/components/Term';
 import { Text } from '@/components/Text';
@@ -30,7 +31,7 @@ const EXAMPLE_STOP_INDEX = 4;
 
 export function GoalCard({ goal, totalContribution }: GoalCardProps): ReactElement {
   const saveMutation = useSaveSituation();
-  const { scenarios, required_contribution } = goal;
+  const { scenarios } = goal;
   // With nothing saved or added, the chart would be a flat line, so it opens on an example.
   const isUnfunded =
     Number(goal.assigned_assets) === 0 && Number(goal.scenario.monthly_contribution) === 0;
@@ -42,7 +43,6 @@ export function GoalCard({ goal, totalContribution }: GoalCardProps): ReactEleme
   const scenario = scenarios[findStopIndex(selectedContribution)] ?? goal.scenario;
   const contribution = scenario.monthly_contribution;
   const savedContribution = goal.scenario.monthly_contribution;
-  const isBelowTarget = Number(required_contribution) > Number(savedContribution);
 
   function saveContribution(): void {
     const total = totalContribution.minus(savedContribution).plus(contribution);
@@ -66,7 +66,7 @@ export function GoalCard({ goal, totalContribution }: GoalCardProps): ReactEleme
     >
       <ProjectionView projection={{ ...goal, scenario }}>
         <SliderField
-          label={isUnfunded ? 'If you added, each month' : 'Monthly contribution'}
+          label={isUnfunded ? 'If you added each month' : 'Monthly contribution'}
           value={findStopIndex(contribution)}
           valueText={formatExactUsd(contribution)}
           min={0}
@@ -74,14 +74,6 @@ export function GoalCard({ goal, totalContribution }: GoalCardProps): ReactEleme
           onChange={(index) => setSelectedContribution(scenarios[index]?.monthly_contribution)}
         />
       </ProjectionView>
-      <Text variant="caption">
-        From {formatAbbreviatedUsd(goal.assigned_assets)} now, in{' '}
-        <Term name="Today's dollars">today’s dollars</Term>.
-        {scenario.delay_months > 0 &&
-          ` Your foundations take the first ${formatMonthCount(scenario.delay_months)}.`}
-        {isBelowTarget &&
-          ` ${formatExactUsd(required_contribution ?? 0)} a month gives an ${TARGET_PROBABILITY_PCT}% chance.`}
-      </Text>
       {contribution !== savedContribution && (
         <Button
           variant="secondary"
@@ -90,6 +82,12 @@ export function GoalCard({ goal, totalContribution }: GoalCardProps): ReactEleme
           onPress={saveContribution}
         />
       )}
+      {!isUnfunded && <FactList facts={listGoalFacts(goal)} />}
+      <Text variant="caption">
+        All figures are in <Term name="Today's dollars">today’s dollars</Term>.
+        {scenario.delay_months > 0 &&
+          ` New money goes to your foundations for the first ${formatMonthCount(scenario.delay_months)}.`}
+      </Text>
       {goal.target_amount === null && (
         <CardLink
           label="Set a target to see your chance"
@@ -98,4 +96,15 @@ export function GoalCard({ goal, totalContribution }: GoalCardProps): ReactEleme
       )}
     </Card>
   );
+}
+
+function listGoalFacts({ assigned_assets, required_contribution, scenario }: GoalPlan): Fact[] {
+  const facts = [{ label: 'Set aside so far', value: formatUsd(assigned_assets, 0) }];
+  if (Number(required_contribution) > Number(scenario.monthly_contribution)) {
+    facts.push({
+      label: `For an ${TARGET_PROBABILITY_PCT}% chance`,
+      value: `${formatExactUsd(required_contribution ?? 0)} a month`,
+    });
+  }
+  return facts;
 }

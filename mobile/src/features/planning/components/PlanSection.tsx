@@ -1,10 +1,12 @@
 import type { FinancialPlan } from '@keelson/core/api/planning';
 import { DISCLAIMER } from '@keelson/core/coach/disclaimer';
+import { formatInstant } from '@keelson/core/formatting/dates';
 import { sumDecimals } from '@keelson/core/math/decimal';
 import { GOAL_PHRASES } from '@keelson/core/profile/labels';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { useIsOnline } from '@/api/connectivity';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { Disclosure } from '@/components/Disclosure';
@@ -30,10 +32,18 @@ import { TargetAllocationCard } from './TargetAllocationCard';
 type PlanProps = { plan: FinancialPlan };
 
 export function PlanSection(): ReactElement {
+  const planQuery = usePlan();
+  const isOnline = useIsOnline();
   return (
-    <QueryView query={usePlan()} skeleton={<PlanSkeleton />}>
+    <QueryView query={planQuery} skeleton={<PlanSkeleton />}>
       {(plan) => (
         <Column>
+          {(!isOnline || planQuery.isError) && (
+            <Notice
+              icon={isOnline ? 'clock' : 'offline'}
+              message={`Your plan as of ${formatInstant(new Date(planQuery.dataUpdatedAt), 'monthDayTime')}`}
+            />
+          )}
           <Goals plan={plan} />
           <View>
             <SectionHeading
@@ -68,7 +78,7 @@ function Goals({ plan }: PlanProps): ReactElement {
           key={goal}
           tone="primary"
           icon="calendar"
-          message={`When do you need the money for ${GOAL_PHRASES[goal]}? None is set aside until it has a year.`}
+          message={`Saving for ${GOAL_PHRASES[goal]} starts once it has a year.`}
           action={{ label: 'Add year', onPress: () => openSituationEditor('goals') }}
         />
       ))}

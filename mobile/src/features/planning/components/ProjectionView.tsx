@@ -9,7 +9,7 @@ import { Row } from '@/components/Flex';
 import { LabeledValue, TileGrid } from '@/components/LabeledValue';
 import { Text } from '@/components/Text';
 import { useIsNarrow } from '@/components/useIsNarrow';
-import { colors } from '@/theme/tokens';
+import { colors, spacing } from '@/theme/tokens';
 
 import { interpolateYearly, listAxisYears } from '../projectionChart';
 
@@ -42,7 +42,7 @@ export function ProjectionView({
 
   return (
     <>
-      <Row>
+      <Row align="flex-end">
         <Text variant="hero" isTabular>
           {probabilityPct === null ? formatSelected(median) : formatProbability(probabilityPct)}
         </Text>
@@ -79,4 +79,5 @@ export function ProjectionView({
   );
 }
 
-const styles = StyleSheet.create({ caption: { flex: 1 } });
+// The padding puts the caption's last line on the baseline of the figure.
+const styles = StyleSheet.create({ caption: { flex: 1, paddingBottom: spacing.xs } });

@@ -26,11 +26,7 @@ export function TargetAllocationCard({ plan }: TargetAllocationCardProps): React
   );
   return (
     <Card
-      title={
-        <>
-          Your <Term name="Asset allocation">mix</Term>
-        </>
-      }
+      title="Your mix"
       trailing={<Badge tone="coach" label={RISK_BAND_LABELS[plan.risk_band]} />}
     >
       <AllocationBars rows={rows} hasLegend={false} />
@@ -67,7 +63,8 @@ export function TargetAllocationCard({ plan }: TargetAllocationCardProps): React
         </Column>
       </CompactTextScale>
       <Text variant="bodySmall" color="textSecondary">
-        {plan.allocation_summary}
+        {plan.allocation_summary} Investors call this mix{' '}
+        <Term name="Asset allocation">asset allocation</Term>.
       </Text>
     </Card>
   );

@@ -14,7 +14,7 @@ const AMOUNT_FIELD_TEXT = {
   monthly_income: { label: 'Monthly income', hint: 'After tax' },
   monthly_expenses: { label: 'Monthly spending', hint: 'Rent, food, bills and loan payments' },
   emergency_savings: { label: 'Emergency savings', hint: 'Cash you could reach this week' },
-  monthly_contribution: { label: 'Monthly contribution', hint: 'What you can set aside in all' },
+  monthly_contribution: { label: 'Monthly contribution', hint: 'For all your goals together' },
   external_investment_value: {
     label: 'Investments held elsewhere',
     hint: 'Not listed in Keelson, such as a 401(k)',

@@ -15,7 +15,7 @@ type GoalTargetFieldsProps = {
 };
 
 const AMOUNT_TEXT: Record<Goal, { label: string; hint: string }> = {
-  retirement: { label: 'Retirement target', hint: 'Try 25× a year’s spending' },
+  retirement: { label: 'Retirement target', hint: 'Try 25× yearly spending' },
   house: { label: 'House target', hint: 'Your down payment' },
   income: { label: 'Income target', hint: 'The total to draw from' },
   growth: { label: 'Growth target', hint: 'In today’s dollars' },
@@ -48,7 +48,7 @@ export function GoalTargetFields({
         isInteger
         label="Year"
         aria-label={`Year for ${GOAL_PHRASES[goal]}`}
-        placeholder={defaultHorizonYears ? `In ${defaultHorizonYears} yr` : undefined}
+        placeholder={defaultHorizonYears ? formatYearAfter(defaultHorizonYears) : undefined}
         maxLength={4}
         value={target.target_year}
         error={form.errors[`goal_targets.${goal}.target_year`]}
@@ -56,4 +56,8 @@ export function GoalTargetFields({
       />
     </FieldPair>
   );
+}
+
+function formatYearAfter(yearCount: number): string {
+  return String(new Date().getFullYear() + yearCount);
 }
