@@ -1,3 +1,4 @@
+import { getButton, getChatPath } from '../browser/chatSteps';
 import { expect, test } from '../browser/fixtures';
 
 const LEARN_PATH = '/coach?section=learn';
@@ -53,9 +54,7 @@ test('a term opens its definition and then its lesson', async ({ app, page }) =>
 });
 
 test('a calculation in the chat can be changed without another message', async ({ app, page }) => {
-  await app.openAsNewUser(
-    `/chat/new?question=${encodeURIComponent('$200 a month at 7% for 30 years')}`,
-  );
+  await app.openAsNewUser(getChatPath('$200 a month at 7% for 30 years'));
 
   await page.getByRole('button', { name: 'Type Each month' }).click();
   await page.getByRole('dialog').getByRole('textbox').fill('400');
@@ -65,9 +64,17 @@ test('a calculation in the chat can be changed without another message', async (
   await expect(page.getByText('49 left today')).toBeVisible();
 });
 
+test('the footer of a quiz card opens its lesson', async ({ app, page }) => {
+  await app.openAsNewUser(getChatPath('quiz me on bonds'));
+
+  await getButton(page, 'Lesson: What a bond is').tap();
+
+  await expect(page).toHaveURL('/lessons/bonds');
+});
+
 test('a quiz in the chat explains the answer', async ({ app, page, server }) => {
   const [{ choices, answer_index, explanation }] = server.services.lessons.getLesson('bonds').quiz;
-  await app.openAsNewUser(`/chat/new?question=${encodeURIComponent('quiz me on bonds')}`);
+  await app.openAsNewUser(getChatPath('quiz me on bonds'));
 
   await page.getByRole('radio', { name: choices[answer_index], exact: true }).click();
 

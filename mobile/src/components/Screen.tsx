@@ -23,15 +23,18 @@ type ScreenProps = {
   onRefresh?: RefreshHandler;
   /** Receives the scroll view of the `scroll` variant. */
   scrollRef?: RefObject<ScrollView | null>;
+  /** Receives the vertical offset of the `scroll` variant. */
+  onScroll?: (offset: number) => void;
   children: ReactNode;
 };
 
-type ScrollContentProps = Pick<ScreenProps, 'onRefresh' | 'scrollRef' | 'children'> & {
+type ScrollContentProps = Pick<ScreenProps, 'onRefresh' | 'scrollRef' | 'onScroll' | 'children'> & {
   paddingBottom: number;
 };
 
 // Leaves room for the error line under a focused field.
 const FOCUSED_FIELD_MARGIN = 40;
+const SCROLL_EVENT_INTERVAL_MS = 16;
 
 export function Screen({
   variant = 'scroll',
@@ -39,6 +42,7 @@ export function Screen({
   footer,
   onRefresh,
   scrollRef,
+  onScroll,
   children,
 }: ScreenProps): ReactElement {
   const insets = useScreenInsets();
@@ -51,7 +55,12 @@ export function Screen({
       {header}
       {variant === 'fixed' && <View style={styles.fill}>{children}</View>}
       {variant === 'scroll' && (
-        <ScrollContent onRefresh={onRefresh} scrollRef={scrollRef} paddingBottom={paddingBottom}>
+        <ScrollContent
+          onRefresh={onRefresh}
+          scrollRef={scrollRef}
+          onScroll={onScroll}
+          paddingBottom={paddingBottom}
+        >
           {children}
         </ScrollContent>
       )}
@@ -80,6 +89,7 @@ export function Screen({
 function ScrollContent({
   onRefresh,
   scrollRef,
+  onScroll,
   paddingBottom,
   children,
 }: ScrollContentProps): ReactElement {
@@ -95,6 +105,8 @@ function ScrollContent({
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
       contentContainerStyle={[styles.content, { paddingBottom }]}
+      scrollEventThrottle={SCROLL_EVENT_INTERVAL_MS}
+      onScroll={onScroll && (({ nativeEvent }) => onScroll(nativeEvent.contentOffset.y))}
     >
       {children}
     </ScrollView>

@@ -1,6 +1,6 @@
 import type { CalculatorId, CalculatorInputs } from '@keelson/core/api/calculators';
 import { resolveCalculatorInputs } from '@keelson/core/calculators/calculatorCatalog';
-import { useState, type ReactElement } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Card } from '@/components/Card';
@@ -19,6 +19,9 @@ type CalculatorProps = {
   initialInputs?: Partial<CalculatorInputs>;
   /** Collapses the assumptions and the less relevant sliders, inside a lesson or a chat. */
   isCompact?: boolean;
+  /** The card's last line. */
+  footer?: ReactNode;
+  onInputChange?: () => void;
 };
 
 const MAX_COMPACT_SLIDER_COUNT = 3;
@@ -28,6 +31,8 @@ export function Calculator({
   label,
   initialInputs,
   isCompact = false,
+  footer,
+  onInputChange,
 }: CalculatorProps): ReactElement {
   const startingInputs = resolveCalculatorInputs(calculator, initialInputs);
   const [inputs, setInputs] = useState(startingInputs);
@@ -38,13 +43,18 @@ export function Calculator({
     : sliders;
   const assumptions = <Footnote>{output.assumptions}</Footnote>;
 
+  function changeInput(name: SliderDefinition['name'], value: number): void {
+    setInputs((current) => ({ ...current, [name]: value }));
+    onInputChange?.();
+  }
+
   function renderSlider(slider: SliderDefinition): ReactElement {
     return (
       <CalculatorSlider
         key={slider.name}
         slider={slider}
         value={inputs[slider.name]}
-        onChange={(value) => setInputs((current) => ({ ...current, [slider.name]: value }))}
+        onChange={(value) => changeInput(slider.name, value)}
       />
     );
   }
@@ -66,6 +76,7 @@ export function Calculator({
       ) : (
         assumptions
       )}
+      {footer}
     </Card>
   );
 }

@@ -4,7 +4,7 @@ import { calculateEmergencyFund } from '@keelson/core/calculators/emergencyFund'
 import { convertYearsToMonths, MONTHS_PER_YEAR } from '@keelson/core/calculators/growth';
 import { calculateInflation } from '@keelson/core/calculators/inflation';
 
-import { colors } from '@/theme/tokens';
+import { chartColors, colors } from '@/theme/tokens';
 
 import {
   createTimelineBars,
@@ -34,7 +34,7 @@ export function presentInflation(inputs: CalculatorInputs): CalculatorOutput {
     result: getReading(monthCount),
     series: [
       { label: 'Still buys', color: colors.primary },
-      { label: 'Lost', color: colors.track },
+      { label: 'Lost', color: chartColors[5] },
     ],
     bars: createTimelineBars(monthCount, getReading, { includesStart: true }),
     assumptions: 'Cash that earns no interest, with steady inflation.',
@@ -59,7 +59,7 @@ export function presentEmergencyFund(inputs: CalculatorInputs): CalculatorOutput
     },
     series: [
       { label: 'Saved', color: colors.primary },
-      { label: 'To go', color: colors.track },
+      { label: 'To go', color: chartColors[5] },
     ],
     bars: createTimelineBars(monthsToTarget || DEFAULT_CHART_MONTH_COUNT, getReading, {
       includesStart: true,

@@ -117,6 +117,6 @@ export function presentWithdrawal(inputs: CalculatorInputs): CalculatorOutput {
     series: [{ label: 'Savings', color: colors.primary }],
     bars: createTimelineBars(convertYearsToMonths(chartYears), getReading, { includesStart: true }),
     assumptions:
-      "In today's dollars, before tax, at a steady return. A bad first few years would shorten it.",
+      'In today’s dollars, before tax, at a steady return. A bad first few years would shorten it.',
   };
 }

@@ -1,5 +1,6 @@
 import { CALCULATOR_IDS } from '@keelson/core/api/calculators';
 import type { ReactElement } from 'react';
+import { View } from 'react-native';
 
 import { ChipScroller } from '@/components/Chip';
 import { QueryView } from '@/components/QueryView';
@@ -47,9 +48,18 @@ export function LearnOverview(): ReactElement {
           <CalculatorTile key={calculator} calculator={calculator} />
         ))}
       </ChipScroller>
-      <QueryView query={tracksQuery} isCompact skeleton={<SkeletonRows rowCount={5} />}>
+      <QueryView query={tracksQuery} isCompact skeleton={<TrackListSkeleton />}>
         {(tracks) => <TrackList tracks={tracks} />}
       </QueryView>
     </>
+  );
+}
+
+function TrackListSkeleton(): ReactElement {
+  return (
+    <View>
+      <SectionHeading title="Tracks" />
+      <SkeletonRows rowCount={5} />
+    </View>
   );
 }

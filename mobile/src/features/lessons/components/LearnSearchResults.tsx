@@ -9,11 +9,10 @@ import { Footnote } from '@/components/Notice';
 import { QueryView } from '@/components/QueryView';
 import { SectionHeading } from '@/components/SectionHeading';
 import { SkeletonRows } from '@/components/Skeleton';
-import { EmptyView } from '@/components/StatusViews';
-import { askCoach } from '@/navigation/askCoach';
 
 import { useGlossary, useLessonSearch, useTracks } from '../hooks/useLessons';
 import { LessonRow } from './LessonRow';
+import { NoMatchView } from './NoMatchView';
 import { TermRow } from './TermRow';
 
 type LearnSearchResultsProps = { query: string };
@@ -42,18 +41,7 @@ export function LearnSearchResults({ query }: LearnSearchResultsProps): ReactEle
             lessons.length + terms.length > 0 ? (
               <LessonResults lessons={lessons} />
             ) : (
-              <EmptyView
-                isCompact
-                illustration="search"
-                title="No match"
-                message="Try another word, or ask the coach."
-                action={{
-                  label: 'Ask the coach',
-                  icon: 'coach',
-                  variant: 'coach',
-                  onPress: () => askCoach(query),
-                }}
-              />
+              <NoMatchView question={query} />
             )
           }
         </QueryView>

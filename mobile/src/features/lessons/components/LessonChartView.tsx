@@ -6,8 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { FittedText } from '@/components/FittedText';
 import { Column, Row } from '@/components/Flex';
 import { Text } from '@/components/Text';
-import { spacing } from '@/theme/tokens';
-import { getChartColor } from '@/theme/tones';
+import { colors, radii, spacing } from '@/theme/tokens';
 
 type LessonChartViewProps = {
   chart: LessonChart;
@@ -28,7 +27,7 @@ export function LessonChartView({
       {headline === undefined ? (
         <Column gap="xs">
           {label !== undefined && <Text variant="label">{label}</Text>}
-          <Text variant="bodyStrong">{title}</Text>
+          <Text variant="subheading">{title}</Text>
         </Column>
       ) : (
         <View>
@@ -36,25 +35,19 @@ export function LessonChartView({
           <FittedText variant="title">{headline}</FittedText>
         </View>
       )}
-      {bars.map(({ label: barLabel, value }, index) => (
+      {bars.map(({ label: barLabel, value }) => (
         <Column key={barLabel} accessible gap="xs">
           <Row>
-            <Text variant="caption" style={styles.label}>
+            <Text variant="bodySmall" color="textBody" style={styles.label}>
               {barLabel}
             </Text>
             <Text variant="bodyStrong" isTabular>
               {formatChartValue(value, format)}
             </Text>
           </Row>
-          <View
-            style={[
-              styles.bar,
-              {
-                width: `${(Math.max(value, 0) / maxValue) * 100}%`,
-                backgroundColor: getChartColor(index),
-              },
-            ]}
-          />
+          <View style={styles.track}>
+            <View style={[styles.bar, { width: `${(Math.max(value, 0) / maxValue) * 100}%` }]} />
+          </View>
         </Column>
       ))}
     </Column>
@@ -63,5 +56,11 @@ export function LessonChartView({
 
 const styles = StyleSheet.create({
   label: { flex: 1 },
-  bar: { minWidth: spacing.xs, height: spacing.md, borderRadius: spacing.xs },
+  track: { height: 10, borderRadius: radii.pill, backgroundColor: colors.surfaceRaised },
+  bar: {
+    minWidth: spacing.xs,
+    height: '100%',
+    borderRadius: radii.pill,
+    backgroundColor: colors.primary,
+  },
 });

@@ -7,7 +7,7 @@ import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { Column, Row } from '@/components/Flex';
 import { IconTile } from '@/components/IconTile';
-import { Notice } from '@/components/Notice';
+import { Footnote, Notice } from '@/components/Notice';
 import { Text } from '@/components/Text';
 
 import { useSaveProgress } from '../hooks/useLessonProgress';
@@ -37,14 +37,18 @@ export function LessonQuiz({ lesson, nextLesson }: LessonQuizProps): ReactElemen
         <QuizQuestionView
           key={quizQuestion.question}
           quizQuestion={quizQuestion}
+          label={`Question ${index + 1} of ${lesson.quiz.length}`}
           selectedIndex={answers[index] ?? null}
           onSelect={(choiceIndex) => selectAnswer(index, choiceIndex)}
         />
       ))}
+      {!areAllAnswered(answers) && (
+        <Footnote icon="trophy">Answer each question to finish this lesson.</Footnote>
+      )}
       {areAllAnswered(answers) && isError && (
         <Notice
           tone="warning"
-          message="We couldn't save that you finished this lesson."
+          message="We couldn’t save that you finished this lesson."
           action={{ label: 'Retry', onPress: () => saveProgress({ quiz_answers: answers }) }}
         />
       )}
@@ -71,7 +75,7 @@ function QuizResult({ lesson, nextLesson, correctCount, onRetake }: QuizResultPr
             Lesson complete
           </Text>
           <Text variant="bodySmall" color="textSecondary">
-            {nextLesson ? `${score} Up next: ${nextLesson.title}` : score}
+            {nextLesson ? `${score}\nUp next: ${nextLesson.title}` : score}
           </Text>
         </Column>
       </Row>

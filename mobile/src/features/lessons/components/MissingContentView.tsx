@@ -9,7 +9,7 @@ export function MissingContentView({ kind }: MissingContentViewProps): ReactElem
   return (
     <EmptyView
       illustration="search"
-      title={`We couldn't find that ${kind}`}
+      title={`We couldn’t find that ${kind}`}
       message="The link may be out of date."
       action={{ label: 'Browse lessons', onPress: () => router.dismissTo('/coach?section=learn') }}
     />

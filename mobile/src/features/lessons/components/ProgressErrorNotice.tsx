@@ -11,7 +11,7 @@ export function ProgressErrorNotice(): ReactElement | null {
   return (
     <Notice
       tone="warning"
-      message="We couldn't load your progress."
+      message="We couldn’t load your progress."
       action={{ label: 'Retry', onPress: () => void refetch() }}
     />
   );

@@ -9,12 +9,15 @@ import { Text } from '@/components/Text';
 
 type QuizQuestionViewProps = {
   quizQuestion: QuizQuestion;
+  /** Sits above the question. */
+  label?: string;
   selectedIndex: number | null;
   onSelect: (index: number) => void;
 };
 
 export function QuizQuestionView({
   quizQuestion,
+  label,
   selectedIndex,
   onSelect,
 }: QuizQuestionViewProps): ReactElement {
@@ -34,6 +37,7 @@ export function QuizQuestionView({
 
   return (
     <Column gap="sm">
+      {label !== undefined && <Text variant="label">{label}</Text>}
       <Text color="text">{question}</Text>
       <Column gap="sm" role="radiogroup" aria-label={question}>
         {choices.map((choice, index) => (

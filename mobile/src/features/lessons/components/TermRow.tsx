@@ -11,7 +11,7 @@ export function TermRow({ entry, hasDivider }: TermRowProps): ReactElement {
     <ListRow
       title={entry.term}
       subtitle={entry.definition}
-      maxLineCount={2}
+      maxLineCount={4}
       hasDivider={hasDivider}
       onPress={() => openTerm(entry.term)}
     />

@@ -16,6 +16,12 @@ export function CalculatorScreen(): ReactElement {
   const calculator = calculatorIdSchema.safeParse(useLocalSearchParams().calculator).data;
   const tracks = useTracks().data;
   const [resetCount, setResetCount] = useState(0);
+  const [hasChanges, setHasChanges] = useState(false);
+
+  function resetInputs(): void {
+    setResetCount(resetCount + 1);
+    setHasChanges(false);
+  }
 
   if (!calculator) {
     return (
@@ -27,12 +33,15 @@ export function CalculatorScreen(): ReactElement {
 
   const { title, description, lessonSlug } = CALCULATOR_CATALOG[calculator];
   const lesson = tracks?.flatMap(({ lessons }) => lessons).find(({ slug }) => slug === lessonSlug);
-  const resetButton = (
-    <IconButton icon="undo" label="Reset" onPress={() => setResetCount(resetCount + 1)} />
-  );
+  const resetButton = hasChanges && <IconButton icon="undo" label="Reset" onPress={resetInputs} />;
   return (
     <Screen header={<StackHeader title={title} actions={resetButton} />}>
-      <Calculator key={`${calculator} ${resetCount}`} calculator={calculator} label={description} />
+      <Calculator
+        key={`${calculator} ${resetCount}`}
+        calculator={calculator}
+        label={description}
+        onInputChange={() => setHasChanges(true)}
+      />
       {lesson && (
         <LessonLink
           lesson={lesson}

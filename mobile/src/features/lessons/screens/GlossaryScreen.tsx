@@ -10,11 +10,10 @@ import { Screen } from '@/components/Screen';
 import { ScreenList } from '@/components/ScreenList';
 import { Skeleton } from '@/components/Skeleton';
 import { StackHeader } from '@/components/StackHeader';
-import { EmptyView } from '@/components/StatusViews';
 import { Text } from '@/components/Text';
-import { askCoach } from '@/navigation/askCoach';
 import { spacing } from '@/theme/tokens';
 
+import { NoMatchView } from '../components/NoMatchView';
 import { TermRow } from '../components/TermRow';
 import { useGlossary } from '../hooks/useLessons';
 
@@ -25,6 +24,7 @@ type GlossaryListProps = {
 };
 
 const SKELETON_ROW_COUNT = 8;
+const NUMERIC_INITIAL = '0–9';
 
 export function GlossaryScreen(): ReactElement {
   const glossaryQuery = useGlossary();
@@ -54,7 +54,7 @@ export function GlossaryScreen(): ReactElement {
 }
 
 function GlossaryList({ glossary, query, onRefresh }: GlossaryListProps): ReactElement {
-  const entries = query ? filterTerms(glossary, query) : glossary;
+  const entries = query ? filterTerms(glossary, query) : moveNumericTermsLast(glossary);
   return (
     <ScreenList
       // A new search starts at the top of its results.
@@ -74,20 +74,7 @@ function GlossaryList({ glossary, query, onRefresh }: GlossaryListProps): ReactE
           </View>
         );
       }}
-      ListEmptyComponent={
-        <EmptyView
-          isCompact
-          illustration="search"
-          title="No match"
-          message="Try another word, or ask the coach."
-          action={{
-            label: 'Ask the coach',
-            icon: 'coach',
-            variant: 'coach',
-            onPress: () => askCoach(`What does ${query} mean?`),
-          }}
-        />
-      }
+      ListEmptyComponent={<NoMatchView question={`What does ${query} mean?`} />}
       onRefresh={onRefresh}
     />
   );
@@ -106,11 +93,18 @@ function GlossarySkeleton(): ReactElement {
   );
 }
 
+function moveNumericTermsLast(glossary: readonly GlossaryEntry[]): GlossaryEntry[] {
+  return [
+    ...glossary.filter((entry) => getInitial(entry) !== NUMERIC_INITIAL),
+    ...glossary.filter((entry) => getInitial(entry) === NUMERIC_INITIAL),
+  ];
+}
+
 function getInitial(entry: GlossaryEntry | undefined): string | undefined {
   return entry?.term
     .charAt(0)
     .toUpperCase()
-    .replace(/[^A-Z]/, '0–9');
+    .replace(/[^A-Z]/, NUMERIC_INITIAL);
 }
 
 const styles = StyleSheet.create({

@@ -1,6 +1,6 @@
 import { createLessonRequest } from '@keelson/core/lessons/lessonRequest';
 import { useLocalSearchParams } from 'expo-router';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 
 import { hasErrorStatus } from '@/api/apiError';
 import { CoachButton } from '@/components/HeaderButtons';
@@ -14,9 +14,19 @@ import { LessonReader } from '../components/LessonReader';
 import { MissingContentView } from '../components/MissingContentView';
 import { useLesson } from '../hooks/useLessons';
 
+type LessonPageProps = { slug: string };
+
+/** Past this scroll offset the lesson's own title is out of view. */
+const TITLE_HIDDEN_OFFSET = 90;
+
 export function LessonScreen(): ReactElement {
-  const { slug } = useLocalSearchParams<{ slug: string }>();
+  const { slug } = useLocalSearchParams<LessonPageProps>();
+  return <LessonPage key={slug} slug={slug} />;
+}
+
+function LessonPage({ slug }: LessonPageProps): ReactElement {
   const lessonQuery = useLesson(slug);
+  const [isTitleHidden, setIsTitleHidden] = useState(false);
   const coachButton = lessonQuery.data && (
     <CoachButton
       label="Ask the coach about this lesson"
@@ -25,7 +35,15 @@ export function LessonScreen(): ReactElement {
   );
 
   return (
-    <Screen key={slug} header={<StackHeader actions={coachButton} />}>
+    <Screen
+      header={
+        <StackHeader
+          title={isTitleHidden ? lessonQuery.data?.title : undefined}
+          actions={coachButton}
+        />
+      }
+      onScroll={(offset) => setIsTitleHidden(offset > TITLE_HIDDEN_OFFSET)}
+    >
       {hasErrorStatus(lessonQuery.error, 404) ? (
         <MissingContentView kind="lesson" />
       ) : (

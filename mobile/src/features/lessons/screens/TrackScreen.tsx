@@ -29,10 +29,12 @@ export function TrackScreen(): ReactElement {
   const track = tracksQuery.data?.find(({ id }) => id === params.track);
   const incompleteLessons = listIncompleteLessons(track?.lessons ?? [], progressQuery.data);
   const [nextLesson] = incompleteLessons;
-  const footer = nextLesson && (
+  const footer = track && nextLesson && (
     <Button
       label={
-        incompleteLessons.length === track?.lessons.length ? 'Start the first lesson' : 'Continue'
+        incompleteLessons.length === track.lessons.length
+          ? 'Start the first lesson'
+          : `Continue with lesson ${track.lessons.indexOf(nextLesson) + 1}`
       }
       onPress={() => router.push(`/lessons/${nextLesson.slug}`)}
     />

@@ -96,7 +96,7 @@ test('Learn says so when progress fails to load', async () => {
 
   renderScreen(<LearnSection />);
 
-  expect(await screen.findByText("We couldn't load your progress.")).toBeOnTheScreen();
+  expect(await screen.findByText('We couldn’t load your progress.')).toBeOnTheScreen();
 });
 
 test('a search without results offers the coach', async () => {
@@ -111,7 +111,7 @@ test('a search without results offers the coach', async () => {
 
 test('an offline search matches lesson titles', async () => {
   renderScreen(<LearnSection />);
-  await screen.findByText('Tracks');
+  await screen.findByText('Money basics');
   setOnline(false);
 
   typeSearch('making');
@@ -123,7 +123,7 @@ test('Continue opens the first lesson of the track that is not completed', async
   stubEndpoint('GET /lessons/progress', [COMPLETED_BUDGETING]);
   renderScreen(<TrackScreen />, { params: { track: 'money-basics' } });
 
-  fireEvent.press(await screen.findByText('Continue'));
+  fireEvent.press(await screen.findByText('Continue with lesson 2'));
 
   expect(router.push).toHaveBeenCalledWith('/lessons/net-worth');
 });
@@ -169,7 +169,7 @@ test('a bold term in a lesson opens its definition', async () => {
 test('an unknown lesson says that it was not found', async () => {
   renderLesson('unknown');
 
-  expect(await screen.findByText("We couldn't find that lesson")).toBeOnTheScreen();
+  expect(await screen.findByText('We couldn’t find that lesson')).toBeOnTheScreen();
 });
 
 test('the term sheet links to the lesson that defines the term', async () => {
