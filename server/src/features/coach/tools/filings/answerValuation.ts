@@ -32,9 +32,7 @@ const GENERAL_FOLLOW_UPS: SuggestedQuestion[] = [
 ];
 
 export async function answerValuation(routed: Question, context: ToolContext): Promise<ToolResult> {
-  const question: Question = mentionsMultiple(routed.text)
-    ? { ...routed, topic: 'multiples' }
-    : routed;
+  const question = { ...routed, topic: selectTopic(routed) };
   const symbols = resolveSymbols(question, context.history);
   if (symbols.length > 0) return answerForSymbols(symbols, question, context);
   if (question.unknownSymbols.length > 0) return reportUnknownSymbols(question, GENERAL_FOLLOW_UPS);
@@ -45,6 +43,12 @@ export async function answerValuation(routed: Question, context: ToolContext): P
     '**Which company do you have in mind?** I value one company at a time. Give me a name or a ticker and I’ll estimate what a share is worth, or show its P/E ratio and five years of results.',
     GENERAL_FOLLOW_UPS,
   );
+}
+
+/** A rate typed after an estimate is a new assumption for that estimate. */
+function selectTopic({ text, rates, previous, topic }: Question): Question['topic'] {
+  if (mentionsMultiple(text)) return 'multiples';
+  return rates.length > 0 && previous?.topic === 'intrinsic_value' ? 'intrinsic_value' : topic;
 }
 
 async function answerForHoldings(question: Question, context: ToolContext): Promise<ToolResult> {
@@ -89,7 +93,7 @@ async function answerForSymbols(
 
   // The method is the same for every company, so the first one serves as the example.
   const asksForMethod =
-    question.previous?.topic === 'intrinsic_value' &&
+    question.previous !== null &&
     question.topic === 'intrinsic_value' &&
     METHOD_PATTERN.test(question.text);
   const { text, cards } =

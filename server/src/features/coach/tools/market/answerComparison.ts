@@ -1,6 +1,8 @@
 import { MARKET_SYMBOL } from '@keelson/core/market/benchmarks';
 
 import type { RoutedQuestion } from '../../understanding/question';
+import { answerValuation } from '../filings/answerValuation';
+import { METHOD_PATTERN } from '../filings/describeIntrinsicValue';
 import type { ToolContext, ToolResult } from '../tool';
 import { compareSecurities } from './compareSecurities';
 import { describePerformance } from './describePerformance';
@@ -10,6 +12,13 @@ export async function answerComparison(
   question: RoutedQuestion<'comparison'>,
   context: ToolContext,
 ): Promise<ToolResult> {
+  if (
+    question.previous?.topic === 'valuation' &&
+    question.topic === 'valuation' &&
+    METHOD_PATTERN.test(question.text)
+  ) {
+    return answerValuation({ ...question, intent: 'valuation', topic: 'intrinsic_value' }, context);
+  }
   const request = await loadMarketRequest(question, context);
   const [subject] = request.subjects;
   if (!subject) return reportMissingSubject(request);
