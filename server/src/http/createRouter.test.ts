@@ -39,3 +39,9 @@ test('sign-in past its rate limit is refused with the limit', async () => {
     body: { code: 'rate_limited', message: expect.stringContaining('300 a minute') },
   });
 });
+
+test('an empty body with a JSON content type counts as no body', async () => {
+  const headers = { 'content-type': 'application/json' };
+
+  expect((await server.anonymous.post('/auth/nonce', '', headers)).status).toBe(200);
+});

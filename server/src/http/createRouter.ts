@@ -29,6 +29,7 @@ export async function createRouter(
   }).withTypeProvider<ZodTypeProvider>();
   router.setValidatorCompiler(validatorCompiler);
   router.setSerializerCompiler(compileSerializer);
+  acceptEmptyJsonBody(router);
   router.setErrorHandler(handleError);
   router.setNotFoundHandler((request) => {
     throw new NotFoundError(`No route matches ${request.method} ${request.url}`);
@@ -67,4 +68,14 @@ export async function createRouter(
 function compileSerializer({ schema }: { schema: z.ZodType }): (reply: unknown) => string {
   const compiledSchema = z.compile(schema);
   return (reply) => JSON.stringify(compiledSchema.parse(reply));
+}
+
+/** Many HTTP clients send a JSON content type on a request that has no body. */
+function acceptEmptyJsonBody(router: Router): void {
+  const parseJson = router.getDefaultJsonParser('error', 'error');
+  router.addContentTypeParser<string>(
+    'application/json',
+    { parseAs: 'string' },
+    (request, body, done) => (body === '' ? done(null, undefined) : parseJson(request, body, done)),
+  );
 }
