@@ -1,5 +1,5 @@
 import { MINUTE_MS } from '@keelson/server/calendar/newYorkTime';
-import { partition } from 'es-toolkit';
+import { sortBy } from 'es-toolkit';
 import { beforeEach, describe, expect, test, vi } from 'vitest';
 
 import { askCoach } from '../support/coachClient';
@@ -67,6 +67,12 @@ function listBadRequests(operation) {
   ];
 }
 
+/** Operations that remove referenced rows run after the others, and onboarding runs last. */
+function getRunOrder({ method, name }) {
+  if (name === 'PUT /profile') return 2;
+  return method === 'delete' || name === 'PUT /blocks/{user_id}' ? 1 : 0;
+}
+
 beforeEach(resetLimits);
 
 test('refuses a missing token on every route but the public ones', async () => {
@@ -98,14 +104,7 @@ describe.each([
   { state: 'with data', user: investor },
   { state: 'who has not finished onboarding', user: await server.signIn() },
 ])('a user $state', ({ user }) => {
-  // Last, since they remove the rows that other requests refer to or finish onboarding.
-  const [finalOperations, earlierOperations] = partition(
-    sessionOperations,
-    ({ method, name }) =>
-      method === 'delete' || ['PUT /profile', 'PUT /blocks/{user_id}'].includes(name),
-  );
-
-  test.each([...earlierOperations, ...finalOperations])(
+  test.each(sortBy(sessionOperations, [getRunOrder]))(
     'gets no 5xx for bad input to $name',
     async (operation) => {
       expect(await collectFailures(user, operation.method, listBadRequests(operation))).toEqual([]);
@@ -135,4 +134,10 @@ test('gives no 5xx for a bad cell in an imported file', async () => {
   );
 
   expect(await collectFailures(investor, 'post', requests)).toEqual([]);
+});
+
+test.each(PERSONAL_QUESTIONS)('answers "%s" before onboarding', async (question) => {
+  const { message } = await askCoach(await server.signIn(), question);
+
+  expect(message.status).toBe('done');
 });
