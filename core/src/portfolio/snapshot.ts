@@ -7,7 +7,10 @@ import type { StoredHolding } from './storedHolding';
 
 type HeldShares = Pick<StoredHolding, 'symbol' | 'quantity' | 'split_adjusted_through'>;
 
-export type Position = HeldShares & { price: string };
+/** A split that the user entered. It counts as a flow unless the market data later confirms it. */
+type ManualSplit = { previous_adjusted_through: string; added_quantity: string; price: string };
+
+export type Position = HeldShares & { price: string; manual_split?: ManualSplit };
 export type Positions = Position[];
 
 export type Snapshot = {
@@ -40,26 +43,33 @@ export function advanceSnapshot(
   { quotes, splits }: SnapshotPrices,
 ): Snapshot {
   const previousPositions = restatePositions(previous?.positions ?? [], splits);
-  const lastPrices = new Map(previousPositions.map(({ symbol, price }) => [symbol, price]));
+  const previousBySymbol = new Map(
+    previousPositions.map((position) => [position.symbol, position]),
+  );
   const priceShares = (shares: HeldShares): Position[] => {
     const { symbol, quantity, split_adjusted_through } = shares;
     const quote = quotes.get(symbol);
     // A stale quote can be months old, and the move since then would count as return.
-    const isEnteredOnDate = split_adjusted_through === date && !lastPrices.has(symbol);
+    const isEnteredOnDate = split_adjusted_through === date && !previousBySymbol.has(symbol);
     if (isEnteredOnDate && quote?.is_stale) return [];
-    const price = quote?.price ?? lastPrices.get(symbol);
+    const price = quote?.price ?? previousBySymbol.get(symbol)?.price;
     return price === undefined ? [] : [{ symbol, quantity, split_adjusted_through, price }];
   };
 
-  const positions = holdings.flatMap(priceShares);
+  const positions = holdings
+    .flatMap(priceShares)
+    .map((position) => trackManualSplit(position, previousBySymbol.get(position.symbol), splits));
   const totalValue = sumPositionValues(positions);
   const valueBeforeFlow = sumPositionValues(previousPositions.flatMap(priceShares));
+  const correction = reverseConfirmedFlows(previousPositions, splits);
   const earlierFlow = previous?.date === date ? previous.net_flow : 0;
   return {
     date,
     total_value: totalValue.toFixed(),
-    net_flow: totalValue.minus(valueBeforeFlow).plus(earlierFlow).toFixed(),
-    return_index: previous ? calculateReturnIndex(previous, valueBeforeFlow) : 1,
+    net_flow: totalValue.minus(valueBeforeFlow).plus(earlierFlow).minus(correction.flow).toFixed(),
+    return_index: previous
+      ? calculateReturnIndex(previous, valueBeforeFlow) * correction.growth
+      : 1,
     dividend_income: '0',
     positions,
   };
@@ -100,6 +110,56 @@ export function restatePositions(positions: Positions, splits: SplitsBySymbol): 
       split_adjusted_through: dueSplit.execution_date,
     };
   });
+}
+
+function trackManualSplit(
+  position: Position,
+  previous: Position | undefined,
+  splits: SplitsBySymbol,
+): Position {
+  if (previous && position.split_adjusted_through > previous.split_adjusted_through) {
+    const manualSplit = {
+      previous_adjusted_through: previous.split_adjusted_through,
+      added_quantity: new Decimal(position.quantity).minus(previous.quantity).toFixed(),
+      price: position.price,
+    };
+    return { ...position, manual_split: manualSplit };
+  }
+  const isPending =
+    previous?.manual_split &&
+    Decimal.sub(position.quantity, previous.manual_split.added_quantity).gt(0) &&
+    !findConfirmedSplit(previous, splits);
+  return isPending ? { ...position, manual_split: previous.manual_split } : position;
+}
+
+/** The shares of a confirmed split were no purchase: their flow is taken back and becomes growth. */
+function reverseConfirmedFlows(
+  positions: Positions,
+  splits: SplitsBySymbol,
+): { flow: Decimal; growth: number } {
+  let flow = new Decimal(0);
+  let addedValue = new Decimal(0);
+  for (const position of positions) {
+    const split = findConfirmedSplit(position, splits);
+    if (!split) continue;
+    flow = flow.plus(Decimal.mul(split.added_quantity, split.price));
+    addedValue = addedValue.plus(Decimal.mul(split.added_quantity, position.price));
+  }
+  if (addedValue.isZero()) return { flow, growth: 1 };
+  const value = sumPositionValues(positions);
+  return { flow, growth: value.div(value.minus(addedValue)).toNumber() };
+}
+
+function findConfirmedSplit(
+  { symbol, manual_split }: Position,
+  splits: SplitsBySymbol,
+): ManualSplit | undefined {
+  if (!manual_split) return undefined;
+  const isReported = findDueSplit(
+    { symbol, split_adjusted_through: manual_split.previous_adjusted_through },
+    splits,
+  );
+  return isReported ? manual_split : undefined;
 }
 
 function sumPositionValues(positions: Positions): Decimal {

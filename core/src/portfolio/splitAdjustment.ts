@@ -39,3 +39,15 @@ export function adjustForSplits<Adjustable extends AdjustableHolding>(
     split_adjusted_through: dueSplit.execution_date,
   };
 }
+
+type CostedShares = Pick<StoredHolding, 'quantity' | 'avg_cost'>;
+
+/**
+ * Whether an edit enters a split that the market data has not reported: the quantity changes by a
+ * tenth or more, and the total cost stays the same to within rounding.
+ */
+export function isManualSplit(before: CostedShares, after: CostedShares): boolean {
+  const quantityRatio = new Decimal(after.quantity).div(before.quantity);
+  const totalCostRatio = quantityRatio.times(after.avg_cost).div(before.avg_cost);
+  return quantityRatio.minus(1).abs().gte(0.1) && totalCostRatio.minus(1).abs().lt(0.001);
+}

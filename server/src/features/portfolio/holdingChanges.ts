@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { quantityInputSchema } from '@keelson/core/api/holdings';
 import type { InstrumentSummary } from '@keelson/core/api/market';
 import type { Lot } from '@keelson/core/portfolio/lots';
+import { isManualSplit } from '@keelson/core/portfolio/splitAdjustment';
 import type { StoredHolding } from '@keelson/core/portfolio/storedHolding';
 
 import { ValidationError } from '../../http/httpError';
@@ -33,7 +34,7 @@ export function createHolding(
 }
 
 export function changeHolding(
-  { holdings }: EditContext,
+  { holdings, currentDate }: EditContext,
   held: StoredHolding,
   fields: Partial<HoldingFields & Pick<StoredHolding, 'imported_quantity'>>,
 ): StoredHolding {
@@ -44,6 +45,7 @@ export function changeHolding(
     if (issue) throw new ValidationError({ quantity: issue.message });
     holding.imported_quantity = fields.imported_quantity ?? null;
     holding.split_notice = null;
+    if (isManualSplit(held, holding)) holding.split_adjusted_through = currentDate;
   }
   holdings.set(holding.symbol, holding);
   return holding;
