@@ -136,6 +136,8 @@ describe('the coach', async () => {
     ['How much tax would I owe if I sold everything?', /^\*\*[^*]*\$2,750 of taxable gain/],
     ['What is my net worth?', /^\*\*Your net worth on record is \$10,000/],
     ['What is my riskiest holding?', /^\*\*AAPL swings the most/],
+    ['How much would I lose if tech crashed?', /^\*\*If AAPL fell 50%.*\$3,500/],
+    ['Which sector am I missing?', /^\*\*You hold nothing directly in/],
     ['What is my beta?', /^\*\*Your portfolio.s beta is \d/],
   ])('answers "%s" directly', async (question, expectedText) => {
     expect((await askCoach(user, question)).text).toMatch(expectedText);

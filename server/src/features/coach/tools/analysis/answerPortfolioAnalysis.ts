@@ -21,6 +21,7 @@ import {
   reportUnknownSymbols,
   requestPortfolioAccess,
 } from '../commonResults';
+import { compareAllocations, describePortfolioRisk } from '../planning/suggestAllocation';
 import type { Figure, ToolContext, ToolResult } from '../tool';
 import {
   type AnalysisAnswer,
@@ -119,6 +120,8 @@ export async function answerPortfolioAnalysis(
 function resolveTopic(question: AnalysisRequest['question']): Topic<'portfolio_analysis'> {
   const { topic, symbols } = question;
   if (symbols.length > 0 && WHOLE_PORTFOLIO_TOPICS.includes(topic)) return 'position';
+  if (topic === 'position' && /\b(?:income|dividends?)\b/i.test(question.text)) return 'dividends';
+  if (topic === 'holdings' && /\bsmallest\b/i.test(question.text)) return 'concentration';
   // A return is good or bad only beside the market's.
   return topic === 'performance' && asksForJudgment(question) ? 'benchmark' : topic;
 }
@@ -137,7 +140,11 @@ function answerWithoutHoldings(
       : '**I have no prices for your holdings right now.** Ask me again in a little while.';
   return {
     ...profileAnswer,
-    text: `${reason} For ${describeInvestor(investor.profile)}, a good target is ${describeAllocation(targetAllocation)}.`,
+    text: joinSentences(
+      reason,
+      `For ${describeInvestor(investor.profile)}, a good target is ${describeAllocation(targetAllocation)}.`,
+      topic === 'stress_loss' && describePortfolioRisk(compareAllocations(investor)),
+    ),
   };
 }
 

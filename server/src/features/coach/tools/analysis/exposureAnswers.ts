@@ -13,10 +13,13 @@ import {
 } from '@keelson/core/analysis/rules/sectors';
 import { assessStressLoss } from '@keelson/core/analysis/rules/stressLoss';
 import { assessVolatility } from '@keelson/core/analysis/rules/volatility';
-import { calculateSectorExposures } from '@keelson/core/analysis/sectorExposure';
+import {
+  calculateSectorExposures,
+  type SectorExposure,
+} from '@keelson/core/analysis/sectorExposure';
 import type { FindingId } from '@keelson/core/api/analysis';
 import { joinList, joinSentences } from '@keelson/core/formatting/text';
-import { SECTOR_ETF_SYMBOLS } from '@keelson/core/market/sectors';
+import { SECTOR_ETF_SYMBOLS, SECTOR_LABELS } from '@keelson/core/market/sectors';
 import { sumDecimals } from '@keelson/core/math/decimal';
 import {
   formatApproximateUsd,
@@ -38,6 +41,9 @@ import {
 import { answerPosition, listMentionedHoldings } from './holdingAnswers';
 
 const DETAIL_KEYWORD_PATTERN = /\b(?:most|yield|month)/;
+const DEFAULT_CRASH_PCT = 50;
+const MAX_NAMED_COUNT = 4;
+const GAP_PATTERN = /\b(?:missing|lack\w*|light|underweight)\b/i;
 const STEADIEST_PATTERN = /\b(?:safest|steadiest|calmest|least|most stable)\b/i;
 
 /** Applies `assess` to the holdings that the question names, or else to all of them. */
@@ -68,12 +74,16 @@ function promoteAskedDetail(assessment: Assessment, questionText: string): Asses
   };
 }
 
-export function answerSectors({ question, input }: AnalysisRequest): AnalysisAnswer {
-  const answer = presentAssessment('sectors', assessSectors(input));
-  const exposure = calculateSectorExposures(input.holdings).find(({ sector }) =>
-    question.proxySymbols.includes(SECTOR_ETF_SYMBOLS[sector]),
-  );
-  if (!exposure) return answer;
+export function answerSectors(request: AnalysisRequest): AnalysisAnswer {
+  const { question, input } = request;
+  const assessment = assessSectors(input);
+  const answer = presentAssessment('sectors', assessment);
+  const exposure = findMentionedSector(request);
+  if (!exposure) {
+    return GAP_PATTERN.test(question.text)
+      ? { ...answer, text: `**${describeSectorGaps(input)}** ${assessment.headline}` }
+      : answer;
+  }
   const verdict = exposure.isOverweight
     ? "You are heavy in this sector, and its companies tend to fall together. I'd add elsewhere first."
     : 'You are not too heavy in this sector.';
@@ -157,17 +167,19 @@ export function answerStressLoss(request: AnalysisRequest): AnalysisAnswer {
   const assessment = assessStressLoss(input, year);
   const answer = { ...presentAssessment('stress_loss', assessment), sources: [STRESS_YEAR_SOURCE] };
   const [rate] = question.rates;
-  if (!rate) return answer;
-
-  const holdings = listMentionedHoldings(request);
+  const sector = findMentionedSector(request)?.sector;
+  const holdings = sector
+    ? input.holdings.filter(({ group }) => group === sector)
+    : listMentionedHoldings(request);
+  if (!rate && holdings.length === 0) return answer;
   if (question.symbols.length > 0 && holdings.length === 0) return answerPosition(request);
   const { classValues, unclassifiedSymbols } = input.currentAllocation;
   const isMarketDecline = holdings.length === 0;
-  const subject = isMarketDecline ? 'stocks' : joinList(holdings.map(({ symbol }) => symbol));
+  const subject = isMarketDecline ? 'stocks' : describeHoldings(holdings);
   const exposure = isMarketDecline
     ? classValues.us_stocks.plus(classValues.international_stocks)
     : sumDecimals(holdings.map(({ value }) => value));
-  const declinePct = Math.min(Math.abs(rate.valuePct), 100);
+  const declinePct = Math.min(Math.abs(rate?.valuePct ?? DEFAULT_CRASH_PCT), 100);
   const loss = exposure.times(declinePct).div(100);
   const lossPct = formatMetric(loss.times(100).div(input.investor.portfolio.total_value), 'pct');
   const explanation = joinSentences(
@@ -178,4 +190,26 @@ export function answerStressLoss(request: AnalysisRequest): AnalysisAnswer {
     ...answer,
     text: `**If ${subject} fell ${formatExactPct(declinePct)}, you would lose about ${formatApproximateUsd(loss)}.** ${explanation}\n\n${assessment.headline}`,
   };
+}
+
+function findMentionedSector({ question, input }: AnalysisRequest): SectorExposure | undefined {
+  return calculateSectorExposures(input.holdings).find(({ sector }) =>
+    question.proxySymbols.includes(SECTOR_ETF_SYMBOLS[sector]),
+  );
+}
+
+function describeSectorGaps({ holdings }: AnalysisInput): string {
+  const labels = calculateSectorExposures(holdings)
+    .filter(({ sector }) => !holdings.some(({ group }) => group === sector))
+    .slice(0, MAX_NAMED_COUNT)
+    .map(({ sector }) => SECTOR_LABELS[sector].toLowerCase());
+  return labels.length === 0
+    ? 'You hold something in every sector.'
+    : `You hold nothing directly in sectors such as ${joinList(labels, 'or')}, but one broad fund covers them all.`;
+}
+
+function describeHoldings(holdings: readonly { symbol: string }[]): string {
+  return holdings.length > MAX_NAMED_COUNT
+    ? `those ${holdings.length} holdings`
+    : joinList(holdings.map(({ symbol }) => symbol));
 }

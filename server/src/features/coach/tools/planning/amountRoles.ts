@@ -13,12 +13,15 @@ export type AmountRole =
   | 'investments'
   | 'contribution'
   | 'goal_target'
+  | 'age'
   | 'irrelevant';
 
 export type ClassifiedAmount = AmountMention & { role: AmountRole };
 
 /** From this amount up, income or spending is a year's, and an unexplained yearly amount is income. */
 export const MIN_IMPLIED_YEARLY_AMOUNT = 20_000;
+
+const ADULT_AGES = { min: 18, max: 90 };
 
 const PAYMENTS_PER_YEAR: Record<AmountMention['cadence'], number> = {
   once: 12,
@@ -64,11 +67,11 @@ const ROLE_PATTERNS: [AmountRole, RegExp][] = [
   ],
   [
     'expenses',
-    /\b(?:spend|spending|expenses|bills|live on|costs)(?: (?:is|are|of))? #|# (?:(?:in|of) )?(?:expenses|spending|bills)/,
+    /\b(?:spend|spending|expenses|bills|live on|costs)(?: (?:is|are|of))? #|^everything(?: else)? (?:is|comes to) #|# (?:(?:in|of) )?(?:expenses|spending|bills)/,
   ],
   [
     'emergency_savings',
-    /\b(?:emergency|rainy day) (?:fund|savings)(?: (?:is|of|has|with))? #|# (?:saved )?(?:(?:in|for|as) )?(?:emergenc|rainy day)/,
+    /\b(?:emergency|rainy day) (?:fund|savings)(?: (?:is|of|has|with))? #|# (?:saved |enough )?(?:(?:in|for|as) )?(?:emergenc|rainy day)/,
   ],
   [
     'investments',
@@ -85,7 +88,16 @@ const ROLE_PATTERNS: [AmountRole, RegExp][] = [
 ];
 
 export function classifyAmounts(question: RoutedQuestion): ClassifiedAmount[] {
-  return question.amounts.map((amount) => ({ ...amount, role: findRole(amount) }));
+  return question.amounts.map((amount) => ({
+    ...amount,
+    role: findRole(amount) ?? guessRole(amount, question),
+  }));
+}
+
+/** The age in an opening such as "29M, …" or "34F here", where the letter gives the writer's sex. */
+export function findLeadingAge(text: string): number | undefined {
+  const digits = /^(\d\d) ?[mf](?:,|\.| here)/i.exec(text)?.[1];
+  return digits ? Number(digits) : undefined;
 }
 
 /** The phrase around a figure, with `#` in its place: "i owe # on card". */
@@ -100,14 +112,28 @@ export function convertToMonthlyAmount({ value, cadence }: AmountMention): Decim
   return new Decimal(value).times(PAYMENTS_PER_YEAR[cadence]).div(12).toDecimalPlaces(2);
 }
 
-function findRole(amount: AmountMention): AmountRole {
+function findRole(amount: AmountMention): AmountRole | undefined {
   const phrase = getMentionPhrase(amount);
   const impossibleRole = amount.cadence === 'once' ? 'contribution' : 'goal_target';
   const match = ROLE_PATTERNS.find(
     ([role, pattern]) => role !== impossibleRole && pattern.test(phrase),
   );
-  const isSalarySized = amount.cadence === 'yearly' && amount.value >= MIN_IMPLIED_YEARLY_AMOUNT;
-  return match?.[0] ?? (isSalarySized ? 'income' : 'subject');
+  return match?.[0];
+}
+
+/** The role of an amount whose own phrase does not give one, from the rest of the message. */
+function guessRole(amount: AmountMention, { text, amounts }: RoutedQuestion): AmountRole {
+  const { value, cadence } = amount;
+  const phrase = getMentionPhrase(amount);
+  if (value === 1e6 * (findLeadingAge(text) ?? NaN) && amounts.length > 1) return 'irrelevant';
+  if (cadence === 'yearly' && value >= MIN_IMPLIED_YEARLY_AMOUNT) return 'income';
+  // "Three cards: 2k at 25%, 4k at 18%"
+  if (/# at [\d.]+ ?%/.test(phrase) && /\b(?:owe|debts?|cards?|loans?)\b/i.test(text))
+    return 'debt';
+  // "I'm a nurse, 41, with 15k saved"
+  const isBareNumber = phrase === '#' && cadence === 'once' && !text.includes(`$${value}`);
+  const isAdultAge = value >= ADULT_AGES.min && value <= ADULT_AGES.max;
+  return isBareNumber && isAdultAge && amounts.length > 1 ? 'age' : 'subject';
 }
 
 function removeFillerWords(text: string): string {

@@ -89,6 +89,8 @@ function answerTopic(
 /** The routed topic can be a neighbour of the right one, which the figures and symbols reveal. */
 function resolveTopic(question: RoutedQuestion<'suggestion'>): Topic<'suggestion'> {
   const { topic, symbols } = question;
+  if (topic === 'invest_amount' && /\bwhat (?:should|do|can) (?:i|we) sell\b/i.test(question.text))
+    return 'raise_cash';
   if (
     topic === 'debt_or_invest' &&
     extractRepaidDebts(question.text) &&

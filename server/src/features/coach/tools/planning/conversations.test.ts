@@ -54,6 +54,19 @@ describe('amounts', () => {
     ]);
   });
 
+  it('reads a leading "29M" as an age, not as $29 million', async () => {
+    const { cards } = await askInTurn([
+      '29M, 85k salary, 6k cc debt at 23%, 2k in the bank. whats the plan',
+    ]);
+    expect([cards[0].amount, cards.at(-1).facts.birth_year]).toEqual(['2000', YEAR - 29]);
+  });
+
+  it('reads the balance behind a monthly income as a single amount', async () => {
+    expect((await askInTurn(['i want monthly income from 300k'])).cards[0].title).toBe(
+      'Income plan for $300,000',
+    );
+  });
+
   it('says which of two alternatives it planned', async () => {
     expect((await askInTurn(['should i invest 5k or 10k'])).text).toContain(
       'covers the $5,000 only',
@@ -83,6 +96,7 @@ describe('the direct answer', () => {
     [['which bond fund should i get'], {}, 'BND'],
     [['just give me one fund'], {}, 'AOA'],
     [['do i need more bonds'], WITH_STOCK, '25% in bonds; you hold 0%'],
+    [['card or roth ira first'], WITH_CARD, 'Pay off your card first'],
     [['am i ready to invest'], WITH_CARD, 'Not quite yet'],
     [['should i use my savings to pay off my card'], WITH_CARD, 'put $1,100 of your savings'],
     [['How do I rebalance?', 'i dont want to sell anything'], WITH_STOCK, 'don’t have to sell'],
@@ -94,6 +108,11 @@ describe('the direct answer', () => {
     ],
     [['Should I buy AAPL?', 'why?'], WITH_CARD, 'Repaying costly debt'],
     [['Am I on track?', 'does that include social security'], NEAR_RETIREMENT, 'left out'],
+    [
+      ['What should I do with $500?', 'why not pay off the car'],
+      { situation: { debts: [{ type: 'car_loan', balance: '9000', apr_pct: 6 }] } },
+      'Only debt at 8% or more',
+    ],
     [['will my money last'], NEAR_RETIREMENT, 'chance of running out'],
     [
       ['my husband passed and left me 250k in life insurance. i dont know what to do'],
@@ -113,10 +132,25 @@ describe('facts given in passing', () => {
       'im retired with 400k, how should i invest it',
       { goal_targets: { retirement: { target_year: YEAR } } },
     ],
+    [
+      'im a nurse, 41, divorced, and i have 15k saved',
+      { birth_year: YEAR - 41, emergency_savings: '15000' },
+    ],
     ['my company matches 4% but i havent signed up', { has_unclaimed_employer_match: true }],
   ])('reads "%s"', async (statement, expected) => {
     expect((await askInTurn(['What should I do next?', statement])).cards.at(-1).facts).toEqual(
       expected,
+    );
+  });
+
+  it('reads a list of debts apart from the amount to plan', async () => {
+    const { cards } = await askInTurn(['3 cards: 2k at 25%, 4k at 18% and 1k at 0%. i have 3000']);
+    expect(cards[0].steps.map((step) => step.amount)).toEqual(['2000', '1000']);
+  });
+
+  it('points out spending above income', async () => {
+    expect((await askInTurn(['i make 3000 and spend 3200 a month'])).text).toContain(
+      '$200 a month more',
     );
   });
 
@@ -180,6 +214,11 @@ describe('projections', () => {
       NEAR_RETIREMENT,
     );
     expect(cards[0].projection.target_year).toBe(YEAR + 4);
+  });
+
+  it('reads a small bare number in a follow-up as a contribution', async () => {
+    const { cards } = await askInTurn(['can I retire at 65?', 'what about 900']);
+    expect(cards[0].projection.scenario.monthly_contribution).toBe('900');
   });
 
   it('suggests no contribution above the income', async () => {

@@ -41,7 +41,8 @@ export function extractDebts(question: RoutedQuestion, situation: Situation): De
 
   return balances.map((balance, index) => {
     const phrase = getMentionPhrase(balance);
-    const type = findDebtType(balances.length === 1 ? question.text : phrase) ?? 'other';
+    const type =
+      findDebtType(phrase) ?? findSharedDebtType(question.text, balances.length) ?? 'other';
     const typedRatePct =
       ratesPct.length >= balances.length
         ? ratesPct[index]
@@ -53,6 +54,11 @@ export function extractDebts(question: RoutedQuestion, situation: Situation): De
       apr_pct: typedRatePct ?? storedRatePct ?? ASSUMED_APR_PCT[type],
     };
   });
+}
+
+/** A type named away from the amounts applies to a sole balance, or as a plural to all of them. */
+function findSharedDebtType(text: string, balanceCount: number): DebtType | undefined {
+  return balanceCount === 1 || /\b(?:cards|loans):/i.test(text) ? findDebtType(text) : undefined;
 }
 
 /** The debt that `text` reports as paid off; empty when it reports no debt at all. */

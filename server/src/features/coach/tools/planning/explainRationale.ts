@@ -7,7 +7,7 @@ import { ALL_STOCKS } from '@keelson/core/planning/allocationTables';
 import {
   estimateMonthlyExpenses,
   getEmergencyFundMonthCount,
-  listHighInterestDebts,
+  listOpenDebts,
 } from '@keelson/core/planning/fundingNeeds';
 import type { Investor } from '@keelson/core/planning/investor';
 import {
@@ -39,6 +39,7 @@ import {
   describeAllocationRisk,
   describePortfolioRisk,
 } from './suggestAllocation';
+import { compareWithInvesting } from './suggestDebtOrInvest';
 import { formatSizeLimit } from './verdictSentences';
 
 const SUBJECT_PATTERNS: Record<RationaleSubject, RegExp> = {
@@ -73,16 +74,21 @@ const STEP_SUBJECTS: Record<string, RationaleSubject> = {
 /** Answers "why bonds?", and a bare "why?" about the latest suggestion. */
 export function explainRationale(question: RoutedQuestion, context: PlanningContext): ToolResult {
   const { investor } = context;
-  const subject = findSubject(question, context);
-  const comparison = compareAllocations(investor);
-  const [headline, reason] = explainSubject(subject, question, investor, comparison.target);
+  const lastCard = context.history.findLast(
+    (turn) => turn.question.topic !== 'rationale' && turn.cards.length > 0,
+  )?.cards[0];
+  const subject = findSubject(question, lastCard, investor);
+  // Money that was planned for one goal has a target of its own.
+  const target =
+    lastCard?.type === 'plan' ? lastCard.target_allocation : compareAllocations(investor).target;
+  const [headline, reason] = explainSubject(subject, question, investor, target);
   const text = joinParagraphs(
     [
       `**${isObjection(question.text) ? COMPROMISES[subject] : headline}**`,
       reason,
       `That suits ${citeProfile(investor)}.`,
     ],
-    [describeRisk(subject, question, investor)],
+    [describeRisk(subject, question, investor, target)],
   );
   const result = buildAllocationResult(
     {
@@ -101,7 +107,8 @@ export function explainRationale(question: RoutedQuestion, context: PlanningCont
 /** The subject that `question` names, or else that of the suggestion it follows. */
 function findSubject(
   question: RoutedQuestion,
-  { history, investor }: PlanningContext,
+  lastCard: CoachCard | undefined,
+  investor: Investor,
 ): RationaleSubject {
   const namedSubject = takeWhile(
     listQuestionChain(question),
@@ -109,13 +116,10 @@ function findSubject(
   )
     .map(findNamedSubject)
     .find(Boolean);
-  const lastTurn = history.findLast(
-    (turn) => turn.question.topic !== 'rationale' && turn.cards.length > 0,
-  );
   // "But stocks are going up" objects to the last suggestion, whatever that was about.
   const isVagueObjection = isObjection(question.text) && namedSubject === 'allocation';
   const subject =
-    (isVagueObjection ? undefined : namedSubject) ?? findCardSubject(lastTurn?.cards[0], investor);
+    (isVagueObjection ? undefined : namedSubject) ?? findCardSubject(lastCard, investor);
   return subject === 'allocation' && compareAllocations(investor).target.cash === 100
     ? 'cash'
     : subject;
@@ -126,14 +130,14 @@ function describeRisk(
   subject: RationaleSubject,
   { symbols }: RoutedQuestion,
   investor: Investor,
+  target: Allocation,
 ): string {
   const comparison = compareAllocations(investor);
   const holding = investor.portfolio.holdings.find(({ symbol }) => symbols.includes(symbol));
   if (subject === 'size_limit' && holding?.value) {
     return `If ${holding.symbol} halved in a bad year, you would lose about ${formatApproximateUsd(Number(holding.value) / 2)}.`;
   }
-  if (subject === 'allocation')
-    return describeAllocationRisk('that mix', comparison.target, comparison);
+  if (subject === 'allocation') return describeAllocationRisk('that mix', target, comparison);
   return subject === 'bonds' || subject === 'cash'
     ? describeAllocationRisk('stocks alone', ALL_STOCKS, comparison)
     : describePortfolioRisk(comparison);
@@ -192,8 +196,14 @@ function explainSubject(
         'Your employer adds money only when you contribute, and a paycheck’s match that you miss is usually gone for good.',
       ];
     case 'debt': {
-      const debts = listHighInterestDebts(situation);
+      const debts = listOpenDebts(situation);
       const debt = debts.find(({ type }) => type === findDebtType(question.text)) ?? debts[0];
+      if (debt && debt.apr_pct < HIGH_INTEREST_APR_PCT) {
+        return [
+          `Only debt at ${HIGH_INTEREST_APR_PCT}% or more has to come before investing.`,
+          compareWithInvesting(debt),
+        ];
+      }
       const saving = debt
         ? `Each dollar off your ${DEBT_PHRASES[debt.type]} saves ${formatExactPct(debt.apr_pct)} a year`
         : `Each dollar off a costly debt saves ${HIGH_INTEREST_APR_PCT}% a year or more`;

@@ -2,10 +2,13 @@ import { type Goal, MAX_HORIZON_YEARS } from '@keelson/core/api/profile';
 import { clamp } from 'es-toolkit';
 
 import type { DurationMention, RoutedQuestion } from '../../understanding/question';
-import { getMentionPhrase } from './amountRoles';
+import { classifyAmounts, findLeadingAge, getMentionPhrase } from './amountRoles';
 
 const GOAL_PATTERNS: [Goal, RegExp][] = [
-  ['house', /\b(?:house|(?<!(?:take|bring)[ -])home(?! depot)|down ?payment|condo|apartment)\b/i],
+  [
+    'house',
+    /\b(?:(?<!(?:on|off) (?:the|my|our) )house|(?<!(?:take|bring)[ -])home(?! depot)|down ?payment|condo|apartment)\b/i,
+  ],
   ['education', /\b(?:college|tuition|education|university|529)\b/i],
   ['retirement', /\b(?:retir(?:e|ed|ing|ement)|stop working|quit working)\b/i],
   ['other', /\b(?:wedding|vacation|trip|(?:a|new) car(?! loan)|(?:an)?other goal)\b/i],
@@ -48,10 +51,15 @@ export function findTargetAge({ ages }: RoutedQuestion): number | undefined {
 }
 
 /** The age in "I'm 34". */
-export function findOwnAge({ ages }: RoutedQuestion): number | undefined {
-  return ages.find(
-    (mention) => !isTargetAge(mention) && OWN_AGE_PATTERN.test(getMentionPhrase(mention)),
-  )?.age;
+export function findOwnAge(question: RoutedQuestion): number | undefined {
+  const mention = question.ages.find(
+    (age) => !isTargetAge(age) && OWN_AGE_PATTERN.test(getMentionPhrase(age)),
+  );
+  return (
+    mention?.age ??
+    findLeadingAge(question.text) ??
+    classifyAmounts(question).find(({ role }) => role === 'age')?.value
+  );
 }
 
 function isTargetAge({ precedingText }: RoutedQuestion['ages'][number]): boolean {

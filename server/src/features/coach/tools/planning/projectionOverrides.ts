@@ -108,7 +108,7 @@ function parseDate(question: RoutedQuestion, currentYear: number): ProjectionOve
 function parseKeywords(text: string): ProjectionOverrides {
   if (/\bmillionaire\b/i.test(text)) return { targetAmount: 1_000_000 };
   if (/\bdouble my (?:money|portfolio)\b/i.test(text)) return { targetFactor: 2 };
-  if (/\b(?:stop(?:ped)?|quit) (?:saving|contributing|investing|adding)/i.test(text)) {
+  if (/\b(?:stop(?:ped)?|quit) (?:saving|contributing|investing|adding)|\bcoast\b/i.test(text)) {
     return replaceContribution({ contributionFactor: 0 });
   }
   if (/\bdoubled? (?:my|the|what)\b(?! money)|\btwice as much/i.test(text)) {
@@ -121,7 +121,7 @@ function parseKeywords(text: string): ProjectionOverrides {
 
 function parseAmount(
   amount: ClassifiedAmount,
-  { topic, text }: RoutedQuestion,
+  { topic, text, previous }: RoutedQuestion,
   earlier: ProjectionOverrides,
 ): ProjectionOverrides {
   const isOverride = ['subject', 'contribution', 'goal_target'].includes(amount.role);
@@ -136,7 +136,10 @@ function parseAmount(
       return { targetAge: value };
     if (BALANCE_PATTERN.test(phrase)) return { assets: value };
     if (LUMP_SUM_PATTERN.test(phrase)) return { lumpSum: value };
-    if (!isChange && topic !== 'contribution_change') {
+    // Nobody's goal is the $900 in "what if I do 900?".
+    const isSmallBareAmount =
+      previous !== null && amount.role === 'subject' && value <= MAX_IMPLIED_MONTHLY_AMOUNT;
+    if (!isChange && !isSmallBareAmount && topic !== 'contribution_change') {
       if (topic === 'future_value' && SAVING_PATTERN.test(phrase)) return { lumpSum: value };
       return value > 0 ? { targetAmount: value } : {};
     }

@@ -149,7 +149,9 @@ export function describeProjectionCaveats(
     isContributionAssumed && 'I assumed you add nothing each month.',
     goal.otherContributions.gt(0) &&
       `Another ${formatExactUsd(goal.otherContributions)} a month goes to your other goals.`,
-    !goal.targetAmount && !inputs.isAboutAllMoney && requestTarget(goal.goal),
+    !(goal.targetAmount ?? investor.situation.goal_targets[goal.goal]?.target_amount) &&
+      !inputs.isAboutAllMoney &&
+      requestTarget(goal.goal),
   ];
 }
 

@@ -60,6 +60,9 @@ export function suggestTargetAllocation(
   const { investor } = context;
   const comparison = compareAllocations(investor);
   const { current, target } = comparison;
+  const worstYear = calculateWorstStressLoss(
+    applyAllocation(target, comparison.stressedValue),
+  ).year;
   const assetClass = findNamedAssetClass(question.text);
   const headline =
     assetClass && current
@@ -74,7 +77,11 @@ export function suggestTargetAllocation(
         ? 'Money you need within three years has no time to recover from a fall.'
         : 'Stocks do the growing and the rest softens the falls; the mix gets safer as your date nears.',
     ],
-    [describeAllocationRisk('the target mix', target, comparison), describePrerequisite(investor)],
+    [
+      describeAllocationRisk('the target mix', target, comparison),
+      worstYear === 2022 && 'Bonds fell along with stocks that year, which is unusual.',
+      describePrerequisite(investor),
+    ],
   );
   return buildAllocationResult({ text, showsFunds: true }, context);
 }
@@ -83,7 +90,8 @@ function describeCurrentAllocation({
   current,
   stockDriftPct,
 }: AllocationComparison): OptionalSentence {
-  const direction = stockDriftPct > 0 ? 'bolder than you need' : 'more careful than you need';
+  const direction =
+    stockDriftPct > 0 ? 'more exposed to a stock crash' : 'likely to grow more slowly';
   const verdict =
     Math.abs(stockDriftPct) < DRIFT_THRESHOLD_PCT ? 'about the right risk' : direction;
   return current && `Today you hold ${describeAllocation(current)}, which is ${verdict}.`;

@@ -109,7 +109,7 @@ function describeVerdict(debt: Debt | null, plan: MoneyPlan): string {
     : `Pay off your ${firstSubject}, then your ${name}, before you invest.`;
 }
 
-function compareWithInvesting({ apr_pct, balance }: Debt): string {
+export function compareWithInvesting({ apr_pct, balance }: Debt): string {
   const rate = formatExactPct(apr_pct);
   const stockReturn = formatExactPct(RETURN_ASSUMPTIONS.classes.us_stocks.compoundReturnPct);
   if (apr_pct < LOW_INTEREST_APR_PCT) {

@@ -98,7 +98,7 @@ export function buildEmergencyFundResult(
 function describeVerdict(question: RoutedQuestion, fund: EmergencyFund | null): string {
   if (PLACEMENT_PATTERN.test(question.text))
     return 'Keep it in an insured, high-yield savings account, not in investments.';
-  if (!fund) return 'Keep a few months of spending in a high-yield savings account.';
+  if (!fund) return 'Before you invest, keep a few months of spending in high-yield savings.';
   const shortfall = fund.monthlyExpenses.times(fund.targetMonthCount).minus(fund.savings);
   return shortfall.gt(0)
     ? `Your emergency fund is ${formatExactUsd(shortfall)} short.`

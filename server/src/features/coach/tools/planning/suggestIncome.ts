@@ -43,7 +43,14 @@ export async function suggestIncome(
   const desiredIncome = question.amounts.find(
     (amount) => amount.cadence !== 'once' && DESIRED_INCOME_PATTERN.test(getMentionPhrase(amount)),
   );
-  const amounts = question.amounts.filter((amount) => amount !== desiredIncome);
+  // In "monthly income from $300,000", the income is monthly and the balance is not.
+  const amounts = question.amounts
+    .filter((amount) => amount !== desiredIncome)
+    .map((amount): AmountMention =>
+      /\b(?:from|off) #$/.test(getMentionPhrase(amount)) && amount.followingText === ''
+        ? { ...amount, cadence: 'once' }
+        : amount,
+    );
   const request = parseMoneyRequest({ ...question, amounts }, investor);
   // Money that is needed within three years stays in Treasury bills, which pay income too.
   if (planMoney(investor, request).target.cash === 100) {

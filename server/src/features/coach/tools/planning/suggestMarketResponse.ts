@@ -69,7 +69,7 @@ function describeVerdict(
   if (target.cash === 100)
     return 'Keep money you need this soon out of stocks, whatever the market does.';
   if (isBuying) return 'Invest on a schedule instead of waiting for the right moment.';
-  if (/\bcash\b/i.test(text))
+  if (/\b(?:cash|cds)\b/i.test(text))
     return 'No, I wouldn’t move to cash: you would also have to guess when to get back in.';
   return current
     ? 'A fall, or the fear of one, is no reason to sell.'

@@ -7,7 +7,11 @@ import {
 } from '@keelson/core/planning/fundingNeeds';
 import { listUndatedGoals } from '@keelson/core/planning/goals';
 import type { Investor } from '@keelson/core/planning/investor';
-import { describeAllocation, formatExactUsd } from '@keelson/core/planning/labels';
+import {
+  describeAllocation,
+  formatApproximateUsd,
+  formatExactUsd,
+} from '@keelson/core/planning/labels';
 import { type MoneyPlan, planMoney } from '@keelson/core/planning/moneyPlan';
 import { listRecommendations } from '@keelson/core/planning/recommendations';
 import { STARTER_FUND_MONTHS } from '@keelson/core/planning/thresholds';
@@ -44,7 +48,7 @@ import {
 import { applyFacts, asksAboutSavings } from './threadFacts';
 
 const PHASING_PATTERN =
-  /\b(?:lump sum|all at once|spread (?:it )?out|gradually|dollar[- ]cost|dca)\b/i;
+  /\b(?:lump sum or|or (?:a )?lump sum|all at once|spread (?:it )?out|gradually|dollar[- ]cost|dca)\b/i;
 const BEREAVEMENT_PATTERN = /\b(?:passed (?:away|and left)|died|widow(?:ed|er)?)\b/i;
 const READINESS_PATTERN = /\bam i ready\b/i;
 
@@ -76,7 +80,7 @@ export async function suggestMoneyPlan(
       `**${describeHeadline(plan, request, question)}**`,
       secondPlan &&
         `Then, for the ${formatRequestAmount(secondPlan.request)}: ${lowerFirst(describePlanHeadline(secondPlan, 'it'))}`,
-      describeFirstPayment(plan),
+      describeDeficit(investor) || describeFirstPayment(plan),
       describePlanFit(plan, investor),
       !secondPlan && describeOutlook(plan, investor),
       describeEmployerMatch(plan),
@@ -109,6 +113,15 @@ export async function suggestMoneyPlan(
     cards: [...result.cards.slice(0, 1), ...cards],
     figures: [...result.figures, ...figures],
   };
+}
+
+function describeDeficit({ situation }: Investor): OptionalSentence {
+  if (situation.monthly_income === null) return null;
+  const deficit = new Decimal(situation.monthly_expenses ?? 0).minus(situation.monthly_income);
+  return (
+    deficit.gt(0) &&
+    `You spend ${formatApproximateUsd(deficit)} a month more than you bring in, so plan for that gap first.`
+  );
 }
 
 function describeSpareSavings({ situation }: Investor): OptionalSentence {

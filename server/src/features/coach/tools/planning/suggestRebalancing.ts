@@ -36,7 +36,7 @@ import { describeCaveats } from './suggestMoneyPlan';
 import { formatSizeLimit } from './verdictSentences';
 
 const NO_SALE_PATTERN =
-  /\b(?:don.?t|do not|not|without|never|no|avoid|won.?t|can.?t)\b.{0,12}\bsell/i;
+  /\b(?:don.?t|do not|not|without|never|no|avoid|won.?t|can.?t)\b.{0,12}\b(?:sell|tax)|\b(?:lot of|much) tax|\bstop buying/i;
 const MAX_NAMED_SYMBOL_COUNT = 3;
 
 export function suggestRebalancing(
