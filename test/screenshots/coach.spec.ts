@@ -39,6 +39,10 @@ test('stored chat', async ({ app, page, captureScreen }) => {
   await getFollowUps(page).first().waitFor();
   await captureScreen('chat-answer');
   await page.getByRole('button', { name: /Built-in coach/ }).tap();
+  await page.getByTestId('turn-list').hover();
+  await page.mouse.wheel(0, -100);
+  await getButton(page, 'Scroll to the end').waitFor();
+  await captureScreen('chat-scrolled-up');
   await captureScreen('chat-sources', { isFullHeight: true });
   await getButton(page, 'New chat').tap();
   await page.getByText('Hi Daniel').waitFor();

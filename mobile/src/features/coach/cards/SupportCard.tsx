@@ -27,7 +27,7 @@ export function SupportCard({ card }: SupportCardProps): ReactElement {
             leading={<IconTile icon={getContactIcon(url)} tone="primary" />}
             hasChevron
             hasDivider={index > 0}
-            onPress={() => openURL(url).catch(() => showErrorToast("This device can't open that"))}
+            onPress={() => openURL(url).catch(() => showErrorToast('This device can’t open that'))}
           />
         ))}
       </View>

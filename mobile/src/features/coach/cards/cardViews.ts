@@ -1,10 +1,12 @@
 import type { CoachCard } from '@keelson/core/api/coach-cards/coachCard';
-import type { ComponentType } from 'react';
+import type { ComponentType, ReactNode } from 'react';
 
 export type CardViewProps<Card extends CoachCard> = {
   card: Card;
   /** Sends `question` as the user's next message in this chat. */
   onAsk: (question: string) => void;
+  /** The link to a lesson, for the card types that `extractFooterLesson` pairs with one. */
+  footer?: ReactNode;
 };
 
 /** Maps each `type` in the union `Card` to the component that draws it, frame included. */

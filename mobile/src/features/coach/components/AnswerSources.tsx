@@ -20,12 +20,12 @@ type SourceRowProps = { source: Source };
 const AUTHOR_TEXTS: Record<AnswerAuthor, { label: string; explanation: string }> = {
   built_in: {
     label: 'Built-in coach',
-    explanation: "Written by Keelson's built-in coach, not by an AI model.",
+    explanation: 'Written by Keelson’s built-in coach, not by an AI model.',
   },
   language_model: {
     label: 'AI model',
     explanation:
-      "Worded by an AI model. Prices and your own figures were checked against Keelson's.",
+      'Worded by an AI model. Prices and your own figures were checked against Keelson’s.',
   },
   both: {
     label: 'AI model and built-in coach',

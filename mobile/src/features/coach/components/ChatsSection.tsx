@@ -1,14 +1,13 @@
 import type { ChatThread } from '@keelson/core/api/coach';
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Divider } from '@/components/Divider';
 import { Column } from '@/components/Flex';
 import { QueryView } from '@/components/QueryView';
 import { ScreenList } from '@/components/ScreenList';
 import { SectionHeading } from '@/components/SectionHeading';
-import { SkeletonRows } from '@/components/Skeleton';
 import { EmptyView, ErrorView } from '@/components/StatusViews';
 import { askCoach } from '@/navigation/askCoach';
 import { spacing } from '@/theme/tokens';
@@ -19,7 +18,7 @@ import { AskPrompt, StarterChips } from './AskPrompt';
 import { SendBlockerNotice } from './SendBlockerNotice';
 import { StarterList } from './StarterList';
 import { ThreadOptionsSheet } from './ThreadOptionsSheet';
-import { ThreadRow } from './ThreadRow';
+import { ThreadRow, ThreadRowsSkeleton } from './ThreadRow';
 
 export function ChatsSection(): ReactElement {
   const threadsQuery = useThreads();
@@ -29,6 +28,7 @@ export function ChatsSection(): ReactElement {
     isFetchNextPageError,
     isFetchingNextPage,
   } = threadsQuery;
+  const isEmpty = threadsQuery.data?.length === 0;
   const blocker = useSendBlocker();
   const [selectedThread, setSelectedThread] = useState<ChatThread | null>(null);
 
@@ -40,13 +40,13 @@ export function ChatsSection(): ReactElement {
     <Column>
       {blocker && <SendBlockerNotice blocker={blocker} />}
       <AskPrompt />
-      {threads.length > 0 && !blocker && <StarterChips />}
-      {threadsQuery.data?.length !== 0 && <SectionHeading title="Recent chats" />}
+      {!isEmpty && !blocker && <StarterChips />}
+      {!isEmpty && <SectionHeading title="Recent chats" />}
     </Column>
   );
   const footer = (
     <>
-      {isFetchingNextPage && <SkeletonRows rowCount={2} />}
+      {isFetchingNextPage && <ThreadRowsSkeleton rowCount={2} />}
       {isFetchNextPageError && (
         <ErrorView error={threadsQuery.error} isCompact onRetry={loadMoreThreads} />
       )}
@@ -68,9 +68,15 @@ export function ChatsSection(): ReactElement {
         ItemSeparatorComponent={Divider}
         ListHeaderComponent={header}
         ListEmptyComponent={
-          <QueryView query={threadsQuery} skeleton={<SkeletonRows />}>
-            {() => <NoChats />}
-          </QueryView>
+          <View style={styles.placeholder}>
+            <QueryView
+              query={threadsQuery}
+              isCompact
+              skeleton={<ThreadRowsSkeleton rowCount={4} />}
+            >
+              {() => <NoChats />}
+            </QueryView>
+          </View>
         }
         ListFooterComponent={footer}
         onEndReached={loadMoreThreads}
@@ -96,5 +102,6 @@ function NoChats(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  empty: { paddingTop: spacing.xl },
+  placeholder: { paddingTop: spacing.sm },
+  empty: { paddingTop: spacing.lg },
 });

@@ -57,7 +57,7 @@ export function ConsentSheet({
       <View>
         <ListRow
           title="What it receives"
-          subtitle='Your messages. With "Use my portfolio" on, also your holdings, goals, risk band and financial situation.'
+          subtitle="Your messages. With “Use my portfolio” on, also your holdings, goals, risk band and financial situation."
           maxLineCount={8}
           leading={<IconTile icon="chat" tone="coach" />}
         />

@@ -16,7 +16,7 @@ import { showToast } from '@/components/toast';
 import { Touchable } from '@/components/Touchable';
 import { durationsMs, sizes, spacing } from '@/theme/tokens';
 
-import { AnswerCard } from '../cards/AnswerCard';
+import { AnswerCards } from '../cards/AnswerCards';
 import { openAnswerLink } from '../openAnswerLink';
 import { useChatActions } from '../state/chatActions';
 import { AnswerSources } from './AnswerSources';
@@ -45,13 +45,11 @@ export function FinishedAnswer({ answer, isLatest, onRetry }: FinishedAnswerProp
           <Notice
             tone="loss"
             icon="error"
-            message="The coach couldn't finish this answer."
+            message="The coach couldn’t finish this answer."
             action={{ label: 'Retry', onPress: onRetry }}
           />
         )}
-        {answer.cards.map((card, index) => (
-          <AnswerCard key={index} card={card} onAsk={askQuestion} />
-        ))}
+        <AnswerCards cards={answer.cards} onAsk={askQuestion} />
         <AnswerFooter answer={answer} hasText={text !== ''} />
         {isLatest && answer.follow_ups.length > 0 && (
           <Row isWrapping role="group" aria-label="Follow-up questions">

@@ -68,7 +68,7 @@ function DeleteConfirmation({ thread, onClose }: DeleteConfirmationProps): React
 
   return (
     <>
-      <Text>{`"${thread.title}" and its messages will be gone for good.`}</Text>
+      <Text>{`“${thread.title}” and its messages will be gone for good.`}</Text>
       <Button
         variant="destructive"
         label="Delete chat"

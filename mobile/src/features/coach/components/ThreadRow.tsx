@@ -1,20 +1,22 @@
 import type { ChatThread } from '@keelson/core/api/coach';
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Column, Row } from '@/components/Flex';
 import { IconButton } from '@/components/IconButton';
 import { IconTile } from '@/components/IconTile';
+import { Skeleton } from '@/components/Skeleton';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import { useHasLargeText } from '@/components/useHasLargeText';
 import { useIsNarrow } from '@/components/useIsNarrow';
-import { spacing } from '@/theme/tokens';
+import { radii, sizes, spacing } from '@/theme/tokens';
 
 import { formatRecentTime } from '../formatRecentTime';
 import { getIntentIcon } from '../intentIcons';
 
 type ThreadRowProps = { thread: ChatThread; onOpen: () => void; onShowOptions: () => void };
+type ThreadRowsSkeletonProps = { rowCount: number };
 
 export function ThreadRow({ thread, onOpen, onShowOptions }: ThreadRowProps): ReactElement {
   const isNarrow = useIsNarrow();
@@ -46,6 +48,24 @@ export function ThreadRow({ thread, onOpen, onShowOptions }: ThreadRowProps): Re
   );
 }
 
+export function ThreadRowsSkeleton({ rowCount }: ThreadRowsSkeletonProps): ReactElement {
+  const isNarrow = useIsNarrow();
+  return (
+    <View>
+      {Array.from({ length: rowCount }, (_, index) => (
+        <Row key={index} gap="md" style={styles.skeletonRow}>
+          {!isNarrow && <Skeleton width={sizes.logo} height={sizes.logo} radius={radii.control} />}
+          <Column flex={1} gap="sm">
+            <Skeleton width="45%" height={16} />
+            <Skeleton height={12} />
+            <Skeleton width="75%" height={12} />
+          </Column>
+        </Row>
+      ))}
+    </View>
+  );
+}
+
 const styles = StyleSheet.create({
   // Lines the options icon up with the gutter.
   row: { marginRight: -spacing.md },
@@ -58,4 +78,5 @@ const styles = StyleSheet.create({
   },
   text: { gap: 2 },
   title: { flex: 1 },
+  skeletonRow: { paddingVertical: spacing.lg },
 });

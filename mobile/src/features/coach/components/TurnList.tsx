@@ -66,7 +66,7 @@ export function TurnList({
         onScroll={scroll.onScroll}
         onContentSizeChange={scroll.onContentSizeChange}
       />
-      {scroll.isEndHidden && (
+      {scroll.hasScrolledUp && (
         <Touchable
           aria-label="Scroll to the end"
           style={styles.endButton}
@@ -84,7 +84,7 @@ const styles = StyleSheet.create({
   endButton: {
     position: 'absolute',
     bottom: spacing.sm,
-    alignSelf: 'center',
+    right: spacing.gutter,
     width: sizes.touchTarget,
     height: sizes.touchTarget,
     alignItems: 'center',

@@ -12,7 +12,8 @@ type ScrollTarget = 'end' | 'latestQuestion';
 
 export type ChatScroll = {
   viewportHeight: number;
-  isEndHidden: boolean;
+  /** True from a scroll up until the list is back at its end. */
+  hasScrolledUp: boolean;
   scrollToEnd: () => void;
   onLayout: (event: LayoutChangeEvent) => void;
   onScroll: (event: NativeSyntheticEvent<NativeScrollEvent>) => void;
@@ -29,6 +30,7 @@ export function useChatScroll(
 ): ChatScroll {
   const [viewportHeight, setViewportHeight] = useState(0);
   const [isEndHidden, setIsEndHidden] = useState(false);
+  const [hasScrolledUp, setHasScrolledUp] = useState(false);
   const metricsRef = useRef({ offset: 0, contentHeight: 0, viewportHeight: 0 });
   const isFollowingRef = useRef(true);
 
@@ -47,10 +49,11 @@ export function useChatScroll(
 
   return {
     viewportHeight,
-    isEndHidden,
+    hasScrolledUp: hasScrolledUp && isEndHidden,
 
     scrollToEnd() {
       isFollowingRef.current = true;
+      setHasScrolledUp(false);
       followTarget('end', true);
     },
 
@@ -79,6 +82,7 @@ export function useChatScroll(
       metrics.offset = contentOffset.y;
       if (!isAtEnd && !isUserScrollingUp) return;
       isFollowingRef.current = isAtEnd;
+      setHasScrolledUp(!isAtEnd);
       setIsEndHidden(!isAtEnd);
     },
   };

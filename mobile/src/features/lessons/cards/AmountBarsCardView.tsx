@@ -6,10 +6,11 @@ import type { CardViewProps } from '@/features/coach/cards/cardViews';
 
 import { LessonChartView } from '../components/LessonChartView';
 
-export function AmountBarsCardView({ card }: CardViewProps<AmountBarsCard>): ReactElement {
+export function AmountBarsCardView({ card, footer }: CardViewProps<AmountBarsCard>): ReactElement {
   return (
     <Card hasCoachEdge>
       <LessonChartView chart={{ ...card, format: 'usd' }} headline={card.headline} />
+      {footer}
     </Card>
   );
 }

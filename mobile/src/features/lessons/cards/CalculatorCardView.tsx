@@ -6,7 +6,7 @@ import type { CardViewProps } from '@/features/coach/cards/cardViews';
 
 import { Calculator } from '../calculators/Calculator';
 
-export function CalculatorCardView({ card }: CardViewProps<CalculatorCard>): ReactElement {
+export function CalculatorCardView({ card, footer }: CardViewProps<CalculatorCard>): ReactElement {
   return (
     <Calculator
       // The chat list recycles its views, so another card must not inherit this one's inputs.
@@ -15,6 +15,7 @@ export function CalculatorCardView({ card }: CardViewProps<CalculatorCard>): Rea
       label={CALCULATOR_CATALOG[card.calculator].title}
       initialInputs={card.inputs}
       isCompact
+      footer={footer}
     />
   );
 }

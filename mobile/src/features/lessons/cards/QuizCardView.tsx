@@ -7,7 +7,7 @@ import type { CardViewProps } from '@/features/coach/cards/cardViews';
 
 import { QuizQuestionView } from '../components/QuizQuestionView';
 
-export function QuizCardView({ card }: CardViewProps<QuizCard>): ReactElement {
+export function QuizCardView({ card, footer }: CardViewProps<QuizCard>): ReactElement {
   const [selectedIndex, setSelectedIndex] = useRecyclingState<number | null>(null, [card.question]);
   return (
     <Card hasCoachEdge title="Check yourself">
@@ -16,6 +16,7 @@ export function QuizCardView({ card }: CardViewProps<QuizCard>): ReactElement {
         selectedIndex={selectedIndex}
         onSelect={setSelectedIndex}
       />
+      {footer}
     </Card>
   );
 }

@@ -1,12 +1,14 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { openTerm } from '@/components/termStore';
+import { AnswerCards } from '@/features/coach/cards/AnswerCards';
 
 import { failEndpoint, getRequests, stubEndpoint } from '../../../../jest/fakeApi';
 import { router } from '../../../../jest/fakeRouter';
 import { renderScreen, setOnline } from '../../../../jest/renderScreen';
 import { LearnSection } from '../components/LearnSection';
 import { TermSheet } from '../components/TermSheet';
+import { CalculatorScreen } from './CalculatorScreen';
 import { GlossaryScreen } from './GlossaryScreen';
 import { LessonScreen } from './LessonScreen';
 import { TrackScreen } from './TrackScreen';
@@ -179,6 +181,36 @@ test('the term sheet links to the lesson that defines the term', async () => {
   fireEvent.press(await screen.findByText('Read the lesson'));
 
   expect(router.push).toHaveBeenCalledWith('/lessons/budgeting');
+});
+
+test('Reset restores the default inputs of a calculator', () => {
+  renderScreen(<CalculatorScreen />, { params: { calculator: 'compound_growth' } });
+  const slider = screen.getByTestId('Yearly return slider', { includeHiddenElements: true });
+  fireEvent(slider, 'valueChange', 0);
+
+  fireEvent.press(screen.getByLabelText('Reset'));
+
+  expect(screen.getByText('$243,994')).toBeOnTheScreen();
+});
+
+test('the lesson card beside a quiz card becomes its footer', () => {
+  const cards = [
+    { type: 'quiz', ...LESSON.quiz[0] },
+    { type: 'lesson', ...BUDGETING },
+  ];
+  renderScreen(<AnswerCards cards={cards} onAsk={jest.fn()} />);
+
+  fireEvent.press(screen.getByText('Lesson: Making a budget'));
+
+  expect(router.push).toHaveBeenCalledWith('/lessons/budgeting');
+});
+
+test('two lesson cards stay separate', () => {
+  const cards = [BUDGETING, NET_WORTH].map((lesson) => ({ type: 'lesson', ...lesson }));
+
+  renderScreen(<AnswerCards cards={cards} onAsk={jest.fn()} />);
+
+  expect(screen.getAllByText('Read the lesson · 2 min')).toHaveLength(2);
 });
 
 test('the glossary filters as the user types', async () => {
