@@ -6,6 +6,7 @@ import {
   importResultSchema,
   MAX_IMPORT_BYTES,
 } from '@keelson/core/api/holdingImport';
+import type { FastifyRequest } from 'fastify';
 import * as z from 'zod';
 
 import type { Router } from '../../http/router';
@@ -17,8 +18,10 @@ import type { PortfolioService } from './service';
 const fileSchema = z.string('Send the file as text/csv');
 
 export function registerFileRoutes(router: Router, portfolio: PortfolioService): void {
-  router.addContentTypeParser<Buffer>('text/csv', { parseAs: 'buffer' }, (_request, body, done) =>
-    done(null, decodeCsv(body)),
+  router.addContentTypeParser<Buffer>(
+    'text/csv',
+    { parseAs: 'buffer' },
+    async (_request: FastifyRequest, body: Buffer) => decodeCsv(body),
   );
 
   router.post(

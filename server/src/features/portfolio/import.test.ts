@@ -59,8 +59,17 @@ test('a preview takes the chosen columns and currency', async () => {
 test.each([
   ['Windows-1252', Buffer.from('Symbol;Shares;Average cost (\x80)\nAAPL;2;160,50', 'latin1')],
   ['UTF-16', Buffer.from('\uFEFFSymbol\tShares\tAverage cost (€)\nAAPL\t2\t160,50', 'utf16le')],
-])('a preview reads a file in %s', async (_encoding, fileBytes) => {
+])('a preview refuses a file in %s', async (_encoding, fileBytes) => {
   const { previewImport } = await startImportScenario();
+
+  const { status, body } = await previewImport(fileBytes);
+
+  expect([status, body.code]).toEqual([422, 'not_csv']);
+});
+
+test('a preview reads a UTF-8 file with a byte-order mark', async () => {
+  const { previewImport } = await startImportScenario();
+  const fileBytes = Buffer.from('\uFEFFSymbol;Shares;Average cost (€)\nAAPL;2;160,50');
 
   const { body } = await previewImport(fileBytes);
 

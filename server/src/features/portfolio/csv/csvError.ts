@@ -6,3 +6,12 @@ export class CsvError extends HttpError {
     super(422, code, message);
   }
 }
+
+export class NotCsvTextError extends CsvError {
+  constructor() {
+    super(
+      'not_csv',
+      'We can’t read this file. Open it in your spreadsheet and save it as CSV UTF-8.',
+    );
+  }
+}

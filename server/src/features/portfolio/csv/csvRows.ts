@@ -1,11 +1,9 @@
-import { isUtf8 } from 'node:buffer';
-
 import { formatDecimal } from '@keelson/core/formatting/numbers';
 import { maxBy, sumBy } from 'es-toolkit';
 import Papa from 'papaparse';
 
 import { type Columns, matchColumns } from './columnNames';
-import { CsvError } from './csvError';
+import { CsvError, NotCsvTextError } from './csvError';
 
 // The comma is last so that it loses a tie, which decimal commas cause.
 const DELIMITERS = ['\t', ';', '|', ','];
@@ -17,22 +15,18 @@ const MAX_CELL_LENGTH = 500;
 export type CsvRow = { lineNumber: number; cells: string[] };
 export type CsvTable = { rows: CsvRow[]; delimiter: string };
 
-/** Excel saves "CSV" as Windows-1252 and "Unicode Text" as UTF-16 with a byte-order mark. */
+/** Rejects invalid UTF-8, since a lost currency sign would turn a cost into US dollars. */
 export function decodeCsv(bytes: Buffer): string {
-  if (isUtf8(bytes)) return bytes.toString();
-  const encoding = bytes[0] === 0xff && bytes[1] === 0xfe ? 'utf-16le' : 'windows-1252';
-  // Without `stream`, Node 20 decodes Windows-1252 as Latin-1, which has no euro sign.
-  return new TextDecoder(encoding).decode(bytes, { stream: true });
+  try {
+    return new TextDecoder('utf-8', { fatal: true }).decode(bytes);
+  } catch {
+    throw new NotCsvTextError();
+  }
 }
 
 /** The rows that are not blank, with trimmed cells. */
 export function parseCsv(fileText: string): CsvTable {
-  if (fileText.includes('\0')) {
-    throw new CsvError(
-      'not_csv',
-      'This isn’t a CSV text file. Open it in your spreadsheet and save it as CSV UTF-8.',
-    );
-  }
+  if (fileText.includes('\0')) throw new NotCsvTextError();
   const text = fileText.replace(/\r{1,2}\n|\r/g, '\n').trimEnd();
   if (countLineBreaks(text) >= MAX_LINE_COUNT) {
     const limit = formatDecimal(MAX_LINE_COUNT);
