@@ -34,7 +34,7 @@ export function createServices(dependencies: ServerDependencies): Services {
   const funds = createFundsService({ ...dependencies, market });
   const portfolio = createPortfolioService({ ...dependencies, market });
   const community = createCommunityService({ ...dependencies, market });
-  const planning = createPlanningService({ ...dependencies, market, portfolio, profile });
+  const planning = createPlanningService({ ...dependencies, portfolio, profile });
   const analysis = createAnalysisService({ ...dependencies, market, planning, portfolio });
   const lessons = createLessonsService({ ...dependencies, planning });
   const coach = createCoachService({

@@ -38,20 +38,23 @@ export function buildCompanyFacts(factsByTag: Record<string, { unit: string }[]>
 }
 
 export function buildInformationTable(rows: TableRowFixture[], namespacePrefix = ''): string {
-  const wrap = (name: string, content: unknown) =>
+  const createElement = (name: string, content: unknown) =>
     `<${namespacePrefix}${name}>${content}</${namespacePrefix}${name}>`;
   const entries = rows.map(
     ({ cusip, value, shares, issuer = 'EXAMPLE CORP', amountType = 'SH', putCall }) =>
-      wrap(
+      createElement(
         'infoTable',
-        wrap('nameOfIssuer', issuer) +
-          wrap('cusip', cusip) +
-          wrap('value', value) +
-          wrap('shrsOrPrnAmt', wrap('sshPrnamt', shares) + wrap('sshPrnamtType', amountType)) +
-          (putCall ? wrap('putCall', putCall) : ''),
+        createElement('nameOfIssuer', issuer) +
+          createElement('cusip', cusip) +
+          createElement('value', value) +
+          createElement(
+            'shrsOrPrnAmt',
+            createElement('sshPrnamt', shares) + createElement('sshPrnamtType', amountType),
+          ) +
+          (putCall ? createElement('putCall', putCall) : ''),
       ),
   );
-  return `<?xml version="1.0" encoding="UTF-8"?>${wrap('informationTable', entries.join('\n'))}`;
+  return `<?xml version="1.0" encoding="UTF-8"?>${createElement('informationTable', entries.join('\n'))}`;
 }
 
 export function buildCoverPage(

@@ -1,11 +1,10 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 
+import { applyChangePct, calculateChangePct } from '../math/percent';
 import {
-  applyChangePct,
   calculateAnnualizedReturnPct,
   calculateBreakEvenGainPct,
-  calculateChangePct,
   calculateRealReturnPct,
   calculateYearsToMultiply,
 } from './returns';

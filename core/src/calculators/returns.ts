@@ -1,11 +1,4 @@
-/** `startValue` must be positive. */
-export function calculateChangePct(startValue: number, endValue: number): number {
-  return ((endValue - startValue) * 100) / startValue;
-}
-
-export function applyChangePct(startValue: number, changePct: number): number {
-  return startValue * (1 + changePct / 100);
-}
+import { calculateChangePct } from '../math/percent';
 
 /** The compound annual growth rate. `startValue` and `years` must be positive. */
 export function calculateAnnualizedReturnPct(
@@ -29,8 +22,4 @@ export function calculateYearsToMultiply(multiple: number, returnPct: number): n
 /** The growth in purchasing power. `inflationPct` must be above -100. */
 export function calculateRealReturnPct(returnPct: number, inflationPct: number): number {
   return calculateChangePct(100 + inflationPct, 100 + returnPct);
-}
-
-export function calculatePercentageOf(ratePct: number, amount: number): number {
-  return (amount * ratePct) / 100;
 }

@@ -28,3 +28,8 @@ export function formatInstant(instant: string | Date, style: DateStyle, timeZone
 export function formatCalendarDate(date: string, style: DateStyle): string {
   return formatInstant(date, style, 'UTC');
 }
+
+/** `9:40 AM ET` */
+export function formatEasternInstant(instant: string | Date, style: DateStyle): string {
+  return `${formatInstant(instant, style, NEW_YORK_TIME_ZONE)} ET`;
+}

@@ -1,6 +1,7 @@
 import type { LessonPreview, RecommendedLesson } from '../api/lessons';
 import type { Goal } from '../api/profile';
 import { formatPct } from '../formatting/numbers';
+import { usesUsAccounts } from '../planning/accountTypes';
 import { type FundingNeed, listFundingNeeds } from '../planning/fundingNeeds';
 import { listDatedGoals } from '../planning/goals';
 import type { Investor } from '../planning/investor';
@@ -38,7 +39,7 @@ export function recommendLessons(
   completedSlugs: readonly string[],
 ): RecommendedLesson[] {
   const priorities = investor ? listPriorities(investor) : [];
-  const isOutsideUs = (investor?.situation.country ?? 'US') !== 'US';
+  const isOutsideUs = investor !== null && !usesUsAccounts(investor);
   return lessons
     .filter(({ slug }) => !completedSlugs.includes(slug))
     .map(({ slug, title, track, reading_minutes, is_us_only }) => {

@@ -8,7 +8,7 @@ const LEGAL_FORM_PATTERN =
   /([\s,]+(&|and|inc|incorporated|corp|corporation|co|company|companies|ltd|limited|plc|llc|l\.?p|n\.?v|s\.?a|a\/s|ag|se|holdings?|group|\(the\))\.?)+$/i;
 
 /** Companies whose everyday name is not their legal name less its suffixes. */
-const EVERYDAY_NAMES = new Map(
+const SHORT_NAME_OVERRIDES = new Map(
   Object.entries({
     AMD: 'AMD',
     AMZN: 'Amazon',
@@ -59,7 +59,7 @@ export function getShortName({
     .replace(SHARE_CLASS_PATTERN, '')
     .replace(LEGAL_FORM_PATTERN, '')
     .replace(/^the /i, '');
-  return EVERYDAY_NAMES.get(symbol) ?? (trimmedName || name);
+  return SHORT_NAME_OVERRIDES.get(symbol) ?? (trimmedName || name);
 }
 
 /** Takes a market identifier code, such as `XNAS`. */

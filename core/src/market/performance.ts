@@ -1,5 +1,6 @@
 import type { Quote } from '../api/market';
 import type { ChartRange, PricePoint } from '../api/ticker';
+import { calculateAnnualizedReturnPct } from '../calculators/returns';
 import { addDays, addMonths, countDaysBetween } from '../math/calendarDate';
 import {
   calculateDailyReturns,
@@ -92,7 +93,7 @@ export function calculateAnnualReturnPct({
   totalReturnPct,
 }: Performance): number {
   const yearCount = countDaysBetween(startDate, endDate) / DAYS_PER_YEAR;
-  return ((1 + totalReturnPct / 100) ** (1 / yearCount) - 1) * 100;
+  return calculateAnnualizedReturnPct(1, 1 + totalReturnPct / 100, yearCount);
 }
 
 export function measureRisk({ totalReturnCloses }: Performance): RiskFigures {

@@ -49,3 +49,5 @@ export const SECTOR_ETF_SYMBOLS: Record<Sector, string> = {
   real_estate: 'XLRE',
   utilities: 'XLU',
 };
+
+export const SECTOR_SYMBOLS = Object.values(SECTOR_ETF_SYMBOLS);

@@ -1,7 +1,7 @@
 import type { Quote } from '../api/market';
 import type { ReturnPoint, ValuePoint, ValueRange } from '../api/portfolio';
+import { getRangePeriod } from '../market/performance';
 import { findDateIndex, type PriceHistory } from '../market/priceHistory';
-import { addDays, addMonths } from '../math/calendarDate';
 import { calculateClosingValues, type Histories } from './closingSnapshots';
 import type { Positions, Snapshot } from './snapshot';
 
@@ -16,9 +16,7 @@ type ReturnOptions = {
 
 /** Null for all time. */
 export function getRangeStartDate(range: ValueRange, currentDate: string): string | null {
-  if (range === 'All') return null;
-  if (range === '1W') return addDays(currentDate, -7);
-  return addMonths(currentDate, range === '1M' ? -1 : -12);
+  return range === 'All' ? null : getRangePeriod(range, currentDate).baseDate;
 }
 
 /** Accumulates gain and time-weighted return over consecutive snapshots, oldest first. */

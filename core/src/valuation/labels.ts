@@ -16,6 +16,14 @@ export const VALUATION_LABEL_NAMES: Record<ValuationLabel, string> = {
   not_computable: 'Not computable',
 };
 
+/** Each completes "The stock looks …". */
+export const VALUATION_LABEL_PHRASES: Record<ValuationLabel, string> = {
+  undervalued: 'undervalued',
+  fair: 'fairly priced',
+  overvalued: 'overvalued',
+  not_computable: 'not computable',
+};
+
 export const FINANCIAL_METRIC_NAMES: Record<FinancialMetric, string> = {
   revenue: 'Revenue',
   net_income: 'Net income',

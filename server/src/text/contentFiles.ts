@@ -18,6 +18,6 @@ export function readContentYaml<Data>(relativePath: string, schema: z.ZodType<Da
   return schema.parse(parseYaml(readContentFile(relativePath)));
 }
 
-function readContentFile(relativePath: string): string {
+export function readContentFile(relativePath: string): string {
   return readFileSync(path.join(CONTENT_DIRECTORY, relativePath), 'utf8');
 }

@@ -33,6 +33,6 @@ export function createSpellingCorrector(
   };
 }
 
-function isAnagram(first: string, second: string): boolean {
+export function isAnagram(first: string, second: string): boolean {
   return [...first].sort().join('') === [...second].sort().join('');
 }

@@ -126,3 +126,7 @@ export function countOccurrences(words: Iterable<string>): Map<string, number> {
 export function listAdjacentPairs(words: string[]): string[] {
   return words.slice(1).map((word, index) => `${words[index]}${PAIR_SEPARATOR}${word}`);
 }
+
+export function countWords(text: string): number {
+  return text.split(/\s+/).filter((word) => /\w/.test(word)).length;
+}

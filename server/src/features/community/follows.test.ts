@@ -9,7 +9,7 @@ import {
   startSharingScenario,
 } from '../../../../test/support/communityScenario';
 import { setUpTestServer } from '../../../../test/support/setUpTestServer';
-import { FOLLOWS_PER_MINUTE } from './relationshipRoutes';
+import { FOLLOWS_PER_MINUTE } from './followRoutes';
 
 const server = await setUpTestServer();
 

@@ -7,7 +7,7 @@ import { beforeEach, describe, expect, test, vi } from 'vitest';
 import { startSharingScenario } from '../../../../test/support/communityScenario';
 import { setUpTestServer } from '../../../../test/support/setUpTestServer';
 import { addCommunityCommands } from './commands';
-import { REPORTS_PER_MINUTE } from './relationshipRoutes';
+import { REPORTS_PER_MINUTE } from './moderationRoutes';
 
 const server = await setUpTestServer();
 

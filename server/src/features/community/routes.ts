@@ -10,9 +10,10 @@ import * as z from 'zod';
 
 import type { Router } from '../../http/router';
 import type { Services } from '../../services';
+import { registerFollowRoutes } from './followRoutes';
 import { renderInvitePage } from './invitePage';
+import { registerModerationRoutes } from './moderationRoutes';
 import { registerNotificationRoutes } from './notificationRoutes';
-import { registerFollowRoutes, registerModerationRoutes } from './relationshipRoutes';
 
 export const SEARCHES_PER_MINUTE = 120;
 

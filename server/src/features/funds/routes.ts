@@ -1,4 +1,4 @@
-import { idParamsSchema, symbolInputSchema } from '@keelson/core/api/common';
+import { idParamsSchema } from '@keelson/core/api/common';
 import {
   fundHoldersSchema,
   fundPositionsPageSchema,
@@ -6,6 +6,7 @@ import {
   fundSummarySchema,
   fundTrendsSchema,
 } from '@keelson/core/api/funds';
+import { symbolParamsSchema } from '@keelson/core/api/ticker';
 import * as z from 'zod';
 
 import type { Router } from '../../http/router';
@@ -36,7 +37,7 @@ export function registerFundsRoutes(router: Router, { funds }: Services): void {
     '/tickers/:symbol/holders',
     {
       schema: {
-        params: z.object({ symbol: symbolInputSchema }),
+        params: symbolParamsSchema,
         response: { 200: fundHoldersSchema },
       },
     },

@@ -8,10 +8,10 @@ import { getTaxLimits } from '@keelson/core/tax/taxLimits';
 import { range, uniq } from 'es-toolkit';
 import { expect, test } from 'vitest';
 
+import { countWords } from '../../text/words';
 import { PERSONAL_NOTE_BUILDERS } from '../coach/tools/lessons/personal-notes/findPersonalNote';
 import { emphasizeFirstSentence } from '../coach/tools/lessons/teaching/passages';
 import { loadCurriculum } from './curriculum';
-import { countWords } from './lessonFile';
 
 const { lessons, lessonsBySlug, tracks, glossary } = loadCurriculum(getTaxLimits(2027));
 

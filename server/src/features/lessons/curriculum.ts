@@ -46,13 +46,18 @@ export const loadCurriculum = memoize((limits: TaxLimits): Curriculum => {
     lessonsBySlug: new Map(lessons.map((lesson) => [lesson.slug, lesson])),
     tracks: TRACK_IDS.map((id) => ({
       id,
-      lessons: lessons.filter(({ track }) => track === id).map(toLessonPreview),
+      lessons: lessons.filter(({ track }) => track === id).map(createLessonPreview),
     })),
     glossary: sortBy(lessons.flatMap(listGlossaryEntries), [({ term }) => term.toLowerCase()]),
   };
 });
 
-export function toLessonPreview({ slug, title, track, reading_minutes }: Lesson): LessonPreview {
+export function createLessonPreview({
+  slug,
+  title,
+  track,
+  reading_minutes,
+}: Lesson): LessonPreview {
   return { slug, title, track, reading_minutes };
 }
 

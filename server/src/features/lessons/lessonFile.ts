@@ -2,6 +2,8 @@ import { type Lesson, lessonSchema } from '@keelson/core/api/lessons';
 import { parse as parseYaml } from 'yaml';
 import * as z from 'zod';
 
+import { countWords } from '../../text/words';
+
 /** A lesson whose text still holds its tax placeholders. */
 export type LessonTemplate = Omit<Lesson, 'tax_year'>;
 
@@ -32,8 +34,4 @@ export function parseLessonFile(slug: string, fileText: string): LessonTemplate 
     [data.summary, data.explanation, data.example, data.common_mistake].join(' '),
   );
   return { ...data, slug, reading_minutes: Math.ceil(wordCount / WORDS_PER_MINUTE) };
-}
-
-export function countWords(text: string): number {
-  return text.split(/\s+/).filter((word) => /\w/.test(word)).length;
 }

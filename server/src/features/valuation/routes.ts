@@ -1,6 +1,5 @@
-import { symbolInputSchema } from '@keelson/core/api/common';
+import { symbolParamsSchema } from '@keelson/core/api/ticker';
 import { valuationSchema } from '@keelson/core/api/valuation';
-import * as z from 'zod';
 
 import { NotFoundError } from '../../http/httpError';
 import type { Router } from '../../http/router';
@@ -11,7 +10,7 @@ export function registerValuationRoutes(router: Router, services: Services): voi
     '/tickers/:symbol/valuation',
     {
       schema: {
-        params: z.object({ symbol: symbolInputSchema }),
+        params: symbolParamsSchema,
         response: { 200: valuationSchema },
       },
     },

@@ -1,13 +1,13 @@
 import type { Situation } from '@keelson/core/api/situation';
-import { Decimal } from '@keelson/core/math/decimal';
+import { joinSentences } from '@keelson/core/formatting/text';
+import { sumDecimals } from '@keelson/core/math/decimal';
 import type { Investor, InvestorHolding, InvestorPortfolio } from '@keelson/core/planning/investor';
 import { describeInvestor } from '@keelson/core/profile/labels';
 
+import { createFigures, type FigureEntry } from '../tools/figures';
 import type { Figure, ToolResult } from '../tools/tool';
 
 const LISTED_HOLDING_COUNT = 10;
-
-type FigureEntry = [label: string, unit: Figure['unit'], value: string | number | null];
 
 /** Describes the caller to a language model, in a size that does not grow with the portfolio. */
 export function summarizeInvestor(investor: Investor): Pick<ToolResult, 'text' | 'figures'> {
@@ -20,7 +20,7 @@ export function summarizeInvestor(investor: Investor): Pick<ToolResult, 'text' |
     'A figure that is not listed is unknown, not zero.',
   ];
   return {
-    text: sentences.filter(Boolean).join(' '),
+    text: joinSentences(...sentences),
     figures: [
       ...createFigures('user', listPortfolioEntries(portfolio)),
       ...portfolio.holdings.slice(0, LISTED_HOLDING_COUNT).flatMap(createHoldingFigures),
@@ -31,7 +31,7 @@ export function summarizeInvestor(investor: Investor): Pick<ToolResult, 'text' |
 
 function listPortfolioEntries(portfolio: InvestorPortfolio): FigureEntry[] {
   const unlisted = portfolio.holdings.slice(LISTED_HOLDING_COUNT);
-  const unlistedValue = Decimal.sum(0, ...unlisted.map((holding) => holding.value ?? 0));
+  const unlistedValue = sumDecimals(unlisted.map((holding) => holding.value ?? 0));
   return [
     ['holding count', 'number', portfolio.holdings.length],
     ['portfolio value', 'usd', portfolio.total_value],
@@ -68,10 +68,4 @@ function listSituationEntries(situation: Situation): FigureEntry[] {
       [`${goal} target year`, 'number', target.target_year],
     ]),
   ];
-}
-
-function createFigures(subject: string, entries: FigureEntry[]): Figure[] {
-  return entries.flatMap(([label, unit, value]) =>
-    value === null ? [] : [{ subject, label, unit, value: Number(value) }],
-  );
 }

@@ -1,10 +1,7 @@
-import { readFileSync } from 'node:fs';
-import path from 'node:path';
-
 import { getUtcDate } from '@keelson/core/math/calendarDate';
 
-import { CONTENT_DIRECTORY } from '../../../paths';
 import type { CoachModel, ToolOutput } from '../../../providers/coach-model/coachModel';
+import { readContentFile } from '../../../text/contentFiles';
 import type { AnswerDraft, Attempt } from '../pipeline/attempt';
 import type { PreparedAnswer } from '../pipeline/prepareAnswer';
 import { runTool } from '../tools/runTool';
@@ -29,7 +26,7 @@ import { summarizeInvestor } from './investorSummary';
 import { limitHistory } from './limitHistory';
 import { createModelTools, type ToolRequest } from './modelTools';
 
-const SYSTEM_PROMPT = readFileSync(path.join(CONTENT_DIRECTORY, 'coach/systemPrompt.md'), 'utf8');
+const SYSTEM_PROMPT = readContentFile('coach/systemPrompt.md');
 
 const UNVERIFIED_ARGUMENT_OUTPUT: ToolOutput = {
   text: 'Error: the question holds a figure that neither the user nor a tool gave.',

@@ -59,8 +59,10 @@ function selectFollowUps({ question, history }: Attempt, draft: AnswerDraft): st
   ).filter((text) => normalizeQuestion(text) !== normalizeQuestion(question));
   // A question that continues another, such as "Quiz me", means something new each time.
   const standaloneTurns = history.turns.filter((turn) => turn.question.previous === null);
-  const asked = new Set(standaloneTurns.map((turn) => normalizeQuestion(turn.question.text)));
-  const unasked = offered.filter((text) => !asked.has(normalizeQuestion(text)));
+  const askedQuestions = new Set(
+    standaloneTurns.map((turn) => normalizeQuestion(turn.question.text)),
+  );
+  const unasked = offered.filter((text) => !askedQuestions.has(normalizeQuestion(text)));
   return unasked.length >= MIN_FOLLOW_UP_COUNT
     ? unasked.slice(0, MAX_FOLLOW_UP_COUNT)
     : uniq([...unasked, ...offered]).slice(0, MIN_FOLLOW_UP_COUNT);

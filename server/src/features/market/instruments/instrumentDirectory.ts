@@ -22,10 +22,10 @@ const WELL_KNOWN_INDEXES = new Map(WELL_KNOWN_SYMBOLS.map((symbol, index) => [sy
 
 /** `rows` are ordered most traded first. */
 export function buildDirectory(rows: readonly SummaryFields[]): InstrumentDirectory {
-  const getFameIndex = ({ symbol }: SummaryFields): number =>
+  const getPopularityIndex = ({ symbol }: SummaryFields): number =>
     WELL_KNOWN_INDEXES.get(symbol) ?? WELL_KNOWN_INDEXES.size;
   const instruments = rows
-    .toSorted((first, second) => getFameIndex(first) - getFameIndex(second))
+    .toSorted((first, second) => getPopularityIndex(first) - getPopularityIndex(second))
     .map((row, index) => ({ ...summarizeInstrument(row), popularity_rank: index + 1 }));
   const bySymbol = new Map(instruments.map((instrument) => [instrument.symbol, instrument]));
   // Reversed, so that the best-known instrument keeps a contested key.

@@ -1,6 +1,7 @@
 import { sortBy } from 'es-toolkit';
 import SearchableMap from 'minisearch/SearchableMap';
 
+import { isAnagram } from '../../../text/spellingCorrector';
 import type { ListedInstrument } from '../marketReader';
 import { SEARCH_ALIASES } from './wellKnownInstruments';
 
@@ -79,7 +80,7 @@ export function createInstrumentSearch(instruments: readonly ListedInstrument[])
         candidate,
         rank,
         // Levenshtein distance counts two swapped letters as two edits.
-        editCount: sortLetters(candidate) === sortLetters(word) ? 1 : distance,
+        editCount: isAnagram(candidate, word) ? 1 : distance,
       }))
       .filter(({ editCount }) => editCount === 1 || word.length >= MIN_TWO_EDIT_LENGTH);
     return sortBy(candidates, ['editCount', 'rank'])[0]?.candidate ?? word;
@@ -125,8 +126,4 @@ function splitWords(text: string): string[] {
     .replace(/[\p{Diacritic}'’&]/gu, '')
     .replaceAll(' and ', ' ');
   return plainText.match(/[a-z]+|\d+/g) ?? [];
-}
-
-function sortLetters(word: string): string {
-  return [...word].sort().join('');
 }

@@ -8,7 +8,7 @@ import {
 import { combineFreshness } from '@keelson/core/market/freshness';
 import { getRangePeriod, measurePerformance } from '@keelson/core/market/performance';
 import { measureDistanceFromHigh, measureMoveSize } from '@keelson/core/market/priceStatistics';
-import { SECTOR_ETF_SYMBOLS, SECTORS } from '@keelson/core/market/sectors';
+import { SECTOR_ETF_SYMBOLS, SECTOR_SYMBOLS, SECTORS } from '@keelson/core/market/sectors';
 
 import type { MarketReader } from '../marketReader';
 import type { ChartReader } from '../prices/chartReader';
@@ -18,7 +18,6 @@ import type { EconomyReader } from './economyReader';
 import type { MoverReader } from './moverReader';
 
 const HISTORY_MISS_TIMEOUT_MS = 3000;
-const SECTOR_SYMBOLS = Object.values(SECTOR_ETF_SYMBOLS);
 const OVERVIEW_SYMBOLS = [
   ...[...INDEX_BENCHMARKS, ...ASSET_BENCHMARKS].map(({ symbol }) => symbol),
   ...SECTOR_SYMBOLS,

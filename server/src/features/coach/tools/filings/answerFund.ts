@@ -13,6 +13,7 @@ import type { FundOverview } from '../../../funds/service';
 import type { RoutedQuestion, SuggestedQuestion } from '../../understanding/question';
 import type { Topic } from '../../understanding/topics';
 import { createTextResult } from '../commonResults';
+import { markFilingOrigin } from '../sources';
 import type { ToolContext, ToolResult } from '../tool';
 import {
   describeChange,
@@ -69,7 +70,7 @@ export async function answerFund(
     cards: positions.length > 0 ? [{ type: 'fund_positions', ...card }] : [],
     sources: [
       {
-        title: `${name} 13F for ${fund.quarter} (${is_sample ? 'sample data' : 'SEC'})`,
+        title: markFilingOrigin(`${name} 13F for ${fund.quarter}`, is_sample),
         as_of: report.filed_on,
         url: report.filing_url,
       },

@@ -3,6 +3,7 @@ import { escapeMarkdown } from '@keelson/core/formatting/markdown';
 import { formatPct, formatUsd } from '@keelson/core/formatting/numbers';
 import { joinList, joinSentences } from '@keelson/core/formatting/text';
 import type { Investor } from '@keelson/core/planning/investor';
+import { VALUATION_LABEL_PHRASES } from '@keelson/core/valuation/labels';
 import { compact } from 'es-toolkit';
 
 import type { RoutedQuestion, SuggestedQuestion } from '../../understanding/question';
@@ -10,7 +11,7 @@ import { createTextResult, reportUnknownSymbols, requestPortfolioAccess } from '
 import type { ToolContext, ToolResult } from '../tool';
 import { listValuationFigures, listValuationSources } from './companyAnswer';
 import { describeFinancials } from './describeFinancials';
-import { describeIntrinsicValue, LABEL_PHRASES, METHOD_PATTERN } from './describeIntrinsicValue';
+import { describeIntrinsicValue, METHOD_PATTERN } from './describeIntrinsicValue';
 import { describeMultiples, mentionsMultiple } from './describeMultiples';
 import { isAboutOwnHoldings, PORTFOLIO_ACCESS_OFFER, resolveSymbols } from './questionScope';
 
@@ -148,7 +149,7 @@ function summarizeLabels(valuations: Valuation[]): Answer {
       .filter((entry) => entry.label === label)
       .map(({ name }) => escapeMarkdown(name));
     if (names.length === 0) return [];
-    return `${joinList(names)} ${names.length === 1 ? 'is' : 'are'} ${LABEL_PHRASES[label]}`;
+    return `${joinList(names)} ${names.length === 1 ? 'is' : 'are'} ${VALUATION_LABEL_PHRASES[label]}`;
   });
   return {
     text: `**On our estimate, ${clauses.join('; ')}.**\n\nEach estimate projects the company’s free cash flow at its past growth, up to 15% a year, so fast growers often come out overvalued. Use it as a reason to look closer, not as a signal to buy or sell.`,

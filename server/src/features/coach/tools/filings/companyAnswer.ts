@@ -2,6 +2,8 @@ import type { FilingCard } from '@keelson/core/api/coach-cards/filingCards';
 import type { Valuation } from '@keelson/core/api/valuation';
 import { FINANCIAL_METRICS, selectMetricSeries } from '@keelson/core/valuation/financialTrends';
 
+import { createFigures } from '../figures';
+import { markFilingOrigin, markSampleData } from '../sources';
 import type { Figure, Source } from '../tool';
 
 /** `headline` is the direct answer; an answer about several companies lists only those. */
@@ -20,12 +22,12 @@ export function listValuationSources(valuation: Valuation, hasSamplePrices: bool
   const { name, symbol, financials, filings_url, is_sample, price_as_of } = valuation;
   const sources = [
     {
-      title: `${name} annual reports (${is_sample ? 'sample data' : 'SEC'})`,
+      title: markFilingOrigin(`${name} annual reports`, is_sample),
       as_of: financials.at(-1)?.period_end ?? null,
       url: filings_url,
     },
     {
-      title: `${symbol} price${hasSamplePrices ? ' (sample data)' : ''}`,
+      title: markSampleData(`${symbol} price`, hasSamplePrices),
       as_of: price_as_of,
       url: null,
     },
@@ -51,7 +53,5 @@ export function listValuationFigures(valuation: Valuation): Figure[] {
     ['P/E ratio', 'number', multiples && multiples.price_to_earnings],
     ...(valuation.currency === 'USD' ? yearlyEntries : []),
   ] as const;
-  return entries.flatMap(([label, unit, value]) =>
-    value === null ? [] : [{ subject: symbol, label, unit, value: Number(value) }],
-  );
+  return createFigures(symbol, entries);
 }

@@ -1,5 +1,5 @@
 import type { FilingCard } from '@keelson/core/api/coach-cards/filingCards';
-import type { Valuation, ValuationInputs, ValuationLabel } from '@keelson/core/api/valuation';
+import type { Valuation, ValuationInputs } from '@keelson/core/api/valuation';
 import { escapeMarkdown } from '@keelson/core/formatting/markdown';
 import {
   formatAbbreviated,
@@ -18,19 +18,13 @@ import {
   describeGrowthBasis,
   describeYearlyChange,
   formatRate,
+  VALUATION_LABEL_PHRASES,
 } from '@keelson/core/valuation/labels';
 import { compareWithPrice, type PriceComparison } from '@keelson/core/valuation/marginOfSafety';
 import { clamp } from 'es-toolkit';
 
 import type { RateMention, RoutedQuestion } from '../../understanding/question';
 import { buildFinancialsCard, type CompanyAnswer } from './companyAnswer';
-
-export const LABEL_PHRASES: Record<ValuationLabel, string> = {
-  undervalued: 'undervalued',
-  fair: 'fairly priced',
-  overvalued: 'overvalued',
-  not_computable: 'not computable',
-};
 
 export const METHOD_PATTERN =
   /^\W*why\W*$|how (did|do|is|was)|explain|calculat|work(ed)? (it |that )?out/i;
@@ -86,7 +80,7 @@ function describeVerdict(estimate: Estimate): CompanyAnswer {
       : 'Our estimate leaves out debt and cash, so treat it as a rough guide.',
   );
   return {
-    headline: `${escapeMarkdown(name)} looks ${LABEL_PHRASES[card.label]}: we estimate that a share is worth ${formatUsd(card.intrinsic_value)}.`,
+    headline: `${escapeMarkdown(name)} looks ${VALUATION_LABEL_PHRASES[card.label]}: we estimate that a share is worth ${formatUsd(card.intrinsic_value)}.`,
     detail: [describePriceGap(card), basis, caveat].join('\n\n'),
     card,
   };

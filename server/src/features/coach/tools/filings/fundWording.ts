@@ -7,6 +7,7 @@ import { uniq } from 'es-toolkit';
 
 import type { SuggestedQuestion } from '../../understanding/question';
 import type { Topic } from '../../understanding/topics';
+import { markFilingOrigin } from '../sources';
 import type { Figure, Source } from '../tool';
 
 export const MAX_CARD_ROW_COUNT = 5;
@@ -62,6 +63,6 @@ export function listPositionFigures(fundName: string, position: FundPosition): F
 }
 
 export function createCoverageSource({ fund_count, period, is_sample }: FilingCoverage): Source {
-  const title = `13F filings of ${fund_count} tracked funds (${is_sample ? 'sample data' : 'SEC'})`;
+  const title = markFilingOrigin(`13F filings of ${fund_count} tracked funds`, is_sample);
   return { title, as_of: period, url: null };
 }

@@ -1,7 +1,7 @@
 import { joinList, joinSentences } from '@keelson/core/formatting/text';
 import { compact, uniq } from 'es-toolkit';
 
-import { countWords } from '../../../lessons/lessonFile';
+import { countWords } from '../../../../text/words';
 import type { RoutedQuestion, SuggestedQuestion } from '../../understanding/question';
 import { createTextResult } from '../commonResults';
 import { answerQuote } from '../market/answerQuote';

@@ -1,14 +1,18 @@
 import type { CalculatorId, CalculatorInputs } from '@keelson/core/api/calculators';
-import type { CalculatorCard, LessonLinkCard } from '@keelson/core/api/coach-cards/lessonCards';
+import type {
+  AmountBarsCard,
+  CalculatorCard,
+  LessonLinkCard,
+} from '@keelson/core/api/coach-cards/lessonCards';
 import type { Lesson } from '@keelson/core/api/lessons';
 import { joinList } from '@keelson/core/formatting/text';
 import { getTaxLimits, IRS_GUIDANCE_URL } from '@keelson/core/tax/taxLimits';
 
-import { toLessonPreview } from '../../../lessons/curriculum';
+import { createLessonPreview } from '../../../lessons/curriculum';
 import type { Source } from '../tool';
 
 export function createLessonCard(lesson: Lesson, passageIds: string[] = []): LessonLinkCard {
-  return { type: 'lesson', ...toLessonPreview(lesson), passage_ids: passageIds };
+  return { type: 'lesson', ...createLessonPreview(lesson), passage_ids: passageIds };
 }
 
 export function createCalculatorCard(
@@ -30,4 +34,13 @@ export function listLessonSources({ title, tax_year }: Lesson): Source[] {
       url: IRS_GUIDANCE_URL,
     },
   ];
+}
+
+export function createBarsCard(
+  title: string,
+  headline: string,
+  amountsByLabel: Record<string, number>,
+): AmountBarsCard {
+  const bars = Object.entries(amountsByLabel).map(([label, value]) => ({ label, value }));
+  return { type: 'amount_bars', title, headline, bars };
 }

@@ -1,15 +1,16 @@
 import { INDEX_BENCHMARKS, MARKET_SYMBOL } from '@keelson/core/market/benchmarks';
-import { SECTOR_ETF_SYMBOLS } from '@keelson/core/market/sectors';
+import { SECTOR_SYMBOLS } from '@keelson/core/market/sectors';
 
 import type { RoutedQuestion } from '../../understanding/question';
 import type { ToolContext, ToolResult } from '../tool';
 import { describeSecurities } from './answerQuote';
+import { describeDistanceFromHigh } from './describeDistanceFromHigh';
 import { describeInflation, describeRates } from './describeEconomy';
-import { describeDistanceFromHigh, describeMovers } from './describeExtremes';
 import { describeHours } from './describeHours';
 import { CAUSE_PATTERN, describeMarket, describeSectors } from './describeMarket';
-import { explainMove } from './describeNews';
+import { describeMovers } from './describeMovers';
 import { describeReturnRange } from './describeReturnRange';
+import { explainMove } from './explainMove';
 import {
   loadMarketRequest,
   loadSubjects,
@@ -20,7 +21,6 @@ import {
 import { answerEachSubject, type SubjectAnswer } from './marketResult';
 
 const RATES_PATTERN = /\b(rates?|fed|yields?)\b/i;
-const SECTOR_SYMBOLS = Object.values(SECTOR_ETF_SYMBOLS);
 
 export async function answerMarketOverview(
   question: RoutedQuestion<'market_overview'>,

@@ -9,18 +9,20 @@ import { zip } from 'es-toolkit';
 
 import type { SuggestedQuestion } from '../../understanding/question';
 import type { Topic } from '../../understanding/topics';
+import { listFigures } from '../figures';
+import { markSampleData } from '../sources';
 import type { Figure, Source, ToolResult } from '../tool';
 import { describeComparison } from './comparisonVerdicts';
-import { getDefaultLookback } from './describePerformance';
 import { listSecurityQuestions } from './followUps';
 import {
   getAnswerPeriod,
+  getDefaultLookback,
   type MarketRequest,
   reportUnavailable,
   type Subject,
 } from './marketRequest';
-import { buildPricedResult, listFigures } from './marketResult';
-import { formatAmount } from './marketWording';
+import { buildPricedResult } from './marketResult';
+import { formatUnsignedUsd } from './marketWording';
 import { FUND_FEE_SOURCE, getCoveredLabel } from './securityParts';
 
 const MAX_COMPARED_COUNT = 4;
@@ -72,7 +74,7 @@ export async function compareSecurities(
   const { dates, includesDividends } = comparison;
   const label = getCoveredLabel(lookback.label, comparison);
   const positions = subjects.flatMap(({ symbol, holding }) =>
-    holding?.value ? `${formatAmount(holding.value)} of ${symbol}` : [],
+    holding?.value ? `${formatUnsignedUsd(holding.value)} of ${symbol}` : [],
   );
 
   return buildPricedResult(request, {
@@ -133,7 +135,7 @@ async function loadFundamentals(
   });
   const sources: Source[] = [...valuations.values()].map(
     ({ symbol, is_sample, computed_at, filings_url }) => ({
-      title: `${symbol} annual reports${is_sample ? ' (sample data)' : ''}`,
+      title: markSampleData(`${symbol} annual reports`, is_sample),
       as_of: computed_at,
       url: filings_url,
     }),

@@ -52,7 +52,7 @@ export function isNearTie({ lowest, highest }: Ranking): boolean {
   return highest.value - lowest.value <= NEAR_TIE_FRACTION * Math.abs(highest.value);
 }
 
-export function pickDegree(
+export function selectComparisonForm(
   { securities }: ComparisonFacts,
   comparative: string,
   superlative: string,
@@ -60,7 +60,7 @@ export function pickDegree(
   return securities.length > 2 ? superlative : comparative;
 }
 
-export function listValues(
+export function formatRankedValues(
   securities: RankedSecurity[],
   formatValue: (value: number) => string,
 ): string {
@@ -69,7 +69,7 @@ export function listValues(
   return joinList(securities.map(({ name, value }) => `${formatValue(value)} for ${name}`));
 }
 
-export function listReturns(
+export function describeTotalReturns(
   { securities, includesDividends }: ComparisonFacts,
   label?: string,
 ): string {
@@ -78,17 +78,17 @@ export function listReturns(
   return `${measure}, ${joinList(returns.map(({ name, total_return_pct }) => `${name} ${describeReturn(total_return_pct)}`))}${label ? ` ${label}` : ''}.`;
 }
 
-export function listFalls({ securities }: ComparisonFacts): string {
-  return `The worst fall was ${listValues(sortBy(listKnownValues(securities, 'max_drawdown_pct'), ['value']), (value) => formatPct(-value))}.`;
+export function describeDrawdowns({ securities }: ComparisonFacts): string {
+  return `The worst fall was ${formatRankedValues(sortBy(listKnownValues(securities, 'max_drawdown_pct'), ['value']), (value) => formatPct(-value))}.`;
 }
 
-export function listFees({ securities }: ComparisonFacts): string | null {
+export function describeExpenseRatios({ securities }: ComparisonFacts): string | null {
   // An index has no fee of its own, so the fund that stands in for one is left out.
   const funds = listKnownValues(securities, 'expense_ratio_pct').filter(
     ({ name, symbol }) => name === symbol,
   );
   return funds.length > 0
-    ? `The yearly fee is about ${listValues(funds, (value) => formatPct(value, 2))}.`
+    ? `The yearly fee is about ${formatRankedValues(funds, (value) => formatPct(value, 2))}.`
     : null;
 }
 

@@ -1,6 +1,7 @@
 import { formatDecimal, formatPct } from '@keelson/core/formatting/numbers';
 import { joinList } from '@keelson/core/formatting/text';
 import { findCatalogEtf } from '@keelson/core/market/etfCatalog';
+import { VALUATION_LABEL_PHRASES } from '@keelson/core/valuation/labels';
 import { uniq } from 'es-toolkit';
 
 import type { Topic } from '../../understanding/topics';
@@ -8,24 +9,19 @@ import {
   type ComparisonFacts,
   describeContents,
   isNearTie,
-  listFalls,
-  listFees,
-  listReturns,
-  listValues,
-  pickDegree,
+  describeDrawdowns,
+  describeExpenseRatios,
+  describeTotalReturns,
+  formatRankedValues,
+  selectComparisonForm,
   rankSecurities,
   type Ranking,
 } from './comparisonFacts';
 import { describeYearlyFee } from './describeProfile';
 import type { Sentence } from './marketResult';
-import { formatAmount, formatLead } from './marketWording';
+import { formatUnsignedUsd, formatLead } from './marketWording';
 
 const EXAMPLE_AMOUNT = 10_000;
-const VALUATION_WORDS = {
-  undervalued: 'undervalued',
-  fair: 'fairly priced',
-  overvalued: 'overvalued',
-};
 
 const VERDICTS: Record<Topic<'comparison'>, (facts: ComparisonFacts) => Sentence[]> = {
   overview: describeOverall,
@@ -48,8 +44,8 @@ function describeOverall(facts: ComparisonFacts): Sentence[] {
       formatLead(
         `${joinList(securities.map(({ name }) => name))} hold nearly the same things, so one is enough`,
       ),
-      listFees(facts),
-      listReturns(facts, label),
+      describeExpenseRatios(facts),
+      describeTotalReturns(facts, label),
       'Owning more than one adds no diversification, so go with the lower fee or the one you already have.',
     ];
   }
@@ -57,31 +53,31 @@ function describeOverall(facts: ComparisonFacts): Sentence[] {
   const volatilities = rankSecurities(facts, 'volatility_pct');
   if (!returns || !volatilities) return describeReturns(facts);
   return [
-    formatLead(weighReturnAgainstRisk(facts, returns, volatilities)),
+    formatLead(compareReturnAndRisk(facts, returns, volatilities)),
     describeContents(facts),
-    listReturns(facts),
-    listFalls(facts),
-    listFees(facts),
+    describeTotalReturns(facts),
+    describeDrawdowns(facts),
+    describeExpenseRatios(facts),
     'Past returns don’t show which will do better next.',
   ];
 }
 
-function weighReturnAgainstRisk(
+function compareReturnAndRisk(
   facts: ComparisonFacts,
   returns: Ranking,
   volatilities: Ranking,
 ): string {
-  const [best, steadiest] = [returns.highest, volatilities.lowest];
-  const steadier = pickDegree(facts, 'steadier', 'the steadiest');
+  const [best, leastVolatile] = [returns.highest, volatilities.lowest];
+  const steadier = selectComparisonForm(facts, 'steadier', 'the steadiest');
   if (isNearTie(returns)) {
     const risk = isNearTie(volatilities)
       ? 'with similar ups and downs'
-      : `but ${steadiest.name} was ${steadier}`;
+      : `but ${leastVolatile.name} was ${steadier}`;
     return `They returned about the same ${facts.label}, ${risk}`;
   }
-  const verdict = `${best.name} did ${pickDegree(facts, 'better', 'best')} ${facts.label}`;
+  const verdict = `${best.name} did ${selectComparisonForm(facts, 'better', 'best')} ${facts.label}`;
   if (isNearTie(volatilities)) return `${verdict}, with similar ups and downs`;
-  return `${verdict}, ${best.symbol === steadiest.symbol ? 'and was also' : `while ${steadiest.name} was`} ${steadier}`;
+  return `${verdict}, ${best.symbol === leastVolatile.symbol ? 'and was also' : `while ${leastVolatile.name} was`} ${steadier}`;
 }
 
 function describeReturns(facts: ComparisonFacts): Sentence[] {
@@ -89,14 +85,16 @@ function describeReturns(facts: ComparisonFacts): Sentence[] {
   if (!ranking) return [];
   const endValues = ranking.ascending
     .toReversed()
-    .map(({ name, value }) => `${formatAmount(EXAMPLE_AMOUNT * (1 + value / 100))} in ${name}`);
+    .map(
+      ({ name, value }) => `${formatUnsignedUsd(EXAMPLE_AMOUNT * (1 + value / 100))} in ${name}`,
+    );
   const verdict = isNearTie(ranking)
     ? 'They did about the same'
-    : `${ranking.highest.name} did ${pickDegree(facts, 'better', 'best')}`;
+    : `${ranking.highest.name} did ${selectComparisonForm(facts, 'better', 'best')}`;
   return [
     formatLead(`${verdict} ${facts.label}`),
-    listReturns(facts),
-    `Starting with ${formatAmount(EXAMPLE_AMOUNT)}, you would have ${joinList(endValues, 'or')}.`,
+    describeTotalReturns(facts),
+    `Starting with ${formatUnsignedUsd(EXAMPLE_AMOUNT)}, you would have ${joinList(endValues, 'or')}.`,
     'Past returns don’t show which will do better next.',
   ];
 }
@@ -106,46 +104,49 @@ function describeRisks(facts: ComparisonFacts): Sentence[] {
   if (!ranking)
     return [
       formatLead('That is too short a time to compare their risk fairly'),
-      listFalls(facts),
-      listReturns(facts),
+      describeDrawdowns(facts),
+      describeTotalReturns(facts),
     ];
   const { lowest, highest, ascending } = ranking;
   const verdict = isNearTie(ranking)
     ? `They have been about equally risky ${facts.label}`
-    : `${highest.name} has been ${pickDegree(facts, 'riskier', 'the riskiest')} ${facts.label}, and ${lowest.name} ${pickDegree(facts, 'steadier', 'the steadiest')}`;
+    : `${highest.name} has been ${selectComparisonForm(facts, 'riskier', 'the riskiest')} ${facts.label}, and ${lowest.name} ${selectComparisonForm(facts, 'steadier', 'the steadiest')}`;
   return [
     formatLead(verdict),
-    `Volatility, roughly how far a normal year strays from the average, was ${listValues(ascending.toReversed(), formatPct)}.`,
-    listFalls(facts),
-    listReturns(facts),
+    `Volatility, roughly how far a normal year strays from the average, was ${formatRankedValues(ascending.toReversed(), formatPct)}.`,
+    describeDrawdowns(facts),
+    describeTotalReturns(facts),
   ];
 }
 
 function describeYields(facts: ComparisonFacts): Sentence[] {
   const ranking = rankSecurities(facts, 'dividend_yield_pct');
   if (!ranking)
-    return [formatLead('I can’t get their dividends right now'), listReturns(facts, facts.label)];
+    return [
+      formatLead('I can’t get their dividends right now'),
+      describeTotalReturns(facts, facts.label),
+    ];
   if (ranking.highest.value === 0)
     return [
       formatLead(
-        `${pickDegree(facts, 'Neither', 'None of them')} paid a regular dividend in the past year`,
+        `${selectComparisonForm(facts, 'Neither', 'None of them')} paid a regular dividend in the past year`,
       ),
-      listReturns(facts, facts.label),
+      describeTotalReturns(facts, facts.label),
     ];
   const descending = ranking.ascending.toReversed();
   return [
     formatLead(
       isNearTie(ranking)
         ? 'Their dividend yields are about the same'
-        : `${describeTiedLeaders(ranking, ranking.highest.value, 'pays', 'pay')} the ${pickDegree(facts, 'higher', 'highest')} dividend yield`,
+        : `${describeTiedLeaders(ranking, ranking.highest.value, 'pays', 'pay')} the ${selectComparisonForm(facts, 'higher', 'highest')} dividend yield`,
     ),
-    `Over the past year the yield was ${listValues(descending, (value) => formatPct(value, 2))}.`,
-    `On ${formatAmount(EXAMPLE_AMOUNT)}, that is about ${joinList(
-      descending.map(({ value }) => formatAmount(Math.round((EXAMPLE_AMOUNT * value) / 100))),
-      pickDegree(facts, 'against', 'and'),
+    `Over the past year the yield was ${formatRankedValues(descending, (value) => formatPct(value, 2))}.`,
+    `On ${formatUnsignedUsd(EXAMPLE_AMOUNT)}, that is about ${joinList(
+      descending.map(({ value }) => formatUnsignedUsd(Math.round((EXAMPLE_AMOUNT * value) / 100))),
+      selectComparisonForm(facts, 'against', 'and'),
     )} a year.`,
     'Income is only part of the return.',
-    listReturns(facts, facts.label),
+    describeTotalReturns(facts, facts.label),
   ];
 }
 
@@ -157,8 +158,8 @@ function describeFees(facts: ComparisonFacts): Sentence[] {
     return [
       formatLead('I can’t rank these by fee'),
       'A single stock has no yearly fee, and I know the fees of widely held funds only.',
-      listFees(facts),
-      listReturns(facts, facts.label),
+      describeExpenseRatios(facts),
+      describeTotalReturns(facts, facts.label),
     ];
   }
   const isSameFee = ranking.lowest.value === ranking.highest.value;
@@ -166,13 +167,13 @@ function describeFees(facts: ComparisonFacts): Sentence[] {
     formatLead(
       isSameFee
         ? 'They cost the same to hold'
-        : `${describeTiedLeaders(ranking, ranking.lowest.value, 'is', 'are')} ${pickDegree(facts, 'cheaper', 'the cheapest')} to hold`,
+        : `${describeTiedLeaders(ranking, ranking.lowest.value, 'is', 'are')} ${selectComparisonForm(facts, 'cheaper', 'the cheapest')} to hold`,
     ),
-    listFees(facts),
+    describeExpenseRatios(facts),
     !isSameFee &&
       `The gap comes to ${describeYearlyFee(ranking.highest.value - ranking.lowest.value)} each year.`,
     describeContents(facts),
-    listReturns(facts, facts.label),
+    describeTotalReturns(facts, facts.label),
   ];
 }
 
@@ -180,7 +181,7 @@ function describeValuations(facts: ComparisonFacts): Sentence[] {
   const ranking = rankSecurities(facts, 'price_to_earnings');
   if (!ranking && rankSecurities(facts, 'expense_ratio_pct')) return describeFees(facts);
   const labels = facts.securities.flatMap(({ name, valuation_label: label }) =>
-    label && label !== 'not_computable' ? `${name} looks ${VALUATION_WORDS[label]}` : [],
+    label && label !== 'not_computable' ? `${name} looks ${VALUATION_LABEL_PHRASES[label]}` : [],
   );
   const fundMoves = facts.securities.flatMap(({ name, fund_moves }) =>
     fund_moves
@@ -190,11 +191,11 @@ function describeValuations(facts: ComparisonFacts): Sentence[] {
   return [
     formatLead(
       ranking
-        ? `${isNearTie(ranking) ? 'They cost about the same' : `${ranking.lowest.name} is ${pickDegree(facts, 'cheaper', 'the cheapest')}`} for each dollar of profit`
+        ? `${isNearTie(ranking) ? 'They cost about the same' : `${ranking.lowest.name} is ${selectComparisonForm(facts, 'cheaper', 'the cheapest')}`} for each dollar of profit`
         : 'I can’t rank these by price against profit',
     ),
     ranking
-      ? `The P/E ratio, price divided by yearly profit, is ${listValues(ranking.ascending, (value) => formatDecimal(value, 1))}.`
+      ? `The P/E ratio, price divided by yearly profit, is ${formatRankedValues(ranking.ascending, (value) => formatDecimal(value, 1))}.`
       : 'That needs at least two companies that report a profit in US dollars.',
     labels.length > 0 && `By our cash-flow estimate, ${joinList(labels)}.`,
     fundMoves.length > 0 && `In the latest filings of the funds we track, ${fundMoves.join('; ')}.`,

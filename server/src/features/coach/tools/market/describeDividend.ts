@@ -9,12 +9,17 @@ import {
 } from '@keelson/core/market/dividends';
 import type { Decimal } from '@keelson/core/math/decimal';
 
+import { createMarketSource } from '../sources';
 import type { ToolResult } from '../tool';
-import { getDefaultLookback } from './describePerformance';
 import { listSecurityQuestions, MARKET_QUESTIONS } from './followUps';
-import { type MarketRequest, reportUnavailable, type Subject } from './marketRequest';
+import {
+  getDefaultLookback,
+  type MarketRequest,
+  reportUnavailable,
+  type Subject,
+} from './marketRequest';
 import { buildPricedResult } from './marketResult';
-import { createMarketSource, formatAmount, formatLead, getYesOrNoPrefix } from './marketWording';
+import { formatUnsignedUsd, formatLead, getYesOrNoPrefix } from './marketWording';
 import {
   buildListItem,
   buildPeriodCard,
@@ -74,7 +79,7 @@ export async function describeDividend(
     ],
     personalNote:
       holding &&
-      `${describeShares(holding)} would earn about ${formatAmount(annualDividend.times(holding.quantity))} a year at that rate.`,
+      `${describeShares(holding)} would earn about ${formatUnsignedUsd(annualDividend.times(holding.quantity))} a year at that rate.`,
     cards: [
       {
         type: 'dividend_history',
@@ -142,11 +147,11 @@ function describeIncome(
 ): string | null {
   const [shareCount] = question.shareCounts;
   if (shareCount && shareCount !== 1) {
-    return `At that rate, ${formatQuantity(shareCount)} shares earn about ${formatAmount(annualDividend.times(shareCount))} a year.`;
+    return `At that rate, ${formatQuantity(shareCount)} shares earn about ${formatUnsignedUsd(annualDividend.times(shareCount))} a year.`;
   }
   const amount =
     question.amounts.find(({ cadence }) => cadence === 'once')?.value ??
     (holding ? null : EXAMPLE_AMOUNT);
   if (!amount) return null;
-  return `At ${formatUsd(quote.price)} a share, ${formatAmount(amount)} earns about ${formatAmount(annualDividend.times(amount).div(quote.price))} a year.`;
+  return `At ${formatUsd(quote.price)} a share, ${formatUnsignedUsd(amount)} earns about ${formatUnsignedUsd(annualDividend.times(amount).div(quote.price))} a year.`;
 }

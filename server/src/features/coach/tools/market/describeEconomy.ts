@@ -11,11 +11,12 @@ import { addMonths } from '@keelson/core/math/calendarDate';
 import { minBy } from 'es-toolkit';
 
 import type { RoutedQuestion } from '../../understanding/question';
+import { listFigures } from '../figures';
+import { createMarketSource } from '../sources';
 import type { ToolResult } from '../tool';
 import { MARKET_QUESTIONS } from './followUps';
 import { type MarketRequest, reportUnavailable } from './marketRequest';
-import { listFigures } from './marketResult';
-import { createMarketSource, formatAmount, formatLead } from './marketWording';
+import { formatUnsignedUsd, formatLead } from './marketWording';
 
 const EXAMPLE_AMOUNT = 1000;
 const BENCHMARK_MONTH_COUNTS = [3, 24, 120];
@@ -71,7 +72,7 @@ export async function describeRates({
     text: joinSentences(
       formatLead(verdict ?? (limitation ? `${limitation}, but ${fact}` : fact)),
       verdict && `${capitalizeFirst(fact)}.`,
-      `That is what the US government paid on ${formatCalendarDate(yields.date, 'monthDay')} to borrow for that long: about ${formatAmount((EXAMPLE_AMOUNT * point.yieldPct) / 100)} a year on ${formatAmount(EXAMPLE_AMOUNT)}.`,
+      `That is what the US government paid on ${formatCalendarDate(yields.date, 'monthDay')} to borrow for that long: about ${formatUnsignedUsd((EXAMPLE_AMOUNT * point.yieldPct) / 100)} a year on ${formatUnsignedUsd(EXAMPLE_AMOUNT)}.`,
       relatedRate?.relation,
       describeYieldChange(
         history,

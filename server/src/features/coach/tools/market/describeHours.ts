@@ -1,10 +1,6 @@
 import type { MarketCardOf } from '@keelson/core/api/coach-cards/marketCards';
 import type { MarketStatus } from '@keelson/core/api/market';
-import {
-  formatCalendarDate,
-  formatInstant,
-  NEW_YORK_TIME_ZONE,
-} from '@keelson/core/formatting/dates';
+import { formatCalendarDate, formatEasternInstant } from '@keelson/core/formatting/dates';
 import { joinSentences } from '@keelson/core/formatting/text';
 import {
   findHoliday,
@@ -113,7 +109,7 @@ function describeDate(date: string, holidays: Holidays): string {
   const holiday = findHoliday(date, holidays);
   if (!isTradingDate(date, holidays))
     return `The market is closed on ${day}, for ${holiday?.name ?? 'the weekend'}`;
-  const closingTime = formatTime(getSession(date, holidays).closesAt);
+  const closingTime = formatEasternInstant(getSession(date, holidays).closesAt, 'time');
   return `The market is open on ${day}, ${holiday ? `but closes early, at ${closingTime}` : `from 9:30 AM to ${closingTime}`}`;
 }
 
@@ -126,13 +122,13 @@ function describeStatus({
   holiday_name,
 }: MarketStatus): string {
   if (is_open)
-    return `open, and closes ${holiday_name ? 'early ' : ''}at ${formatTime(next_close_at)}`;
+    return `open, and closes ${holiday_name ? 'early ' : ''}at ${formatEasternInstant(next_close_at, 'time')}`;
   const openDate = getNewYorkDate(new Date(next_open_at));
   const day =
     ['today', 'tomorrow'][countDaysBetween(current_date, openDate)] ??
     `on ${formatCalendarDate(openDate, 'weekday')}`;
   const reason = holiday_name && openDate !== current_date ? ` for ${holiday_name}` : '';
-  return `closed${reason}, and opens ${day} at ${formatTime(next_open_at)}`;
+  return `closed${reason}, and opens ${day} at ${formatEasternInstant(next_open_at, 'time')}`;
 }
 
 function buildHoursCard(firstDate: string, holidays: Holidays): MarketCardOf<'market_hours'> {
@@ -149,8 +145,4 @@ function buildHoursCard(firstDate: string, holidays: Holidays): MarketCardOf<'ma
       holiday_name: findHoliday(date, holidays)?.name ?? null,
     })),
   };
-}
-
-function formatTime(instant: string | Date): string {
-  return `${formatInstant(instant, 'time', NEW_YORK_TIME_ZONE)} ET`;
 }

@@ -7,6 +7,7 @@ import { summarizeMarket } from '@keelson/core/market/marketSummary';
 import { type Sector, SECTOR_ETF_SYMBOLS, SECTOR_LABELS } from '@keelson/core/market/sectors';
 import { sumBy } from 'es-toolkit';
 
+import { listFigures } from '../figures';
 import type { Figure, ToolResult } from '../tool';
 import { describePerformance } from './describePerformance';
 import { MARKET_QUESTIONS } from './followUps';
@@ -18,7 +19,7 @@ import {
   reportUnavailable,
   type Subject,
 } from './marketRequest';
-import { buildPricedResult, listFigures, type Sentence } from './marketResult';
+import { buildPricedResult, type Sentence } from './marketResult';
 import {
   contradictsMove,
   describeMove,

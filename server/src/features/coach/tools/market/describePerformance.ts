@@ -5,7 +5,6 @@ import { formatDecimal, formatPct, formatUsd } from '@keelson/core/formatting/nu
 import { MARKET_SYMBOL } from '@keelson/core/market/benchmarks';
 import {
   calculateAnnualReturnPct,
-  getRangePeriod,
   measureRisk,
   type Performance,
 } from '@keelson/core/market/performance';
@@ -14,12 +13,19 @@ import { addMonths, countDaysBetween } from '@keelson/core/math/calendarDate';
 import { Decimal } from '@keelson/core/math/decimal';
 
 import type { LookbackPeriod } from '../../understanding/question';
+import { listFigures } from '../figures';
 import type { ToolResult } from '../tool';
 import { describePrice } from './describePrice';
 import { listSecurityQuestions } from './followUps';
-import { getAnswerPeriod, loadSubjects, type MarketRequest, type Subject } from './marketRequest';
-import { buildPricedResult, listFigures, type Sentence } from './marketResult';
-import { describeMove, describeReturn, formatAmount, formatLead } from './marketWording';
+import {
+  getAnswerPeriod,
+  getDefaultLookback,
+  loadSubjects,
+  type MarketRequest,
+  type Subject,
+} from './marketRequest';
+import { buildPricedResult, type Sentence } from './marketResult';
+import { describeMove, describeReturn, formatUnsignedUsd, formatLead } from './marketWording';
 import {
   buildPeriodCard,
   describeProxy,
@@ -39,13 +45,6 @@ type Measurement = {
   marketPerformance: Performance | null;
   label: string;
 };
-
-export function getDefaultLookback({ status }: MarketRequest, range: '1Y' | '5Y'): LookbackPeriod {
-  return {
-    ...getRangePeriod(range, status.current_date),
-    label: range === '1Y' ? 'over the past year' : 'over the past 5 years',
-  };
-}
 
 /** In a question about past performance, "in 3 years" means the past 3 years. */
 function findDurationLookback({ question, status }: MarketRequest): LookbackPeriod | null {
@@ -96,7 +95,9 @@ export async function describePerformance(
       ...details,
       describeProxy(subject),
     ],
-    personalNote: asksRisk ? describeOwnFall(subject, max_drawdown_pct) : describeOwnGain(subject),
+    personalNote: asksRisk
+      ? describePositionDrawdown(subject, max_drawdown_pct)
+      : describeOwnGain(subject),
     figures: listFigures(subject.symbol, 'pct', {
       [`total return ${measurement.label}`]: performance.totalReturnPct,
       volatility: volatility_pct,
@@ -207,7 +208,7 @@ function describeGrowth(
   return [
     amount
       ? formatLead(
-          `${formatAmount(amount)} in ${subject.fullName} would have become ${formatAmount(new Decimal(amount).times(1 + totalReturnPct / 100))} ${label}`,
+          `${formatUnsignedUsd(amount)} in ${subject.fullName} would have become ${formatUnsignedUsd(new Decimal(amount).times(1 + totalReturnPct / 100))} ${label}`,
         )
       : formatLead(`${subject.fullName} ${move}${subject.isProxy ? '' : `, ${prices}`}`),
     amount ? `The price ${describeMove(priceChangePct, true, 1)}, ${prices}.` : null,
@@ -258,11 +259,11 @@ function describeDistance(price: number, level: number): string {
 
 function describeOwnGain({ holding }: Subject): string | null {
   if (!holding?.gain || holding.gain_pct === null) return null;
-  return `Your own position ${describeMove(holding.gain_pct, false, 1)} on what you paid, a ${holding.gain_pct < 0 ? 'loss' : 'gain'} of ${formatAmount(holding.gain)}.`;
+  return `Your own position ${describeMove(holding.gain_pct, false, 1)} on what you paid, a ${holding.gain_pct < 0 ? 'loss' : 'gain'} of ${formatUnsignedUsd(holding.gain)}.`;
 }
 
-function describeOwnFall({ holding }: Subject, maxDrawdownPct: number): string | null {
+function describePositionDrawdown({ holding }: Subject, maxDrawdownPct: number): string | null {
   if (!holding?.value) return null;
   const loss = new Decimal(holding.value).times(maxDrawdownPct / 100);
-  return `Another fall like its worst would take ${formatAmount(loss)} off your ${formatAmount(holding.value)} position.`;
+  return `Another fall like its worst would take ${formatUnsignedUsd(loss)} off your ${formatUnsignedUsd(holding.value)} position.`;
 }

@@ -8,14 +8,15 @@ import { joinList } from '@keelson/core/formatting/text';
 import { combineFreshness } from '@keelson/core/market/freshness';
 import { Decimal } from '@keelson/core/math/decimal';
 
+import { listFigures } from '../figures';
 import type { ToolResult } from '../tool';
 import { listSecurityQuestions, MARKET_QUESTIONS } from './followUps';
 import { getSessionPeriod, type MarketRequest, type Subject } from './marketRequest';
-import { buildPricedResult, listFigures, type Sentence } from './marketResult';
+import { buildPricedResult, type Sentence } from './marketResult';
 import {
   describeMove,
   describeMoveSize,
-  formatAmount,
+  formatUnsignedUsd,
   formatEasternTime,
   formatLead,
 } from './marketWording';
@@ -109,7 +110,7 @@ function describeCalculation(
   const position = `${fullName} is ${isBelow ? 'below' : 'at or above'} ${formatUsd(amount.value)}`;
   if (threshold) return `${isBelow === Boolean(threshold[1]) ? 'Yes' : 'No'}, ${position}`;
   if (!/\b(shares?|buy|get|afford)\b/i.test(question.text)) return position;
-  return `${formatAmount(amount.value)} buys about ${formatDecimal(new Decimal(amount.value).div(price), 2)} shares of ${fullName}`;
+  return `${formatUnsignedUsd(amount.value)} buys about ${formatDecimal(new Decimal(amount.value).div(price), 2)} shares of ${fullName}`;
 }
 
 function describePrices(request: MarketRequest, firstSubject: Subject): Promise<ToolResult> {
@@ -122,7 +123,7 @@ function describePrices(request: MarketRequest, firstSubject: Subject): Promise<
   const prices = subjects.map(({ symbol, quote }) => `${formatUsd(quote.price)} for ${symbol}`);
   const positions = subjects.flatMap(({ symbol, holding }) =>
     holding?.value
-      ? `${formatAmount(holding.value)} of ${symbol}${holding.gain_pct === null ? '' : ` (${formatSignedPct(holding.gain_pct)} on cost)`}`
+      ? `${formatUnsignedUsd(holding.value)} of ${symbol}${holding.gain_pct === null ? '' : ` (${formatSignedPct(holding.gain_pct)} on cost)`}`
       : [],
   );
 

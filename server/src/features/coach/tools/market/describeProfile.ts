@@ -6,12 +6,17 @@ import { ETF_CATEGORIES } from '@keelson/core/market/etfCategories';
 import { SECTOR_LABELS } from '@keelson/core/market/sectors';
 import { Decimal } from '@keelson/core/math/decimal';
 
+import { listFigures } from '../figures';
 import type { ToolResult } from '../tool';
-import { getDefaultLookback } from './describePerformance';
 import { listSecurityQuestions } from './followUps';
-import { getSessionPeriod, type MarketRequest, type Subject } from './marketRequest';
-import { buildPricedResult, listFigures, type Sentence } from './marketResult';
-import { describeMove, describeReturn, formatAmount, formatLead } from './marketWording';
+import {
+  getDefaultLookback,
+  getSessionPeriod,
+  type MarketRequest,
+  type Subject,
+} from './marketRequest';
+import { buildPricedResult, type Sentence } from './marketResult';
+import { describeMove, describeReturn, formatUnsignedUsd, formatLead } from './marketWording';
 import {
   buildPeriodCard,
   describePosition,
@@ -72,7 +77,7 @@ export async function describeProfile(
 
 /** "$3 on every $10,000" */
 export function describeYearlyFee(expenseRatioPct: number): string {
-  return `${formatAmount(new Decimal(expenseRatioPct).times(FEE_EXAMPLE_AMOUNT / 100))} on every ${formatAmount(FEE_EXAMPLE_AMOUNT)}`;
+  return `${formatUnsignedUsd(new Decimal(expenseRatioPct).times(FEE_EXAMPLE_AMOUNT / 100))} on every ${formatUnsignedUsd(FEE_EXAMPLE_AMOUNT)}`;
 }
 
 function describeCompany(
@@ -128,7 +133,7 @@ function describeOwnFee(
 ): string | null {
   if (!etf || !holding?.value || !FEE_PATTERN.test(question.text)) return null;
   const yearlyFee = new Decimal(holding.value).times(etf.expenseRatioPct).div(100);
-  return `On your ${formatAmount(holding.value)} position, the fee comes to about ${formatAmount(yearlyFee)} a year.`;
+  return `On your ${formatUnsignedUsd(holding.value)} position, the fee comes to about ${formatUnsignedUsd(yearlyFee)} a year.`;
 }
 
 function getFirstSentence(description: string | null): string | null {

@@ -5,13 +5,15 @@ import { measureReturnDistribution } from '@keelson/core/market/priceStatistics'
 import { Decimal } from '@keelson/core/math/decimal';
 import { STRESS_RETURNS_PCT, STRESS_YEAR_SOURCE } from '@keelson/core/planning/stressYears';
 import { TRADING_DAYS_PER_YEAR } from '@keelson/core/risk/riskStatistics';
+import { clamp } from 'es-toolkit';
 
 import type { ParsedQuestion } from '../../understanding/question';
+import { listFigures } from '../figures';
 import type { ToolResult } from '../tool';
 import { listSecurityQuestions, MARKET_QUESTIONS } from './followUps';
 import type { MarketRequest, Subject } from './marketRequest';
-import { buildPricedResult, listFigures } from './marketResult';
-import { formatAmount, formatLead } from './marketWording';
+import { buildPricedResult } from './marketResult';
+import { formatUnsignedUsd, formatLead } from './marketWording';
 import { loadHistory, loadSessionCard } from './securityParts';
 
 /** `spanName` is plural: "8 in 10 days". */
@@ -82,7 +84,7 @@ export async function describeReturnRange(
     personalNote:
       holding?.value &&
       min_pct < 0 &&
-      `A repeat of the worst would take ${formatAmount(new Decimal(holding.value).times(min_pct / 100))} off your ${formatAmount(holding.value)} position.`,
+      `A repeat of the worst would take ${formatUnsignedUsd(new Decimal(holding.value).times(min_pct / 100))} off your ${formatUnsignedUsd(holding.value)} position.`,
     figures: listFigures(symbol, 'pct', {
       [`median return of past ${spanName}`]: median_pct,
       [`best return of past ${spanName}`]: max_pct,
@@ -107,7 +109,7 @@ function getHorizon({ text, durations }: ParsedQuestion): Horizon {
     return { tradingDayCount: 1, spanName: 'trading days' };
   if (/\b(week|wk)\b/i.test(text)) return { tradingDayCount: 5, spanName: 'weeks' };
   const askedMonthCount = durations[0]?.monthCount ?? (/\bmonth\b/i.test(text) ? 1 : 12);
-  const monthCount = Math.min(Math.max(Math.round(askedMonthCount), 1), 12);
+  const monthCount = clamp(Math.round(askedMonthCount), 1, 12);
   return {
     tradingDayCount: (monthCount * TRADING_DAYS_PER_YEAR) / 12,
     spanName: `${monthCount}-month stretches`,

@@ -4,8 +4,9 @@ import { escapeMarkdown } from '@keelson/core/formatting/markdown';
 import { countDaysBetween } from '@keelson/core/math/calendarDate';
 
 import { getNewYorkDate } from '../../../../calendar/newYorkTime';
+import { createMarketSource } from '../sources';
 import type { Source } from '../tool';
-import { createMarketSource, formatEasternTime } from './marketWording';
+import { formatEasternTime } from './marketWording';
 
 export const CARD_HEADLINE_COUNT = 3;
 

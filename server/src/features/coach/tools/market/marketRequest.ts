@@ -3,12 +3,12 @@ import { escapeMarkdown } from '@keelson/core/formatting/markdown';
 import { joinList, joinSentences } from '@keelson/core/formatting/text';
 import { findBenchmark } from '@keelson/core/market/benchmarks';
 import { describeTradingDate } from '@keelson/core/market/freshness';
-import type { Period } from '@keelson/core/market/performance';
+import { getRangePeriod, type Period } from '@keelson/core/market/performance';
 import { getNextTradingDate } from '@keelson/core/market/tradingCalendar';
 import type { InvestorHolding } from '@keelson/core/planning/investor';
 import { uniq } from 'es-toolkit';
 
-import type { RoutedQuestion } from '../../understanding/question';
+import type { LookbackPeriod, RoutedQuestion } from '../../understanding/question';
 import { createTextResult, reportUnknownSymbols } from '../commonResults';
 import type { ToolContext, ToolResult } from '../tool';
 import { MARKET_QUESTIONS } from './followUps';
@@ -150,4 +150,11 @@ export function reportMissingSubject({ question, unpricedSymbols }: MarketReques
     '**Which stock or fund do you mean?** I didn’t recognize one in your question. Give me its ticker or its name, such as AAPL or Apple. I cover stocks and ETFs listed in the US, so I have no prices for private companies, mutual funds or most cryptocurrencies.',
     followUps,
   );
+}
+
+export function getDefaultLookback({ status }: MarketRequest, range: '1Y' | '5Y'): LookbackPeriod {
+  return {
+    ...getRangePeriod(range, status.current_date),
+    label: range === '1Y' ? 'over the past year' : 'over the past 5 years',
+  };
 }

@@ -3,9 +3,11 @@ import { joinList, joinSentences } from '@keelson/core/formatting/text';
 import { uniqBy } from 'es-toolkit';
 
 import { loadHoldingsSource } from '../commonResults';
-import type { Figure, ToolResult } from '../tool';
+import { listFigures } from '../figures';
+import { createPriceSource } from '../sources';
+import type { ToolResult } from '../tool';
 import { describeOmissions, type MarketRequest, type Subject } from './marketRequest';
-import { createPriceSource, describeFreshness } from './marketWording';
+import { describeFreshness } from './marketWording';
 
 const MAX_SEPARATE_ANSWER_COUNT = 2;
 
@@ -89,15 +91,4 @@ export async function answerEachSubject(
     ),
     followUps: results[0]?.followUps ?? [],
   };
-}
-
-/** Takes values by label, and leaves out the unknown ones. */
-export function listFigures(
-  subject: string,
-  unit: Figure['unit'],
-  values: Record<string, number | string | null | undefined>,
-): Figure[] {
-  return Object.entries(values).flatMap(([label, value]) =>
-    value === null || value === undefined ? [] : { subject, label, unit, value: Number(value) },
-  );
 }

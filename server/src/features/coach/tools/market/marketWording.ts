@@ -1,24 +1,17 @@
 import type { MarketStatus, PriceFreshness } from '@keelson/core/api/market';
 import type { MoveSize } from '@keelson/core/api/marketOverview';
-import { formatInstant, NEW_YORK_TIME_ZONE } from '@keelson/core/formatting/dates';
+import { formatEasternInstant } from '@keelson/core/formatting/dates';
 import { formatPct, formatUsd } from '@keelson/core/formatting/numbers';
 import { capitalizeFirst } from '@keelson/core/formatting/text';
 import { MOVE_SIZE_LABELS } from '@keelson/core/market/marketSummary';
 import { Decimal, type DecimalValue } from '@keelson/core/math/decimal';
 
 import { getNewYorkDate } from '../../../../calendar/newYorkTime';
-import type { Source } from '../tool';
 
 const FALL_PATTERN =
   /\b(down|red|drop\w*|fall\w*|fell|tank\w*|crash\w*|s[aiu]nk\w*|plung\w*|dump\w*|dip\w*|slump\w*|sell[ -]?off|badly|los(?:ing|ers?|t)|worst|lag\w*|weak\w*|hardest)\b/i;
 const RISE_PATTERN =
   /\b((?<!what'?s )up|green|ris(?:e|ing)|rose|jump\w*|rall\w*|soar\w*|surg\w*|spik\w*|pop\w*|moon\w*|gain\w*|winners?|best|lead\w*|strong\w*)\b/i;
-
-const FEED_TITLES = {
-  live: 'Market prices',
-  delayed: 'Market prices, delayed 15 minutes',
-  end_of_day: 'End-of-day market prices',
-};
 
 /** The answer's opening sentence. */
 export function formatLead(sentence: string): string {
@@ -34,11 +27,11 @@ export function getYesOrNoPrefix(text: string, subjectPattern: RegExp, isYes: bo
 /** `9:40 AM ET`, with the date unless it is today. */
 export function formatEasternTime(instant: string, currentDate: string): string {
   const style = getNewYorkDate(new Date(instant)) === currentDate ? 'time' : 'monthDayTime';
-  return `${formatInstant(instant, style, NEW_YORK_TIME_ZONE)} ET`;
+  return formatEasternInstant(instant, style);
 }
 
 /** Without its sign, and with cents only where they matter. */
-export function formatAmount(amount: DecimalValue): string {
+export function formatUnsignedUsd(amount: DecimalValue): string {
   const size = new Decimal(amount).abs();
   return formatUsd(size, size.lt(10) && !size.toDecimalPlaces(2).isInteger() ? 2 : 0);
 }
@@ -85,16 +78,4 @@ export function describeFreshness(freshness: PriceFreshness, status: MarketStatu
   return freshness.feed === 'delayed' && status.is_open
     ? 'Prices are delayed by 15 minutes.'
     : null;
-}
-
-export function createPriceSource(freshness: PriceFreshness, status: MarketStatus): Source {
-  return createMarketSource(FEED_TITLES[freshness.feed], freshness.as_of, status);
-}
-
-export function createMarketSource(
-  title: string,
-  asOf: string,
-  { is_sample_data }: MarketStatus,
-): Source {
-  return { title: is_sample_data ? `${title} (sample data)` : title, as_of: asOf, url: null };
 }

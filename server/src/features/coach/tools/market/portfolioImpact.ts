@@ -9,7 +9,7 @@ import { measurePerformance, type Period } from '@keelson/core/market/performanc
 import type { InvestorHolding } from '@keelson/core/planning/investor';
 
 import type { AnswerPeriod, MarketRequest } from './marketRequest';
-import { formatAmount } from './marketWording';
+import { formatUnsignedUsd } from './marketWording';
 
 const NAMED_CONTRIBUTION_COUNT = 3;
 const CARD_CONTRIBUTION_COUNT = 4;
@@ -30,7 +30,7 @@ export async function summarizePortfolioImpact(
   if (measured.length === 0) return { note: null, contributions: [] };
 
   const impact = rankContributions(measured);
-  const change = `${impact.total.lt(0) ? 'lost' : 'gained'} ${formatAmount(impact.total)}`;
+  const change = `${impact.total.lt(0) ? 'lost' : 'gained'} ${formatUnsignedUsd(impact.total)}`;
   const missingCount = holdings.length - measured.length;
   return {
     note: joinSentences(
@@ -69,7 +69,7 @@ function describeContributors({ contributions }: PortfolioImpact): string | null
     .slice(0, NAMED_CONTRIBUTION_COUNT)
     .map(
       ({ symbol, amount }) =>
-        `${symbol} ${Number(amount) < 0 ? 'cost you' : 'added'} ${formatAmount(amount)}`,
+        `${symbol} ${Number(amount) < 0 ? 'cost you' : 'added'} ${formatUnsignedUsd(amount)}`,
     );
   return `${joinList(clauses)}.`;
 }

@@ -17,7 +17,7 @@ import type { InvestorHolding } from '@keelson/core/planning/investor';
 
 import type { Source } from '../tool';
 import { getSessionPeriod, type MarketRequest, type Subject } from './marketRequest';
-import { formatAmount } from './marketWording';
+import { formatUnsignedUsd } from './marketWording';
 
 const MAX_CARD_POINT_COUNT = 90;
 
@@ -96,11 +96,11 @@ export function describePosition(
   { holding, quote }: Subject,
 ): string | null {
   if (!holding?.value) return null;
-  const size = `${formatAmount(holding.value)}, or ${formatPct(holding.weight_pct)} of your portfolio`;
+  const size = `${formatUnsignedUsd(holding.value)}, or ${formatPct(holding.weight_pct)} of your portfolio`;
   const change = Number(holding.day_change);
   if (change === 0) return `Your position is worth ${size}.`;
   const { label } = getSessionPeriod(request, quote);
-  return `${describeShares(holding)} ${change > 0 ? 'gained' : 'lost'} ${formatAmount(change)} ${label}. The position is worth ${size}.`;
+  return `${describeShares(holding)} ${change > 0 ? 'gained' : 'lost'} ${formatUnsignedUsd(change)} ${label}. The position is worth ${size}.`;
 }
 
 export function describeProxy({ isProxy, symbol, quote }: Subject): string | null {

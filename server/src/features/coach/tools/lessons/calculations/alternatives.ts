@@ -4,7 +4,7 @@ import type {
   RoutedQuestion,
 } from '../../../understanding/question';
 import { selectSolver } from './selectSolver';
-import { solveFeeDrag } from './solveCosts';
+import { solveFeeDrag } from './solveFeeDrag';
 
 type Question = RoutedQuestion<'calculation'>;
 

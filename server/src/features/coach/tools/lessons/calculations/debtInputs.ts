@@ -1,6 +1,6 @@
 import type { DebtType } from '@keelson/core/api/situation';
 import { formatAmount, formatRate } from '@keelson/core/calculators/calculatorFormatting';
-import { calculatePercentageOf } from '@keelson/core/calculators/returns';
+import { calculatePercentageOf } from '@keelson/core/math/percent';
 import { listOpenDebts } from '@keelson/core/planning/fundingNeeds';
 import { DEBT_PHRASES } from '@keelson/core/planning/labels';
 import { sum, sumBy } from 'es-toolkit';

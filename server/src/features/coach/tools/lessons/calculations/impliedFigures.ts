@@ -1,6 +1,6 @@
 import type { CalculatorCard } from '@keelson/core/api/coach-cards/lessonCards';
 import { MONTHS_PER_YEAR } from '@keelson/core/calculators/growth';
-import { calculatePercentageOf } from '@keelson/core/calculators/returns';
+import { calculatePercentageOf } from '@keelson/core/math/percent';
 import { minBy, without } from 'es-toolkit';
 
 import type { RoutedQuestion } from '../../../understanding/question';
@@ -33,21 +33,21 @@ export function resolveUnitlessNumber(question: Question, previousCard: Calculat
   const value = findUnitlessNumber(question);
   if (value === null) return question;
 
-  const toDuration = (monthCount: number): Question => ({
+  const interpretAsDuration = (monthCount: number): Question => ({
     ...question,
     amounts: [],
     durations: [{ ...EMPTY_CONTEXT, monthCount }],
   });
   const { calculator, inputs } = previousCard;
   if (calculator === 'emergency_fund')
-    return value <= 2 * MONTHS_PER_YEAR ? toDuration(value) : question;
+    return value <= 2 * MONTHS_PER_YEAR ? interpretAsDuration(value) : question;
 
   const rateQuestion = { ...question, amounts: [], rates: [{ ...EMPTY_CONTEXT, valuePct: value }] };
   if (RATE_PATTERN.test(question.text)) return rateQuestion;
   const interpretations: [number | undefined, Question][] = [
     [inputs.monthly_amount, question],
     [inputs.amount, question],
-    [inputs.years, toDuration(value * MONTHS_PER_YEAR)],
+    [inputs.years, interpretAsDuration(value * MONTHS_PER_YEAR)],
     [inputs[RATE_INPUT_NAMES[calculator]], rateQuestion],
   ];
   const nearest = minBy(interpretations, ([inputValue]) =>

@@ -2,6 +2,7 @@ import { calculateTrailingYieldPct } from '@keelson/core/market/dividends';
 
 import { getNewYorkDate } from '../../../../../calendar/newYorkTime';
 import type { RoutedQuestion } from '../../../understanding/question';
+import { createMarketSource } from '../../sources';
 import type { Source, ToolContext } from '../../tool';
 
 export type SecurityYield = { symbol: string; yieldPct: number; source: Source };
@@ -21,10 +22,9 @@ export async function loadSecurityYield(
   const quote = quotes.get(symbol);
   const dividends = dividendsBySymbol.get(symbol);
   if (!quote || !dividends) return null;
-  const title = `${symbol} price and dividends${status.is_sample_data ? ' (sample data)' : ''}`;
   return {
     symbol,
     yieldPct: calculateTrailingYieldPct(dividends, quote.price, getNewYorkDate(now)),
-    source: { title, as_of: quote.as_of, url: null },
+    source: createMarketSource(`${symbol} price and dividends`, quote.as_of, status),
   };
 }

@@ -7,11 +7,12 @@ import {
   solvePriceToEarnings,
   solveSimpleInterest,
 } from './solveArithmetic';
-import { solveFeeDrag, solveInflation } from './solveCosts';
 import { solveDebt } from './solveDebt';
 import { solveDividendIncome } from './solveDividendIncome';
 import { solveEmergencyFund } from './solveEmergencyFund';
+import { solveFeeDrag } from './solveFeeDrag';
 import { solveDoublingTime, solveGrowth } from './solveGrowth';
+import { solveInflation } from './solveInflation';
 import { solveBreakEven, solvePercentageGain } from './solveReturns';
 import { solveSavingsTarget } from './solveSavingsTarget';
 import { solveWithdrawal } from './solveWithdrawal';

@@ -1,19 +1,16 @@
-import type { AmountBarsCard } from '@keelson/core/api/coach-cards/lessonCards';
 import {
   formatAmount,
   formatRate,
   formatYears,
 } from '@keelson/core/calculators/calculatorFormatting';
 import { calculateGrowth, MONTHS_PER_YEAR } from '@keelson/core/calculators/growth';
-import {
-  applyChangePct,
-  calculatePercentageOf,
-  calculateRealReturnPct,
-} from '@keelson/core/calculators/returns';
+import { calculateRealReturnPct } from '@keelson/core/calculators/returns';
 import { formatDecimal, formatQuantity } from '@keelson/core/formatting/numbers';
+import { applyChangePct, calculatePercentageOf } from '@keelson/core/math/percent';
 import { formatExactUsd } from '@keelson/core/planning/labels';
 import { sumBy } from 'es-toolkit';
 
+import { createBarsCard } from '../lessonReferences';
 import {
   assumeExampleAmount,
   type Calculation,
@@ -182,13 +179,4 @@ export function solvePriceToEarnings({ questions }: CalculationRequest): Calcula
     lessonSlug: 'price-to-earnings',
     variations: [],
   };
-}
-
-function createBarsCard(
-  title: string,
-  headline: string,
-  amountsByLabel: Record<string, number>,
-): AmountBarsCard {
-  const bars = Object.entries(amountsByLabel).map(([label, value]) => ({ label, value }));
-  return { type: 'amount_bars', title, headline, bars };
 }

@@ -7,6 +7,7 @@ import {
 } from '@keelson/core/calculators/withdrawal';
 import { formatQuantity } from '@keelson/core/formatting/numbers';
 
+import { createBarsCard } from '../lessonReferences';
 import {
   assumeInvestedAmount,
   type Calculation,
@@ -118,14 +119,9 @@ function solvePerShareIncome({
 }
 
 function createIncomeCard(yearlyIncome: number): AmountBarsCard {
-  return {
-    type: 'amount_bars',
-    title: 'Dividend income',
-    headline: `${formatAmount(yearlyIncome)} a year`,
-    bars: [
-      { label: 'A month', value: yearlyIncome / MONTHS_PER_YEAR },
-      { label: 'A quarter', value: yearlyIncome / QUARTERS_PER_YEAR },
-      { label: 'A year', value: yearlyIncome },
-    ],
-  };
+  return createBarsCard('Dividend income', `${formatAmount(yearlyIncome)} a year`, {
+    'A month': yearlyIncome / MONTHS_PER_YEAR,
+    'A quarter': yearlyIncome / QUARTERS_PER_YEAR,
+    'A year': yearlyIncome,
+  });
 }

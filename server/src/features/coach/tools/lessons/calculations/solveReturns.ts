@@ -4,16 +4,16 @@ import {
   formatYears,
 } from '@keelson/core/calculators/calculatorFormatting';
 import {
-  applyChangePct,
   calculateAnnualizedReturnPct,
   calculateBreakEvenGainPct,
-  calculateChangePct,
 } from '@keelson/core/calculators/returns';
 import { formatQuantity, formatSignedPct } from '@keelson/core/formatting/numbers';
+import { applyChangePct, calculateChangePct } from '@keelson/core/math/percent';
 import { formatExactUsd } from '@keelson/core/planning/labels';
 
 import type { RateMention } from '../../../understanding/question';
 import { getMentionPhrase } from '../../planning/amountRoles';
+import { createBarsCard } from '../lessonReferences';
 import {
   assumeExampleAmount,
   type Calculation,
@@ -68,15 +68,11 @@ export function solvePercentageGain(request: CalculationRequest): Calculation {
   const endValue = Math.max(typedEndValue ?? changesPct.reduce(applyChangePct, startValue), 0);
   return {
     ...describeChange(startValue, endValue, request),
-    card: {
-      type: 'amount_bars',
-      title: endValue < startValue ? 'Loss' : 'Gain',
-      headline: formatSignedPct(calculateChangePct(startValue, endValue)),
-      bars: [
-        { label: 'Start', value: startValue },
-        { label: 'End', value: endValue },
-      ],
-    },
+    card: createBarsCard(
+      endValue < startValue ? 'Loss' : 'Gain',
+      formatSignedPct(calculateChangePct(startValue, endValue)),
+      { Start: startValue, End: endValue },
+    ),
     lessonSlug: 'measuring-returns',
     variations: [
       `What if it goes to ${formatAmount(Math.ceil(Math.max(startValue, endValue) * 1.25))}?`,
@@ -135,15 +131,10 @@ export function solveBreakEven(request: CalculationRequest): Calculation {
         ? 'No gain can make up for a total loss.'
         : `After a fall of ${formatRate(lossPct, 1)}, you need a gain of ${formatRate(gainPct, 1)} to break even.`,
     reason: `${formatAmount(startValue)} falls to ${formatAmount(remainingValue)}, and the ${formatAmount(startValue - remainingValue)} has to be earned back from that smaller base. That is why deep losses hurt more than equal gains help.`,
-    card: {
-      type: 'amount_bars',
-      title: 'Gain to break even',
-      headline: formatSignedPct(gainPct),
-      bars: [
-        { label: 'Before the fall', value: startValue },
-        { label: 'After the fall', value: remainingValue },
-      ],
-    },
+    card: createBarsCard('Gain to break even', formatSignedPct(gainPct), {
+      'Before the fall': startValue,
+      'After the fall': remainingValue,
+    }),
     lessonSlug: 'volatility-and-drawdown',
     variations: [`What about ${lossPct === 50 ? 75 : 50}%?`],
   };

@@ -171,10 +171,12 @@ function solveContribution(inputs: CalculatorInputs, { latestText }: Calculation
   const monthly = `${formatAmount(monthly_amount)} a month`;
   const weekly = `${formatUsd((monthly_amount * MONTHS_PER_YEAR) / WEEKS_PER_YEAR, 0)} a week`;
   const yearly = `${formatAmount(monthly_amount * MONTHS_PER_YEAR)} a year`;
-  const asked =
+  const requestedContribution =
     (/\bweek(?:ly)?\b/.test(latestText) && weekly) ||
     (YEARLY_CONTRIBUTION_PATTERN.test(latestText) && yearly);
-  const [contribution, equivalent] = asked ? [asked, monthly] : [monthly, weekly];
+  const [contribution, equivalent] = requestedContribution
+    ? [requestedContribution, monthly]
+    : [monthly, weekly];
   return {
     answer: `Set aside ${contribution} to reach ${goal}.`,
     reason: `${start}${growth}It comes to about ${equivalent}, and an automatic transfer on payday makes it easier to keep up.`,

@@ -134,7 +134,7 @@ function convertToSlotUnit({ kind, value }: Mention, slot: FigureSlot): number {
 
 function listMentions({ amounts, rates }: RoutedQuestion): Mention[] {
   return [
-    ...amounts.map(toAmountMention),
+    ...amounts.map(convertAmountToMention),
     ...rates.map((rate): Mention => ({
       kind: 'rate',
       value: rate.valuePct,
@@ -143,7 +143,7 @@ function listMentions({ amounts, rates }: RoutedQuestion): Mention[] {
   ];
 }
 
-function toAmountMention(amount: AmountMention): Mention {
+function convertAmountToMention(amount: AmountMention): Mention {
   const phrase = getMentionPhrase(amount);
   if (amount.cadence === 'once' || BALANCE_PATTERN.test(phrase)) {
     return { kind: 'lump_sum', value: amount.value, phrase };

@@ -1,4 +1,5 @@
 import type { Lesson } from '@keelson/core/api/lessons';
+import { usesUsAccounts } from '@keelson/core/planning/accountTypes';
 import type { Investor } from '@keelson/core/planning/investor';
 
 import type { LessonNote } from './lessonNote';
@@ -85,7 +86,7 @@ export const PERSONAL_NOTE_BUILDERS: Record<string, (investor: Investor) => Less
 
 export function findPersonalNote(lesson: Lesson, investor: Investor | null): LessonNote | null {
   if (!investor) return null;
-  if (lesson.is_us_only && (investor.situation.country ?? 'US') !== 'US') {
+  if (lesson.is_us_only && !usesUsAccounts(investor)) {
     return {
       text: 'These are US rules. You live elsewhere, so check what applies in your country.',
       dataKind: 'situation',

@@ -11,7 +11,7 @@ import { calculateEmergencyFund } from '@keelson/core/calculators/emergencyFund'
 import { calculateInflation } from '@keelson/core/calculators/inflation';
 import { calculateYearlyIncome } from '@keelson/core/calculators/withdrawal';
 import { formatUsd } from '@keelson/core/formatting/numbers';
-import { Decimal, sumDecimals } from '@keelson/core/math/decimal';
+import { Decimal } from '@keelson/core/math/decimal';
 import { getGoalAllocation } from '@keelson/core/planning/allocationTables';
 import { getEmergencyFundMonthCount, listOpenDebts } from '@keelson/core/planning/fundingNeeds';
 import { listDatedGoals } from '@keelson/core/planning/goals';
@@ -24,6 +24,7 @@ import {
   describeMonthsCovered,
   formatApproximateUsd,
 } from '@keelson/core/planning/labels';
+import { calculateNetWorth } from '@keelson/core/planning/netWorth';
 import { estimateRetirementTarget } from '@keelson/core/planning/retirement';
 import { describeRiskBand } from '@keelson/core/profile/labels';
 import { getContributionLimits } from '@keelson/core/tax/taxRules';
@@ -43,19 +44,14 @@ export function describeBudgetSplit({ situation }: Investor): LessonNote | null 
   };
 }
 
-export function describeNetWorth({ situation, portfolio }: Investor): LessonNote | null {
-  const { debts, emergency_savings, external_investment_value } = situation;
-  if (debts === null || emergency_savings === null) return null;
-  const assets = sumDecimals([
-    portfolio.total_value,
-    emergency_savings,
-    external_investment_value ?? 0,
-  ]);
-  const liabilities = sumDecimals(debts.map(({ balance }) => balance));
+export function describeNetWorth(investor: Investor): LessonNote | null {
+  const { situation } = investor;
+  if (situation.debts === null || situation.emergency_savings === null) return null;
+  const { debts, total } = calculateNetWorth(investor);
   return {
     text:
-      `From what you have told me, you have ${formatUsd(assets, 0)} in savings and investments and owe ${formatUsd(liabilities, 0)}. ` +
-      `That makes ${formatUsd(assets.minus(liabilities), 0)}, before any home or car you own.`,
+      `From what you have told me, you have ${formatUsd(total.plus(debts), 0)} in savings and investments and owe ${formatUsd(debts, 0)}. ` +
+      `That makes ${formatUsd(total, 0)}, before any home or car you own.`,
     dataKind: 'situation',
   };
 }

@@ -1,6 +1,6 @@
 import type { Lesson } from '@keelson/core/api/lessons';
 
-import { countWords } from '../../../../lessons/lessonFile';
+import { countWords } from '../../../../../text/words';
 import type { ToolContext, ToolResult } from '../../tool';
 import { createCalculatorCard, createLessonCard } from '../lessonReferences';
 import { createLessonResult, createTeachingQuestion } from './lessonResult';

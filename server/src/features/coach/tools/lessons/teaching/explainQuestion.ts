@@ -1,7 +1,7 @@
 import type { Lesson } from '@keelson/core/api/lessons';
 import { compact, sumBy, uniq, uniqBy } from 'es-toolkit';
 
-import { countWords } from '../../../../lessons/lessonFile';
+import { countWords } from '../../../../../text/words';
 import type { LessonMatch } from '../../../../lessons/retrieval/lessonRetriever';
 import type { RoutedQuestion } from '../../../understanding/question';
 import type { ToolContext, ToolResult } from '../../tool';

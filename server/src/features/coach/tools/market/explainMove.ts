@@ -10,7 +10,6 @@ import {
   SHORT_SECTOR_LABELS,
 } from '@keelson/core/market/sectors';
 import { getPreviousTradingDate } from '@keelson/core/market/tradingCalendar';
-import { orderBy, uniqBy } from 'es-toolkit';
 
 import { getNewYorkDate } from '../../../../calendar/newYorkTime';
 import type { ToolResult } from '../tool';
@@ -20,7 +19,6 @@ import { CARD_HEADLINE_COUNT, citeHeadline, listHeadlineSources } from './headli
 import {
   type AnswerPeriod,
   getAnswerPeriod,
-  getSessionPeriod,
   type MarketRequest,
   type Subject,
 } from './marketRequest';
@@ -29,96 +27,11 @@ import {
   contradictsMove,
   describeMove,
   describeMoveSize,
-  formatAmount,
+  formatUnsignedUsd,
   formatEasternTime,
   formatLead,
 } from './marketWording';
 import { describePosition, describeShares, loadMoveSize, loadPerformance } from './securityParts';
-
-/** Events that people ask about, with the words that a headline about one would use. */
-const EVENT_PATTERNS = {
-  earnings: /earning|quarterly results/i,
-  'a lawsuit': /lawsuit|\bsue[sd]?\b|court/i,
-  'a stock split': /split/i,
-  layoffs: /layoffs?|laying off|job cuts/i,
-  'a takeover': /acqui|merg|takeover|buyout/i,
-  'a recall': /recall/i,
-};
-
-/** With `isMarketWide`, `subjects` holds only the market's index. */
-export async function describeHeadlines(
-  request: MarketRequest,
-  subjects: [Subject, ...Subject[]],
-  isMarketWide: boolean,
-): Promise<ToolResult> {
-  const { market, question, status } = request;
-  const [subject] = subjects;
-  const lists = await Promise.all(
-    subjects.map(({ symbol }) => market.getHeadlines(isMarketWide ? null : symbol)),
-  );
-  const [eventName, eventPattern] =
-    Object.entries(EVENT_PATTERNS).find(([, pattern]) => pattern.test(question.text)) ?? [];
-  const match = lists.flat().find((headline) => headline && eventPattern?.test(headline.title));
-  const countEach = Math.ceil((CARD_HEADLINE_COUNT + 1) / subjects.length);
-  const newest = orderBy(
-    lists.flatMap((list) => list?.slice(0, countEach) ?? []),
-    ['published_at'],
-    ['desc'],
-  );
-  const headlines = uniqBy([...(match ? [match] : []), ...newest], ({ id }) => id).slice(
-    0,
-    CARD_HEADLINE_COUNT + 1,
-  );
-
-  const topic = isMarketWide ? 'the market' : joinList(subjects.map(({ name }) => name));
-  const { label, isOver } = getSessionPeriod(request, subject.quote);
-  const moves = subjects.map(
-    ({ name, quote }) => `${name} ${describeMove(quote.change_pct, isOver)}`,
-  );
-  const [headline] = headlines;
-  const absence = lists.includes(null)
-    ? `I can’t get headlines on ${topic} right now`
-    : `I have no recent headlines on ${topic}`;
-  const presence = eventName
-    ? `${match ? 'A' : 'No'} recent headline on ${topic} mentions ${eventName}`
-    : `Here is the latest on ${topic}`;
-  const finding = headline ? presence : absence;
-  const asksEarningsDate = eventName === 'earnings' && /\b(when|date)/i.test(question.text);
-
-  return buildPricedResult(request, {
-    freshness: subject.quote,
-    sentences: [
-      asksEarningsDate
-        ? `${formatLead(`I don’t have earnings dates for ${topic}`)} The company’s investor relations page lists them. ${finding}.`
-        : formatLead(finding),
-      headline && `${match ? 'It' : 'The newest'} is ${citeHeadline(headline, status)}.`,
-      `As for prices, ${joinList(moves)} ${label}.`,
-      headline &&
-        `I see only headlines, not ${eventName === 'earnings' ? 'results, estimates or ' : ''}the articles, so read a story before you act on it.`,
-    ],
-    personalNote: subjects.length === 1 && !isMarketWide && describePosition(request, subject),
-    cards: [
-      {
-        type: 'news',
-        symbol: isMarketWide || subjects.length > 1 ? null : subject.symbol,
-        title: 'Headlines',
-        freshness: headline ? null : subject.quote,
-        moves: headline
-          ? []
-          : subjects.map(({ symbol, quote }) => ({
-              symbol,
-              label: symbol,
-              change_pct: quote.change_pct,
-            })),
-        headlines,
-      },
-    ],
-    sources: listHeadlineSources(headlines, status),
-    followUps: isMarketWide
-      ? [MARKET_QUESTIONS.summary, MARKET_QUESTIONS.movers]
-      : listSecurityQuestions(subject.symbol, 'move', 'performance'),
-  });
-}
 
 /** Sets the move beside its sector's and the market's. It names no cause: only a headline may. */
 export async function explainMove(request: MarketRequest, subject: Subject): Promise<ToolResult> {
@@ -160,7 +73,7 @@ export async function explainMove(request: MarketRequest, subject: Subject): Pro
       moveSize && `For ${subject.name}, this is ${describeMoveSize(moveSize)}.`,
     ],
     evidence: describeEvidence(headlines, request),
-    personalNote: !followsOwnQuote && (await describeCost(request, subject, answerPeriod)),
+    personalNote: !followsOwnQuote && (await describePositionGain(request, subject, answerPeriod)),
     cards: [
       {
         type: 'news',
@@ -225,7 +138,7 @@ function describeEvidence(headlines: Headline[] | null, { status }: MarketReques
   return `The latest headline from that time is ${citeHeadline(headlines[0], status)}, but I can’t tell whether it caused the move.`;
 }
 
-async function describeCost(
+async function describePositionGain(
   request: MarketRequest,
   subject: Subject,
   { period, label }: AnswerPeriod,
@@ -234,5 +147,5 @@ async function describeCost(
   const performance = holding && period && (await loadPerformance(request, subject, period));
   if (!holding || !performance) return describePosition(request, subject);
   const gain = calculatePriceGain(holding.quantity, performance);
-  return `${describeShares(holding)} ${Number(gain) < 0 ? 'lost' : 'gained'} ${formatAmount(gain)} in price ${label}, if you held them throughout.`;
+  return `${describeShares(holding)} ${Number(gain) < 0 ? 'lost' : 'gained'} ${formatUnsignedUsd(gain)} in price ${label}, if you held them throughout.`;
 }

@@ -1,26 +1,15 @@
 import type { Mover } from '@keelson/core/api/marketOverview';
-import { formatCalendarDate } from '@keelson/core/formatting/dates';
 import { escapeMarkdown } from '@keelson/core/formatting/markdown';
-import { formatPct, formatSignedPct, formatUsd } from '@keelson/core/formatting/numbers';
+import { formatSignedPct } from '@keelson/core/formatting/numbers';
 import { joinList } from '@keelson/core/formatting/text';
 import { combineFreshness } from '@keelson/core/market/freshness';
-import { measureDistanceFromHigh } from '@keelson/core/market/priceStatistics';
 
+import { listFigures } from '../figures';
 import type { ToolResult } from '../tool';
-import { getDefaultLookback } from './describePerformance';
 import { listSecurityQuestions, MARKET_QUESTIONS } from './followUps';
-import {
-  getSessionPeriod,
-  type MarketRequest,
-  reportUnavailable,
-  type Subject,
-} from './marketRequest';
-import { buildPricedResult, listFigures } from './marketResult';
+import { getSessionPeriod, type MarketRequest, reportUnavailable } from './marketRequest';
+import { buildPricedResult } from './marketResult';
 import { findMentionedDirection, formatLead } from './marketWording';
-import { buildPeriodCard, loadHistory, loadPerformance } from './securityParts';
-
-const CORRECTION_PCT = 10;
-const BEAR_MARKET_PCT = 20;
 
 export async function describeMovers(request: MarketRequest): Promise<ToolResult> {
   const { market, question, investor } = request;
@@ -62,50 +51,6 @@ export async function describeMovers(request: MarketRequest): Promise<ToolResult
   });
 }
 
-export async function describeDistanceFromHigh(
-  request: MarketRequest,
-  index: Subject,
-): Promise<ToolResult> {
-  const { symbol, name, quote } = index;
-  const history = await loadHistory(request, index);
-  const high = history && measureDistanceFromHigh(history, quote);
-  const year = getDefaultLookback(request, '1Y');
-  const lookback =
-    high && high.high_date > year.baseDate ? year : getDefaultLookback(request, '5Y');
-  const performance = await loadPerformance(request, index, lookback);
-  if (!high || !performance) return reportUnavailable(`past prices for ${name}`);
-
-  const fallPct = -high.distance_pct;
-  const since = `since ${formatCalendarDate(history.dates[0] ?? '', 'monthYear')}`;
-  return buildPricedResult(request, {
-    freshness: quote,
-    sentences: [
-      formatLead(
-        fallPct < 0.05
-          ? `${name} is at its high`
-          : `${name} is ${formatPct(fallPct)} below its high, ${classifyFall(fallPct)}`,
-      ),
-      `${symbol}, the fund that tracks it, is at ${formatUsd(quote.price)}.`,
-      fallPct === 0
-        ? `That tops every close ${since}, where my prices start.`
-        : `Its highest close ${since} was ${formatUsd(high.high_price)}, on ${formatCalendarDate(high.high_date, 'monthDayYear')}.`,
-      `A fall of ${CORRECTION_PCT}% from a high is called a correction, and ${BEAR_MARKET_PCT}% a bear market. Neither a high nor a dip tells you what comes next.`,
-    ],
-    cards: [buildPeriodCard(index, performance, lookback.label)],
-    followUps: [
-      request.investor ? MARKET_QUESTIONS.ownStressLoss : MARKET_QUESTIONS.year,
-      MARKET_QUESTIONS.bearMarketLesson,
-    ],
-  });
-}
-
 function formatMover({ short_name, quote }: Mover): string {
   return `${escapeMarkdown(short_name)} (${formatSignedPct(quote.change_pct, 2)})`;
-}
-
-function classifyFall(fallPct: number): string {
-  if (fallPct >= BEAR_MARKET_PCT) return 'which counts as a bear market';
-  return fallPct >= CORRECTION_PCT
-    ? 'which is a correction but not a bear market'
-    : 'which is neither a correction nor a bear market';
 }

@@ -1,0 +1,29 @@
+import type { MarketStatus, PriceFreshness } from '@keelson/core/api/market';
+
+import type { Source } from './tool';
+
+const FEED_TITLES = {
+  live: 'Market prices',
+  delayed: 'Market prices, delayed 15 minutes',
+  end_of_day: 'End-of-day market prices',
+};
+
+export function createPriceSource(freshness: PriceFreshness, status: MarketStatus): Source {
+  return createMarketSource(FEED_TITLES[freshness.feed], freshness.as_of, status);
+}
+
+export function createMarketSource(
+  title: string,
+  asOf: string,
+  { is_sample_data }: MarketStatus,
+): Source {
+  return { title: markSampleData(title, is_sample_data), as_of: asOf, url: null };
+}
+
+export function markSampleData(title: string, isSampleData: boolean): string {
+  return isSampleData ? `${title} (sample data)` : title;
+}
+
+export function markFilingOrigin(title: string, isSampleData: boolean): string {
+  return `${title} (${isSampleData ? 'sample data' : 'SEC'})`;
+}
