@@ -1,4 +1,4 @@
-export type TestLogin = { identityToken: string; title: string; description: string };
+type TestLogin = { identityToken: string; title: string; description: string };
 
 export const TEST_LOGINS = [
   { identityToken: 'new-user', title: 'New user', description: 'Starts at onboarding' },

@@ -1,5 +1,6 @@
-import { getButton, getChatPath } from '../browser/chatSteps';
+import { getChatPath } from '../browser/chatSteps';
 import { expect, test } from '../browser/fixtures';
+import { getButton } from '../browser/locators';
 
 test('the Check-up row of Portfolio opens the findings', async ({ app, page }) => {
   await app.openAsTestLogin('mid-career', '/portfolio');

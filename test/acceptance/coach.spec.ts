@@ -1,7 +1,8 @@
 import { DISCLAIMER } from '@keelson/core/coach/disclaimer';
 
-import { getButton, getComposer, getFollowUps, submitQuestion } from '../browser/chatSteps';
+import { getComposer, getFollowUps, submitQuestion } from '../browser/chatSteps';
 import { expect, test } from '../browser/fixtures';
+import { getButton } from '../browser/locators';
 import { askCoach, createThread, setUsedMessageCount } from '../support/coachClient';
 
 const LIMIT_NOTE = 'Daily limit reached, resets at midnight UTC';

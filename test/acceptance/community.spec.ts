@@ -1,10 +1,7 @@
-import type { Page } from '@playwright/test';
-
 import { expect, test } from '../browser/fixtures';
+import { getButton } from '../browser/locators';
 import { completeOnboarding } from '../browser/onboardingSteps';
 import { createInvestor, setVisibility, startSharingScenario } from '../support/communityScenario';
-
-const getButton = (page: Page, name: string) => page.getByRole('button', { name, exact: true });
 
 test('check 9: a pending follower sees no holdings, and an accepted one sees weights and gains only', async ({
   app,

@@ -3,8 +3,8 @@ import { EventEmitter, once } from 'node:events';
 import type { Page } from '@playwright/test';
 
 import type { AppDriver } from '../browser/appDriver';
-import { getButton } from '../browser/chatSteps';
 import { expect, test } from '../browser/fixtures';
+import { getButton } from '../browser/locators';
 import { createScriptedModel, waitForAbort } from '../fakes/scriptedModel';
 
 const model = createScriptedModel();

@@ -1,5 +1,6 @@
-import { getButton, getChatPath } from '../browser/chatSteps';
+import { getChatPath } from '../browser/chatSteps';
 import { expect, test } from '../browser/fixtures';
+import { getButton } from '../browser/locators';
 
 const MONEY_QUESTION_PATH = getChatPath('What should I do with $1,000?');
 

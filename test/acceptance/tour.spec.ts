@@ -2,8 +2,9 @@ import { DISCLAIMER } from '@keelson/core/coach/disclaimer';
 import type { Page } from '@playwright/test';
 
 import { TEST_LOGINS } from '../../dev/testLogins';
-import { getButton, submitQuestion } from '../browser/chatSteps';
+import { submitQuestion } from '../browser/chatSteps';
 import { expect, test } from '../browser/fixtures';
+import { getButton } from '../browser/locators';
 import { completeOnboarding } from '../browser/onboardingSteps';
 
 const TOUR_TIMEOUT_MS = 300_000;

@@ -1,5 +1,7 @@
 import type { Page } from '@playwright/test';
 
+import { getButton } from './locators';
+
 /** The route of a new chat that sends `question` at once. */
 export function getChatPath(question: string) {
   return `/chat/new?question=${encodeURIComponent(question)}`;
@@ -7,10 +9,6 @@ export function getChatPath(question: string) {
 
 export function getComposer(page: Page) {
   return page.getByRole('textbox', { name: 'Message' });
-}
-
-export function getButton(page: Page, name: string) {
-  return page.getByRole('button', { name, exact: true });
 }
 
 export async function submitQuestion(page: Page, question: string) {

@@ -1,6 +1,6 @@
 import type { Clock } from '@keelson/server/clock';
 
-export type OffsetClock = Clock & { offsetMs: number };
+type OffsetClock = Clock & { offsetMs: number };
 
 /** A running clock. Processes with the same `offsetMs` agree on the time. */
 export function createOffsetClock(offsetMs: number): OffsetClock {

@@ -16,7 +16,7 @@ const FAULT_HANDLERS = {
   unrelated_json: (response) => sendJson(response, { message: 'Welcome', items: [1, null] }),
 } satisfies Record<string, (response: ServerResponse) => unknown>;
 
-export type UpstreamFault = keyof typeof FAULT_HANDLERS;
+type UpstreamFault = keyof typeof FAULT_HANDLERS;
 export const UPSTREAM_FAULTS = Object.keys(FAULT_HANDLERS) as UpstreamFault[];
 
 export type UpstreamProxy = Awaited<ReturnType<typeof startUpstreamProxy>>;

@@ -3,7 +3,7 @@ import type { Clock } from '@keelson/server/clock';
 /** Friday 8 January 2027, 11:40 in New York: the market is open. */
 export const DEFAULT_TEST_TIME = '2027-01-08T16:40:00.000Z';
 
-export type FakeClock = Clock & {
+type FakeClock = Clock & {
   setTime: (timestamp: string) => void;
   advanceTime: (durationMs: number) => void;
 };

@@ -13,7 +13,7 @@ import {
 const NOT_FOUND_REPLY = { status: 404, body: '<Error><Code>NoSuchKey</Code></Error>' };
 const FILING_AGENT_CIK = '0000950123';
 
-export type FilingFixture = {
+type FilingFixture = {
   period: string;
   rows?: TableRowFixture[];
   amendmentType?: 'RESTATEMENT' | 'NEW HOLDINGS';

@@ -5,7 +5,7 @@ import type { IdentityProvider } from '@keelson/server/providers/identity/identi
 /** No platform issues a subject with this prefix, so it tells test accounts from real ones. */
 export const FAKE_SUBJECT_PREFIX = 'test-login-';
 
-export type FakeIdentity = IdentityProvider & { revokedTokens: string[] };
+type FakeIdentity = IdentityProvider & { revokedTokens: string[] };
 
 /** Accepts any token, and maps each token to its own fixed user. */
 export function createFakeIdentity(): FakeIdentity {

@@ -6,9 +6,9 @@ import type {
 } from '@keelson/server/providers/coach-model/coachModel';
 
 /** Text to yield, an error to throw, or a function to await that may return text. */
-export type ScriptStep = string | Error | ((request: CoachModelRequest) => unknown);
+type ScriptStep = string | Error | ((request: CoachModelRequest) => unknown);
 
-export type ScriptedModel = CoachModel & { setScript: (...steps: ScriptStep[]) => void };
+type ScriptedModel = CoachModel & { setScript: (...steps: ScriptStep[]) => void };
 
 /** A step that keeps the answer streaming until it is stopped. */
 export async function waitForAbort({ signal }: CoachModelRequest): Promise<never> {

@@ -1,5 +1,6 @@
-import { getButton, getComposer, getFollowUps, submitQuestion } from '../browser/chatSteps';
+import { getComposer, getFollowUps, submitQuestion } from '../browser/chatSteps';
 import { test } from '../browser/fixtures';
+import { getButton } from '../browser/locators';
 import { askCoach, setUsedMessageCount } from '../support/coachClient';
 
 test('chat list', async ({ app, page, network, captureScreen }) => {

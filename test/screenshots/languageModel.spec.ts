@@ -1,5 +1,6 @@
-import { getButton, submitQuestion } from '../browser/chatSteps';
+import { submitQuestion } from '../browser/chatSteps';
 import { test } from '../browser/fixtures';
+import { getButton } from '../browser/locators';
 import { createScriptedModel, waitForAbort } from '../fakes/scriptedModel';
 
 const FIRST_SENTENCES =

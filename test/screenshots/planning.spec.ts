@@ -1,5 +1,6 @@
-import { getButton, getChatPath, getFollowUps } from '../browser/chatSteps';
+import { getChatPath, getFollowUps } from '../browser/chatSteps';
 import { test } from '../browser/fixtures';
+import { getButton } from '../browser/locators';
 
 const PLAN_PATH = '/coach?section=plan';
 

@@ -6,7 +6,7 @@ import { createParser } from 'eventsource-parser';
 import type { TestClient } from './testClient';
 import type { TestServer } from './testServer';
 
-export type AskOptions = { threadId?: string; usePortfolio?: boolean };
+type AskOptions = { threadId?: string; usePortfolio?: boolean };
 
 export function parseAnswerEvents(body: string): AnswerEvent[] {
   const events: AnswerEvent[] = [];
@@ -52,3 +52,5 @@ export async function setUsedMessageCount(server: TestServer, userId: string, co
     [userId, getUtcDate(server.clock.now()), count],
   );
 }
+
+export const getDirectAnswer = ({ text }) => text.split('**')[1];

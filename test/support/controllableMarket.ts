@@ -33,8 +33,6 @@ type NewInstrument = Partial<InstrumentProfile> & {
   cusip?: string;
 };
 
-export type ControllableMarket = ReturnType<typeof createControllableMarket>;
-
 /**
  * The sample market, with whatever a test overrides. The server caches what it has read, so change
  * a symbol before its first read or advance the clock: 30 minutes for a quote or a split, a day for

@@ -11,7 +11,7 @@ export type RecordedRequest = {
 };
 
 /** A handler that never ends `response` models an upstream that hangs. */
-export type RequestHandler = (request: RecordedRequest, response: ServerResponse) => unknown;
+type RequestHandler = (request: RecordedRequest, response: ServerResponse) => unknown;
 
 export type LocalHttpServer = {
   url: string;

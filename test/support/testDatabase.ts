@@ -8,7 +8,7 @@ import {
   runStatement,
 } from '../../dev/server/devDatabase';
 
-export type TestDatabase = { url: string; drop: () => Promise<void> };
+type TestDatabase = { url: string; drop: () => Promise<void> };
 
 /**
  * Creates an empty database on the server in DATABASE_URL. With `hasPlainOwner`, it belongs to a

@@ -5,6 +5,9 @@ import { syncFunds } from '@keelson/server/features/funds/fundSync';
 import { SAMPLE_INSTRUMENTS } from '../../dev/server/sample-market/sampleInstruments';
 import type { TestServer } from './testServer';
 
+export const BERKSHIRE_CIK = '1067983';
+export const BAUPOST_CIK = '1061768';
+
 const SHARE_PRICE = 100;
 
 let importedFundCount = 0;

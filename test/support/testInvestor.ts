@@ -11,7 +11,7 @@ export const TEST_YEAR = 2027;
 const SHARE_PRICE = '100';
 const SHARE_COST = '80';
 
-export type TestInvestorOptions = Partial<InvestorProfile> & {
+type TestInvestorOptions = Partial<InvestorProfile> & {
   situation?: SituationUpdate;
   /** Dollar values by symbol. Every share is priced at $100 and cost $80. */
   holdings?: Record<string, number | string>;

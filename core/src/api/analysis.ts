@@ -39,7 +39,6 @@ export const metricSchema = z.object({
   /** The glossary entry that explains it. */
   term: z.string().optional(),
 });
-export type AnalysisMetric = z.infer<typeof metricSchema>;
 
 const barRowSchema = z.object({
   label: z.string(),
@@ -50,7 +49,6 @@ const barRowSchema = z.object({
   /** A limit or a comparison, drawn as a tick on the bar. */
   marker: z.number().optional(),
 });
-export type BarRow = z.infer<typeof barRowSchema>;
 
 const barsChartSchema = z.object({
   kind: z.literal('bars'),

@@ -2,8 +2,7 @@ import * as z from 'zod';
 
 import { userTextSchema } from './common';
 
-export const signInProviderSchema = z.enum(['apple', 'google']);
-export type SignInProvider = z.infer<typeof signInProviderSchema>;
+const signInProviderSchema = z.enum(['apple', 'google']);
 
 export const nonceReplySchema = z.object({ nonce: z.string() });
 export type NonceReply = z.infer<typeof nonceReplySchema>;

@@ -6,7 +6,7 @@ import { decimalInputSchema, decimalSchema, symbolInputSchema, userTextSchema } 
 
 export const MAX_HOLDING_COUNT = 2000;
 export const MAX_NOTE_LENGTH = 200;
-export const MAX_HOLDING_AMOUNT = 1_000_000_000;
+const MAX_HOLDING_AMOUNT = 1_000_000_000;
 export const QUANTITY_DECIMAL_PLACES = 6;
 
 export const quantityInputSchema = decimalInputSchema.pipe(

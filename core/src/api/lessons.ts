@@ -20,8 +20,8 @@ export const TRACK_IDS = [
 export const trackIdSchema = z.enum(TRACK_IDS);
 export type TrackId = z.infer<typeof trackIdSchema>;
 
-export const QUIZ_QUESTION_COUNT = 2;
-export const QUIZ_CHOICE_COUNT = 3;
+const QUIZ_QUESTION_COUNT = 2;
+const QUIZ_CHOICE_COUNT = 3;
 export const MAX_LESSON_QUERY_LENGTH = 200;
 
 const choiceIndexSchema = z.int().min(0).lt(QUIZ_CHOICE_COUNT);

@@ -58,7 +58,6 @@ export type Instrument = z.infer<typeof instrumentSchema>;
 
 export const PRICE_FEEDS = ['live', 'delayed', 'end_of_day'] as const;
 const priceFeedSchema = z.enum(PRICE_FEEDS);
-export type PriceFeed = z.infer<typeof priceFeedSchema>;
 
 export const priceFreshnessSchema = z.object({
   as_of: timestampSchema,

@@ -14,7 +14,6 @@ export type DebtType = z.infer<typeof debtTypeSchema>;
 
 export const EXPERIENCE_LEVELS = ['beginner', 'intermediate', 'advanced'] as const;
 const experienceLevelSchema = z.enum(EXPERIENCE_LEVELS);
-export type ExperienceLevel = z.infer<typeof experienceLevelSchema>;
 
 const amountInputSchema = decimalInputSchema
   .refine((amount) => Number(amount) >= 0, 'Enter $0 or more')

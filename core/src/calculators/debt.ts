@@ -1,12 +1,12 @@
 import type { CalculatorInputs } from '../api/calculators';
 import { AMOUNT_TOLERANCE, convertYearsToMonths, MAX_MONTH_COUNT, MONTHS_PER_YEAR } from './growth';
 
-export type DebtInputs = Pick<CalculatorInputs, 'amount' | 'apr_pct' | 'monthly_amount'>;
-export type LoanInputs = Pick<CalculatorInputs, 'amount' | 'apr_pct' | 'years'>;
+type DebtInputs = Pick<CalculatorInputs, 'amount' | 'apr_pct' | 'monthly_amount'>;
+type LoanInputs = Pick<CalculatorInputs, 'amount' | 'apr_pct' | 'years'>;
 
-export type DebtState = { balance: number; interestCharged: number };
-export type DebtPayoff = { monthCount: number; totalInterest: number };
-export type Loan = { monthlyPayment: number; totalInterest: number };
+type DebtState = { balance: number; interestCharged: number };
+type DebtPayoff = { monthCount: number; totalInterest: number };
+type Loan = { monthlyPayment: number; totalInterest: number };
 
 const LOWEST_MINIMUM_PAYMENT = 25;
 

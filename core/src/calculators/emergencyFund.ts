@@ -1,12 +1,12 @@
 import type { CalculatorInputs } from '../api/calculators';
 import { calculateMonthsToTarget } from './growth';
 
-export type EmergencyFundInputs = Pick<
+type EmergencyFundInputs = Pick<
   CalculatorInputs,
   'monthly_expenses' | 'coverage_months' | 'amount' | 'monthly_amount'
 >;
 
-export type EmergencyFund = {
+type EmergencyFund = {
   targetAmount: number;
   shortfall: number;
   /** The months of expenses that `amount` covers; null when there are no expenses. */

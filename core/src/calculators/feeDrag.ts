@@ -1,12 +1,12 @@
 import type { CalculatorInputs } from '../api/calculators';
 import { calculateGrowth } from './growth';
 
-export type FeeDragInputs = Pick<
+type FeeDragInputs = Pick<
   CalculatorInputs,
   'amount' | 'monthly_amount' | 'return_pct' | 'years' | 'fee_pct' | 'comparison_fee_pct'
 >;
 
-export type FeeDrag = {
+type FeeDrag = {
   endingValue: number;
   comparisonEndingValue: number;
   /** Fees and the growth that they would have earned. Negative when `fee_pct` is the lower fee. */

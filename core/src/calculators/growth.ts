@@ -13,7 +13,7 @@ export type GrowthInputs = Pick<
 >;
 type TargetInputs = GrowthInputs & Pick<CalculatorInputs, 'target_amount'>;
 
-export type Growth = { endingValue: number; contributedAmount: number; growthAmount: number };
+type Growth = { endingValue: number; contributedAmount: number; growthAmount: number };
 
 export function convertYearsToMonths(years: number): number {
   return Math.round(years * MONTHS_PER_YEAR);

@@ -1,8 +1,8 @@
 import type { CalculatorInputs } from '../api/calculators';
 
-export type InflationInputs = Pick<CalculatorInputs, 'amount' | 'inflation_pct' | 'years'>;
+type InflationInputs = Pick<CalculatorInputs, 'amount' | 'inflation_pct' | 'years'>;
 
-export type InflationEffect = {
+type InflationEffect = {
   /** What `amount` will buy after `years`, in today's dollars. */
   purchasingPower: number;
   /** What goods that cost `amount` today will cost after `years`. */

@@ -2,9 +2,9 @@ import { type CalculatorInputs, MAX_CALCULATOR_YEARS } from '../api/calculators'
 import { AMOUNT_TOLERANCE, MONTHS_PER_YEAR } from './growth';
 
 /** `return_pct` is after inflation, so every result is in today's dollars. */
-export type WithdrawalInputs = Pick<CalculatorInputs, 'amount' | 'withdrawal_pct' | 'return_pct'>;
+type WithdrawalInputs = Pick<CalculatorInputs, 'amount' | 'withdrawal_pct' | 'return_pct'>;
 
-export type Withdrawal = {
+type Withdrawal = {
   yearlyIncome: number;
   monthlyIncome: number;
   /** The number of withdrawals paid in full; null when the balance outlasts the longest horizon. */

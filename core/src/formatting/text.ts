@@ -19,7 +19,9 @@ export function capitalizeFirst(text: string): string {
   return text.charAt(0).toUpperCase() + text.slice(1);
 }
 
+export type OptionalSentence = string | false | null | undefined;
+
 /** Joins the parts that are text, so that a sentence can be written as `condition && 'text'`. */
-export function joinSentences(...sentences: (string | false | null | undefined)[]): string {
+export function joinSentences(...sentences: OptionalSentence[]): string {
   return sentences.filter(Boolean).join(' ');
 }

@@ -9,7 +9,7 @@ export type IdentifiedHolding = ReportedHolding &
   Pick<FundPosition, 'symbol' | 'name' | 'logo_url'>;
 
 /** New shares per old share between the two quarter ends, for each symbol with split data. */
-export type SplitRatios = ReadonlyMap<string, number>;
+type SplitRatios = ReadonlyMap<string, number>;
 
 type Trade = Pick<FundPosition, 'change' | 'share_change_pct' | 'traded_value_usd'>;
 

@@ -5,12 +5,12 @@ import { calculateChangePct } from './quotes';
 
 const MAX_POINT_COUNT = 90;
 
-export type RebasedPerformance = Performance & {
+type RebasedPerformance = Performance & {
   /** The total return up to each of the comparison's `dates`. */
   returnPcts: number[];
 };
 
-export type Comparison = {
+type Comparison = {
   dates: string[];
   /** False when the shortest history starts after the period does. */
   coversPeriod: boolean;

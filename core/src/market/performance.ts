@@ -28,7 +28,7 @@ export type Performance = PriceHistory & {
   totalReturnPct: number;
 };
 
-export type RiskFigures = { volatility_pct: number | null; max_drawdown_pct: number };
+type RiskFigures = { volatility_pct: number | null; max_drawdown_pct: number };
 
 export function getRangePeriod(range: Exclude<ChartRange, '1D'>, currentDate: string): Period {
   const baseDate =

@@ -12,7 +12,7 @@ export type Pricing = {
   usdRates: UsdRates;
 };
 
-export type LotFigures = { value: Decimal; gain: Decimal | null; gain_pct: number | null };
+type LotFigures = { value: Decimal; gain: Decimal | null; gain_pct: number | null };
 
 type ValuedHolding = LotFigures & {
   holding: Holding;

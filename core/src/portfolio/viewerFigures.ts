@@ -4,7 +4,7 @@ import { Decimal } from '../math/decimal';
 // An exact half can arrive as −87.49999999999999, and must round as it does in PostgreSQL.
 const EXACT_DIGIT_COUNT = 13;
 
-export type ViewerFigures = Pick<PricedHolding, 'symbol' | 'weight_pct' | 'gain_pct'>;
+type ViewerFigures = Pick<PricedHolding, 'symbol' | 'weight_pct' | 'gain_pct'>;
 
 /** All that a viewer learns of a holding. The rounding keeps the exact cost from being derived. */
 export function roundViewerFigures({ symbol, weight_pct, gain_pct }: ViewerFigures): ViewerFigures {

@@ -4,7 +4,7 @@ const TOP_BRACKET_RATE_PCT = 37;
 const CATCH_UP_AGE = 50;
 const HIGHER_CATCH_UP_AGES = [60, 61, 62, 63];
 
-export type IncomeTax = { taxableIncome: number; tax: number; marginalRatePct: number };
+type IncomeTax = { taxableIncome: number; tax: number; marginalRatePct: number };
 
 /** `age` is the age reached during the tax year. */
 export function getContributionLimits(

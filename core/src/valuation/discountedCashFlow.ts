@@ -3,7 +3,7 @@ import { bisect, sum } from 'simple-statistics';
 import type { ValuationInputs } from '../api/valuation';
 import { Decimal, type DecimalValue } from '../math/decimal';
 
-export const PROJECTION_YEAR_COUNT = 10;
+const PROJECTION_YEAR_COUNT = 10;
 export const DISCOUNT_RATE = 0.09;
 export const TERMINAL_GROWTH_RATE = 0.025;
 export const MAX_GROWTH_RATE = 0.15;

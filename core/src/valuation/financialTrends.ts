@@ -6,9 +6,9 @@ const DAYS_PER_YEAR = 365.25;
 export const FINANCIAL_METRICS = ['revenue', 'net_income', 'free_cash_flow'] as const;
 export type FinancialMetric = (typeof FINANCIAL_METRICS)[number];
 
-export type MetricPoint = Pick<FinancialYear, 'period_end' | 'fiscal_year'> & { value: string };
+type MetricPoint = Pick<FinancialYear, 'period_end' | 'fiscal_year'> & { value: string };
 
-export type FinancialSummary = {
+type FinancialSummary = {
   /** The CAGR over all reported years. */
   revenue_growth_pct: number | null;
   /** In the latest year. */

@@ -12,7 +12,7 @@ import type { Fundamentals } from './fundamentals';
 
 const MIN_YEAR_COUNT = 3;
 
-export type Security = Pick<Instrument, 'type' | 'cik' | 'is_depositary_receipt' | 'is_preferred'>;
+type Security = Pick<Instrument, 'type' | 'cik' | 'is_depositary_receipt' | 'is_preferred'>;
 
 /** Has either `intrinsic_value` and `inputs`, or a `reason`. */
 export type ValueEstimate = {

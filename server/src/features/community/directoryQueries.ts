@@ -17,7 +17,7 @@ export type SharedPortfolioRow = Investor & {
   holdings: SharedHoldingRow[];
 };
 
-export type FollowPageRequest = FollowPageQuery & {
+type FollowPageRequest = FollowPageQuery & {
   userId: string;
   list: 'followers' | 'followees';
   pageSize: number;

@@ -6,7 +6,7 @@ import { sessions, users } from '../../database/schema/accounts';
 import { follows, notificationSettings, pushDevices } from '../../database/schema/community';
 import { getExcludedValues } from '../../database/upsert';
 
-export type PushDeviceRow = typeof pushDevices.$inferSelect;
+type PushDeviceRow = typeof pushDevices.$inferSelect;
 type PendingRequest = { followee_id: string; follower_handle: string | null };
 
 export async function areNotificationsEnabled(

@@ -3,10 +3,9 @@ import { afterAll, afterEach, expect, test, vi } from 'vitest';
 
 import { startFakeEdgar } from '../../../../test/fakes/fakeEdgar';
 import { setUpTestServer } from '../../../../test/support/setUpTestServer';
+import { BAUPOST_CIK, BERKSHIRE_CIK } from '../../../../test/support/testFunds';
 import { addFundsCommands } from './commands';
 
-const BERKSHIRE_CIK = '1067983';
-const BAUPOST_CIK = '1061768';
 const ROW = { cusip: '037833100', value: 5000, shares: 100 };
 
 const server = await setUpTestServer();

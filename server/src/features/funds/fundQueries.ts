@@ -5,7 +5,7 @@ import type { Executor } from '../../database/database';
 import { getSingleRow } from '../../database/rows';
 import { fundReports, funds } from '../../database/schema/filings';
 
-export type FundStatus = TrackedFund & {
+type FundStatus = TrackedFund & {
   active: boolean;
   report_count: number;
   latest_period: string | null;

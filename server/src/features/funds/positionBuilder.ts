@@ -12,7 +12,7 @@ import type { PeriodHoldings } from './periodImport';
 type InstrumentDisplay = Pick<FundPosition, 'name' | 'logo_url'>;
 
 /** What the market data says about a fund's CUSIPs. A failed lookup leaves its key out. */
-export type SecurityLookup = {
+type SecurityLookup = {
   symbolsByCusip: ReadonlyMap<string, string | null>;
   displaysBySymbol: ReadonlyMap<string, InstrumentDisplay>;
   splitsBySymbol: ReadonlyMap<string, readonly Split[]>;

@@ -24,7 +24,7 @@ import { holdings, portfolios } from '../../database/schema/portfolio';
 
 export type StoredReport = typeof fundReports.$inferSelect;
 export type ReportKey = Pick<StoredReport, 'fund_id' | 'period'>;
-export type PositionSelection = { change?: PositionChange; symbols?: string[]; page: number };
+type PositionSelection = { change?: PositionChange; symbols?: string[]; page: number };
 
 const { fund_id, period, rank, ...positionColumns } = getTableColumns(fundPositions);
 

@@ -19,7 +19,7 @@ const MAX_CACHED_VALUATION_COUNT = 3000;
 
 export type ValuationDependencies = Runtime & Pick<Providers, 'filings'> & { market: MarketReader };
 
-export type ValuationCache = {
+type ValuationCache = {
   /** Computes once per New York day. During an outage it returns the last stored valuation. */
   loadValuation: (instrument: Instrument) => Promise<StoredValuation>;
 };

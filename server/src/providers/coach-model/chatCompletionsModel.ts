@@ -24,7 +24,7 @@ const RETRY_BASE_DELAY_MS = 250;
 /** Past this wait, the built-in model's immediate answer serves the user better. */
 const MAX_RETRY_DELAY_MS = 3000;
 
-export type ChatCompletionsOptions = CompletionEndpoint & {
+type ChatCompletionsOptions = CompletionEndpoint & {
   providerName: string;
   /** The fields that every request has, such as `model`. */
   baseBody: Record<string, unknown>;

@@ -4,7 +4,7 @@ import { FilingsAccessError } from './filingsProvider';
 export type EdgarClientConfig = { userAgent: string; requestTimeoutMs: number };
 
 /** Returns the parsed body of `url`, or null for a 404. Every error names the URL. */
-export type DocumentFetcher = <Result>(
+type DocumentFetcher = <Result>(
   url: string,
   parseBody: (body: string) => Result,
 ) => Promise<Result | null>;

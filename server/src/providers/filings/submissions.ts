@@ -32,9 +32,9 @@ const filingRowSchema = z.object({
   isAmendment: z.boolean(),
 });
 
-export type FilingRow = z.infer<typeof filingRowSchema>;
+type FilingRow = z.infer<typeof filingRowSchema>;
 
-export type Submissions = { rows: FilingRow[]; olderPageNames: string[] };
+type Submissions = { rows: FilingRow[]; olderPageNames: string[] };
 
 export function parseSubmissions(json: string): Submissions {
   const { filings } = validateDocument(submissionsSchema, JSON.parse(json));

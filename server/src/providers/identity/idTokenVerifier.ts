@@ -12,7 +12,7 @@ const KEY_SET_ERROR_CODES = [
   errors.JWKSInvalid.code,
 ];
 
-export type IssuerConfig = { issuers: string[]; keySetUrl: string; audiences: string[] };
+type IssuerConfig = { issuers: string[]; keySetUrl: string; audiences: string[] };
 
 export function createIdTokenVerifier(
   config: IssuerConfig,

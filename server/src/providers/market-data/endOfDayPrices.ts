@@ -19,7 +19,7 @@ type SessionBars = {
 };
 
 /** Quotes for `symbols`, or else for the whole market. Null when the upstream has no such table. */
-export type EndOfDayQuoteFetcher = (symbols?: string[]) => Promise<ProviderQuote[] | null>;
+type EndOfDayQuoteFetcher = (symbols?: string[]) => Promise<ProviderQuote[] | null>;
 
 /** Two calls, for every symbol's close on the last two sessions, price the whole market. */
 export function createEndOfDayQuoteFetcher(

@@ -11,7 +11,7 @@ const REPLY_FIELDS = ['status', 'results', 'resultsCount', 'count', 'tickers', '
 export type UpstreamSettings = { baseUrl: string; apiKey?: string; timeoutMs: number };
 export type Query = Record<string, string | number | boolean>;
 
-export class MarketDataError extends Error {
+class MarketDataError extends Error {
   constructor(
     readonly upstreamStatus: number,
     message: string,

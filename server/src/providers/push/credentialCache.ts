@@ -2,7 +2,7 @@ import type { Clock } from '../../clock';
 
 type Credential = { token: string; lifetimeMs: number };
 
-export type CredentialCache = {
+type CredentialCache = {
   getToken: () => Promise<string>;
   /** Discards `token` after the platform has refused it, unless it was already replaced. */
   discardToken: (token: string) => void;

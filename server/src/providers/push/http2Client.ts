@@ -2,12 +2,8 @@ import { once } from 'node:events';
 import { type ClientHttp2Session, connect, type OutgoingHttpHeaders } from 'node:http2';
 import { text } from 'node:stream/consumers';
 
-export type Http2Reply = { status: number; body: string };
-export type Http2Post = (
-  path: string,
-  headers: OutgoingHttpHeaders,
-  body: string,
-) => Promise<Http2Reply>;
+type Http2Reply = { status: number; body: string };
+type Http2Post = (path: string, headers: OutgoingHttpHeaders, body: string) => Promise<Http2Reply>;
 
 /** APNs speaks only HTTP/2, which `fetch` does not, and asks providers to reuse a connection. */
 export function createHttp2Client(baseUrl: string, timeoutMs: number): Http2Post {

@@ -18,7 +18,7 @@ export type SymbolParser = (
 ) => Promise<Pick<ParsedQuestion, 'symbols' | 'proxySymbols' | 'unknownSymbols'>>;
 
 /** Takes the sentences of one text in order, since "it" refers to an earlier subject. */
-export type ClaimReader = (sentence: string) => Promise<Claim[]>;
+type ClaimReader = (sentence: string) => Promise<Claim[]>;
 
 type Clause = { text: string; named: Subject };
 type ReaderState = {

@@ -9,7 +9,7 @@ import { listActiveRows, replaceListings } from './queries';
 const RELOAD_OFFSET_MS = 9 * HOUR_MS;
 const FIRST_LOAD_TIMEOUT_MS = 3000;
 
-export type DirectoryLoader = {
+type DirectoryLoader = {
   getDirectory: () => Promise<InstrumentDirectory>;
   refreshDirectory: () => Promise<void>;
 };

@@ -6,7 +6,7 @@ import { instruments, watchItems } from '../../../database/schema/market';
 import type { InstrumentProfile } from '../../../providers/market-data/marketDataProvider';
 import { SUMMARY_COLUMNS } from '../instruments/queries';
 
-export type WatchRow = Pick<InstrumentProfile, keyof typeof SUMMARY_COLUMNS> & { added_at: Date };
+type WatchRow = Pick<InstrumentProfile, keyof typeof SUMMARY_COLUMNS> & { added_at: Date };
 
 /** Newest first. */
 export function listWatchRows(executor: Executor, userId: string): Promise<WatchRow[]> {

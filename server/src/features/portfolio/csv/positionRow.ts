@@ -35,7 +35,7 @@ const NON_POSITION_PATTERNS: { reason: SkipReason; label: RegExp; assetType?: Re
 
 export type PositionRow = Lot & { lineNumber: number; symbol: string; note: string };
 
-export type RowContext = {
+type RowContext = {
   section: Section;
   readNumber: NumberReader;
   defaultCurrency: string;

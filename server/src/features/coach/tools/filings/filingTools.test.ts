@@ -2,10 +2,11 @@ import { describe, expect, onTestFinished, test } from 'vitest';
 
 import { askCoach } from '../../../../../../test/support/coachClient';
 import { setUpTestServer } from '../../../../../../test/support/setUpTestServer';
-import { createReportedHoldings } from '../../../../../../test/support/testFunds';
-
-const BERKSHIRE_CIK = '1067983';
-const BAUPOST_CIK = '1061768';
+import {
+  BAUPOST_CIK,
+  BERKSHIRE_CIK,
+  createReportedHoldings,
+} from '../../../../../../test/support/testFunds';
 
 const server = await setUpTestServer();
 await server.queryRows('delete from funds where cik <> all($1)', [[BERKSHIRE_CIK, BAUPOST_CIK]]);

@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 
-import { askCoach } from '../../../../../../test/support/coachClient';
+import { askCoach, getDirectAnswer } from '../../../../../../test/support/coachClient';
 import { setUpTestServer } from '../../../../../../test/support/setUpTestServer';
 
 const server = await setUpTestServer();
@@ -13,8 +13,6 @@ async function askInSequence(...questions) {
     answer = await askCoach(user, question, { threadId: answer?.threadId });
   return answer;
 }
-
-const getDirectAnswer = ({ text }) => text.split('**')[1];
 
 test.each([
   ['if i invest 200 a month at 7% for 30 years how much will i have', '$243,994'],

@@ -1,5 +1,5 @@
 import { formatDecimal, formatPct } from '@keelson/core/formatting/numbers';
-import { joinList } from '@keelson/core/formatting/text';
+import { joinList, type OptionalSentence } from '@keelson/core/formatting/text';
 import { findCatalogEtf } from '@keelson/core/market/etfCatalog';
 import { VALUATION_LABEL_PHRASES } from '@keelson/core/valuation/labels';
 import { uniq } from 'es-toolkit';
@@ -18,12 +18,11 @@ import {
   type Ranking,
 } from './comparisonFacts';
 import { describeYearlyFee } from './describeProfile';
-import type { Sentence } from './marketResult';
 import { formatUnsignedUsd, formatLead } from './marketWording';
 
 const EXAMPLE_AMOUNT = 10_000;
 
-const VERDICTS: Record<Topic<'comparison'>, (facts: ComparisonFacts) => Sentence[]> = {
+const VERDICTS: Record<Topic<'comparison'>, (facts: ComparisonFacts) => OptionalSentence[]> = {
   overview: describeOverall,
   return: describeReturns,
   risk: describeRisks,
@@ -32,11 +31,14 @@ const VERDICTS: Record<Topic<'comparison'>, (facts: ComparisonFacts) => Sentence
   valuation: describeValuations,
 };
 
-export function describeComparison(topic: Topic<'comparison'>, facts: ComparisonFacts): Sentence[] {
+export function describeComparison(
+  topic: Topic<'comparison'>,
+  facts: ComparisonFacts,
+): OptionalSentence[] {
   return VERDICTS[topic](facts);
 }
 
-function describeOverall(facts: ComparisonFacts): Sentence[] {
+function describeOverall(facts: ComparisonFacts): OptionalSentence[] {
   const { securities, label } = facts;
   const groups = uniq(securities.map(({ symbol }) => findCatalogEtf(symbol)?.overlapGroup));
   if (groups.length === 1 && groups[0]) {
@@ -80,7 +82,7 @@ function compareReturnAndRisk(
   return `${verdict}, ${best.symbol === leastVolatile.symbol ? 'and was also' : `while ${leastVolatile.name} was`} ${steadier}`;
 }
 
-function describeReturns(facts: ComparisonFacts): Sentence[] {
+function describeReturns(facts: ComparisonFacts): OptionalSentence[] {
   const ranking = rankSecurities(facts, 'total_return_pct');
   if (!ranking) return [];
   const endValues = ranking.ascending
@@ -99,7 +101,7 @@ function describeReturns(facts: ComparisonFacts): Sentence[] {
   ];
 }
 
-function describeRisks(facts: ComparisonFacts): Sentence[] {
+function describeRisks(facts: ComparisonFacts): OptionalSentence[] {
   const ranking = rankSecurities(facts, 'volatility_pct');
   if (!ranking)
     return [
@@ -119,7 +121,7 @@ function describeRisks(facts: ComparisonFacts): Sentence[] {
   ];
 }
 
-function describeYields(facts: ComparisonFacts): Sentence[] {
+function describeYields(facts: ComparisonFacts): OptionalSentence[] {
   const ranking = rankSecurities(facts, 'dividend_yield_pct');
   if (!ranking)
     return [
@@ -150,7 +152,7 @@ function describeYields(facts: ComparisonFacts): Sentence[] {
   ];
 }
 
-function describeFees(facts: ComparisonFacts): Sentence[] {
+function describeFees(facts: ComparisonFacts): OptionalSentence[] {
   const ranking = rankSecurities(facts, 'expense_ratio_pct');
   // For single stocks, which charge no fee, "cheaper" means the valuation.
   if (!ranking && rankSecurities(facts, 'price_to_earnings')) return describeValuations(facts);
@@ -177,7 +179,7 @@ function describeFees(facts: ComparisonFacts): Sentence[] {
   ];
 }
 
-function describeValuations(facts: ComparisonFacts): Sentence[] {
+function describeValuations(facts: ComparisonFacts): OptionalSentence[] {
   const ranking = rankSecurities(facts, 'price_to_earnings');
   if (!ranking && rankSecurities(facts, 'expense_ratio_pct')) return describeFees(facts);
   const labels = facts.securities.flatMap(({ name, valuation_label: label }) =>

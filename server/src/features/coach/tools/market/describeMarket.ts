@@ -1,7 +1,7 @@
 import type { MarketCardOf } from '@keelson/core/api/coach-cards/marketCards';
 import type { SectorChange } from '@keelson/core/api/marketOverview';
 import { formatPct, formatSignedPct } from '@keelson/core/formatting/numbers';
-import { joinList, joinSentences } from '@keelson/core/formatting/text';
+import { joinList, joinSentences, type OptionalSentence } from '@keelson/core/formatting/text';
 import { findBenchmark, MARKET_SYMBOL } from '@keelson/core/market/benchmarks';
 import { summarizeMarket } from '@keelson/core/market/marketSummary';
 import { type Sector, SECTOR_ETF_SYMBOLS, SECTOR_LABELS } from '@keelson/core/market/sectors';
@@ -19,7 +19,7 @@ import {
   reportUnavailable,
   type Subject,
 } from './marketRequest';
-import { buildPricedResult, type Sentence } from './marketResult';
+import { buildPricedResult } from './marketResult';
 import {
   contradictsMove,
   describeMove,
@@ -195,7 +195,7 @@ function formatSector({ name, changePct }: RankedSector): string {
 }
 
 /** Answers "why?" without repeating the summary that the previous answer gave. */
-function describeSectorSpread({ sectors }: BriefCard): Sentence[] {
+function describeSectorSpread({ sectors }: BriefCard): OptionalSentence[] {
   const ranked = rankSectors(sectors);
   const [best, worst] = [ranked[0], ranked.at(-1)];
   return [

@@ -2,6 +2,7 @@ import { formatMonthCount } from '@keelson/core/calculators/calculatorFormatting
 import { MAX_MONTH_COUNT } from '@keelson/core/calculators/growth';
 import { formatCalendarDate } from '@keelson/core/formatting/dates';
 import { formatDecimal, formatPct, formatUsd } from '@keelson/core/formatting/numbers';
+import type { OptionalSentence } from '@keelson/core/formatting/text';
 import { MARKET_SYMBOL } from '@keelson/core/market/benchmarks';
 import {
   calculateAnnualReturnPct,
@@ -24,7 +25,7 @@ import {
   type MarketRequest,
   type Subject,
 } from './marketRequest';
-import { buildPricedResult, type Sentence } from './marketResult';
+import { buildPricedResult } from './marketResult';
 import { describeMove, describeReturn, formatUnsignedUsd, formatLead } from './marketWording';
 import {
   buildPeriodCard,
@@ -188,7 +189,7 @@ async function describeMissingPeriod(
 function describeGrowth(
   { subject, performance, marketPerformance, label }: Measurement,
   { question }: MarketRequest,
-): Sentence[] {
+): OptionalSentence[] {
   const { startPrice, endPrice, priceChangePct, totalReturnPct, includesDividends } = performance;
   const isOver = Boolean(question.lookback?.endDate);
   const prices = `from ${formatUsd(startPrice)} to ${formatUsd(endPrice)}`;
@@ -230,7 +231,7 @@ function describeRisk({
   performance,
   marketPerformance,
   label,
-}: Measurement): Sentence[] | null {
+}: Measurement): OptionalSentence[] | null {
   const risk = measureRisk(performance);
   const marketRisk = marketPerformance && measureRisk(marketPerformance);
   if (risk.volatility_pct === null) return null;

@@ -4,7 +4,7 @@ import {
   formatSignedPct,
   formatUsd,
 } from '@keelson/core/formatting/numbers';
-import { joinList } from '@keelson/core/formatting/text';
+import { joinList, type OptionalSentence } from '@keelson/core/formatting/text';
 import { combineFreshness } from '@keelson/core/market/freshness';
 import { Decimal } from '@keelson/core/math/decimal';
 
@@ -12,7 +12,7 @@ import { listFigures } from '../figures';
 import type { ToolResult } from '../tool';
 import { listSecurityQuestions, MARKET_QUESTIONS } from './followUps';
 import { getSessionPeriod, type MarketRequest, type Subject } from './marketRequest';
-import { buildPricedResult, type Sentence } from './marketResult';
+import { buildPricedResult } from './marketResult';
 import {
   describeMove,
   describeMoveSize,
@@ -34,7 +34,7 @@ const THRESHOLD_PATTERN = /\b(?:(under|below|less than)|over|above|more than|pas
 export async function describePrice(
   request: MarketRequest,
   subject: Subject,
-  note?: Sentence,
+  note?: OptionalSentence,
 ): Promise<ToolResult> {
   if (request.subjects.length > 1) return describePrices(request, subject);
   const { market, question } = request;

@@ -1,6 +1,7 @@
 import type { TickerStatistics } from '@keelson/core/api/ticker';
 import { escapeMarkdown } from '@keelson/core/formatting/markdown';
 import { formatAbbreviatedUsd, formatPct, formatUsd } from '@keelson/core/formatting/numbers';
+import type { OptionalSentence } from '@keelson/core/formatting/text';
 import { type CatalogEtf, findCatalogEtf } from '@keelson/core/market/etfCatalog';
 import { ETF_CATEGORIES } from '@keelson/core/market/etfCategories';
 import { SECTOR_LABELS } from '@keelson/core/market/sectors';
@@ -15,7 +16,7 @@ import {
   type MarketRequest,
   type Subject,
 } from './marketRequest';
-import { buildPricedResult, type Sentence } from './marketResult';
+import { buildPricedResult } from './marketResult';
 import { describeMove, describeReturn, formatUnsignedUsd, formatLead } from './marketWording';
 import {
   buildPeriodCard,
@@ -84,7 +85,7 @@ function describeCompany(
   { question }: MarketRequest,
   { fullName, instrument }: Subject,
   { market_cap }: TickerStatistics,
-): Sentence[] {
+): OptionalSentence[] {
   const sector = instrument.sector
     ? ` in the ${SECTOR_LABELS[instrument.sector].toLowerCase()} sector`
     : ' listed in the US';
@@ -107,7 +108,7 @@ function describeFund(
   { question }: MarketRequest,
   { symbol, instrument }: Subject,
   etf: CatalogEtf | undefined,
-): Sentence[] {
+): OptionalSentence[] {
   if (!etf) {
     return [
       formatLead(`${symbol} is a fund called ${escapeMarkdown(instrument.name)}`),

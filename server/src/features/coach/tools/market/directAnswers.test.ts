@@ -1,13 +1,11 @@
 import { expect, test } from 'vitest';
 
-import { askCoach } from '../../../../../../test/support/coachClient';
+import { askCoach, getDirectAnswer } from '../../../../../../test/support/coachClient';
 import { setUpTestServer } from '../../../../../../test/support/setUpTestServer';
 
 const server = await setUpTestServer();
 const user = await server.createUser();
 server.marketData.setCloses('AAPL', { '2027-01-05': 240, '2027-01-06': 245, '2027-01-07': 250 });
-
-const getDirectAnswer = ({ text }) => text.split('**')[1];
 
 test.each([
   ['what did apple close at yesterday', 'closed at $250.00 on Jan 7, 2027'],

@@ -50,7 +50,7 @@ const SECURITY_QUESTIONS = {
   suitability: { text: 'Should I buy {symbol}?', intent: 'suggestion', topic: 'buy_security' },
 } as const satisfies Record<string, SuggestedQuestion>;
 
-export type SecurityQuestionName = keyof typeof SECURITY_QUESTIONS;
+type SecurityQuestionName = keyof typeof SECURITY_QUESTIONS;
 
 export function listSecurityQuestions(
   symbol: string,

@@ -1,5 +1,5 @@
 import type { PriceFreshness } from '@keelson/core/api/market';
-import { joinList, joinSentences } from '@keelson/core/formatting/text';
+import { joinList, joinSentences, OptionalSentence } from '@keelson/core/formatting/text';
 import { uniqBy } from 'es-toolkit';
 
 import { loadHoldingsSource } from '../commonResults';
@@ -13,16 +13,14 @@ const MAX_SEPARATE_ANSWER_COUNT = 2;
 
 export type SubjectAnswer = (request: MarketRequest, subject: Subject) => Promise<ToolResult>;
 
-export type Sentence = Parameters<typeof joinSentences>[number];
-
 type PricedAnswer = Pick<ToolResult, 'cards' | 'followUps'> &
   Partial<Pick<ToolResult, 'figures' | 'sources'>> & {
     freshness: PriceFreshness;
-    sentences: Sentence[];
+    sentences: OptionalSentence[];
     /** What the headlines say, as a paragraph of its own. */
-    evidence?: Sentence;
+    evidence?: OptionalSentence;
     /** What it means for the user's own holdings, as the last paragraph. */
-    personalNote?: Sentence;
+    personalNote?: OptionalSentence;
   };
 
 /** Adds what every answer built on prices owes the user: their age, their source and any gaps. */

@@ -10,7 +10,7 @@ export type VerdictRequest = {
 };
 
 /** Ascending by the inclusive upper bound of each band; the last bound is `Infinity`. */
-export type RatingScale = readonly [maximum: number, rating: string][];
+type RatingScale = readonly [maximum: number, rating: string][];
 
 export function findRating(value: number, scale: RatingScale): string {
   const band = scale.find(([maximum]) => value <= maximum);

@@ -8,7 +8,7 @@ import type { ToolContext, ToolResult } from '../../tool';
 import { createLessonCard, listLessonSources } from '../lessonReferences';
 import { listUsedPassageIds, splitIntoPassages } from './passages';
 
-export type LessonReply = {
+type LessonReply = {
   paragraphs: string[];
   passageIds: string[];
   /** Shown after the lesson card, in place of the lesson's chart. */

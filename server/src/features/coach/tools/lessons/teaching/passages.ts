@@ -5,7 +5,7 @@ import type { Turn } from '../../tool';
 /** A part of a lesson that can be quoted alone. Its `id` is unique within the lesson. */
 export type LessonPassage = { id: string; text: string };
 
-export type LessonPassages = Record<
+type LessonPassages = Record<
   'summary' | 'simpleExplanation' | 'example' | 'commonMistake',
   LessonPassage
 > & {
