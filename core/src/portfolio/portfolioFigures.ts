@@ -18,6 +18,9 @@ type ValuedHolding = LotFigures & {
   holding: Holding;
   quote: Quote;
   dayChange: Decimal | null;
+  /** `value` converted once, since each conversion or comparison of a `Decimal` allocates. */
+  valueText: string;
+  valueNumber: number;
 };
 
 /** In USD. The gain is null when the cost is unknown or its currency has no rate. */
@@ -26,7 +29,8 @@ export function calculateLotFigures(lot: Lot, price: string, usdRates: UsdRates)
   const value = quantity.times(price);
   const usdRate = findUsdRate(lot.currency, usdRates);
   if (usdRate === undefined || !hasKnownCost(lot)) return { value, gain: null, gain_pct: null };
-  const cost = quantity.times(lot.avg_cost).times(usdRate);
+  const localCost = quantity.times(lot.avg_cost);
+  const cost = lot.currency === 'USD' ? localCost : localCost.times(usdRate);
   const gain = value.minus(cost);
   return { value, gain, gain_pct: calculatePct(gain, cost) };
 }
@@ -39,7 +43,7 @@ export function calculatePortfolioFigures(
   const tradingDate = findLatestTradingDate(quotes);
   const valued = holdings.flatMap((holding) => valueHolding(holding, pricing, tradingDate) ?? []);
   const unpriced = holdings.filter(({ symbol }) => !pricing.quotes.has(symbol));
-  valued.sort((first, second) => second.value.comparedTo(first.value));
+  valued.sort((first, second) => second.valueNumber - first.valueNumber);
 
   const totalValue = sumDecimals(valued.map(({ value }) => value));
   const dayChange = sumDecimals(valued.flatMap((row) => row.dayChange ?? []));
@@ -49,7 +53,7 @@ export function calculatePortfolioFigures(
     day_change: dayChange.toFixed(),
     day_change_pct: calculatePct(dayChange, totalValue.minus(dayChange)),
     day_change_date: tradingDate,
-    ...calculateTotalGain(valued),
+    ...calculateTotalGain(valued, totalValue),
     is_partial: unpriced.length > 0,
     freshness: getFreshness(quotes, pricing),
     holdings: [
@@ -78,16 +82,20 @@ function valueHolding(
   // The last move of a halted or delisted symbol is not part of a later session's change.
   const dayChange =
     quote.trading_date === tradingDate ? new Decimal(holding.quantity).times(quote.change) : null;
-  return { holding, quote, value, gain, gain_pct, dayChange };
+  const valueText = value.toFixed();
+  const valueNumber = Number(valueText);
+  return { holding, quote, value, valueText, valueNumber, gain, gain_pct, dayChange };
 }
 
 function calculateTotalGain(
   valued: ValuedHolding[],
+  totalValue: Decimal,
 ): Pick<PortfolioFigures, 'total_gain' | 'total_gain_pct'> {
-  const withGain = valued.filter(({ gain }) => gain !== null);
-  if (withGain.length === 0) return { total_gain: null, total_gain_pct: null };
-  const gain = sumDecimals(withGain.flatMap((row) => row.gain ?? []));
-  const cost = sumDecimals(withGain.map(({ value }) => value)).minus(gain);
+  const gains = valued.map(({ gain }) => gain).filter((gain) => gain !== null);
+  if (gains.length === 0) return { total_gain: null, total_gain_pct: null };
+  const gain = sumDecimals(gains);
+  const excludedValues = valued.filter((row) => row.gain === null).map(({ value }) => value);
+  const cost = totalValue.minus(sumDecimals(excludedValues)).minus(gain);
   return { total_gain: gain.toFixed(), total_gain_pct: calculatePct(gain, cost) };
 }
 
@@ -105,7 +113,6 @@ function buildPricedHolding(
 ): PricedHolding {
   const { symbol, asset_type } = holding;
   const instrument = instruments.get(symbol);
-  const value = valued?.value.toFixed() ?? null;
   return {
     id: holding.id,
     symbol,
@@ -123,8 +130,8 @@ function buildPricedHolding(
     price: valued?.quote.price ?? null,
     as_of: valued?.quote.as_of ?? null,
     is_stale: valued !== null && (valued.quote.is_stale || instrument?.is_active === false),
-    value,
-    weight_pct: value === null ? null : (100 * Number(value)) / (totalValue || 1),
+    value: valued?.valueText ?? null,
+    weight_pct: valued && (100 * valued.valueNumber) / (totalValue || 1),
     gain: valued?.gain?.toFixed() ?? null,
     gain_pct: valued?.gain_pct ?? null,
     day_change: valued?.dayChange?.toFixed() ?? null,
