@@ -10,9 +10,9 @@ const MAX_CHANGED_FIGURE_COUNT = 2;
 const MAX_REPLY_WORD_COUNT = 3;
 
 const CORRECTION_PATTERN =
-  /^(?:no|wait|actually|sorry|with|without|at|for|over|after|make|try|double|half)\b/;
+  /^(?:no|wait|actually|sorry|with|without|at|for|over|after|make|try|double|half|(?:i|we) already)\b/;
 const QUANTITY_QUESTION_PATTERN =
-  /^(?:and |so )?how (?:much|long)\b(?!.*\b(?:should|my|do i|can i)\b)/;
+  /^(?:and |so )?(?:how (?:much|long)|total (?:interest|cost))\b(?!.*\b(?:should|my|do i|can i)\b)/;
 const NEW_REQUEST_PATTERN = /\b(?:should|retire)\b/;
 
 /** "And if I add $100 a month?" changes a calculation, though alone it would be about a goal. */

@@ -53,6 +53,8 @@ const BEFORE_AGE_RANGE_END = createEndPattern(
   'start\\w* at, (?:from|age) \\d\\d (?:to|until|till)',
 );
 const AFTER_AGE_RANGE_START = createStartPattern('(?:to|until|till) \\d\\d');
+const AGE_WITH_SEX = /^\d\d[mf]\b/;
+const OPENING_AGE_WITH_SEX = /^\d\d[mf](?:[,.]| here)/;
 const AGE_RANGE = { min: 14, max: 100 };
 const MIN_DEADLINE_AGE = 30;
 
@@ -94,6 +96,7 @@ const MEASURE_READERS = [
 
 /** Returns null for a number that measures nothing, such as the 401 of "401k". */
 export function readMeasure(mention: NumberMention): Measure | null {
+  if (isAgeWithSex(mention)) return { kind: 'age', value: Number(mention.digits) };
   if (!Number.isFinite(mention.value) || isIdentifier(mention)) return null;
   for (const readAs of MEASURE_READERS) {
     const measure = readAs(mention);
@@ -112,12 +115,14 @@ function isIdentifier({ digits, suffix, hasCurrencySign, before, after }: Number
   );
 }
 
-function readMoney(mention: NumberMention): Measure | null {
-  const { value, suffix, hasCurrencySign, before, after } = mention;
-  // "I'm 25m" gives an age and a sex.
-  if (suffix === 'm' && !hasCurrencySign && BEFORE_OWN_AGE.test(before)) {
-    return { kind: 'age', value: Number(mention.digits) };
-  }
+/** True for an age followed by the writer's sex: "I'm 25m", "29M, 85k salary", "34F here". */
+function isAgeWithSex({ digits, suffix, hasCurrencySign, before, after }: NumberMention): boolean {
+  const text = digits + suffix + after;
+  if (hasCurrencySign || !AGE_WITH_SEX.test(text)) return false;
+  return BEFORE_OWN_AGE.test(before) || (before === '' && OPENING_AGE_WITH_SEX.test(text));
+}
+
+function readMoney({ value, suffix, hasCurrencySign, after }: NumberMention): Measure | null {
   const isMoney = hasCurrencySign || suffix !== '' || AFTER_MONEY.test(after);
   return isMoney && !after.startsWith(' shares') ? { kind: 'amount', value } : null;
 }

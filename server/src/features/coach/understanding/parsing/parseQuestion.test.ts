@@ -150,6 +150,13 @@ describe('figures', () => {
     expect(ages.map(({ age }) => age)).toEqual([34, 60]);
   });
 
+  it.each(['29M, what now', '29F here, what now', "i'm 29m"])(
+    'reads an age and no amount in "%s"',
+    async (text) => {
+      expect(await parseText(text)).toMatchObject({ ages: [{ age: 29 }], amounts: [] });
+    },
+  );
+
   it('tells a calendar year from an amount', async () => {
     expect(await parseText('save 2000 by 2030')).toMatchObject({
       amounts: [{ value: 2000 }],
