@@ -53,4 +53,6 @@ export async function setUsedMessageCount(server: TestServer, userId: string, co
   );
 }
 
-export const getDirectAnswer = ({ text }) => text.split('**')[1];
+export function getDirectAnswer({ text }: { text: string }) {
+  return text.split('**')[1];
+}

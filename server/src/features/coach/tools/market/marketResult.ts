@@ -1,5 +1,5 @@
 import type { PriceFreshness } from '@keelson/core/api/market';
-import { joinList, joinSentences, OptionalSentence } from '@keelson/core/formatting/text';
+import { joinList, joinSentences, type OptionalSentence } from '@keelson/core/formatting/text';
 import { uniqBy } from 'es-toolkit';
 
 import { loadHoldingsSource } from '../commonResults';
