@@ -60,7 +60,7 @@ test('dividends outside the history change nothing', () => {
   ).toEqual([100, 110]);
 });
 
-test('total return is never below price change, and ends at the last close', () => {
+function assertForAllHistories(checkCloses) {
   const { dates } = createHistory(Array(10).fill(1));
   const closesArbitrary = fc.array(fc.integer({ min: 1, max: 1000 }), {
     minLength: 10,
@@ -68,9 +68,18 @@ test('total return is never below price change, and ends at the last close', () 
   });
   fc.assert(
     fc.property(closesArbitrary, fc.subarray([...dates]), (closes, exDates) => {
-      const adjusted = calculateTotalReturnCloses({ dates, closes }, createPayments(...exDates));
-      expect(adjusted.at(-1)).toBe(closes.at(-1));
-      expect(adjusted[0]).toBeLessThanOrEqual(closes[0]);
+      checkCloses(
+        closes,
+        calculateTotalReturnCloses({ dates, closes }, createPayments(...exDates)),
+      );
     }),
   );
+}
+
+test('total return is never below price change', () => {
+  assertForAllHistories((closes, adjusted) => expect(adjusted[0]).toBeLessThanOrEqual(closes[0]));
+});
+
+test('total-return closes end at the last close', () => {
+  assertForAllHistories((closes, adjusted) => expect(adjusted.at(-1)).toBe(closes.at(-1)));
 });

@@ -63,9 +63,14 @@ test.each([
   expect(volatility).toBeLessThan(max);
 });
 
-test('two S&P 500 funds move together, and bonds do not follow them', async () => {
+test('two S&P 500 funds are highly correlated', async () => {
   const marketReturns = await loadReturns('SPY');
 
   expect(calculateCorrelation(marketReturns, await loadReturns('VOO'))).toBeGreaterThan(0.99);
+});
+
+test('bonds are weakly correlated with the S&P 500', async () => {
+  const marketReturns = await loadReturns('SPY');
+
   expect(calculateCorrelation(marketReturns, await loadReturns('BND'))).toBeLessThan(0.35);
 });

@@ -195,7 +195,7 @@ describe('symbols', () => {
 });
 
 describe('failures', () => {
-  test('a truncated filing is reported, is not stored, and stops no other', async () => {
+  test('a truncated filing is reported as malformed', async () => {
     const { tablePath } = addFiling(Q1, []);
     edgar.setDocument(tablePath, TRUNCATED_TABLE);
     addFiling(Q2, [APPLE]);
@@ -206,6 +206,15 @@ describe('failures', () => {
       status: 'failed',
       message: expect.stringContaining(`${tablePath} returned a malformed document`),
     });
+  });
+
+  test('a truncated filing leaves only the other periods stored', async () => {
+    const { tablePath } = addFiling(Q1, []);
+    edgar.setDocument(tablePath, TRUNCATED_TABLE);
+    addFiling(Q2, [APPLE]);
+
+    const [failure] = await runSync();
+
     expect(await listStoredPeriods()).toEqual([Q2]);
   });
 
