@@ -1,4 +1,5 @@
 import { type CalculatorInputs, MAX_CALCULATOR_YEARS } from '../api/calculators';
+import { calculatePercentageOf } from '../math/percent';
 import { AMOUNT_TOLERANCE, MONTHS_PER_YEAR } from './growth';
 
 /** `return_pct` is after inflation, so every result is in today's dollars. */
@@ -19,7 +20,7 @@ export function calculateWithdrawal({
   withdrawal_pct,
   return_pct,
 }: WithdrawalInputs): Withdrawal {
-  const yearlyIncome = calculateYearlyIncome(amount, withdrawal_pct);
+  const yearlyIncome = calculatePercentageOf(withdrawal_pct, amount);
   let balance = amount;
   const balances = [balance];
   for (let year = 1; year <= MAX_CALCULATOR_YEARS; year++) {
@@ -33,11 +34,6 @@ export function calculateWithdrawal({
     fundedYearCount: depletionYear === -1 ? null : depletionYear,
     balances,
   };
-}
-
-/** `ratePct` is a withdrawal rate or a yield. */
-export function calculateYearlyIncome(amount: number, ratePct: number): number {
-  return (amount * ratePct) / 100;
 }
 
 /** `ratePct` is a withdrawal rate or a yield, and must be positive. */

@@ -1,4 +1,4 @@
-import { formatDecimal } from './numbers';
+import { formatDecimal, formatQuantity } from './numbers';
 
 /** `A, B and C` */
 export function joinList(items: readonly string[], conjunction = 'and'): string {
@@ -24,4 +24,9 @@ export type OptionalSentence = string | false | null | undefined;
 /** Joins the parts that are text, so that a sentence can be written as `condition && 'text'`. */
 export function joinSentences(...sentences: OptionalSentence[]): string {
   return sentences.filter(Boolean).join(' ');
+}
+
+/** `1 share`, `0.5 shares` */
+export function formatShareCount(quantity: string): string {
+  return `${formatQuantity(quantity)} ${Number(quantity) === 1 ? 'share' : 'shares'}`;
 }

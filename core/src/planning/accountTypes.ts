@@ -3,12 +3,10 @@ import type { Goal } from '../api/profile';
 import { formatUsd } from '../formatting/numbers';
 import { GOAL_PHRASES } from '../profile/labels';
 import { getTaxLimits } from '../tax/taxLimits';
+import { getContributionLimits } from '../tax/taxRules';
 import type { Investor } from './investor';
 
-const CATCH_UP_AGE = 50;
-const HIGHER_CATCH_UP_AGES = { min: 60, max: 63 };
-
-export type AccountOption = AccountOrderCard['accounts'][number];
+type AccountOption = AccountOrderCard['accounts'][number];
 
 /** Each completes "Hold this in …". */
 const US_ACCOUNT_PHRASES: Record<Goal, string> = {
@@ -74,22 +72,18 @@ export function listAccountOptions(investor: Investor, goal: Goal): AccountOptio
 
 function listRetirementAccounts(investor: Investor): AccountOption[] {
   const limits = getTaxLimits(investor.currentYear);
-  const age = getAge(investor) ?? 0;
-  const hasHigherCatchUp = age >= HIGHER_CATCH_UP_AGES.min && age <= HIGHER_CATCH_UP_AGES.max;
-  const workplaceCatchUp = hasHigherCatchUp
-    ? limits.workplaceCatchUp60To63
-    : limits.workplaceCatchUp;
-  const describeLimit = (limit: number, catchUp: number): string =>
-    `Up to about ${formatUsd(limit + (age >= CATCH_UP_AGE ? catchUp : 0), 0)} in ${limits.taxYear}`;
+  const { iraLimit, workplaceLimit } = getContributionLimits(limits, getAge(investor) ?? 0);
+  const describeLimit = (limit: number): string =>
+    `Up to about ${formatUsd(limit, 0)} in ${limits.taxYear}`;
   return [
     {
       title: 'Roth or traditional IRA',
-      detail: `${describeLimit(limits.iraLimit, limits.iraCatchUp)}; income limits apply`,
+      detail: `${describeLimit(iraLimit)}; income limits apply`,
       lesson_slug: 'roth-vs-traditional',
     },
     {
       title: 'The rest of your 401(k)',
-      detail: `${describeLimit(limits.workplaceDeferralLimit, workplaceCatchUp)}, from your pay`,
+      detail: `${describeLimit(workplaceLimit)}, from your pay`,
       lesson_slug: '401k-plans',
     },
   ];

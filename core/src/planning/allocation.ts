@@ -12,7 +12,7 @@ export type AllocationClass = (typeof ALLOCATION_CLASSES)[number];
 export type Allocation = Record<AllocationClass, number>;
 export type ClassValues = Record<AllocationClass, Decimal>;
 
-export type ValuedHolding = Pick<InvestorHolding, 'symbol' | 'asset_type' | 'value'>;
+type ValuedHolding = Pick<InvestorHolding, 'symbol' | 'asset_type' | 'value'>;
 
 export type CurrentAllocation = {
   /** Null when no priced holding is in any of the classes. */
@@ -24,7 +24,7 @@ export type CurrentAllocation = {
   unclassifiedSymbols: string[];
 };
 
-export type Drift = {
+type Drift = {
   /** Current minus target, in percentage points. */
   driftPctByClass: Allocation;
   overweightClass: AllocationClass;

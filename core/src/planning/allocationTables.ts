@@ -8,7 +8,7 @@ export const ALLOCATION_SOURCE = {
 };
 
 /** Money that is spent at one date holds no stocks or bonds when that date is nearer than this. */
-export const MIN_INVESTING_HORIZON_YEARS = 3;
+const MIN_INVESTING_HORIZON_YEARS = 3;
 
 export const ALL_STOCKS: Allocation = {
   us_stocks: 60,
@@ -48,7 +48,7 @@ const GLIDE_PATH: ({ years: number } & Record<RiskBand, number>)[] = [
 const US_SHARE_OF_STOCKS_PCT = 60;
 
 /** Retirement and income money is spent over decades; every other goal's at one date. */
-export function isFixedDateGoal(goal: Goal): boolean {
+function isFixedDateGoal(goal: Goal): boolean {
   return goal !== 'retirement' && goal !== 'income';
 }
 

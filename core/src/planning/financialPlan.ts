@@ -1,5 +1,5 @@
 import type { FinancialPlan } from '../api/planning';
-import { formatCountWithNoun, joinList } from '../formatting/text';
+import { formatCountWithNoun, joinList, joinSentences } from '../formatting/text';
 import { type Allocation, calculateCurrentAllocation, calculateDrift } from './allocation';
 import { listFundingPriorities } from './fundingPriorities';
 import { fundGoals, planGoal } from './goalProjection';
@@ -25,12 +25,10 @@ export function buildFinancialPlan(investor: Investor): FinancialPlan {
     funding_priorities: listFundingPriorities(investor.situation),
     current_allocation: allocation,
     target_allocation: target,
-    allocation_summary: [
+    allocation_summary: joinSentences(
       summarizeDrift(allocation, target),
       describeExclusions(unclassifiedSymbols),
-    ]
-      .filter(Boolean)
-      .join(' '),
+    ),
     recommendations: listRecommendations(investor),
     assumptions: listProjectionAssumptions(investor),
   };

@@ -92,7 +92,7 @@ export function payFundingNeeds(needs: readonly FundingNeed[], budget: Decimal):
 }
 
 /** The savings above `monthCount` months of expenses; 0 when the savings are unknown. */
-export function calculateSpareSavings(situation: Situation, monthCount: number): Decimal {
+export function calculateExcessSavings(situation: Situation, monthCount: number): Decimal {
   const fund = getEmergencyFund(situation);
   return Decimal.max(fund?.savings.minus(fund.monthlyExpenses.times(monthCount)) ?? 0, 0);
 }

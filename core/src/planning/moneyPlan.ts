@@ -19,7 +19,7 @@ import { netSales, planSales, type Sale } from './sales';
 import { assignAssets, blendGoalAllocations, calculateTargetAllocation } from './targetAllocation';
 
 /** Nothing is sold that this many months of contributions can correct. */
-export const CONTRIBUTION_WINDOW_MONTHS = 12;
+const CONTRIBUTION_WINDOW_MONTHS = 12;
 
 export type MoneyRequest = {
   /** In whole cents. */
@@ -66,20 +66,20 @@ export function planMoney(
   const soldValues = calculateCurrentAllocation(
     sales.map(({ holding, amount }) => ({ ...holding, value: amount.toFixed() })),
   ).classValues;
-  const keptValues = mapClasses((assetClass) =>
+  const remainingValues = mapClasses((assetClass) =>
     Decimal.max(currentValues[assetClass].minus(soldValues[assetClass]), 0),
   );
   const purchases = planPurchases({
     amount: investedAmount,
     target,
-    classValues: keptValues,
+    classValues: remainingValues,
     holdings: portfolio.holdings,
     preferredSymbol: request.preferredSymbol,
     hasIncomeGoal: goals.includes('income'),
   });
   const boughtValues = sumPurchasesByClass(purchases);
   const resultingValues = mapClasses((assetClass) =>
-    keptValues[assetClass].plus(boughtValues[assetClass]),
+    remainingValues[assetClass].plus(boughtValues[assetClass]),
   );
   return {
     request,

@@ -1,10 +1,7 @@
 import { Decimal, sumDecimals } from '../math/decimal';
 import type { Investor } from './investor';
 
-export type NetWorth = Record<
-  'holdings' | 'otherInvestments' | 'savings' | 'debts' | 'total',
-  Decimal
->;
+type NetWorth = Record<'holdings' | 'otherInvestments' | 'savings' | 'debts' | 'total', Decimal>;
 
 /** Unknown amounts count as 0. Property is not recorded, so it is left out, but a mortgage is not. */
 export function calculateNetWorth({ portfolio, situation }: Investor): NetWorth {

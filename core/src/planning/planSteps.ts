@@ -1,6 +1,6 @@
 import type { PlanStep } from '../api/coach-cards/planningCards';
 import type { Debt, Situation } from '../api/situation';
-import { formatQuantity } from '../formatting/numbers';
+import { formatShareCount } from '../formatting/text';
 import { Decimal } from '../math/decimal';
 import {
   calculateYearlyInterest,
@@ -95,7 +95,7 @@ function buildPurchaseStep(purchase: Purchase, price: string | null): PlanStep {
     action: 'buy',
     amount: amount.toFixed(),
     title: `Buy ${fund.symbol}`,
-    detail: `${FUND_ROLE_LABELS[role]} · ${shareCount ? `about ${describeShares(shareCount)}` : 'no price right now'}`,
+    detail: `${FUND_ROLE_LABELS[role]} · ${shareCount ? `about ${formatShareCount(shareCount)}` : 'no price right now'}`,
     symbol: fund.symbol,
     price,
     share_count: shareCount,
@@ -111,7 +111,7 @@ function buildSaleStep({ holding, amount, estimatedGain }: Sale): PlanStep {
     action: 'sell',
     amount: amount.toFixed(),
     title: `Sell ${isWholePosition ? 'all' : 'some'} ${holding.symbol}`,
-    detail: `${describeShares(shareCount ?? '0')} · ${describeSaleGain(estimatedGain)}`,
+    detail: `${formatShareCount(shareCount ?? '0')} · ${describeSaleGain(estimatedGain)}`,
     symbol: holding.symbol,
     price: holding.price,
     share_count: shareCount,
@@ -127,8 +127,4 @@ function estimateShareCount(amount: Decimal, price: string | null): string | nul
     ? shareCount.toSignificantDigits(2)
     : shareCount.toDecimalPlaces(2);
   return rounded.toDecimalPlaces(6).toFixed();
-}
-
-function describeShares(shareCount: string): string {
-  return `${formatQuantity(shareCount)} ${Number(shareCount) === 1 ? 'share' : 'shares'}`;
 }

@@ -19,7 +19,7 @@ const DIVIDEND_SHARE_OF_US_STOCKS = 0.5;
 
 export type Purchase = FundChoice & { amount: Decimal };
 
-export type PurchaseRequest = {
+type PurchaseRequest = {
   amount: Decimal;
   target: Allocation;
   /** The values that the purchases add to. */

@@ -16,7 +16,7 @@ const MAX_POINT_COUNT = 4;
 const STRONG_REVENUE_GROWTH_PCT = 5;
 const STRONG_NET_MARGIN_PCT = 15;
 export const NOTABLE_YIELD_PCT = 2;
-export const HEAVY_SECTOR_WEIGHT_PCT = 20;
+export const SECTOR_CONCENTRATION_PCT = 20;
 const DEEP_DRAWDOWN_PCT = 15;
 
 /** What is known about one stock or fund. A figure is null when its data is missing. */
@@ -126,7 +126,7 @@ function assessFundActivity(activity: SymbolActivity | null): Point | null {
 function assessSectorOverlap(investor: Investor, sector: Sector): Point | null {
   const weightPct = getSectorWeightPct(investor, sector);
   const label = SECTOR_LABELS[sector];
-  if (weightPct >= HEAVY_SECTOR_WEIGHT_PCT) {
+  if (weightPct >= SECTOR_CONCENTRATION_PCT) {
     return {
       isFavorable: false,
       text: `${label} is already ${formatPct(weightPct, 0)} of your money`,

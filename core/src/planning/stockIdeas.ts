@@ -3,7 +3,7 @@ import type { RiskBand } from '../api/profile';
 import type { Investor } from './investor';
 import {
   getSectorWeightPct,
-  HEAVY_SECTOR_WEIGHT_PCT,
+  SECTOR_CONCENTRATION_PCT,
   listSecurityPoints,
   NOTABLE_YIELD_PCT,
   type Point,
@@ -27,14 +27,14 @@ const COMPANY_RISK: Point = {
 };
 
 /** A stock that the investor does not hold, in a sector that is not already heavy. */
-export function fillsPortfolioGap(
+export function diversifiesPortfolio(
   investor: Investor,
   { symbol, type, sector }: SecurityEvidence['instrument'],
 ): boolean {
   return (
     type === 'stock' &&
     sector !== null &&
-    getSectorWeightPct(investor, sector) < HEAVY_SECTOR_WEIGHT_PCT &&
+    getSectorWeightPct(investor, sector) < SECTOR_CONCENTRATION_PCT &&
     !investor.portfolio.holdings.some((holding) => holding.symbol === symbol)
   );
 }
@@ -46,7 +46,7 @@ export function selectStockIdeas(
 ): SecuritySummary[] {
   const maxVolatilityPct = MAX_VOLATILITY_PCT[investor.profile.risk_band];
   return candidates
-    .filter((evidence) => fillsPortfolioGap(investor, evidence.instrument))
+    .filter((evidence) => diversifiesPortfolio(investor, evidence.instrument))
     .filter(({ volatilityPct }) => volatilityPct !== null && volatilityPct <= maxVolatilityPct)
     .map((evidence) => {
       const points = listSecurityPoints(investor, evidence);

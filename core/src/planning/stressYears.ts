@@ -17,7 +17,7 @@ export const STRESS_RETURNS_PCT: Record<StressYear, Record<AllocationClass, numb
 };
 
 /** `loss` and `lossPct` are negative for a gain. */
-export type StressLoss = { year: StressYear; loss: Decimal; lossPct: number };
+type StressLoss = { year: StressYear; loss: Decimal; lossPct: number };
 
 export function calculateStressLoss(classValues: ClassValues, year: StressYear): StressLoss {
   const total = sumDecimals(Object.values(classValues));

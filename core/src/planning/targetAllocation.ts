@@ -7,7 +7,7 @@ import { getGoalAllocation } from './allocationTables';
 import { assignToGoals, type DatedGoal, listDatedGoals } from './goals';
 import type { Investor } from './investor';
 
-export type AssignedGoal = DatedGoal & { assignedAmount: Decimal };
+type AssignedGoal = DatedGoal & { assignedAmount: Decimal };
 
 /**
  * Assigns `assets` to the investor's goals, nearest first, each up to its target amount. Growth

@@ -21,7 +21,7 @@ const AMOUNT_FACT_LABELS = {
   external_investment_value: 'Other investments',
 };
 
-export type FactDescription = { label: string; value: string };
+type FactDescription = { label: string; value: string };
 
 /** A typed debt of type `other` has no stated kind, so it matches by rate instead. */
 export function findMatchingDebt(

@@ -11,7 +11,7 @@ import { joinSymbols } from '../wording';
 import { type Assessment, MAX_BAR_COUNT } from './assessment';
 
 /** How many equal holdings would be as concentrated: the inverse of the sum of squared weights. */
-export function calculateEffectiveHoldingCount(weightPcts: readonly number[]): number {
+function calculateEffectiveHoldingCount(weightPcts: readonly number[]): number {
   return 1 / weightPcts.reduce((total, weightPct) => total + (weightPct / 100) ** 2, 0);
 }
 

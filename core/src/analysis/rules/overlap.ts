@@ -26,10 +26,10 @@ const HETEROGENEOUS_CATEGORIES: readonly EtfCategory[] = [
 ];
 
 /** `contents` completes "They hold …". */
-export type FundOverlap = { contents: string; funds: WeightedHolding[] };
+type FundOverlap = { contents: string; funds: WeightedHolding[] };
 
 /** Groups of two or more funds that hold the same kind of asset, largest first. */
-export function findFundOverlaps(holdings: readonly WeightedHolding[]): FundOverlap[] {
+function findFundOverlaps(holdings: readonly WeightedHolding[]): FundOverlap[] {
   const fundsByContents = new Map<string, WeightedHolding[]>();
   for (const holding of holdings) {
     const etf = findCatalogEtf(holding.symbol);

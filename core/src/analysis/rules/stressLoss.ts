@@ -1,6 +1,6 @@
 import { formatPct } from '../../formatting/numbers';
 import { joinSentences } from '../../formatting/text';
-import { mapClasses } from '../../planning/allocation';
+import { applyAllocation } from '../../planning/allocation';
 import { formatApproximateUsd } from '../../planning/labels';
 import {
   calculateStressLoss,
@@ -33,9 +33,7 @@ export function assessStressLoss(
   }
   const worstStress = calculateWorstStressLoss(classValues);
   const stress = year ? calculateStressLoss(classValues, year) : worstStress;
-  const targetValues = mapClasses((assetClass) =>
-    classifiedValue.times(targetAllocation[assetClass]).div(100),
-  );
+  const targetValues = applyAllocation(targetAllocation, classifiedValue);
   const targetStress = calculateStressLoss(targetValues, stress.year);
   const needsReview =
     worstStress.lossPct - calculateWorstStressLoss(targetValues).lossPct >= DRIFT_THRESHOLD_PCT;

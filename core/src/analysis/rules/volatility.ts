@@ -24,14 +24,16 @@ export function assessVolatility({ investor, returnWindow }: AnalysisInput): Ass
   const beta = calculateBeta(portfolioReturns, benchmarkReturns);
   const limitPct = VOLATILITY_LIMIT_PCT[risk_band];
   const needsReview = volatilityPct > limitPct;
-  const typicalSwing = new Decimal(investor.portfolio.total_value).times(volatilityPct).div(100);
+  const volatilityAmount = new Decimal(investor.portfolio.total_value)
+    .times(volatilityPct)
+    .div(100);
   return {
     status: needsReview ? 'review' : 'good',
     headline: needsReview
       ? `Your portfolio swings more than suits ${describeRiskBand(risk_band)}.`
       : `Your portfolio's swings are fine for ${describeRiskBand(risk_band)}.`,
     explanation: joinSentences(
-      `Its volatility over ${label} is ${formatPct(volatilityPct)}, against ${formatPct(benchmarkPct)} for the S&P 500, so an ordinary year can move it ${formatApproximateUsd(typicalSwing)} either way.`,
+      `Its volatility over ${label} is ${formatPct(volatilityPct)}, against ${formatPct(benchmarkPct)} for the S&P 500, so an ordinary year can move it ${formatApproximateUsd(volatilityAmount)} either way.`,
       beta !== null &&
         `When the market falls 10%, it tends to ${beta < 0 ? 'rise' : 'fall'} ${formatPct(Math.abs(beta) * 10, 0)}.`,
       describeWindowGaps(returnWindow),

@@ -2,22 +2,7 @@ import { escapeMarkdown } from '@keelson/core/formatting/markdown';
 import { joinList } from '@keelson/core/formatting/text';
 
 import type { ParsedQuestion, SuggestedQuestion } from '../understanding/question';
-import type { Source, ToolContext, ToolResult } from './tool';
-
-export const PROFILE_SOURCE: Source = {
-  title: 'Your profile and financial situation',
-  as_of: null,
-  url: null,
-};
-
-export async function loadHoldingsSource({ investor, market }: ToolContext): Promise<Source> {
-  const { is_sample_data } = await market.getStatus();
-  return {
-    title: is_sample_data ? 'Your holdings, at sample prices' : 'Your holdings',
-    as_of: investor?.portfolio.freshness?.as_of ?? null,
-    url: null,
-  };
-}
+import type { ToolResult } from './tool';
 
 export function createTextResult(text: string, followUps: SuggestedQuestion[]): ToolResult {
   return { text, figures: [], cards: [], sources: [], followUps };

@@ -1,6 +1,7 @@
 import type { MarketStatus, PriceFreshness } from '@keelson/core/api/market';
+import { ETF_CATALOG_DATE } from '@keelson/core/market/etfRows';
 
-import type { Source } from './tool';
+import type { Source, ToolContext } from './tool';
 
 const FEED_TITLES = {
   live: 'Market prices',
@@ -27,3 +28,24 @@ export function markSampleData(title: string, isSampleData: boolean): string {
 export function markFilingOrigin(title: string, isSampleData: boolean): string {
   return `${title} (${isSampleData ? 'sample data' : 'SEC'})`;
 }
+
+export const PROFILE_SOURCE: Source = {
+  title: 'Your profile and financial situation',
+  as_of: null,
+  url: null,
+};
+
+export async function loadHoldingsSource({ investor, market }: ToolContext): Promise<Source> {
+  const { is_sample_data } = await market.getStatus();
+  return {
+    title: is_sample_data ? 'Your holdings, at sample prices' : 'Your holdings',
+    as_of: investor?.portfolio.freshness?.as_of ?? null,
+    url: null,
+  };
+}
+
+export const FUND_FEE_SOURCE: Source = {
+  title: 'Approximate fund fees',
+  as_of: ETF_CATALOG_DATE,
+  url: null,
+};

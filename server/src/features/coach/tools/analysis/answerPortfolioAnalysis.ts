@@ -6,7 +6,7 @@ import { assessFees } from '@keelson/core/analysis/rules/fees';
 import { assessOverlap } from '@keelson/core/analysis/rules/overlap';
 import { describeExclusion } from '@keelson/core/analysis/wording';
 import type { MetricFormat } from '@keelson/core/api/analysis';
-import { formatInstant, NEW_YORK_TIME_ZONE } from '@keelson/core/formatting/dates';
+import { formatEasternInstant } from '@keelson/core/formatting/dates';
 import { joinSentences } from '@keelson/core/formatting/text';
 import type { Investor } from '@keelson/core/planning/investor';
 import { describeAllocation } from '@keelson/core/planning/labels';
@@ -15,13 +15,9 @@ import { describeInvestor } from '@keelson/core/profile/labels';
 
 import type { RoutedQuestion, SuggestedQuestion } from '../../understanding/question';
 import type { Topic } from '../../understanding/topics';
-import {
-  loadHoldingsSource,
-  PROFILE_SOURCE,
-  reportUnknownSymbols,
-  requestPortfolioAccess,
-} from '../commonResults';
+import { reportUnknownSymbols, requestPortfolioAccess } from '../commonResults';
 import { compareAllocations, describePortfolioRisk } from '../planning/suggestAllocation';
+import { loadHoldingsSource, PROFILE_SOURCE } from '../sources';
 import type { Figure, ToolContext, ToolResult } from '../tool';
 import {
   type AnalysisAnswer,
@@ -153,7 +149,7 @@ function describeDataGaps(investor: Investor): string {
   return joinSentences(
     describeExclusion(listUnpricedSymbols(investor), 'no price yet'),
     freshness?.is_stale &&
-      `Some prices date from ${formatInstant(freshness.as_of, 'monthDayTime', NEW_YORK_TIME_ZONE)} ET.`,
+      `Some prices date from ${formatEasternInstant(freshness.as_of, 'monthDayTime')}.`,
   );
 }
 
@@ -161,17 +157,17 @@ function createResult(
   { text, card, sources = [] }: AnalysisAnswer,
   followUps: SuggestedQuestion[],
 ): ToolResult {
-  const hasPicture = card.chart !== null || card.metrics.length > 0;
+  const hasCardContent = card.chart !== null || card.metrics.length > 0;
   return {
     text,
-    figures: listFigures(card),
-    cards: hasPicture ? [{ type: 'portfolio_analysis', ...card }] : [],
+    figures: listCardFigures(card),
+    cards: hasCardContent ? [{ type: 'portfolio_analysis', ...card }] : [],
     sources: [...sources, PROFILE_SOURCE],
     followUps,
   };
 }
 
-function listFigures({ title, metrics, chart }: AnalysisAnswer['card']): Figure[] {
+function listCardFigures({ title, metrics, chart }: AnalysisAnswer['card']): Figure[] {
   const metricFigures = metrics.flatMap(({ label, value, format }) =>
     value === null ? [] : [{ subject: 'user', label, value, unit: getUnit(format) }],
   );

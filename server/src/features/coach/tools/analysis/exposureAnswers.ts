@@ -41,10 +41,10 @@ import {
 import { answerPosition, listMentionedHoldings } from './holdingAnswers';
 
 const DETAIL_KEYWORD_PATTERN = /\b(?:most|yield|month)/;
-const DEFAULT_CRASH_PCT = 50;
+const DEFAULT_DECLINE_PCT = 50;
 const MAX_NAMED_COUNT = 4;
 const GAP_PATTERN = /\b(?:missing|lack\w*|light|underweight)\b/i;
-const STEADIEST_PATTERN = /\b(?:safest|steadiest|calmest|least|most stable)\b/i;
+const LOWEST_VOLATILITY_PATTERN = /\b(?:safest|steadiest|calmest|least|most stable)\b/i;
 
 /** Applies `assess` to the holdings that the question names, or else to all of them. */
 export function answerForMentionedHoldings(
@@ -133,7 +133,7 @@ export function answerVolatility({ question, input }: AnalysisRequest): Analysis
 /** Ranks the holdings by volatility. */
 export function answerRiskiestHolding(request: AnalysisRequest): AnalysisAnswer {
   const { returnWindow } = request.input;
-  const isSteadiest = STEADIEST_PATTERN.test(request.question.text);
+  const asksForLowestVolatility = LOWEST_VOLATILITY_PATTERN.test(request.question.text);
   const rows = orderBy(
     (returnWindow?.components ?? []).map(({ symbol, dailyReturns }) => ({
       label: symbol,
@@ -141,14 +141,14 @@ export function answerRiskiestHolding(request: AnalysisRequest): AnalysisAnswer 
       value: 100 * calculateVolatility(dailyReturns),
     })),
     ['value'],
-    [isSteadiest ? 'asc' : 'desc'],
+    [asksForLowestVolatility ? 'asc' : 'desc'],
   );
   const [first, second] = rows;
   if (!returnWindow || !first) return answerVolatility(request);
   const benchmarkPct = 100 * calculateVolatility(returnWindow.benchmarkReturns);
   return {
     text: joinSentences(
-      `**${first.symbol} swings the ${isSteadiest ? 'least' : 'most'} of your holdings.**`,
+      `**${first.symbol} swings the ${asksForLowestVolatility ? 'least' : 'most'} of your holdings.**`,
       `Going by ${returnWindow.label}, an ordinary year can move it ${formatMetric(first.value, 'pct')} either way, against ${formatMetric(benchmarkPct, 'pct')} for the S&P 500.`,
       second && `Next is ${second.symbol}, at ${formatMetric(second.value, 'pct')}.`,
       describeWindowGaps(returnWindow),
@@ -179,7 +179,7 @@ export function answerStressLoss(request: AnalysisRequest): AnalysisAnswer {
   const exposure = isMarketDecline
     ? classValues.us_stocks.plus(classValues.international_stocks)
     : sumDecimals(holdings.map(({ value }) => value));
-  const declinePct = Math.min(Math.abs(rate?.valuePct ?? DEFAULT_CRASH_PCT), 100);
+  const declinePct = Math.min(Math.abs(rate?.valuePct ?? DEFAULT_DECLINE_PCT), 100);
   const loss = exposure.times(declinePct).div(100);
   const lossPct = formatMetric(loss.times(100).div(input.investor.portfolio.total_value), 'pct');
   const explanation = joinSentences(

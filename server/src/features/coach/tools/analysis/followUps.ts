@@ -10,7 +10,7 @@ function suggestAnalysis(text: string, topic: AnalysisTopic): SuggestedQuestion 
   return { text, intent: 'portfolio_analysis', topic };
 }
 
-const SPREAD_QUESTIONS: SuggestedQuestion[] = [
+const DIVERSIFICATION_QUESTIONS: SuggestedQuestion[] = [
   { text: 'How do I rebalance?', intent: 'suggestion', topic: 'rebalance' },
   suggestAnalysis('How diversified am I?', 'diversification'),
   suggestAnalysis('Which sectors am I in?', 'sectors'),
@@ -58,7 +58,7 @@ export const STARTING_QUESTIONS: SuggestedQuestion[] = [
 export function listFollowUps(topic: AnalysisTopic, history: readonly Turn[]): SuggestedQuestion[] {
   const askedTopics = new Set<Topic | undefined>(history.map(({ question }) => question.topic));
   const candidates = new Set([
-    ...(RELATED_QUESTIONS[topic] ?? SPREAD_QUESTIONS),
+    ...(RELATED_QUESTIONS[topic] ?? DIVERSIFICATION_QUESTIONS),
     ...RETURN_QUESTIONS,
     ...RISK_QUESTIONS,
     ...INCOME_QUESTIONS,

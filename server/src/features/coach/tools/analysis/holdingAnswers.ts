@@ -30,7 +30,7 @@ export function answerConcentration(request: AnalysisRequest): AnalysisAnswer {
     text: joinSentences(
       `**${holding.symbol} is your ${sizeRank === 'smallest' ? 'smallest' : 'largest'} holding, at ${formatMetric(holding.weight_pct, 'pct')} of your money.**`,
       describePosition(holding),
-      judgeSize(request, holding),
+      describeSizeLimitStatus(request, holding),
     ),
     card: createPositionCard(request, [holding]),
   };
@@ -60,7 +60,7 @@ export function answerPosition(request: AnalysisRequest): AnalysisAnswer {
   }
   if (holdings.length === 1) {
     const facts = leadWithAskedFact(question.text, listPositionFacts(holding));
-    return { text: joinSentences(facts, judgeSize(request, holding), absence), card };
+    return { text: joinSentences(facts, describeSizeLimitStatus(request, holding), absence), card };
   }
   const weight = formatMetric(sumWeights(holdings), 'pct');
   return {
@@ -106,7 +106,7 @@ function describeGain({ symbol, avg_cost, currency, gain, gain_pct }: WeightedHo
   return `You are ${change} on ${symbol}, from ${cost}.`;
 }
 
-function judgeSize({ input }: AnalysisRequest, holding: WeightedHolding): string {
+function describeSizeLimitStatus({ input }: AnalysisRequest, holding: WeightedHolding): string {
   const { risk_band } = input.investor.profile;
   const limitPct = SINGLE_STOCK_LIMIT_PCT[risk_band];
   const limit = `${limitPct}% limit for ${describeRiskBand(risk_band)}`;

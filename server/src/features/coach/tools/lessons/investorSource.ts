@@ -1,4 +1,4 @@
-import { loadHoldingsSource, PROFILE_SOURCE } from '../commonResults';
+import { loadHoldingsSource, PROFILE_SOURCE } from '../sources';
 import type { Source, ToolContext } from '../tool';
 
 /** The part of the user's data that an answer used. */

@@ -10,7 +10,7 @@ import { zip } from 'es-toolkit';
 import type { SuggestedQuestion } from '../../understanding/question';
 import type { Topic } from '../../understanding/topics';
 import { listFigures } from '../figures';
-import { markSampleData } from '../sources';
+import { FUND_FEE_SOURCE, markSampleData } from '../sources';
 import type { Figure, Source, ToolResult } from '../tool';
 import { describeComparison } from './comparisonVerdicts';
 import { listSecurityQuestions } from './followUps';
@@ -23,7 +23,7 @@ import {
 } from './marketRequest';
 import { buildPricedResult } from './marketResult';
 import { formatUnsignedUsd } from './marketWording';
-import { FUND_FEE_SOURCE, getCoveredLabel } from './securityParts';
+import { getCoveredLabel } from './securityParts';
 
 const MAX_COMPARED_COUNT = 4;
 

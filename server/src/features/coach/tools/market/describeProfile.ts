@@ -8,6 +8,7 @@ import { SECTOR_LABELS } from '@keelson/core/market/sectors';
 import { Decimal } from '@keelson/core/math/decimal';
 
 import { listFigures } from '../figures';
+import { FUND_FEE_SOURCE } from '../sources';
 import type { ToolResult } from '../tool';
 import { listSecurityQuestions } from './followUps';
 import {
@@ -21,7 +22,6 @@ import { describeMove, describeReturn, formatUnsignedUsd, formatLead } from './m
 import {
   buildPeriodCard,
   describePosition,
-  FUND_FEE_SOURCE,
   loadPerformance,
   loadSessionCard,
 } from './securityParts';

@@ -2,9 +2,8 @@ import type { PriceFreshness } from '@keelson/core/api/market';
 import { joinList, joinSentences, type OptionalSentence } from '@keelson/core/formatting/text';
 import { uniqBy } from 'es-toolkit';
 
-import { loadHoldingsSource } from '../commonResults';
 import { listFigures } from '../figures';
-import { createPriceSource } from '../sources';
+import { createPriceSource, loadHoldingsSource } from '../sources';
 import type { ToolResult } from '../tool';
 import { describeOmissions, type MarketRequest, type Subject } from './marketRequest';
 import { describeFreshness } from './marketWording';

@@ -2,8 +2,8 @@ import type { MarketCardOf } from '@keelson/core/api/coach-cards/marketCards';
 import { instrumentSummarySchema } from '@keelson/core/api/market';
 import type { Mover, MoveSize } from '@keelson/core/api/marketOverview';
 import { formatCalendarDate } from '@keelson/core/formatting/dates';
-import { formatPct, formatQuantity, formatUsd } from '@keelson/core/formatting/numbers';
-import { ETF_CATALOG_DATE } from '@keelson/core/market/etfRows';
+import { formatPct, formatUsd } from '@keelson/core/formatting/numbers';
+import { formatShareCount } from '@keelson/core/formatting/text';
 import {
   downsampleSeries,
   listPricePoints,
@@ -15,17 +15,10 @@ import type { PriceHistory } from '@keelson/core/market/priceHistory';
 import { measureMoveSize } from '@keelson/core/market/priceStatistics';
 import type { InvestorHolding } from '@keelson/core/planning/investor';
 
-import type { Source } from '../tool';
 import { getSessionPeriod, type MarketRequest, type Subject } from './marketRequest';
 import { formatUnsignedUsd } from './marketWording';
 
 const MAX_CARD_POINT_COUNT = 90;
-
-export const FUND_FEE_SOURCE: Source = {
-  title: 'Approximate fund fees',
-  as_of: ETF_CATALOG_DATE,
-  url: null,
-};
 
 type QuoteCard = MarketCardOf<'quote'>;
 
@@ -88,7 +81,7 @@ export async function loadSessionCard(
 
 /** "Your 40 shares" */
 export function describeShares({ quantity }: InvestorHolding): string {
-  return `Your ${formatQuantity(quantity)} ${Number(quantity) === 1 ? 'share' : 'shares'}`;
+  return `Your ${formatShareCount(quantity)}`;
 }
 
 export function describePosition(

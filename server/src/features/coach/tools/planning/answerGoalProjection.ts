@@ -1,6 +1,6 @@
 import type { GoalProjection } from '@keelson/core/api/planning';
 import { MAX_HORIZON_YEARS } from '@keelson/core/api/profile';
-import { joinSentences } from '@keelson/core/formatting/text';
+import { joinSentences, type OptionalSentence } from '@keelson/core/formatting/text';
 import { Decimal } from '@keelson/core/math/decimal';
 import { getAge } from '@keelson/core/planning/accountTypes';
 import { ALLOCATION_SOURCE } from '@keelson/core/planning/allocationTables';
@@ -17,12 +17,12 @@ import { TARGET_PROBABILITY_PCT } from '@keelson/core/planning/successProbabilit
 import { GOAL_PHRASES } from '@keelson/core/profile/labels';
 
 import type { RoutedQuestion, SuggestedQuestion } from '../../understanding/question';
+import { createFigures } from '../figures';
 import type { Figure, ToolContext, ToolResult } from '../tool';
 import {
   createPromptCards,
   joinParagraphs,
   listQuestionChain,
-  type OptionalSentence,
   type PlanningContext,
 } from './answerParts';
 import { answerPersonally } from './answerPersonally';
@@ -87,7 +87,7 @@ export function projectQuestion(
   const subject = inputs.isAboutAllMoney ? 'Your money' : GOAL_TITLES[goal.goal];
   return {
     text: describeFinding(finding, question, inputs, investor),
-    figures: listFigures(projection),
+    figures: listProjectionFigures(projection),
     cards: [
       {
         type: 'goal_projection',
@@ -231,20 +231,16 @@ function findEarliestDate(
   };
 }
 
-function listFigures({
+function listProjectionFigures({
   scenario,
   required_contribution,
   assigned_assets,
 }: GoalProjection): Figure[] {
-  return (
-    [
-      ['success probability', 'pct', scenario.success_probability_pct],
-      [`monthly contribution for ${TARGET_PROBABILITY_PCT}% success`, 'usd', required_contribution],
-      ['assets assigned to the goal', 'usd', assigned_assets],
-    ] as const
-  ).flatMap(([label, unit, value]) =>
-    value === null ? [] : { subject: 'user', label, unit, value: Number(value) },
-  );
+  return createFigures('user', [
+    ['success probability', 'pct', scenario.success_probability_pct],
+    [`monthly contribution for ${TARGET_PROBABILITY_PCT}% success`, 'usd', required_contribution],
+    ['assets assigned to the goal', 'usd', assigned_assets],
+  ]);
 }
 
 function listFollowUps(

@@ -1,7 +1,7 @@
 import type { CoachCard } from '@keelson/core/api/coach-cards/coachCard';
 import type { MissingFact } from '@keelson/core/api/coach-cards/planningCards';
 import type { PriceFreshness } from '@keelson/core/api/market';
-import { joinList, joinSentences } from '@keelson/core/formatting/text';
+import { joinList, joinSentences, type OptionalSentence } from '@keelson/core/formatting/text';
 import { combineFreshness } from '@keelson/core/market/freshness';
 import type { ClassValues } from '@keelson/core/planning/allocation';
 import { listDatedGoals, listUndatedGoals } from '@keelson/core/planning/goals';
@@ -12,13 +12,11 @@ import { calculateWorstStressLoss } from '@keelson/core/planning/stressYears';
 import { describeRiskBand, GOAL_PHRASES } from '@keelson/core/profile/labels';
 
 import type { RoutedQuestion } from '../../understanding/question';
-import { loadHoldingsSource, PROFILE_SOURCE } from '../commonResults';
+import { loadHoldingsSource, PROFILE_SOURCE } from '../sources';
 import type { Source, ToolContext } from '../tool';
 
 /** The context of a question that is asked with "Use my portfolio" on. */
 export type PlanningContext = ToolContext & { investor: Investor };
-
-export type OptionalSentence = string | false | null | undefined;
 
 /** With more goals than this, only the nearest one's date is cited. */
 const MAX_DATED_GOAL_COUNT = 2;

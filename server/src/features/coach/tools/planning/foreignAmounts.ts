@@ -1,9 +1,10 @@
 import { formatUsd } from '@keelson/core/formatting/numbers';
+import type { OptionalSentence } from '@keelson/core/formatting/text';
 import { Decimal } from '@keelson/core/math/decimal';
 import { uniq } from 'es-toolkit';
 
 import type { RoutedQuestion } from '../../understanding/question';
-import type { OptionalSentence, PlanningContext } from './answerParts';
+import type { PlanningContext } from './answerParts';
 import { applyThreadFacts } from './threadFacts';
 
 const CURRENCY_PATTERNS = {

@@ -1,6 +1,5 @@
 import type { MissingFact, PlanCard } from '@keelson/core/api/coach-cards/planningCards';
 import type { Goal } from '@keelson/core/api/profile';
-import { ETF_CATALOG_DATE } from '@keelson/core/market/etfRows';
 import { describeAccountType } from '@keelson/core/planning/accountTypes';
 import { convertToAllocation } from '@keelson/core/planning/allocation';
 import { ALLOCATION_SOURCE } from '@keelson/core/planning/allocationTables';
@@ -16,12 +15,11 @@ import { FUNDING_ORDER_SOURCE } from '@keelson/core/planning/thresholds';
 import { isEqual } from 'es-toolkit';
 
 import type { RoutedQuestion, SuggestedQuestion } from '../../understanding/question';
+import { FUND_FEE_SOURCE } from '../sources';
 import type { Figure, ToolResult } from '../tool';
 import { createPromptCards, listPriceSources, type PlanningContext } from './answerParts';
 import { FOLLOW_UPS } from './followUps';
 import { findNamedGoal } from './goalMentions';
-
-const FUND_FEES_SOURCE = { title: 'Approximate fund fees', as_of: ETF_CATALOG_DATE, url: null };
 
 type PlanAnswer = {
   plan: MoneyPlan;
@@ -66,7 +64,7 @@ export async function buildPlanResult(
     sources: [
       ...(await listPriceSources(context, quotes.values())),
       ...(plan.payments.length > 0 ? [FUNDING_ORDER_SOURCE] : []),
-      ...(hasPurchases ? [ALLOCATION_SOURCE, FUND_FEES_SOURCE] : []),
+      ...(hasPurchases ? [ALLOCATION_SOURCE, FUND_FEE_SOURCE] : []),
       STRESS_YEAR_SOURCE,
     ],
     followUps: followUps ?? listPlanFollowUps(plan),

@@ -1,5 +1,10 @@
 import { formatMonthCount } from '@keelson/core/calculators/calculatorFormatting';
-import { capitalizeFirst, formatCountWithNoun, joinList } from '@keelson/core/formatting/text';
+import {
+  capitalizeFirst,
+  formatCountWithNoun,
+  joinList,
+  type OptionalSentence,
+} from '@keelson/core/formatting/text';
 import { applyAllocation, convertToAllocation } from '@keelson/core/planning/allocation';
 import { ALL_STOCKS } from '@keelson/core/planning/allocationTables';
 import {
@@ -21,7 +26,7 @@ import {
 import type { MoneyPlan } from '@keelson/core/planning/moneyPlan';
 import { uniq } from 'es-toolkit';
 
-import { citeProfile, describeStressLoss, type OptionalSentence } from './answerParts';
+import { citeProfile, describeStressLoss } from './answerParts';
 
 /** The direct answer: where the money goes, in order. `subject` names the money, such as "it". */
 export function describePlanHeadline(plan: MoneyPlan, subject: string): string {

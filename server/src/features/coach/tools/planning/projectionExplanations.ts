@@ -1,5 +1,5 @@
 import type { GoalProjection } from '@keelson/core/api/planning';
-import { calculateYearlyIncome } from '@keelson/core/calculators/withdrawal';
+import { calculatePercentageOf } from '@keelson/core/math/percent';
 import type { Investor } from '@keelson/core/planning/investor';
 import {
   formatApproximateUsd,
@@ -74,7 +74,7 @@ export function explainRetirementIncome(
   const { scenario, target_year } = projection;
   const savings = getFinalValue(scenario.median);
   const rule = getWithdrawalRule(situation.birth_year && target_year - situation.birth_year);
-  const monthlyIncome = calculateYearlyIncome(savings, rule.ratePct) / 12;
+  const monthlyIncome = calculatePercentageOf(rule.ratePct, savings) / 12;
   const describeDepletion = (ratePct: number): string =>
     `the chance of running out within ${rule.yearCount} years is about ${formatProbability(calculateRetirementDepletionPct(profile.risk_band, { ...rule, ratePct }))}`;
   const income = `From ${target_year}, your savings could pay about ${formatApproximateUsd(monthlyIncome)} a month before tax.`;

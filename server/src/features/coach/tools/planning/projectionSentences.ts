@@ -1,7 +1,7 @@
 import type { GoalProjection } from '@keelson/core/api/planning';
 import { formatMonthCount } from '@keelson/core/calculators/calculatorFormatting';
-import { calculateYearlyIncome } from '@keelson/core/calculators/withdrawal';
-import { joinList } from '@keelson/core/formatting/text';
+import { joinList, type OptionalSentence } from '@keelson/core/formatting/text';
+import { calculatePercentageOf } from '@keelson/core/math/percent';
 import { fundGoals, projectGoal } from '@keelson/core/planning/goalProjection';
 import type { Investor } from '@keelson/core/planning/investor';
 import {
@@ -21,7 +21,6 @@ import {
 } from '@keelson/core/planning/successProbability';
 import { GOAL_PHRASES } from '@keelson/core/profile/labels';
 
-import type { OptionalSentence } from './answerParts';
 import type { ProjectionInputs } from './projectionInputs';
 
 const NOTABLE_DELAY_MONTHS = 4;
@@ -126,7 +125,7 @@ export function describeRetirementIncome(
   const savings = Number(target_amount ?? getFinalValue(scenario.median));
   if (goal !== 'retirement' || savings === 0) return null;
   const rule = getWithdrawalRule(situation.birth_year && target_year - situation.birth_year);
-  const monthlyIncome = calculateYearlyIncome(savings, rule.ratePct) / 12;
+  const monthlyIncome = calculatePercentageOf(rule.ratePct, savings) / 12;
   const opening = spendingBasis
     ? `I sized the target to pay ${formatExactUsd(spendingBasis)} a month`
     : `${formatApproximateUsd(savings)} could pay about ${formatApproximateUsd(monthlyIncome)} a month`;

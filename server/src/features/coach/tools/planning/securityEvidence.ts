@@ -14,7 +14,7 @@ import { createCoverageSource } from '../filings/fundWording';
 import type { Source, ToolContext } from '../tool';
 import { listPriceSources } from './answerParts';
 
-export type LoadedEvidence = { evidence: SecurityEvidence[]; sources: Source[] };
+type LoadedEvidence = { evidence: SecurityEvidence[]; sources: Source[] };
 
 /** In the order of `instruments`. Data that an outage leaves missing is null. */
 export async function loadSecurityEvidence(

@@ -1,5 +1,6 @@
 import type { AllocationOptionsCard } from '@keelson/core/api/coach-cards/planningCards';
 import { formatPct } from '@keelson/core/formatting/numbers';
+import type { OptionalSentence } from '@keelson/core/formatting/text';
 import { Decimal } from '@keelson/core/math/decimal';
 import {
   type Allocation,
@@ -27,7 +28,6 @@ import {
   describeAssumptions,
   describeStressLoss,
   joinParagraphs,
-  type OptionalSentence,
   type PlanningContext,
 } from './answerParts';
 import { findNamedAssetClass } from './assetClassMentions';

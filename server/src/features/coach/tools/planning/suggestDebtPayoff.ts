@@ -1,6 +1,6 @@
 import type { Debt } from '@keelson/core/api/situation';
 import { Decimal } from '@keelson/core/math/decimal';
-import { calculateSpareSavings } from '@keelson/core/planning/fundingNeeds';
+import { calculateExcessSavings } from '@keelson/core/planning/fundingNeeds';
 import type { Investor } from '@keelson/core/planning/investor';
 import { DEBT_PHRASES, formatExactUsd } from '@keelson/core/planning/labels';
 import { type MoneyPlan, planMoney, planWithdrawal } from '@keelson/core/planning/moneyPlan';
@@ -16,7 +16,7 @@ const SPLIT_PATTERN = /\b(?:split|half and half|do both|50.50)\b/i;
 const SALE_SOURCE_PATTERN = /\b(?:sell|cash out|liquidate)/i;
 
 /** Without `plan`, the debt is repaid from the monthly amount. */
-export type Payoff = { headline: string; plan?: MoneyPlan };
+type Payoff = { headline: string; plan?: MoneyPlan };
 
 /** The verdict on a way to repay high-interest `debt` that `text` proposes; null when it proposes none. */
 export function suggestDebtPayoff(text: string, debt: Debt, investor: Investor): Payoff | null {
@@ -31,7 +31,7 @@ export function suggestDebtPayoff(text: string, debt: Debt, investor: Investor):
   }
   if (SAVINGS_SOURCE_PATTERN.test(text)) {
     const amount = Decimal.min(
-      calculateSpareSavings(investor.situation, STARTER_FUND_MONTHS),
+      calculateExcessSavings(investor.situation, STARTER_FUND_MONTHS),
       debt.balance,
     );
     if (amount.isZero())

@@ -1,9 +1,7 @@
 import type { TargetFund } from '@keelson/core/api/coach-cards/planningCards';
-import {
-  calculateRequiredBalance,
-  calculateYearlyIncome,
-} from '@keelson/core/calculators/withdrawal';
+import { calculateRequiredBalance } from '@keelson/core/calculators/withdrawal';
 import { formatPct } from '@keelson/core/formatting/numbers';
+import { calculatePercentageOf } from '@keelson/core/math/percent';
 import { sumAmounts } from '@keelson/core/planning/fundingNeeds';
 import { listDatedGoals } from '@keelson/core/planning/goals';
 import {
@@ -116,6 +114,6 @@ function describeYield(
   const balance = isLumpSum
     ? sumAmounts(plan.purchases).toNumber()
     : Math.max(portfolioValue, EXAMPLE_BALANCE);
-  const yearlyIncome = formatApproximateUsd(calculateYearlyIncome(balance, yieldPct));
+  const yearlyIncome = formatApproximateUsd(calculatePercentageOf(yieldPct, balance));
   return `${opening}, or ${yearlyIncome} a year on ${formatApproximateUsd(balance)}.`;
 }

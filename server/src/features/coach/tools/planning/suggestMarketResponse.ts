@@ -1,5 +1,6 @@
 import type { Quote } from '@keelson/core/api/market';
 import { formatPct } from '@keelson/core/formatting/numbers';
+import { MARKET_SYMBOL } from '@keelson/core/market/benchmarks';
 import { describeTradingDate } from '@keelson/core/market/freshness';
 import { getStockPct } from '@keelson/core/planning/allocation';
 import { DRIFT_THRESHOLD_PCT } from '@keelson/core/planning/thresholds';
@@ -17,7 +18,6 @@ import {
   describePrerequisite,
 } from './suggestAllocation';
 
-const MARKET_SYMBOL = 'SPY';
 const SELLING_PATTERN = /\b(?:sell|get out|pull|cash out|withdraw|stop|pause|move)/i;
 const ANXIETY_PATTERN = /\b(?:scared|afraid|worr|panic|nervous|anxious|freak)/i;
 const BUYING_PATTERN = /\b(?:buy|invest|wait|get in|good time)/i;

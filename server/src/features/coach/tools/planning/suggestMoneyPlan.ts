@@ -1,8 +1,8 @@
-import { joinList } from '@keelson/core/formatting/text';
+import { joinList, type OptionalSentence } from '@keelson/core/formatting/text';
 import { Decimal } from '@keelson/core/math/decimal';
 import {
   applyPayments,
-  calculateSpareSavings,
+  calculateExcessSavings,
   listHighInterestDebts,
 } from '@keelson/core/planning/fundingNeeds';
 import { listUndatedGoals } from '@keelson/core/planning/goals';
@@ -24,7 +24,6 @@ import {
   citeProfile,
   describeAssumptions,
   joinParagraphs,
-  type OptionalSentence,
   type PlanningContext,
 } from './answerParts';
 import { createSuggestionFollowUp, FOLLOW_UPS } from './followUps';
@@ -88,7 +87,7 @@ export async function suggestMoneyPlan(
     [
       concentration
         ? `${concentration.title}, so look at that next.`
-        : request.origin !== 'question' && describeSpareSavings(investor),
+        : request.origin !== 'question' && describeExcessSavings(investor),
       describePlanRisk(plan),
       listRequestedAmounts(question).length > (secondPlan ? 2 : 1) &&
         `This covers the ${joinList([request, ...(secondRequest ? [secondRequest] : [])].map(formatRequestAmount))} only.`,
@@ -124,10 +123,10 @@ function describeDeficit({ situation }: Investor): OptionalSentence {
   );
 }
 
-function describeSpareSavings({ situation }: Investor): OptionalSentence {
+function describeExcessSavings({ situation }: Investor): OptionalSentence {
   const [debt] = listHighInterestDebts(situation);
   const amount = Decimal.min(
-    calculateSpareSavings(situation, STARTER_FUND_MONTHS),
+    calculateExcessSavings(situation, STARTER_FUND_MONTHS),
     debt?.balance ?? 0,
   );
   return (

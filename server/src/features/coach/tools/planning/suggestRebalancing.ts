@@ -1,5 +1,5 @@
 import { formatPct } from '@keelson/core/formatting/numbers';
-import { joinList } from '@keelson/core/formatting/text';
+import { joinList, type OptionalSentence } from '@keelson/core/formatting/text';
 import { Decimal, sumDecimals } from '@keelson/core/math/decimal';
 import { calculateCurrentAllocation, calculateDrift } from '@keelson/core/planning/allocation';
 import { describeExclusions } from '@keelson/core/planning/financialPlan';
@@ -24,7 +24,6 @@ import {
   citeProfile,
   describeAssumptions,
   joinParagraphs,
-  type OptionalSentence,
   type PlanningContext,
 } from './answerParts';
 import { FOLLOW_UPS } from './followUps';

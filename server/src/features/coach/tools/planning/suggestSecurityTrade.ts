@@ -1,6 +1,6 @@
 import type { SuitabilityCard } from '@keelson/core/api/coach-cards/planningCards';
 import { formatPct } from '@keelson/core/formatting/numbers';
-import { joinSentences } from '@keelson/core/formatting/text';
+import { joinSentences, type OptionalSentence } from '@keelson/core/formatting/text';
 import { findCatalogEtf } from '@keelson/core/market/etfCatalog';
 import { Decimal } from '@keelson/core/math/decimal';
 import { applyAllocation, calculateCurrentAllocation } from '@keelson/core/planning/allocation';
@@ -27,7 +27,6 @@ import {
   describeAssumptions,
   describeStressLoss,
   joinParagraphs,
-  type OptionalSentence,
   type PlanningContext,
 } from './answerParts';
 import { createSuggestionFollowUp, FOLLOW_UPS } from './followUps';
@@ -52,7 +51,7 @@ const SALE_FRACTIONS: [RegExp, number][] = [
   [/\b(?:all|entire|whole)\b/i, 1],
 ];
 
-export type Trade = { side: 'buy' | 'sell'; symbols: readonly string[] };
+type Trade = { side: 'buy' | 'sell'; symbols: readonly string[] };
 
 type Assessment = VerdictWording & { card: SuitabilityCard; evidence: SecurityEvidence };
 

@@ -8,7 +8,7 @@ import { ALL_STOCKS } from '@keelson/core/planning/allocationTables';
 import { formatApproximateUsd } from '@keelson/core/planning/labels';
 import { calculateSizeLimit } from '@keelson/core/planning/positionLimits';
 import { NOTABLE_YIELD_PCT } from '@keelson/core/planning/securityPoints';
-import { fillsPortfolioGap, selectStockIdeas } from '@keelson/core/planning/stockIdeas';
+import { diversifiesPortfolio, selectStockIdeas } from '@keelson/core/planning/stockIdeas';
 import { STRESS_YEAR_SOURCE } from '@keelson/core/planning/stressYears';
 import { calculateTargetAllocation } from '@keelson/core/planning/targetAllocation';
 import { SINGLE_STOCK_LIMIT_PCT } from '@keelson/core/planning/thresholds';
@@ -109,7 +109,7 @@ async function listCandidates(
   const candidates = difference(symbols, offeredSymbols)
     .flatMap((symbol) => instruments.get(symbol) ?? [])
     .filter(({ sector }) => sector === (namedSector ?? sector))
-    .filter((instrument) => instrument.is_active && fillsPortfolioGap(investor, instrument));
+    .filter((instrument) => instrument.is_active && diversifiesPortfolio(investor, instrument));
   return Object.values(groupBy(candidates, ({ sector }) => String(sector))).flatMap(
     (sectorStocks) => sectorStocks.slice(0, MAX_CANDIDATES_PER_SECTOR),
   );

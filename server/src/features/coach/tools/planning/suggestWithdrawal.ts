@@ -2,7 +2,7 @@ import { formatPct } from '@keelson/core/formatting/numbers';
 import { joinList } from '@keelson/core/formatting/text';
 import { Decimal } from '@keelson/core/math/decimal';
 import {
-  calculateSpareSavings,
+  calculateExcessSavings,
   getEmergencyFundMonthCount,
   sumAmounts,
 } from '@keelson/core/planning/fundingNeeds';
@@ -38,7 +38,7 @@ export function suggestWithdrawal(
   const typedAmount = findNeededAmount(question);
   const amount = new Decimal(typedAmount ?? EXAMPLE_AMOUNT);
   const monthCount = getEmergencyFundMonthCount(situation);
-  const cashAmount = Decimal.min(calculateSpareSavings(situation, monthCount), typedAmount ?? 0);
+  const cashAmount = Decimal.min(calculateExcessSavings(situation, monthCount), typedAmount ?? 0);
   const sales = planWithdrawal(investor, amount.minus(cashAmount));
   const shortfall = amount.minus(cashAmount).minus(portfolio.total_value);
 

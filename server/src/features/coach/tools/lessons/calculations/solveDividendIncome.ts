@@ -1,11 +1,9 @@
 import type { AmountBarsCard } from '@keelson/core/api/coach-cards/lessonCards';
 import { formatAmount, formatRate } from '@keelson/core/calculators/calculatorFormatting';
 import { MONTHS_PER_YEAR } from '@keelson/core/calculators/growth';
-import {
-  calculateRequiredBalance,
-  calculateYearlyIncome,
-} from '@keelson/core/calculators/withdrawal';
+import { calculateRequiredBalance } from '@keelson/core/calculators/withdrawal';
 import { formatQuantity } from '@keelson/core/formatting/numbers';
+import { calculatePercentageOf } from '@keelson/core/math/percent';
 
 import { createBarsCard } from '../lessonReferences';
 import {
@@ -55,7 +53,7 @@ export function solveDividendIncome(request: CalculationRequest): Calculation {
     targetIncome > 0
       ? calculateRequiredBalance(targetIncome, yieldPct)
       : (typed.amount ?? assumeInvestedAmount(request));
-  const yearlyIncome = calculateYearlyIncome(amount, yieldPct);
+  const yearlyIncome = calculatePercentageOf(yieldPct, amount);
   const investment = `${formatAmount(amount)} at a ${formatRate(yieldPct, 2)} yield`;
   const income = `${formatAmount(yearlyIncome)} a year, or ${formatAmount(yearlyIncome / MONTHS_PER_YEAR)} a month`;
   return {
@@ -107,7 +105,7 @@ function solvePerShareIncome({
   const yearlyDividend =
     yieldPct === undefined
       ? dividend.value * countPayments()
-      : calculateYearlyIncome(dividend.value, yieldPct);
+      : calculatePercentageOf(yieldPct, dividend.value);
   const yearlyIncome = shareCount * yearlyDividend;
   return {
     answer: `${formatQuantity(shareCount)} shares pay ${formatAmount(yearlyIncome)} a year.`,

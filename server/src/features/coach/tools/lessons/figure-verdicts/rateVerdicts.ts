@@ -9,7 +9,7 @@ import {
   formatYears,
 } from '@keelson/core/calculators/calculatorFormatting';
 import { calculateFeeDrag } from '@keelson/core/calculators/feeDrag';
-import { calculateYearlyIncome } from '@keelson/core/calculators/withdrawal';
+import { calculatePercentageOf } from '@keelson/core/math/percent';
 import { formatApproximateUsd } from '@keelson/core/planning/labels';
 import { RETURN_ASSUMPTIONS } from '@keelson/core/planning/returnAssumptions';
 import {
@@ -77,7 +77,7 @@ function appendFeeCost(
 
 export function assessDebtRate(aprPct: number, { question }: VerdictRequest): LessonNote {
   const balance = question.amounts[0]?.value ?? EXAMPLE_AMOUNT;
-  const cost = `On ${formatAmount(balance)} it costs about ${formatAmount(calculateYearlyIncome(balance, aprPct))} a year.`;
+  const cost = `On ${formatAmount(balance)} it costs about ${formatAmount(calculatePercentageOf(aprPct, balance))} a year.`;
   const rate = formatRate(aprPct);
   if (aprPct >= HIGH_INTEREST_APR_PCT) {
     return {
@@ -105,7 +105,7 @@ export function assessSavingsRate(apyPct: number, { question }: VerdictRequest):
   const balance = question.amounts[0]?.value ?? EXAMPLE_AMOUNT;
   return {
     text:
-      `**${formatRate(apyPct)} is ${rating}.** On ${formatAmount(balance)} it pays ${formatAmount(calculateYearlyIncome(balance, apyPct))} a year, while prices tend to rise about ${formatRate(inflationPct)}. ` +
+      `**${formatRate(apyPct)} is ${rating}.** On ${formatAmount(balance)} it pays ${formatAmount(calculatePercentageOf(apyPct, balance))} a year, while prices tend to rise about ${formatRate(inflationPct)}. ` +
       'Going rates move with the Fed, so compare a few high-yield accounts, and check that yours is federally insured.',
   };
 }
@@ -118,7 +118,7 @@ export function assessDividendYield(yieldPct: number): LessonNote {
   ]);
   return {
     text:
-      `**A yield of ${formatRate(yieldPct)} is ${rating}.** It would pay ${formatAmount(calculateYearlyIncome(EXAMPLE_AMOUNT, yieldPct))} a year on ${formatAmount(EXAMPLE_AMOUNT)}, if the dividend holds. ` +
+      `**A yield of ${formatRate(yieldPct)} is ${rating}.** It would pay ${formatAmount(calculatePercentageOf(yieldPct, EXAMPLE_AMOUNT))} a year on ${formatAmount(EXAMPLE_AMOUNT)}, if the dividend holds. ` +
       'Yields often climb because the price has fallen ahead of a cut. Look at the payout ratio: under about 60% of profit is comfortable, and over 100% cannot last.',
   };
 }

@@ -9,9 +9,9 @@ import {
 import { calculateMonthlyInterest } from '@keelson/core/calculators/debt';
 import { calculateEmergencyFund } from '@keelson/core/calculators/emergencyFund';
 import { calculateInflation } from '@keelson/core/calculators/inflation';
-import { calculateYearlyIncome } from '@keelson/core/calculators/withdrawal';
 import { formatUsd } from '@keelson/core/formatting/numbers';
 import { Decimal } from '@keelson/core/math/decimal';
+import { calculatePercentageOf } from '@keelson/core/math/percent';
 import { getGoalAllocation } from '@keelson/core/planning/allocationTables';
 import { getEmergencyFundMonthCount, listOpenDebts } from '@keelson/core/planning/fundingNeeds';
 import { listDatedGoals } from '@keelson/core/planning/goals';
@@ -82,7 +82,7 @@ export function describeSavingsInterest({ situation }: Investor): LessonNote | n
   const savings = Number(situation.emergency_savings);
   if (savings === 0) return null;
   return {
-    text: `On your ${formatAmount(savings)} of emergency savings, each extra 1% of interest is worth ${formatAmount(calculateYearlyIncome(savings, 1))} a year.`,
+    text: `On your ${formatAmount(savings)} of emergency savings, each extra 1% of interest is worth ${formatAmount(calculatePercentageOf(1, savings))} a year.`,
     dataKind: 'situation',
   };
 }
