@@ -93,7 +93,7 @@ test('unknown lesson', async ({ app, page, captureScreen }) => {
 
 test('glossary', async ({ app, page, captureScreen }) => {
   await app.openAsNewUser('/glossary');
-  await page.getByText('13F filing', { exact: true }).waitFor();
+  await page.getByText('Accredited investor', { exact: true }).waitFor();
   await captureScreen('glossary');
   await page.getByPlaceholder('Search terms').fill('margin');
   await page.getByText('Margin of safety', { exact: true }).click();

@@ -8,6 +8,7 @@ import type { IconName } from '@/components/Icon';
 import { IconTile } from '@/components/IconTile';
 import { ListRow } from '@/components/ListRow';
 import { showErrorToast } from '@/components/toast';
+import { openWebPage } from '@/navigation/openWebPage';
 import { spacing } from '@/theme/tokens';
 
 import type { CardViewProps } from './cardViews';
@@ -27,12 +28,17 @@ export function SupportCard({ card }: SupportCardProps): ReactElement {
             leading={<IconTile icon={getContactIcon(url)} tone="primary" />}
             hasChevron
             hasDivider={index > 0}
-            onPress={() => openURL(url).catch(() => showErrorToast('This device can’t open that'))}
+            onPress={() => openContact(url)}
           />
         ))}
       </View>
     </Card>
   );
+}
+
+function openContact(url: string): void {
+  if (url.startsWith('https:')) openWebPage(url);
+  else openURL(url).catch(() => showErrorToast('This device can’t open that'));
 }
 
 function getContactIcon(url: string): IconName {

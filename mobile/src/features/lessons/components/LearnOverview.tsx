@@ -1,11 +1,10 @@
 import { CALCULATOR_IDS } from '@keelson/core/api/calculators';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 
 import { ChipScroller } from '@/components/Chip';
 import { QueryView } from '@/components/QueryView';
 import { SectionHeading } from '@/components/SectionHeading';
-import { Skeleton, SkeletonRows } from '@/components/Skeleton';
+import { Skeleton } from '@/components/Skeleton';
 import { radii } from '@/theme/tokens';
 
 import { CalculatorTile } from '../calculators/CalculatorTile';
@@ -48,18 +47,7 @@ export function LearnOverview(): ReactElement {
           <CalculatorTile key={calculator} calculator={calculator} />
         ))}
       </ChipScroller>
-      <QueryView query={tracksQuery} isCompact skeleton={<TrackListSkeleton />}>
-        {(tracks) => <TrackList tracks={tracks} />}
-      </QueryView>
+      <TrackList />
     </>
-  );
-}
-
-function TrackListSkeleton(): ReactElement {
-  return (
-    <View>
-      <SectionHeading title="Tracks" />
-      <SkeletonRows rowCount={5} />
-    </View>
   );
 }

@@ -1,21 +1,24 @@
-import type { LessonPreview, Track } from '@keelson/core/api/lessons';
+import type { LessonPreview } from '@keelson/core/api/lessons';
 import { TRACK_LABELS } from '@keelson/core/lessons/trackLabels';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 
+import { Column } from '@/components/Flex';
 import { ListRow } from '@/components/ListRow';
+import { QueryView } from '@/components/QueryView';
 import { SectionHeading } from '@/components/SectionHeading';
+import { SkeletonRows } from '@/components/Skeleton';
 import { Text } from '@/components/Text';
 
 import { useLessonProgress } from '../hooks/useLessonProgress';
+import { useTracks } from '../hooks/useLessons';
 import { listIncompleteLessons } from '../lessonProgress';
 import { ProgressErrorNotice } from './ProgressErrorNotice';
 import { TrackRing } from './TrackRing';
 
-type TrackListProps = { tracks: readonly Track[] };
-
-export function TrackList({ tracks }: TrackListProps): ReactElement {
+export function TrackList(): ReactElement {
+  const tracksQuery = useTracks();
+  const allLessons = tracksQuery.data?.flatMap(({ lessons }) => lessons);
   const progress = useLessonProgress().data;
 
   function countCompleted(lessons: readonly LessonPreview[]): number {
@@ -30,30 +33,33 @@ export function TrackList({ tracks }: TrackListProps): ReactElement {
   }
 
   return (
-    <View>
+    <Column gap={allLessons ? 'none' : 'sm'}>
       <SectionHeading
         title="Tracks"
-        trailing={
-          <Text variant="caption">
-            {describeProgress(tracks.flatMap(({ lessons }) => lessons))}
-          </Text>
-        }
+        trailing={allLessons && <Text variant="caption">{describeProgress(allLessons)}</Text>}
       />
       <ProgressErrorNotice />
-      {tracks.map(({ id, lessons }, index) => (
-        <ListRow
-          key={id}
-          title={TRACK_LABELS[id].title}
-          subtitle={describeProgress(lessons)}
-          maxLineCount={2}
-          leading={
-            <TrackRing track={id} completedFraction={countCompleted(lessons) / lessons.length} />
-          }
-          hasChevron
-          hasDivider={index > 0}
-          onPress={() => router.push(`/tracks/${id}`)}
-        />
-      ))}
-    </View>
+      <QueryView query={tracksQuery} isCompact skeleton={<SkeletonRows />}>
+        {(tracks) =>
+          tracks.map(({ id, lessons }, index) => (
+            <ListRow
+              key={id}
+              title={TRACK_LABELS[id].title}
+              subtitle={describeProgress(lessons)}
+              maxLineCount={2}
+              leading={
+                <TrackRing
+                  track={id}
+                  completedFraction={countCompleted(lessons) / lessons.length}
+                />
+              }
+              hasChevron
+              hasDivider={index > 0}
+              onPress={() => router.push(`/tracks/${id}`)}
+            />
+          ))
+        }
+      </QueryView>
+    </Column>
   );
 }
