@@ -1,7 +1,7 @@
 import type { Quote } from '../api/market';
+import { calculateChangePct } from '../math/percent';
 import { downsampleSeries, measurePerformance, type Performance, type Period } from './performance';
 import { findDateIndex, type PriceHistory } from './priceHistory';
-import { calculateChangePct } from './quotes';
 
 const MAX_POINT_COUNT = 90;
 

@@ -2,6 +2,7 @@ import type { Quote } from '../api/market';
 import type { ChartRange, PricePoint } from '../api/ticker';
 import { calculateAnnualizedReturnPct } from '../calculators/returns';
 import { addDays, addMonths, countDaysBetween } from '../math/calendarDate';
+import { calculateChangePct } from '../math/percent';
 import {
   calculateDailyReturns,
   calculateMaxDrawdown,
@@ -9,7 +10,6 @@ import {
   MIN_RETURN_COUNT,
 } from '../risk/riskStatistics';
 import { findDateIndex, type PriceHistory } from './priceHistory';
-import { calculateChangePct } from './quotes';
 import { getNextTradingDate } from './tradingCalendar';
 
 const DAYS_PER_YEAR = 365.25;

@@ -5,6 +5,7 @@ import type { Instrument, Quote } from '../api/market';
 import type { DistanceFromHigh, MoveSize } from '../api/marketOverview';
 import type { TickerStatistics } from '../api/ticker';
 import { Decimal } from '../math/decimal';
+import { calculateChangePct } from '../math/percent';
 import {
   calculateDailyReturns,
   MIN_RETURN_COUNT,
@@ -13,7 +14,6 @@ import {
 import { calculateTrailingYieldPct, type Dividend, sumTrailingDividends } from './dividends';
 import { getRangePeriod, measurePerformance, measureRisk } from './performance';
 import type { PriceHistory } from './priceHistory';
-import { calculateChangePct } from './quotes';
 
 type TickerData = {
   instrument: Instrument;

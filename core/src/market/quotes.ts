@@ -49,7 +49,3 @@ export function alignQuoteWithSplits(quote: Quote, executedSplits: readonly Spli
       .div(isUnadjusted ? sameDayFactor : 1),
   });
 }
-
-export function calculateChangePct(startPrice: number, endPrice: number): number {
-  return (endPrice / startPrice - 1) * 100;
-}

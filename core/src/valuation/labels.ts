@@ -60,24 +60,24 @@ export function formatMultiple(multiple: number | null): string {
 }
 
 /** `9%` for a `rate` of 0.09, `2.5%` for 0.025 */
-export function formatRate(rate: number): string {
+export function formatFractionAsPct(rate: number): string {
   return formatPct(100 * rate).replace('.0%', '%');
 }
 
 /** `grows 12.4% a year`, `shrinks 3% a year` */
 export function describeYearlyChange(rate: number): string {
-  return `${rate < 0 ? 'shrinks' : 'grows'} ${formatRate(Math.abs(rate))} a year`;
+  return `${rate < 0 ? 'shrinks' : 'grows'} ${formatFractionAsPct(Math.abs(rate))} a year`;
 }
 
 /** Tells the user where `growth_rate` comes from. */
 export function describeGrowthBasis(inputs: ValuationInputs): string {
-  const historicalRate = formatRate(Math.abs(inputs.historical_growth_rate ?? 0));
+  const historicalRate = formatFractionAsPct(Math.abs(inputs.historical_growth_rate ?? 0));
   const yearRange = `from ${inputs.first_fiscal_year} to ${inputs.latest_fiscal_year}`;
   switch (inputs.growth_basis) {
     case 'historical':
       return `Free cash flow grew ${historicalRate} a year ${yearRange}, and we assume that continues.`;
     case 'capped':
-      return `Free cash flow grew ${historicalRate} a year ${yearRange}. Few companies keep that up, so we assume ${formatRate(inputs.growth_rate)}.`;
+      return `Free cash flow grew ${historicalRate} a year ${yearRange}. Few companies keep that up, so we assume ${formatFractionAsPct(inputs.growth_rate)}.`;
     case 'floored':
       return `Free cash flow fell ${historicalRate} a year ${yearRange}, so we assume no growth.`;
     case 'first_fcf_not_positive':

@@ -100,10 +100,10 @@ function replayAdditions(holdings: SeededHolding[], histories: Histories): Snaps
   const snapshots: Snapshot[] = [];
   for (const date of new Set(holdings.map(({ addedDate }) => addedDate).sort())) {
     const heldShares = holdings.filter(({ addedDate }) => addedDate <= date);
-    const quotes = new Map<string, { price: string }>();
+    const quotes = new Map<string, { price: string; is_stale: boolean }>();
     for (const [symbol, history] of histories) {
       const close = findCloseOnOrBefore(history, date);
-      if (close !== undefined) quotes.set(symbol, { price: String(close) });
+      if (close !== undefined) quotes.set(symbol, { price: String(close), is_stale: false });
     }
     snapshots.push(
       advanceSnapshot(snapshots.at(-1), heldShares, date, { quotes, splits: new Map() }),

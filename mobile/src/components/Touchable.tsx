@@ -7,7 +7,7 @@ import {
   type ViewStyle,
 } from 'react-native';
 
-export type TouchableProps = Omit<PressableProps, 'style'> & { style?: StyleProp<ViewStyle> };
+type TouchableProps = Omit<PressableProps, 'style'> & { style?: StyleProp<ViewStyle> };
 
 /** The base of everything tappable: a button role, and dimming while pressed or disabled. */
 export function Touchable({ style, disabled, ...pressableProps }: TouchableProps): ReactElement {

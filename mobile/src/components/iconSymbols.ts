@@ -115,7 +115,7 @@ export const ICON_SYMBOLS = {
   trendFlat: { ios: 'chart.line.flattrend.xyaxis', material: 'trending_flat' },
   lineChart: { ios: 'chart.xyaxis.line', material: 'show_chart' },
   barChart: { ios: 'chart.bar', material: 'bar_chart' },
-  checkUp: { ios: 'waveform.path.ecg.rectangle', material: 'monitor_heart' },
+  analysis: { ios: 'waveform.path.ecg.rectangle', material: 'monitor_heart' },
   gauge: { ios: 'speedometer', material: 'speed' },
   cash: { ios: 'banknote', material: 'payments' },
   dollar: { ios: 'dollarsign.circle', material: 'paid' },

@@ -3,7 +3,7 @@ import { useMemo } from 'react';
 
 import { useSessionStore } from './sessionStore';
 
-export type UserStorage = {
+type UserStorage = {
   getItem: (key: string) => Promise<string | null>;
   setItem: (key: string, value: string) => Promise<void>;
   removeItem: (key: string) => Promise<void>;

@@ -16,7 +16,7 @@ import { AxisLabel } from './AxisLabel';
 import { CHART_THEME } from './chartKit';
 import { LegendMarker } from './Legend';
 
-export type DonutSlice = {
+type DonutSlice = {
   label: string;
   value: number;
   /** Shown in the legend, such as "44%". */

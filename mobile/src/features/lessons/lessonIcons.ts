@@ -19,7 +19,7 @@ const SLUGS_BY_ICON: [IconName, string[]][] = [
   ['car', ['car-loans-and-leases']],
   ['cart', ['inflation']],
   ['cash', ['dividends', 'free-cash-flow']],
-  ['checkUp', ['beta-and-correlation', 'risk-and-return', 'volatility-and-drawdown']],
+  ['analysis', ['beta-and-correlation', 'risk-and-return', 'volatility-and-drawdown']],
   ['checklist', ['financial-priorities']],
   ['clock', ['day-trading', 'stock-exchanges']],
   ['company', ['corporate-and-municipal-bonds', 'market-capitalization', 'stocks']],

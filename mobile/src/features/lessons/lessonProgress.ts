@@ -1,6 +1,6 @@
 import type { LessonPreview, LessonProgress } from '@keelson/core/api/lessons';
 
-export type LessonStatus = 'unopened' | 'opened' | 'completed';
+type LessonStatus = 'unopened' | 'opened' | 'completed';
 
 export function getLessonStatus(
   slug: string,

@@ -3,7 +3,7 @@ import { formatInstant } from '@keelson/core/formatting/dates';
 
 import type { Tone } from '@/theme/tones';
 
-export type FreshnessLabel = { label: string; tone: Tone };
+type FreshnessLabel = { label: string; tone: Tone };
 
 export const SAMPLE_DATA_LABEL: FreshnessLabel = { label: 'Sample data', tone: 'warning' };
 

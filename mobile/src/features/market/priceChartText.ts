@@ -1,11 +1,11 @@
 import type { PricePoint } from '@keelson/core/api/ticker';
 import { type DateStyle, formatCalendarDate, formatInstant } from '@keelson/core/formatting/dates';
 import { downsampleSeries } from '@keelson/core/market/performance';
-import { calculateChangePct } from '@keelson/core/market/quotes';
 import { countDaysBetween } from '@keelson/core/math/calendarDate';
 import { Decimal } from '@keelson/core/math/decimal';
+import { calculateChangePct } from '@keelson/core/math/percent';
 
-export type PointChange = { amount: string; pct: number };
+type PointChange = { amount: string; pct: number };
 
 export function getPointChange(start: PricePoint, end: PricePoint): PointChange {
   return {

@@ -28,7 +28,7 @@ export type SituationValues = Omit<Situation, NumberFieldName | 'debts' | 'goal_
   };
 
 /** `errors` are by field path, such as `debts.0.balance`; `update` is null when there are any. */
-export type ParsedChanges = { update: SituationUpdate | null; errors: Record<string, string> };
+type ParsedChanges = { update: SituationUpdate | null; errors: Record<string, string> };
 
 export function createSituationValues(situation: Situation): SituationValues {
   return {

@@ -1,5 +1,6 @@
 import { costInputSchema, noteInputSchema, quantityInputSchema } from '@keelson/core/api/holdings';
 import type { Holding } from '@keelson/core/api/portfolio';
+import { formatShareCount } from '@keelson/core/formatting/text';
 import type { UsdRates } from '@keelson/core/portfolio/currencies';
 import {
   hasKnownCost,
@@ -11,8 +12,6 @@ import {
 import * as z from 'zod';
 
 import { formatNumberText, parseNumberText } from '@/components/fields/numberText';
-
-import { formatShares } from './lotText';
 
 /** A symbol that is not held yet is entered in `buy` mode. */
 export type EditorMode = 'edit' | 'buy' | 'sell';
@@ -122,7 +121,10 @@ function evaluateSale(draft: HoldingDraft, held: Lot): DraftResult {
   if (error) return createInvalidResult(error);
   const lot = subtractShares(held, data.soldQuantity);
   if (Number(lot.quantity) >= 0) return { errors: {}, lot };
-  return { errors: { soldQuantity: `You have ${formatShares(held.quantity)} to sell` }, lot: null };
+  return {
+    errors: { soldQuantity: `You have ${formatShareCount(held.quantity)} to sell` },
+    lot: null,
+  };
 }
 
 function evaluatePurchase(

@@ -1,9 +1,5 @@
-import {
-  formatDecimal,
-  formatQuantity,
-  formatUsd,
-  MISSING_VALUE,
-} from '@keelson/core/formatting/numbers';
+import { formatDecimal, formatUsd, MISSING_VALUE } from '@keelson/core/formatting/numbers';
+import { formatShareCount } from '@keelson/core/formatting/text';
 import type { DecimalValue } from '@keelson/core/math/decimal';
 import { hasKnownCost, type Lot } from '@keelson/core/portfolio/lots';
 
@@ -16,12 +12,8 @@ export function formatShareCost(lot: Lot): string {
   return hasKnownCost(lot) ? formatCost(lot.avg_cost, lot.currency) : MISSING_VALUE;
 }
 
-export function formatShares(quantity: string): string {
-  return `${formatQuantity(quantity)} ${Number(quantity) === 1 ? 'share' : 'shares'}`;
-}
-
 /** `10 shares at $110.00` */
 export function describeLot(lot: Lot): string {
-  const shares = formatShares(lot.quantity);
+  const shares = formatShareCount(lot.quantity);
   return hasKnownCost(lot) ? `${shares} at ${formatShareCost(lot)}` : `${shares}, cost unknown`;
 }

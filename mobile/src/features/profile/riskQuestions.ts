@@ -3,7 +3,7 @@ import type { RiskBand } from '@keelson/core/api/profile';
 import type { IconName } from '@/components/Icon';
 
 /** An answer's score is its position, 1 to 5. The last option is always the most tolerant. */
-export type RiskQuestion = {
+type RiskQuestion = {
   icon: IconName;
   prompt: string;
   options: readonly [string, string, string, string, string];

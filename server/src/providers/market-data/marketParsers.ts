@@ -1,7 +1,7 @@
 import type { Headline, InflationReading, TreasuryYields } from '@keelson/core/api/market';
-import { calculateChangePct } from '@keelson/core/market/quotes';
 import type { MarketHoliday } from '@keelson/core/market/tradingCalendar';
 import { addMonths } from '@keelson/core/math/calendarDate';
+import { calculateChangePct } from '@keelson/core/math/percent';
 import { orderBy, sortBy, uniqBy } from 'es-toolkit';
 import * as z from 'zod';
 

@@ -18,7 +18,7 @@ export function AnalysisLinkRow(): ReactElement {
 
   return (
     <Touchable style={styles.row} onPress={openAnalysis}>
-      <Icon name="checkUp" size={20} color="primary" />
+      <Icon name="analysis" size={20} color="primary" />
       <Text variant="bodyStrong" style={styles.title}>
         Check-up
       </Text>

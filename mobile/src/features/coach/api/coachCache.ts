@@ -4,7 +4,7 @@ import type { InfiniteData } from '@tanstack/react-query';
 import { queryClient } from '@/api/queryClient';
 
 /** The first page holds the latest messages. */
-export type MessagePages = InfiniteData<MessagePage, number | null>;
+type MessagePages = InfiniteData<MessagePage, number | null>;
 
 export const coachKeys = {
   status: ['coach', 'status'],

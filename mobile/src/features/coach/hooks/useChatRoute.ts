@@ -4,7 +4,7 @@ import { moveNewChatDraft, NEW_CHAT_ID } from '../state/draftStore';
 
 type ChatParams = { threadId: string; question?: string };
 
-export type ChatRoute = {
+type ChatRoute = {
   /** The thread's ID, or `NEW_CHAT_ID`. */
   chatId: string;
   threadId: string | null;

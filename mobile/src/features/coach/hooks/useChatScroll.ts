@@ -10,7 +10,7 @@ const END_THRESHOLD = 32;
 type ChatScrollOptions = { isStreaming: boolean; isComposerFocused: boolean };
 type ScrollTarget = 'end' | 'latestQuestion';
 
-export type ChatScroll = {
+type ChatScroll = {
   viewportHeight: number;
   /** True from a scroll up until the list is back at its end. */
   hasScrolledUp: boolean;

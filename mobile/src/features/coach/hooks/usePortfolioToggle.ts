@@ -7,7 +7,7 @@ import { coachKeys } from '../api/coachCache';
 
 const STORAGE_KEY = 'coach.usePortfolio';
 
-export type PortfolioToggle = {
+type PortfolioToggle = {
   isOn: boolean;
   isLoaded: boolean;
   setIsOn: (isOn: boolean) => void;

@@ -3,7 +3,7 @@ const MIN_CHARACTERS_PER_TICK = 4;
 /** Each tick shows this fraction of the backlog, so a whole answer takes about a second. */
 const BACKLOG_FRACTION_PER_TICK = 0.08;
 
-export type TextRevealer = {
+type TextRevealer = {
   /** `text` must start with the text that was set before. */
   setText: (text: string) => void;
   /** Resolves once all of the text is visible. */

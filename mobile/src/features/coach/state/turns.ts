@@ -8,7 +8,7 @@ export type Turn = {
   answer: ChatMessage | null;
 };
 
-export type PendingQuestion = Pick<Turn, 'position' | 'question'>;
+type PendingQuestion = Pick<Turn, 'position' | 'question'>;
 
 /** Pairs questions with answers, oldest first. `pending` replaces the turn at its position. */
 export function groupIntoTurns(pages: MessagePage[], pending: PendingQuestion | null): Turn[] {

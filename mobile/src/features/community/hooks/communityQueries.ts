@@ -29,7 +29,7 @@ type LiveOptions = typeof MEMORY_ONLY & {
   refetchInterval: number;
 };
 
-export const COMMUNITY_QUERY_KEY = ['community'];
+const COMMUNITY_QUERY_KEY = ['community'];
 
 const LISTS_QUERY_KEY = [...COMMUNITY_QUERY_KEY, 'lists'];
 const POLL_INTERVAL_MS = 60_000;

@@ -27,13 +27,20 @@ beforeEach(() => {
 });
 
 describe('Community', () => {
-  test('a followed card shows its gain and weights, and opens the portfolio', async () => {
+  test('a followed card shows its gain and weights', async () => {
+    stubFollowList('GET /follows', { accepted: [summarizePortfolio(createSharedPortfolio())] });
+    renderScreen(<CommunityScreen />);
+
+    expect(await screen.findByText('+12%')).toBeOnTheScreen();
+    expect(screen.getByText('66.7%')).toBeOnTheScreen();
+  });
+
+  test('a followed card opens the portfolio', async () => {
     stubFollowList('GET /follows', { accepted: [summarizePortfolio(createSharedPortfolio())] });
     renderScreen(<CommunityScreen />);
 
     fireEvent.press(await screen.findByText('+12%'));
 
-    expect(screen.getByText('66.7%')).toBeOnTheScreen();
     expect(router.push).toHaveBeenCalledWith('/users/ruth');
   });
 

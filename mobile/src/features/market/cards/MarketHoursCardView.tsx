@@ -1,9 +1,5 @@
 import type { MarketCardOf } from '@keelson/core/api/coach-cards/marketCards';
-import {
-  formatCalendarDate,
-  formatInstant,
-  NEW_YORK_TIME_ZONE,
-} from '@keelson/core/formatting/dates';
+import { formatCalendarDate, formatEasternInstant } from '@keelson/core/formatting/dates';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
@@ -65,9 +61,7 @@ function getDayStatus({ closes_at, holiday_name }: MarketDay): { label: string; 
 
 function describeHoliday({ date, closes_at, holiday_name }: MarketDay): string[] {
   if (!holiday_name) return [];
-  const change = closes_at
-    ? `closes at ${formatInstant(closes_at, 'time', NEW_YORK_TIME_ZONE)} ET`
-    : 'is closed';
+  const change = closes_at ? `closes at ${formatEasternInstant(closes_at, 'time')}` : 'is closed';
   return [`On ${formatCalendarDate(date, 'weekday')} it ${change} for ${holiday_name}.`];
 }
 

@@ -19,7 +19,7 @@ import type { ProfileForm } from '../hooks/useProfileForm';
 
 type GoalFieldsProps = { form: ProfileForm };
 
-export const GOAL_ICONS: Record<Goal, IconName> = {
+const GOAL_ICONS: Record<Goal, IconName> = {
   retirement: 'retirement',
   house: 'home',
   income: 'cash',

@@ -5,7 +5,7 @@ import {
   formatUsd,
 } from '@keelson/core/formatting/numbers';
 import type { CashFlowProjection } from '@keelson/core/valuation/discountedCashFlow';
-import { formatRate } from '@keelson/core/valuation/labels';
+import { formatFractionAsPct } from '@keelson/core/valuation/labels';
 import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
 
@@ -35,7 +35,7 @@ export function CashFlowProjectionCard({
         />
         <FigureRow
           title="Every year after"
-          explanation={`Growing ${formatRate(inputs.terminal_growth_rate)} a year, valued today.`}
+          explanation={`Growing ${formatFractionAsPct(inputs.terminal_growth_rate)} a year, valued today.`}
           value={formatAbbreviatedUsd(projection.terminalValue)}
           term="Terminal value"
         />
@@ -73,7 +73,7 @@ function ProjectionChart({
       <BarChart
         mode="stacked"
         height={130}
-        summary={`Free cash flow starts at ${formatAbbreviatedUsd(inputs.latest_fcf)} and changes by ${formatRate(inputs.growth_rate)} a year for ten years.`}
+        summary={`Free cash flow starts at ${formatAbbreviatedUsd(inputs.latest_fcf)} and changes by ${formatFractionAsPct(inputs.growth_rate)} a year for ten years.`}
         labels={years.map(
           ({ yearOffset }) => `’${String(inputs.latest_fiscal_year + yearOffset).slice(-2)}`,
         )}

@@ -1,7 +1,7 @@
 import type { ValuationInputs } from '@keelson/core/api/valuation';
 import { formatCalendarDate } from '@keelson/core/formatting/dates';
 import { formatAbbreviated, formatAbbreviatedUsd } from '@keelson/core/formatting/numbers';
-import { describeGrowthBasis, formatRate } from '@keelson/core/valuation/labels';
+import { describeGrowthBasis, formatFractionAsPct } from '@keelson/core/valuation/labels';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
@@ -24,13 +24,13 @@ export function InputsCard({ inputs }: InputsCardProps): ReactElement {
         <FigureRow
           title="Growth for ten years"
           explanation={describeGrowthBasis(inputs)}
-          value={formatRate(inputs.growth_rate)}
+          value={formatFractionAsPct(inputs.growth_rate)}
           term="CAGR"
         />
         <FigureRow
           title="Discount rate"
           explanation="The yearly return we ask for. It is the same for every company."
-          value={formatRate(inputs.discount_rate)}
+          value={formatFractionAsPct(inputs.discount_rate)}
           term="Discount rate"
         />
         <FigureRow

@@ -1,6 +1,6 @@
 import { formatSignedPct } from '@keelson/core/formatting/numbers';
 import { type Assumptions, WHAT_IF_RANGES } from '@keelson/core/valuation/discountedCashFlow';
-import { formatRate } from '@keelson/core/valuation/labels';
+import { formatFractionAsPct } from '@keelson/core/valuation/labels';
 import { compareWithPrice } from '@keelson/core/valuation/marginOfSafety';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
@@ -66,7 +66,7 @@ export function WhatIfCard({
         <SliderField
           label="Yearly growth"
           value={100 * growth_rate}
-          valueText={formatRate(growth_rate)}
+          valueText={formatFractionAsPct(growth_rate)}
           min={WHAT_IF_RANGES.growth_rate.minPct}
           max={WHAT_IF_RANGES.growth_rate.maxPct}
           step={STEP_PCT}
@@ -76,7 +76,7 @@ export function WhatIfCard({
           label="Discount rate"
           term="Discount rate"
           value={100 * discount_rate}
-          valueText={formatRate(discount_rate)}
+          valueText={formatFractionAsPct(discount_rate)}
           min={WHAT_IF_RANGES.discount_rate.minPct}
           max={WHAT_IF_RANGES.discount_rate.maxPct}
           step={STEP_PCT}

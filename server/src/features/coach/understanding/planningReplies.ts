@@ -1,55 +1,97 @@
-import { splitWords } from '../../../text/words';
+import { maxBy } from 'es-toolkit';
+
+import type { Classification } from './classification/intentClassifier';
+import { getReplyKind, isPersonalRoute, ROUTE_BY_REPLY_KIND } from './classification/replyModel';
 import { getRoute, routeContinuation } from './continuations';
-import type { FollowUpContext } from './followUps';
-import { countOwnWords, hasConnective } from './references';
-import { countFigures, countSecurities, findLastRequest, isPlanningRoute } from './routeSubjects';
-import type { Route, Topic } from './topics';
+import type { ParsedQuestion, RoutedQuestion } from './question';
+import { countFunds, findLastRequest, isSecurityRoute, isSmallTalk } from './routeSubjects';
+import type { Route } from './topics';
 
-const SALE_TOPICS: Topic[] = ['sell_security', 'raise_cash'];
-const MAX_REPLY_WORD_COUNT = 4;
+export type PlanningReply = { route: Route; previous: RoutedQuestion };
 
-/** A reply that another intent scores above this has changed the subject. */
-const MAX_STRAY_SCORES = { lesson: 0.75, other: 0.4 };
+type ReplyContext = {
+  question: ParsedQuestion;
+  classification: Classification;
+  /** Oldest first. */
+  history: RoutedQuestion[];
+};
 
-/** "What is", "how do", "can I": the opening of a question that is complete by itself. */
-const FULL_QUESTION_PATTERN =
-  /^(?:(?:ok|so|and|but|wait)\W+)*(?:(?:what|how|when|where|which|who)(?! if| about)|why (?:do|does|are|would)|explain|define|teach|tell|(?:is|are|do|does|can|should|will)\b)/;
-const OBJECTION_PATTERN =
-  /^(?:(?:ok|yeah|hmm|no)\W+)?(?:but|why|isn'?t|won'?t|i don'?t (?:like|want|agree|think|trust))\b/;
-const DEBT_PATTERN = /\b(?:my|the|our) (?:\w+ )?(?:debts?|loans?|cards?|mortgage)\b/;
-const GOAL_PATTERN = /\b(?:college|education|house|home|down payment|retirement)\b/;
-const FIRST_PERSON_STATEMENT_PATTERN =
-  /^(?:\w+\W+)?(?:i|i'?m|i'?ve|we|we'?re|my|our)\b(?!.*(?:\?|\b(?:understand|confused|know)\b))/;
+/** How many turns on other subjects may separate a reply from the plan that it returns to. */
+const MAX_INTERRUPTION_COUNT = 2;
+const MIN_SCORES = { directReply: 0.2, afterInterruption: 0.6 };
+
+/** The weights of a message's scores without a thread. Any unfamiliar text resembles a lesson. */
+const STANDALONE_WEIGHTS = { lesson: 0.2, other: 0.5 };
+
+/** Added to `new_subject` when a pronoun has been resolved to a security: "is it overvalued?". */
+const IMPLIED_SECURITY_SCORE = 0.3;
 
 /**
- * Read alone, a short reply to a plan ("no, more like 8 years", "and for college?") resembles a
- * request for a lesson. This keeps it with the plan.
+ * Read alone, a reply to a plan ("without selling?", "my job has a match") resembles a request for
+ * a lesson. Returns its route in the thread, or null when `generalRoute` stands.
  */
-export function routePlanningReply(route: Route, context: FollowUpContext): Route | null {
-  const { question, template, previous } = context;
-  if (!isPlanningRoute(previous) || isPlanningRoute(route) || !isStrayReply(context)) return null;
-  const lastRequest = findLastRequest(previous);
+export function routePlanningReply(
+  generalRoute: Route,
+  context: ReplyContext,
+): PlanningReply | null {
+  const { question, classification, history } = context;
+  const turns = history.filter((turn) => !isSmallTalk(turn)).slice(-1 - MAX_INTERRUPTION_COUNT);
+  const previous = turns.findLast(isPersonalRoute);
+  if (!previous || isRouteFixed(generalRoute, context)) return null;
 
-  if (SALE_TOPICS.includes(lastRequest.topic) && /\btax/.test(template))
-    return getRoute(lastRequest);
-  if (DEBT_PATTERN.test(template)) return { intent: 'suggestion', topic: 'debt_or_invest' };
-  if (countFigures(question) > 0) return routeContinuation('substitution', question, lastRequest);
-  if (OBJECTION_PATTERN.test(template)) return routeContinuation('reason', question, lastRequest);
-  if (GOAL_PATTERN.test(template)) return getRoute(lastRequest);
-  const isStatement = FIRST_PERSON_STATEMENT_PATTERN.test(template);
-  return isStatement ? { intent: 'suggestion', topic: 'situation_update' } : null;
+  const [kind, score] = selectReplyKind(generalRoute, classification);
+  const isInterrupted = previous !== turns.at(-1);
+  if (score < MIN_SCORES[isInterrupted ? 'afterInterruption' : 'directReply']) return null;
+  // After an interruption, "why?" and "what about 10k?" are about the interrupting answer.
+  const route =
+    ROUTE_BY_REPLY_KIND.get(kind) ??
+    (isInterrupted ? null : resolveReplyKind(kind, question, previous));
+  return route && route.topic !== generalRoute.topic ? { route, previous } : null;
 }
 
-function isStrayReply({ question, template, classification }: FollowUpContext): boolean {
-  const { label } = classification;
-  const maxScore = label.intent === 'lesson' ? MAX_STRAY_SCORES.lesson : MAX_STRAY_SCORES.other;
-  const isUncertain =
-    label.score <= maxScore ||
-    (['lesson', 'continuation'].includes(label.intent) && hasConnective(template));
+/** A button's text, distress and a question about other people keep their route in any thread. */
+function isRouteFixed(generalRoute: Route, { question, classification }: ReplyContext): boolean {
+  const { label, isListed, isLessonQuestion, distress } = classification;
   return (
-    isUncertain &&
-    countSecurities(question) === 0 &&
-    countOwnWords(splitWords(template)) <= MAX_REPLY_WORD_COUNT &&
-    !FULL_QUESTION_PATTERN.test(template)
+    (isListed && label.intent !== 'continuation' && label.intent !== 'lesson') ||
+    isLessonQuestion ||
+    distress !== null ||
+    generalRoute.intent === 'privacy_refusal' ||
+    countFunds(question) > 0
   );
+}
+
+function selectReplyKind(
+  generalRoute: Route,
+  { label, alternatives, replyScores }: Classification,
+): [kind: string, score: number] {
+  const standaloneScores: Record<string, number> = {};
+  for (const candidate of [label, ...alternatives]) {
+    const kind = getReplyKind(candidate);
+    const weight = STANDALONE_WEIGHTS[candidate.intent === 'lesson' ? 'lesson' : 'other'];
+    standaloneScores[kind] = Math.max(standaloneScores[kind] ?? 0, weight * candidate.score);
+  }
+  if (isSecurityRoute(generalRoute) && !isPersonalRoute(generalRoute)) {
+    standaloneScores.new_subject = Math.max(
+      standaloneScores.new_subject ?? 0,
+      IMPLIED_SECURITY_SCORE,
+    );
+  }
+  const scoredKinds = Object.entries(replyScores).map(([kind, score]): [string, number] => [
+    kind,
+    score + (standaloneScores[kind] ?? 0),
+  ]);
+  return maxBy(scoredKinds, ([, score]) => score) ?? ['new_subject', 0];
+}
+
+/** The route of a reply that names no request of its own; null for a new subject. */
+function resolveReplyKind(
+  kind: string,
+  question: ParsedQuestion,
+  previous: RoutedQuestion,
+): Route | null {
+  if (kind === 'reason') return routeContinuation('reason', question, findLastRequest(previous));
+  if (kind !== 'same_request') return null;
+  const route = routeContinuation('substitution', question, previous);
+  return isPersonalRoute(route) ? route : getRoute(findLastRequest(previous));
 }

@@ -22,7 +22,7 @@ export type QuestionRouter = {
   parseText: (text: string) => Promise<ParsedQuestion>;
 };
 
-export type QuestionRouterDependencies = {
+type QuestionRouterDependencies = {
   clock: Clock;
   market: Pick<MarketReader, 'listActiveInstruments'>;
   funds: Pick<FundReader, 'listTrackedFunds'>;

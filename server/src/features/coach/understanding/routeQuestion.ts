@@ -9,6 +9,7 @@ import type { EntityIndex } from './parsing/entityIndex';
 import { type EntityMention, isServiceBrand } from './parsing/entityMentions';
 import { maskText } from './parsing/maskText';
 import { parseQuestion } from './parsing/parseQuestion';
+import { routePlanningReply } from './planningReplies';
 import type { ParsedQuestion, RoutedQuestion } from './question';
 import { isPersonalCorrection } from './references';
 import { isPlanningRoute, isSecurityRoute, isSmallTalk } from './routeSubjects';
@@ -38,11 +39,11 @@ export function routeQuestion(
   const followUpRoute =
     lastQuestion &&
     routeFollowUp({ question, template, classification, previous: lastQuestion, classifyIntent });
-  const route = followUpRoute ?? routeAlone(label, question);
+  const route = followUpRoute ?? routeStandaloneQuestion(label, question);
 
   const mentions = maskedText.mentions.filter((mention) => isSubjectOfRoute(mention, route));
   const ownSubjects = parseQuestion(text, { ...maskedText, mentions }, today);
-  const previous = followUpRoute ? lastQuestion : null;
+  const previous = planningReply?.previous ?? (followUpRoute ? lastQuestion : null);
   return {
     ...(previous ? inheritSubjects(ownSubjects, route, previous) : ownSubjects),
     ...route,
@@ -68,7 +69,7 @@ function findContinuedQuestion(
   return isInterrupted && isPersonalCorrection(template) ? beforeLast : last;
 }
 
-function routeAlone(label: Label, question: ParsedQuestion): Route {
+function routeStandaloneQuestion(label: Label, question: ParsedQuestion): Route {
   if (label.intent === 'continuation') return routeContinuation(label.topic, question, null);
   // With no suggestion to explain, "why bonds?" asks about bonds.
   return label.topic === 'rationale' ? EXPLANATION_ROUTE : getRoute(label);

@@ -34,7 +34,7 @@ export function trainLessonClassifier(lessons: readonly RetrievableLesson[]): Le
   const logits = new Float32Array(lessons.length);
   for (let epoch = 0; epoch < EPOCH_COUNT; epoch += 1) {
     for (const { terms, lessonIndex } of orderedCases) {
-      const inputs = toInputs(terms, weightsByTerm);
+      const inputs = createInputs(terms, weightsByTerm);
       writeLogits(inputs, logits);
       descendGradient(inputs, logits, lessonIndex);
     }
@@ -42,7 +42,7 @@ export function trainLessonClassifier(lessons: readonly RetrievableLesson[]): Le
 
   return {
     computeLogits(stems) {
-      writeLogits(toInputs(listTerms(stems), weightsByTerm), logits);
+      writeLogits(createInputs(listTerms(stems), weightsByTerm), logits);
       return new Map(lessons.map(({ slug }, index) => [slug, logits[index] ?? 0]));
     },
   };
@@ -60,7 +60,10 @@ function listTerms(stems: string[]): string[] {
 }
 
 /** Drops unknown terms and scales the rest to a vector of length 1. */
-function toInputs(terms: string[], weightsByTerm: ReadonlyMap<string, Float32Array>): TermInput[] {
+function createInputs(
+  terms: string[],
+  weightsByTerm: ReadonlyMap<string, Float32Array>,
+): TermInput[] {
   const inputs: TermInput[] = [];
   for (const term of terms) {
     const weights = weightsByTerm.get(term);

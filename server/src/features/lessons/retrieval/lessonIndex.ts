@@ -9,7 +9,7 @@ import {
 } from '../../../text/words';
 import { listSubjectStems } from './lessonVocabulary';
 
-export type SubjectDocument = {
+type SubjectDocument = {
   id: string;
   keywords: string[];
   questions: string[];

@@ -54,7 +54,7 @@ export function createPassageIndex(lessons: readonly RetrievableLesson[]): Passa
 
   function findBestPassage(slug: string, words: string[]): ScoredPassage {
     const passages = passagesBySlug.get(slug) ?? [];
-    const stems = toWordingStems(words);
+    const stems = createWordingStems(words);
     const subjectStems = uniq(words.filter(isSubjectWord).map(stemWord));
     // A stem in every passage names the lesson, so it says little about which passage is meant.
     const localWeights = new Map(
@@ -111,12 +111,12 @@ function indexPassages(lesson: RetrievableLesson): IndexedPassage[] {
 function indexPassage(passage: Passage, wordings: string[]): IndexedPassage {
   return {
     passage,
-    wordings: wordings.map((wording) => toWordingStems(splitWords(wording))),
+    wordings: wordings.map((wording) => createWordingStems(splitWords(wording))),
     textStems: uniq(listSubjectStems(passage.text)),
   };
 }
 
-function toWordingStems(words: string[]): string[] {
+function createWordingStems(words: string[]): string[] {
   return uniq(words.map((word) => (isSubjectWord(word) ? stemWord(word) : markFunctionWord(word))));
 }
 

@@ -1,6 +1,7 @@
 import { MAX_NOTE_LENGTH } from '@keelson/core/api/holdings';
 import type { Holding } from '@keelson/core/api/portfolio';
 import { formatUsd } from '@keelson/core/formatting/numbers';
+import { formatShareCount } from '@keelson/core/formatting/text';
 import { hasKnownCost } from '@keelson/core/portfolio/lots';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
@@ -14,7 +15,6 @@ import { useHasLargeText } from '@/components/useHasLargeText';
 
 import type { EditorMode } from '../../holdingDraft';
 import type { HoldingForm } from '../../hooks/useHoldingForm';
-import { formatShares } from '../../lotText';
 import { CurrencyField } from '../ChoiceField';
 
 type DraftFieldsProps = {
@@ -86,7 +86,7 @@ function PurchaseFields({ form, held, price }: DraftFieldsProps): ReactElement {
       {held && !hasKnownCost(held) && (
         <NumberField
           {...form.getFieldProps('heldCost')}
-          label={`Average cost of your first ${formatShares(held.quantity)}`}
+          label={`Average cost of your first ${formatShareCount(held.quantity)}`}
           prefix={boughtCurrency === 'USD' ? '$' : boughtCurrency}
           hint="We don’t have this yet. Without it, your gain stays unknown."
         />
@@ -108,7 +108,7 @@ function SaleFields({ form, held }: { form: HoldingForm; held: Holding }): React
       />
       <Row>
         <Chip
-          label={`All ${formatShares(held.quantity)}`}
+          label={`All ${formatShareCount(held.quantity)}`}
           onPress={() => fieldProps.onChangeText(formatNumberText(held.quantity))}
         />
       </Row>

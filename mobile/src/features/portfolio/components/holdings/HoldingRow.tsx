@@ -1,6 +1,7 @@
 import type { PricedHolding } from '@keelson/core/api/portfolio';
 import { formatInstant } from '@keelson/core/formatting/dates';
 import { formatQuantity, formatUsd, formatWeightPct } from '@keelson/core/formatting/numbers';
+import { formatShareCount } from '@keelson/core/formatting/text';
 import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { StyleSheet, View, type AccessibilityActionEvent } from 'react-native';
 import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
@@ -19,7 +20,6 @@ import { openTicker } from '@/features/market/openTicker';
 import { colors, sizes, spacing, type ColorName } from '@/theme/tokens';
 
 import { openHoldingEditor } from '../../holdingRoutes';
-import { formatShares } from '../../lotText';
 
 type HoldingRowProps = {
   holding: PricedHolding;
@@ -110,7 +110,7 @@ export function HoldingRow({
         titleDetail={price === null ? 'No price' : formatWeightPct(holding.weight_pct)}
         subtitle={
           price === null
-            ? formatShares(quantity)
+            ? formatShareCount(quantity)
             : `${formatQuantity(quantity)} × ${formatUsd(price)}`
         }
         maxLineCount={2}

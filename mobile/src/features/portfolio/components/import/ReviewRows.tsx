@@ -5,6 +5,7 @@ import type {
   SkipReason,
 } from '@keelson/core/api/holdingImport';
 import { formatQuantity } from '@keelson/core/formatting/numbers';
+import { formatShareCount } from '@keelson/core/formatting/text';
 import { sumDecimals } from '@keelson/core/math/decimal';
 import { hasKnownCost } from '@keelson/core/portfolio/lots';
 import type { ReactElement } from 'react';
@@ -17,7 +18,7 @@ import { ListRow } from '@/components/ListRow';
 import { Text } from '@/components/Text';
 import { spacing } from '@/theme/tokens';
 
-import { formatShareCost, formatShares } from '../../lotText';
+import { formatShareCost } from '../../lotText';
 
 type PositionRowProps = {
   row: PreviewRow;
@@ -57,9 +58,9 @@ export function PositionRow({
     <View>
       <ListRow
         title={symbol}
-        subtitle={heldQuantity === null ? row.name : `You hold ${formatShares(heldQuantity)}`}
+        subtitle={heldQuantity === null ? row.name : `You hold ${formatShareCount(heldQuantity)}`}
         leading={<InstrumentLogo symbol={symbol} logoUrl={row.logo_url} />}
-        value={formatShares(quantity)}
+        value={formatShareCount(quantity)}
         valueDetail={
           <Text variant="caption" isTabular>
             {hasKnownCost(row) ? `at ${formatShareCost(row)}` : 'No cost in file'}

@@ -12,7 +12,7 @@ import {
 } from '@keelson/core/valuation/financialTrends';
 import {
   FINANCIAL_METRIC_NAMES,
-  formatRate,
+  formatFractionAsPct,
   formatReportedAmount,
 } from '@keelson/core/valuation/labels';
 import { compact } from 'es-toolkit';
@@ -114,5 +114,5 @@ function describeGrowth(financials: FinancialYear[], metric: FinancialMetric): s
   if (rate === null) return null;
   const name = FINANCIAL_METRIC_NAMES[metric].toLowerCase();
   const trend = rate < 0 ? `seen its ${name} fall` : `grown its ${name}`;
-  return `has ${trend} ${formatRate(Math.abs(rate))} a year since ${series[0]?.fiscal_year}`;
+  return `has ${trend} ${formatFractionAsPct(Math.abs(rate))} a year since ${series[0]?.fiscal_year}`;
 }

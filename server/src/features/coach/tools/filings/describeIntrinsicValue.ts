@@ -17,7 +17,7 @@ import {
 import {
   describeGrowthBasis,
   describeYearlyChange,
-  formatRate,
+  formatFractionAsPct,
   VALUATION_LABEL_PHRASES,
 } from '@keelson/core/valuation/labels';
 import { compareWithPrice, type PriceComparison } from '@keelson/core/valuation/marginOfSafety';
@@ -91,8 +91,8 @@ function describeMethod(estimate: Estimate): CompanyAnswer {
   const { projectedValue, terminalValue, valuePerShare } = projectCashFlows(inputs);
   const card = buildCard(estimate);
   const steps = [
-    `1. It had ${formatAbbreviatedUsd(inputs.latest_fcf)} of free cash flow, which we grow ${formatRate(inputs.growth_rate)} a year for ten years.`,
-    `2. A dollar later is worth less than one now. At ${formatRate(inputs.discount_rate)} a year, those ten years are worth ${formatAbbreviatedUsd(projectedValue)} today.`,
+    `1. It had ${formatAbbreviatedUsd(inputs.latest_fcf)} of free cash flow, which we grow ${formatFractionAsPct(inputs.growth_rate)} a year for ten years.`,
+    `2. A dollar later is worth less than one now. At ${formatFractionAsPct(inputs.discount_rate)} a year, those ten years are worth ${formatAbbreviatedUsd(projectedValue)} today.`,
     `3. All the years after that add ${formatAbbreviatedUsd(terminalValue)}.`,
     `4. Spread over ${formatAbbreviated(inputs.shares_out)} shares, that is ${formatUsd(valuePerShare)} each.`,
   ];
@@ -107,7 +107,7 @@ function describeWhatIf(estimate: Estimate, assumptions: Partial<Assumptions>): 
   const inputs = { ...estimate.inputs, ...assumptions };
   const card = { ...buildCard({ ...estimate, inputs }), is_what_if: true };
   const describeRates = ({ growth_rate, discount_rate }: Assumptions): string =>
-    `${formatRate(growth_rate)} yearly growth and a discount rate of ${formatRate(discount_rate)}`;
+    `${formatFractionAsPct(growth_rate)} yearly growth and a discount rate of ${formatFractionAsPct(discount_rate)}`;
   return {
     headline: `With ${describeRates(inputs)}, a share of ${escapeMarkdown(estimate.name)} would be worth ${formatUsd(card.intrinsic_value)}.`,
     detail: `${describePriceGap(card)}\n\nOur own estimate is ${formatUsd(buildCard(estimate).intrinsic_value)}, from ${describeRates(estimate.inputs)}. Small changes move the result a lot, which is why a margin of safety matters.`,
@@ -132,7 +132,7 @@ function describePriceGap({ price, margin_of_safety }: ValuationCard): string {
   const gap =
     margin_of_safety <= -1
       ? `${formatDecimal(1 - margin_of_safety, 1)} times`
-      : `${formatRate(Math.abs(margin_of_safety))} ${margin_of_safety > 0 ? 'below' : 'above'}`;
+      : `${formatFractionAsPct(Math.abs(margin_of_safety))} ${margin_of_safety > 0 ? 'below' : 'above'}`;
   return `The price of ${formatUsd(price)} is ${gap} that.`;
 }
 

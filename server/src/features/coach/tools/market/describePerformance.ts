@@ -9,9 +9,9 @@ import {
   measureRisk,
   type Performance,
 } from '@keelson/core/market/performance';
-import { calculateChangePct } from '@keelson/core/market/quotes';
 import { addMonths, countDaysBetween } from '@keelson/core/math/calendarDate';
 import { Decimal } from '@keelson/core/math/decimal';
+import { calculateChangePct } from '@keelson/core/math/percent';
 
 import type { LookbackPeriod } from '../../understanding/question';
 import { listFigures } from '../figures';

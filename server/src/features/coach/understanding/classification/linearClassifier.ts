@@ -11,7 +11,7 @@ export type Features = {
   secondary: string[];
 };
 
-export type TrainingCase = { features: Features; labels: string[] };
+type TrainingCase = { features: Features; labels: string[] };
 
 /** Returns a score per label: about 1 for a sure match, and 0 for none. */
 export type LinearClassifier = (features: Features) => Record<string, number>;
@@ -24,15 +24,15 @@ const VECTOR_LENGTH = 4;
 
 /** Trains one linear model per label on TF-IDF vectors. Equal `cases` give equal models. */
 export function trainLinearClassifier(cases: TrainingCase[], epochCount: number): LinearClassifier {
-  const toVector = createVectorizer(computeFeatureWeights(cases));
+  const createVector = createVectorizer(computeFeatureWeights(cases));
   const network = new NeuralNetwork({ ...TRAINING_SETTINGS, iterations: epochCount });
   network.train(
     interleaveItems(cases).map(({ features, labels }) => ({
-      input: toVector(features),
+      input: createVector(features),
       output: Object.fromEntries(labels.map((label) => [label, 1])),
     })),
   );
-  return (features) => ({ ...network.run(toVector(features)) });
+  return (features) => ({ ...network.run(createVector(features)) });
 }
 
 function computeFeatureWeights(cases: TrainingCase[]): Map<string, number> {

@@ -10,7 +10,7 @@ import {
 import type { ListedInstrument } from '../../../market/marketReader';
 import type { Evidence } from './contextEvidence';
 import { loadNameLists } from './nameLists';
-import { toNameKey } from './tokens';
+import { createNameKey } from './tokens';
 
 export type Entity =
   | { kind: 'security' | 'unknown_security' | 'index' | 'sector' | 'asset'; symbol: string }
@@ -58,12 +58,12 @@ export function createEntityIndex(sources: EntitySources): EntityIndex {
   }));
   const tickerByKey = new Map(
     rankedInstruments.map(({ symbol, isWellKnown }) => [
-      toNameKey(symbol),
+      createNameKey(symbol),
       { symbol, isWellKnown },
     ]),
   );
   const wellKnownEntries = [
-    ...listNicknameEntries((symbol) => tickerByKey.has(toNameKey(symbol))),
+    ...listNicknameEntries((symbol) => tickerByKey.has(createNameKey(symbol))),
     ...rankedInstruments.filter(({ isWellKnown }) => isWellKnown).flatMap(listWellKnownEntries),
   ];
   const preferredEntries = [
@@ -92,7 +92,7 @@ export function createEntityIndex(sources: EntitySources): EntityIndex {
 }
 
 function createEntry(name: string, entity: Entity, evidence: Evidence = 'none'): NamedEntry {
-  const key = toNameKey(name);
+  const key = createNameKey(name);
   const { abbreviations, ambiguous_names } = loadNameLists();
   if (abbreviations.has(key)) return { key, entity, requiredEvidence: 'security_term' };
   return { key, entity, requiredEvidence: ambiguous_names.has(key) ? 'name_position' : evidence };
@@ -165,9 +165,9 @@ function listFundEntries(
   const names: [string | undefined, Entity][] = [
     [managerWords.join(''), person],
     [managerWords.at(-1), person],
-    [toNameKey(name), firm],
+    [createNameKey(name), firm],
     [firmWords.join(''), firm],
-    [toNameKey(name.split(' ').slice(0, 2).join('')), firm],
+    [createNameKey(name.split(' ').slice(0, 2).join('')), firm],
     [firmWords[0], firm],
   ];
   return names
@@ -193,7 +193,7 @@ function listDistinctiveWords(name: string): string[] {
   const words = name
     .replace(/^the /i, '')
     .split(/\s+|\.(?=com)/)
-    .map(toNameKey);
+    .map(createNameKey);
   return dropRightWhile(words, (word) => word === '' || OMITTED_ENDINGS.has(word));
 }
 

@@ -33,7 +33,7 @@ export function findEntityMentions(text: string, index: EntityIndex): EntityMent
     .map((mention) => resolveListedFund(text, mention));
 }
 
-export function isSecurity({ entity }: EntityMention): boolean {
+function isSecurity({ entity }: EntityMention): boolean {
   return entity.kind === 'security' || entity.kind === 'unknown_security';
 }
 

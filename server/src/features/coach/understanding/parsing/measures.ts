@@ -8,7 +8,7 @@ export type Measure = {
 };
 
 /** A number with the lower-case text on either side of it. `value` includes the `suffix`. */
-export type NumberMention = {
+type NumberMention = {
   digits: string;
   suffix: string;
   value: number;

@@ -1,3 +1,4 @@
+import { MARKET_SYMBOL } from '@keelson/core/market/benchmarks';
 import { pick, uniq } from 'es-toolkit';
 
 import type { MentionContext, ParsedQuestion } from '../question';
@@ -10,7 +11,6 @@ const COMPARISON_PATTERN = /\b(?:vs|versus|or|than|against|compared?|beat\w*|out
 
 /** As one side of a comparison, "the market" and "stocks" mean the S&P 500. */
 const MARKET_AS_SIDE_PATTERN = /\b(?:vs\.?|versus|against) (?:the market|stocks)\b/;
-const MARKET_SYMBOL = 'SPY';
 
 /** `maskedText` is the result of `maskText` for `text`, and `today` is the date in New York. */
 export function parseQuestion(text: string, maskedText: MaskedText, today: string): ParsedQuestion {

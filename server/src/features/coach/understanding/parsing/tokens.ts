@@ -28,7 +28,7 @@ export function splitTokens(text: string): Token[] {
 }
 
 /** "Procter & Gamble" and "procter and gamble" both give `proctergamble`. */
-export function toNameKey(name: string): string {
+export function createNameKey(name: string): string {
   return removeAccents(name)
     .toLowerCase()
     .replace(/\band\b|[^a-z0-9]/g, '');
