@@ -23,7 +23,7 @@ const VALID_VALUES = {
   cost_column: 2,
 };
 
-export type ApiOperation = ReturnType<typeof listOperations>[number];
+type ApiOperation = ReturnType<typeof listOperations>[number];
 export type RequestParts = { path: object; query: object; body?: unknown };
 
 export function listOperations(server: TestServer) {

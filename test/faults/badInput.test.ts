@@ -1,4 +1,4 @@
-import { MINUTE_MS } from '@keelson/server/calendar/newYorkTime';
+import { MINUTE_MS } from '@keelson/core/math/timeUnits';
 import { sortBy } from 'es-toolkit';
 import { beforeEach, describe, expect, test, vi } from 'vitest';
 

@@ -1,4 +1,4 @@
-import { MILLISECONDS_PER_DAY } from '@keelson/core/math/calendarDate';
+import { DAY_MS } from '@keelson/core/math/timeUnits';
 import { THROTTLE_PAUSE_MS } from '@keelson/server/providers/filings/edgarRateLimiter';
 import { beforeEach, describe, expect, test } from 'vitest';
 
@@ -38,7 +38,7 @@ describe.each(UPSTREAM_FAULTS)('filings fault %s', (fault) => {
     const { intrinsic_value } = (await user.get('/tickers/AAPL/valuation')).body;
 
     filings.startFault(fault);
-    await scenario.advanceTime(MILLISECONDS_PER_DAY);
+    await scenario.advanceTime(DAY_MS);
 
     const response = await user.get('/tickers/AAPL/valuation');
     expect(response).toMatchObject({ status: 200, body: { intrinsic_value, reason: null } });

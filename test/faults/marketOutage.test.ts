@@ -1,5 +1,4 @@
-import { MILLISECONDS_PER_DAY } from '@keelson/core/math/calendarDate';
-import { MINUTE_MS } from '@keelson/server/calendar/newYorkTime';
+import { DAY_MS, MINUTE_MS } from '@keelson/core/math/timeUnits';
 import { describe, expect, test } from 'vitest';
 
 import { createHttpUser } from '../cluster/httpClient';
@@ -9,7 +8,7 @@ import { askCoach } from '../support/coachClient';
 import { ONE_SHARE, setUpFaultScenario } from './faultScenario';
 
 /** Every cached value expires, and the market is open again at the same hour. */
-const WEEK_MS = 7 * MILLISECONDS_PER_DAY;
+const WEEK_MS = 7 * DAY_MS;
 /** Longer than the pause after a 429. */
 const RECOVERY_DELAY_MS = 2 * MINUTE_MS;
 

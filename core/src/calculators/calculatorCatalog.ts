@@ -1,7 +1,7 @@
 import type { CalculatorId, CalculatorInputs } from '../api/calculators';
+import { MONTHS_PER_YEAR } from '../math/timeUnits';
 import { RETURN_ASSUMPTIONS } from '../planning/returnAssumptions';
 import { EMERGENCY_FUND_MONTHS, WITHDRAWAL_RATE_PCT } from '../planning/thresholds';
-import { MONTHS_PER_YEAR } from './growth';
 
 export const INDEX_FUND_FEE_PCT = 0.03;
 

@@ -1,8 +1,9 @@
 import { formatPct, formatUsd } from '../formatting/numbers';
 import { formatCountWithNoun } from '../formatting/text';
 import { Decimal } from '../math/decimal';
+import { MONTHS_PER_YEAR } from '../math/timeUnits';
 import { formatExactUsd } from '../planning/labels';
-import { convertYearsToMonths, MONTHS_PER_YEAR } from './growth';
+import { convertYearsToMonths } from './growth';
 
 const MAX_PRINTED_AMOUNT = 1e12;
 const MAX_AMOUNT_WITH_CENTS = 100;

@@ -1,5 +1,6 @@
 import type { CalculatorInputs } from '../api/calculators';
-import { AMOUNT_TOLERANCE, convertYearsToMonths, MAX_MONTH_COUNT, MONTHS_PER_YEAR } from './growth';
+import { MONTHS_PER_YEAR } from '../math/timeUnits';
+import { AMOUNT_TOLERANCE, convertYearsToMonths, MAX_MONTH_COUNT } from './growth';
 
 type DebtInputs = Pick<CalculatorInputs, 'amount' | 'apr_pct' | 'monthly_amount'>;
 type LoanInputs = Pick<CalculatorInputs, 'amount' | 'apr_pct' | 'years'>;

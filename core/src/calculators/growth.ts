@@ -1,6 +1,6 @@
 import { type CalculatorInputs, MAX_CALCULATOR_YEARS } from '../api/calculators';
+import { MONTHS_PER_YEAR } from '../math/timeUnits';
 
-export const MONTHS_PER_YEAR = 12;
 export const MAX_MONTH_COUNT = MAX_CALCULATOR_YEARS * MONTHS_PER_YEAR;
 
 /** Amounts closer than half a cent are equal, which absorbs floating-point error. */

@@ -1,6 +1,7 @@
 import { type CalculatorInputs, MAX_CALCULATOR_YEARS } from '../api/calculators';
 import { calculatePercentageOf } from '../math/percent';
-import { AMOUNT_TOLERANCE, MONTHS_PER_YEAR } from './growth';
+import { MONTHS_PER_YEAR } from '../math/timeUnits';
+import { AMOUNT_TOLERANCE } from './growth';
 
 /** `return_pct` is after inflation, so every result is in today's dollars. */
 type WithdrawalInputs = Pick<CalculatorInputs, 'amount' | 'withdrawal_pct' | 'return_pct'>;

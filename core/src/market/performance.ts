@@ -3,6 +3,7 @@ import type { ChartRange, PricePoint } from '../api/ticker';
 import { calculateAnnualizedReturnPct } from '../calculators/returns';
 import { addDays, addMonths, countDaysBetween } from '../math/calendarDate';
 import { calculateChangePct } from '../math/percent';
+import { DAYS_PER_YEAR } from '../math/timeUnits';
 import {
   calculateDailyReturns,
   calculateMaxDrawdown,
@@ -11,8 +12,6 @@ import {
 } from '../risk/riskStatistics';
 import { findDateIndex, type PriceHistory } from './priceHistory';
 import { getNextTradingDate } from './tradingCalendar';
-
-const DAYS_PER_YEAR = 365.25;
 
 /** From the last close on or before `baseDate`, to `endDate` or else the current price. */
 export type Period = { baseDate: string; endDate: string | null };

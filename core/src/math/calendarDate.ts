@@ -1,13 +1,13 @@
-/** Calendar dates are `YYYY-MM-DD` strings: they have no time zone and compare as text. */
+import { DAY_MS } from './timeUnits';
 
-export const MILLISECONDS_PER_DAY = 86_400_000;
+/** Calendar dates are `YYYY-MM-DD` strings: they have no time zone and compare as text. */
 
 export function getUtcDate(instant: Date): string {
   return instant.toISOString().slice(0, 10);
 }
 
 export function addDays(date: string, dayCount: number): string {
-  return getUtcDate(new Date(Date.parse(date) + dayCount * MILLISECONDS_PER_DAY));
+  return getUtcDate(new Date(Date.parse(date) + dayCount * DAY_MS));
 }
 
 /** Clamps to the end of a shorter month: one month before 31 March is 28 or 29 February. */
@@ -21,5 +21,5 @@ export function addMonths(date: string, monthCount: number): string {
 }
 
 export function countDaysBetween(startDate: string, endDate: string): number {
-  return (Date.parse(endDate) - Date.parse(startDate)) / MILLISECONDS_PER_DAY;
+  return (Date.parse(endDate) - Date.parse(startDate)) / DAY_MS;
 }

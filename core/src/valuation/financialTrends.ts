@@ -1,7 +1,6 @@
 import type { FinancialYear } from '../api/valuation';
 import { countDaysBetween } from '../math/calendarDate';
-
-const DAYS_PER_YEAR = 365.25;
+import { DAYS_PER_YEAR } from '../math/timeUnits';
 
 export const FINANCIAL_METRICS = ['revenue', 'net_income', 'free_cash_flow'] as const;
 export type FinancialMetric = (typeof FINANCIAL_METRICS)[number];

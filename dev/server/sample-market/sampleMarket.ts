@@ -1,6 +1,7 @@
 import { MARKET_SYMBOL } from '@keelson/core/market/benchmarks';
 import { getPreviousTradingDate, listTradingDates } from '@keelson/core/market/tradingCalendar';
-import { getNewYorkDate, MINUTE_MS } from '@keelson/server/calendar/newYorkTime';
+import { MINUTE_MS } from '@keelson/core/math/timeUnits';
+import { getNewYorkDate } from '@keelson/server/calendar/newYorkTime';
 import {
   getLastClosedSession,
   getLatestSession,

@@ -1,9 +1,7 @@
 import { tzOffset } from '@date-fns/tz';
 import { NEW_YORK_TIME_ZONE } from '@keelson/core/formatting/dates';
 import { getUtcDate } from '@keelson/core/math/calendarDate';
-
-export const MINUTE_MS = 60_000;
-export const HOUR_MS = 60 * MINUTE_MS;
+import { MINUTE_MS } from '@keelson/core/math/timeUnits';
 
 export function getNewYorkDate(instant: Date): string {
   return getUtcDate(new Date(instant.getTime() + getOffsetMs(instant)));

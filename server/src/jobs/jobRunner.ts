@@ -9,7 +9,7 @@ import { startPoolHeartbeat } from './workerPoolHeartbeat';
 
 const RESTART_DELAY_MS = 2000;
 
-export type JobRunner = { stop: () => Promise<void> };
+type JobRunner = { stop: () => Promise<void> };
 
 /**
  * Runs queued and scheduled jobs. A worker pool exits when it cannot record a job's result, as in a

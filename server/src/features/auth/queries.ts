@@ -1,11 +1,11 @@
-import { MILLISECONDS_PER_DAY } from '@keelson/core/math/calendarDate';
+import { DAY_MS } from '@keelson/core/math/timeUnits';
 import { and, eq, gt, isNull, lte, sql } from 'drizzle-orm';
 
 import type { Executor } from '../../database/database';
 import { getSingleRow } from '../../database/rows';
 import { sessions, signInNonces, users } from '../../database/schema/accounts';
 
-const SESSION_IDLE_TIMEOUT_MS = 60 * MILLISECONDS_PER_DAY;
+const SESSION_IDLE_TIMEOUT_MS = 60 * DAY_MS;
 
 export type SessionRow = typeof sessions.$inferSelect;
 type UserRow = typeof users.$inferSelect;

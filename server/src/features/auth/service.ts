@@ -6,6 +6,7 @@ import type {
   SessionReply,
   SignInRequest,
 } from '@keelson/core/api/auth';
+import { HOUR_MS, MINUTE_MS } from '@keelson/core/math/timeUnits';
 
 import type { Providers, Runtime } from '../../dependencies';
 import { HttpError } from '../../http/httpError';
@@ -14,9 +15,9 @@ import { InvalidIdentityTokenError } from '../../providers/identity/identityProv
 import { REVOKE_TOKEN_JOB } from './jobs';
 import * as queries from './queries';
 
-const NONCE_LIFETIME_MS = 600_000;
+const NONCE_LIFETIME_MS = 10 * MINUTE_MS;
 /** `last_used_at` is written at most this often, so that a read request stays a read. */
-const SESSION_RENEWAL_INTERVAL_MS = 3_600_000;
+const SESSION_RENEWAL_INTERVAL_MS = HOUR_MS;
 
 export type AuthService = {
   issueNonce: () => Promise<NonceReply>;

@@ -1,4 +1,4 @@
-import { MILLISECONDS_PER_DAY } from '@keelson/core/math/calendarDate';
+import { DAY_MS } from '@keelson/core/math/timeUnits';
 import { expect, test } from 'vitest';
 
 import { setUpTestServer } from '../../../../test/support/setUpTestServer';
@@ -64,7 +64,7 @@ test('sign-out keeps the session of another device', async () => {
 test('a session expires after 60 idle days', async () => {
   const user = await server.createUser();
 
-  server.clock.advanceTime(60 * MILLISECONDS_PER_DAY);
+  server.clock.advanceTime(60 * DAY_MS);
 
   expect((await user.get('/profile')).status).toBe(401);
 });
@@ -72,16 +72,16 @@ test('a session expires after 60 idle days', async () => {
 test('a request restarts the idle period', async () => {
   const user = await server.createUser();
 
-  server.clock.advanceTime(59 * MILLISECONDS_PER_DAY);
+  server.clock.advanceTime(59 * DAY_MS);
   await user.get('/profile');
-  server.clock.advanceTime(59 * MILLISECONDS_PER_DAY);
+  server.clock.advanceTime(59 * DAY_MS);
 
   expect((await user.get('/profile')).status).toBe(200);
 });
 
 test('the cleanup job deletes only expired sessions', async () => {
   await server.signIn();
-  server.clock.advanceTime(61 * MILLISECONDS_PER_DAY);
+  server.clock.advanceTime(61 * DAY_MS);
   const activeUser = await server.signIn();
 
   await server.runJob('delete_expired_credentials');

@@ -1,5 +1,6 @@
 import type { StarterQuestion } from '@keelson/core/api/coach';
-import { getUtcDate, MILLISECONDS_PER_DAY } from '@keelson/core/math/calendarDate';
+import { getUtcDate } from '@keelson/core/math/calendarDate';
+import { DAY_MS } from '@keelson/core/math/timeUnits';
 
 import type { Providers } from '../../dependencies';
 import { deleteUsageBefore } from './access/accessQueries';
@@ -32,7 +33,7 @@ export function createCoachService(
       selectStarterQuestions(await planning.loadInvestor(userId)),
 
     async deleteExpiredRows() {
-      const yesterday = new Date(clock.now().getTime() - MILLISECONDS_PER_DAY);
+      const yesterday = new Date(clock.now().getTime() - DAY_MS);
       await deleteUsageBefore(database.system, getUtcDate(yesterday));
       await deleteEmptyThreads(database.system, yesterday);
     },

@@ -1,8 +1,9 @@
 import type { MarketStatus } from '@keelson/core/api/market';
 import { findHoliday, type MarketHoliday } from '@keelson/core/market/tradingCalendar';
+import { HOUR_MS, MINUTE_MS } from '@keelson/core/math/timeUnits';
 import { LRUCache } from 'lru-cache';
 
-import { getNewYorkDate, getNewYorkInstant, HOUR_MS, MINUTE_MS } from '../../calendar/newYorkTime';
+import { getNewYorkDate, getNewYorkInstant } from '../../calendar/newYorkTime';
 import {
   getLastClosedSession,
   getLatestSession,

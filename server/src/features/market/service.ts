@@ -1,4 +1,4 @@
-import { MILLISECONDS_PER_DAY } from '@keelson/core/math/calendarDate';
+import { DAY_MS } from '@keelson/core/math/timeUnits';
 
 import type { Providers, Runtime } from '../../dependencies';
 import { deleteDocumentsBefore } from './cache/documentStore';
@@ -17,7 +17,7 @@ import { createWatchlistService, type WatchlistService } from './watchlist/watch
 
 export type { MarketReader };
 
-const DOCUMENT_RETENTION_MS = 90 * MILLISECONDS_PER_DAY;
+const DOCUMENT_RETENTION_MS = 90 * DAY_MS;
 
 export type MarketService = MarketReader &
   InstrumentReader &

@@ -1,4 +1,4 @@
-import { MILLISECONDS_PER_DAY } from '@keelson/core/math/calendarDate';
+import { DAY_MS } from '@keelson/core/math/timeUnits';
 import { expect, test } from 'vitest';
 
 import { startPortfolioScenario } from '../../../../test/support/portfolioScenario';
@@ -174,7 +174,7 @@ test("a range's return starts at the close on its first day", async () => {
   setPrice(220);
 
   server.clock.setTime(`${getDate('tuesday')}T16:00:00Z`);
-  server.clock.advanceTime(7 * MILLISECONDS_PER_DAY);
+  server.clock.advanceTime(7 * DAY_MS);
 
   expect((await getHistory('1W')).points.at(-1)).toMatchObject({ gain: 200, return_pct: 10 });
 });

@@ -1,6 +1,6 @@
 import type { UsdRatesReply } from '@keelson/core/api/holdings';
 import type { Portfolio, Sparklines, Visibility } from '@keelson/core/api/portfolio';
-import { MILLISECONDS_PER_DAY } from '@keelson/core/math/calendarDate';
+import { DAY_MS } from '@keelson/core/math/timeUnits';
 import { CURRENCY_CODES } from '@keelson/core/portfolio/currencies';
 import { calculatePortfolioFigures } from '@keelson/core/portfolio/portfolioFigures';
 
@@ -18,7 +18,7 @@ import { deleteEditRecordsBefore, updateVisibility } from './queries';
 
 // Each one needs a price history, which costs an upstream call for a symbol that is not cached.
 const MAX_SPARKLINE_COUNT = 100;
-const EDIT_RECORD_RETENTION_MS = 7 * MILLISECONDS_PER_DAY;
+const EDIT_RECORD_RETENTION_MS = 7 * DAY_MS;
 
 export type PortfolioService = HoldingService &
   HistoryService &

@@ -1,8 +1,8 @@
-import { MILLISECONDS_PER_DAY } from '@keelson/core/math/calendarDate';
+import { DAY_MS, HOUR_MS } from '@keelson/core/math/timeUnits';
 import { afterEach, describe, expect, test } from 'vitest';
 
 import { setUpTestServer } from '../../../../test/support/setUpTestServer';
-import { getNewYorkDate, HOUR_MS } from '../../calendar/newYorkTime';
+import { getNewYorkDate } from '../../calendar/newYorkTime';
 import { createValuationService } from './service';
 
 /** Worth 130.79 on ten shares. */
@@ -108,7 +108,7 @@ describe('freshness', () => {
 
   test.each([
     ['MO', HOUR_MS, 130.79],
-    ['TGT', MILLISECONDS_PER_DAY, 261.58],
+    ['TGT', DAY_MS, 261.58],
   ])('%s files again, and after %d ms its value is %d', async (symbol, elapsedMs, expected) => {
     await storeFlatValuation(symbol);
     server.filings.setFreeCashFlows(symbol, [200, 200, 200]);
@@ -153,14 +153,14 @@ describe('outages', () => {
     const { computed_at, intrinsic_value } = await getValuation('NKE');
 
     server.filings.startOutage();
-    server.clock.advanceTime(MILLISECONDS_PER_DAY);
+    server.clock.advanceTime(DAY_MS);
 
     expect(await getValuation('NKE')).toMatchObject({ computed_at, intrinsic_value });
   });
 
   test("yesterday's financials are served while the filings provider hangs", async () => {
     await storeFlatValuation('MCD');
-    server.clock.advanceTime(MILLISECONDS_PER_DAY);
+    server.clock.advanceTime(DAY_MS);
     const service = createValuationService({
       ...server.dependencies,
       market: server.services.market,
@@ -174,7 +174,7 @@ describe('outages', () => {
     await storeFlatValuation('SBUX');
     server.filings.startOutage();
 
-    server.clock.advanceTime(MILLISECONDS_PER_DAY);
+    server.clock.advanceTime(DAY_MS);
     const execution_date = getNewYorkDate(server.clock.now());
     server.marketData.addSplit('SBUX', { execution_date, split_from: 1, split_to: 10 });
 

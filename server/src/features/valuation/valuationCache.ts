@@ -1,10 +1,11 @@
 import type { Instrument } from '@keelson/core/api/market';
+import { MINUTE_MS } from '@keelson/core/math/timeUnits';
 import { EMPTY_FUNDAMENTALS, type Fundamentals } from '@keelson/core/valuation/fundamentals';
 import { estimateIntrinsicValue } from '@keelson/core/valuation/intrinsicValue';
 import { withTimeout } from 'es-toolkit';
 import { LRUCache } from 'lru-cache';
 
-import { getNewYorkDate, MINUTE_MS } from '../../calendar/newYorkTime';
+import { getNewYorkDate } from '../../calendar/newYorkTime';
 import type { Providers, Runtime } from '../../dependencies';
 import { HttpError } from '../../http/httpError';
 import { type MarketReader, MarketUnavailableError } from '../market/marketReader';

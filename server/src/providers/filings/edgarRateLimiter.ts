@@ -1,7 +1,7 @@
+import { MINUTE_MS } from '@keelson/core/math/timeUnits';
 import { sql } from 'drizzle-orm';
 import { delay } from 'es-toolkit';
 
-import { MINUTE_MS } from '../../calendar/newYorkTime';
 import { edgarRateLimit } from '../../database/schema/filings';
 import type { Runtime } from '../../dependencies';
 import { FilingsAccessError } from './filingsProvider';

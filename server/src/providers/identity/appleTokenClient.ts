@@ -1,5 +1,6 @@
 import type { KeyObject } from 'node:crypto';
 
+import { MINUTE_MS } from '@keelson/core/math/timeUnits';
 import { compactDecrypt, CompactEncrypt, decodeJwt, SignJWT } from 'jose';
 import * as z from 'zod';
 
@@ -9,7 +10,7 @@ import type { IdentityProvider } from './identityProvider';
 export const APPLE_ISSUER = 'https://appleid.apple.com';
 
 const REQUEST_TIMEOUT_MS = 5000;
-const CLIENT_SECRET_LIFETIME_MS = 300_000;
+const CLIENT_SECRET_LIFETIME_MS = 5 * MINUTE_MS;
 
 const tokenReplySchema = z.object({ refresh_token: z.string(), id_token: z.string() });
 

@@ -1,7 +1,7 @@
 import { getPreviousTradingDate } from '@keelson/core/market/tradingCalendar';
+import { MINUTE_MS } from '@keelson/core/math/timeUnits';
 import { LRUCache } from 'lru-cache';
 
-import { MINUTE_MS } from '../../calendar/newYorkTime';
 import { getLastClosedSession, getSession } from '../../calendar/tradingSessions';
 import type { Clock } from '../../clock';
 import type { ProviderQuote } from './marketDataProvider';

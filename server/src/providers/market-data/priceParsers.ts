@@ -1,8 +1,8 @@
 import { getUtcDate } from '@keelson/core/math/calendarDate';
+import { MINUTE_MS } from '@keelson/core/math/timeUnits';
 import { LRUCache } from 'lru-cache';
 import * as z from 'zod';
 
-import { MINUTE_MS } from '../../calendar/newYorkTime';
 import { getLatestSession } from '../../calendar/tradingSessions';
 import {
   type DailyClose,

@@ -1,8 +1,8 @@
 import { addDays } from '@keelson/core/math/calendarDate';
 import { Decimal } from '@keelson/core/math/decimal';
+import { HOUR_MS } from '@keelson/core/math/timeUnits';
 import { compact } from 'es-toolkit';
 
-import { HOUR_MS } from '../../calendar/newYorkTime';
 import { getLastClosedSession, getLatestSession, getSession } from '../../calendar/tradingSessions';
 import type { Clock } from '../../clock';
 import { createEndOfDayQuoteFetcher } from './endOfDayPrices';

@@ -1,5 +1,6 @@
 import type { KeyObject } from 'node:crypto';
 
+import { MINUTE_MS } from '@keelson/core/math/timeUnits';
 import { SignJWT } from 'jose';
 import * as z from 'zod';
 
@@ -9,7 +10,7 @@ import { createHttp2Client } from './http2Client';
 import type { PushDevice, PushNotification, PushSender } from './pushProvider';
 
 /** APNs requires that a provider token is reused for 20 to 60 minutes. */
-const PROVIDER_TOKEN_LIFETIME_MS = 40 * 60_000;
+const PROVIDER_TOKEN_LIFETIME_MS = 40 * MINUTE_MS;
 
 const errorBodySchema = z.object({
   reason: z.string(),

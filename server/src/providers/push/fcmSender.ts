@@ -1,5 +1,6 @@
 import type { KeyObject } from 'node:crypto';
 
+import { MINUTE_MS } from '@keelson/core/math/timeUnits';
 import { SignJWT } from 'jose';
 import * as z from 'zod';
 
@@ -8,7 +9,7 @@ import { createCredentialCache } from './credentialCache';
 import type { PushDevice, PushNotification, PushResult, PushSender } from './pushProvider';
 
 const MESSAGING_SCOPE = 'https://www.googleapis.com/auth/firebase.messaging';
-const ASSERTION_LIFETIME_MS = 600_000;
+const ASSERTION_LIFETIME_MS = 10 * MINUTE_MS;
 /** An access token is renewed this long before it expires. */
 const EXPIRY_MARGIN_MS = 60_000;
 

@@ -1,4 +1,4 @@
-import { MONTHS_PER_YEAR } from '@keelson/core/calculators/growth';
+import { MONTHS_PER_YEAR } from '@keelson/core/math/timeUnits';
 
 /** A calculator's figures at one point in time. `amounts` has one value for each series. */
 export type CalculatorReading = { headline: string; caption: string; amounts: number[] };

@@ -1,10 +1,11 @@
 import type { CalculatorInputs } from '@keelson/core/api/calculators';
 import { formatAmount, formatMonthCount } from '@keelson/core/calculators/calculatorFormatting';
 import { calculateEmergencyFund } from '@keelson/core/calculators/emergencyFund';
-import { convertYearsToMonths, MONTHS_PER_YEAR } from '@keelson/core/calculators/growth';
+import { convertYearsToMonths } from '@keelson/core/calculators/growth';
 import { calculateInflation } from '@keelson/core/calculators/inflation';
 
 import { chartColors, colors } from '@/theme/tokens';
+import { MONTHS_PER_YEAR } from '@keelson/core/math/timeUnits';
 
 import {
   createTimelineBars,

@@ -11,10 +11,10 @@ import {
   calculateGrowth,
   calculateRequiredContribution,
   convertYearsToMonths,
-  MONTHS_PER_YEAR,
 } from '@keelson/core/calculators/growth';
 import { calculateWithdrawal } from '@keelson/core/calculators/withdrawal';
 import { formatCountWithNoun } from '@keelson/core/formatting/text';
+import { MONTHS_PER_YEAR } from '@keelson/core/math/timeUnits';
 import { STANDARD_RETIREMENT_YEARS } from '@keelson/core/planning/thresholds';
 
 import { colors } from '@/theme/tokens';

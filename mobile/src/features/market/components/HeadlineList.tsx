@@ -1,6 +1,6 @@
 import type { Headline } from '@keelson/core/api/market';
 import { formatInstant } from '@keelson/core/formatting/dates';
-import { MILLISECONDS_PER_DAY } from '@keelson/core/math/calendarDate';
+import { DAY_MS } from '@keelson/core/math/timeUnits';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
@@ -10,7 +10,7 @@ import { openWebPage } from '@/navigation/openWebPage';
 
 type HeadlineListProps = { headlines: readonly Headline[] };
 
-const RECENT_PERIOD_MS = 30 * MILLISECONDS_PER_DAY;
+const RECENT_PERIOD_MS = 30 * DAY_MS;
 
 export function HeadlineList({ headlines }: HeadlineListProps): ReactElement {
   return (

@@ -1,4 +1,5 @@
-import { HOUR_MS } from '../../../calendar/newYorkTime';
+import { HOUR_MS } from '@keelson/core/math/timeUnits';
+
 import { createDocumentCache, MARKET_KEY } from '../cache/documentCache';
 import type { CacheContext } from '../cache/upstreamCache';
 import type { MarketClock } from '../marketClock';

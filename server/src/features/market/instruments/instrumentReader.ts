@@ -1,8 +1,7 @@
 import type { InstrumentSummary } from '@keelson/core/api/market';
-import { MILLISECONDS_PER_DAY } from '@keelson/core/math/calendarDate';
+import { DAY_MS, HOUR_MS } from '@keelson/core/math/timeUnits';
 import { compact, uniq, uniqBy } from 'es-toolkit';
 
-import { HOUR_MS } from '../../../calendar/newYorkTime';
 import type { Logo } from '../../../providers/market-data/marketDataProvider';
 import { createDocumentCache, mapDefinedValues, readValue } from '../cache/documentCache';
 import type { CacheContext, CacheHit } from '../cache/upstreamCache';
@@ -17,7 +16,7 @@ import { findProfiles } from './queries';
 const SYMBOL_PATTERN = /^[A-Z][A-Za-z0-9]{0,11}(\.[A-Z0-9]{1,4})?$/;
 const PROFILE_MISS_TIMEOUT_MS = 4000;
 const RESOLUTION_MISS_TIMEOUT_MS = 20_000;
-const IDENTIFIER_TTL_MS = 30 * MILLISECONDS_PER_DAY;
+const IDENTIFIER_TTL_MS = 30 * DAY_MS;
 
 /** Only the filings import looks CUSIPs up, thousands at a time, and no user waits for it. */
 const CUSIP_MISS_TIMEOUT_MS = 2 * HOUR_MS;

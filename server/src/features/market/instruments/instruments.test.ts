@@ -1,4 +1,4 @@
-import { MILLISECONDS_PER_DAY } from '@keelson/core/math/calendarDate';
+import { DAY_MS } from '@keelson/core/math/timeUnits';
 import { afterEach, describe, expect, test } from 'vitest';
 
 import { setUpTestServer } from '../../../../../test/support/setUpTestServer';
@@ -189,7 +189,7 @@ describe('the instrument list', () => {
     await market.listActiveInstruments();
     await market.getInstruments(['SNAP']);
     marketData.delist('SNAP');
-    server.clock.advanceTime(MILLISECONDS_PER_DAY);
+    server.clock.advanceTime(DAY_MS);
     await server.runJob(REFRESH_INSTRUMENTS_JOB);
 
     expect(await searchSymbols('SNAP')).not.toContain('SNAP');

@@ -1,6 +1,6 @@
 import type { TreasuryYields } from '@keelson/core/api/market';
+import { HOUR_MS, MINUTE_MS } from '@keelson/core/math/timeUnits';
 
-import { HOUR_MS, MINUTE_MS } from '../../../calendar/newYorkTime';
 import { createDocumentCache, MARKET_KEY, readValue } from '../cache/documentCache';
 import type { CacheContext, ReadOptions } from '../cache/upstreamCache';
 import type { MarketReader } from '../marketReader';

@@ -1,7 +1,7 @@
 import type { MarketOverview, Mover } from '@keelson/core/api/marketOverview';
+import { MINUTE_MS } from '@keelson/core/math/timeUnits';
 import { uniq } from 'es-toolkit';
 
-import { MINUTE_MS } from '../../../calendar/newYorkTime';
 import { createDocumentCache, MARKET_KEY, readValue } from '../cache/documentCache';
 import type { CacheContext } from '../cache/upstreamCache';
 import type { InstrumentReader } from '../instruments/instrumentReader';

@@ -10,8 +10,9 @@ import {
 import { alignClosesWithSplits } from '@keelson/core/market/splits';
 import { getPreviousTradingDate, listTradingDates } from '@keelson/core/market/tradingCalendar';
 import { addDays } from '@keelson/core/math/calendarDate';
+import { MINUTE_MS } from '@keelson/core/math/timeUnits';
 
-import { getNewYorkDate, MINUTE_MS } from '../../../calendar/newYorkTime';
+import { getNewYorkDate } from '../../../calendar/newYorkTime';
 import { getSession } from '../../../calendar/tradingSessions';
 import { INTRADAY_INTERVAL_MINUTES } from '../../../providers/market-data/marketDataProvider';
 import { createDocumentCache, mapDefinedValues } from '../cache/documentCache';

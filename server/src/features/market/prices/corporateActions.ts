@@ -2,9 +2,10 @@ import type { Dividend } from '@keelson/core/market/dividends';
 import { calculateSplitFactor, type Split } from '@keelson/core/market/splits';
 import { addMonths } from '@keelson/core/math/calendarDate';
 import { Decimal } from '@keelson/core/math/decimal';
+import { MINUTE_MS } from '@keelson/core/math/timeUnits';
 import { sortBy, uniqBy } from 'es-toolkit';
 
-import { getNewYorkDate, MINUTE_MS } from '../../../calendar/newYorkTime';
+import { getNewYorkDate } from '../../../calendar/newYorkTime';
 import type { ProviderDividend } from '../../../providers/market-data/marketDataProvider';
 import {
   ALL_SYMBOLS_ENTRY_COUNT,

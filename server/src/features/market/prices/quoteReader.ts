@@ -1,7 +1,7 @@
 import type { Quote } from '@keelson/core/api/market';
 import { alignQuoteWithSplits, buildQuote } from '@keelson/core/market/quotes';
+import { HOUR_MS, MINUTE_MS } from '@keelson/core/math/timeUnits';
 
-import { HOUR_MS, MINUTE_MS } from '../../../calendar/newYorkTime';
 import {
   ALL_SYMBOLS_ENTRY_COUNT,
   createDocumentCache,

@@ -6,7 +6,7 @@ import {
 import type { AmountBarsCard, CalculatorCard } from '@keelson/core/api/coach-cards/lessonCards';
 import { resolveCalculatorInputs } from '@keelson/core/calculators/calculatorCatalog';
 import { formatAmount } from '@keelson/core/calculators/calculatorFormatting';
-import { MONTHS_PER_YEAR } from '@keelson/core/calculators/growth';
+import { MONTHS_PER_YEAR } from '@keelson/core/math/timeUnits';
 import type { Investor } from '@keelson/core/planning/investor';
 
 import type { RoutedQuestion } from '../../../understanding/question';

@@ -1,6 +1,7 @@
 import { COMMON_DEFAULT_INPUTS } from '@keelson/core/calculators/calculatorCatalog';
 import { formatAmount, formatRate } from '@keelson/core/calculators/calculatorFormatting';
-import { type GrowthInputs, MONTHS_PER_YEAR } from '@keelson/core/calculators/growth';
+import type { GrowthInputs } from '@keelson/core/calculators/growth';
+import { MONTHS_PER_YEAR } from '@keelson/core/math/timeUnits';
 
 import type { AmountMention } from '../../../understanding/question';
 import type { CalculationRequest } from './calculation';

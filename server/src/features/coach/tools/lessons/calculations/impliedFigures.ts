@@ -1,6 +1,6 @@
 import type { CalculatorCard } from '@keelson/core/api/coach-cards/lessonCards';
-import { MONTHS_PER_YEAR } from '@keelson/core/calculators/growth';
 import { calculatePercentageOf } from '@keelson/core/math/percent';
+import { MONTHS_PER_YEAR } from '@keelson/core/math/timeUnits';
 import { minBy, without } from 'es-toolkit';
 
 import type { RoutedQuestion } from '../../../understanding/question';

@@ -3,10 +3,11 @@ import {
   formatRate,
   formatYears,
 } from '@keelson/core/calculators/calculatorFormatting';
-import { calculateGrowth, MONTHS_PER_YEAR } from '@keelson/core/calculators/growth';
+import { calculateGrowth } from '@keelson/core/calculators/growth';
 import { calculateRealReturnPct } from '@keelson/core/calculators/returns';
 import { formatDecimal, formatQuantity } from '@keelson/core/formatting/numbers';
 import { applyChangePct, calculatePercentageOf } from '@keelson/core/math/percent';
+import { MONTHS_PER_YEAR } from '@keelson/core/math/timeUnits';
 import { formatExactUsd } from '@keelson/core/planning/labels';
 import { sumBy } from 'es-toolkit';
 

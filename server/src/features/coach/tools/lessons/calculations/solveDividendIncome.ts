@@ -1,9 +1,9 @@
 import type { AmountBarsCard } from '@keelson/core/api/coach-cards/lessonCards';
 import { formatAmount, formatRate } from '@keelson/core/calculators/calculatorFormatting';
-import { MONTHS_PER_YEAR } from '@keelson/core/calculators/growth';
 import { calculateRequiredBalance } from '@keelson/core/calculators/withdrawal';
 import { formatQuantity } from '@keelson/core/formatting/numbers';
 import { calculatePercentageOf } from '@keelson/core/math/percent';
+import { MONTHS_PER_YEAR } from '@keelson/core/math/timeUnits';
 
 import { createBarsCard } from '../lessonReferences';
 import {

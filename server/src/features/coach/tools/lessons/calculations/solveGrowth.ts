@@ -6,11 +6,7 @@ import {
   formatRate,
   formatYears,
 } from '@keelson/core/calculators/calculatorFormatting';
-import {
-  calculateGrowth,
-  convertYearsToMonths,
-  MONTHS_PER_YEAR,
-} from '@keelson/core/calculators/growth';
+import { calculateGrowth, convertYearsToMonths } from '@keelson/core/calculators/growth';
 import { calculateInflation } from '@keelson/core/calculators/inflation';
 import {
   calculateAnnualizedReturnPct,
@@ -18,6 +14,7 @@ import {
 } from '@keelson/core/calculators/returns';
 import { formatDecimal } from '@keelson/core/formatting/numbers';
 import { joinSentences } from '@keelson/core/formatting/text';
+import { MONTHS_PER_YEAR } from '@keelson/core/math/timeUnits';
 import { getTaxLimits } from '@keelson/core/tax/taxLimits';
 import { clamp } from 'es-toolkit';
 

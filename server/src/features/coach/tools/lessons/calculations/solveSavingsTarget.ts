@@ -11,9 +11,9 @@ import {
   calculateMonthsToTarget,
   calculateRequiredContribution,
   calculateRequiredReturnPct,
-  MONTHS_PER_YEAR,
 } from '@keelson/core/calculators/growth';
 import { formatUsd } from '@keelson/core/formatting/numbers';
+import { MONTHS_PER_YEAR } from '@keelson/core/math/timeUnits';
 import { RETURN_ASSUMPTIONS } from '@keelson/core/planning/returnAssumptions';
 
 import { createCalculatorCard } from '../lessonReferences';

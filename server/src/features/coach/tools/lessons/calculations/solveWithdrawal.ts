@@ -1,12 +1,12 @@
 import type { CalculatorInputs } from '@keelson/core/api/calculators';
 import { resolveCalculatorInputs } from '@keelson/core/calculators/calculatorCatalog';
 import { formatAmount, formatRate } from '@keelson/core/calculators/calculatorFormatting';
-import { MONTHS_PER_YEAR } from '@keelson/core/calculators/growth';
 import {
   calculateRequiredBalance,
   calculateWithdrawal,
 } from '@keelson/core/calculators/withdrawal';
 import { formatCountWithNoun } from '@keelson/core/formatting/text';
+import { MONTHS_PER_YEAR } from '@keelson/core/math/timeUnits';
 import { WITHDRAWAL_RATE_PCT } from '@keelson/core/planning/thresholds';
 
 import { createCalculatorCard } from '../lessonReferences';

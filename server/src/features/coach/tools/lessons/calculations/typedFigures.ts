@@ -1,4 +1,4 @@
-import { MONTHS_PER_YEAR } from '@keelson/core/calculators/growth';
+import { MONTHS_PER_YEAR } from '@keelson/core/math/timeUnits';
 import { minBy, sortBy } from 'es-toolkit';
 
 import type { AmountMention, RoutedQuestion } from '../../../understanding/question';

@@ -1,5 +1,5 @@
 import type { Lesson } from '@keelson/core/api/lessons';
-import { MONTHS_PER_YEAR } from '@keelson/core/calculators/growth';
+import { MONTHS_PER_YEAR } from '@keelson/core/math/timeUnits';
 import type { Investor } from '@keelson/core/planning/investor';
 
 import type { RoutedQuestion } from '../../../understanding/question';
