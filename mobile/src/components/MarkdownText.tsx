@@ -14,7 +14,12 @@ type MarkdownTextProps = {
 };
 
 // An image would load from its address on render. HTML stays text, which is markdown-it's default.
-const markdownParser = MarkdownIt().disable(['image', 'code', 'lheading']);
+const markdownParser = MarkdownIt({ typographer: true }).disable([
+  'image',
+  'code',
+  'lheading',
+  'replacements',
+]);
 
 export function MarkdownText({ children, onLinkPress }: MarkdownTextProps): ReactElement {
   return (
