@@ -58,12 +58,16 @@ export function getGoalAllocation(
   riskBand: RiskBand,
 ): Allocation {
   if (isFixedDateGoal(goal)) return getFixedDateAllocation(horizonYears, riskBand);
-  const stockPct = interpolateGlidePath(horizonYears, riskBand);
+  return createAllocation(interpolateGlidePath(horizonYears, riskBand));
+}
+
+/** Divides `stockPct` between US and international stocks. Bonds take what `cashPct` leaves. */
+export function createAllocation(stockPct: number, cashPct = 0): Allocation {
   return {
     us_stocks: (stockPct * US_SHARE_OF_STOCKS_PCT) / 100,
     international_stocks: (stockPct * (100 - US_SHARE_OF_STOCKS_PCT)) / 100,
-    bonds: 100 - stockPct,
-    cash: 0,
+    bonds: 100 - stockPct - cashPct,
+    cash: cashPct,
   };
 }
 

@@ -28,6 +28,8 @@ export type MoneyRequest = {
   cadence: 'once' | 'monthly';
   /** Set when the money is for one stated goal. It is then invested apart from the holdings. */
   earmark?: Pick<DatedGoal, 'goal' | 'horizonYears'>;
+  /** A split that the user chose. It replaces the target, and also applies apart from the holdings. */
+  allocation?: Allocation;
   /** A fund that the user named. It is bought in place of a similar one if its fee is low. */
   preferredSymbol?: string;
 };
@@ -55,13 +57,15 @@ export function planMoney(
   const budget = request.amount.plus(sumAmounts(sales));
   const payments = payFundingNeeds(listFundingNeeds(situation), budget);
   const investedAmount = budget.minus(sumAmounts(payments));
-  const target = getRequestTarget(investor, request, investedAmount.minus(sumAmounts(sales)));
+  const target =
+    request.allocation ??
+    getRequestTarget(investor, request, investedAmount.minus(sumAmounts(sales)));
   const goals = (request.earmark ? [request.earmark] : listDatedGoals(investor)).map(
     ({ goal }) => goal,
   );
 
   const currentValues = calculateCurrentAllocation(
-    request.earmark ? [] : portfolio.holdings,
+    request.earmark || request.allocation ? [] : portfolio.holdings,
   ).classValues;
   const soldValues = calculateCurrentAllocation(
     sales.map(({ holding, amount }) => ({ ...holding, value: amount.toFixed() })),

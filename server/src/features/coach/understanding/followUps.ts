@@ -1,7 +1,6 @@
 import { routeCalculationReply } from './calculationReplies';
 import type { Classification, IntentClassifier } from './classification/intentClassifier';
 import { EXPLANATION_ROUTE, getRoute, routeContinuation } from './continuations';
-import { routePlanningReply } from './planningReplies';
 import type { ParsedQuestion, RoutedQuestion } from './question';
 import {
   hasConnective,
@@ -39,7 +38,6 @@ const FOLLOW_UP_RULES: FollowUpRule[] = [
   routeMissingSecurity,
   routeCalculationReply,
   routeLessonPronoun,
-  routePlanningReply,
   routeSameSubject,
 ];
 
@@ -77,8 +75,8 @@ export function routeFollowUp(context: FollowUpContext): Route | null {
     const route = routeContinuation(label.topic, question, previous);
 
     if (route !== EXPLANATION_ROUTE) return route;
-    // "What about the dividend?" and "and for college?" name a concept, but ask about the last answer.
-    return routeImpliedSecurity(route, context) ?? routePlanningReply(route, context) ?? route;
+    // "What about the dividend?" names a concept, but asks about the last answer.
+    return routeImpliedSecurity(route, context) ?? route;
   }
   if (isBareSubject(template) && label.intent !== 'privacy_refusal') {
     return routeContinuation('substitution', question, previous);

@@ -77,6 +77,7 @@ export const TOPICS = {
     'emergency_fund',
     'raise_cash',
     'fund_choice',
+    'later_steps',
   ],
   goal_projection: [
     'on_track',

@@ -8,16 +8,19 @@ import { classifyAmounts } from './amountRoles';
 import { projectQuestion } from './answerGoalProjection';
 import type { PlanningContext } from './answerParts';
 import { answerPersonally } from './answerPersonally';
+import { assessRequestedAllocation } from './assessRequestedAllocation';
 import { extractRepaidDebts } from './debtMentions';
 import { explainRationale } from './explainRationale';
 import { answerInGeneral } from './generalAnswers';
 import { findHorizon, findNamedGoal } from './goalMentions';
+import { listRequestedAllocations } from './requestedAllocation';
 import { suggestAccountType } from './suggestAccountType';
 import { suggestTargetAllocation } from './suggestAllocation';
 import { suggestDebtOrInvest } from './suggestDebtOrInvest';
 import { isOutOfWork, suggestEmergencyFund } from './suggestEmergencyFund';
 import { suggestFunds } from './suggestFunds';
 import { suggestIncome } from './suggestIncome';
+import { suggestLaterSteps } from './suggestLaterSteps';
 import { suggestMarketResponse } from './suggestMarketResponse';
 import { suggestMoneyPlan, suggestStarterPortfolio } from './suggestMoneyPlan';
 import { suggestRebalancing } from './suggestRebalancing';
@@ -49,6 +52,7 @@ const HANDLERS: Record<Topic<'suggestion'>, TopicHandler> = {
   emergency_fund: suggestEmergencyFund,
   raise_cash: suggestWithdrawal,
   fund_choice: suggestFunds,
+  later_steps: suggestLaterSteps,
   rationale: explainRationale,
   situation_update: answerSituationUpdate,
 };
@@ -59,6 +63,19 @@ const TOPICS_OVERRULED_BY_AMOUNT: readonly Topic[] = [
   'fund_choice',
   'market_fall',
   'situation_update',
+];
+
+/** With a split such as "60/40", these topics ask about that split. */
+const TOPICS_OVERRULED_BY_ALLOCATION: readonly Topic[] = [
+  'next_step',
+  'invest_amount',
+  'rebalance',
+  'target_allocation',
+  'starter_portfolio',
+  'reduce_risk',
+  'increase_risk',
+  'fund_choice',
+  'rationale',
 ];
 
 const TOPICS_THAT_NEED_PAY: readonly Topic[] = [
@@ -83,7 +100,11 @@ function answerTopic(
 ): ReturnType<TopicHandler> {
   const topic = resolveTopic(question);
   const isOnHold = TOPICS_THAT_NEED_PAY.includes(topic) && isOutOfWork(question, context.history);
-  return HANDLERS[isOnHold ? 'emergency_fund' : topic](question, context);
+  if (isOnHold) return suggestEmergencyFund(question, context);
+  const proposesAllocation =
+    TOPICS_OVERRULED_BY_ALLOCATION.includes(topic) &&
+    listRequestedAllocations(question.text).length > 0;
+  return (proposesAllocation ? assessRequestedAllocation : HANDLERS[topic])(question, context);
 }
 
 /** The routed topic can be a neighbour of the right one, which the figures and symbols reveal. */

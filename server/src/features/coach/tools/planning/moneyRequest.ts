@@ -98,7 +98,7 @@ function scaleRequest(request: MoneyRequest, text: string): MoneyRequest {
     : request;
 }
 
-function getDefaultRequest({ situation }: Investor): ParsedMoneyRequest {
+export function getDefaultRequest({ situation }: Investor): ParsedMoneyRequest {
   const { monthly_contribution, monthly_income, monthly_expenses } = situation;
   const contribution = new Decimal(monthly_contribution ?? 0);
   if (contribution.gt(0))

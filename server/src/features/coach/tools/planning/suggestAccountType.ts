@@ -31,7 +31,7 @@ export function suggestAccountType(question: RoutedQuestion, context: PlanningCo
         '**Start with your country’s tax-sheltered account, and any that your employer adds to.**',
         `I only know US account rules, so check the limits where you live. As ${citeProfile(investor)}, make sure you can take the money out when you need it.`,
       ],
-      [risk],
+      [risk, describePrerequisite(investor)],
     );
     return buildAllocationResult({ text }, context);
   }

@@ -13,7 +13,9 @@ import { listFundingNeeds } from '@keelson/core/planning/fundingNeeds';
 import type { Investor } from '@keelson/core/planning/investor';
 import {
   describeAllocation,
+  describeDebtTerms,
   formatApproximateUsd,
+  formatExactUsd,
   FUND_ROLE_PHRASES,
 } from '@keelson/core/planning/labels';
 import { listTargetFunds } from '@keelson/core/planning/purchases';
@@ -132,12 +134,22 @@ export function describePortfolioRisk(comparison: AllocationComparison): string 
   );
 }
 
-/** What comes before investing, or else what was assumed about it. */
-export function describePrerequisite(investor: Investor): OptionalSentence {
+/** Cites the situation facts that decide whether investing can start, or what was assumed for them. */
+export function describePrerequisite(investor: Investor): string {
   const need = listFundingNeeds(investor.situation).find(({ amount }) => amount.gt(0));
-  return need
-    ? `Your ${describeNeedSubject(need)} comes before any new investing.`
-    : describeAssumptions(investor);
+  if (!need) return describeReadiness(investor);
+  const detail =
+    'debt' in need
+      ? describeDebtTerms(need.debt)
+      : `${formatExactUsd(need.amount)} short${need.kind === 'starter_fund' ? ' of one month' : ''}`;
+  return `Your ${describeNeedSubject(need)} (${detail}) comes before any new investing.`;
+}
+
+function describeReadiness(investor: Investor): string {
+  const savings = formatExactUsd(investor.situation.emergency_savings ?? 0);
+  return (
+    describeAssumptions(investor) || `I counted your ${savings} in savings and no costly debt.`
+  );
 }
 
 export function buildAllocationResult(

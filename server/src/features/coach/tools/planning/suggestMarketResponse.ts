@@ -48,7 +48,7 @@ export async function suggestMarketResponse(
         isOverexposed &&
         `You do hold ${formatPct(getStockPct(current), 0)} in stocks against a ${formatPct(getStockPct(target), 0)} target, which is worth fixing in any market.`,
     ],
-    [describePortfolioRisk(comparison), isBuying && describePrerequisite(investor)],
+    [describePortfolioRisk(comparison), describePrerequisite(investor)],
   );
   const followUps = [
     isOverexposed ? FOLLOW_UPS.rebalance : FOLLOW_UPS.onTrack,

@@ -86,7 +86,11 @@ export function suggestRiskChange(
       currentTarget,
       direction.tradeOff,
     ],
-    [describeAllocationRisk('the new mix', allocation, comparison), SETTINGS_HINT],
+    [
+      describeAllocationRisk('the new mix', allocation, comparison),
+      describePrerequisite(investor),
+      SETTINGS_HINT,
+    ],
   );
   return buildAllocationResult(
     { text, alternative: { label: direction.label, allocation } },

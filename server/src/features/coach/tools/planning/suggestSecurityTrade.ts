@@ -24,7 +24,6 @@ import { createTextResult, reportUnknownSymbols } from '../commonResults';
 import type { ToolResult } from '../tool';
 import {
   citeProfile,
-  describeAssumptions,
   describeStressLoss,
   joinParagraphs,
   type PlanningContext,
@@ -34,6 +33,7 @@ import { findTypedRequest, parseMoneyRequest } from './moneyRequest';
 import { buildPlanResult, formatRequestAmount } from './planResult';
 import { describeNeedSubject, listCashPayments } from './planSentences';
 import { loadSecurityEvidence } from './securityEvidence';
+import { describePrerequisite } from './suggestAllocation';
 import {
   describePurchaseVerdict,
   describeSaleVerdict,
@@ -86,10 +86,7 @@ export async function suggestSecurityTrade(
     others.map(({ card, headline }) =>
       headline.includes(card.symbol) ? `**${headline}**` : `**${card.symbol}:** ${headline}`,
     ),
-    [
-      describePositionRisk(first.evidence, investor, typedRequest),
-      side === 'buy' && describeAssumptions(investor),
-    ],
+    [describePositionRisk(first.evidence, investor, typedRequest), describePrerequisite(investor)],
   );
   const title = `Where ${formatRequestAmount(request)} fits best`;
   const planResult =

@@ -18,7 +18,6 @@ import type { RoutedQuestion } from '../../understanding/question';
 import type { ToolResult } from '../tool';
 import {
   citeProfile,
-  describeAssumptions,
   describeStressLoss,
   joinParagraphs,
   type PlanningContext,
@@ -73,7 +72,6 @@ export async function suggestStockIdeas(
         applyAllocation(ALL_STOCKS, positionValue),
       ),
       describePrerequisite(investor),
-      describeAssumptions(investor),
     ],
   );
   const limitPct = SINGLE_STOCK_LIMIT_PCT[investor.profile.risk_band];

@@ -27,8 +27,9 @@ import {
 } from './examples';
 import { createFeatureExtractor, type FeatureExtractor } from './features';
 import { type IntentModels, trainIntentModels } from './intentModels';
-import type { Features } from './linearClassifier';
+import type { Features, LinearClassifier } from './linearClassifier';
 import { createPlausibilityModel, type PlausibilityModel } from './plausibility';
+import { trainReplyModel } from './replyModel';
 import { hasSelfHarmPhrase, listSelfHarmWords } from './selfHarm';
 
 /** `score` is about 1 for a sure match and 0 for none. */
@@ -43,6 +44,8 @@ export type Classification = {
   /** True for a lesson's own question, even one that an example labels with another intent. */
   isLessonQuestion: boolean;
   distress: DistressKind | null;
+  /** The score of each `ReplyKind`, for a message that follows an answer about the user's money. */
+  replyScores: Record<string, number>;
 };
 
 export type IntentClassifier = {
@@ -51,6 +54,7 @@ export type IntentClassifier = {
 };
 
 type TrainedState = IntentModels & {
+  scoreReplyKinds: LinearClassifier;
   extractFeatures: FeatureExtractor;
   correctSpelling: SpellingCorrector;
   getPlausibility: PlausibilityModel;
@@ -93,6 +97,7 @@ function trainOnContent(lessons: readonly RetrievableLesson[]): TrainedState {
   };
   return {
     ...trainIntentModels(corpus, extractFeatures),
+    scoreReplyKinds: trainReplyModel(examples, toWords, extractFeatures),
     extractFeatures,
     correctSpelling: createSpellingCorrector([
       ...countOccurrences([...exampleWords, ...listSelfHarmWords()]),
@@ -130,6 +135,7 @@ function classifyIntent(template: string, state: TrainedState): Classification {
     isListed: listing !== undefined,
     isLessonQuestion: state.lessonQuestionTexts.has(words.join(' ')),
     distress: hasSelfHarmPhrase(words) ? 'self_harm' : (distress ?? null),
+    replyScores: state.scoreReplyKinds(features),
   };
 }
 
