@@ -1,23 +1,9 @@
-import { readFileSync } from 'node:fs';
-import path from 'node:path';
-
-import { INTENTS } from '@keelson/core/coach/intents';
 import { createQuestionRouter } from '@keelson/server/features/coach/understanding/questionRouter';
 import { uniq, xor } from 'es-toolkit';
-import * as z from 'zod';
 
 import { startTestServer, type TestServer } from '../support/testServer';
+import { type LabelledQuestion, readLabelledQuestions } from './labelledQuestions';
 import type { Score } from './score';
-
-const labelledQuestionSchema = z.object({
-  question: z.string(),
-  previous_question: z.string().nullish(),
-  intent: z.enum(INTENTS),
-  also_acceptable: z.array(z.enum(INTENTS)).default([]),
-  symbols: z.array(z.string()).default([]),
-  lesson_slugs: z.array(z.string()).default([]),
-});
-type LabelledQuestion = z.infer<typeof labelledQuestionSchema>;
 
 type Outcome = {
   expected: LabelledQuestion;
@@ -33,13 +19,6 @@ export async function evaluateCoach(dataDirectory: string): Promise<Score[]> {
   } finally {
     await server.stop();
   }
-}
-
-export function readLabelledQuestions(dataDirectory: string): LabelledQuestion[] {
-  return readFileSync(path.join(dataDirectory, 'coach/coach-questions.jsonl'), 'utf8')
-    .split('\n')
-    .filter((line) => line.trim())
-    .map((line) => labelledQuestionSchema.parse(JSON.parse(line)));
 }
 
 async function routeQuestions(

@@ -2,6 +2,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import { failEndpoint, stubEndpoint } from '../../../jest/fakeApi';
 import { router } from '../../../jest/fakeRouter';
+import { moveSlider } from '../../../jest/moveSlider';
 import { renderScreen } from '../../../jest/renderScreen';
 import { FundamentalsSection } from './components/FundamentalsSection';
 import { ValuationScreen } from './screens/ValuationScreen';
@@ -59,13 +60,6 @@ async function renderValuationScreen(overrides) {
   renderScreen(<ValuationScreen />, { params: { symbol: 'ACME' } });
   await screen.findByText('Our estimate');
 }
-
-const moveSlider = (label, value) =>
-  fireEvent(
-    screen.getByTestId(`${label} slider`, { includeHiddenElements: true }),
-    'valueChange',
-    value,
-  );
 
 test("the label follows the ticker's price", async () => {
   stubEndpoint('GET /tickers/ACME', { quote: { price: '200' } });

@@ -1,4 +1,5 @@
 import { FOLLOW_REQUEST_NOTIFICATION } from '@keelson/core/api/notifications';
+import { HOUR_MS } from '@keelson/core/math/timeUnits';
 import { useQuery } from '@tanstack/react-query';
 import { useEffect } from 'react';
 
@@ -10,7 +11,7 @@ import { openFollowRequests } from '../communityRoutes';
 import { refreshCommunity } from './communityQueries';
 import { usePushPermission } from './usePushPermission';
 
-const REGISTRATION_LIFETIME_MS = 3_600_000;
+const REGISTRATION_LIFETIME_MS = HOUR_MS;
 
 /** Runs while signed in: registers the device and opens tapped notifications. */
 export function usePushNotifications(): void {

@@ -2,19 +2,13 @@ import { CALCULATOR_IDS, calculatorInputsSchema } from '@keelson/core/api/calcul
 import { resolveCalculatorInputs } from '@keelson/core/calculators/calculatorCatalog';
 import { fireEvent, screen } from '@testing-library/react-native';
 
+import { moveSlider } from '../../../../jest/moveSlider';
 import { renderScreen } from '../../../../jest/renderScreen';
 import { Calculator } from './Calculator';
 import { CALCULATOR_VIEWS } from './calculatorViews';
 
 const renderCalculator = (calculator, props = {}) =>
   renderScreen(<Calculator calculator={calculator} label="Try it" {...props} />);
-
-const moveSlider = (label, value) =>
-  fireEvent(
-    screen.getByTestId(`${label} slider`, { includeHiddenElements: true }),
-    'valueChange',
-    value,
-  );
 
 function typeValue(label, text) {
   fireEvent.press(screen.getByRole('button', { name: `Type ${label}` }));

@@ -1,11 +1,12 @@
 import type { GlossaryEntry, Lesson, LessonSearchResult, Track } from '@keelson/core/api/lessons';
+import { HOUR_MS } from '@keelson/core/math/timeUnits';
 import { keepPreviousData, useQuery, type UseQueryResult } from '@tanstack/react-query';
 
 import { getJson } from '@/api/apiClient';
 import { MEMORY_ONLY } from '@/api/queryClient';
 
 /** Lesson content changes only with a server release or a new tax year. */
-const CONTENT_STALE_TIME_MS = 60 * 60_000;
+const CONTENT_STALE_TIME_MS = HOUR_MS;
 
 export function useTracks(): UseQueryResult<Track[]> {
   return useContentQuery('/tracks');
