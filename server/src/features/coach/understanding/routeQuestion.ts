@@ -39,7 +39,9 @@ export function routeQuestion(
   const followUpRoute =
     lastQuestion &&
     routeFollowUp({ question, template, classification, previous: lastQuestion, classifyIntent });
-  const route = followUpRoute ?? routeStandaloneQuestion(label, question);
+  const generalRoute = followUpRoute ?? routeStandaloneQuestion(label, question);
+  const planningReply = routePlanningReply(generalRoute, { question, classification, history });
+  const route = planningReply?.route ?? generalRoute;
 
   const mentions = maskedText.mentions.filter((mention) => isSubjectOfRoute(mention, route));
   const ownSubjects = parseQuestion(text, { ...maskedText, mentions }, today);
