@@ -82,22 +82,26 @@ function trainOnContent(lessons: readonly RetrievableLesson[]): TrainedState {
   const lessonCountByWord = countLessonWords(lessons);
   const isLessonWord = (word: string): boolean => lessonCountByWord.has(word);
   const entityIndex = createEntityIndex({ instruments: [], funds: [], isLessonWord });
-  const toWords = (text: string): string[] => splitWords(maskText(text, entityIndex).template);
+  const convertToWords = (text: string): string[] =>
+    splitWords(maskText(text, entityIndex).template);
 
-  const examples = loadExamples().map((example) => ({ ...example, words: toWords(example.text) }));
+  const examples = loadExamples().map((example) => ({
+    ...example,
+    words: convertToWords(example.text),
+  }));
   const exampleWords = examples.flatMap(({ words }) => words);
   const extractFeatures = createFeatureExtractor(lessons, exampleWords);
   const offeredQuestions = lessons
     .flatMap(listOfferedQuestions)
-    .map((text) => ({ words: toWords(text), label: LESSON_LABEL, distress: null }));
+    .map((text) => ({ words: convertToWords(text), label: LESSON_LABEL, distress: null }));
   const corpus = {
     examples,
-    lessonQuestions: lessons.flatMap(listQuestionTexts).map(toWords),
+    lessonQuestions: lessons.flatMap(listQuestionTexts).map(convertToWords),
     lessonKeywords: [...lessons.flatMap(listKeywords), ...loadUncoveredSubjects()].map(splitWords),
   };
   return {
     ...trainIntentModels(corpus, extractFeatures),
-    scoreReplyKinds: trainReplyModel(examples, toWords, extractFeatures),
+    scoreReplyKinds: trainReplyModel(examples, convertToWords, extractFeatures),
     extractFeatures,
     correctSpelling: createSpellingCorrector([
       ...countOccurrences([...exampleWords, ...listSelfHarmWords()]),

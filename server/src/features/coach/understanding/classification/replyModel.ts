@@ -28,11 +28,11 @@ const REPLY_KINDS = ['same_request', 'reason', 'new_subject', ...ROUTE_BY_REPLY_
 /** Returns a classifier whose labels are `ReplyKind`s. */
 export function trainReplyModel(
   examples: TokenizedExample[],
-  toWords: (text: string) => string[],
+  convertToWords: (text: string) => string[],
   extractFeatures: FeatureExtractor,
 ): LinearClassifier {
   const replies = parseReplyLines(readContentLines('coach/planning-replies.txt')).map(
-    ({ text, kind }) => ({ words: toWords(text), kind }),
+    ({ text, kind }) => ({ words: convertToWords(text), kind }),
   );
   const questions = examples
     .filter((_, index) => index % EXAMPLE_SAMPLING_INTERVAL === 0)
