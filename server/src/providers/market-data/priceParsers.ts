@@ -17,6 +17,7 @@ const NANOSECONDS_PER_MS = 1e6;
 /** The upstream writes 0 for a price that it does not have. The bounds keep every ratio finite. */
 const priceField = z.number().min(1e-9).max(1e15);
 const barSchema = z.object({ c: priceField, v: z.number().catch(0) });
+const previousBarSchema = z.object({ c: priceField.or(z.literal(0)) });
 const timedBarSchema = z.compile(z.object({ c: priceField, t: z.number().min(0).max(1e13) }));
 
 const snapshotSchema = z.object({
@@ -88,5 +89,5 @@ export function parseGroupedBars(body: unknown): Map<string, SessionBar> {
 }
 
 export function parsePreviousClose(body: unknown): number | null {
-  return parseRows(getField(body, 'results'), barSchema)[0]?.c ?? null;
+  return parseRows(getField(body, 'results'), previousBarSchema)[0]?.c || null;
 }

@@ -22,28 +22,30 @@ import { getPathAndQuery } from './upstreamClient';
 const DEPOSITARY_TYPES = ['ADRC', 'GDR', 'NYRS'];
 const STOCK_TYPES = ['CS', 'OS', 'PFD', ...DEPOSITARY_TYPES];
 const ETF_TYPES = ['ETF', 'ETN', 'ETV', 'ETS'];
+const SUPPORTED_TYPES = [...STOCK_TYPES, ...ETF_TYPES];
 
-/** Warrants, rights, units and over-the-counter listings fail it. */
 const listingSchema = z.object({
   ticker: tickerField,
   name: textField,
-  market: z.literal('stocks').nullish(),
-  type: z.enum([...STOCK_TYPES, ...ETF_TYPES]).nullish(),
+  market: z.string().nullish(),
+  type: z.string().nullish(),
   active: makeOptional(z.boolean()),
   primary_exchange: makeOptional(textField),
   cik: makeOptional(z.coerce.string().regex(/^\d{1,10}$/)),
 });
 
-const profileSchema = listingSchema.extend({
-  description: makeOptional(textField),
-  sic_code: makeOptional(z.coerce.number().positive()),
-  homepage_url: makeOptional(webUrlField),
-  list_date: makeOptional(z.iso.date()),
-  total_employees: makeOptional(z.number().positive()),
-  share_class_shares_outstanding: makeOptional(z.number().positive()),
-  weighted_shares_outstanding: makeOptional(z.number().positive()),
-  branding: makeOptional(z.object({ icon_url: webUrlField })),
-});
+const profileSchema = listingSchema
+  .extend({
+    description: makeOptional(textField),
+    sic_code: makeOptional(z.coerce.number().positive()),
+    homepage_url: makeOptional(webUrlField),
+    list_date: makeOptional(z.iso.date()),
+    total_employees: makeOptional(z.number().positive()),
+    share_class_shares_outstanding: makeOptional(z.number().positive()),
+    weighted_shares_outstanding: makeOptional(z.number().positive()),
+    branding: makeOptional(z.object({ icon_url: webUrlField })),
+  })
+  .refine(isSupportedListing);
 
 const splitSchema = z.object({
   ticker: tickerField,
@@ -56,7 +58,7 @@ const dividendSchema = z.object({
   ticker: tickerField,
   ex_dividend_date: z.iso.date(),
   pay_date: makeOptional(z.iso.date()),
-  cash_amount: z.number().positive(),
+  cash_amount: z.number().nonnegative(),
   split_adjusted_cash_amount: makeOptional(z.number().positive()),
   currency: makeOptional(z.string().toUpperCase().length(3)),
   distribution_type: makeOptional(z.string()),
@@ -64,7 +66,7 @@ const dividendSchema = z.object({
 
 export function parseListings(body: unknown): Listing[] {
   return parseRows(getField(body, 'results'), listingSchema)
-    .filter(({ active }) => active !== false)
+    .filter((row) => row.active !== false && isSupportedListing(row))
     .map(buildListing);
 }
 
@@ -100,7 +102,9 @@ export function parseSplits(body: unknown): ProviderSplit[] {
 
 /** The amounts are in `currency`. */
 export function parseDividends(body: unknown): (ProviderDividend & { currency: string })[] {
-  return parseRows(getField(body, 'results'), dividendSchema).map((row) => ({
+  const rows = parseRows(getField(body, 'results'), dividendSchema);
+  const paidRows = rows.filter(({ cash_amount }) => cash_amount > 0);
+  return paidRows.map((row) => ({
     symbol: row.ticker,
     ex_dividend_date: row.ex_dividend_date,
     pay_date: row.pay_date,
@@ -123,4 +127,9 @@ function buildListing(row: z.infer<typeof listingSchema>): Listing {
     is_depositary_receipt: DEPOSITARY_TYPES.includes(upstreamType),
     is_preferred: upstreamType === 'PFD',
   };
+}
+
+/** False for warrants, rights, units and over-the-counter listings. */
+function isSupportedListing({ market, type }: z.output<typeof listingSchema>): boolean {
+  return (!market || market === 'stocks') && (!type || SUPPORTED_TYPES.includes(type));
 }

@@ -17,16 +17,25 @@ export function makeOptional<Schema extends z.ZodType>(
   return schema.nullable().catch(null);
 }
 
-/** An empty reply has no list at all. A malformed row is skipped, so that it fails no batch. */
+/**
+ * An empty reply has no list at all. A malformed row is skipped, so that it fails no batch. Throws
+ * if every row is malformed, since an empty result would replace good cached data.
+ */
 export function parseRows<Schema extends z.ZodType>(
   rows: unknown,
   rowSchema: Schema,
 ): z.output<Schema>[] {
   if (!Array.isArray(rows)) return [];
-  return rows.flatMap((row) => {
+  const parsedRows = rows.flatMap((row) => {
     const result = rowSchema.safeParse(row);
     return result.success ? [result.data] : [];
   });
+  if (rows.length > 0 && parsedRows.length === 0) {
+    throw new Error(`all ${rows.length} rows of the market-data reply are malformed`, {
+      cause: rowSchema.safeParse(rows[0]).error,
+    });
+  }
+  return parsedRows;
 }
 
 export function getField(body: unknown, name: string): unknown {

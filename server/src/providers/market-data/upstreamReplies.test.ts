@@ -31,6 +31,24 @@ describe('empty replies', () => {
     expect(await adapter.fetchDailyCloses('AAPL', '2027-01-02', '2027-01-03')).toEqual([]);
   });
 
+  test('a reply whose rows are all malformed is an error', async () => {
+    const { adapter } = await startMarketUpstream({
+      [DAILY_BARS_PATH]: { status: 'OK', results: [{ close: 110 }, { close: 111 }] },
+    });
+
+    await expect(adapter.fetchDailyCloses('AAPL', '2027-01-06', '2027-01-07')).rejects.toThrow(
+      'all 2 rows',
+    );
+  });
+
+  test('a search that matches only a warrant has no results', async () => {
+    const { adapter } = await startMarketUpstream({
+      [TICKERS_PATH]: { results: [{ ticker: 'OXY.WS', name: 'Occidental', type: 'WARRANT' }] },
+    });
+
+    expect(await adapter.searchListings('OXY.WS')).toEqual([]);
+  });
+
   test('a batch matches its rows by ticker when one is omitted', async () => {
     const { adapter } = await startMarketUpstream({
       [SNAPSHOT_PATH]: { tickers: [createSnapshotRow('VTI', 300, 299)] },
