@@ -9,6 +9,7 @@ import { summarizePortfolio } from '@keelson/core/community/portfolioSummary';
 
 import type { PortfolioDependencies } from '../portfolio/portfolioStore';
 import * as queries from './directoryQueries';
+import { createDiscovery } from './discovery';
 import { InvestorNotFoundError } from './errors';
 import { readSharedPortfolios } from './portfolioReader';
 
@@ -26,6 +27,7 @@ export type DirectoryService = {
 
 export function createDirectoryService(dependencies: PortfolioDependencies): DirectoryService {
   const { database } = dependencies;
+  const { discoverInvestors } = createDiscovery(dependencies);
 
   async function readSummaries(viewerId: string, owners: Investor[]): Promise<PortfolioSummary[]> {
     if (owners.length === 0) return [];
@@ -50,8 +52,7 @@ export function createDirectoryService(dependencies: PortfolioDependencies): Dir
     },
 
     async discoverPortfolios(viewerId) {
-      const owners = await database.runAsUser(viewerId, queries.listDiscoverableInvestors);
-      return readSummaries(viewerId, owners);
+      return readSummaries(viewerId, await discoverInvestors(viewerId));
     },
 
     async listFollowees(userId, query) {
