@@ -34,6 +34,8 @@ export type MoneyRequest = {
   preferredSymbol?: string;
 };
 
+export const NO_NEW_MONEY: MoneyRequest = { amount: new Decimal(0), cadence: 'once' };
+
 /** Payments plus purchases, less sales, equal the request's amount. */
 export type MoneyPlan = {
   request: MoneyRequest;

@@ -3,12 +3,10 @@ import { Decimal } from '../math/decimal';
 import { type AllocationClass, calculateCurrentAllocation } from './allocation';
 import { type FundingNeed, listFundingNeeds } from './fundingNeeds';
 import type { Investor, InvestorHolding } from './investor';
-import { type MoneyRequest, planMoney, planRebalancing } from './moneyPlan';
+import { type MoneyRequest, NO_NEW_MONEY, planMoney, planRebalancing } from './moneyPlan';
 import { calculateSizeLimit, listOversizedHoldings } from './positionLimits';
 import { createSale, type Sale } from './sales';
 import { DRIFT_THRESHOLD_PCT } from './thresholds';
-
-const NO_NEW_MONEY: MoneyRequest = { amount: new Decimal(0), cadence: 'once' };
 
 export type PurchaseSuitability =
   | { verdict: 'unsuitable'; reason: 'leverage' | 'over_limit' | 'short_horizon' }

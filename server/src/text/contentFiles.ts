@@ -13,6 +13,21 @@ export function readContentLines(relativePath: string): string[] {
     .filter((line) => line !== '');
 }
 
+/** Reads a file in which a `[label]` heading labels the lines below it. Throws for one not in `labels`. */
+export function readLabelledLines<Label extends string>(
+  relativePath: string,
+  labels: readonly Label[],
+): { text: string; label: Label }[] {
+  const labelledLines: { text: string; label: Label }[] = [];
+  let label: Label | undefined;
+  for (const line of readContentLines(relativePath)) {
+    if (line.startsWith('[')) label = labels.find((candidate) => line === `[${candidate}]`);
+    else if (label) labelledLines.push({ text: line, label });
+    else throw new Error(`Line "${line}" of ${relativePath} has no valid heading`);
+  }
+  return labelledLines;
+}
+
 /** Throws when the YAML file under the content directory does not match `schema`. */
 export function readContentYaml<Data>(relativePath: string, schema: z.ZodType<Data>): Data {
   return schema.parse(parseYaml(readContentFile(relativePath)));

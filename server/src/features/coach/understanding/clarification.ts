@@ -18,7 +18,7 @@ const UNOFFERED_TOPICS: Topic[] = ['other_user', 'rationale', 'assumptions', 'si
 /** Returns the likeliest readings of `question`, or none when `classification` is confident. */
 export function listClarificationChoices(
   question: ParsedQuestion,
-  { label, alternatives }: Classification,
+  { label, alternatives }: Pick<Classification, 'label' | 'alternatives'>,
   lessons: LessonSource,
 ): SuggestedQuestion[] {
   const margin = label.score - (alternatives[0]?.score ?? 0);

@@ -40,8 +40,11 @@ export function routeQuestion(
     lastQuestion &&
     routeFollowUp({ question, template, classification, previous: lastQuestion, classifyIntent });
   const generalRoute = followUpRoute ?? routeStandaloneQuestion(label, question);
-  const planningReply = routePlanningReply(generalRoute, { question, classification, history });
-  const route = planningReply?.route ?? generalRoute;
+  const planningReply = routePlanningReply(
+    { generalRoute, isFollowUp: Boolean(followUpRoute), question, classification },
+    history,
+  );
+  const route = getRoute(planningReply?.label ?? generalRoute);
 
   const mentions = maskedText.mentions.filter((mention) => isSubjectOfRoute(mention, route));
   const ownSubjects = parseQuestion(text, { ...maskedText, mentions }, today);
@@ -52,7 +55,9 @@ export function routeQuestion(
     previous,
     distress,
     clarificationChoices:
-      previous || distress ? [] : listClarificationChoices(question, classification, lessons),
+      (previous && !planningReply) || distress
+        ? []
+        : listClarificationChoices(question, planningReply ?? classification, lessons),
   };
 }
 

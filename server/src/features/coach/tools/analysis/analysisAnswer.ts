@@ -14,19 +14,33 @@ export type AnalysisRequest = {
   context: ToolContext;
 };
 
-export type AnalysisAnswer = { text: string; card: Omit<AnalysisCard, 'type'>; sources?: Source[] };
+export type AnalysisAnswer = {
+  text: string;
+  /** The reply to "is that good?" about `text`. */
+  verdict?: string;
+  card: Omit<AnalysisCard, 'type'>;
+  sources?: Source[];
+};
+
+const VERDICTS: Record<Assessment['status'], string> = {
+  good: 'That is fine.',
+  info: 'That is neither good nor bad by itself.',
+  review: 'That is worth a closer look.',
+  unknown: 'I can’t judge that yet.',
+};
 
 export function presentAssessment(id: FindingId, assessment: Assessment): AnalysisAnswer {
-  const { headline, explanation, action, metrics, chart } = assessment;
+  const { status, headline, explanation, action, metrics, chart } = assessment;
   return {
     text: `${joinSentences(`**${headline}**`, explanation)}\n\n${action.text}`,
+    verdict: joinSentences(`**${VERDICTS[status]}**`, headline, action.text),
     card: { title: FINDING_LABELS[id].title, metrics, chart },
   };
 }
 
 /** Whether `question` asks if a figure is good, rather than what it is. */
 export function asksForJudgment({ text }: RoutedQuestion): boolean {
-  return /\btoo \w+|\bis (?:that|this|it) (?:a )?(?:good|bad|ok|okay|normal|lot|problem|risky)\b/i.test(
+  return /\btoo \w+|\bis (?:that|this|it) (?:a )?(?:good|bad|ok|okay|normal|reasonable|fine|high|low|lot|problem|risky)\b/i.test(
     text,
   );
 }

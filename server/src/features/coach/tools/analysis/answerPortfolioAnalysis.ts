@@ -16,6 +16,7 @@ import { describeInvestor } from '@keelson/core/profile/labels';
 import type { RoutedQuestion, SuggestedQuestion } from '../../understanding/question';
 import type { Topic } from '../../understanding/topics';
 import { reportUnknownSymbols, requestPortfolioAccess } from '../commonResults';
+import { isRepeatedAnswer, refocusAnswer } from '../planning/refocusAnswer';
 import { compareAllocations, describePortfolioRisk } from '../planning/suggestAllocation';
 import { loadHoldingsSource, PROFILE_SOURCE } from '../sources';
 import type { Figure, ToolContext, ToolResult } from '../tool';
@@ -102,8 +103,13 @@ export async function answerPortfolioAnalysis(
   if (question.symbols.length === 0 && question.unknownSymbols.length > 0)
     return reportUnknownSymbols(question, followUps);
   const answerTopic = ANSWERERS[resolveTopic(question)];
-  const { text, card, sources = [] } = await answerTopic({ question, input, context });
-  return createResult(
+  const {
+    text,
+    verdict,
+    card,
+    sources = [],
+  } = await answerTopic({ question: resolvePronoun(question), input, context });
+  const result = createResult(
     {
       text: joinSentences(text, describeDataGaps(investor)),
       card,
@@ -111,6 +117,19 @@ export async function answerPortfolioAnalysis(
     },
     followUps,
   );
+  const asksForVerdict =
+    asksForJudgment(question) && isRepeatedAnswer(result, question, context.history);
+  return verdict && asksForVerdict
+    ? { ...result, text: verdict }
+    : refocusAnswer(result, question, context.history);
+}
+
+/** "What if it halves?" is about the last security, whereas "what if stocks halve?" is not. */
+function resolvePronoun(question: AnalysisRequest['question']): AnalysisRequest['question'] {
+  const { topic, symbols, previous, text } = question;
+  const isAboutLastSecurity =
+    topic === 'stress_loss' && symbols.length === 0 && /\bif (?:it|that)\b(?! all)/i.test(text);
+  return isAboutLastSecurity && previous ? { ...question, symbols: previous.symbols } : question;
 }
 
 function resolveTopic(question: AnalysisRequest['question']): Topic<'portfolio_analysis'> {

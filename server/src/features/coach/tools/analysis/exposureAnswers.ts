@@ -47,6 +47,12 @@ const GAP_PATTERN = /\b(?:missing|lack\w*|light|underweight)\b/i;
 const LOWEST_VOLATILITY_PATTERN = /\b(?:safest|steadiest|calmest|least|most stable)\b/i;
 
 /** Applies `assess` to the holdings that the question names, or else to all of them. */
+const WORDED_DECLINES: [pattern: RegExp, declinePct: number][] = [
+  [/\b(?:zero|bankrupt|bust)\b/i, 100],
+  [/\bhal(?:f|ve[sd])\b/i, 50],
+  [/\ba third\b/i, 33],
+];
+
 export function answerForMentionedHoldings(
   request: AnalysisRequest,
   id: FindingId,
@@ -166,12 +172,14 @@ export function answerStressLoss(request: AnalysisRequest): AnalysisAnswer {
   const year = STRESS_YEARS.find((stressYear) => question.text.includes(String(stressYear)));
   const assessment = assessStressLoss(input, year);
   const answer = { ...presentAssessment('stress_loss', assessment), sources: [STRESS_YEAR_SOURCE] };
-  const [rate] = question.rates;
+  const typedDeclinePct =
+    question.rates[0]?.valuePct ??
+    WORDED_DECLINES.find(([pattern]) => pattern.test(question.text))?.[1];
   const sector = findMentionedSector(request)?.sector;
   const holdings = sector
     ? input.holdings.filter(({ group }) => group === sector)
     : listMentionedHoldings(request);
-  if (!rate && holdings.length === 0) return answer;
+  if (typedDeclinePct === undefined && holdings.length === 0) return answer;
   if (question.symbols.length > 0 && holdings.length === 0) return answerPosition(request);
   const { classValues, unclassifiedSymbols } = input.currentAllocation;
   const isMarketDecline = holdings.length === 0;
@@ -179,7 +187,7 @@ export function answerStressLoss(request: AnalysisRequest): AnalysisAnswer {
   const exposure = isMarketDecline
     ? classValues.us_stocks.plus(classValues.international_stocks)
     : sumDecimals(holdings.map(({ value }) => value));
-  const declinePct = Math.min(Math.abs(rate?.valuePct ?? DEFAULT_DECLINE_PCT), 100);
+  const declinePct = Math.min(Math.abs(typedDeclinePct ?? DEFAULT_DECLINE_PCT), 100);
   const loss = exposure.times(declinePct).div(100);
   const lossPct = formatMetric(loss.times(100).div(input.investor.portfolio.total_value), 'pct');
   const explanation = joinSentences(

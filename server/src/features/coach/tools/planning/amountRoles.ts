@@ -1,25 +1,15 @@
 import { Decimal } from '@keelson/core/math/decimal';
 
 import type { AmountMention, MentionContext, RoutedQuestion } from '../../understanding/question';
+import { predictAmountRole, type PredictedRole } from './amountRoleModel';
 
 /** What a dollar amount in a message measures. `subject` is the amount that is asked about. */
-export type AmountRole =
-  | 'subject'
-  | 'debt'
-  | 'income'
-  | 'expenses'
-  | 'emergency_savings'
-  | 'savings'
-  | 'investments'
-  | 'contribution'
-  | 'goal_target'
-  | 'age'
-  | 'irrelevant';
+export type AmountRole = PredictedRole | 'contribution' | 'goal_target' | 'age';
 
 export type ClassifiedAmount = AmountMention & { role: AmountRole };
 
 /** From this amount up, income or spending is a year's, and an unexplained yearly amount is income. */
-export const MIN_IMPLIED_YEARLY_AMOUNT = 20_000;
+const MIN_IMPLIED_YEARLY_AMOUNT = 20_000;
 
 const ADULT_AGES = { min: 18, max: 90 };
 
@@ -45,7 +35,7 @@ const ROLE_PATTERNS: [AmountRole, RegExp][] = [
   ],
   [
     'irrelevant',
-    /\b(?:rent(?: is)?|bought(?: \w+){0,2} at|down|lost|payment is) #|# (?:in )?rent\b/,
+    /\b(?:rent(?: is)?|bought(?: \w+){0,2} at|(?<!put )down|lost|payment is) #|# (?:in )?rent\b/,
   ],
   ['subject', /# (?:more|extra|less|spare|bonus|to (?:invest|spare|put|use|play))\b/],
   [
@@ -67,7 +57,7 @@ const ROLE_PATTERNS: [AmountRole, RegExp][] = [
   ],
   [
     'expenses',
-    /\b(?:spend|spending|expenses|bills|live on|costs)(?: (?:is|are|of))? #|^everything(?: else)? (?:is|comes to) #|# (?:(?:in|of) )?(?:expenses|spending|bills)/,
+    /\b(?:spend|spending|expenses|bills|live on|(?<!\b(?:it|that|college|house) )costs)(?: (?:is|are|of))? #|^everything(?: else)? (?:is|comes to) #|# (?:(?:in|of) )?(?:expenses|spending|bills)/,
   ],
   [
     'emergency_savings',
@@ -79,7 +69,7 @@ const ROLE_PATTERNS: [AmountRole, RegExp][] = [
   ],
   [
     'goal_target',
-    /\b(?:need|reach|hit|get to|want|afford|(?:to )?save(?: up)?|(?:goal|target)(?: (?:is|of))?|retire with|(?:to|will i) have) #|# (?:down ?payment|deposit|by)\b/,
+    /\b(?:need|reach|hit|get to|want|afford|(?:to )?save(?: up)?|(?:goal|target)(?: (?:is|of))?|retire with|(?:it|that|college|house) costs|(?:to|will i) have) #|# (?:down ?payment|deposit|by)\b/,
   ],
   [
     'savings',
@@ -112,21 +102,32 @@ export function convertToMonthlyAmount({ value, cadence }: AmountMention): Decim
   return new Decimal(value).times(PAYMENTS_PER_YEAR[cadence]).div(12).toDecimalPlaces(2);
 }
 
+/** For income or spending, where a large amount with no period is a year's. */
+export function convertToMonthlyIncome(amount: AmountMention): Decimal {
+  const isYearly = amount.cadence === 'once' && amount.value >= MIN_IMPLIED_YEARLY_AMOUNT;
+  return convertToMonthlyAmount(isYearly ? { ...amount, cadence: 'yearly' } : amount);
+}
+
 function findRole(amount: AmountMention): AmountRole | undefined {
   const phrase = getMentionPhrase(amount);
-  const impossibleRole = amount.cadence === 'once' ? 'contribution' : 'goal_target';
   const match = ROLE_PATTERNS.find(
-    ([role, pattern]) => role !== impossibleRole && pattern.test(phrase),
+    ([role, pattern]) => isPossibleRole(role, amount) && pattern.test(phrase),
   );
   return match?.[0];
 }
 
-/** The role of an amount whose own phrase does not give one, from the rest of the message. */
-function guessRole(amount: AmountMention, { text, amounts }: RoutedQuestion): AmountRole {
+/** The role of an amount that no pattern matches, from the trained model or the rest of the message. */
+function guessRole(amount: AmountMention, { text, amounts, previous }: RoutedQuestion): AmountRole {
   const { value, cadence } = amount;
   const phrase = getMentionPhrase(amount);
   if (value === 1e6 * (findLeadingAge(text) ?? NaN) && amounts.length > 1) return 'irrelevant';
-  if (cadence === 'yearly' && value >= MIN_IMPLIED_YEARLY_AMOUNT) return 'income';
+  const predictedRole = predictAmountRole(amount);
+  if (predictedRole && predictedRole !== 'subject' && isPossibleRole(predictedRole, amount))
+    return predictedRole;
+  // "Does that count Social Security?", then "We expect $3,400 from it."
+  if (phrase.endsWith('from it') && /social security|pension/i.test(previous?.text ?? ''))
+    return 'pension';
+  if (!predictedRole && cadence === 'yearly' && value >= MIN_IMPLIED_YEARLY_AMOUNT) return 'income';
   // "Three cards: 2k at 25%, 4k at 18%"
   if (/# at [\d.]+ ?%/.test(phrase) && /\b(?:owe|debts?|cards?|loans?)\b/i.test(text))
     return 'debt';
@@ -134,6 +135,12 @@ function guessRole(amount: AmountMention, { text, amounts }: RoutedQuestion): Am
   const isBareNumber = phrase === '#' && cadence === 'once' && !text.includes(`$${value}`);
   const isAdultAge = value >= ADULT_AGES.min && value <= ADULT_AGES.max;
   return isBareNumber && isAdultAge && amounts.length > 1 ? 'age' : 'subject';
+}
+
+function isPossibleRole(role: AmountRole, { cadence }: AmountMention): boolean {
+  return cadence === 'once'
+    ? role !== 'contribution'
+    : role !== 'goal_target' && role !== 'savings';
 }
 
 function removeFillerWords(text: string): string {

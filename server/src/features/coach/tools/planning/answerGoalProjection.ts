@@ -19,6 +19,7 @@ import { GOAL_PHRASES } from '@keelson/core/profile/labels';
 import type { RoutedQuestion, SuggestedQuestion } from '../../understanding/question';
 import { createFigures } from '../figures';
 import type { Figure, ToolContext, ToolResult } from '../tool';
+import { classifyAmounts } from './amountRoles';
 import {
   createPromptCards,
   joinParagraphs,
@@ -30,6 +31,7 @@ import { FOLLOW_UPS } from './followUps';
 import { answerInGeneral } from './generalAnswers';
 import { explainProjection, explainRetirementIncome } from './projectionExplanations';
 import { type ProjectionInputs, resolveProjectionInputs } from './projectionInputs';
+import { PAUSE_PATTERN } from './projectionOverrides';
 import {
   describeChange,
   describeDelay,
@@ -42,6 +44,7 @@ import {
   describeRetirementIncome,
   describeStatus,
 } from './projectionSentences';
+import { refocusAnswer } from './refocusAnswer';
 
 const MEDIAN_PROBABILITY_PCT = 50;
 const EXAMPLE_CONTRIBUTION = 200;
@@ -65,7 +68,10 @@ export async function answerGoalProjection(
 ): Promise<ToolResult> {
   const { investor } = context;
   if (!investor) return answerInGeneral(question, context);
-  return answerPersonally(question, { ...context, investor }, projectQuestion);
+  const result = await answerPersonally(question, { ...context, investor }, projectQuestion);
+  return question.topic === 'assumptions'
+    ? result
+    : refocusAnswer(result, question, context.history);
 }
 
 export function projectQuestion(
@@ -79,9 +85,11 @@ export function projectQuestion(
     routedQuestion.previous?.topic === 'retirement_income' &&
     routedQuestion.amounts.length > 0 &&
     inputs.spendingBasis !== null;
-  const question: RoutedQuestion = isWithdrawal
-    ? { ...routedQuestion, topic: 'retirement_income' }
-    : routedQuestion;
+  const statesPension = classifyAmounts(routedQuestion).some(({ role }) => role === 'pension');
+  const question: RoutedQuestion =
+    isWithdrawal || (statesPension && inputs.goal.goal === 'retirement')
+      ? { ...routedQuestion, topic: 'retirement_income' }
+      : routedQuestion;
   const finding = selectFinding(question, inputs, investor);
   const { goal, projection, baseline, isHypothetical } = finding;
   const subject = inputs.isAboutAllMoney ? 'Your money' : GOAL_TITLES[goal.goal];
@@ -125,6 +133,8 @@ function describeFinding(
     [
       (topic === 'retirement_age' || inputs.spendingBasis !== null) &&
         describeRetirementIncome(projection, inputs, investor),
+      PAUSE_PATTERN.test(question.text) &&
+        'This shows stopping for good, so a pause would cost less.',
       ...describeProjectionCaveats(inputs, investor),
     ],
   );

@@ -70,6 +70,10 @@ export function describeAssumptions({ situation }: Investor): OptionalSentence {
   return assumptions.length > 0 && `I assumed ${joinList(assumptions)}.`;
 }
 
+export function asksAboutTax(text: string): boolean {
+  return /\b(?:tax|irs\b|capital gain|uncle sam|government)/i.test(text);
+}
+
 export function createPromptCards(fact: MissingFact | null, question: RoutedQuestion): CoachCard[] {
   return fact ? [{ type: 'situation_prompt', fact, question: question.text }] : [];
 }

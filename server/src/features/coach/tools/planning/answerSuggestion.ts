@@ -23,6 +23,7 @@ import { suggestIncome } from './suggestIncome';
 import { suggestLaterSteps } from './suggestLaterSteps';
 import { suggestMarketResponse } from './suggestMarketResponse';
 import { suggestMoneyPlan, suggestStarterPortfolio } from './suggestMoneyPlan';
+import { suggestProceedsUse } from './suggestProceedsUse';
 import { suggestRebalancing } from './suggestRebalancing';
 import { suggestRiskChange } from './suggestRiskChange';
 import { suggestSecurityTrade } from './suggestSecurityTrade';
@@ -36,7 +37,8 @@ type TopicHandler = (
 
 const HANDLERS: Record<Topic<'suggestion'>, TopicHandler> = {
   next_step: suggestMoneyPlan,
-  invest_amount: suggestMoneyPlan,
+  invest_amount: (question, context) =>
+    suggestProceedsUse(question, context) ?? suggestMoneyPlan(question, context),
   debt_or_invest: suggestDebtOrInvest,
   buy_security: suggestPurchase,
   sell_security: suggestSale,
@@ -101,6 +103,16 @@ function answerTopic(
   const topic = resolveTopic(question);
   const isOnHold = TOPICS_THAT_NEED_PAY.includes(topic) && isOutOfWork(question, context.history);
   if (isOnHold) return suggestEmergencyFund(question, context);
+  // After a projection, "I could add $200 a month" asks what that money does for the goal.
+  const changesProjection =
+    question.topic === 'situation_update' &&
+    topic === 'invest_amount' &&
+    question.previous?.intent === 'goal_projection';
+  if (changesProjection)
+    return projectQuestion(
+      { ...question, intent: 'goal_projection', topic: 'contribution_change' },
+      context,
+    );
   const proposesAllocation =
     TOPICS_OVERRULED_BY_ALLOCATION.includes(topic) &&
     listRequestedAllocations(question.text).length > 0;

@@ -226,3 +226,47 @@ describe('projections', () => {
     expect(text).toContain('more than you earn');
   });
 });
+
+describe('a requested split', () => {
+  it('is compared with the target', async () => {
+    const { headline } = await askInTurn(['Is 60/40 right for me?']);
+    expect(headline).toBe('A mix of 60% stocks and 40% bonds is more careful than you need to be.');
+  });
+
+  it('divides the amount under discussion', async () => {
+    const { cards } = await askInTurn(['I have $10,000 to invest', 'make it 60/40'], WITH_STOCK);
+    expect(cards[0].steps).toContainEqual(
+      expect.objectContaining({ symbol: 'BND', amount: '4000' }),
+    );
+  });
+});
+
+describe('the rest of a plan', () => {
+  it('cites the debt that comes before a target mix', async () => {
+    const { text } = await askInTurn(['What mix should I have?'], WITH_CARD);
+    expect(text).toContain('$1,100 at 22% APR');
+  });
+
+  it('lists the later steps in order', async () => {
+    const { headline } = await askInTurn(['I have $500', 'and after that?'], WITH_CARD);
+    expect(headline).toMatch(/^In order: clear the \$1,100 on your card, then invest/);
+  });
+
+  it('plans the proceeds of a suggested sale', async () => {
+    const { cards } = await askInTurn(
+      ['Should I sell AAPL?', 'where would that money go'],
+      WITH_STOCK,
+    );
+    expect(cards[0].steps[0]).toMatchObject({ symbol: 'AAPL', amount: '45000' });
+  });
+
+  it('adds typed Social Security to the retirement income', async () => {
+    const questions = [
+      'How much can I spend in retirement?',
+      'we also get 2000 in social security',
+    ];
+    expect((await askInTurn(questions, NEAR_RETIREMENT)).headline).toContain(
+      'with your other $2,000',
+    );
+  });
+});

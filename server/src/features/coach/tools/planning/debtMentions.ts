@@ -13,7 +13,7 @@ const DEBT_TYPE_PATTERNS: [DebtType, RegExp][] = [
 ];
 
 const NON_DEBT_RATE_PATTERN =
-  /\b(?:earns?|get|returns?|match(?:es)?|pays|yields?)(?: of| up to)? #|# (?:returns?|match|yield|apy|in stocks|savings)/;
+  /\b(?:drop\w*|fell|falls?|down|earns?|get|returns?|match(?:es)?|pays|yields?)(?: of| up to)? #|# (?:returns?|match|raise|bonus|yield|apy|in stocks|savings)/;
 const NO_DEBT_PATTERN =
   /\b(?:no|zero|(?:don['’]?t|do not) have(?: any)?) debts?\b|\b(?:am|i?m|are) debt[- ]free\b/i;
 const PAID_OFF_PATTERN = /\b(?:paid off|cleared) (?:my|the|our) ((?:\w+ ?){1,2})/i;

@@ -7,6 +7,7 @@ import { ALL_STOCKS } from '@keelson/core/planning/allocationTables';
 import {
   estimateMonthlyExpenses,
   getEmergencyFundMonthCount,
+  listHighInterestDebts,
   listOpenDebts,
 } from '@keelson/core/planning/fundingNeeds';
 import type { Investor } from '@keelson/core/planning/investor';
@@ -45,6 +46,8 @@ import { formatSizeLimit } from './verdictSentences';
 const SUBJECT_PATTERNS: Record<RationaleSubject, RegExp> = {
   shortfall: /\bnot? (?:any |more )?(?:bonds|international|us stocks)/i,
   employer_match: /\bmatch\b/i,
+  funding_order: /^(?=.*\b(?:debt|card|loan|owe))(?=.*\b(?:sav(?:e|ing)|emergency|cash))/i,
+  leverage: /\bleverage/i,
   debt: /\b(?:debt|card|loan|pay)/i,
   savings: /\b(?:sav(?:e|ings)|emergency)/i,
   bonds: /\bbonds?\b/i,
@@ -58,6 +61,7 @@ const SUBJECT_PATTERNS: Record<RationaleSubject, RegExp> = {
 /** The other subjects are shown with the allocation card. */
 const LESSON_SLUGS: Partial<Record<RationaleSubject, string>> = {
   employer_match: 'employer-match',
+  funding_order: 'financial-priorities',
   debt: 'pay-debt-or-invest',
   savings: 'emergency-fund',
   international_stocks: 'international-investing',
@@ -118,9 +122,17 @@ function findSubject(
     .find(Boolean);
   // "But stocks are going up" objects to the last suggestion, whatever that was about.
   const isVagueObjection = isObjection(question.text) && namedSubject === 'allocation';
+  // "Why not the card?" after a plan that starts with savings asks about their order.
+  if (
+    namedSubject === 'debt' &&
+    findCardSubject(lastCard, investor) === 'savings' &&
+    listHighInterestDebts(investor.situation).length > 0
+  )
+    return 'funding_order';
   const subject =
     (isVagueObjection ? undefined : namedSubject) ?? findCardSubject(lastCard, investor);
-  return subject === 'allocation' && compareAllocations(investor).target.cash === 100
+  return (subject === 'allocation' || subject === 'us_stocks') &&
+    compareAllocations(investor).target.cash === 100
     ? 'cash'
     : subject;
 }
@@ -147,6 +159,7 @@ function findNamedSubject({ text, symbols }: RoutedQuestion): RationaleSubject |
   const typedSymbol = symbols.find((symbol) => text.toUpperCase().includes(symbol));
   if (typedSymbol) {
     const etf = findCatalogEtf(typedSymbol);
+    if (etf?.category === 'leveraged') return 'leverage';
     if (!etf?.isBroad || etf.assetClass === 'other') return 'size_limit';
     return /\bwhy not?\b/i.test(text) ? 'shortfall' : etf.assetClass;
   }
@@ -172,6 +185,7 @@ function findVerdictSubject(
   const suitability = verdict === 'unsuitable' ? assessPurchase(investor, symbol) : null;
   if (suitability?.reason === 'funding_need')
     return 'debt' in suitability.need ? 'debt' : 'savings';
+  if (suitability?.reason === 'leverage') return 'leverage';
   if (suitability?.reason === 'short_horizon') return 'cash';
   return limit_pct === null ? 'allocation' : 'size_limit';
 }
@@ -194,6 +208,16 @@ function explainSubject(
       return [
         'A match is an instant return that no investment can promise.',
         'Your employer adds money only when you contribute, and a paycheck’s match that you miss is usually gone for good.',
+      ];
+    case 'funding_order':
+      return [
+        'One month of cash comes first, then costly debt, then the rest of your savings.',
+        'With no cash, the next surprise bill becomes new debt. Past one month, the debt costs far more than savings earn.',
+      ];
+    case 'leverage':
+      return [
+        'A leveraged fund can lose money even when its index recovers.',
+        'It multiplies each day’s move, so ups and downs wear it away, and one crash can take nearly all of it.',
       ];
     case 'debt': {
       const debts = listOpenDebts(situation);

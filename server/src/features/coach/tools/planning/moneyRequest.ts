@@ -92,7 +92,8 @@ function findEarmark(question: RoutedQuestion, investor: Investor): MoneyRequest
 /** Applies "what about half?" or "and double that?" to the earlier amount. */
 function scaleRequest(request: MoneyRequest, text: string): MoneyRequest {
   const { amount } = request;
-  if (/\bhalf\b/i.test(text)) return { ...request, amount: amount.div(2).toDecimalPlaces(2) };
+  if (/(?<!and )\bhalf\b(?! and)/i.test(text))
+    return { ...request, amount: amount.div(2).toDecimalPlaces(2) };
   return /\b(?:double|twice) (?:that|as much)\b/i.test(text)
     ? { ...request, amount: amount.times(2) }
     : request;

@@ -2,6 +2,8 @@
 export type RationaleSubject =
   | 'shortfall'
   | 'employer_match'
+  | 'funding_order'
+  | 'leverage'
   | 'debt'
   | 'savings'
   | 'bonds'
@@ -18,6 +20,8 @@ const OBJECTION_PATTERN =
 export const COMPROMISES: Record<RationaleSubject, string> = {
   shortfall: 'Any broad fund is a sound buy, so this is a preference, not a rule.',
   employer_match: 'If money is tight, start with 1% of your pay and raise it later.',
+  funding_order: 'Either order beats doing nothing, and I would still keep one month in cash.',
+  leverage: 'If you want more growth, a plain stock fund is the most that I would suggest.',
   debt: 'I understand, and I would still repay first. Meanwhile, follow what tempts you on your watchlist.',
   savings:
     'It can feel slow, but I would still save first. A high-yield account pays you while you wait.',

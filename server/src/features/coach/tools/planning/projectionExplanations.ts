@@ -16,6 +16,7 @@ import { formatProbability } from '@keelson/core/planning/successProbability';
 import type { RoutedQuestion } from '../../understanding/question';
 import { joinParagraphs, leadWithAskedFact } from './answerParts';
 import type { ProjectionInputs } from './projectionInputs';
+import { findMonthlyPension } from './projectionOverrides';
 import { describeRange, getFinalValue } from './projectionSentences';
 
 /** Answers "why so low?" and "does that include Social Security?" about a projection. */
@@ -65,7 +66,7 @@ export function explainProjection(
 
 /** Answers "how much can I spend in retirement?" and "will my money last?". */
 export function explainRetirementIncome(
-  { text }: RoutedQuestion,
+  question: RoutedQuestion,
   projection: GoalProjection,
   { spendingBasis }: ProjectionInputs,
   investor: Investor,
@@ -77,25 +78,33 @@ export function explainRetirementIncome(
   const monthlyIncome = calculatePercentageOf(rule.ratePct, savings) / 12;
   const describeDepletion = (ratePct: number): string =>
     `the chance of running out within ${rule.yearCount} years is about ${formatProbability(calculateRetirementDepletionPct(profile.risk_band, { ...rule, ratePct }))}`;
-  const income = `From ${target_year}, your savings could pay about ${formatApproximateUsd(monthlyIncome)} a month before tax.`;
+  const pension = findMonthlyPension(question);
+  const total =
+    pension > 0
+      ? `, or ${formatApproximateUsd(monthlyIncome + pension)} with your other ${formatExactUsd(pension)}`
+      : '';
+  const income = `From ${target_year}, your savings could pay about ${formatApproximateUsd(monthlyIncome)} a month before tax${total}.`;
   const facts: [RegExp, string][] = [
     [/\bhow much\b/i, income],
     [
-      /\b(?:last|run out|outlive)\b/i,
+      /\b(?:last|(?:run|hold) out|outlive)\b/i,
       `If you draw ${formatExactPct(rule.ratePct)} a year, ${describeDepletion(rule.ratePct)}.`,
     ],
     [
-      /\b(?:enough|live o(?:n|ff))\b/i,
-      compareWithSpending(monthlyIncome, Number(spendingBasis ?? situation.monthly_expenses)),
+      /\b(?:enough|cover|(?<!to )live o(?:n|ff))\b/i,
+      compareWithSpending(
+        monthlyIncome + pension,
+        Number(spendingBasis ?? situation.monthly_expenses),
+      ),
     ],
   ];
   const answer =
-    spendingBasis && savings > 0
+    spendingBasis && savings > 0 && pension === 0
       ? [
           `**If you draw ${formatExactUsd(spendingBasis)} a month, ${describeDepletion((1200 * spendingBasis.toNumber()) / savings)}.**`,
           `The usual ${formatExactPct(rule.ratePct)} a year would pay about ${formatApproximateUsd(monthlyIncome)} a month from ${target_year}, before tax and Social Security.`,
         ]
-      : [leadWithAskedFact(text, facts)];
+      : [leadWithAskedFact(question.text, facts)];
   return joinParagraphs(answer, [describeRange(projection, investor)]);
 }
 
@@ -114,6 +123,6 @@ function compareWithSpending(monthlyIncome: number, monthlySpending: number): st
     return 'Tell me what you spend a month and I can say if that is enough.';
   const spending = formatExactUsd(monthlySpending);
   return monthlyIncome >= monthlySpending
-    ? `Your savings alone could cover spending of ${spending} a month.`
-    : `To spend ${spending} a month, you would need about ${formatApproximateUsd(monthlySpending - monthlyIncome)} from Social Security, a pension or work.`;
+    ? `That could cover spending of ${spending} a month.`
+    : `To spend ${spending} a month, you would need about ${formatApproximateUsd(monthlySpending - monthlyIncome)} more from Social Security, a pension or work.`;
 }

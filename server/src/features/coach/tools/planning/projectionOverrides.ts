@@ -3,13 +3,14 @@ import { MAX_AMOUNT } from '@keelson/core/api/situation';
 import { sumAmounts } from '@keelson/core/planning/fundingNeeds';
 import type { Investor } from '@keelson/core/planning/investor';
 import { planMoney } from '@keelson/core/planning/moneyPlan';
-import { pick } from 'es-toolkit';
+import { pick, sumBy } from 'es-toolkit';
 
 import type { RoutedQuestion } from '../../understanding/question';
 import {
   type ClassifiedAmount,
   classifyAmounts,
   convertToMonthlyAmount,
+  convertToMonthlyIncome,
   getMentionPhrase,
 } from './amountRoles';
 import { listQuestionChain } from './answerParts';
@@ -23,14 +24,18 @@ const MAX_TARGET_AGE = 100;
 const EARLY_RETIREMENT_YEARS = 5;
 
 const INCREASE_PATTERN =
-  /# (?:more|extra)|\b(?:extra|another|additional|add|added|(?:increase|raise|bump|up)\b.* by) #/;
+  /# (?:more|extra)|\b(?:extra|another|additional|add|added|(?:increas|rais|bump|boost|up).* by) #/;
 const DECREASE_PATTERN = /# less|\b(?:cut|reduce|lower|drop)\b.* by #/;
 const SAVING_PATTERN = /\b(?:sav\w+|invest\w*|contribut\w+|put\w*(?: in| away)?) #/;
 const LUMP_SUM_PATTERN =
   /# (?:now|today|bonus|lump|once|inheritance)|\b(?:inherit\w*|lump sum(?: of)?|one[- ]time) #/;
 const SPENDING_PATTERN =
   /\b(?:on|want|need|withdraw|draw|take(?: out)?) #|# (?:in retirement|(?:of |in )?income)/;
-const BALANCE_PATTERN = /(?<!\b(?:will|to) )\b(?:i|we) (?:have|got) #/;
+const ONE_YEAR_DELAY_PATTERN =
+  /\b(?:(?:delay\b.* by|back|wait) a year|another year|a year (?:later|longer))\b/i;
+export const PAUSE_PATTERN = /\b(?:stop(?:ped)?|paused?) (?:saving|contributing|investing) for\b/i;
+const BALANCE_PATTERN =
+  /(?<!\b(?:will|can|could|would|to|till|until|before) )\b(?:i|we) (?:have|got) #/;
 
 /** What a question changes about the stored plan. Amounts are dollars; contributions are monthly. */
 export type ProjectionOverrides = {
@@ -74,6 +79,13 @@ export function parseProjectionOverrides(
     );
 }
 
+/** The Social Security and pension last typed in the chain of `question`, a month; 0 for none. */
+export function findMonthlyPension(question: RoutedQuestion): number {
+  const amounts = classifyAmounts(question).filter(({ role }) => role === 'pension');
+  if (amounts.length === 0) return question.previous ? findMonthlyPension(question.previous) : 0;
+  return sumBy(amounts, (amount) => convertToMonthlyIncome(amount).toNumber());
+}
+
 /** "How much will that be?" after a plan projects the money of that plan alone. */
 function inheritPlannedMoney(question: RoutedQuestion, investor: Investor): ProjectionOverrides {
   const planQuestion = listQuestionChain(question).find(
@@ -90,13 +102,16 @@ function inheritPlannedMoney(question: RoutedQuestion, investor: Investor): Proj
 }
 
 function parseDate(question: RoutedQuestion, currentYear: number): ProjectionOverrides {
+  // In "stop saving for a year", the duration is not the goal's.
+  if (PAUSE_PATTERN.test(question.text)) return {};
   for (const duration of question.durations) {
     const phrase = getMentionPhrase(duration);
     const yearCount = Math.round(duration.monthCount / 12);
     if (/# (?:earlier|early|sooner)/.test(phrase)) return { horizonChangeYears: -yearCount };
-    if (/# (?:later|longer|more)|\b(?:wait|delay\b.*) #/.test(phrase))
+    if (/# (?:later|longer|more)|\b(?:wait|back(?: by)?|(?:delay|postpone)\b.*) #/.test(phrase))
       return { horizonChangeYears: yearCount };
   }
+  if (ONE_YEAR_DELAY_PATTERN.test(question.text)) return { horizonChangeYears: 1 };
   const targetAge = findTargetAge(question);
   const horizonYears = findHorizonYears(question, currentYear);
   if (targetAge || horizonYears) return { targetAge, horizonYears, horizonChangeYears: undefined };
@@ -108,13 +123,15 @@ function parseDate(question: RoutedQuestion, currentYear: number): ProjectionOve
 function parseKeywords(text: string): ProjectionOverrides {
   if (/\bmillionaire\b/i.test(text)) return { targetAmount: 1_000_000 };
   if (/\bdouble my (?:money|portfolio)\b/i.test(text)) return { targetFactor: 2 };
-  if (/\b(?:stop(?:ped)?|quit) (?:saving|contributing|investing|adding)|\bcoast\b/i.test(text)) {
+  if (
+    /\b(?:stop(?:ped)?|paused?|quit) (?:saving|contributing|investing|adding)|\bcoast\b/i.test(text)
+  ) {
     return replaceContribution({ contributionFactor: 0 });
   }
   if (/\bdoubled? (?:my|the|what)\b(?! money)|\btwice as much/i.test(text)) {
     return replaceContribution({ contributionFactor: 2 });
   }
-  return /\bretire (?:now|today|right now)/i.test(text)
+  return /\b(?:retire|quit|stop)(?: working)? (?:now|today|right now|this year)/i.test(text)
     ? { horizonYears: 1, targetAge: undefined }
     : {};
 }
@@ -132,7 +149,11 @@ function parseAmount(
 
   if (amount.cadence === 'once') {
     // In "what about 62?" after "can I retire at 60?", the bare number is another age.
-    if (earlier.targetAge && value < MAX_TARGET_AGE && !text.includes('$'))
+    if (
+      (earlier.targetAge || topic === 'retirement_age') &&
+      value < MAX_TARGET_AGE &&
+      !text.includes('$')
+    )
       return { targetAge: value };
     if (BALANCE_PATTERN.test(phrase)) return { assets: value };
     if (LUMP_SUM_PATTERN.test(phrase)) return { lumpSum: value };

@@ -19,7 +19,11 @@ import {
   FUND_ROLE_PHRASES,
 } from '@keelson/core/planning/labels';
 import { listTargetFunds } from '@keelson/core/planning/purchases';
-import { calculateWorstStressLoss, STRESS_YEAR_SOURCE } from '@keelson/core/planning/stressYears';
+import {
+  calculateStressLoss,
+  calculateWorstStressLoss,
+  STRESS_YEAR_SOURCE,
+} from '@keelson/core/planning/stressYears';
 import { calculateTargetAllocation } from '@keelson/core/planning/targetAllocation';
 import { DRIFT_THRESHOLD_PCT } from '@keelson/core/planning/thresholds';
 
@@ -75,17 +79,26 @@ export function suggestTargetAllocation(
       `**${headline}**`,
       `That fits ${citeProfile(investor)}.`,
       describeCurrentAllocation(comparison),
-      target.cash === 100
-        ? 'Money you need within three years has no time to recover from a fall.'
-        : 'Stocks do the growing and the rest softens the falls; the mix gets safer as your date nears.',
+      target.cash === 100 &&
+        'Money you need within three years has no time to recover from a fall.',
     ],
     [
       describeAllocationRisk('the target mix', target, comparison),
-      worstYear === 2022 && 'Bonds fell along with stocks that year, which is unusual.',
+      worstYear === 2022 && describeStockCrash(comparison),
       describePrerequisite(investor),
     ],
   );
   return buildAllocationResult({ text, showsFunds: true }, context);
+}
+
+/** A bond-heavy target loses most in 2022, which hides how much it protects in a stock crash. */
+function describeStockCrash({ current, target, stressedValue }: AllocationComparison): string {
+  const [targetLoss, currentLoss] = [target, current ?? target].map((allocation) => {
+    const { loss } = calculateStressLoss(applyAllocation(allocation, stressedValue), 2008);
+    return formatApproximateUsd(Decimal.max(loss, 0));
+  });
+  const contrast = current ? `, against ${currentLoss} for today’s mix` : '';
+  return `Bonds fell too that year, which is rare. In a stock crash like 2008 it would lose ${targetLoss}${contrast}.`;
 }
 
 function describeCurrentAllocation({

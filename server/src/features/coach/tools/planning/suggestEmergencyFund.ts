@@ -27,7 +27,8 @@ import {
 } from './answerParts';
 import { FOLLOW_UPS } from './followUps';
 
-const PLACEMENT_PATTERN = /\bwhere\b|\b(?:put|invest|park|move|do with) (?:my|our|the|an|it)\b/i;
+const PLACEMENT_PATTERN =
+  /\bwhere\b(?! it should)|\b(?:put|invest|park|move|do with) (?:my|our|the|an|it)\b/i;
 const JOB_LOSS_PATTERN =
   /(?<!if i )\blost my job|(?<!if i )\b(?:got|was|been) (?:laid off|fired)\b|\b(?:i['’]?m|i am) unemployed\b/i;
 const NEW_JOB_PATTERN =

@@ -40,7 +40,7 @@ export function suggestLaterSteps(
       needs.length > 0
         ? `**In order: ${steps.join(', ')}, then invest each month, starting with ${symbols}.**`
         : `**Keep adding each month, starting with ${symbols}, and check your mix once or twice a year.**`,
-      describeOutlook(planMoney(investor, { ...request, cadence: 'monthly' }), investor),
+      request.cadence === 'monthly' && describeOutlook(planMoney(investor, request), investor),
       `For ${citeProfile(investor)}, I aim for ${describeAllocation(plan.target)}.`,
     ],
     [describePlanRisk(plan), ...describeCaveats(request, question, investor)],

@@ -21,6 +21,7 @@ import { DRIFT_THRESHOLD_PCT } from '@keelson/core/planning/thresholds';
 import type { RoutedQuestion } from '../../understanding/question';
 import type { ToolResult } from '../tool';
 import {
+  asksAboutTax,
   citeProfile,
   describeAssumptions,
   joinParagraphs,
@@ -35,7 +36,7 @@ import { describeCaveats } from './suggestMoneyPlan';
 import { formatSizeLimit } from './verdictSentences';
 
 const NO_SALE_PATTERN =
-  /\b(?:don.?t|do not|not|without|never|no|avoid|won.?t|can.?t)\b.{0,12}\b(?:sell|tax)|\b(?:lot of|much) tax|\bstop buying/i;
+  /\b(?:do(?:es)?n.?t|do not|not|without|never|no|avoid|won.?t|can.?t)\b.{0,16}\b(?:sell|tax)|\b(?:lot of|much) tax|\b(?:stop buying|slowly|gradually|over time|new money)/i;
 const MAX_NAMED_SYMBOL_COUNT = 3;
 
 export function suggestRebalancing(
@@ -56,9 +57,14 @@ export function suggestRebalancing(
   const drift = needsRebalancing
     ? `You hold ${formatPct(allocation[overweightClass], 0)} in ${FUND_ROLE_PHRASES[overweightClass]}, against a target of ${formatPct(target[overweightClass], 0)}`
     : `Every part of your mix is within ${DRIFT_THRESHOLD_PCT} points of the target`;
+  const verdict = needsRebalancing
+    ? describeCorrection(plan)
+    : 'You don’t need to rebalance right now.';
+  const tax = describeTax(plan.sales);
+  const leadsWithTax = tax && asksAboutTax(question.text);
   const text = joinParagraphs(
     [
-      `**${needsRebalancing ? describeCorrection(plan) : 'You don’t need to rebalance right now.'}**`,
+      leadsWithTax ? `**${tax}** ${verdict}` : `**${verdict}**`,
       `${drift} for ${citeProfile(investor)}.`,
       describeRemainingConcentration(plan, investor) ||
         (needsRebalancing
@@ -66,7 +72,7 @@ export function suggestRebalancing(
           : 'Check again once or twice a year.'),
     ],
     [
-      describeTax(plan.sales),
+      !leadsWithTax && tax,
       describeRiskChange(plan),
       describeExclusions(unclassifiedSymbols),
       describeAssumptions(investor),

@@ -23,7 +23,9 @@ import type { RoutedQuestion, SuggestedQuestion } from '../../understanding/ques
 import { createTextResult, reportUnknownSymbols } from '../commonResults';
 import type { ToolResult } from '../tool';
 import {
+  asksAboutTax,
   citeProfile,
+  describeAssumptions,
   describeStressLoss,
   joinParagraphs,
   type PlanningContext,
@@ -76,6 +78,11 @@ export async function suggestSecurityTrade(
   if (!first) return answerWithoutSecurity(question, investor);
 
   const plan = planMoney(investor, request);
+  // An unsuitable verdict already names what comes first.
+  const situationNote =
+    first.card.verdict === 'unsuitable'
+      ? describeAssumptions(investor)
+      : describePrerequisite(investor);
   const text = joinParagraphs(
     [
       describeVerdict(first, question),
@@ -86,7 +93,7 @@ export async function suggestSecurityTrade(
     others.map(({ card, headline }) =>
       headline.includes(card.symbol) ? `**${headline}**` : `**${card.symbol}:** ${headline}`,
     ),
-    [describePositionRisk(first.evidence, investor, typedRequest), describePrerequisite(investor)],
+    [describePositionRisk(first.evidence, investor, typedRequest), side === 'buy' && situationNote],
   );
   const title = `Where ${formatRequestAmount(request)} fits best`;
   const planResult =
@@ -116,7 +123,7 @@ function describeVerdict(
   if (tax && SHELTERED_ACCOUNT_PATTERN.test(text)) {
     return `**${headline} Inside a retirement account, that sale isn’t taxed.** ${reason}`;
   }
-  if (tax && /\btax/i.test(text)) {
+  if (tax && asksAboutTax(text)) {
     return `**${tax}** In the US, gains on shares held over a year are taxed at 0%, 15% or 20%. ${headline} ${reason}`;
   }
   return joinSentences(`**${headline}**`, reason, tax);

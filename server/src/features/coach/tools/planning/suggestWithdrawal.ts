@@ -1,5 +1,5 @@
-import { formatPct } from '@keelson/core/formatting/numbers';
 import { joinList } from '@keelson/core/formatting/text';
+import { formatProportion } from '@keelson/core/funds/labels';
 import { Decimal } from '@keelson/core/math/decimal';
 import {
   calculateExcessSavings,
@@ -50,7 +50,7 @@ export function suggestWithdrawal(
       Number(situation.emergency_savings) > 0 &&
         'I leave your emergency fund alone; use it first if this is an emergency.',
       sales.length > 0
-        ? `That sale is ${formatPct(sumAmounts(sales).times(100).div(portfolio.total_value).toNumber(), 0)} of your portfolio, taken from what is furthest over the target for ${citeProfile(investor)}.`
+        ? `That sale is ${formatProportion(sumAmounts(sales).times(100).div(portfolio.total_value).toNumber())} of your portfolio, taken from what is furthest over the target for ${citeProfile(investor)}.`
         : `Afterward, return to the plan for ${citeProfile(investor)}.`,
     ],
     [

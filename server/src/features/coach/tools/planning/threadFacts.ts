@@ -15,8 +15,8 @@ import {
   type AmountRole,
   classifyAmounts,
   convertToMonthlyAmount,
+  convertToMonthlyIncome,
   getMentionPhrase,
-  MIN_IMPLIED_YEARLY_AMOUNT,
 } from './amountRoles';
 import { listQuestionChain } from './answerParts';
 import { extractDebts } from './debtMentions';
@@ -63,7 +63,29 @@ export function applyThreadFacts(
 ): Investor {
   return questions
     .filter((question, index) => index === questions.length - 1 || !isHypothetical(question))
-    .reduce((current, question) => applyFacts(current, extractFacts(question, current)), investor);
+    .reduce(
+      (current, question) =>
+        applyFacts(current, {
+          ...inferContribution(question, current),
+          ...extractFacts(question, current),
+        }),
+      investor,
+    );
+}
+
+/** With no contribution on record, the "$400 a month" that a thread plans stands in for it. */
+function inferContribution(question: RoutedQuestion, { situation }: Investor): SituationUpdate {
+  if (
+    question.intent !== 'suggestion' ||
+    question.topic === 'income' ||
+    situation.monthly_contribution !== null
+  )
+    return {};
+  const amount = classifyAmounts(question).find(
+    ({ role, cadence }) => role === 'subject' && cadence !== 'once',
+  );
+  const facts = amount && { monthly_contribution: convertToMonthlyAmount(amount).toFixed() };
+  return situationUpdateSchema.safeParse(facts).data ?? {};
 }
 
 export function applyFacts(investor: Investor, facts: SituationUpdate): Investor {
@@ -116,9 +138,7 @@ function extractAmountFacts(question: RoutedQuestion): SituationUpdate {
     amounts.find((amount) => amount.role === role && amount.cadence === 'once')?.value.toFixed(2);
   const findMonthlyAmount = (role: AmountRole): string | undefined => {
     const amount = amounts.find((candidate) => candidate.role === role);
-    if (!amount) return undefined;
-    const isYearly = amount.cadence === 'once' && amount.value >= MIN_IMPLIED_YEARLY_AMOUNT;
-    return convertToMonthlyAmount(isYearly ? { ...amount, cadence: 'yearly' } : amount).toFixed();
+    return amount && convertToMonthlyIncome(amount).toFixed();
   };
   // "I have $200k saved" means the goal's money in a projection, and cash anywhere else.
   const savings = asksAboutSavings(question) ? undefined : findBalance('savings');

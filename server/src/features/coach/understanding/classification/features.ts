@@ -3,6 +3,7 @@ import * as z from 'zod';
 
 import { readContentYaml } from '../../../../text/contentFiles';
 import { isEnglishWord, isStopWord } from '../../../../text/englishWords';
+import type { Features } from '../../../../text/softmaxClassifier';
 import { countOccurrences, splitWords, stemWord } from '../../../../text/words';
 import type { RetrievableLesson } from '../../../lessons/retrieval/lessonRetriever';
 import {
@@ -11,7 +12,6 @@ import {
   listKeywords,
   listSubjectStems,
 } from '../../../lessons/retrieval/lessonVocabulary';
-import type { Features } from './linearClassifier';
 
 export type FeatureExtractor = (words: string[]) => Features;
 
@@ -93,12 +93,7 @@ function createWordGeneralizer(
   keywordCountByStem: ReadonlyMap<string, number>,
   lessonCountByWord: ReadonlyMap<string, number>,
 ): (word: string) => string {
-  const wordsByClass = readContentYaml('coach/word-classes.yaml', z.record(z.string(), z.string()));
-  const classByStem = new Map(
-    Object.entries(wordsByClass).flatMap(([name, words]) =>
-      splitWords(words).map((word) => [stemWord(word), `{${name}}`]),
-    ),
-  );
+  const classByStem = loadWordClasses('coach/word-classes.yaml');
   const exampleCountByStem = countOccurrences(exampleWords.map(stemWord));
 
   return (word) => {
@@ -111,4 +106,14 @@ function createWordGeneralizer(
     if ((lessonCountByWord.get(word) ?? 0) >= MIN_LESSON_WORD_COUNT) return '{familiar}';
     return isEnglishWord(word) ? '{other}' : '{name}';
   };
+}
+
+/** Returns the `{class}` of each stem in a YAML file of word lists. */
+export function loadWordClasses(relativePath: string): Map<string, string> {
+  const wordsByClass = readContentYaml(relativePath, z.record(z.string(), z.string()));
+  return new Map(
+    Object.entries(wordsByClass).flatMap(([name, words]) =>
+      splitWords(words).map((word) => [stemWord(word), `{${name}}`]),
+    ),
+  );
 }

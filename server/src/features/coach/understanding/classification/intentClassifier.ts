@@ -1,6 +1,7 @@
 import { createLessonRequest } from '@keelson/core/lessons/lessonRequest';
 import { clamp, maxBy, memoize } from 'es-toolkit';
 
+import type { Features } from '../../../../text/softmaxClassifier';
 import {
   createSpellingCorrector,
   type SpellingCorrector,
@@ -27,9 +28,8 @@ import {
 } from './examples';
 import { createFeatureExtractor, type FeatureExtractor } from './features';
 import { type IntentModels, trainIntentModels } from './intentModels';
-import type { Features, LinearClassifier } from './linearClassifier';
 import { createPlausibilityModel, type PlausibilityModel } from './plausibility';
-import { trainReplyModel } from './replyModel';
+import { type ReplyModel, type ReplyPrediction, trainReplyModel } from './replyModel';
 import { hasSelfHarmPhrase, listSelfHarmWords } from './selfHarm';
 
 /** `score` is about 1 for a sure match and 0 for none. */
@@ -44,8 +44,8 @@ export type Classification = {
   /** True for a lesson's own question, even one that an example labels with another intent. */
   isLessonQuestion: boolean;
   distress: DistressKind | null;
-  /** The score of each `ReplyKind`, for a message that follows an answer about the user's money. */
-  replyScores: Record<string, number>;
+  /** What the message would do after an answer about the user's own money, most likely first. */
+  replyPredictions: ReplyPrediction[];
 };
 
 export type IntentClassifier = {
@@ -54,7 +54,7 @@ export type IntentClassifier = {
 };
 
 type TrainedState = IntentModels & {
-  scoreReplyKinds: LinearClassifier;
+  predictReplyKinds: ReplyModel;
   extractFeatures: FeatureExtractor;
   correctSpelling: SpellingCorrector;
   getPlausibility: PlausibilityModel;
@@ -101,7 +101,7 @@ function trainOnContent(lessons: readonly RetrievableLesson[]): TrainedState {
   };
   return {
     ...trainIntentModels(corpus, extractFeatures),
-    scoreReplyKinds: trainReplyModel(examples, convertToWords, extractFeatures),
+    predictReplyKinds: trainReplyModel(examples, convertToWords, extractFeatures),
     extractFeatures,
     correctSpelling: createSpellingCorrector([
       ...countOccurrences([...exampleWords, ...listSelfHarmWords()]),
@@ -139,7 +139,7 @@ function classifyIntent(template: string, state: TrainedState): Classification {
     isListed: listing !== undefined,
     isLessonQuestion: state.lessonQuestionTexts.has(words.join(' ')),
     distress: hasSelfHarmPhrase(words) ? 'self_harm' : (distress ?? null),
-    replyScores: state.scoreReplyKinds(features),
+    replyPredictions: state.predictReplyKinds(words),
   };
 }
 

@@ -1,15 +1,9 @@
 import { NeuralNetwork } from '@nlpjs/neural';
 import { sumBy } from 'es-toolkit';
 
+import type { Features } from '../../../../text/softmaxClassifier';
 import { interleaveItems } from '../../../../text/trainingOrder';
 import { countOccurrences } from '../../../../text/words';
-
-export type Features = {
-  /** Single words, which are the most likely to recur in a new question. */
-  primary: string[];
-  /** Combinations. They weigh less, and one that a single case has is dropped. */
-  secondary: string[];
-};
 
 type TrainingCase = { features: Features; labels: string[] };
 

@@ -1,57 +1,73 @@
-import { readContentLines } from '../../../../text/contentFiles';
+import { partition, uniq } from 'es-toolkit';
+
+import { readLabelledLines } from '../../../../text/contentFiles';
+import { isStopWord } from '../../../../text/englishWords';
+import { rankByProbability, trainSoftmaxClassifier } from '../../../../text/softmaxClassifier';
+import { stemWord } from '../../../../text/words';
 import { isPlanningRoute } from '../routeSubjects';
 import { type Route, TOPICS } from '../topics';
 import type { Label } from './examples';
-import type { FeatureExtractor } from './features';
+import { type FeatureExtractor, loadWordClasses } from './features';
 import type { TokenizedExample } from './intentModels';
-import { type LinearClassifier, trainLinearClassifier } from './linearClassifier';
 
-/** What a message does after an answer about the user's money. The first three name no route. */
+/** Replies whose route depends on the last answer: "and 10k?", "why?", "what would you do?". */
+const DEPENDENT_KINDS = [
+  'same_request',
+  'reason',
+  'action',
+  'tax',
+  'downside',
+  'duration',
+  'too_much',
+  'other_goal',
+] as const;
+
 export type ReplyKind =
-  'same_request' | 'reason' | 'new_subject' | `${Route['intent']} ${Route['topic']}`;
+  (typeof DEPENDENT_KINDS)[number] | 'new_subject' | `${Route['intent']} ${Route['topic']}`;
 
-type ReplyExample = { text: string; kind: ReplyKind };
+export type ReplyPrediction = { label: ReplyKind; probability: number };
 
-const EPOCH_COUNT = 4;
+/** Returns every kind, most likely first. */
+export type ReplyModel = (words: string[]) => ReplyPrediction[];
 
-/** The model also trains on one in this many examples of each intent, as complete questions. */
-const EXAMPLE_SAMPLING_INTERVAL = 5;
+const TRAINING_SETTINGS = { epochCount: 4, learningRate: 2.5, rarityExponent: 0.5 };
 
-export const ROUTE_BY_REPLY_KIND: ReadonlyMap<string, Route> = new Map(
+/** A couple asks the same things as one person. */
+const SINGULAR_BY_PRONOUN = new Map(Object.entries({ we: 'i', our: 'my', ours: 'mine' }));
+
+export const ROUTE_BY_REPLY_KIND: ReadonlyMap<ReplyKind, Route> = new Map(
   Object.entries(TOPICS).flatMap(([intent, topics]) =>
-    topics.map((topic) => [`${intent} ${topic}`, { intent, topic } as Route]),
+    topics.map((topic) => [`${intent} ${topic}` as ReplyKind, { intent, topic } as Route]),
   ),
 );
 
-const REPLY_KINDS = ['same_request', 'reason', 'new_subject', ...ROUTE_BY_REPLY_KIND.keys()];
-
-/** Returns a classifier whose labels are `ReplyKind`s. */
+/**
+ * One model over every topic about the user's own money, trained on replies as well as on
+ * `examples`. The replies stay out of the intent models, where they would attract general questions.
+ */
 export function trainReplyModel(
   examples: TokenizedExample[],
-  convertToWords: (text: string) => string[],
+  tokenizeText: (text: string) => string[],
   extractFeatures: FeatureExtractor,
-): LinearClassifier {
-  const replies = parseReplyLines(readContentLines('coach/planning-replies.txt')).map(
-    ({ text, kind }) => ({ words: convertToWords(text), kind }),
-  );
+): ReplyModel {
+  const extractReplyFeatures = createReplyFeatureExtractor(extractFeatures);
+  const replies = readLabelledLines<ReplyKind>('coach/planning-replies.txt', [
+    ...DEPENDENT_KINDS,
+    'new_subject',
+    ...ROUTE_BY_REPLY_KIND.keys(),
+  ]).map(({ text, label }) => ({ words: tokenizeText(text), label }));
+  // Every second example of the other intents is enough to recognize a new subject.
   const questions = examples
-    .filter((_, index) => index % EXAMPLE_SAMPLING_INTERVAL === 0)
-    .map(({ words, label }) => ({ words, kind: getReplyKind(label) }));
-  return trainLinearClassifier(
-    [...replies, ...questions].map(({ words, kind }) => ({
-      features: extractFeatures(words),
-      labels: [kind],
+    .map(({ words, label }) => ({ words, label: getReplyKind(label) }))
+    .filter(({ label }, index) => label !== 'new_subject' || index % 2 === 0);
+  const computeLogits = trainSoftmaxClassifier(
+    [...replies, ...questions].map(({ words, label }) => ({
+      features: extractReplyFeatures(words),
+      label,
     })),
-    EPOCH_COUNT,
+    TRAINING_SETTINGS,
   );
-}
-
-/** The kind of reply that a message is when `label`, its reading without a thread, is right. */
-export function getReplyKind(label: Label): ReplyKind {
-  if (label.intent === 'continuation') return label.topic === 'reason' ? 'reason' : 'same_request';
-  return isPersonalRoute(label) || label.topic === 'debt_payoff'
-    ? `${label.intent} ${label.topic}`
-    : 'new_subject';
+  return (words) => rankByProbability(computeLogits(extractReplyFeatures(words)));
 }
 
 /** True for a route whose answer is about the user's own plan, goals or holdings. */
@@ -59,14 +75,28 @@ export function isPersonalRoute(route: Pick<Route, 'intent'>): boolean {
   return isPlanningRoute(route) || route.intent === 'portfolio_analysis';
 }
 
-/** A `[kind]` heading labels the lines below it. */
-export function parseReplyLines(lines: string[]): ReplyExample[] {
-  const replies: ReplyExample[] = [];
-  let kind = '';
-  for (const line of lines) {
-    if (line.startsWith('[')) kind = line.slice(1, -1);
-    else if (REPLY_KINDS.includes(kind)) replies.push({ text: line, kind: kind as ReplyKind });
-    else throw new Error(`Reply example "${line}" has the invalid heading "[${kind}]"`);
-  }
-  return replies;
+function getReplyKind(label: Label): ReplyKind {
+  if (label.intent === 'continuation') return label.topic === 'reason' ? 'reason' : 'same_request';
+  const hasOwnKind =
+    isPersonalRoute(label) || ['debt_payoff', 'acknowledgement'].includes(label.topic);
+  return hasOwnKind ? `${label.intent} ${label.topic}` : 'new_subject';
+}
+
+/** Adds word classes, weighs function words less, and drops whole-message features (`length:3`). */
+function createReplyFeatureExtractor(extractFeatures: FeatureExtractor): FeatureExtractor {
+  const classByStem = loadWordClasses('coach/planning-word-classes.yaml');
+  const isWordFeature = (feature: string): boolean => !feature.includes(':');
+  // Masking leaves digits only in a split such as "60/40".
+  const normalizeWord = (word: string): string =>
+    /^\d\d$/.test(word) ? '{split}' : (SINGULAR_BY_PRONOUN.get(word) ?? word);
+
+  return (words) => {
+    const { primary, secondary } = extractFeatures(words.map(normalizeWord));
+    const [functionWords, contentWords] = partition(primary.filter(isWordFeature), isStopWord);
+    const wordClasses = words.flatMap((word) => classByStem.get(stemWord(word)) ?? []);
+    return {
+      primary: uniq([...contentWords, ...wordClasses]),
+      secondary: [...functionWords, ...secondary.filter(isWordFeature)],
+    };
+  };
 }
