@@ -23,6 +23,18 @@ export function findDateIndex(dates: readonly string[], date: string): number {
   return lowIndex - 1;
 }
 
+/** `findDateIndex` for each of the ascending `targetDates`, in one pass over `dates`. */
+export function findDateIndexes(
+  dates: readonly string[],
+  targetDates: readonly string[],
+): number[] {
+  let index = findDateIndex(dates, targetDates[0] ?? '');
+  return targetDates.map((targetDate) => {
+    while (index + 1 < dates.length && (dates[index + 1] ?? '') <= targetDate) index += 1;
+    return index;
+  });
+}
+
 /** The last close on or before `date`; undefined before the history starts. */
 export function findCloseOnOrBefore(
   history: Pick<PriceHistory, 'dates' | 'closes'>,

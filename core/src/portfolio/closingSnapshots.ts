@@ -1,5 +1,5 @@
 import type { Dividend } from '../market/dividends';
-import { findDateIndex, type PriceHistory } from '../market/priceHistory';
+import { findDateIndex, findDateIndexes, type PriceHistory } from '../market/priceHistory';
 import { listTradingDates } from '../market/tradingCalendar';
 import { addDays } from '../math/calendarDate';
 import { Decimal } from '../math/decimal';
@@ -45,7 +45,7 @@ export function closeSnapshot(
   });
 }
 
-/** The value of `positions` on each of `dates`. A position with no history keeps its own price. */
+/** The value of `positions` on the ascending `dates`. One with no history keeps its own price. */
 export function calculateClosingValues(
   positions: Positions,
   dates: readonly string[],
@@ -56,7 +56,7 @@ export function calculateClosingValues(
   const findIndexes = (historyDates: readonly string[]): number[] => {
     const indexes =
       indexesByDates.get(historyDates) ??
-      dates.map((date) => Math.max(findDateIndex(historyDates, date), 0));
+      findDateIndexes(historyDates, dates).map((index) => Math.max(index, 0));
     indexesByDates.set(historyDates, indexes);
     return indexes;
   };

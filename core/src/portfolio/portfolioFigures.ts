@@ -1,8 +1,10 @@
+import { compact } from 'es-toolkit';
+
 import type { Instrument, PriceFreshness, Quote } from '../api/market';
 import type { Holding, PortfolioFigures, PricedHolding } from '../api/portfolio';
 import { combineFreshness } from '../market/freshness';
 import { getSectorGroup } from '../market/sectorGroup';
-import { Decimal, sumDecimals } from '../math/decimal';
+import { Decimal, type DecimalValue, sumDecimals } from '../math/decimal';
 import { findUsdRate, type UsdRates } from './currencies';
 import { hasKnownCost, type Lot } from './lots';
 
@@ -12,9 +14,14 @@ export type Pricing = {
   usdRates: UsdRates;
 };
 
-type LotFigures = { value: Decimal; gain: Decimal | null; gain_pct: number | null };
+type LotFigures = {
+  quantity: Decimal;
+  value: Decimal;
+  gain: Decimal | null;
+  gain_pct: number | null;
+};
 
-type ValuedHolding = LotFigures & {
+type ValuedHolding = Omit<LotFigures, 'quantity'> & {
   holding: Holding;
   quote: Quote;
   dayChange: Decimal | null;
@@ -23,25 +30,31 @@ type ValuedHolding = LotFigures & {
   valueNumber: number;
 };
 
+type QuoteAmounts = { price: Decimal; change: Decimal };
+
+/** Every portfolio that holds a symbol shares its quote, so the amounts are parsed once. */
+const amountsByQuote = new WeakMap<Quote, QuoteAmounts>();
+
 /** In USD. The gain is null when the cost is unknown or its currency has no rate. */
-export function calculateLotFigures(lot: Lot, price: string, usdRates: UsdRates): LotFigures {
+export function calculateLotFigures(lot: Lot, price: DecimalValue, usdRates: UsdRates): LotFigures {
   const quantity = new Decimal(lot.quantity);
   const value = quantity.times(price);
   const usdRate = findUsdRate(lot.currency, usdRates);
-  if (usdRate === undefined || !hasKnownCost(lot)) return { value, gain: null, gain_pct: null };
+  if (usdRate === undefined || !hasKnownCost(lot))
+    return { quantity, value, gain: null, gain_pct: null };
   const localCost = quantity.times(lot.avg_cost);
   const cost = lot.currency === 'USD' ? localCost : localCost.times(usdRate);
   const gain = value.minus(cost);
-  return { value, gain, gain_pct: calculatePct(gain, cost) };
+  return { quantity, value, gain, gain_pct: calculatePct(gain, cost) };
 }
 
 export function calculatePortfolioFigures(
   holdings: readonly Holding[],
   pricing: Pricing,
 ): PortfolioFigures {
-  const quotes = holdings.flatMap(({ symbol }) => pricing.quotes.get(symbol) ?? []);
+  const quotes = compact(holdings.map(({ symbol }) => pricing.quotes.get(symbol)));
   const tradingDate = findLatestTradingDate(quotes);
-  const valued = holdings.flatMap((holding) => valueHolding(holding, pricing, tradingDate) ?? []);
+  const valued = compact(holdings.map((holding) => valueHolding(holding, pricing, tradingDate)));
   const unpriced = holdings.filter(({ symbol }) => !pricing.quotes.has(symbol));
   valued.sort((first, second) => second.valueNumber - first.valueNumber);
 
@@ -78,13 +91,21 @@ function valueHolding(
 ): ValuedHolding | null {
   const quote = quotes.get(holding.symbol);
   if (!quote) return null;
-  const { value, gain, gain_pct } = calculateLotFigures(holding, quote.price, usdRates);
+  const { price, change } = getQuoteAmounts(quote);
+  const { quantity, value, gain, gain_pct } = calculateLotFigures(holding, price, usdRates);
   // The last move of a halted or delisted symbol is not part of a later session's change.
-  const dayChange =
-    quote.trading_date === tradingDate ? new Decimal(holding.quantity).times(quote.change) : null;
+  const dayChange = quote.trading_date === tradingDate ? quantity.times(change) : null;
   const valueText = value.toFixed();
   const valueNumber = Number(valueText);
   return { holding, quote, value, valueText, valueNumber, gain, gain_pct, dayChange };
+}
+
+function getQuoteAmounts(quote: Quote): QuoteAmounts {
+  const cachedAmounts = amountsByQuote.get(quote);
+  if (cachedAmounts) return cachedAmounts;
+  const amounts = { price: new Decimal(quote.price), change: new Decimal(quote.change) };
+  amountsByQuote.set(quote, amounts);
+  return amounts;
 }
 
 function calculateTotalGain(

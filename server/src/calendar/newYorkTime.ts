@@ -1,7 +1,15 @@
 import { tzOffset } from '@date-fns/tz';
 import { NEW_YORK_TIME_ZONE } from '@keelson/core/formatting/dates';
 import { getUtcDate } from '@keelson/core/math/calendarDate';
-import { MINUTE_MS } from '@keelson/core/math/timeUnits';
+import { HOUR_MS, MINUTE_MS } from '@keelson/core/math/timeUnits';
+import { LRUCache } from 'lru-cache';
+
+/** `tzOffset` formats a date through `Intl`, which is slow. Offsets change only on a whole hour. */
+const offsetsMsByHour = new LRUCache<number, number>({
+  max: 100,
+  memoMethod: (epochHour) =>
+    tzOffset(NEW_YORK_TIME_ZONE, new Date(epochHour * HOUR_MS)) * MINUTE_MS,
+});
 
 export function getNewYorkDate(instant: Date): string {
   return getUtcDate(new Date(instant.getTime() + getOffsetMs(instant)));
@@ -15,5 +23,5 @@ export function getNewYorkInstant(date: string, time: string): Date {
 }
 
 function getOffsetMs(instant: Date): number {
-  return tzOffset(NEW_YORK_TIME_ZONE, instant) * MINUTE_MS;
+  return offsetsMsByHour.memo(Math.floor(instant.getTime() / HOUR_MS));
 }

@@ -7,12 +7,12 @@ import {
   validatorCompiler,
   type ZodTypeProvider,
 } from 'fastify-type-provider-zod';
-import * as z from 'zod';
 
 import type { ServerSettings } from '../config/serverSettings';
 import { handleError } from './errorHandler';
 import { HttpError, NotFoundError } from './httpError';
 import type { Router } from './router';
+import { compileSerializer } from './serializers';
 
 const BODY_LIMIT_BYTES = 100 * 1024;
 
@@ -62,12 +62,6 @@ export async function createRouter(
     },
   });
   return router;
-}
-
-/** Validates a reply and drops undeclared fields. The type provider's own cannot be compiled. */
-function compileSerializer({ schema }: { schema: z.ZodType }): (reply: unknown) => string {
-  const compiledSchema = z.compile(schema);
-  return (reply) => JSON.stringify(compiledSchema.parse(reply));
 }
 
 /** Many HTTP clients send a JSON content type on a request that has no body. */

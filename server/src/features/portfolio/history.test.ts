@@ -75,6 +75,21 @@ test('the previous snapshot and the missed days are set to closing prices', asyn
   expect(rows.map((row) => row.total_value)).toEqual(['1010', '1020', '1030', '1040']);
 });
 
+test('a repeated read of the chart shows an edit and the days since', async () => {
+  const { user, holding, getHistory, setTime, setPrice, setCloses } = await startHoldingScenario();
+  setCloses({ monday: 101, tuesday: 102, wednesday: 103 });
+  setTime('tuesday');
+  // The first read closes Monday's snapshot, and the second caches it.
+  await getHistory('All');
+  await getHistory('All');
+
+  setPrice(104);
+  setTime('thursday');
+  await user.put(`/holdings/${holding.id}`, { quantity: '20' });
+
+  expect(listValues(await getHistory('All'))).toEqual([1010, 1020, 1030, 2080]);
+});
+
 test('days missed during an outage are filled in later, with the quantity held then', async () => {
   const { user, holding, getHistory, setTime, setCloses } = await startHoldingScenario();
   setCloses({ monday: 101, tuesday: 102, wednesday: 103 });

@@ -10,20 +10,26 @@ import {
   calculateReturnPoints,
   estimatePastValues,
   getRangeStartDate,
+  listSnapshotTotals,
+  type ReturnOptions,
+  type SnapshotColumns,
 } from '@keelson/core/portfolio/valueHistory';
 import { uniq } from 'es-toolkit';
 
 import { getNewYorkDate } from '../../calendar/newYorkTime';
 import { PortfolioNotFoundError } from './errors';
+import { createHistoryLoader } from './historyLoader';
 import {
   listSymbols,
   type PortfolioDependencies,
   type PortfolioStore,
   type Prices,
 } from './portfolioStore';
-import { findPortfolioHistory, type StoredHistory, upsertSnapshots } from './snapshotQueries';
+import { createResultCache } from './resultCache';
+import { type StoredHistory, upsertSnapshots } from './snapshotQueries';
 
 const ALL_TIME_ESTIMATE_MONTHS = 12;
+const MAX_CACHED_ROW_COUNT = 20_000;
 
 export type HistoryService = {
   /**
@@ -39,15 +45,25 @@ export type HistoryService = {
 
 type PricedHistory = StoredHistory & { portfolio: Prices };
 type ClosingData = ClosingPrices & { instruments: ReadonlyMap<string, Instrument> };
+/** By the date of an unclosed snapshot: that day and the missed days after it, at closing prices. */
+type ClosedSnapshots = { snapshotsByDate: Map<string, Snapshot[]>; hasDividends: boolean };
+type ChartData = {
+  range: ValueRange;
+  estimatedPoints: ValuePoint[];
+  columns: SnapshotColumns;
+  past: ClosedSnapshots;
+  latest: Snapshot;
+};
 
 export function createHistoryService(
   { database, clock, market }: PortfolioDependencies,
   store: PortfolioStore,
 ): HistoryService {
+  const { loadHistory } = createHistoryLoader(database);
+  const chartCache = createResultCache<ValueHistory>(MAX_CACHED_ROW_COUNT);
+
   async function querySnapshots(userId: string, startDate: string | null): Promise<PricedHistory> {
-    const stored = await database.runAsUser(userId, (executor) =>
-      findPortfolioHistory(executor, userId, startDate),
-    );
+    const stored = await loadHistory(userId, startDate);
     if (!stored) throw new PortfolioNotFoundError();
     const prices = await store.loadPrices(listSymbols(stored.portfolio.holdings));
     return { ...stored, portfolio: { ...stored.portfolio, ...prices } };
@@ -76,27 +92,25 @@ export function createHistoryService(
     userId: string,
     portfolioId: string,
     pastSnapshots: Snapshot[],
-    currentDate: string,
-  ): Promise<{ snapshots: Snapshot[]; hasDividends: boolean }> {
-    if (pastSnapshots.every(({ positions }) => !positions)) {
-      return { snapshots: pastSnapshots, hasDividends: true };
-    }
+    storedDates: string[],
+  ): Promise<ClosedSnapshots> {
+    const snapshotsByDate = new Map<string, Snapshot[]>();
+    if (pastSnapshots.length === 0) return { snapshotsByDate, hasDividends: true };
     const symbols = uniq(listSymbols(pastSnapshots.flatMap(({ positions }) => positions ?? [])));
     const data = await loadClosingData(symbols);
     const finalSnapshots: Snapshot[] = [];
-    const snapshots = pastSnapshots.flatMap((snapshot, index) => {
-      if (!snapshot.positions) return snapshot;
-      const nextDate = pastSnapshots[index + 1]?.date ?? currentDate;
+    for (const snapshot of pastSnapshots) {
+      const nextDate = storedDates.find((date) => date > snapshot.date) ?? snapshot.date;
       const closed = closeSnapshot(snapshot, nextDate, data);
       if (hasClosingData(snapshot, nextDate, data)) finalSnapshots.push(...closed);
-      return closed;
-    });
+      snapshotsByDate.set(snapshot.date, closed);
+    }
     if (finalSnapshots.length > 0) {
       await database.runAsUser(userId, (executor) =>
         upsertSnapshots(executor, portfolioId, finalSnapshots),
       );
     }
-    return { snapshots, hasDividends: symbols.every((symbol) => data.dividends.has(symbol)) };
+    return { snapshotsByDate, hasDividends: symbols.every((symbol) => data.dividends.has(symbol)) };
   }
 
   async function loadBenchmark(): Promise<Benchmark | null> {
@@ -121,34 +135,57 @@ export function createHistoryService(
     return estimatePastValues(positions, estimateStartDate, firstDate, histories);
   }
 
+  function getChart(
+    { id, quotes }: PricedHistory['portfolio'],
+    { range, estimatedPoints, columns, past, latest }: ChartData,
+    options: ReturnOptions,
+  ): ValueHistory {
+    const { startDate, benchmark, includesDividends } = options;
+    // The other rows of `columns` are closed, and so never change.
+    const snapshots = [...past.snapshotsByDate.values(), latest];
+    const valuesJson = JSON.stringify([startDate, includesDividends, estimatedPoints, snapshots]);
+    return chartCache.getResult({
+      key: `${id} ${range}`,
+      inputs: [valuesJson, benchmark?.history, benchmark?.quote, ...quotes.values()],
+      rowCount: estimatedPoints.length + columns.date.length + quotes.size,
+      calculateResult() {
+        const replacements = new Map(past.snapshotsByDate);
+        replacements.set(latest.date, [repriceSnapshot(latest, quotes)]);
+        return {
+          range,
+          estimated_points: estimatedPoints,
+          points: calculateReturnPoints(listSnapshotTotals(columns, replacements), options),
+          includes_dividends: includesDividends,
+        };
+      },
+    });
+  }
+
   return {
     async getValueHistory(userId, range, expectedId) {
       const startDate = getRangeStartDate(range, getNewYorkDate(clock.now()));
       const { portfolio, snapshots } = await readSnapshots(userId, startDate);
       if (expectedId !== undefined && expectedId !== portfolio.id)
         throw new PortfolioNotFoundError();
-      const [first] = snapshots;
-      const latest = snapshots.at(-1);
-      if (!first || !latest) {
+      const firstDate = snapshots?.columns.date[0];
+      const latest = snapshots?.unclosed.at(-1);
+      if (!snapshots || !firstDate || !latest) {
         return { range, estimated_points: [], points: [], includes_dividends: true };
       }
 
       const [past, benchmark, estimatedPoints] = await Promise.all([
-        closePastSnapshots(userId, portfolio.id, snapshots.slice(0, -1), latest.date),
+        closePastSnapshots(
+          userId,
+          portfolio.id,
+          snapshots.unclosed.slice(0, -1),
+          snapshots.columns.date,
+        ),
         loadBenchmark(),
-        estimateEarlierValues(latest, startDate, first.date),
+        estimateEarlierValues(latest, startDate, firstDate),
       ]);
       const includesDividends = past.hasDividends && (benchmark?.history.includesDividends ?? true);
-      const options = { startDate, benchmark, includesDividends };
-      return {
-        range,
-        estimated_points: estimatedPoints,
-        points: calculateReturnPoints(
-          [...past.snapshots, repriceSnapshot(latest, portfolio.quotes)],
-          options,
-        ),
-        includes_dividends: includesDividends,
-      };
+      const data = { range, estimatedPoints, columns: snapshots.columns, past, latest };
+      return getChart(portfolio, data, { startDate, benchmark, includesDividends });
     },
   };
 }

@@ -9,6 +9,7 @@ import {
 import * as z from 'zod';
 
 import type { Router } from '../../http/router';
+import { compileCachingSerializer } from '../../http/serializers';
 import type { Services } from '../../services';
 import { registerFileRoutes } from './fileRoutes';
 import { registerHoldingRoutes } from './holdingRoutes';
@@ -46,6 +47,7 @@ export function registerPortfolioRoutes(router: Router, { portfolio }: Services)
         querystring: valueHistoryQuerySchema,
         response: { 200: valueHistorySchema },
       },
+      serializerCompiler: () => compileCachingSerializer({ schema: valueHistorySchema }),
     },
     ({ userId, params, query }) => portfolio.getValueHistory(userId, query.range, params.id),
   );

@@ -1,5 +1,10 @@
 import type { UsdRatesReply } from '@keelson/core/api/holdings';
-import type { Portfolio, Sparklines, Visibility } from '@keelson/core/api/portfolio';
+import type {
+  Portfolio,
+  PortfolioFigures,
+  Sparklines,
+  Visibility,
+} from '@keelson/core/api/portfolio';
 import { DAY_MS } from '@keelson/core/math/timeUnits';
 import { CURRENCY_CODES } from '@keelson/core/portfolio/currencies';
 import { calculatePortfolioFigures } from '@keelson/core/portfolio/portfolioFigures';
@@ -15,10 +20,12 @@ import {
   type PortfolioDependencies,
 } from './portfolioStore';
 import { deleteEditRecordsBefore, updateVisibility } from './queries';
+import { createResultCache } from './resultCache';
 
 // Each one needs a price history, which costs an upstream call for a symbol that is not cached.
 const MAX_SPARKLINE_COUNT = 100;
 const EDIT_RECORD_RETENTION_MS = 7 * DAY_MS;
+const MAX_CACHED_HOLDING_COUNT = 4000;
 
 export type PortfolioService = HoldingService &
   HistoryService &
@@ -36,6 +43,8 @@ export type PortfolioService = HoldingService &
 export function createPortfolioService(dependencies: PortfolioDependencies): PortfolioService {
   const { database, clock, market } = dependencies;
   const store = createPortfolioStore(dependencies);
+  // One screen values the same portfolio in several requests.
+  const figureCache = createResultCache<PortfolioFigures>(MAX_CACHED_HOLDING_COUNT);
 
   async function getPortfolio(userId: string): Promise<Portfolio> {
     const { id, name, visibility, base_currency, holdings, quotes } =
@@ -44,7 +53,16 @@ export function createPortfolioService(dependencies: PortfolioDependencies): Por
       market.getInstruments(listSymbols(holdings)),
       market.getUsdRates(listCurrencies(holdings)),
     ]);
-    const figures = calculatePortfolioFigures(holdings, { quotes, instruments, usdRates });
+    const figures = figureCache.getResult({
+      key: id,
+      inputs: [
+        JSON.stringify([holdings, [...usdRates]]),
+        ...quotes.values(),
+        ...instruments.values(),
+      ],
+      rowCount: holdings.length,
+      calculateResult: () => calculatePortfolioFigures(holdings, { quotes, instruments, usdRates }),
+    });
     return { id, name, visibility, base_currency, ...figures };
   }
 

@@ -1,4 +1,5 @@
 import type { Snapshot } from '@keelson/core/portfolio/snapshot';
+import type { SnapshotColumns } from '@keelson/core/portfolio/valueHistory';
 import { desc, eq, sql } from 'drizzle-orm';
 
 import type { Executor } from '../../database/database';
@@ -6,9 +7,15 @@ import { portfolios, valueSnapshots } from '../../database/schema/portfolio';
 import { getExcludedValues } from '../../database/upsert';
 import { type PortfolioState, STORED_PORTFOLIO_COLUMNS } from './queries';
 
-export type StoredHistory = { portfolio: PortfolioState; snapshots: Snapshot[] };
-
-type SnapshotFields = [string, string, string, string, string, string?];
+export type StoredHistory = {
+  portfolio: PortfolioState;
+  /** Null if there is no snapshot. */
+  snapshots: {
+    columns: SnapshotColumns;
+    /** Those that still have positions, in full. The latest snapshot is always one of them. */
+    unclosed: Snapshot[];
+  } | null;
+};
 
 const SNAPSHOT_COLUMNS = {
   date: valueSnapshots.date,
@@ -34,14 +41,14 @@ export async function findLatestSnapshot(
 
 /**
  * The snapshots are oldest first, from the last one on or before `startDate`; all of them if there
- * is none. They arrive as tab-separated lines, since a year of result rows is slow to parse.
+ * is none. They arrive as one array a column, since a year of result rows is slow to parse.
  */
 export async function findPortfolioHistory(
   executor: Executor,
   userId: string,
   startDate: string | null,
 ): Promise<StoredHistory | undefined> {
-  const [row] = await executor
+  const [history] = await executor
     .select({
       portfolio: {
         id: portfolios.id,
@@ -51,20 +58,30 @@ export async function findPortfolioHistory(
             select symbol, split_adjusted_through from holdings where portfolio_id = portfolios.id
           ) holding)`,
       },
-      snapshotLines: sql<string | null>`(
-        select string_agg(concat_ws('\t', date, total_value, net_flow, return_index,
-          dividend_income, positions), '\n' order by date)
-        from value_snapshots
-        where portfolio_id = portfolios.id and date >= (
-          select coalesce(max(date), '-infinity') from value_snapshots
-          where portfolio_id = portfolios.id and date <= ${startDate}))`,
+      snapshots: sql<StoredHistory['snapshots']>`(
+        select json_build_object(
+          'columns', json_build_object(
+            'date', array_agg(date), 'total_value', array_agg(total_value),
+            'net_flow', array_agg(net_flow), 'return_index', array_agg(return_index),
+            'dividend_income', array_agg(dividend_income)),
+          'unclosed', coalesce(json_agg(json_build_object(
+            'date', date, 'total_value', total_value::text, 'net_flow', net_flow::text,
+            'return_index', return_index, 'dividend_income', dividend_income::text,
+            'positions', positions)) filter (where positions is not null), '[]'))
+        from (
+          select * from value_snapshots
+          where portfolio_id = portfolios.id and date >= (
+            select coalesce(max(date), '-infinity') from value_snapshots
+            where portfolio_id = portfolios.id and date <= ${startDate})
+          order by date
+        ) snapshot
+        having count(*) > 0)`,
     })
     .from(portfolios)
     .where(eq(portfolios.owner_id, userId))
     .prepare('find_portfolio_history')
     .execute();
-  const snapshots = row?.snapshotLines?.split('\n').map(parseSnapshot) ?? [];
-  return row && { portfolio: row.portfolio, snapshots };
+  return history;
 }
 
 export async function upsertSnapshots(
@@ -79,18 +96,4 @@ export async function upsertSnapshots(
       target: [valueSnapshots.portfolio_id, valueSnapshots.date],
       set: getExcludedValues(valueSnapshots),
     });
-}
-
-/** `concat_ws` omits null `positions`, and JSON text has no raw tab or line break. */
-function parseSnapshot(line: string): Snapshot {
-  const fields = line.split('\t') as SnapshotFields;
-  const [date, total_value, net_flow, returnIndex, dividend_income, positionsJson] = fields;
-  return {
-    date,
-    total_value,
-    net_flow,
-    return_index: Number(returnIndex),
-    dividend_income,
-    positions: positionsJson ? JSON.parse(positionsJson) : null,
-  };
 }
