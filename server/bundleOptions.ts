@@ -2,14 +2,24 @@ import type { BuildOptions } from 'esbuild';
 
 import packageManifest from './package.json' with { type: 'json' };
 
+/**
+ * These have hundreds of ES modules that the server never calls, and Node keeps each one in memory.
+ * The type provider is listed so that it shares the bundled copy of zod.
+ */
+const TREE_SHAKEN_PACKAGES = ['drizzle-orm', 'es-toolkit', 'fastify-type-provider-zod', 'zod'];
+
 export const BUNDLE_OPTIONS: BuildOptions = {
   bundle: true,
   platform: 'node',
   format: 'esm',
   target: 'node20',
   sourcemap: true,
-  // The workspace's own packages are TypeScript source, so only they are bundled.
+  // A bundled CommonJS module needs `require` to load Node's built-in modules.
+  banner: {
+    js: "const require = process.getBuiltinModule('module').createRequire(import.meta.url);",
+  },
+  // The workspace's own packages are TypeScript source, so they are bundled too.
   external: Object.keys(packageManifest.dependencies).filter(
-    (name) => !name.startsWith('@keelson/'),
+    (name) => !name.startsWith('@keelson/') && !TREE_SHAKEN_PACKAGES.includes(name),
   ),
 };

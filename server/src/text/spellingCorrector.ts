@@ -1,5 +1,5 @@
-import { sortBy } from 'es-toolkit';
-import SearchableMap from 'minisearch/SearchableMap';
+import { groupBy, minBy, sortBy } from 'es-toolkit';
+import { distance } from 'fastest-levenshtein';
 
 import { isEnglishWord } from './englishWords';
 
@@ -8,31 +8,45 @@ export type SpellingCorrector = (word: string) => string;
 
 const MIN_LENGTH_FOR_ONE_EDIT = 4;
 const MIN_LENGTH_FOR_TWO_EDITS = 8;
-const CORRECTABLE_WORD_PATTERN = new RegExp(`^[a-z]{${MIN_LENGTH_FOR_ONE_EDIT},20}$`);
+const CORRECTABLE_WORD_PATTERN = /^[a-z]{1,20}$/;
 
 /** Among equally near words, the one with the greatest weight in `weightByWord` wins. */
 export function createSpellingCorrector(
   weightByWord: Iterable<[string, number]>,
 ): SpellingCorrector {
-  const vocabulary: SearchableMap<number> = SearchableMap.from(weightByWord);
+  const wordsByInitial = groupWordsByInitial(new Map(weightByWord));
 
-  return (word) => {
-    if (!CORRECTABLE_WORD_PATTERN.test(word) || isEnglishWord(word) || vocabulary.has(word)) {
-      return word;
-    }
-    const maxEditCount = word.length >= MIN_LENGTH_FOR_TWO_EDITS ? 2 : 1;
-    const candidates = [...vocabulary.fuzzyGet(word, 2)]
-      .map(([spelling, [weight, distance]]) => ({
-        spelling,
-        weight,
-        // Levenshtein distance counts a transposition as two edits.
-        editCount: isAnagram(word, spelling) ? 1 : distance,
-      }))
-      .filter(({ spelling, editCount }) => editCount <= maxEditCount && spelling[0] === word[0]);
-    return sortBy(candidates, ['editCount', ({ weight }) => -weight])[0]?.spelling ?? word;
-  };
+  return (word) =>
+    CORRECTABLE_WORD_PATTERN.test(word) && !isEnglishWord(word)
+      ? findNearestWord(word, wordsByInitial[word.charAt(0)] ?? [])
+      : word;
 }
 
-export function isAnagram(first: string, second: string): boolean {
+/**
+ * The word of `vocabulary` within one typo of `word`, or two if `word` is long; otherwise `word`.
+ * Among equally near words, the first wins. A scan needs a tenth of the memory of a trie.
+ */
+export function findNearestWord(word: string, vocabulary: readonly string[]): string {
+  if (word.length < MIN_LENGTH_FOR_ONE_EDIT) return word;
+  const maxEditCount = word.length >= MIN_LENGTH_FOR_TWO_EDITS ? 2 : 1;
+  const candidates = vocabulary
+    .filter((spelling) => Math.abs(spelling.length - word.length) <= maxEditCount)
+    .filter((spelling) => countEdits(word, spelling) <= maxEditCount);
+  return minBy(candidates, (spelling) => countEdits(word, spelling)) ?? word;
+}
+
+/** Each group is ordered by weight, greatest first. */
+function groupWordsByInitial(weightByWord: Map<string, number>): Record<string, string[]> {
+  const words = sortBy([...weightByWord], [([, weight]) => -weight]).map(([word]) => word);
+  return groupBy(words, (word) => word.charAt(0));
+}
+
+/** The Levenshtein distance, except that a transposition is one edit instead of two. */
+function countEdits(first: string, second: string): number {
+  const editCount = distance(first, second);
+  return editCount === 2 && isAnagram(first, second) ? 1 : editCount;
+}
+
+function isAnagram(first: string, second: string): boolean {
   return [...first].sort().join('') === [...second].sort().join('');
 }

@@ -51,8 +51,7 @@ export type MarketReader = {
   /** US dollars per unit of each currency, as a decimal string. */
   getUsdRates: (currencies: readonly string[]) => Promise<Map<string, string>>;
   /**
-   * Up to five years of completed sessions. A history is the same object until it changes, so it
-   * can key a WeakMap, and histories with equal dates share one `dates` array.
+   * Up to five years of completed sessions. Histories with equal dates share one `dates` array.
    * `missTimeoutMs` shortens the wait for those that are not cached.
    */
   getHistories: (

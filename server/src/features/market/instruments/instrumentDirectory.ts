@@ -26,7 +26,8 @@ export function buildDirectory(rows: readonly SummaryFields[]): InstrumentDirect
     WELL_KNOWN_INDEXES.get(symbol) ?? WELL_KNOWN_INDEXES.size;
   const instruments = rows
     .toSorted((first, second) => getPopularityIndex(first) - getPopularityIndex(second))
-    .map((row, index) => ({ ...summarizeInstrument(row), popularity_rank: index + 1 }));
+    // With a key added after the spread, V8 would give each object a hidden class of its own.
+    .map((row, index) => ({ popularity_rank: index + 1, ...summarizeInstrument(row) }));
   const bySymbol = new Map(instruments.map((instrument) => [instrument.symbol, instrument]));
   // Reversed, so that the best-known instrument keeps a contested key.
   const byCompactSymbol = new Map(

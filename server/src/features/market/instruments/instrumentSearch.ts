@@ -1,14 +1,10 @@
-import { sortBy } from 'es-toolkit';
-import SearchableMap from 'minisearch/SearchableMap';
+import { uniq } from 'es-toolkit';
 
-import { isAnagram } from '../../../text/spellingCorrector';
+import { findNearestWord } from '../../../text/spellingCorrector';
 import type { ListedInstrument } from '../marketReader';
 import { SEARCH_ALIASES } from './wellKnownInstruments';
 
 export const MAX_SEARCH_RESULT_COUNT = 20;
-
-const MIN_CORRECTABLE_LENGTH = 4;
-const MIN_TWO_EDIT_LENGTH = 8;
 
 /** A match costs its weight times its popularity rank, and the cheapest comes first. */
 const MATCH_WEIGHTS = { wholeName: 0.01, symbolPrefix: 1, namePrefix: 1.5, wordPrefixes: 8 };
@@ -42,11 +38,7 @@ export type InstrumentSearch = {
 /** `instruments` are ordered best known first. */
 export function createInstrumentSearch(instruments: readonly ListedInstrument[]): InstrumentSearch {
   const entries = instruments.map(buildEntry);
-  const bestRanksByWord = new SearchableMap<number>();
-  for (const { instrument, text } of entries) {
-    for (const word of text.split(' '))
-      bestRanksByWord.update(word, (rank) => rank ?? instrument.popularity_rank);
-  }
+  const vocabulary = uniq(entries.flatMap(({ text }) => text.split(' ')));
 
   function findMatches(words: string[]): ListedInstrument[] {
     if (words.length === 0) return [];
@@ -69,21 +61,7 @@ export function createInstrumentSearch(instruments: readonly ListedInstrument[])
   }
 
   function correctWord(word: string): string {
-    if (
-      word.length < MIN_CORRECTABLE_LENGTH ||
-      bestRanksByWord.has(word) ||
-      IGNORED_WORDS.has(word)
-    )
-      return word;
-    const candidates = [...bestRanksByWord.fuzzyGet(word, 2)]
-      .map(([candidate, [rank, distance]]) => ({
-        candidate,
-        rank,
-        // Levenshtein distance counts two swapped letters as two edits.
-        editCount: isAnagram(candidate, word) ? 1 : distance,
-      }))
-      .filter(({ editCount }) => editCount === 1 || word.length >= MIN_TWO_EDIT_LENGTH);
-    return sortBy(candidates, ['editCount', 'rank'])[0]?.candidate ?? word;
+    return IGNORED_WORDS.has(word) ? word : findNearestWord(word, vocabulary);
   }
 
   return {

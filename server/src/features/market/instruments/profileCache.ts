@@ -58,5 +58,5 @@ function buildInstrument(profile: InstrumentProfile, hasProfile: boolean): Cache
   // A fund's industry code describes its issuer, not what it holds.
   const sector =
     profile.type === 'etf' ? (findCatalogEtf(profile.symbol)?.sector ?? null) : profile.sector;
-  return { ...profile, ...summarizeInstrument(profile), sector, has_profile: hasProfile };
+  return { has_profile: hasProfile, ...profile, ...summarizeInstrument(profile), sector };
 }

@@ -23,7 +23,7 @@ import {
 import type { QuoteReader } from './quoteReader';
 
 /** Total-return closes double a history's memory, and take microseconds to derive again. */
-const DERIVED_ENTRY_COUNT = 600;
+const DERIVED_ENTRY_COUNT = 100;
 
 type StoredCloses = Pick<PriceHistory, 'dates' | 'closes'>;
 type DerivedHistory = {

@@ -9,6 +9,13 @@ import type { TrainingCorpus } from './intentModels';
 /** Returns the factor, from 0 to 1, by which the wording of `words` lowers the score of `label`. */
 export type PlausibilityModel = (label: Label, words: string[]) => number;
 
+type Vocabulary = {
+  greetingWords: ReadonlySet<string>;
+  stemsByIntent: ReadonlyMap<Category, ReadonlySet<string>>;
+  offTopicCountByStem: ReadonlyMap<string, number>;
+  keywordCountByStem: ReadonlyMap<string, number>;
+};
+
 /** For words that lack what an answer needs, such as a security for a quote. */
 const MISSING_INPUT_FACTOR = 0.4;
 
@@ -60,18 +67,9 @@ const PRESENT_TIME_WORDS = [
   'moment',
 ];
 
-export function createPlausibilityModel({
-  examples,
-  lessonKeywords,
-}: TrainingCorpus): PlausibilityModel {
-  const listWords = (intent: Category): string[] =>
-    examples.flatMap(({ label, words }) => (label.intent === intent ? words : []));
-  const greetingWords = new Set(listWords('greeting'));
-  const stemsByIntent = new Map(
-    CATEGORIES.map((intent) => [intent, new Set(listWords(intent).map(stemWord))]),
-  );
-  const offTopicCountByStem = countOccurrences(listWords('out_of_scope').map(stemWord));
-  const keywordCountByStem = countOccurrences(lessonKeywords.flat().map(stemWord));
+export function createPlausibilityModel(corpus: TrainingCorpus): PlausibilityModel {
+  const { greetingWords, stemsByIntent, offTopicCountByStem, keywordCountByStem } =
+    buildVocabulary(corpus);
 
   function isFinanceWord(word: string): boolean {
     const keywordCount = keywordCountByStem.get(stemWord(word)) ?? 0;
@@ -103,6 +101,20 @@ export function createPlausibilityModel({
     if (label.intent === 'lesson') return 1;
     const inputFactor = hasRequiredInput(label, words) ? 1 : MISSING_INPUT_FACTOR;
     return inputFactor * FOREIGN_KEYWORD_FACTOR ** countForeignKeywords(label.intent, words);
+  };
+}
+
+/** Separate from the model, whose closures would otherwise keep the corpus in memory. */
+function buildVocabulary({ examples, lessonKeywords }: TrainingCorpus): Vocabulary {
+  const listWords = (intent: Category): string[] =>
+    examples.flatMap(({ label, words }) => (label.intent === intent ? words : []));
+  return {
+    greetingWords: new Set(listWords('greeting')),
+    stemsByIntent: new Map(
+      CATEGORIES.map((intent) => [intent, new Set(listWords(intent).map(stemWord))]),
+    ),
+    offTopicCountByStem: countOccurrences(listWords('out_of_scope').map(stemWord)),
+    keywordCountByStem: countOccurrences(lessonKeywords.flat().map(stemWord)),
   };
 }
 
