@@ -247,6 +247,12 @@ describe('the rest of a plan', () => {
     expect(text).toContain('$1,100 at 22% APR');
   });
 
+  it("returns from one plan's money to the whole goal", async () => {
+    const questions = ['I have $5,000', 'how much would that grow to', 'and am I on track?'];
+    const { text } = await askInTurn(questions, WITH_STOCK);
+    expect(text).toContain('With $100,000 now');
+  });
+
   it('lists the later steps in order', async () => {
     const { headline } = await askInTurn(['I have $500', 'and after that?'], WITH_CARD);
     expect(headline).toMatch(/^In order: clear the \$1,100 on your card, then invest/);

@@ -3,9 +3,10 @@ import { MAX_AMOUNT } from '@keelson/core/api/situation';
 import { sumAmounts } from '@keelson/core/planning/fundingNeeds';
 import type { Investor } from '@keelson/core/planning/investor';
 import { planMoney } from '@keelson/core/planning/moneyPlan';
-import { pick, sumBy } from 'es-toolkit';
+import { pick, sumBy, takeWhile } from 'es-toolkit';
 
 import type { RoutedQuestion } from '../../understanding/question';
+import type { Topic } from '../../understanding/topics';
 import {
   type ClassifiedAmount,
   classifyAmounts,
@@ -23,6 +24,8 @@ const MAX_TARGET_AGE = 100;
 /** What "retire early" means when it names no date. */
 const EARLY_RETIREMENT_YEARS = 5;
 
+const PLANNED_MONEY_TOPICS: Topic[] = ['future_value', 'assumptions', 'contribution_change'];
+
 const INCREASE_PATTERN =
   /# (?:more|extra)|\b(?:extra|another|additional|add|added|(?:increas|rais|bump|boost|up).* by) #/;
 const DECREASE_PATTERN = /# less|\b(?:cut|reduce|lower|drop)\b.* by #/;
@@ -32,7 +35,7 @@ const LUMP_SUM_PATTERN =
 const SPENDING_PATTERN =
   /\b(?:on|want|need|withdraw|draw|take(?: out)?) #|# (?:in retirement|(?:of |in )?income)/;
 const ONE_YEAR_DELAY_PATTERN =
-  /\b(?:(?:delay\b.* by|back|wait) a year|another year|a year (?:later|longer))\b/i;
+  /\b(?:(?:delay\b.* by|back|wait) a year|(?:another|an extra) year|a year (?:later|longer))\b/i;
 export const PAUSE_PATTERN = /\b(?:stop(?:ped)?|paused?) (?:saving|contributing|investing) for\b/i;
 const BALANCE_PATTERN =
   /(?<!\b(?:will|can|could|would|to|till|until|before) )\b(?:i|we) (?:have|got) #/;
@@ -59,14 +62,12 @@ export function parseProjectionOverrides(
   question: RoutedQuestion,
   investor: Investor,
 ): ProjectionOverrides {
-  return listQuestionChain(question)
+  const chain = listRelevantQuestions(question);
+  return chain
     .filter(({ intent }) => intent === 'goal_projection')
     .reduceRight<ProjectionOverrides>(
       (earlier, link) => {
-        const goal =
-          link.topic === 'retirement_age' || link.topic === 'retirement_income'
-            ? 'retirement'
-            : findNamedGoal(link);
+        const goal = findProjectedGoal(link);
         const isSameGoal = !goal || goal === (earlier.goal ?? goal);
         return Object.assign(
           { ...(isSameGoal && earlier), ...(goal && { goal }) },
@@ -75,7 +76,7 @@ export function parseProjectionOverrides(
           ...classifyAmounts(link).map((amount) => parseAmount(amount, link, earlier)),
         );
       },
-      inheritPlannedMoney(question, investor),
+      inheritPlannedMoney(chain, investor),
     );
 }
 
@@ -86,11 +87,22 @@ export function findMonthlyPension(question: RoutedQuestion): number {
   return sumBy(amounts, (amount) => convertToMonthlyIncome(amount).toNumber());
 }
 
+/** "Am I on track?" returns from one plan's money to the whole goal, so the chain ends there. */
+function listRelevantQuestions(question: RoutedQuestion): RoutedQuestion[] {
+  const chain = listQuestionChain(question);
+  const laterQuestions = takeWhile(chain, (link) => !isAboutPlannedMoney(link));
+  return laterQuestions.every(({ topic }) => PLANNED_MONEY_TOPICS.includes(topic))
+    ? chain
+    : laterQuestions;
+}
+
+function isAboutPlannedMoney({ topic, previous }: RoutedQuestion): boolean {
+  return topic === 'future_value' && previous?.intent === 'suggestion';
+}
+
 /** "How much will that be?" after a plan projects the money of that plan alone. */
-function inheritPlannedMoney(question: RoutedQuestion, investor: Investor): ProjectionOverrides {
-  const planQuestion = listQuestionChain(question).find(
-    ({ topic, previous }) => topic === 'future_value' && previous?.intent === 'suggestion',
-  )?.previous;
+function inheritPlannedMoney(chain: RoutedQuestion[], investor: Investor): ProjectionOverrides {
+  const planQuestion = chain.find(isAboutPlannedMoney)?.previous;
   if (!planQuestion) return {};
   const request = parseMoneyRequest(planQuestion, investor);
   if (request.origin !== 'question') return {};
@@ -99,6 +111,14 @@ function inheritPlannedMoney(question: RoutedQuestion, investor: Investor): Proj
     return { ...earmark, assets: 0, contribution: request.amount.toNumber() };
   const assets = sumAmounts(planMoney(investor, request).purchases).toNumber();
   return assets > 0 ? { ...earmark, assets, contribution: 0 } : {};
+}
+
+/** A reply can inherit a retirement topic and still name another goal: "and the house?". */
+function findProjectedGoal(question: RoutedQuestion): Goal | undefined {
+  const { topic, previous, text } = question;
+  const namedGoal = findNamedGoal(question);
+  if (topic !== 'retirement_age' && topic !== 'retirement_income') return namedGoal;
+  return previous && namedGoal && !/\bretir/i.test(text) ? namedGoal : 'retirement';
 }
 
 function parseDate(question: RoutedQuestion, currentYear: number): ProjectionOverrides {

@@ -114,6 +114,6 @@ function describeYield(
   const balance = isLumpSum
     ? sumAmounts(plan.purchases).toNumber()
     : Math.max(portfolioValue, EXAMPLE_BALANCE);
-  const yearlyIncome = formatApproximateUsd(calculatePercentageOf(yieldPct, balance));
-  return `${opening}, or ${yearlyIncome} a year on ${formatApproximateUsd(balance)}.`;
+  const yearlyIncome = calculatePercentageOf(yieldPct, balance);
+  return `${opening}, or ${formatApproximateUsd(yearlyIncome)} a year on ${formatApproximateUsd(balance)} (${formatApproximateUsd(yearlyIncome / 12)} a month).`;
 }

@@ -36,7 +36,7 @@ import { describeCaveats } from './suggestMoneyPlan';
 import { formatSizeLimit } from './verdictSentences';
 
 const NO_SALE_PATTERN =
-  /\b(?:do(?:es)?n.?t|do not|not|without|never|no|avoid|won.?t|can.?t)\b.{0,16}\b(?:sell|tax)|\b(?:lot of|much) tax|\b(?:stop buying|slowly|gradually|over time|new money)/i;
+  /\b(?:do(?:es)?n.?t|do not|not|without|never|no|avoid|won.?t|can.?t)\b.{0,16}\b(?:sell|tax)|\b(?:lot of|much) tax|\b(?:stop buying|avoid (?:that|it)|slowly|gradually|over time|new money)/i;
 const MAX_NAMED_SYMBOL_COUNT = 3;
 
 export function suggestRebalancing(

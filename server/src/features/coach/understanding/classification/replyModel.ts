@@ -27,7 +27,7 @@ export type ReplyKind =
 
 export type ReplyPrediction = { label: ReplyKind; probability: number };
 
-/** Returns every kind, most likely first. */
+/** Returns the kinds, most likely first. A listed reply, word for word, has its own kind alone. */
 export type ReplyModel = (words: string[]) => ReplyPrediction[];
 
 const TRAINING_SETTINGS = { epochCount: 4, learningRate: 2.5, rarityExponent: 0.5 };
@@ -67,7 +67,14 @@ export function trainReplyModel(
     })),
     TRAINING_SETTINGS,
   );
-  return (words) => rankByProbability(computeLogits(extractReplyFeatures(words)));
+  const kindByText = new Map(replies.map(({ words, label }) => [words.join(' '), label]));
+
+  return (words) => {
+    const listedKind = kindByText.get(words.join(' '));
+    return listedKind
+      ? [{ label: listedKind, probability: 1 }]
+      : rankByProbability(computeLogits(extractReplyFeatures(words)));
+  };
 }
 
 /** True for a route whose answer is about the user's own plan, goals or holdings. */
