@@ -14,6 +14,10 @@ export const BUNDLE_OPTIONS: BuildOptions = {
   format: 'esm',
   target: 'node20',
   sourcemap: true,
+  // V8 keeps the source text in memory. Names stay as they are, for stack traces.
+  minifyWhitespace: true,
+  minifySyntax: true,
+  lineLimit: 200,
   // A bundled CommonJS module needs `require` to load Node's built-in modules.
   banner: {
     js: "const require = process.getBuiltinModule('module').createRequire(import.meta.url);",

@@ -4,7 +4,7 @@ import type { Instrument, PriceFreshness, Quote } from '../api/market';
 import type { Holding, PortfolioFigures, PricedHolding } from '../api/portfolio';
 import { combineFreshness } from '../market/freshness';
 import { getSectorGroup } from '../market/sectorGroup';
-import { Decimal, type DecimalValue, sumDecimals } from '../math/decimal';
+import { Decimal, sumDecimals } from '../math/decimal';
 import { findUsdRate, type UsdRates } from './currencies';
 import { hasKnownCost, type Lot } from './lots';
 
@@ -30,13 +30,8 @@ type ValuedHolding = Omit<LotFigures, 'quantity'> & {
   valueNumber: number;
 };
 
-type QuoteAmounts = { price: Decimal; change: Decimal };
-
-/** Every portfolio that holds a symbol shares its quote, so the amounts are parsed once. */
-const amountsByQuote = new WeakMap<Quote, QuoteAmounts>();
-
 /** In USD. The gain is null when the cost is unknown or its currency has no rate. */
-export function calculateLotFigures(lot: Lot, price: DecimalValue, usdRates: UsdRates): LotFigures {
+export function calculateLotFigures(lot: Lot, price: string, usdRates: UsdRates): LotFigures {
   const quantity = new Decimal(lot.quantity);
   const value = quantity.times(price);
   const usdRate = findUsdRate(lot.currency, usdRates);
@@ -91,21 +86,12 @@ function valueHolding(
 ): ValuedHolding | null {
   const quote = quotes.get(holding.symbol);
   if (!quote) return null;
-  const { price, change } = getQuoteAmounts(quote);
-  const { quantity, value, gain, gain_pct } = calculateLotFigures(holding, price, usdRates);
+  const { quantity, value, gain, gain_pct } = calculateLotFigures(holding, quote.price, usdRates);
   // The last move of a halted or delisted symbol is not part of a later session's change.
-  const dayChange = quote.trading_date === tradingDate ? quantity.times(change) : null;
+  const dayChange = quote.trading_date === tradingDate ? quantity.times(quote.change) : null;
   const valueText = value.toFixed();
   const valueNumber = Number(valueText);
   return { holding, quote, value, valueText, valueNumber, gain, gain_pct, dayChange };
-}
-
-function getQuoteAmounts(quote: Quote): QuoteAmounts {
-  const cachedAmounts = amountsByQuote.get(quote);
-  if (cachedAmounts) return cachedAmounts;
-  const amounts = { price: new Decimal(quote.price), change: new Decimal(quote.change) };
-  amountsByQuote.set(quote, amounts);
-  return amounts;
 }
 
 function calculateTotalGain(

@@ -1,21 +1,26 @@
 import * as z from 'zod';
 
-type SerializerOptions = { schema: z.ZodType };
 type Serializer = (reply: object) => string;
 
 /** Validates a reply and drops undeclared fields. The type provider's own cannot be compiled. */
-export function compileSerializer({ schema }: SerializerOptions): Serializer {
+export function compileSerializer({ schema }: { schema: z.ZodType }): Serializer {
   const compiledSchema = z.compile(schema);
   return (reply) => JSON.stringify(compiledSchema.parse(reply));
 }
 
 /** Serializes each reply object once. Only for a route whose cached replies are never changed. */
-export function compileCachingSerializer(options: SerializerOptions): Serializer {
-  const serializeReply = compileSerializer(options);
+export function compileCachingSerializer(schema: z.ZodType): Serializer {
+  const serializeReply = compileSerializer({ schema });
   const jsonByReply = new WeakMap<object, string>();
   return (reply) => {
     const json = jsonByReply.get(reply) ?? serializeReply(reply);
     jsonByReply.set(reply, json);
     return json;
   };
+}
+
+/** For a reply that is a new array of cached objects. */
+export function compileCachingListSerializer(itemSchema: z.ZodType): (items: object[]) => string {
+  const serializeItem = compileCachingSerializer(itemSchema);
+  return (items) => `[${items.map(serializeItem).join(',')}]`;
 }

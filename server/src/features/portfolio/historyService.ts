@@ -146,7 +146,7 @@ export function createHistoryService(
     const valuesJson = JSON.stringify([startDate, includesDividends, estimatedPoints, snapshots]);
     return chartCache.getResult({
       key: `${id} ${range}`,
-      inputs: [valuesJson, benchmark?.history, benchmark?.quote, ...quotes.values()],
+      listInputs: () => [valuesJson, benchmark?.history, benchmark?.quote, ...quotes.values()],
       rowCount: estimatedPoints.length + columns.date.length + quotes.size,
       calculateResult() {
         const replacements = new Map(past.snapshotsByDate);

@@ -8,20 +8,25 @@ const QUOTE = { price: '100' };
 /** Returns how often two reads calculate. `secondRead` overrides the options of the second. */
 function countCalculations(secondRead, rowCount = 1) {
   const { getResult } = createResultCache(MAX_ROW_COUNT);
-  const firstRead = { key: 'first', inputs: ['[10]', QUOTE], rowCount, calculateResult: vi.fn() };
+  const firstRead = {
+    key: 'first',
+    listInputs: () => ['[10]', QUOTE],
+    rowCount,
+    calculateResult: vi.fn(),
+  };
   getResult(firstRead);
   getResult({ ...firstRead, ...secondRead });
   return firstRead.calculateResult.mock.calls.length;
 }
 
 test('reuses the result for the same inputs', () => {
-  expect(countCalculations({ inputs: ['[10]', QUOTE] })).toBe(1);
+  expect(countCalculations({ listInputs: () => ['[10]', QUOTE] })).toBe(1);
 });
 
 test.each([
-  ['a changed input', { inputs: ['[11]', QUOTE] }],
-  ['a replaced object', { inputs: ['[10]', { ...QUOTE }] }],
-  ['an added input', { inputs: ['[10]', QUOTE, QUOTE] }],
+  ['a changed input', { listInputs: () => ['[11]', QUOTE] }],
+  ['a replaced object', { listInputs: () => ['[10]', { ...QUOTE }] }],
+  ['an added input', { listInputs: () => ['[10]', QUOTE, QUOTE] }],
   ['another key', { key: 'second' }],
 ])('calculates again for %s', (_name, secondRead) => {
   expect(countCalculations(secondRead)).toBe(2);

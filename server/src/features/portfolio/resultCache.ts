@@ -9,7 +9,7 @@ type Calculation<Result> = {
    * Everything that the result depends on, compared with `===`. Pass database rows as JSON text.
    * The market caches replace an object when it changes, so pass those objects themselves.
    */
-  inputs: unknown[];
+  listInputs: () => unknown[];
   /** The size of the entry. */
   rowCount: number;
   calculateResult: () => Result;
@@ -24,11 +24,12 @@ type ResultCache<Result> = {
 export function createResultCache<Result>(maxRowCount: number): ResultCache<Result> {
   const entries = new LRUCache<string, { inputs: unknown[]; result: Result }>({
     maxSize: maxRowCount,
-    maxEntrySize: Math.ceil(maxRowCount * MAX_ENTRY_FRACTION),
   });
 
   return {
-    getResult({ key, inputs, rowCount, calculateResult }) {
+    getResult({ key, listInputs, rowCount, calculateResult }) {
+      if (rowCount > maxRowCount * MAX_ENTRY_FRACTION) return calculateResult();
+      const inputs = listInputs();
       const entry = entries.get(key);
       if (entry && hasSameItems(entry.inputs, inputs)) return entry.result;
       const result = calculateResult();

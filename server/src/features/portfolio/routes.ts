@@ -9,7 +9,7 @@ import {
 import * as z from 'zod';
 
 import type { Router } from '../../http/router';
-import { compileCachingSerializer } from '../../http/serializers';
+import { compileCachingListSerializer, compileCachingSerializer } from '../../http/serializers';
 import type { Services } from '../../services';
 import { registerFileRoutes } from './fileRoutes';
 import { registerHoldingRoutes } from './holdingRoutes';
@@ -20,7 +20,10 @@ export function registerPortfolioRoutes(router: Router, { portfolio }: Services)
 
   router.get(
     '/portfolios',
-    { schema: { response: { 200: z.array(portfolioSchema) } } },
+    {
+      schema: { response: { 200: z.array(portfolioSchema) } },
+      serializerCompiler: () => compileCachingListSerializer(portfolioSchema),
+    },
     async ({ userId }) => [await portfolio.getPortfolio(userId)],
   );
 
@@ -47,7 +50,7 @@ export function registerPortfolioRoutes(router: Router, { portfolio }: Services)
         querystring: valueHistoryQuerySchema,
         response: { 200: valueHistorySchema },
       },
-      serializerCompiler: () => compileCachingSerializer({ schema: valueHistorySchema }),
+      serializerCompiler: () => compileCachingSerializer(valueHistorySchema),
     },
     ({ userId, params, query }) => portfolio.getValueHistory(userId, query.range, params.id),
   );

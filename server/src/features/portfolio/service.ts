@@ -1,10 +1,5 @@
 import type { UsdRatesReply } from '@keelson/core/api/holdings';
-import type {
-  Portfolio,
-  PortfolioFigures,
-  Sparklines,
-  Visibility,
-} from '@keelson/core/api/portfolio';
+import type { Portfolio, Sparklines, Visibility } from '@keelson/core/api/portfolio';
 import { DAY_MS } from '@keelson/core/math/timeUnits';
 import { CURRENCY_CODES } from '@keelson/core/portfolio/currencies';
 import { calculatePortfolioFigures } from '@keelson/core/portfolio/portfolioFigures';
@@ -44,7 +39,7 @@ export function createPortfolioService(dependencies: PortfolioDependencies): Por
   const { database, clock, market } = dependencies;
   const store = createPortfolioStore(dependencies);
   // One screen values the same portfolio in several requests.
-  const figureCache = createResultCache<PortfolioFigures>(MAX_CACHED_HOLDING_COUNT);
+  const portfolioCache = createResultCache<Portfolio>(MAX_CACHED_HOLDING_COUNT);
 
   async function getPortfolio(userId: string): Promise<Portfolio> {
     const { id, name, visibility, base_currency, holdings, quotes } =
@@ -53,17 +48,22 @@ export function createPortfolioService(dependencies: PortfolioDependencies): Por
       market.getInstruments(listSymbols(holdings)),
       market.getUsdRates(listCurrencies(holdings)),
     ]);
-    const figures = figureCache.getResult({
+    return portfolioCache.getResult({
       key: id,
-      inputs: [
-        JSON.stringify([holdings, [...usdRates]]),
+      listInputs: () => [
+        JSON.stringify([name, visibility, base_currency, holdings, [...usdRates]]),
         ...quotes.values(),
         ...instruments.values(),
       ],
       rowCount: holdings.length,
-      calculateResult: () => calculatePortfolioFigures(holdings, { quotes, instruments, usdRates }),
+      calculateResult: () => ({
+        id,
+        name,
+        visibility,
+        base_currency,
+        ...calculatePortfolioFigures(holdings, { quotes, instruments, usdRates }),
+      }),
     });
-    return { id, name, visibility, base_currency, ...figures };
   }
 
   return {

@@ -68,7 +68,11 @@ export function createUpstreamCache<Value>(
   { name, maxEntryCount, store, batchSize, fetchValues }: CacheOptions<Value>,
 ): UpstreamCache<Value> {
   const entries = new LRUCache<string, CacheEntry<Value>>({ max: maxEntryCount });
-  const retryTimesMs = new LRUCache<string, number>({ max: maxEntryCount });
+  // Empty unless the upstream fails, and `max` would allocate every slot in advance.
+  const retryTimesMs = new LRUCache<string, number>({
+    maxSize: maxEntryCount,
+    sizeCalculation: () => 1,
+  });
   const refreshes = new Map<string, Refresh>();
   const fetchQueue = new PQueue({ concurrency: FETCH_CONCURRENCY });
   const getTimeMs = (): number => clock.now().getTime();
