@@ -10,6 +10,9 @@ const TWO_QUARTERS = {
   '2026-09-30': createReportedHoldings({ AAPL: 500, KO: 300, V: 150, MSFT: 50 }),
 };
 
+// Setting an option gives this file its own server, which has not yet cached the quotes set here.
+test.use({ serverOptions: { isSeeded: true } });
+
 test('check 4: a stock with five years of positive cash flow shows its valuation', async ({
   app,
   page,
