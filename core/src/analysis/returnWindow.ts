@@ -55,7 +55,10 @@ export function findReturnWindow(
     const components = coveredHoldings.map(({ symbol, weight, history }) => ({
       symbol,
       weight,
-      dailyReturns: calculateAlignedReturns(history, dates),
+      // Computed on each read: keeping them for 500 holdings costs more in garbage collection.
+      get dailyReturns(): number[] {
+        return calculateAlignedReturns(history, dates);
+      },
     }));
     const coveredSymbols = new Set(components.map(({ symbol }) => symbol));
     return {
