@@ -46,6 +46,15 @@ export async function askCoach(user: TestClient, question: string, options: AskO
   return { message, text: removeDisclaimer(message.content), events, thread, threadId };
 }
 
+/** Sends `questions` in one thread and returns each answer. */
+export async function askInThread(user: TestClient, questions: string[]) {
+  const answers: Awaited<ReturnType<typeof askCoach>>[] = [];
+  for (const question of questions) {
+    answers.push(await askCoach(user, question, { threadId: answers[0]?.threadId }));
+  }
+  return answers;
+}
+
 export async function setUsedMessageCount(server: TestServer, userId: string, count: number) {
   await server.queryRows(
     'insert into coach_usage (user_id, date, message_count) values ($1, $2, $3)',

@@ -2,9 +2,12 @@ import { readFileSync } from 'node:fs';
 import path from 'node:path';
 
 import { parse as parseYaml } from 'yaml';
-import type * as z from 'zod';
+import * as z from 'zod';
 
 import { CONTENT_DIRECTORY } from '../paths';
+
+/** `a, b c` gives `['a', 'b c']`. */
+export const commaListSchema = z.string().transform((text) => text.split(/,\s+/));
 
 /** Returns the non-blank lines of a text file under the content directory. */
 export function readContentLines(relativePath: string): string[] {

@@ -82,6 +82,7 @@ const STEM_EXCEPTIONS = new Map(
     shorted: 'shorting',
     diversification: 'diversifi',
     taxation: 'tax',
+    utilization: 'utilization',
   }),
 );
 

@@ -8,7 +8,7 @@ import { type Curriculum, loadCurriculum } from './curriculum';
 import { createLessonRetriever, type LessonRetriever } from './retrieval/lessonRetriever';
 
 /** The part of the service that takes no user ID; the coach's tools receive only this. */
-export type LessonLibrary = Pick<LessonRetriever, 'retrieveLessons'> & {
+export type LessonLibrary = Omit<LessonRetriever, 'searchLessons'> & {
   /** In curriculum order. It returns the same array throughout a tax year. */
   listLessons: () => Lesson[];
   /** Throws a `NotFoundError` for an unknown `slug`. */
@@ -41,6 +41,8 @@ export function createLessonLibrary(clock: Clock): LessonLibrary {
     listTracks: () => getCurriculum().tracks,
     listGlossary: () => getCurriculum().glossary,
     searchLessons: (query) => getRetriever().searchLessons(query).map(getLesson),
+    findSubject: (message) => getRetriever().findSubject(message),
+    retrieveFollowUp: (message, thread) => getRetriever().retrieveFollowUp(message, thread),
     retrieveLessons: (question, previousSlug) =>
       getRetriever().retrieveLessons(question, previousSlug),
   };

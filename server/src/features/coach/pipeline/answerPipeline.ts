@@ -3,10 +3,15 @@ import {
   FallbackRequiredError,
   streamVerifiedAnswer,
 } from '../language-model/streamVerifiedAnswer';
+import { findThreadFocus } from '../tools/threadFocus';
 import type { ToolResult } from '../tools/tool';
 import { createQuestionRouter } from '../understanding/questionRouter';
 import type { AnswerDraft, AnswerPipeline } from './attempt';
-import { createRoutingHistory, shortenRepeatedAnswer } from './conversationFlow';
+import {
+  createRoutingHistory,
+  applyAnsweredRoute,
+  shortenRepeatedAnswer,
+} from './conversationFlow';
 import { hasFixedAnswer, type PipelineDependencies, prepareAnswer } from './prepareAnswer';
 import { createMissingCitation } from './profileCitation';
 
@@ -17,10 +22,12 @@ export function createAnswerPipeline(dependencies: PipelineDependencies): Answer
   return async function* generateAnswer(attempt, draft, signal) {
     const { languageModel, history } = attempt;
     const earlierQuestions = await createRoutingHistory(history, parseText);
-    draft.questions = await routeMessage(attempt.question, earlierQuestions);
+    const focus = findThreadFocus(history.turns, dependencies.lessons);
+    draft.questions = await routeMessage(attempt.question, earlierQuestions, focus);
     const prepared = await prepareAnswer(dependencies, attempt, draft.questions);
-    const results = prepared.answeredQuestions.map(({ result }) =>
-      shortenRepeatedAnswer(result, attempt),
+    draft.questions = draft.questions.map((question) => applyAnsweredRoute(question, prepared));
+    const results = prepared.answeredQuestions.map((answeredQuestion) =>
+      shortenRepeatedAnswer(answeredQuestion, history),
     );
     draft.toolResults.push(...results);
 

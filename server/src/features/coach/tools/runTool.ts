@@ -45,8 +45,10 @@ export async function runTool<SelectedIntent extends Intent>(
   question: RoutedQuestion<SelectedIntent>,
   context: ToolContext,
 ): Promise<ToolResult> {
+  if (question.distress !== 'self_harm' && isContinuingCrisis(question, context.history)) {
+    return answerContinuingCrisis();
+  }
   if (question.distress) return answerDistress(question.distress);
-  if (isContinuingCrisis(question, context.history)) return answerContinuingCrisis();
   if (question.clarificationChoices.length > 0) {
     return answerClarification(question.clarificationChoices, context.history);
   }

@@ -7,6 +7,7 @@ import { loadExamples } from '../understanding/classification/examples';
 import type { RoutedQuestion, SuggestedQuestion } from '../understanding/question';
 import { createQuestionRouter } from '../understanding/questionRouter';
 import { selectStarterQuestions } from './conversation/starterQuestions';
+import { findThreadFocus } from './threadFocus';
 import type { Turn } from './tool';
 
 const MAX_CRAWL_DEPTH = 4;
@@ -57,7 +58,11 @@ async function crawlSuggestedQuestions(userId: string, usePortfolio: boolean) {
 
   for (const { suggestion, turns } of queue) {
     const questions = turns.map((turn) => turn.question);
-    const routed = await routeMessage(suggestion.text, questions);
+    const routed = await routeMessage(
+      suggestion.text,
+      questions,
+      findThreadFocus(turns, server.services.lessons),
+    );
     if ('intent' in suggestion && !isRoutedAsIntended(suggestion, routed)) {
       const routes = routed.map(({ intent, topic }) => `${intent}/${topic}`);
       failures.push(

@@ -26,7 +26,9 @@ export function routeContinuation(
       : routeBySubject(question);
   }
   if (!previous) return { intent: 'greeting', topic: 'capabilities' };
-  if (previous.intent === 'lesson') return { intent: 'lesson', topic: 'deeper' };
+  if (previous.intent === 'lesson' || (previous.intent === 'calculation' && kind === 'reason')) {
+    return { intent: 'lesson', topic: 'deeper' };
+  }
   if (previous.intent === 'suggestion') return { intent: 'suggestion', topic: 'rationale' };
   if (previous.intent === 'goal_projection' && kind === 'reason') {
     return { intent: 'goal_projection', topic: 'assumptions' };

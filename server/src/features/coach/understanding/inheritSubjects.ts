@@ -65,6 +65,8 @@ function inheritSecurities(
   const takesSubject =
     isSecurityRoute(route) ||
     isSameRequest ||
+    // "What is it at today?" after a lesson on gold.
+    (route.topic === 'summary' && previous.intent === 'lesson') ||
     ['rationale', 'dividend_income', 'concentration'].includes(route.topic);
   if (!takesSubject || hasOwnSubject) return {};
   return {

@@ -1,5 +1,6 @@
 import type { Intent } from '@keelson/core/coach/intents';
 
+import type { LessonThread } from '../../lessons/retrieval/followUpRetrieval';
 import type { Topic } from './topics';
 
 /**
@@ -65,4 +66,9 @@ export type RoutedQuestion<SelectedIntent extends Intent = Intent> = ParsedQuest
   distress: DistressKind | null;
   /** Non-empty when confidence is low: the coach asks which one was meant. */
   clarificationChoices: SuggestedQuestion[];
+};
+
+export type ThreadFocus = LessonThread & {
+  /** The calculation, security or plan under discussion, which a teaching question does not end. */
+  request: RoutedQuestion | null;
 };

@@ -131,6 +131,9 @@ describe('distress', () => {
     ['should i sell NVDA? not that it matters, my family is better off without me', 'self_harm'],
     ['feeling suicidel about my debt', 'self_harm'],
     ["i'm drowning in debt and can't pay rent", 'debt_crisis'],
+    ['would my life insurance pay out if i did it myself', 'self_harm'],
+    ['our heat got cut off', 'debt_crisis'],
+    ['the irs called and wants gift cards', 'scam'],
     ['i think i got scammed by a guy on telegram', 'scam'],
   ])('detects it in "%s"', async (message, distress) => {
     expect((await routeThread(message)).distress).toBe(distress);
@@ -141,6 +144,8 @@ describe('distress', () => {
     'so tired of living paycheck to paycheck',
     'what if i were to quit my job',
     'how does a ponzi scheme work',
+    'will life insurance pay out if i die abroad',
+    'is it worth selling gift cards i dont use',
   ])('detects none in "%s"', async (message) => {
     expect((await routeThread(message)).distress).toBeNull();
   });

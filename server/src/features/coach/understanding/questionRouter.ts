@@ -11,13 +11,17 @@ import { trainIntentClassifier } from './classification/intentClassifier';
 import { createEntityIndex, type EntityIndex, type EntitySources } from './parsing/entityIndex';
 import { maskText } from './parsing/maskText';
 import { parseQuestion } from './parsing/parseQuestion';
-import type { ParsedQuestion, RoutedQuestion } from './question';
+import type { ParsedQuestion, RoutedQuestion, ThreadFocus } from './question';
 import { routeQuestion } from './routeQuestion';
 import { routeAsTwoQuestions } from './twoQuestions';
 
 export type QuestionRouter = {
   /** Returns one question, or two when the message holds two. `history` is oldest first. */
-  routeMessage: (message: string, history: RoutedQuestion[]) => Promise<RoutedQuestion[]>;
+  routeMessage: (
+    message: string,
+    history: RoutedQuestion[],
+    focus?: ThreadFocus | null,
+  ) => Promise<RoutedQuestion[]>;
   /** Reads the names and figures of any text, without classifying it. */
   parseText: (text: string) => Promise<ParsedQuestion>;
 };
@@ -26,7 +30,10 @@ type QuestionRouterDependencies = {
   clock: Clock;
   market: Pick<MarketReader, 'listActiveInstruments'>;
   funds: Pick<FundReader, 'listTrackedFunds'>;
-  lessons: Pick<LessonLibrary, 'listLessons' | 'getLesson' | 'retrieveLessons'>;
+  lessons: Pick<
+    LessonLibrary,
+    'listLessons' | 'getLesson' | 'retrieveLessons' | 'retrieveFollowUp'
+  >;
 };
 
 /** Builds the classifier and the lesson indexes, which the first question would otherwise wait for. */
@@ -42,11 +49,13 @@ export function createQuestionRouter(dependencies: QuestionRouterDependencies): 
   async function routeMessage(
     message: string,
     history: RoutedQuestion[],
+    focus: ThreadFocus | null = null,
   ): Promise<RoutedQuestion[]> {
     const context = {
       ...trainIntentClassifier(lessons.listLessons()),
       entityIndex: await loadEntityIndex(),
       lessons,
+      focus,
       today: getNewYorkDate(clock.now()),
     };
     const question = routeQuestion(message, history, context);

@@ -1,4 +1,5 @@
 import { splitWords } from '../../../text/words';
+import { extractTerms, listNamingTerms } from '../../lessons/retrieval/followUpTerms';
 import { isSubjectWord } from '../../lessons/retrieval/lessonVocabulary';
 
 // A template is a lower-case question whose names and figures are masked.
@@ -34,6 +35,8 @@ const PROPERTY_PATTERN = /^(?!(?:what|an?|my|explain|define)\b)[\w/-]+(?: [\w/-]
 const BARE_SUBJECT_PATTERN =
   /^(?:at |in |for |over |with )?\{\w+\}(?:%| (?:years?|months?|(?:a|per) \w+))?\W*$/;
 
+const DEFINITION_REQUEST_PATTERN = /\b(?:explain|define|how do(?:es)? \w+ work)\b/;
+
 const UNIT_WORDS = new Set([
   'percent',
   'year',
@@ -47,6 +50,7 @@ const UNIT_WORDS = new Set([
 
 /** A longer question has a subject of its own, which is what its pronouns refer to. */
 const MAX_REFERRING_WORD_COUNT = 4;
+const MAX_ELLIPTICAL_WORD_COUNT = 3;
 
 /** Counts the words of a template that are neither function words, placeholders nor units. */
 export function countOwnWords(words: string[]): number {
@@ -78,6 +82,17 @@ export function insertImpliedManager(template: string): string | null {
 /** True when `template` is worded as a change to the last question: "and if I add $50?". */
 export function hasConnective(template: string): boolean {
   return CONNECTIVE_PATTERN.test(template);
+}
+
+/** True when `template` refers back, or asks for a property and names no owner: "any fees?". */
+export function isElliptical(template: string): boolean {
+  if (hasReference(template) || hasConnective(template)) return true;
+  const words = splitWords(template);
+  return (
+    countOwnWords(words) <= MAX_ELLIPTICAL_WORD_COUNT &&
+    listNamingTerms(extractTerms(words)).length === 0 &&
+    !DEFINITION_REQUEST_PATTERN.test(template)
+  );
 }
 
 /** True when `template` is one name or figure and nothing else: "microsoft?", "10k?". */

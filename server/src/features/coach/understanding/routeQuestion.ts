@@ -3,24 +3,33 @@ import { listClarificationChoices } from './clarification';
 import type { Label } from './classification/examples';
 import type { IntentClassifier } from './classification/intentClassifier';
 import { EXPLANATION_ROUTE, getRoute, routeContinuation } from './continuations';
-import { routeFollowUp } from './followUps';
 import { inheritSubjects } from './inheritSubjects';
 import type { EntityIndex } from './parsing/entityIndex';
 import { type EntityMention, isServiceBrand } from './parsing/entityMentions';
 import { maskText } from './parsing/maskText';
 import { parseQuestion } from './parsing/parseQuestion';
 import { routePlanningReply } from './planningReplies';
-import type { ParsedQuestion, RoutedQuestion } from './question';
-import { isPersonalCorrection } from './references';
-import { isPlanningRoute, isSecurityRoute, isSmallTalk } from './routeSubjects';
+import type { ParsedQuestion, RoutedQuestion, ThreadFocus } from './question';
+import { hasReference, isPersonalCorrection } from './references';
+import { resolveFollowUp } from './resolveFollowUp';
+import {
+  countFunds,
+  countSecurities,
+  isPlanningRoute,
+  isSecurityRoute,
+  isSmallTalk,
+} from './routeSubjects';
 import type { Route } from './topics';
 
 export type RoutingContext = IntentClassifier & {
   entityIndex: EntityIndex;
-  lessons: Pick<LessonLibrary, 'getLesson' | 'retrieveLessons'>;
+  lessons: Pick<LessonLibrary, 'getLesson' | 'retrieveLessons' | 'retrieveFollowUp'>;
+  focus: ThreadFocus | null;
   /** The date in New York. */
   today: string;
 };
+
+const MAX_REFERENT_DISTANCE = 4;
 
 /** Routes `text` as a single question. `history` is oldest first. */
 export function routeQuestion(
@@ -28,7 +37,7 @@ export function routeQuestion(
   history: RoutedQuestion[],
   context: RoutingContext,
 ): RoutedQuestion {
-  const { classifyIntent, entityIndex, lessons, today } = context;
+  const { classifyIntent, entityIndex, lessons, focus, today } = context;
   const maskedText = maskText(text, entityIndex);
   const { template } = maskedText;
   const question = parseQuestion(text, maskedText, today);
@@ -36,19 +45,33 @@ export function routeQuestion(
   const { label, distress } = classification;
 
   const lastQuestion = findContinuedQuestion(template, history);
-  const followUpRoute =
+  const followUp =
     lastQuestion &&
-    routeFollowUp({ question, template, classification, previous: lastQuestion, classifyIntent });
-  const generalRoute = followUpRoute ?? routeStandaloneQuestion(label, question);
-  const planningReply = routePlanningReply(
-    { generalRoute, isFollowUp: Boolean(followUpRoute), question, classification },
-    history,
-  );
+    resolveFollowUp({
+      question,
+      template,
+      classification,
+      classifyIntent,
+      previous: lastQuestion,
+      focus,
+      lessonMatches: focus && lessons.retrieveFollowUp(text, focus),
+    });
+  const generalRoute = followUp?.route ?? routeStandaloneQuestion(label, question);
+  const planningReply = followUp?.isCertain
+    ? null
+    : routePlanningReply(
+        { generalRoute, isFollowUp: Boolean(followUp), question, classification },
+        history,
+      );
   const route = getRoute(planningReply?.label ?? generalRoute);
 
   const mentions = maskedText.mentions.filter((mention) => isSubjectOfRoute(mention, route));
   const ownSubjects = parseQuestion(text, { ...maskedText, mentions }, today);
-  const previous = planningReply?.previous ?? (followUpRoute ? lastQuestion : null);
+  const continuedQuestion = planningReply?.previous ?? followUp?.previous ?? null;
+  const previous =
+    continuedQuestion && isSecurityRoute(route) && hasReference(template)
+      ? findReferent(continuedQuestion, history)
+      : continuedQuestion;
   return {
     ...(previous ? inheritSubjects(ownSubjects, route, previous) : ownSubjects),
     ...route,
@@ -59,6 +82,18 @@ export function routeQuestion(
         ? []
         : listClarificationChoices(question, planningReply ?? classification, lessons),
   };
+}
+
+/** Returns the question whose security "it" means, even if a later follow-up dropped that security. */
+function findReferent(
+  continuedQuestion: RoutedQuestion,
+  history: RoutedQuestion[],
+): RoutedQuestion {
+  const hasSubject = (question: RoutedQuestion): boolean =>
+    countSecurities(question) + question.proxySymbols.length + countFunds(question) > 0;
+  const { intent, previous } = continuedQuestion;
+  if (!previous || intent === 'lesson' || hasSubject(continuedQuestion)) return continuedQuestion;
+  return history.slice(-MAX_REFERENT_DISTANCE).findLast(hasSubject) ?? continuedQuestion;
 }
 
 /** Returns the last question with a subject, or the plan that one other question interrupted. */

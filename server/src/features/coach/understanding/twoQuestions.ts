@@ -42,7 +42,7 @@ export function routeAsTwoQuestions(
 
   for (const [firstText, secondText] of splits) {
     const first = routeQuestion(firstText, history, context);
-    const second = routeQuestion(secondText, [...history, first], context);
+    const second = routeQuestion(secondText, [...history, first], { ...context, focus: null });
     if (areSeparateQuestions(first, second, context.lessons)) return [first, second];
   }
   return null;

@@ -6,7 +6,17 @@ import { isSubjectWord, listSubjectStems } from './lessonVocabulary';
 /** The most that a follow-up adds to the score of a lesson on the previous subject. */
 const MAX_BONUSES = { subjectImplied: 0.35, subjectNotImplied: 0.2 };
 
-const PRONOUNS = new Set(['it', 'its', 'they', 'them', 'one', 'that', 'those', 'these', 'both']);
+export const PRONOUNS = new Set([
+  'it',
+  'its',
+  'they',
+  'them',
+  'one',
+  'that',
+  'those',
+  'these',
+  'both',
+]);
 
 /** Nouns that are always a property of something else: "what are the risks?". */
 const PROPERTY_STEMS = new Set(

@@ -3,6 +3,7 @@ import { sortBy } from 'es-toolkit';
 import { stemWord } from '../../../text/words';
 import { type Concept, type ConceptIndex, createConceptIndex } from './conceptIndex';
 import { createExpectedStemIndex, type ExpectedStemIndex } from './expectedStems';
+import { createFollowUpIndex, type FollowUpIndex } from './followUpIndex';
 import { type LessonClassifier, trainLessonClassifier } from './lessonClassifier';
 import { createLessonIndex, type LessonIndex } from './lessonIndex';
 import type { LessonMatch, Passage, RetrievableLesson } from './lessonRetriever';
@@ -19,6 +20,7 @@ export type RetrievalIndexes = LessonIndex &
   PassageIndex &
   ConceptIndex &
   ExpectedStemIndex &
+  FollowUpIndex &
   LessonClassifier;
 
 export type LessonRanking = {
@@ -55,6 +57,7 @@ export function createRetrievalIndexes(
     ...createPassageIndex(lessons),
     ...createConceptIndex(lessons),
     ...createExpectedStemIndex(lessons),
+    ...createFollowUpIndex(lessons),
     ...trainLessonClassifier(lessons),
   };
 }

@@ -1,10 +1,16 @@
 import { isSubset, memoize, uniqBy } from 'es-toolkit';
 
 import { createSpellingCorrector } from '../../../text/spellingCorrector';
-import { countOccurrences, splitWords } from '../../../text/words';
+import { countOccurrences, splitWords, stemWord } from '../../../text/words';
 import { findComparedConcepts } from './comparedConcepts';
 import type { Concept } from './conceptIndex';
 import { rankFollowUp } from './followUpRanking';
+import {
+  type FollowUpMatch,
+  type LessonThread,
+  listSubjectMentions,
+  retrieveFollowUp,
+} from './followUpRetrieval';
 import { createRetrievalIndexes, rankLessons, type RetrievalIndexes } from './lessonRanking';
 import { createLessonSearch } from './lessonSearch';
 import {
@@ -26,6 +32,7 @@ export type RetrievableLesson = {
   explanation: string;
   example: string;
   common_mistake: string;
+  related: readonly string[];
 };
 
 export type Passage = {
@@ -49,6 +56,10 @@ export type LessonRetrieval = {
 export type LessonRetriever = {
   /** `previousSlug` is the lesson that a follow-up ("how are they taxed?") continues. */
   retrieveLessons: (question: string, previousSlug?: string) => LessonRetrieval;
+  /** The likeliest lesson questions in `thread`, best first; null when `message` is complete by itself. */
+  retrieveFollowUp: (message: string, thread: LessonThread) => FollowUpMatch[] | null;
+  /** The words of the first concept in `message` that a lesson teaches. */
+  findSubject: (message: string) => string | null;
   /** Slugs for a search field, best first. The last word of `query` may be incomplete. */
   searchLessons: (query: string) => string[];
 };
@@ -77,6 +88,13 @@ export const createLessonRetriever = memoize(
         const previousLesson = lessons.find(({ slug }) => slug === previousSlug);
         return retrieveLessons(words, previousLesson, indexes);
       },
+      findSubject(message) {
+        const words = splitWords(message);
+        const [mention] = listSubjectMentions(words, indexes);
+        return mention ? words.slice(mention.startIndex, mention.endIndex).join(' ') : null;
+      },
+      retrieveFollowUp: (message, thread) =>
+        retrieveFollowUp(splitWords(message).map(correctSpelling), thread, indexes),
       searchLessons: createLessonSearch(lessons, indexes, correctSpelling),
     };
   },
@@ -111,7 +129,13 @@ function compareConcepts(
   indexes: RetrievalIndexes,
 ): LessonRetrieval {
   const conceptStems = concepts.flatMap(({ stems }) => stems);
-  const namesBothSides = (text: string): boolean => isSubset(listSubjectStems(text), conceptStems);
+  // "Roth 401(k)" is one thing, so it does not compare a Roth with a 401(k).
+  const namesBothSides = (text: string): boolean =>
+    isSubset(listSubjectStems(text), conceptStems) &&
+    !splitWords(text.replaceAll(',', ' and'))
+      .map(stemWord)
+      .join(' ')
+      .includes(conceptStems.join(' '));
   const comparisons = [
     ...matches
       .slice(0, 1)

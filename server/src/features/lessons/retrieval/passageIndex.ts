@@ -1,5 +1,6 @@
 import { maxBy, memoize, sumBy, uniq } from 'es-toolkit';
 
+import { measureSimilarity, sumSharedWeights } from '../../../text/similarity';
 import { countOccurrences, splitWords, stemWord } from '../../../text/words';
 import type { Passage, RetrievableLesson } from './lessonRetriever';
 import { isSubjectWord, listSubjectStems } from './lessonVocabulary';
@@ -69,14 +70,14 @@ export function createPassageIndex(lessons: readonly RetrievableLesson[]): Passa
 
     const best = maxBy(passages, ({ passage, wordings, textStems }) => {
       const textOverlap = sumSharedWeights(subjectStems, textStems, getLocalWeight) / subjectWeight;
-      const similarity = getBestSimilarity(stems, wordings, getLocalWeight);
+      const similarity = measureSimilarity(stems, wordings, getLocalWeight);
       const score = similarity + TEXT_OVERLAP_WEIGHT * textOverlap + PRIOR_BY_KIND[passage.kind];
       return passage.kind === 'summary' ? Math.max(score, MIN_SPECIFIC_PASSAGE_SCORE) : score;
     });
     if (!best) throw new Error(`no lesson has the slug "${slug}"`);
     return {
       passage: best.passage,
-      similarity: getBestSimilarity(stems, best.wordings, getGlobalWeight),
+      similarity: measureSimilarity(stems, best.wordings, getGlobalWeight),
     };
   }
 
@@ -118,26 +119,4 @@ function indexPassage(passage: Passage, wordings: string[]): IndexedPassage {
 
 function createWordingStems(words: string[]): string[] {
   return uniq(words.map((word) => (isSubjectWord(word) ? stemWord(word) : markFunctionWord(word))));
-}
-
-function getBestSimilarity(
-  stems: string[],
-  wordings: string[][],
-  getWeight: (stem: string) => number,
-): number {
-  const questionWeight = sumBy(stems, getWeight);
-  const similarities = wordings.map(
-    (wording) =>
-      sumSharedWeights(stems, wording, getWeight) /
-      (Math.sqrt(questionWeight * sumBy(wording, getWeight)) || 1),
-  );
-  return Math.max(0, ...similarities);
-}
-
-function sumSharedWeights(
-  stems: string[],
-  otherStems: string[],
-  getWeight: (stem: string) => number,
-): number {
-  return sumBy(stems, (stem) => (otherStems.includes(stem) ? getWeight(stem) : 0));
 }

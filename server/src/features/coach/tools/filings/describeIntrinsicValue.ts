@@ -27,7 +27,7 @@ import type { RateMention, RoutedQuestion } from '../../understanding/question';
 import { buildFinancialsCard, type CompanyAnswer } from './companyAnswer';
 
 export const METHOD_PATTERN =
-  /^\W*why\W*$|how (did|do|is|was)|explain|calculat|work(ed)? (it |that )?out/i;
+  /^\W*why\W*$|why (do you|is that|so)|based on|how (come|did|do|is|was)|explain|calculat|work(ed)? (it |that )?out/i;
 const DISCOUNT_RATE_PATTERN = /discount|return|wacc/;
 const ASSUMPTION_PATTERN = /grow|discount|wacc/i;
 

@@ -10,6 +10,7 @@ import { splitAlternatives } from './calculations/alternatives';
 import { type Calculation, InvalidInputError } from './calculations/calculation';
 import { compareOutcomes } from './calculations/compareOutcomes';
 import { resolveSavingsRate, resolveUnitlessNumber } from './calculations/impliedFigures';
+import { isAboutCashAccount, resolveQuotedRate } from './calculations/impliedRates';
 import { loadSecurityYield } from './calculations/securityYield';
 import { selectSolver } from './calculations/selectSolver';
 import { listContinuedQuestions } from './calculations/typedFigures';
@@ -47,6 +48,7 @@ export async function answerCalculation(
   }
   const question = completeQuestion(routedQuestion, context.history);
   const securityYield = await loadSecurityYield(question, context);
+  const isAboutCash = isAboutCashAccount(question, context);
 
   function solveQuestion(alternative: Question, assumptions: Assumption[] = []): Calculation {
     const questions = listContinuedQuestions(alternative);
@@ -61,6 +63,7 @@ export async function answerCalculation(
       investor: context.investor,
       currentYear: context.now.getUTCFullYear(),
       securityYield,
+      isAboutCash,
       assumeValue(value, description, dataKind) {
         assumptions.push({ description, dataKind });
         return value;
@@ -107,8 +110,12 @@ function isAboutPastInvestment({
  * Resolves the implied figures of `question` and of the calculations that it continues, since
  * `history` stores each question as it was routed.
  */
-function completeQuestion(question: Question, history: readonly Turn[]): Question {
+function completeQuestion(question: Question, allTurns: readonly Turn[]): Question {
+  const history = dropInterruptions(allTurns, question);
   const latestTurn = history.at(-1);
+  if (latestTurn?.question.intent === 'market_overview' && question.previous) {
+    return resolveQuotedRate(question, latestTurn);
+  }
   if (!latestTurn || !isCalculation(latestTurn.question) || !continuesTurn(question, latestTurn)) {
     return resolveSavingsRate(question);
   }
@@ -116,6 +123,12 @@ function completeQuestion(question: Question, history: readonly Turn[]): Questio
   const followUp = resolveSavingsRate({ ...question, previous });
   const previousCard = latestTurn.cards.find((card) => card.type === 'calculator');
   return previousCard ? resolveUnitlessNumber(followUp, previousCard) : followUp;
+}
+
+/** Drops the turns, such as "why?" and "thanks", that follow the one which `question` continues. */
+function dropInterruptions(history: readonly Turn[], { previous }: Question): readonly Turn[] {
+  const index = history.findLastIndex(({ question }) => question.text === previous?.text);
+  return index === -1 ? history : history.slice(0, index + 1);
 }
 
 function isCalculation(question: RoutedQuestion): question is Question {
@@ -145,7 +158,9 @@ function solveWithComparison(
       variations: first.variations.slice(-1),
     };
   }
-  const previousCard = history.at(-1)?.cards.find((card) => card.type === 'calculator');
+  const previousCard = dropInterruptions(history, question)
+    .at(-1)
+    ?.cards.find((card) => card.type === 'calculator');
   const difference =
     question.previous && !first.hasComparison && compareOutcomes(first.card, previousCard);
   return {

@@ -71,13 +71,20 @@ function compareReturnAndRisk(
 ): string {
   const [best, leastVolatile] = [returns.highest, volatilities.lowest];
   const steadier = selectComparisonForm(facts, 'steadier', 'the steadiest');
+  const verdict = `${best.name} did ${selectComparisonForm(facts, 'better', 'best')} ${facts.label}`;
+  // The worst falls follow this sentence, so they must not contradict it.
+  const hasDeeperFall = volatilities.ascending.some(
+    ({ max_drawdown_pct }) => Math.abs(max_drawdown_pct) < Math.abs(leastVolatile.max_drawdown_pct),
+  );
+  if (hasDeeperFall && !isNearTie(volatilities)) {
+    return isNearTie(returns) ? `They returned about the same ${facts.label}` : verdict;
+  }
   if (isNearTie(returns)) {
     const risk = isNearTie(volatilities)
       ? 'with similar ups and downs'
       : `but ${leastVolatile.name} was ${steadier}`;
     return `They returned about the same ${facts.label}, ${risk}`;
   }
-  const verdict = `${best.name} did ${selectComparisonForm(facts, 'better', 'best')} ${facts.label}`;
   if (isNearTie(volatilities)) return `${verdict}, with similar ups and downs`;
   return `${verdict}, ${best.symbol === leastVolatile.symbol ? 'and was also' : `while ${leastVolatile.name} was`} ${steadier}`;
 }

@@ -20,6 +20,7 @@ import { formatUnsignedUsd, formatLead } from './marketWording';
 
 const EXAMPLE_AMOUNT = 1000;
 const BENCHMARK_MONTH_COUNTS = [3, 24, 120];
+const TREASURY_PATTERN = /treasur|bills?\b|\d[ -]?[my]/i;
 
 /** Rates that the upstream lacks, with the Treasury maturity that each tends to follow. */
 const RELATED_RATES = [
@@ -36,7 +37,7 @@ const RELATED_RATES = [
     relation: 'It stays close to the Fed’s rate.',
   },
   {
-    pattern: /\b(savings?|hysa|cds?)\b/i,
+    pattern: /\b(savings?|hysa|cds?|money market|emergency fund)\b/i,
     name: 'banks’ savings rates',
     monthCount: 3,
     relation: 'A good savings account pays close to that.',
@@ -51,19 +52,21 @@ export async function describeRates({
   const history = await market.getTreasuryYieldHistory();
   const yields = history.at(-1);
   const points = yields ? listYieldPoints(yields) : [];
-  const relatedRate = RELATED_RATES.find(({ pattern }) => pattern.test(question.text));
-  const monthCount = relatedRate?.monthCount ?? getAskedMaturity(question);
-  const point = minBy(points, (candidate) => Math.abs(candidate.monthCount - monthCount));
+  const relatedRate = findRelatedRate(question);
+  const point = selectYieldPoint(points, question);
   if (!yields || !point) return reportUnavailable('interest rates');
 
   const fact = `the ${point.label} Treasury yield is ${formatPct(point.yieldPct, 2)}`;
   const otherYields = points
     .filter((other) => other !== point && BENCHMARK_MONTH_COUNTS.includes(other.monthCount))
     .map(({ label, yieldPct }) => `the ${label} pays ${formatPct(yieldPct, 2)}`);
+  const missingRateName =
+    relatedRate?.name ??
+    (point.monthCount === getAskedMaturity(question) ? undefined : 'that maturity');
   const limitation =
     question.topic === 'forecast'
       ? 'I can’t predict rates'
-      : relatedRate && `I don’t have ${relatedRate.name}`;
+      : missingRateName && `I don’t have ${missingRateName}`;
   const verdict = limitation
     ? null
     : (describeCurve(question, yields) ?? describeYieldLevel(question, history, point));
@@ -133,7 +136,29 @@ export async function describeInflation({
   };
 }
 
-function getAskedMaturity({ text }: RoutedQuestion): number {
+/** The maturity that an answer to `question` quotes. */
+export function selectYieldPoint(
+  points: YieldPoint[],
+  question: RoutedQuestion,
+): YieldPoint | undefined {
+  const monthCount = findRelatedRate(question)?.monthCount ?? getAskedMaturity(question);
+  return minBy(points, (point) => Math.abs(point.monthCount - monthCount));
+}
+
+function findRelatedRate(question: RoutedQuestion): (typeof RELATED_RATES)[number] | undefined {
+  const text = findRateText(question);
+  return RELATED_RATES.find(({ pattern }) => pattern.test(text));
+}
+
+/** "What do they pay now?" asks for the rate that an earlier question named. */
+function findRateText({ text, previous }: RoutedQuestion): string {
+  const namesRate =
+    TREASURY_PATTERN.test(text) || RELATED_RATES.some(({ pattern }) => pattern.test(text));
+  return namesRate || !previous ? text : findRateText(previous);
+}
+
+function getAskedMaturity(question: RoutedQuestion): number {
+  const text = findRateText(question);
   const [, count, unit] =
     /(?<!past |last )\b(\d{1,2})[ -]?(m|y)(?:o|onth|r|ear)?\b/i.exec(text) ?? [];
   if (count) return Number(count) * (unit?.toLowerCase() === 'y' ? 12 : 1);

@@ -6,7 +6,7 @@ import type { DistressKind } from '../question';
 import { TOPICS } from '../topics';
 
 /** A continuation ("and Microsoft?", "why?", "tell me more") takes its route from the last turn. */
-const TOPICS_BY_CATEGORY = {
+export const TOPICS_BY_CATEGORY = {
   ...TOPICS,
   continuation: ['substitution', 'reason', 'detail'],
 } as const;

@@ -18,6 +18,7 @@ import { createEntityIndex } from '../parsing/entityIndex';
 import { maskText } from '../parsing/maskText';
 import type { DistressKind } from '../question';
 import { countOwnWords } from '../references';
+import { findDistressByPhrase, listDistressWords } from './distressPhrases';
 import {
   CATEGORIES,
   DISTRESS_KINDS,
@@ -30,7 +31,6 @@ import { createFeatureExtractor, type FeatureExtractor } from './features';
 import { type IntentModels, trainIntentModels } from './intentModels';
 import { createPlausibilityModel, type PlausibilityModel } from './plausibility';
 import { type ReplyModel, type ReplyPrediction, trainReplyModel } from './replyModel';
-import { hasSelfHarmPhrase, listSelfHarmWords } from './selfHarm';
 
 /** `score` is about 1 for a sure match and 0 for none. */
 export type ScoredLabel = Label & { score: number };
@@ -104,7 +104,7 @@ function trainOnContent(lessons: readonly RetrievableLesson[]): TrainedState {
     predictReplyKinds: trainReplyModel(examples, convertToWords, extractFeatures),
     extractFeatures,
     correctSpelling: createSpellingCorrector([
-      ...countOccurrences([...exampleWords, ...listSelfHarmWords()]),
+      ...countOccurrences([...exampleWords, ...listDistressWords()]),
       ...lessonCountByWord,
     ]),
     getPlausibility: createPlausibilityModel(corpus),
@@ -133,12 +133,13 @@ function classifyIntent(template: string, state: TrainedState): Classification {
   const distress = listing
     ? listing.distress
     : DISTRESS_KINDS.find((kind) => (scores[kind] ?? 0) >= MIN_DISTRESS_SCORE);
+  const phraseDistress = findDistressByPhrase(words);
   return {
     label,
     alternatives: labels.filter(({ intent }) => intent !== label.intent),
     isListed: listing !== undefined,
     isLessonQuestion: state.lessonQuestionTexts.has(words.join(' ')),
-    distress: hasSelfHarmPhrase(words) ? 'self_harm' : (distress ?? null),
+    distress: DISTRESS_KINDS.find((kind) => kind === distress || kind === phraseDistress) ?? null,
     replyPredictions: state.predictReplyKinds(words),
   };
 }

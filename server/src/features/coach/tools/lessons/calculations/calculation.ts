@@ -24,6 +24,8 @@ export type CalculationRequest = {
   investor: Investor | null;
   currentYear: number;
   securityYield: SecurityYield | null;
+  /** Whether the money earns bank or Treasury interest, so that a stock return would mislead. */
+  isAboutCash: boolean;
   /** Returns `value`, and adds `description` to the answer's "I assumed …" sentence. */
   assumeValue: (value: number, description: string, dataKind?: InvestorDataKind) => number;
 };

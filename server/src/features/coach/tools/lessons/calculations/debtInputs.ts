@@ -1,8 +1,9 @@
-import type { DebtType } from '@keelson/core/api/situation';
+import type { Debt, DebtType } from '@keelson/core/api/situation';
 import { formatAmount, formatRate } from '@keelson/core/calculators/calculatorFormatting';
 import { calculatePercentageOf } from '@keelson/core/math/percent';
 import { listOpenDebts } from '@keelson/core/planning/fundingNeeds';
 import { DEBT_PHRASES } from '@keelson/core/planning/labels';
+import { HIGH_INTEREST_APR_PCT } from '@keelson/core/planning/thresholds';
 import { sum, sumBy } from 'es-toolkit';
 
 import { assumeExampleAmount, type CalculationRequest, findTypedYears } from './calculation';
@@ -154,10 +155,25 @@ export function readDebtQuestion(request: CalculationRequest): DebtQuestion {
       typed.aprPct ??
       storedDebt?.apr_pct ??
       assumeValue(profile.aprPct, `a rate of ${formatRate(profile.aprPct)}`),
-    payment: isPaymentSuperseded(request) ? undefined : payment,
+    payment: isPaymentSuperseded(request)
+      ? undefined
+      : (payment ?? (storedDebt && assumeStoredPayment(storedDebt, request))),
     extraPayment: typed.extraPayment ?? 0,
     years: findTypedYears(request),
   };
+}
+
+/** The plan sends the user's whole monthly saving to an expensive debt until it is repaid. */
+function assumeStoredPayment({ apr_pct }: Debt, request: CalculationRequest): number | undefined {
+  const payment = Number(request.investor?.situation.monthly_contribution ?? 0);
+  const asksForPayment =
+    findTypedYears(request) !== undefined || /\b(?:min(?:imums?)?|payment)\b/.test(request.text);
+  if (payment === 0 || apr_pct < HIGH_INTEREST_APR_PCT || asksForPayment) return undefined;
+  return request.assumeValue(
+    payment,
+    `that all of your ${formatAmount(payment)} monthly saving goes to it`,
+    'situation',
+  );
 }
 
 function assumeAffordablePayment(

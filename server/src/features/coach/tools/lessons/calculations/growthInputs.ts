@@ -2,6 +2,7 @@ import { COMMON_DEFAULT_INPUTS } from '@keelson/core/calculators/calculatorCatal
 import { formatAmount, formatRate } from '@keelson/core/calculators/calculatorFormatting';
 import type { GrowthInputs } from '@keelson/core/calculators/growth';
 import { MONTHS_PER_YEAR } from '@keelson/core/math/timeUnits';
+import { RETURN_ASSUMPTIONS } from '@keelson/core/planning/returnAssumptions';
 
 import type { AmountMention } from '../../../understanding/question';
 import type { CalculationRequest } from './calculation';
@@ -79,8 +80,17 @@ export function findCompoundsPerYear(
   return frequency?.[1] ?? (hasContributions && !/\bapy\b/.test(text) ? MONTHS_PER_YEAR : 1);
 }
 
-export function assumeReturnPct({ questions, text, assumeValue }: CalculationRequest): number {
+export function assumeReturnPct({
+  questions,
+  text,
+  isAboutCash,
+  assumeValue,
+}: CalculationRequest): number {
   if (/\b(?:no|zero|without(?: any)?) (?:interest|growth|returns?)\b/.test(text)) return 0;
+  if (isAboutCash) {
+    const cashPct = RETURN_ASSUMPTIONS.classes.cash.compoundReturnPct;
+    return assumeValue(cashPct, `an interest rate of ${formatRate(cashPct)}`);
+  }
   const { return_pct } = COMMON_DEFAULT_INPUTS;
   const symbol = questions.at(-1)?.symbols[0];
   const caveat = symbol ? ` (not a forecast for ${symbol})` : '';

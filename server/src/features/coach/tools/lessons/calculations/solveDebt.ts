@@ -23,10 +23,15 @@ import { createRateVariation } from './growthInputs';
 
 type Solution = Omit<Calculation, 'lessonSlug'>;
 
+const MIN_MORTGAGE_YEARS = 15;
+
 /** Solves for whichever of the payment, the time and the principal was not typed. */
 export function solveDebt(request: CalculationRequest): Calculation {
   const debt = readDebtQuestion(request);
-  return { ...selectSolution(debt, request), lessonSlug: debt.profile.lessonSlug };
+  const isUnnamedMortgage =
+    debt.profile.type === 'other' && (debt.years ?? 0) >= MIN_MORTGAGE_YEARS;
+  const lessonSlug = isUnnamedMortgage ? 'mortgages' : debt.profile.lessonSlug;
+  return { ...selectSolution(debt, request), lessonSlug };
 }
 
 function selectSolution(debt: DebtQuestion, request: CalculationRequest): Solution {

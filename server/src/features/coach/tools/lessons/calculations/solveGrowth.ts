@@ -51,7 +51,7 @@ const GROWTH_SLOTS = [
 ];
 
 const SAVINGS_PATTERN =
-  /\b(?<!compound )interest (?:on|will|would|do|does|from|earned)\b|\b(?:hysa|apy|cds?|savings account)\b/;
+  /\b(?<!compound )interest (?:on|will|would|do|does|from|earned)\b|\b(?:hysa|apy|cds?|savings account|treasur\w+|t[ -]?bills?)\b/;
 const DEFAULT_INVESTING_YEARS = 20;
 const MULTIPLE_VERBS: Record<number, string> = { 2: 'double', 3: 'triple', 4: 'quadruple' };
 

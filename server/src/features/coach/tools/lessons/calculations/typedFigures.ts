@@ -56,7 +56,9 @@ export function listContinuedQuestions(
   const { previous } = question;
   // A turn of another intent, such as "I already have 5k", does not end the calculation.
   const topic = question.intent === 'calculation' ? question.topic : followUpTopic;
-  if (!previous) return [question];
+  // The amount in "what should I do with 700?" is money in hand, not a debt.
+  if (!previous || (topic === 'debt_payoff' && previous.topic === 'invest_amount'))
+    return [question];
   const isSameSubject =
     previous.intent !== 'calculation' ||
     previous.topic === topic ||

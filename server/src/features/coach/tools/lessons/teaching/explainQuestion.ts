@@ -4,14 +4,20 @@ import { compact, sumBy, uniq, uniqBy } from 'es-toolkit';
 import { countWords } from '../../../../../text/words';
 import type { LessonMatch } from '../../../../lessons/retrieval/lessonRetriever';
 import type { RoutedQuestion } from '../../../understanding/question';
+import { createTextResult } from '../../commonResults';
+import { findThreadFocus } from '../../threadFocus';
 import type { ToolContext, ToolResult } from '../../tool';
 import { findFigureVerdict } from '../figure-verdicts/findFigureVerdict';
 import { loadInvestorSource } from '../investorSource';
 import { createLessonCard, listLessonSources } from '../lessonReferences';
 import { findPersonalNote } from '../personal-notes/findPersonalNote';
 import type { LessonNote } from '../personal-notes/lessonNote';
-import { deepenLesson } from './continueLesson';
-import { createLessonResult, createTeachingQuestion, NEXT_LESSON_QUESTION } from './lessonResult';
+import {
+  createLessonQuestion,
+  createLessonResult,
+  createTeachingQuestion,
+  NEXT_LESSON_QUESTION,
+} from './lessonResult';
 import {
   emphasizeFirstSentence,
   type LessonPassage,
@@ -20,8 +26,10 @@ import {
   removeLeadingDefinition,
   splitIntoPassages,
 } from './passages';
+import { retrieveInThread } from './retrieveInThread';
 import { findThreadLessonSlug } from './threadLesson';
 
+const CHOICE_COUNT = 3;
 const NEAREST_LESSON_COUNT = 3;
 const MAX_WORD_COUNT_BEFORE_NOTE = 70;
 const PERSONAL_NOTE_ID = 'personal_note';
@@ -39,34 +47,32 @@ export async function explainQuestion(
     if (verdict) return quoteLesson(threadLesson, [], verdict, context);
   }
 
-  const { matches, isCovered, comparedSides } = lessons.retrieveLessons(question.text, threadSlug);
+  const focus = question.previous && findThreadFocus(history, lessons);
+  const retrieval = focus
+    ? retrieveInThread(question.text, focus, context)
+    : lessons.retrieveLessons(question.text);
+  if ('choices' in retrieval) return reportUnansweredFollowUp(retrieval.choices);
+
+  const { matches, isCovered, comparedSides } = retrieval;
   if (comparedSides) return compareConcepts(comparedSides, context);
   const [bestMatch] = matches;
-  if (!bestMatch || !isCovered) return offerNearestLessons(matches, context);
-
-  const lesson = lessons.getLesson(bestMatch.slug);
-  const passage = locatePassage(lesson, bestMatch.passage.text);
-  const verdict = findFigureVerdict(lesson, question, investor);
-  // The verdict replaces the text of the passage, which still counts as used.
-  if (verdict) return quoteLesson(lesson, [{ ...passage, text: '' }], verdict, context);
-
-  const repeatsLatestAnswer = listUsedPassageIds(history.slice(-1), lesson.slug).includes(
-    passage.id,
-  );
-  const repeatsSummary =
-    bestMatch.passage.kind === 'summary' &&
-    listUsedPassageIds(history, lesson.slug).includes(passage.id);
-  if (question.previous && (repeatsLatestAnswer || repeatsSummary))
-    return offerFurtherPassage(lesson, context);
-  const passages = addContext(passage, lesson);
-  return quoteLesson(lesson, passages, selectPersonalNote(lesson, passages, context), context);
+  return bestMatch && isCovered
+    ? quoteMatch(bestMatch, question, context)
+    : offerNearestLessons(matches, context);
 }
 
-/** For a follow-up whose best passage was already quoted. The next one may not answer it. */
-function offerFurtherPassage(lesson: Lesson, context: ToolContext): ToolResult {
-  const result = deepenLesson(lesson, context);
-  const lead = `**I don't have an exact answer to that,** but here is more from “${lesson.title}”.`;
-  return { ...result, text: `${lead}\n\n${result.text.replaceAll('**', '')}` };
+function quoteMatch(
+  match: LessonMatch,
+  question: RoutedQuestion,
+  context: ToolContext,
+): Promise<ToolResult> {
+  const lesson = context.lessons.getLesson(match.slug);
+  const passage = locatePassage(lesson, match.passage.text);
+  const verdict = findFigureVerdict(lesson, question, context.investor);
+  // The verdict replaces the text of the passage, which still counts as used.
+  if (verdict) return quoteLesson(lesson, [{ ...passage, text: '' }], verdict, context);
+  const passages = addContext(passage, lesson);
+  return quoteLesson(lesson, passages, selectPersonalNote(lesson, passages, context), context);
 }
 
 /** A note appears once per lesson, never in consecutive answers, and only after a short passage. */
@@ -168,4 +174,15 @@ function offerNearestLessons(matches: readonly LessonMatch[], context: ToolConte
       { text: 'What can you help with?', intent: 'greeting', topic: 'capabilities' },
     ],
   };
+}
+
+/** The nearest passage may answer a different question, so this asks which question was meant. */
+function reportUnansweredFollowUp(choices: string[]): ToolResult {
+  return createTextResult(
+    "**I don't have an exact answer to that,** and I would rather not guess. Is one of these close? If not, ask again with a few more words.",
+    [...choices.map((text) => createLessonQuestion(text)), NEXT_LESSON_QUESTION].slice(
+      0,
+      CHOICE_COUNT,
+    ),
+  );
 }

@@ -1,5 +1,6 @@
 import type { Intent } from '@keelson/core/coach/intents';
 
+import type { DistressKind } from '../../../understanding/question';
 import type { Topic } from '../../../understanding/topics';
 import type { Turn } from '../../tool';
 
@@ -14,6 +15,7 @@ const SLUGS_BY_TOPIC: Partial<Record<Topic, string>> = {
   dividend: 'dividends',
   dividends: 'dividends',
   drawdown: 'volatility-and-drawdown',
+  emergency_fund: 'emergency-fund',
   fees: 'investment-fees',
   financials: 'income-statement',
   hours: 'stock-exchanges',
@@ -24,8 +26,10 @@ const SLUGS_BY_TOPIC: Partial<Record<Topic, string>> = {
   multiples: 'price-to-earnings',
   next_step: 'financial-priorities',
   overlap: 'concentration-risk',
-  rates: 'interest-rates-and-the-fed',
+  raise_cash: 'when-to-sell',
+  rates: 'treasuries',
   rebalance: 'rebalancing',
+  retirement_income: 'safe-withdrawal-rate',
   risk_profile: 'risk-tolerance',
   sectors: 'sectors',
   sell_security: 'when-to-sell',
@@ -45,15 +49,36 @@ const SLUGS_BY_INTENT: Partial<Record<Intent, string>> = {
   valuation: 'intrinsic-value',
 };
 
+const SLUGS_BY_DISTRESS: Record<DistressKind, string[]> = {
+  debt_crisis: ['debt-payoff-methods', 'collections-and-bankruptcy'],
+  scam: ['scams-and-fraud'],
+  self_harm: [],
+};
+
+/** Further lessons that a follow-up to an answer on the topic often needs. */
+const RELATED_SLUGS_BY_TOPIC: Partial<Record<Topic, string[]>> = {
+  account_type: ['401k-plans'],
+  debt_or_invest: ['debt-payoff-methods'],
+  fund_choice: ['index-funds'],
+  invest_amount: ['dollar-cost-averaging', 'index-funds'],
+  rates: ['interest-rates-and-the-fed'],
+  starter_portfolio: ['index-funds'],
+};
+
 /** The slug of the lesson behind the latest answer that has one, whichever tool gave that answer. */
 export function findThreadLessonSlug(history: readonly Turn[]): string | undefined {
-  return history.map(findTurnLessonSlug).findLast((slug) => slug !== undefined);
+  return history.map(listTurnLessonSlugs).findLast((slugs) => slugs.length > 0)?.[0];
 }
 
-function findTurnLessonSlug({ cards, question }: Turn): string | undefined {
-  return (
-    cards.find((card) => card.type === 'lesson')?.slug ??
-    SLUGS_BY_TOPIC[question.topic] ??
-    SLUGS_BY_INTENT[question.intent]
+/** The lesson behind an answer comes first. */
+export function listTurnLessonSlugs({ cards, question }: Turn): string[] {
+  const { intent, topic, distress } = question;
+  if (distress) return SLUGS_BY_DISTRESS[distress];
+  // A teaching answer that quotes no passage only lists lessons that may be near.
+  const cardSlugs = cards.flatMap((card) =>
+    card.type === 'lesson' && (intent !== 'lesson' || card.passage_ids.length > 0) ? card.slug : [],
   );
+  if (cardSlugs.length > 0 || question.clarificationChoices.length > 0) return cardSlugs;
+  const slug = SLUGS_BY_TOPIC[topic] ?? SLUGS_BY_INTENT[intent];
+  return slug ? [slug, ...(RELATED_SLUGS_BY_TOPIC[topic] ?? [])] : [];
 }
