@@ -59,7 +59,8 @@ export async function* requestChoices(
         ...(apiKey && { authorization: `Bearer ${apiKey}` }),
       },
       body: JSON.stringify(body),
-      redirect: 'error',
+      // With 'error', Node's fetch stops observing `signal` once its Request is garbage-collected.
+      redirect: 'manual',
       signal: AbortSignal.any([signal, controller.signal]),
     });
     if (!response.ok || !response.body) throw createStatusError(response);

@@ -55,7 +55,8 @@ export function createUpstreamClient(
     }
     const response = await fetch(baseUrl.replace(/\/$/, '') + path, {
       headers: apiKey ? { authorization: `Bearer ${apiKey}` } : {},
-      redirect: 'error',
+      // With 'error', Node's fetch stops observing `signal` once its Request is garbage-collected.
+      redirect: 'manual',
       signal: AbortSignal.timeout(timeoutMs),
     });
     if (response.ok) return response;
