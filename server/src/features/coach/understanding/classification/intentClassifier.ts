@@ -65,7 +65,7 @@ type TrainedState = IntentModels & {
 const MIN_DISTRESS_SCORE = 0.45;
 
 /** The score of the lesson intent is a weighted sum of two models. */
-const LESSON_SCORE_WEIGHTS = { linear: 0.38, naiveBayes: 0.53 };
+const LESSON_SCORE_WEIGHTS = { linear: 0.42, naiveBayes: 0.58 };
 
 /** Long questions are mostly for lessons, so each word of its own in this range adds to that score. */
 const LONG_QUESTION = { minWordCount: 4, maxWordCount: 9, gainPerWord: 0.08 };
