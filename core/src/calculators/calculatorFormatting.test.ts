@@ -1,6 +1,7 @@
 import { expect, test } from 'vitest';
 
-import { formatAmount, formatMonthCount, formatRate } from './calculatorFormatting';
+import { formatExactPct } from '../formatting/numbers';
+import { formatAmount, formatMonthCount } from './calculatorFormatting';
 
 test.each([
   [75, '$75'],
@@ -16,7 +17,7 @@ test.each([
   [0.1 + 0.2, '0.3%'],
   [6.125, '6.125%'],
 ])('the rate %d is formatted as %s', (ratePct, expected) => {
-  expect(formatRate(ratePct)).toBe(expected);
+  expect(formatExactPct(ratePct)).toBe(expected);
 });
 
 test.each([

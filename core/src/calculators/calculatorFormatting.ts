@@ -1,6 +1,5 @@
-import { formatPct, formatUsd } from '../formatting/numbers';
+import { formatUsd } from '../formatting/numbers';
 import { formatCountWithNoun } from '../formatting/text';
-import { Decimal } from '../math/decimal';
 import { MONTHS_PER_YEAR } from '../math/timeUnits';
 import { formatExactUsd } from '../planning/labels';
 import { convertYearsToMonths } from './growth';
@@ -21,12 +20,6 @@ const COMPOUNDING_ADVERBS: Record<number, string> = {
 export function formatAmount(amount: number): string {
   if (amount > MAX_PRINTED_AMOUNT) return 'over $1 trillion';
   return Math.abs(amount) < MAX_AMOUNT_WITH_CENTS ? formatExactUsd(amount) : formatUsd(amount, 0);
-}
-
-/** Up to three decimals and no trailing zeros: `7%`, `6.125%`. */
-export function formatRate(ratePct: number, maxFractionDigits = 3): string {
-  const rounded = new Decimal(ratePct).toDecimalPlaces(maxFractionDigits);
-  return formatPct(rounded, rounded.isFinite() ? rounded.decimalPlaces() : 0);
 }
 
 /** `8 months`, `2 years`, `3 years 8 months` */

@@ -57,6 +57,12 @@ export function formatWeightPct(weightPct: number | null, fractionDigits = 1): s
     : formatPct(weightPct, fractionDigits);
 }
 
+/** Up to `maxFractionDigits` decimals and no trailing zeros: `7%`, `6.125%`. */
+export function formatExactPct(valuePct: number, maxFractionDigits = 3): string {
+  const rounded = new Decimal(valuePct).toDecimalPlaces(maxFractionDigits);
+  return formatPct(rounded, rounded.isFinite() ? rounded.decimalPlaces() : 0);
+}
+
 /** `+12.3%` for a `valuePct` of 12.3 */
 export function formatSignedPct(valuePct: OptionalValue, fractionDigits = 1): string {
   return formatStyled(valuePct, { fractionDigits, suffix: '%', isSigned: true });

@@ -1,9 +1,8 @@
 import type { LessonChart } from '../api/lessonChart';
-import { formatRate } from '../calculators/calculatorFormatting';
-import { formatQuantity } from '../formatting/numbers';
+import { formatExactPct, formatQuantity } from '../formatting/numbers';
 import { formatExactUsd } from '../planning/labels';
 
-const FORMATTERS = { usd: formatExactUsd, pct: formatRate, count: formatQuantity };
+const FORMATTERS = { usd: formatExactUsd, pct: formatExactPct, count: formatQuantity };
 
 export function formatChartValue(value: number, format: LessonChart['format']): string {
   return FORMATTERS[format](value);

@@ -1,11 +1,11 @@
 import type { LessonPreview, RecommendedLesson } from '../api/lessons';
 import type { Goal } from '../api/profile';
-import { formatPct } from '../formatting/numbers';
+import { formatExactPct, formatPct } from '../formatting/numbers';
 import { usesUsAccounts } from '../planning/accountTypes';
 import { type FundingNeed, listFundingNeeds } from '../planning/fundingNeeds';
 import { listDatedGoals } from '../planning/goals';
 import type { Investor } from '../planning/investor';
-import { DEBT_PHRASES, formatExactPct } from '../planning/labels';
+import { DEBT_PHRASES } from '../planning/labels';
 import { listOversizedHoldings } from '../planning/positionLimits';
 import { GOAL_PHRASES } from '../profile/labels';
 import { TRACK_LABELS } from './trackLabels';

@@ -1,7 +1,7 @@
 import type { Goal } from '../api/profile';
 import type { Debt, DebtType } from '../api/situation';
 
-import { formatDecimal, formatPct, formatUsd } from '../formatting/numbers';
+import { formatDecimal, formatExactPct, formatPct, formatUsd } from '../formatting/numbers';
 import { formatCountWithNoun, joinList } from '../formatting/text';
 import { Decimal, type DecimalValue } from '../math/decimal';
 import { GOAL_LABELS, GOAL_PHRASES } from '../profile/labels';
@@ -53,11 +53,6 @@ export function formatExactUsd(amount: DecimalValue): string {
 export function formatApproximateUsd(amount: DecimalValue): string {
   const rounded = new Decimal(amount).toSignificantDigits(3);
   return rounded.abs().lt(10) ? formatExactUsd(rounded) : formatUsd(rounded, 0);
-}
-
-/** Up to three decimals and no trailing zeros: `24%`, `6.125%`. */
-export function formatExactPct(valuePct: number): string {
-  return formatPct(valuePct, new Decimal(valuePct).toDecimalPlaces(3).decimalPlaces());
 }
 
 /** `2.8`; rounded down, so that an incomplete fund never reads as complete. */

@@ -1,5 +1,6 @@
 import type { PlanStep } from '../api/coach-cards/planningCards';
 import type { Debt, Situation } from '../api/situation';
+import { formatExactPct } from '../formatting/numbers';
 import { formatShareCount } from '../formatting/text';
 import { Decimal } from '../math/decimal';
 import {
@@ -11,7 +12,6 @@ import {
   DEBT_PHRASES,
   describeMonthsCovered,
   formatApproximateUsd,
-  formatExactPct,
   formatExactUsd,
   FUND_ROLE_LABELS,
 } from './labels';

@@ -2,7 +2,7 @@ import type { SecuritySummary } from '../api/coach-cards/planningCards';
 import type { SymbolActivity } from '../api/funds';
 import type { Instrument } from '../api/market';
 import type { Valuation } from '../api/valuation';
-import { formatPct, formatUsd } from '../formatting/numbers';
+import { formatExactPct, formatPct, formatUsd } from '../formatting/numbers';
 import { describeActivity } from '../funds/labels';
 import { type CatalogEtf, findCatalogEtf } from '../market/etfCatalog';
 import { ETF_CATEGORIES } from '../market/etfCategories';
@@ -10,7 +10,6 @@ import { type Sector, SECTOR_LABELS } from '../market/sectors';
 import { summarizeFinancials } from '../valuation/financialTrends';
 import { isLowCost } from './fundSelection';
 import type { Investor } from './investor';
-import { formatExactPct } from './labels';
 
 const MAX_POINT_COUNT = 4;
 const STRONG_REVENUE_GROWTH_PCT = 5;

@@ -3,7 +3,6 @@ import {
   describeCompounding,
   formatAmount,
   formatMonthCount,
-  formatRate,
   formatYears,
 } from '@keelson/core/calculators/calculatorFormatting';
 import { calculateFeeDrag } from '@keelson/core/calculators/feeDrag';
@@ -13,6 +12,7 @@ import {
   convertYearsToMonths,
 } from '@keelson/core/calculators/growth';
 import { calculateWithdrawal } from '@keelson/core/calculators/withdrawal';
+import { formatExactPct } from '@keelson/core/formatting/numbers';
 import { formatCountWithNoun } from '@keelson/core/formatting/text';
 import { MONTHS_PER_YEAR } from '@keelson/core/math/timeUnits';
 import { STANDARD_RETIREMENT_YEARS } from '@keelson/core/planning/thresholds';
@@ -87,7 +87,7 @@ export function presentFeeDrag(typedInputs: CalculatorInputs): CalculatorOutput 
       { label: 'Fees cost', color: colors.warning },
     ],
     bars: createTimelineBars(monthCount, getReading),
-    assumptions: `Fees and the growth they would have earned, compared with a fund that charges ${formatRate(inputs.comparison_fee_pct)}.`,
+    assumptions: `Fees and the growth they would have earned, compared with a fund that charges ${formatExactPct(inputs.comparison_fee_pct)}.`,
   };
 }
 

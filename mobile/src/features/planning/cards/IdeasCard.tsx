@@ -1,6 +1,5 @@
 import type { StockIdeasCard } from '@keelson/core/api/coach-cards/planningCards';
-import { formatUsd } from '@keelson/core/formatting/numbers';
-import { formatExactPct } from '@keelson/core/planning/labels';
+import { formatExactPct, formatUsd } from '@keelson/core/formatting/numbers';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 

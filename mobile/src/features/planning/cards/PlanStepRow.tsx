@@ -1,5 +1,6 @@
 import type { PlanStep } from '@keelson/core/api/coach-cards/planningCards';
-import { formatExactPct, formatExactUsd } from '@keelson/core/planning/labels';
+import { formatExactPct } from '@keelson/core/formatting/numbers';
+import { formatExactUsd } from '@keelson/core/planning/labels';
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';

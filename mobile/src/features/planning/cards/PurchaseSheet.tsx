@@ -1,8 +1,13 @@
 import type { PlanStep } from '@keelson/core/api/coach-cards/planningCards';
-import { formatQuantity, formatUsd, MISSING_VALUE } from '@keelson/core/formatting/numbers';
+import {
+  formatExactPct,
+  formatQuantity,
+  formatUsd,
+  MISSING_VALUE,
+} from '@keelson/core/formatting/numbers';
 import { findCatalogEtf } from '@keelson/core/market/etfCatalog';
 import { ETF_CATEGORIES } from '@keelson/core/market/etfCategories';
-import { formatExactPct, formatExactUsd } from '@keelson/core/planning/labels';
+import { formatExactUsd } from '@keelson/core/planning/labels';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 

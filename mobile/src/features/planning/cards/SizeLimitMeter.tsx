@@ -1,5 +1,5 @@
+import { formatExactPct } from '@keelson/core/formatting/numbers';
 import { formatProportion } from '@keelson/core/funds/labels';
-import { formatExactPct } from '@keelson/core/planning/labels';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 

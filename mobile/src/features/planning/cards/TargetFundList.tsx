@@ -1,6 +1,5 @@
 import type { TargetFund } from '@keelson/core/api/coach-cards/planningCards';
-import { formatPct } from '@keelson/core/formatting/numbers';
-import { formatExactPct } from '@keelson/core/planning/labels';
+import { formatExactPct, formatPct } from '@keelson/core/formatting/numbers';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 

@@ -1,6 +1,6 @@
+import { formatExactPct } from '@keelson/core/formatting/numbers';
 import { joinSentences } from '@keelson/core/formatting/text';
 import type { Investor } from '@keelson/core/planning/investor';
-import { formatExactPct } from '@keelson/core/planning/labels';
 import { ASSUMED_APR_PCT, describeFacts } from '@keelson/core/planning/typedFacts';
 
 import type { RoutedQuestion } from '../../understanding/question';

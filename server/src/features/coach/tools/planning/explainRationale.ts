@@ -1,6 +1,6 @@
 import type { CoachCard } from '@keelson/core/api/coach-cards/coachCard';
 import type { SuitabilityCard } from '@keelson/core/api/coach-cards/planningCards';
-import { formatPct } from '@keelson/core/formatting/numbers';
+import { formatExactPct, formatPct } from '@keelson/core/formatting/numbers';
 import { findCatalogEtf } from '@keelson/core/market/etfCatalog';
 import type { Allocation } from '@keelson/core/planning/allocation';
 import { ALL_STOCKS } from '@keelson/core/planning/allocationTables';
@@ -15,7 +15,6 @@ import {
   DEBT_PHRASES,
   describeAllocation,
   formatApproximateUsd,
-  formatExactPct,
 } from '@keelson/core/planning/labels';
 import { RETURN_ASSUMPTIONS } from '@keelson/core/planning/returnAssumptions';
 import { assessPurchase } from '@keelson/core/planning/suitability';

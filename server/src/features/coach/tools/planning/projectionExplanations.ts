@@ -1,11 +1,8 @@
 import type { GoalProjection } from '@keelson/core/api/planning';
+import { formatExactPct } from '@keelson/core/formatting/numbers';
 import { calculatePercentageOf } from '@keelson/core/math/percent';
 import type { Investor } from '@keelson/core/planning/investor';
-import {
-  formatApproximateUsd,
-  formatExactPct,
-  formatExactUsd,
-} from '@keelson/core/planning/labels';
+import { formatApproximateUsd, formatExactUsd } from '@keelson/core/planning/labels';
 import {
   calculateRetirementDepletionPct,
   getWithdrawalRule,

@@ -1,14 +1,11 @@
 import type { GoalProjection } from '@keelson/core/api/planning';
 import { formatMonthCount } from '@keelson/core/calculators/calculatorFormatting';
+import { formatExactPct } from '@keelson/core/formatting/numbers';
 import { joinList, type OptionalSentence } from '@keelson/core/formatting/text';
 import { calculatePercentageOf } from '@keelson/core/math/percent';
 import { fundGoals, projectGoal } from '@keelson/core/planning/goalProjection';
 import type { Investor } from '@keelson/core/planning/investor';
-import {
-  formatApproximateUsd,
-  formatExactPct,
-  formatExactUsd,
-} from '@keelson/core/planning/labels';
+import { formatApproximateUsd, formatExactUsd } from '@keelson/core/planning/labels';
 import {
   calculateRetirementDepletionPct,
   getWithdrawalRule,

@@ -1,12 +1,8 @@
 import { type Debt, MAX_AMOUNT, MAX_APR_PCT } from '@keelson/core/api/situation';
+import { formatExactPct } from '@keelson/core/formatting/numbers';
 import { calculateYearlyInterest, listOpenDebts } from '@keelson/core/planning/fundingNeeds';
 import type { Investor } from '@keelson/core/planning/investor';
-import {
-  DEBT_PHRASES,
-  formatApproximateUsd,
-  formatExactPct,
-  formatExactUsd,
-} from '@keelson/core/planning/labels';
+import { DEBT_PHRASES, formatApproximateUsd, formatExactUsd } from '@keelson/core/planning/labels';
 import { type MoneyPlan, planMoney } from '@keelson/core/planning/moneyPlan';
 import { RETURN_ASSUMPTIONS } from '@keelson/core/planning/returnAssumptions';
 import { HIGH_INTEREST_APR_PCT, LOW_INTEREST_APR_PCT } from '@keelson/core/planning/thresholds';

@@ -1,13 +1,9 @@
 import { joinList } from '@keelson/core/formatting/text';
-import { formatPct } from '@keelson/core/formatting/numbers';
+import { formatExactPct, formatPct } from '@keelson/core/formatting/numbers';
 import type { Allocation } from '@keelson/core/planning/allocation';
 import { selectFund, selectSingleFund } from '@keelson/core/planning/fundSelection';
 import type { Investor } from '@keelson/core/planning/investor';
-import {
-  describeAllocation,
-  formatExactPct,
-  FUND_ROLE_PHRASES,
-} from '@keelson/core/planning/labels';
+import { describeAllocation, FUND_ROLE_PHRASES } from '@keelson/core/planning/labels';
 import { listTargetFunds } from '@keelson/core/planning/purchases';
 
 import type { RoutedQuestion } from '../../understanding/question';

@@ -1,13 +1,9 @@
-import { formatPct } from '@keelson/core/formatting/numbers';
+import { formatExactPct, formatPct } from '@keelson/core/formatting/numbers';
 import { formatProportion } from '@keelson/core/funds/labels';
 import type { Decimal } from '@keelson/core/math/decimal';
 import { ALLOCATION_CLASSES, getClassWeights } from '@keelson/core/planning/allocation';
 import type { Investor, InvestorHolding } from '@keelson/core/planning/investor';
-import {
-  formatApproximateUsd,
-  formatExactPct,
-  FUND_ROLE_PHRASES,
-} from '@keelson/core/planning/labels';
+import { formatApproximateUsd, FUND_ROLE_PHRASES } from '@keelson/core/planning/labels';
 import { describeSaleGain } from '@keelson/core/planning/planSteps';
 import { hasSizeLimit } from '@keelson/core/planning/positionLimits';
 import type { PurchaseSuitability, SaleSuitability } from '@keelson/core/planning/suitability';

@@ -1,5 +1,6 @@
 import type { Debt, DebtType } from '@keelson/core/api/situation';
-import { formatAmount, formatRate } from '@keelson/core/calculators/calculatorFormatting';
+import { formatAmount } from '@keelson/core/calculators/calculatorFormatting';
+import { formatExactPct } from '@keelson/core/formatting/numbers';
 import { calculatePercentageOf } from '@keelson/core/math/percent';
 import { listOpenDebts } from '@keelson/core/planning/fundingNeeds';
 import { DEBT_PHRASES } from '@keelson/core/planning/labels';
@@ -154,7 +155,7 @@ export function readDebtQuestion(request: CalculationRequest): DebtQuestion {
     aprPct:
       typed.aprPct ??
       storedDebt?.apr_pct ??
-      assumeValue(profile.aprPct, `a rate of ${formatRate(profile.aprPct)}`),
+      assumeValue(profile.aprPct, `a rate of ${formatExactPct(profile.aprPct)}`),
     payment: isPaymentSuperseded(request)
       ? undefined
       : (payment ?? (storedDebt && assumeStoredPayment(storedDebt, request))),
@@ -185,7 +186,7 @@ function assumeAffordablePayment(
     type === 'mortgage' ? MORTGAGE_SHARE_OF_INCOME_PCT : OTHER_LOAN_SHARE_OF_INCOME_PCT;
   return assumeValue(
     calculatePercentageOf(sharePct, monthlySalary),
-    `a payment of ${formatRate(sharePct)} of your pay before tax`,
+    `a payment of ${formatExactPct(sharePct)} of your pay before tax`,
   );
 }
 

@@ -4,7 +4,6 @@ import { resolveCalculatorInputs } from '@keelson/core/calculators/calculatorCat
 import {
   formatAmount,
   formatMonthCount,
-  formatRate,
   formatYears,
 } from '@keelson/core/calculators/calculatorFormatting';
 import { calculateLoan, calculateMonthlyInterest } from '@keelson/core/calculators/debt';
@@ -12,6 +11,7 @@ import { calculateEmergencyFund } from '@keelson/core/calculators/emergencyFund'
 import { calculateFeeDrag } from '@keelson/core/calculators/feeDrag';
 import { calculateGrowth, calculateRequiredContribution } from '@keelson/core/calculators/growth';
 import { calculateInflation } from '@keelson/core/calculators/inflation';
+import { formatExactPct } from '@keelson/core/formatting/numbers';
 import { calculatePercentageOf } from '@keelson/core/math/percent';
 
 const EXPLANATIONS: Record<CalculatorId, (inputs: CalculatorInputs) => string> = {
@@ -32,7 +32,7 @@ export function explainCalculation({ calculator, inputs }: CalculatorCard): stri
 
 function explainGrowth(inputs: CalculatorInputs): string {
   const { contributedAmount, growthAmount, endingValue } = calculateGrowth(inputs);
-  const rate = formatRate(inputs.return_pct);
+  const rate = formatExactPct(inputs.return_pct);
   const total = `You put in ${formatAmount(contributedAmount)} and end with ${formatAmount(endingValue)}.`;
   if (inputs.years <= 1 || growthAmount <= 0) {
     return `**I applied ${rate} a year to the balance for ${formatYears(inputs.years)}.** ${total}`;
@@ -51,7 +51,7 @@ function explainSavingsTarget(inputs: CalculatorInputs): string {
   });
   const growth =
     growthAmount >= 1
-      ? `growth at ${formatRate(inputs.return_pct)} adds ${formatAmount(growthAmount)}`
+      ? `growth at ${formatExactPct(inputs.return_pct)} adds ${formatAmount(growthAmount)}`
       : 'I counted on no growth';
   return `**I worked back from ${formatAmount(inputs.target_amount)} in ${formatYears(inputs.years)}.** At ${formatAmount(monthlyAmount)} a month, your own money comes to ${formatAmount(contributedAmount)}, and ${growth}. More time or a smaller goal would lower the monthly amount.`;
 }
@@ -65,19 +65,19 @@ function explainRepayment({ amount, apr_pct }: CalculatorInputs, monthlyPayment:
     monthlyPayment > interest
       ? `which leaves ${formatAmount(monthlyPayment - interest)} of ${payment} to reduce the debt. Anything extra goes straight to the balance and cuts every later charge`
       : `so ${payment} never reduces the debt`;
-  return `**Interest is charged every month on whatever you still owe.** In the first month, ${formatRate(apr_pct)} a year on ${formatAmount(amount)} is ${formatAmount(interest)}, ${effect}.`;
+  return `**Interest is charged every month on whatever you still owe.** In the first month, ${formatExactPct(apr_pct)} a year on ${formatAmount(amount)} is ${formatAmount(interest)}, ${effect}.`;
 }
 
 function explainFeeDrag(inputs: CalculatorInputs): string {
   const formatGap = (years: number): string =>
     formatAmount(Math.abs(calculateFeeDrag({ ...inputs, years }).extraCost));
-  return `**A fee comes out of your whole balance every year, and you also lose the growth that money would have earned.** The gap between ${formatRate(inputs.fee_pct)} and ${formatRate(inputs.comparison_fee_pct)} is ${formatGap(1)} after the first year and ${formatGap(inputs.years)} after ${formatYears(inputs.years)}.`;
+  return `**A fee comes out of your whole balance every year, and you also lose the growth that money would have earned.** The gap between ${formatExactPct(inputs.fee_pct)} and ${formatExactPct(inputs.comparison_fee_pct)} is ${formatGap(1)} after the first year and ${formatGap(inputs.years)} after ${formatYears(inputs.years)}.`;
 }
 
 function explainInflation(inputs: CalculatorInputs): string {
   const { futureCost, purchasingPower } = calculateInflation(inputs);
   const amount = formatAmount(inputs.amount);
-  return `**Each year’s ${formatRate(inputs.inflation_pct)} rise builds on the ones before it.** After ${formatYears(inputs.years)}, what cost ${amount} costs ${formatAmount(futureCost)}. So ${amount} then buys only what ${formatAmount(purchasingPower)} did at the start.`;
+  return `**Each year’s ${formatExactPct(inputs.inflation_pct)} rise builds on the ones before it.** After ${formatYears(inputs.years)}, what cost ${amount} costs ${formatAmount(futureCost)}. So ${amount} then buys only what ${formatAmount(purchasingPower)} did at the start.`;
 }
 
 function explainEmergencyFund(inputs: CalculatorInputs): string {
@@ -87,5 +87,5 @@ function explainEmergencyFund(inputs: CalculatorInputs): string {
 
 function explainWithdrawal({ amount, withdrawal_pct }: CalculatorInputs): string {
   const yearlyIncome = formatAmount(calculatePercentageOf(withdrawal_pct, amount));
-  return `**${formatRate(withdrawal_pct, 1)} of ${formatAmount(amount)} is ${yearlyIncome} a year.** The money has to last for decades, keep up with rising prices and survive bad markets. That is why planners suggest starting at about 4%.`;
+  return `**${formatExactPct(withdrawal_pct, 1)} of ${formatAmount(amount)} is ${yearlyIncome} a year.** The money has to last for decades, keep up with rising prices and survive bad markets. That is why planners suggest starting at about 4%.`;
 }

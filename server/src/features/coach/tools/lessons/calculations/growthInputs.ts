@@ -1,6 +1,7 @@
 import { COMMON_DEFAULT_INPUTS } from '@keelson/core/calculators/calculatorCatalog';
-import { formatAmount, formatRate } from '@keelson/core/calculators/calculatorFormatting';
+import { formatAmount } from '@keelson/core/calculators/calculatorFormatting';
 import type { GrowthInputs } from '@keelson/core/calculators/growth';
+import { formatExactPct } from '@keelson/core/formatting/numbers';
 import { MONTHS_PER_YEAR } from '@keelson/core/math/timeUnits';
 import { RETURN_ASSUMPTIONS } from '@keelson/core/planning/returnAssumptions';
 
@@ -89,12 +90,12 @@ export function assumeReturnPct({
   if (/\b(?:no|zero|without(?: any)?) (?:interest|growth|returns?)\b/.test(text)) return 0;
   if (isAboutCash) {
     const cashPct = RETURN_ASSUMPTIONS.classes.cash.compoundReturnPct;
-    return assumeValue(cashPct, `an interest rate of ${formatRate(cashPct)}`);
+    return assumeValue(cashPct, `an interest rate of ${formatExactPct(cashPct)}`);
   }
   const { return_pct } = COMMON_DEFAULT_INPUTS;
   const symbol = questions.at(-1)?.symbols[0];
   const caveat = symbol ? ` (not a forecast for ${symbol})` : '';
-  return assumeValue(return_pct, `a ${formatRate(return_pct)} yearly return${caveat}`);
+  return assumeValue(return_pct, `a ${formatExactPct(return_pct)} yearly return${caveat}`);
 }
 
 /** `$10,000 plus $200 a month` */
@@ -108,7 +109,7 @@ export function describeContributions({
 }
 
 export function createRateVariation(ratePct: number, changePct: number): string {
-  return `What about ${formatRate(ratePct + changePct > 0 ? ratePct + changePct : ratePct - changePct)}?`;
+  return `What about ${formatExactPct(ratePct + changePct > 0 ? ratePct + changePct : ratePct - changePct)}?`;
 }
 
 /** Like `describeContributions`, but in the cadence that was typed: `$10,000 plus $50 a week`. */

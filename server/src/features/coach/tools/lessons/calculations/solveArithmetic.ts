@@ -1,11 +1,7 @@
-import {
-  formatAmount,
-  formatRate,
-  formatYears,
-} from '@keelson/core/calculators/calculatorFormatting';
+import { formatAmount, formatYears } from '@keelson/core/calculators/calculatorFormatting';
 import { calculateGrowth } from '@keelson/core/calculators/growth';
 import { calculateRealReturnPct } from '@keelson/core/calculators/returns';
-import { formatDecimal, formatQuantity } from '@keelson/core/formatting/numbers';
+import { formatDecimal, formatExactPct, formatQuantity } from '@keelson/core/formatting/numbers';
 import { applyChangePct, calculatePercentageOf } from '@keelson/core/math/percent';
 import { MONTHS_PER_YEAR } from '@keelson/core/math/timeUnits';
 import { formatExactUsd } from '@keelson/core/planning/labels';
@@ -61,12 +57,12 @@ export function solvePercentageOf(request: CalculationRequest): Calculation {
   const whole =
     questions.flatMap(({ amounts }) => amounts).at(-1)?.value ?? assumeExampleAmount(request);
   const part = calculatePercentageOf(ratePct, whole);
-  const title = `${formatRate(ratePct)} of ${formatExactUsd(whole)}`;
+  const title = `${formatExactPct(ratePct)} of ${formatExactUsd(whole)}`;
   return {
     answer: `${title} is ${formatExactUsd(part)}.`,
     reason: `Adding it gives ${formatExactUsd(whole + part)}, and taking it off leaves ${formatExactUsd(whole - part)}.`,
     card: createBarsCard(title, formatExactUsd(part), {
-      [formatRate(ratePct)]: part,
+      [formatExactPct(ratePct)]: part,
       'The whole': whole,
     }),
     lessonSlug: 'measuring-returns',
@@ -79,9 +75,9 @@ export function solveRealReturn(returnPct: number, inflationPct: number): Calcul
   const realReturnPct = calculateRealReturnPct(returnPct, inflationPct);
   const nominalValue = applyChangePct(EXAMPLE_AMOUNT, returnPct);
   const realValue = applyChangePct(EXAMPLE_AMOUNT, realReturnPct);
-  const realReturn = formatRate(realReturnPct, 1);
+  const realReturn = formatExactPct(realReturnPct, 1);
   return {
-    answer: `${formatRate(returnPct)} with ${formatRate(inflationPct)} inflation is a real return of about ${realReturn} a year.`,
+    answer: `${formatExactPct(returnPct)} with ${formatExactPct(inflationPct)} inflation is a real return of about ${realReturn} a year.`,
     reason: `In a year, ${formatAmount(EXAMPLE_AMOUNT)} becomes ${formatAmount(nominalValue)}, which buys what ${formatAmount(realValue)} buys today. That is before tax.`,
     card: createBarsCard('Return after inflation', realReturn, {
       Today: EXAMPLE_AMOUNT,
@@ -105,7 +101,7 @@ export function solveSimpleInterest(request: CalculationRequest): Calculation {
   const interest = calculatePercentageOf(inputs.return_pct, inputs.amount) * inputs.years;
   const { growthAmount } = calculateGrowth(inputs);
   return {
-    answer: `Simple interest on ${formatAmount(inputs.amount)} at ${formatRate(inputs.return_pct)} is ${formatAmount(interest)} over ${formatYears(inputs.years)}.`,
+    answer: `Simple interest on ${formatAmount(inputs.amount)} at ${formatExactPct(inputs.return_pct)} is ${formatAmount(interest)} over ${formatYears(inputs.years)}.`,
     reason: `It is worked out on the starting amount only. Compounded yearly, the interest would be ${formatAmount(growthAmount)}.`,
     card: createBarsCard('Interest', formatAmount(interest), {
       Simple: interest,
@@ -155,7 +151,7 @@ export function solveEmployerMatch(request: CalculationRequest): Calculation {
   );
   return {
     answer: `Your employer adds ${formatAmount(match)} a year.`,
-    reason: `To get it, you put in ${formatRate(matchedPayPct)} of your pay, or ${formatAmount(contribution)}. Anything above ${formatRate(typed.limitPct)} is not matched.`,
+    reason: `To get it, you put in ${formatExactPct(matchedPayPct)} of your pay, or ${formatAmount(contribution)}. Anything above ${formatExactPct(typed.limitPct)} is not matched.`,
     card: createBarsCard('Employer match', `${formatAmount(match)} a year`, {
       You: contribution,
       'Your employer': match,

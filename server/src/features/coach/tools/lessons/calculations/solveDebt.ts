@@ -2,7 +2,6 @@ import type { CalculatorInputs } from '@keelson/core/api/calculators';
 import {
   formatAmount,
   formatMonthCount,
-  formatRate,
   formatYears,
 } from '@keelson/core/calculators/calculatorFormatting';
 import {
@@ -13,6 +12,7 @@ import {
   calculateMinimumPaymentPayoff,
   calculateMonthlyInterest,
 } from '@keelson/core/calculators/debt';
+import { formatExactPct } from '@keelson/core/formatting/numbers';
 import { formatCountWithNoun, joinSentences } from '@keelson/core/formatting/text';
 import { formatExactUsd } from '@keelson/core/planning/labels';
 
@@ -78,7 +78,7 @@ function solveMinimumPayments(inputs: CalculatorInputs): Solution {
   const monthly_amount = Math.ceil(calculateMinimumPayment(amount, apr_pct));
   const fixedPayoff = calculateDebtPayoff({ ...inputs, monthly_amount });
   return {
-    answer: `Minimum payments take about ${formatMonthCount(monthCount)} to clear ${formatAmount(amount)} at ${formatRate(apr_pct)}.`,
+    answer: `Minimum payments take about ${formatMonthCount(monthCount)} to clear ${formatAmount(amount)} at ${formatExactPct(apr_pct)}.`,
     reason: joinSentences(
       `You would pay ${formatAmount(totalInterest)} in interest, assuming a typical minimum of the interest plus 1% of the balance.`,
       fixedPayoff &&
@@ -98,7 +98,7 @@ function solvePayment(
 ): Solution {
   const { amount, apr_pct, years } = inputs;
   const { monthlyPayment, totalInterest } = calculateLoan(inputs);
-  const loan = `${formatAmount(amount)} at ${formatRate(apr_pct)}`;
+  const loan = `${formatAmount(amount)} at ${formatExactPct(apr_pct)}`;
   const payment = `${formatExactUsd(monthlyPayment)} a month`;
   const isMortgage = debt.profile.type === 'mortgage';
   const common = {
@@ -133,7 +133,7 @@ function solvePayoffTime(inputs: CalculatorInputs, asksForInterest = false): Sol
   const { amount, apr_pct, monthly_amount } = inputs;
   const payoff = calculateDebtPayoff(inputs);
   const card = createCalculatorCard('debt_payoff', inputs);
-  const debt = `${formatAmount(amount)} at ${formatRate(apr_pct)}`;
+  const debt = `${formatAmount(amount)} at ${formatExactPct(apr_pct)}`;
   const monthlyInterest = formatAmount(calculateMonthlyInterest(amount, apr_pct));
   if (!payoff) {
     const payment = formatAmount(Math.ceil(calculateLoan(inputs).monthlyPayment));
@@ -165,7 +165,7 @@ function solveExtraPayment(inputs: CalculatorInputs, extraPayment: number): Solu
   if (!payoff || !fasterPayoff) return solvePayoffTime(fasterInputs);
   return {
     answer: `An extra ${formatAmount(extraPayment)} a month saves ${formatAmount(payoff.totalInterest - fasterPayoff.totalInterest)} of interest and ${formatMonthCount(payoff.monthCount - fasterPayoff.monthCount)}.`,
-    reason: `Paying ${formatAmount(fasterInputs.monthly_amount)} instead of ${formatAmount(inputs.monthly_amount)} clears ${formatAmount(inputs.amount)} at ${formatRate(inputs.apr_pct)} in ${formatMonthCount(fasterPayoff.monthCount)}. Ask the lender to put the extra toward the balance.`,
+    reason: `Paying ${formatAmount(fasterInputs.monthly_amount)} instead of ${formatAmount(inputs.monthly_amount)} clears ${formatAmount(inputs.amount)} at ${formatExactPct(inputs.apr_pct)} in ${formatMonthCount(fasterPayoff.monthCount)}. Ask the lender to put the extra toward the balance.`,
     hasComparison: true,
     card: createCalculatorCard('debt_payoff', fasterInputs),
     variations: [`What if I pay ${formatAmount(extraPayment * 2)} extra a month?`],
@@ -179,7 +179,7 @@ function solvePrincipal(inputs: CalculatorInputs, downPayment: number): Solution
       ? `With ${formatAmount(downPayment)} down, that is a price of ${formatAmount(amount + downPayment)}.`
       : 'Add your down payment to get the price you could pay.';
   return {
-    answer: `${formatAmount(inputs.monthly_amount)} a month repays a loan of ${formatAmount(amount)} at ${formatRate(inputs.apr_pct)} over ${formatYears(inputs.years)}.`,
+    answer: `${formatAmount(inputs.monthly_amount)} a month repays a loan of ${formatAmount(amount)} at ${formatExactPct(inputs.apr_pct)} over ${formatYears(inputs.years)}.`,
     reason: `${price} Tax, insurance and upkeep come on top, so leave room for them.`,
     card: createCalculatorCard('loan_payment', { ...inputs, amount }),
     variations: [createRateVariation(inputs.apr_pct, -1)],

@@ -1,7 +1,7 @@
 import type { AmountBarsCard } from '@keelson/core/api/coach-cards/lessonCards';
-import { formatAmount, formatRate } from '@keelson/core/calculators/calculatorFormatting';
+import { formatAmount } from '@keelson/core/calculators/calculatorFormatting';
 import { calculateRequiredBalance } from '@keelson/core/calculators/withdrawal';
-import { formatQuantity } from '@keelson/core/formatting/numbers';
+import { formatExactPct, formatQuantity } from '@keelson/core/formatting/numbers';
 import { calculatePercentageOf } from '@keelson/core/math/percent';
 import { MONTHS_PER_YEAR } from '@keelson/core/math/timeUnits';
 
@@ -54,7 +54,7 @@ export function solveDividendIncome(request: CalculationRequest): Calculation {
       ? calculateRequiredBalance(targetIncome, yieldPct)
       : (typed.amount ?? assumeInvestedAmount(request));
   const yearlyIncome = calculatePercentageOf(yieldPct, amount);
-  const investment = `${formatAmount(amount)} at a ${formatRate(yieldPct, 2)} yield`;
+  const investment = `${formatAmount(amount)} at a ${formatExactPct(yieldPct, 2)} yield`;
   const income = `${formatAmount(yearlyIncome)} a year, or ${formatAmount(yearlyIncome / MONTHS_PER_YEAR)} a month`;
   return {
     answer:
@@ -70,7 +70,7 @@ export function solveDividendIncome(request: CalculationRequest): Calculation {
 
 function solveYield(amount: number, yearlyIncome: number): Calculation {
   return {
-    answer: `${formatAmount(yearlyIncome)} a year on ${formatAmount(amount)} is a yield of ${formatRate((yearlyIncome * 100) / amount, 2)}.`,
+    answer: `${formatAmount(yearlyIncome)} a year on ${formatAmount(amount)} is a yield of ${formatExactPct((yearlyIncome * 100) / amount, 2)}.`,
     reason: `A yield is a year of dividends divided by the price. ${CAUTION}`,
     card: createIncomeCard(yearlyIncome),
     lessonSlug: 'dividend-yield',

@@ -1,10 +1,7 @@
 import { COMMON_DEFAULT_INPUTS } from '@keelson/core/calculators/calculatorCatalog';
-import {
-  formatAmount,
-  formatRate,
-  formatYears,
-} from '@keelson/core/calculators/calculatorFormatting';
+import { formatAmount, formatYears } from '@keelson/core/calculators/calculatorFormatting';
 import { calculateFeeDrag } from '@keelson/core/calculators/feeDrag';
+import { formatExactPct } from '@keelson/core/formatting/numbers';
 
 import { createCalculatorCard } from '../lessonReferences';
 import {
@@ -34,25 +31,26 @@ export function solveFeeDrag(request: CalculationRequest): Calculation {
   const inputs = validateInputs('fee_drag', {
     amount: typed.amount ?? (typed.monthlyAmount ? 0 : assumeInvestedAmount(request)),
     monthly_amount: typed.monthlyAmount ?? 0,
-    fee_pct: feesPct[0] ?? assumeValue(defaults.fee_pct, `a ${formatRate(defaults.fee_pct)} fee`),
+    fee_pct:
+      feesPct[0] ?? assumeValue(defaults.fee_pct, `a ${formatExactPct(defaults.fee_pct)} fee`),
     comparison_fee_pct: feesPct[1] ?? 0,
     return_pct: returnPct ?? assumeReturnPct(request),
     years: typedYears ?? assumeValue(defaults.years, formatYears(defaults.years)),
   });
   const { endingValue, comparisonEndingValue, extraCost, firstYearFee } = calculateFeeDrag(inputs);
   const comparison =
-    inputs.comparison_fee_pct > 0 ? `a ${formatRate(inputs.comparison_fee_pct)} fee` : 'no fee';
+    inputs.comparison_fee_pct > 0 ? `a ${formatExactPct(inputs.comparison_fee_pct)} fee` : 'no fee';
   const firstYearCost =
     typedYears === undefined && firstYearFee > 0
       ? `${formatAmount(firstYearFee)} in the first year and `
       : '';
   return {
-    answer: `A ${formatRate(inputs.fee_pct)} fee on ${describeContributions(inputs)} costs you ${firstYearCost}${formatAmount(extraCost)} over ${formatYears(inputs.years)}, compared with ${comparison}.`,
+    answer: `A ${formatExactPct(inputs.fee_pct)} fee on ${describeContributions(inputs)} costs you ${firstYearCost}${formatAmount(extraCost)} over ${formatYears(inputs.years)}, compared with ${comparison}.`,
     reason: `It adds up because every dollar taken also stops growing. You would end with ${formatAmount(endingValue)} instead of ${formatAmount(comparisonEndingValue)}.`,
     card: createCalculatorCard('fee_drag', inputs),
     lessonSlug: 'investment-fees',
     variations: [
-      `What about a ${formatRate(inputs.fee_pct === 0.25 ? 1 : 0.25)} fee?`,
+      `What about a ${formatExactPct(inputs.fee_pct === 0.25 ? 1 : 0.25)} fee?`,
       `What about ${inputs.years === 10 ? 20 : 10} years?`,
     ],
   };

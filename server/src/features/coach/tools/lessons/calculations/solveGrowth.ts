@@ -3,7 +3,6 @@ import { COMMON_DEFAULT_INPUTS } from '@keelson/core/calculators/calculatorCatal
 import {
   describeCompounding,
   formatAmount,
-  formatRate,
   formatYears,
 } from '@keelson/core/calculators/calculatorFormatting';
 import { calculateGrowth, convertYearsToMonths } from '@keelson/core/calculators/growth';
@@ -12,7 +11,7 @@ import {
   calculateAnnualizedReturnPct,
   calculateYearsToMultiply,
 } from '@keelson/core/calculators/returns';
-import { formatDecimal } from '@keelson/core/formatting/numbers';
+import { formatDecimal, formatExactPct } from '@keelson/core/formatting/numbers';
 import { joinSentences } from '@keelson/core/formatting/text';
 import { MONTHS_PER_YEAR } from '@keelson/core/math/timeUnits';
 import { getTaxLimits } from '@keelson/core/tax/taxLimits';
@@ -72,12 +71,12 @@ export function solveGrowth(request: CalculationRequest): Calculation {
     inflation_pct: typed.inflationPct ?? COMMON_DEFAULT_INPUTS.inflation_pct,
   });
   const { endingValue, contributedAmount, growthAmount } = calculateGrowth(inputs);
-  const subject = `${describeTypedContributions(inputs, request)} at ${formatRate(inputs.return_pct)}`;
+  const subject = `${describeTypedContributions(inputs, request)} at ${formatExactPct(inputs.return_pct)}`;
   const period = formatYears(inputs.years);
   const compounding = describeCompounding(inputs.compounds_per_year);
   const { purchasingPower } = calculateInflation({ ...inputs, amount: endingValue });
   const inflationNote = /inflation|today'?s/.test(text)
-    ? ` After ${formatRate(inputs.inflation_pct)} inflation, that is ${formatAmount(purchasingPower)} in today's dollars.`
+    ? ` After ${formatExactPct(inputs.inflation_pct)} inflation, that is ${formatAmount(purchasingPower)} in today's dollars.`
     : '';
   const common = {
     card: createCalculatorCard('compound_growth', inputs),
@@ -140,7 +139,7 @@ export function solveDoublingTime(request: CalculationRequest): Calculation {
     years: clamp(Math.round(years ?? DEFAULT_INVESTING_YEARS), 1, MAX_CALCULATOR_YEARS),
     compounds_per_year: 1,
   });
-  const rate = formatRate(returnPct, typedYears ? 1 : 3);
+  const rate = formatExactPct(returnPct, typedYears ? 1 : 3);
   const common = {
     card: createCalculatorCard('compound_growth', inputs),
     lessonSlug: 'compound-interest',

@@ -1,11 +1,8 @@
 import { COMMON_DEFAULT_INPUTS } from '@keelson/core/calculators/calculatorCatalog';
-import {
-  formatAmount,
-  formatRate,
-  formatYears,
-} from '@keelson/core/calculators/calculatorFormatting';
+import { formatAmount, formatYears } from '@keelson/core/calculators/calculatorFormatting';
 import { calculateInflation } from '@keelson/core/calculators/inflation';
 import { calculateYearsToMultiply } from '@keelson/core/calculators/returns';
+import { formatExactPct } from '@keelson/core/formatting/numbers';
 
 import { createCalculatorCard } from '../lessonReferences';
 import {
@@ -41,7 +38,7 @@ export function solveInflation(request: CalculationRequest): Calculation {
   const { inflation_pct } = COMMON_DEFAULT_INPUTS;
   const getInflationPct = (): number =>
     typed.inflationPct ??
-    assumeValue(inflation_pct, `a steady ${formatRate(inflation_pct)} inflation`);
+    assumeValue(inflation_pct, `a steady ${formatExactPct(inflation_pct)} inflation`);
   const hasOnlyRates =
     (typed.amount ?? typed.monthlyAmount ?? findTypedYears(request)) === undefined;
   if (typed.returnPct !== undefined && hasOnlyRates)
@@ -66,7 +63,7 @@ export function solveInflation(request: CalculationRequest): Calculation {
   const [amount, period, rate] = [
     formatAmount(inputs.amount),
     formatYears(inputs.years),
-    formatRate(inputs.inflation_pct),
+    formatExactPct(inputs.inflation_pct),
   ];
   const common = {
     card: createCalculatorCard('inflation', inputs),

@@ -1,13 +1,9 @@
-import {
-  formatAmount,
-  formatRate,
-  formatYears,
-} from '@keelson/core/calculators/calculatorFormatting';
+import { formatAmount, formatYears } from '@keelson/core/calculators/calculatorFormatting';
 import {
   calculateAnnualizedReturnPct,
   calculateBreakEvenGainPct,
 } from '@keelson/core/calculators/returns';
-import { formatQuantity, formatSignedPct } from '@keelson/core/formatting/numbers';
+import { formatExactPct, formatQuantity, formatSignedPct } from '@keelson/core/formatting/numbers';
 import { applyChangePct, calculateChangePct } from '@keelson/core/math/percent';
 import { formatExactUsd } from '@keelson/core/planning/labels';
 
@@ -87,12 +83,12 @@ function describeChange(
 ): Pick<Calculation, 'answer' | 'reason'> {
   const direction = endValue < startValue ? 'loss' : 'gain';
   const difference = Math.abs(endValue - startValue);
-  const change = `a ${direction} of ${formatRate(Math.abs(calculateChangePct(startValue, endValue)), 1)}`;
+  const change = `a ${direction} of ${formatExactPct(Math.abs(calculateChangePct(startValue, endValue)), 1)}`;
   const span = `${formatExactUsd(startValue)} to ${formatExactUsd(endValue)}`;
   const years = findTypedYears(request) ?? 0;
   if (years > 1) {
     return {
-      answer: `${span} in ${formatYears(years)} is ${formatRate(calculateAnnualizedReturnPct(startValue, endValue, years), 1)} a year, and ${change} in all.`,
+      answer: `${span} in ${formatYears(years)} is ${formatExactPct(calculateAnnualizedReturnPct(startValue, endValue, years), 1)} a year, and ${change} in all.`,
       reason:
         'The yearly figure is the compound annual growth rate, or CAGR: the one steady rate that would give the same result. Use it to compare investments held for different lengths of time.',
     };
@@ -129,7 +125,7 @@ export function solveBreakEven(request: CalculationRequest): Calculation {
     answer:
       gainPct === null
         ? 'No gain can make up for a total loss.'
-        : `After a fall of ${formatRate(lossPct, 1)}, you need a gain of ${formatRate(gainPct, 1)} to break even.`,
+        : `After a fall of ${formatExactPct(lossPct, 1)}, you need a gain of ${formatExactPct(gainPct, 1)} to break even.`,
     reason: `${formatAmount(startValue)} falls to ${formatAmount(remainingValue)}, and the ${formatAmount(startValue - remainingValue)} has to be earned back from that smaller base. That is why deep losses hurt more than equal gains help.`,
     card: createBarsCard('Gain to break even', formatSignedPct(gainPct), {
       'Before the fall': startValue,

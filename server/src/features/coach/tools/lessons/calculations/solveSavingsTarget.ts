@@ -2,7 +2,6 @@ import { type CalculatorInputs, MAX_CALCULATOR_YEARS } from '@keelson/core/api/c
 import {
   formatAmount,
   formatMonthCount,
-  formatRate,
   formatYears,
 } from '@keelson/core/calculators/calculatorFormatting';
 import {
@@ -12,7 +11,7 @@ import {
   calculateRequiredContribution,
   calculateRequiredReturnPct,
 } from '@keelson/core/calculators/growth';
-import { formatUsd } from '@keelson/core/formatting/numbers';
+import { formatExactPct, formatUsd } from '@keelson/core/formatting/numbers';
 import { MONTHS_PER_YEAR } from '@keelson/core/math/timeUnits';
 import { RETURN_ASSUMPTIONS } from '@keelson/core/planning/returnAssumptions';
 
@@ -98,7 +97,10 @@ export function solveSavingsTarget(request: CalculationRequest): Calculation {
     (unknown === 'time' ? estimateYearsWithoutGrowth(plan) : assumeYears(plan, request));
   const returnPct = typed.returnPct ?? (unknown === 'return' ? 0 : assumeRate(years, request));
   const feePct = typed.feePct
-    ? request.assumeValue(typed.feePct, `a ${formatRate(typed.feePct)} fee taken off the return`)
+    ? request.assumeValue(
+        typed.feePct,
+        `a ${formatExactPct(typed.feePct)} fee taken off the return`,
+      )
     : 0;
   const inputs = validateInputs('savings_target', {
     ...plan,
@@ -158,7 +160,7 @@ function solveContribution(inputs: CalculatorInputs, { latestText }: Calculation
   if (monthly_amount === 0) {
     return {
       answer: `You would reach ${goal} without adding anything.`,
-      reason: `At ${formatRate(inputs.return_pct)}, your ${formatAmount(inputs.amount)} becomes ${formatAmount(endingValue)} by then.`,
+      reason: `At ${formatExactPct(inputs.return_pct)}, your ${formatAmount(inputs.amount)} becomes ${formatAmount(endingValue)} by then.`,
       card,
     };
   }
@@ -166,7 +168,7 @@ function solveContribution(inputs: CalculatorInputs, { latestText }: Calculation
     inputs.amount > 0 ? `That counts the ${formatAmount(inputs.amount)} you start with. ` : '';
   const growth =
     growthAmount > 0
-      ? `You put in ${formatAmount(contributedAmount)} in all, and growth at ${formatRate(inputs.return_pct)} a year adds ${formatAmount(growthAmount)}. `
+      ? `You put in ${formatAmount(contributedAmount)} in all, and growth at ${formatExactPct(inputs.return_pct)} a year adds ${formatAmount(growthAmount)}. `
       : '';
   const monthly = `${formatAmount(monthly_amount)} a month`;
   const weekly = `${formatUsd((monthly_amount * MONTHS_PER_YEAR) / WEEKS_PER_YEAR, 0)} a week`;
@@ -203,7 +205,7 @@ function solveTime(inputs: CalculatorInputs): Solution {
     answer: `${describeContributions(inputs)} reaches ${target} in ${formatMonthCount(monthCount)}.`,
     reason:
       growthAmount > 0
-        ? `You put in ${formatAmount(contributedAmount)}, and growth at ${formatRate(inputs.return_pct)} a year does the rest. Real returns vary, so the date will too.`
+        ? `You put in ${formatAmount(contributedAmount)}, and growth at ${formatExactPct(inputs.return_pct)} a year does the rest. Real returns vary, so the date will too.`
         : 'Any interest you earn along the way gets you there sooner.',
     card: createCalculatorCard('compound_growth', solvedInputs),
   };
@@ -214,7 +216,7 @@ function checkContribution(inputs: CalculatorInputs): Solution {
   const outcome = endingValue >= inputs.target_amount ? 'enough for' : 'short of';
   return {
     answer: `${describeContributions(inputs)} becomes ${formatAmount(endingValue)} in ${formatYears(inputs.years)}, ${outcome} your ${formatAmount(inputs.target_amount)} goal.`,
-    reason: `At ${formatRate(inputs.return_pct)} a year, it takes ${formatAmount(calculateRequiredContribution(inputs))} a month to land exactly on it.`,
+    reason: `At ${formatExactPct(inputs.return_pct)} a year, it takes ${formatAmount(calculateRequiredContribution(inputs))} a month to land exactly on it.`,
     card: createCalculatorCard('compound_growth', inputs),
   };
 }
@@ -223,7 +225,7 @@ function solveLumpSum(inputs: CalculatorInputs): Solution {
   const amount = inputs.target_amount / calculateGrowthFactors(inputs).lumpSumFactor;
   return {
     answer: `${formatAmount(amount)} today becomes ${formatAmount(inputs.target_amount)} in ${formatYears(inputs.years)}.`,
-    reason: `That is at a steady ${formatRate(inputs.return_pct)} a year, with nothing added. Real returns vary, so leave yourself some room.`,
+    reason: `That is at a steady ${formatExactPct(inputs.return_pct)} a year, with nothing added. Real returns vary, so leave yourself some room.`,
     card: createCalculatorCard('compound_growth', { ...inputs, amount }),
   };
 }
@@ -232,8 +234,8 @@ function solveReturn(inputs: CalculatorInputs): Solution {
   const return_pct = calculateRequiredReturnPct(inputs);
   if (return_pct === null) throw new InvalidInputError('It would take a return above 100% a year');
   return {
-    answer: `${describeContributions(inputs)} needs about ${formatRate(return_pct, 1)} a year to reach ${formatAmount(inputs.target_amount)} in ${formatYears(inputs.years)}.`,
-    reason: `For comparison, I plan on about ${formatRate(RETURN_ASSUMPTIONS.classes.us_stocks.compoundReturnPct)} a year from stocks. More time or bigger contributions lower the return you need.`,
+    answer: `${describeContributions(inputs)} needs about ${formatExactPct(return_pct, 1)} a year to reach ${formatAmount(inputs.target_amount)} in ${formatYears(inputs.years)}.`,
+    reason: `For comparison, I plan on about ${formatExactPct(RETURN_ASSUMPTIONS.classes.us_stocks.compoundReturnPct)} a year from stocks. More time or bigger contributions lower the return you need.`,
     card: createCalculatorCard('compound_growth', { ...inputs, return_pct }),
   };
 }

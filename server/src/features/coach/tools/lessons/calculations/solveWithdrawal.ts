@@ -1,10 +1,11 @@
 import type { CalculatorInputs } from '@keelson/core/api/calculators';
 import { resolveCalculatorInputs } from '@keelson/core/calculators/calculatorCatalog';
-import { formatAmount, formatRate } from '@keelson/core/calculators/calculatorFormatting';
+import { formatAmount } from '@keelson/core/calculators/calculatorFormatting';
 import {
   calculateRequiredBalance,
   calculateWithdrawal,
 } from '@keelson/core/calculators/withdrawal';
+import { formatExactPct } from '@keelson/core/formatting/numbers';
 import { formatCountWithNoun } from '@keelson/core/formatting/text';
 import { MONTHS_PER_YEAR } from '@keelson/core/math/timeUnits';
 import { WITHDRAWAL_RATE_PCT } from '@keelson/core/planning/thresholds';
@@ -60,7 +61,7 @@ export function solveWithdrawal(request: CalculationRequest): Calculation {
           typed.returnPct ??
           request.assumeValue(
             return_pct,
-            `a steady ${formatRate(return_pct)} return after inflation`,
+            `a steady ${formatExactPct(return_pct)} return after inflation`,
           ),
       }),
       request,
@@ -70,7 +71,7 @@ export function solveWithdrawal(request: CalculationRequest): Calculation {
   const { withdrawal_pct } = DEFAULT_INPUTS;
   const ratePct =
     typed.withdrawalPct ??
-    request.assumeValue(withdrawal_pct, `the ${formatRate(withdrawal_pct)} rule`);
+    request.assumeValue(withdrawal_pct, `the ${formatExactPct(withdrawal_pct)} rule`);
   const inputs = validateInputs('safe_withdrawal', {
     withdrawal_pct: ratePct,
     amount:
@@ -85,8 +86,8 @@ export function solveWithdrawal(request: CalculationRequest): Calculation {
   return {
     answer:
       yearlyIncome > 0
-        ? `You need ${formatAmount(inputs.amount)} to draw ${income} at ${formatRate(ratePct)}.`
-        : `${formatAmount(inputs.amount)} pays ${income} at ${formatRate(ratePct)}.`,
+        ? `You need ${formatAmount(inputs.amount)} to draw ${income} at ${formatExactPct(ratePct)}.`
+        : `${formatAmount(inputs.amount)} pays ${income} at ${formatExactPct(ratePct)}.`,
     reason: `That is ${formatAmount(withdrawal.monthlyIncome)} a month before tax, raised each year with inflation. ${describeUncertainty(request)}`,
     card: createCalculatorCard('safe_withdrawal', inputs),
     lessonSlug: 'safe-withdrawal-rate',
@@ -121,8 +122,8 @@ function solveDuration(inputs: CalculatorInputs, request: CalculationRequest): C
     ? `That is ${isWithinRule ? 'within' : 'above'} the usual ${WITHDRAWAL_RATE_PCT.standardRetirement}% guide. `
     : '';
   return {
-    answer: `${verdict}Drawing ${formatAmount(yearlyIncome)} a year, ${formatAmount(inputs.amount)} ${duration} at a steady ${formatRate(inputs.return_pct)} return.`,
-    reason: `That is a withdrawal rate of ${formatRate(inputs.withdrawal_pct, 1)}. ${describeUncertainty(request)}`,
+    answer: `${verdict}Drawing ${formatAmount(yearlyIncome)} a year, ${formatAmount(inputs.amount)} ${duration} at a steady ${formatExactPct(inputs.return_pct)} return.`,
+    reason: `That is a withdrawal rate of ${formatExactPct(inputs.withdrawal_pct, 1)}. ${describeUncertainty(request)}`,
     card: createCalculatorCard('safe_withdrawal', inputs),
     lessonSlug: 'safe-withdrawal-rate',
     variations: [`What if I spend ${formatAmount(yearlyIncome * 0.8)} a year?`],

@@ -1,4 +1,5 @@
-import { formatAmount, formatRate } from '@keelson/core/calculators/calculatorFormatting';
+import { formatAmount } from '@keelson/core/calculators/calculatorFormatting';
+import { formatExactPct } from '@keelson/core/formatting/numbers';
 import { attempt, isEqual } from 'es-toolkit';
 
 import type { RoutedQuestion } from '../../../understanding/question';
@@ -30,6 +31,6 @@ export function listUnusedFigures(
   );
   return [
     ...unusedAmounts.map(({ value }) => formatAmount(value)),
-    ...unusedRates.map(({ valuePct }) => formatRate(valuePct)),
+    ...unusedRates.map(({ valuePct }) => formatExactPct(valuePct)),
   ];
 }

@@ -3,12 +3,9 @@ import {
   INDEX_FUND_FEE_PCT,
   resolveCalculatorInputs,
 } from '@keelson/core/calculators/calculatorCatalog';
-import {
-  formatAmount,
-  formatRate,
-  formatYears,
-} from '@keelson/core/calculators/calculatorFormatting';
+import { formatAmount, formatYears } from '@keelson/core/calculators/calculatorFormatting';
 import { calculateFeeDrag } from '@keelson/core/calculators/feeDrag';
+import { formatExactPct } from '@keelson/core/formatting/numbers';
 import { calculatePercentageOf } from '@keelson/core/math/percent';
 import { formatApproximateUsd } from '@keelson/core/planning/labels';
 import { RETURN_ASSUMPTIONS } from '@keelson/core/planning/returnAssumptions';
@@ -26,7 +23,7 @@ import { getPortfolioValue } from '../personal-notes/portfolioNotes';
 import { findRating, type VerdictRequest } from './verdictRequest';
 
 const MAX_MODERATE_FEE_PCT = 0.5;
-const STOCK_RETURN = formatRate(RETURN_ASSUMPTIONS.classes.us_stocks.compoundReturnPct);
+const STOCK_RETURN = formatExactPct(RETURN_ASSUMPTIONS.classes.us_stocks.compoundReturnPct);
 
 export function assessFundFee(feePct: number, request: VerdictRequest): LessonNote | null {
   const rating = findRating(feePct, [
@@ -37,7 +34,7 @@ export function assessFundFee(feePct: number, request: VerdictRequest): LessonNo
   ]);
   const asksIfHigh = /\b(?:high|expensive|a lot|too much)\b/i.test(request.question.text);
   const confirmation = asksIfHigh && feePct > MAX_MODERATE_FEE_PCT ? 'Yes, ' : '';
-  const verdict = `**${confirmation}${formatRate(feePct)} is ${rating}.** Broad index funds charge about ${formatRate(INDEX_FUND_FEE_PCT)}.`;
+  const verdict = `**${confirmation}${formatExactPct(feePct)} is ${rating}.** Broad index funds charge about ${formatExactPct(INDEX_FUND_FEE_PCT)}.`;
   return appendFeeCost(verdict, feePct, request);
 }
 
@@ -47,7 +44,7 @@ export function assessAdvisorFee(feePct: number, request: VerdictRequest): Lesso
     [1.1, 'typical for full financial planning, but a lot for a portfolio alone'],
     [Infinity, 'high for an advisor'],
   ]);
-  const verdict = `**${formatRate(feePct)} a year is ${rating}.** Full planning usually costs about 1%, and a robo-advisor about 0.25%.`;
+  const verdict = `**${formatExactPct(feePct)} a year is ${rating}.** Full planning usually costs about 1%, and a robo-advisor about 0.25%.`;
   return appendFeeCost(verdict, feePct, request);
 }
 
@@ -66,10 +63,10 @@ function appendFeeCost(
   const balance = portfolioValue ? `your ${formatAmount(amount)} portfolio` : formatAmount(amount);
   const longRunCost =
     extraCost > 0
-      ? ` Over ${formatYears(inputs.years)} at an assumed ${formatRate(inputs.return_pct)} return, you would end up about ${formatApproximateUsd(extraCost)} behind a ${formatRate(inputs.comparison_fee_pct)} fund.`
+      ? ` Over ${formatYears(inputs.years)} at an assumed ${formatExactPct(inputs.return_pct)} return, you would end up about ${formatApproximateUsd(extraCost)} behind a ${formatExactPct(inputs.comparison_fee_pct)} fund.`
       : '';
   return {
-    text: `${verdict}\n\nOn ${balance}, ${formatRate(feePct)} is ${formatAmount(firstYearFee)} a year.${longRunCost}`,
+    text: `${verdict}\n\nOn ${balance}, ${formatExactPct(feePct)} is ${formatAmount(firstYearFee)} a year.${longRunCost}`,
     dataKind: portfolioValue ? 'portfolio' : undefined,
     calculatorCard: createCalculatorCard('fee_drag', inputs),
   };
@@ -78,7 +75,7 @@ function appendFeeCost(
 export function assessDebtRate(aprPct: number, { question }: VerdictRequest): LessonNote {
   const balance = question.amounts[0]?.value ?? EXAMPLE_AMOUNT;
   const cost = `On ${formatAmount(balance)} it costs about ${formatAmount(calculatePercentageOf(aprPct, balance))} a year.`;
-  const rate = formatRate(aprPct);
+  const rate = formatExactPct(aprPct);
   if (aprPct >= HIGH_INTEREST_APR_PCT) {
     return {
       text: `**${rate} is expensive debt.** ${cost} Paying it off is a sure ${rate} return, more than the roughly ${STOCK_RETURN} you can expect from stocks. Debt at ${HIGH_INTEREST_APR_PCT}% or more usually comes before investing, apart from an employer match.`,
@@ -105,7 +102,7 @@ export function assessSavingsRate(apyPct: number, { question }: VerdictRequest):
   const balance = question.amounts[0]?.value ?? EXAMPLE_AMOUNT;
   return {
     text:
-      `**${formatRate(apyPct)} is ${rating}.** On ${formatAmount(balance)} it pays ${formatAmount(calculatePercentageOf(apyPct, balance))} a year, while prices tend to rise about ${formatRate(inflationPct)}. ` +
+      `**${formatExactPct(apyPct)} is ${rating}.** On ${formatAmount(balance)} it pays ${formatAmount(calculatePercentageOf(apyPct, balance))} a year, while prices tend to rise about ${formatExactPct(inflationPct)}. ` +
       'Going rates move with the Fed, so compare a few high-yield accounts, and check that yours is federally insured.',
   };
 }
@@ -118,7 +115,7 @@ export function assessDividendYield(yieldPct: number): LessonNote {
   ]);
   return {
     text:
-      `**A yield of ${formatRate(yieldPct)} is ${rating}.** It would pay ${formatAmount(calculatePercentageOf(yieldPct, EXAMPLE_AMOUNT))} a year on ${formatAmount(EXAMPLE_AMOUNT)}, if the dividend holds. ` +
+      `**A yield of ${formatExactPct(yieldPct)} is ${rating}.** It would pay ${formatAmount(calculatePercentageOf(yieldPct, EXAMPLE_AMOUNT))} a year on ${formatAmount(EXAMPLE_AMOUNT)}, if the dividend holds. ` +
       'Yields often climb because the price has fallen ahead of a cut. Look at the payout ratio: under about 60% of profit is comfortable, and over 100% cannot last.',
   };
 }
@@ -131,7 +128,7 @@ export function assessExpectedReturn(returnPct: number): LessonNote {
     [Infinity, 'more than you can expect to keep up'],
   ]);
   return {
-    text: `**${formatRate(returnPct)} a year is ${rating}.** US stocks returned about 10% a year from 1928 to 2025, before inflation, and major forecasters expect roughly 5% to 7.5% over the next decade. I plan with ${STOCK_RETURN}. Any single year can land far from that.`,
+    text: `**${formatExactPct(returnPct)} a year is ${rating}.** US stocks returned about 10% a year from 1928 to 2025, before inflation, and major forecasters expect roughly 5% to 7.5% over the next decade. I plan with ${STOCK_RETURN}. Any single year can land far from that.`,
   };
 }
 
@@ -143,7 +140,7 @@ export function assessWithdrawalRate(withdrawalPct: number): LessonNote {
     [Infinity, 'risky for a retirement of 30 years'],
   ]);
   return {
-    text: `**Withdrawing ${formatRate(withdrawalPct)} a year is ${rating}.** In US history since 1928, a 60% stock mix lasted 30 years in all 69 periods at 3.5%, in 65 of them at 4%, and in only 50 at 5%.`,
+    text: `**Withdrawing ${formatExactPct(withdrawalPct)} a year is ${rating}.** In US history since 1928, a 60% stock mix lasted 30 years in all 69 periods at 3.5%, in 65 of them at 4%, and in only 50 at 5%.`,
     calculatorCard: createCalculatorCard('safe_withdrawal', { withdrawal_pct: withdrawalPct }),
   };
 }
@@ -156,6 +153,6 @@ export function assessPositionWeight(weightPct: number): LessonNote {
     [Infinity, 'a lot to have riding on one company'],
   ]);
   return {
-    text: `**${formatRate(weightPct)} in one stock is ${rating}.** If that stock halved, your whole portfolio would fall ${formatRate(weightPct / 2)}. I suggest at most ${conservative}% per company for a conservative investor, ${balanced}% for a balanced one and ${aggressive}% for an aggressive one.`,
+    text: `**${formatExactPct(weightPct)} in one stock is ${rating}.** If that stock halved, your whole portfolio would fall ${formatExactPct(weightPct / 2)}. I suggest at most ${conservative}% per company for a conservative investor, ${balanced}% for a balanced one and ${aggressive}% for an aggressive one.`,
   };
 }

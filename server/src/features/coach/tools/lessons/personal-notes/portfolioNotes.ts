@@ -1,9 +1,9 @@
 import { resolveCalculatorInputs } from '@keelson/core/calculators/calculatorCatalog';
-import { formatRate, formatYears } from '@keelson/core/calculators/calculatorFormatting';
+import { formatYears } from '@keelson/core/calculators/calculatorFormatting';
 import { calculateFeeDrag } from '@keelson/core/calculators/feeDrag';
 import { calculateGrowth } from '@keelson/core/calculators/growth';
 import { calculateWithdrawal } from '@keelson/core/calculators/withdrawal';
-import { formatPct, formatUsd } from '@keelson/core/formatting/numbers';
+import { formatExactPct, formatPct, formatUsd } from '@keelson/core/formatting/numbers';
 import { joinList } from '@keelson/core/formatting/text';
 import { findCatalogEtf } from '@keelson/core/market/etfCatalog';
 import { ETF_CATEGORIES } from '@keelson/core/market/etfCategories';
@@ -53,8 +53,8 @@ export function describeFeeCost(investor: Investor): LessonNote | null {
   const { firstYearFee, extraCost } = calculateFeeDrag(inputs);
   return {
     text:
-      `On your ${formatUsd(amount, 0)} portfolio, a ${formatRate(inputs.fee_pct)} fee would be about ${formatApproximateUsd(firstYearFee)} a year. ` +
-      `Over ${formatYears(inputs.years)} at a ${formatRate(inputs.return_pct)} return, it would leave you about ${formatApproximateUsd(extraCost)} behind a cheap index fund.`,
+      `On your ${formatUsd(amount, 0)} portfolio, a ${formatExactPct(inputs.fee_pct)} fee would be about ${formatApproximateUsd(firstYearFee)} a year. ` +
+      `Over ${formatYears(inputs.years)} at a ${formatExactPct(inputs.return_pct)} return, it would leave you about ${formatApproximateUsd(extraCost)} behind a cheap index fund.`,
     dataKind: 'portfolio',
     calculatorCard: createCalculatorCard('fee_drag', { amount }),
     followUp: { text: 'What fees am I paying?', intent: 'portfolio_analysis' },
@@ -68,7 +68,7 @@ export function describeLargestFund({ portfolio }: Investor): LessonNote | null 
   return {
     text:
       `You already own an example: ${formatUsd(holding.value, 0)} of ${etf.symbol}, an ETF that holds ` +
-      `${ETF_CATEGORIES[etf.category].label} for about ${formatRate(etf.expenseRatioPct)} a year.`,
+      `${ETF_CATEGORIES[etf.category].label} for about ${formatExactPct(etf.expenseRatioPct)} a year.`,
     dataKind: 'portfolio',
   };
 }
@@ -155,7 +155,7 @@ export function describePortfolioGrowth(investor: Investor): LessonNote | null {
   });
   return {
     text:
-      `If your ${formatUsd(amount, 0)} portfolio earned ${formatRate(inputs.return_pct)} a year, it would reach about ` +
+      `If your ${formatUsd(amount, 0)} portfolio earned ${formatExactPct(inputs.return_pct)} a year, it would reach about ` +
       `${formatApproximateUsd(calculateGrowth(inputs).endingValue)} in ${formatYears(inputs.years)} with nothing added. Real returns vary.`,
     dataKind: 'portfolio',
     calculatorCard: createCalculatorCard('compound_growth', inputs),
@@ -170,7 +170,7 @@ export function describePortfolioWithdrawal(investor: Investor): LessonNote | nu
   const { yearlyIncome, monthlyIncome } = calculateWithdrawal(inputs);
   return {
     text:
-      `For a retirement of ${yearCount} years I plan on ${formatRate(ratePct)}. At that rate, your ${formatUsd(amount, 0)} portfolio would pay about ` +
+      `For a retirement of ${yearCount} years I plan on ${formatExactPct(ratePct)}. At that rate, your ${formatUsd(amount, 0)} portfolio would pay about ` +
       `${formatApproximateUsd(yearlyIncome)} a year, or ${formatApproximateUsd(monthlyIncome)} a month, before tax.`,
     dataKind: 'portfolio',
     calculatorCard: createCalculatorCard('safe_withdrawal', inputs),

@@ -1,15 +1,11 @@
 import type { Goal } from '@keelson/core/api/profile';
 import type { DebtType } from '@keelson/core/api/situation';
 import { resolveCalculatorInputs } from '@keelson/core/calculators/calculatorCatalog';
-import {
-  formatAmount,
-  formatRate,
-  formatYears,
-} from '@keelson/core/calculators/calculatorFormatting';
+import { formatAmount, formatYears } from '@keelson/core/calculators/calculatorFormatting';
 import { calculateMonthlyInterest } from '@keelson/core/calculators/debt';
 import { calculateEmergencyFund } from '@keelson/core/calculators/emergencyFund';
 import { calculateInflation } from '@keelson/core/calculators/inflation';
-import { formatUsd } from '@keelson/core/formatting/numbers';
+import { formatExactPct, formatUsd } from '@keelson/core/formatting/numbers';
 import { Decimal } from '@keelson/core/math/decimal';
 import { calculatePercentageOf } from '@keelson/core/math/percent';
 import { getGoalAllocation } from '@keelson/core/planning/allocationTables';
@@ -93,7 +89,7 @@ export function describeFutureExpenses({ situation, profile }: Investor): Lesson
   const inputs = resolveCalculatorInputs('inflation', { amount, years: profile.horizon_years });
   return {
     text:
-      `At ${formatRate(inputs.inflation_pct)} inflation, the ${formatAmount(amount)} you spend each month would become about ` +
+      `At ${formatExactPct(inputs.inflation_pct)} inflation, the ${formatAmount(amount)} you spend each month would become about ` +
       `${formatApproximateUsd(calculateInflation(inputs).futureCost)} in ${formatYears(inputs.years)}.`,
     dataKind: 'situation',
     calculatorCard: createCalculatorCard('inflation', inputs),
@@ -148,7 +144,7 @@ export function describeRetirementTarget(investor: Investor): LessonNote | null 
   return {
     text:
       `Covering your ${formatAmount(monthlyExpenses)} a month from savings alone would take about ` +
-      `${formatUsd(estimateRetirementTarget(monthlyExpenses, rule), 0)} at a ${formatRate(rule.ratePct)} withdrawal rate. Social Security or a pension lowers that.`,
+      `${formatUsd(estimateRetirementTarget(monthlyExpenses, rule), 0)} at a ${formatExactPct(rule.ratePct)} withdrawal rate. Social Security or a pension lowers that.`,
     dataKind: 'situation',
     followUp: { text: 'Am I on track to retire?', intent: 'goal_projection' },
   };
