@@ -29,6 +29,7 @@ const TITLE_TEMPLATES: { [Key in Intent]: Partial<Record<Topic<Key> | 'default',
     safe_withdrawal: 'Retirement withdrawals',
     dividend_income: 'Dividend income',
     doubling_time: 'Time to double',
+    breakdown: 'How a result adds up',
   },
   market_overview: {
     default: "Today's market",

@@ -16,6 +16,7 @@ export const TOPICS = {
     'percentage_gain',
     'break_even',
     'doubling_time',
+    'breakdown',
   ],
   market_overview: [
     'summary',
@@ -27,7 +28,7 @@ export const TOPICS = {
     'forecast',
     'distance_from_high',
   ],
-  quote: ['price', 'performance', 'range', 'dividend', 'profile', 'forecast'],
+  quote: ['price', 'performance', 'range', 'dividend', 'profile', 'forecast', 'risk'],
   news: ['headlines', 'move_explanation'],
   valuation: ['intrinsic_value', 'multiples', 'financials'],
   comparison: ['overview', 'risk', 'return', 'income', 'cost', 'valuation'],
@@ -78,6 +79,9 @@ export const TOPICS = {
     'raise_cash',
     'fund_choice',
     'later_steps',
+    'purchase_timing',
+    'sale_tax',
+    'affordability',
   ],
   goal_projection: [
     'on_track',

@@ -13,6 +13,7 @@ import { answerEachSubject, type SubjectAnswer } from './marketResult';
 const ANSWERS: Record<Topic<'quote'>, SubjectAnswer> = {
   price: describePrice,
   performance: describePerformance,
+  risk: describePerformance,
   range: (request) => answerEachSubject(request, describeRange),
   dividend: describeDividend,
   profile: (request) => answerEachSubject(request, describeProfile),
@@ -23,6 +24,7 @@ const ANSWERS: Record<Topic<'quote'>, SubjectAnswer> = {
 const COMPARISON_TOPICS: Partial<Record<Topic<'quote'>, Topic<'comparison'>>> = {
   performance: 'return',
   dividend: 'income',
+  risk: 'risk',
 };
 
 export async function answerQuote(

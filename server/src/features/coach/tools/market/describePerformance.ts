@@ -35,7 +35,6 @@ import {
   loadSessionCard,
 } from './securityParts';
 
-const RISK_PATTERN = /\b(risk\w*|volatil\w*|swings?|safe|stable|beta|drawdown)\b/i;
 const RECORD_PATTERN = /all[ -]?time|\b(ath|record|peak|top|ever)\b/i;
 const PAST_PRICE_PATTERN = /\b(price|clos(e|ed|ing)|trad(e|ed|ing) at|cost)\b/i;
 const MIN_ANNUALIZED_DAY_COUNT = 700;
@@ -62,7 +61,7 @@ export async function describePerformance(
   request: MarketRequest,
   subject: Subject,
 ): Promise<ToolResult> {
-  const asksRisk = RISK_PATTERN.test(request.question.text);
+  const asksRisk = request.question.topic === 'risk';
   const lookback =
     request.question.lookback ??
     findDurationLookback(request) ??

@@ -32,6 +32,7 @@ const SOLVERS: Record<CalculationTopic, Solver> = {
   percentage_gain: solvePercentageGain,
   break_even: solveBreakEven,
   doubling_time: solveDoublingTime,
+  breakdown: solveGrowth,
 };
 
 /** These take an amount, a rate and a time like most others, so the router confuses them. */
