@@ -25,6 +25,11 @@ export const queryClient = new QueryClient({
   }),
 });
 
+/** For pull to refresh on a screen whose sections each have their own query. */
+export function refetchActiveQueries(): Promise<void> {
+  return queryClient.refetchQueries({ type: 'active' });
+}
+
 function shouldRetryQuery(failureCount: number, error: Error): boolean {
   const isTransient = error instanceof ApiError && (error.isOffline || (error.status ?? 0) >= 500);
   return isTransient && failureCount < 1;

@@ -12,7 +12,6 @@ type DisclosureProps = {
   icon?: IconName;
   /** `row` spans its parent. `caption` is small print, such as an answer's sources. */
   variant?: 'row' | 'caption';
-  isInitiallyExpanded?: boolean;
   children: ReactNode;
 };
 
@@ -21,10 +20,9 @@ export function Disclosure({
   title,
   icon,
   variant = 'row',
-  isInitiallyExpanded = false,
   children,
 }: DisclosureProps): ReactElement {
-  const [isExpanded, setIsExpanded] = useState(isInitiallyExpanded);
+  const [isExpanded, setIsExpanded] = useState(false);
   const isRow = variant === 'row';
   const iconSize = isRow ? 20 : 16;
 

@@ -1,4 +1,4 @@
-import { Children, type ReactElement, type ReactNode } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { colors, radii, spacing, type ColorName } from '@/theme/tokens';
@@ -18,10 +18,6 @@ type LabeledValueProps = {
   term?: string;
   onPress?: () => void;
 };
-
-type TileGridProps = { children: ReactNode; columnCount?: number };
-
-const TILE_GAP = 6;
 
 /** A tile with an uppercase label over a figure. Lay tiles out with TileGrid. */
 export function LabeledValue({
@@ -64,19 +60,6 @@ export function LabeledValue({
   );
 }
 
-/** Equal columns; by default, all children on one line. A short last line stretches. */
-export function TileGrid({ children, columnCount }: TileGridProps): ReactElement {
-  const tiles = Children.toArray(children);
-  const width = `${Math.floor(100 / (columnCount ?? tiles.length))}%` as const;
-  return (
-    <View style={styles.grid}>
-      {Children.map(tiles, (tile) => (
-        <View style={[styles.cell, { width }]}>{tile}</View>
-      ))}
-    </View>
-  );
-}
-
 const styles = StyleSheet.create({
   tile: {
     flexGrow: 1,
@@ -87,6 +70,4 @@ const styles = StyleSheet.create({
     borderRadius: radii.tile,
     backgroundColor: colors.surfaceRaised,
   },
-  grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -TILE_GAP / 2 },
-  cell: { flexGrow: 1, padding: TILE_GAP / 2 },
 });

@@ -17,7 +17,6 @@ type NoticeProps = {
   icon?: IconName;
   action?: Action;
 };
-type FootnoteProps = { children: ReactNode; icon?: IconName };
 
 const TONE_ICONS: Record<Tone, IconName> = {
   neutral: 'info',
@@ -65,22 +64,8 @@ export function Notice({
   );
 }
 
-/** A quiet line of small print with an icon. */
-export function Footnote({ children, icon = 'info' }: FootnoteProps): ReactElement {
-  return (
-    <Row align="flex-start" style={styles.footnote}>
-      <Icon name={icon} size={16} />
-      <Text variant="caption" style={styles.footnoteText}>
-        {children}
-      </Text>
-    </Row>
-  );
-}
-
 const styles = StyleSheet.create({
   notice: { padding: spacing.md, borderRadius: radii.control },
   action: { margin: -spacing.sm },
   stackedAction: { alignSelf: 'flex-start', marginLeft: -spacing.md },
-  footnote: { gap: 6 },
-  footnoteText: { flexShrink: 1 },
 });

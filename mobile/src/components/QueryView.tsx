@@ -1,65 +1,18 @@
-import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
 
-import { hasErrorCode } from '@/api/apiError';
-import { spacing } from '@/theme/tokens';
+import { QueryFallback, type QueryFallbackProps } from './QueryFallback';
 
-import { Column } from './Flex';
-import { ErrorView, OfflineView } from './StatusViews';
-import { showToast } from './toast';
-
-type QueryViewProps<Data> = {
-  query: Pick<UseQueryResult, 'error' | 'fetchStatus'> & {
-    data: Data | undefined;
-    refetch: () => Promise<unknown>;
-  };
-  /** Skeletons in the shape of the content. */
-  skeleton: ReactNode;
-  /** Shows errors as a one-line banner, for one section of a screen. */
-  isCompact?: boolean;
-  /** Pads the skeleton, directly inside a `fixed` Screen. */
-  hasGutter?: boolean;
+type QueryViewProps<Data> = QueryFallbackProps & {
+  query: { data: Data | undefined };
   children: (data: Data) => ReactNode;
 };
 
 /** Shows the query's data whenever it has any, and otherwise its loading, offline or error state. */
 export function QueryView<Data>({
-  query,
-  skeleton,
-  isCompact = false,
-  hasGutter = false,
   children,
+  ...fallbackProps
 }: QueryViewProps<Data>): ReactElement {
-  const { data, error, fetchStatus } = query;
-  if (data !== undefined) return <>{children(data)}</>;
-  if (fetchStatus === 'paused')
-    return <OfflineView isCompact={isCompact} onRetry={reportStillOffline} />;
+  const { data } = fallbackProps.query;
 
-  if (error && fetchStatus === 'idle') {
-    const retryQuery = (): void => void query.refetch();
-    if (hasErrorCode(error, 'offline'))
-      return <OfflineView isCompact={isCompact} onRetry={retryQuery} />;
-    return <ErrorView error={error} isCompact={isCompact} onRetry={retryQuery} />;
-  }
-
-  return (
-    <Column accessible role="progressbar" aria-label="Loading" style={hasGutter && styles.gutter}>
-      {skeleton}
-    </Column>
-  );
+  return data === undefined ? <QueryFallback {...fallbackProps} /> : <>{children(data)}</>;
 }
-
-/** A paused query resumes by itself, so Retry has only this to say. */
-function reportStillOffline(): void {
-  showToast('Still no connection', { icon: 'offline', tone: 'neutral' });
-}
-
-const styles = StyleSheet.create({
-  gutter: {
-    flex: 1,
-    paddingTop: spacing.xs,
-    paddingHorizontal: spacing.gutter,
-    overflow: 'hidden',
-  },
-});

@@ -15,11 +15,10 @@ type StackHeaderProps = {
   title?: string;
   /** IconButtons. */
   actions?: ReactNode;
-  onBack?: () => void;
 };
 
 /** The header of a pushed screen, with Back, or of a modal, with Close. */
-export function StackHeader({ title, actions, onBack = goBack }: StackHeaderProps): ReactElement {
+export function StackHeader({ title, actions }: StackHeaderProps): ReactElement {
   const isModal = use(PresentationContext) === 'modal';
   const { width: actionsWidth, onLayout } = useLayoutSize();
 
@@ -29,7 +28,7 @@ export function StackHeader({ title, actions, onBack = goBack }: StackHeaderProp
         <IconButton
           icon={isModal ? 'close' : 'chevronLeft'}
           label={isModal ? 'Close' : 'Back'}
-          onPress={onBack}
+          onPress={goBack}
         />
       </View>
       {title ? (

@@ -134,13 +134,22 @@ test('ChangeText moves the sign to the percentage when the amount rounds to zero
   expect(screen.getByText('$0.00 (−0.72%)')).toBeVisible();
 });
 
-test("a toast's action runs once and hides the toast", () => {
+describe("a toast's action", () => {
   const onPress = jest.fn();
-  renderScreen(<Text>Portfolio</Text>);
-  act(() => showToast('AAPL deleted', { action: { label: 'Undo', onPress } }));
-  pressButton('Undo');
-  expect(onPress).toHaveBeenCalledTimes(1);
-  expect(screen.queryByText('AAPL deleted')).toBeNull();
+
+  beforeEach(() => {
+    renderScreen(<Text>Portfolio</Text>);
+    act(() => showToast('AAPL deleted', { action: { label: 'Undo', onPress } }));
+    pressButton('Undo');
+  });
+
+  test('runs once', () => {
+    expect(onPress).toHaveBeenCalledTimes(1);
+  });
+
+  test('hides the toast', () => {
+    expect(screen.queryByText('AAPL deleted')).toBeNull();
+  });
 });
 
 describe('a toast', () => {

@@ -1,10 +1,11 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { FittedText } from '@/components/FittedText';
-import { Column, Row } from '@/components/Flex';
-import { type ColorName, colors, radii } from '@/theme/tokens';
+import { colors, radii, type ColorName } from '@/theme/tokens';
 import { getChangeColor } from '@/theme/tones';
+
+import { FittedText } from '../FittedText';
+import { Column, Row } from '../Flex';
 
 const LABEL_CHARACTER_WIDTH = 7;
 const VALUE_CHARACTER_WIDTH = 9;

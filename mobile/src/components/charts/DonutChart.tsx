@@ -21,8 +21,6 @@ type DonutSlice = {
   value: number;
   /** Shown in the legend, such as "44%". */
   valueText: string;
-  /** Shown in the centre under `valueText` while selected, such as "$37k". Defaults to `label`. */
-  detail?: string;
   color: string;
 };
 
@@ -33,9 +31,9 @@ type DonutChartProps = {
   /** The centre's figure and caption while no slice is selected. */
   centerValue: string;
   centerLabel: string;
-  /** Controls the selection; null selects nothing. Without it, the chart keeps its own. */
-  selectedLabel?: string | null;
-  onSelect?: (index: number | null) => void;
+  /** The label of the selected slice, if there is one. */
+  selectedLabel: string | undefined;
+  onSelect: (index: number | null) => void;
 };
 
 const REGULAR_LAYOUT = { ringSize: 120, minLegendWidth: 150 };
@@ -55,20 +53,13 @@ export function DonutChart({
   const { fontScale } = useWindowDimensions();
   const { ringSize, minLegendWidth } =
     useIsNarrow() && fontScale <= 1 ? NARROW_LAYOUT : REGULAR_LAYOUT;
-  const [ownLabel, setOwnLabel] = useState<string>();
   const [isChoosing, setIsChoosing] = useState(false);
-  const activeLabel = selectedLabel === undefined ? ownLabel : selectedLabel;
-  const selectedIndex = slices.findIndex(({ label }) => label === activeLabel);
+  const selectedIndex = slices.findIndex(({ label }) => label === selectedLabel);
   const selectedSlice = slices[selectedIndex];
-
-  function selectSlice(index: number | null): void {
-    setOwnLabel(index === null ? undefined : slices[index]?.label);
-    onSelect?.(index);
-  }
 
   function toggleSlice(index: number): void {
     playSelectionHaptic();
-    selectSlice(index === selectedIndex ? null : index);
+    onSelect(index === selectedIndex ? null : index);
   }
 
   function getSliceColor(slice: DonutSlice): string {
@@ -103,9 +94,7 @@ export function DonutChart({
           <FittedText variant="heading" align="center">
             {selectedSlice?.valueText ?? centerValue}
           </FittedText>
-          <AxisLabel align="center">
-            {selectedSlice?.detail ?? selectedSlice?.label ?? centerLabel}
-          </AxisLabel>
+          <AxisLabel align="center">{selectedSlice ? 'of total' : centerLabel}</AxisLabel>
         </View>
       </View>
       {/* One row is too low for a finger, so the whole legend is the touch target. */}
@@ -143,7 +132,7 @@ export function DonutChart({
           })),
         ]}
         value={selectedSlice ? selectedIndex : null}
-        onChange={selectSlice}
+        onChange={onSelect}
         onClose={() => setIsChoosing(false)}
       />
     </Row>

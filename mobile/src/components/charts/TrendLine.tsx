@@ -2,7 +2,7 @@ import { useId, type ReactElement } from 'react';
 import { View, type DimensionValue } from 'react-native';
 import Svg, { Defs, G, LinearGradient, Polygon, Polyline, Stop } from 'react-native-svg';
 
-import { colors, type ColorName } from '@/theme/tokens';
+import { colors } from '@/theme/tokens';
 import { getChangeColor } from '@/theme/tones';
 
 import { useLayoutSize } from '../useLayoutSize';
@@ -10,10 +10,6 @@ import { createPlotScale, getValueDomain, projectPoints } from './plotGeometry';
 
 type TrendLineProps = {
   values: readonly number[];
-  /** Leave it out when the figure beside the line already says the same. */
-  summary?: string;
-  /** Defaults to gain or loss, from the first value to the last. */
-  color?: ColorName;
   width?: DimensionValue;
   height?: number;
   hasArea?: boolean;
@@ -21,11 +17,9 @@ type TrendLineProps = {
 
 const STROKE_WIDTH = 1.5;
 
-/** A tiny line for a row or a tile, in plain SVG since a list draws many. */
+/** A tiny decorative line beside a figure, in plain SVG since a list draws many. */
 export function TrendLine({
   values,
-  summary,
-  color,
   width = 56,
   height = 22,
   hasArea = false,
@@ -33,20 +27,13 @@ export function TrendLine({
   const gradientId = useId();
   const { width: measuredWidth, onLayout } = useLayoutSize();
   const plotWidth = typeof width === 'number' ? width : measuredWidth;
-  const stroke = colors[color ?? getChangeColor((values.at(-1) ?? 0) - (values[0] ?? 0))];
+  const stroke = colors[getChangeColor((values.at(-1) ?? 0) - (values[0] ?? 0))];
   const lineHeight = (hasArea ? height * 0.75 : height) - STROKE_WIDTH * 2;
   const scale = createPlotScale(values.length, getValueDomain(values), plotWidth, lineHeight);
   const points = projectPoints(values, scale).join(' ');
 
   return (
-    <View
-      accessible={summary !== undefined}
-      role="img"
-      aria-label={summary}
-      aria-hidden={summary === undefined}
-      style={{ width, height }}
-      onLayout={onLayout}
-    >
+    <View aria-hidden style={{ width, height }} onLayout={onLayout}>
       {plotWidth > 0 && values.length > 1 && (
         <Svg width={plotWidth} height={height}>
           <Defs>

@@ -53,15 +53,30 @@ test.each(EDGE_CASE_VALUES)('BarChart draws $values with finite coordinates', ({
   expect(tree).not.toMatch(/NaN|Infinity|"(x|y|width|height)":null/);
 });
 
-test('selecting a donut slice shows it in the centre', () => {
-  const slices = [
-    { label: 'Technology', value: 60, valueText: '60%', detail: '$6k', color: colors.primary },
-    { label: 'Bonds', value: 40, valueText: '40%', detail: '$4k', color: colors.gain },
-  ];
-  renderScreen(
-    <DonutChart summary="Summary" slices={slices} centerValue="2" centerLabel="holdings" />,
-  );
-  fireEvent.press(screen.getByText('Bonds'));
-  fireEvent.press(screen.getByRole('radio', { name: /^Bonds/ }));
-  expect(screen.getByLabelText('Summary')).toHaveTextContent('40%$4k');
+describe('DonutChart', () => {
+  const donutProps = {
+    summary: 'Summary',
+    slices: [
+      { label: 'Technology', value: 60, valueText: '60%', color: colors.primary },
+      { label: 'Bonds', value: 40, valueText: '40%', color: colors.gain },
+    ],
+    centerValue: '2',
+    centerLabel: 'holdings',
+    onSelect: jest.fn(),
+  };
+
+  test('its legend selects a slice', () => {
+    renderScreen(<DonutChart {...donutProps} selectedLabel={undefined} />);
+
+    fireEvent.press(screen.getByText('Bonds'));
+    fireEvent.press(screen.getByRole('radio', { name: /^Bonds/ }));
+
+    expect(donutProps.onSelect).toHaveBeenCalledWith(1);
+  });
+
+  test('its centre shows the selected slice', () => {
+    renderScreen(<DonutChart {...donutProps} selectedLabel="Bonds" />);
+
+    expect(screen.getByLabelText('Summary')).toHaveTextContent('40%of total');
+  });
 });

@@ -22,8 +22,6 @@ type SliderFieldProps = {
   max: number;
   step?: number;
   onChange: (value: number) => void;
-  /** Called when the finger lifts. */
-  onChangeEnd?: (value: number) => void;
   /** Makes `valueText` a button, for typing an exact value. */
   onValuePress?: () => void;
 };
@@ -37,7 +35,6 @@ export function SliderField({
   max,
   step = 1,
   onChange,
-  onChangeEnd,
   onValuePress,
 }: SliderFieldProps): ReactElement {
   function changeValue(sliderValue: number): void {
@@ -48,9 +45,7 @@ export function SliderField({
   }
 
   function stepValue(increment: number): void {
-    const nextValue = roundSliderValue(Math.min(Math.max(value + increment, min), max));
-    onChange(nextValue);
-    onChangeEnd?.(nextValue);
+    onChange(roundSliderValue(Math.min(Math.max(value + increment, min), max)));
   }
 
   const valueLabel = (
@@ -104,7 +99,6 @@ export function SliderField({
             thumbTintColor={colors.text}
             style={styles.slider}
             onValueChange={changeValue}
-            onSlidingComplete={(sliderValue) => onChangeEnd?.(roundSliderValue(sliderValue))}
           />
         </View>
       </View>

@@ -4,6 +4,7 @@ import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { Term } from '../Term';
 import { Text } from '../Text';
 import { FieldError } from './FieldError';
+import { FieldLabel } from './FieldLabel';
 import { InputBox, type InputBoxProps } from './InputBox';
 
 export type TextFieldProps = Omit<InputBoxProps, 'isInvalid'> & {
@@ -32,9 +33,7 @@ export function TextField({
 }: TextFieldProps): ReactElement {
   return (
     <View style={[styles.field, style]}>
-      <Text variant="bodySmall" weight="semibold" color="textBody">
-        {term === undefined ? label : <Term name={term}>{label}</Term>}
-      </Text>
+      <FieldLabel>{term === undefined ? label : <Term name={term}>{label}</Term>}</FieldLabel>
       <InputBox
         aria-label={label}
         accessibilityHint={error ?? hint}

@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement } from 'react';
 
 import { Button } from '../Button';
 import { Text } from '../Text';
@@ -15,8 +15,6 @@ type ConfirmationSheetProps = {
   isLoading?: boolean;
   onConfirm: () => void;
   onCancel: () => void;
-  /** Shown under the message. */
-  children?: ReactNode;
 };
 
 export function ConfirmationSheet({
@@ -29,7 +27,6 @@ export function ConfirmationSheet({
   isLoading = false,
   onConfirm,
   onCancel,
-  children,
 }: ConfirmationSheetProps): ReactElement {
   return (
     <BottomSheet
@@ -49,7 +46,6 @@ export function ConfirmationSheet({
       }
     >
       <Text>{message}</Text>
-      {children}
     </BottomSheet>
   );
 }

@@ -59,10 +59,16 @@ describe('fund detail', () => {
     await screen.findByText('Reduced 15%');
   }
 
-  test('a position that the user owns is marked and opens its ticker', async () => {
+  test('a position that the user owns is marked', async () => {
     await renderFund();
 
-    fireEvent.press(screen.getByText('You hold · Apple'));
+    expect(screen.getByText('You hold · Apple')).toBeOnTheScreen();
+  });
+
+  test('a position opens its ticker', async () => {
+    await renderFund();
+
+    fireEvent.press(screen.getByText('Reduced 15%'));
 
     expect(router.push).toHaveBeenCalledWith('/tickers/AAPL');
   });

@@ -6,7 +6,7 @@ import { failEndpoint, getRequests, stubEndpoint } from '../../../jest/fakeApi';
 import { router } from '../../../jest/fakeRouter';
 import { renderScreen, setOnline } from '../../../jest/renderScreen';
 import { IndexTilesSection } from './components/IndexTilesSection';
-import { getFreshnessLabel } from './priceAge';
+import { getFreshnessLabel } from './freshnessLabel';
 import { MarketsScreen } from './screens/MarketsScreen';
 import { ResearchScreen } from './screens/ResearchScreen';
 import { TickerScreen } from './screens/TickerScreen';
@@ -85,13 +85,22 @@ describe('Research', () => {
     expect(getRequests('GET /search')).toMatchObject([{ params: { q: 'app' } }]);
   });
 
+  test('a result opens its ticker', async () => {
+    renderScreen(<ResearchScreen />);
+
+    typeSearch('app');
+    fireEvent.press(await screen.findByText('Apple Inc.'));
+
+    expect(router.push).toHaveBeenCalledWith('/tickers/AAPL');
+  });
+
   test('an opened result becomes a recent search', async () => {
     renderScreen(<ResearchScreen />);
+
     typeSearch('app');
     fireEvent.press(await screen.findByText('Apple Inc.'));
     typeSearch('');
 
-    expect(router.push).toHaveBeenCalledWith('/tickers/AAPL');
     expect(await screen.findByLabelText('AAPL, recent search')).toBeOnTheScreen();
   });
 
@@ -179,11 +188,16 @@ describe('Ticker detail', () => {
   });
 });
 
-test('Markets names the figures that are missing', async () => {
+test('Markets sums up the day in one sentence', async () => {
   renderScreen(<MarketsScreen />);
 
   expect(await screen.findByText('Stocks are up today, led by energy')).toBeOnTheScreen();
-  expect(screen.getByText('Treasury yields are not available right now.')).toBeOnTheScreen();
+});
+
+test('Markets names the figures that are missing', async () => {
+  renderScreen(<MarketsScreen />);
+
+  expect(await screen.findByText('Treasury yields are not available right now.')).toBeOnTheScreen();
 });
 
 test('an index tile names and opens its fund', async () => {

@@ -1,9 +1,11 @@
 import type { PricePoint } from '@keelson/core/api/ticker';
-import { type DateStyle, formatCalendarDate, formatInstant } from '@keelson/core/formatting/dates';
+import type { DateStyle } from '@keelson/core/formatting/dates';
 import { downsampleSeries } from '@keelson/core/market/performance';
 import { countDaysBetween } from '@keelson/core/math/calendarDate';
 import { Decimal } from '@keelson/core/math/decimal';
 import { calculateChangePct } from '@keelson/core/math/percent';
+
+import { formatTime, isTimestamp } from '@/formatting/timeText';
 
 type PointChange = { amount: string; pct: number };
 
@@ -14,13 +16,9 @@ export function getPointChange(start: PricePoint, end: PricePoint): PointChange 
   };
 }
 
-export function formatPointTime({ time }: PricePoint): string {
-  return formatTime(time, isCloseDate(time) ? 'monthDayYear' : 'monthDayTime');
-}
-
 /** Three labels, as precise as the span of `times` needs. */
 export function listAxisLabels(times: readonly string[]): string[] {
-  const sessionTimes = times.filter((time) => !isCloseDate(time));
+  const sessionTimes = times.filter(isTimestamp);
   const labeledTimes = downsampleSeries(sessionTimes.length > 0 ? sessionTimes : times, 3);
   const style = getAxisStyle(countDaysBetween(labeledTimes[0] ?? '', labeledTimes.at(-1) ?? ''));
   return labeledTimes.map((time) => formatTime(time, style));
@@ -29,12 +27,4 @@ export function listAxisLabels(times: readonly string[]): string[] {
 function getAxisStyle(dayCount: number): DateStyle {
   if (dayCount < 1) return 'time';
   return dayCount < 200 ? 'monthDay' : 'monthYear';
-}
-
-function formatTime(time: string, style: DateStyle): string {
-  return isCloseDate(time) ? formatCalendarDate(time, style) : formatInstant(time, style);
-}
-
-function isCloseDate(time: string): boolean {
-  return !time.includes('T');
 }

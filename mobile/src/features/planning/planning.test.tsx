@@ -6,6 +6,7 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { createTestInvestor } from '../../../../test/support/testInvestor';
 import { failEndpoint, getRequests, stubEndpoint } from '../../../jest/fakeApi';
 import { onScreenRemoved, router } from '../../../jest/fakeRouter';
+import { moveSlider } from '../../../jest/moveSlider';
 import { renderScreen, setOnline } from '../../../jest/renderScreen';
 import { planningCardViews } from './cardViews';
 import { PlanSection } from './components/PlanSection';
@@ -41,10 +42,8 @@ describe('My plan', () => {
   async function moveSliderToStop() {
     stubEndpoint('GET /plan', plan);
     renderScreen(<PlanSection />);
-    const slider = await screen.findByTestId('Monthly contribution slider', {
-      includeHiddenElements: true,
-    });
-    fireEvent(slider, 'valueChange', 5);
+    await screen.findByText('Next steps');
+    moveSlider('Monthly contribution', 5);
   }
 
   test('the slider changes the probability without a request', async () => {
@@ -129,7 +128,7 @@ describe('coach cards', () => {
     return onAsk;
   }
 
-  test('a prompt saves its fact and asks the question again', async () => {
+  async function answerDebtPrompt() {
     const onAsk = renderCard({
       type: 'situation_prompt',
       fact: { kind: 'debts' },
@@ -137,7 +136,18 @@ describe('coach cards', () => {
     });
     fireEvent.press(await screen.findByText('I have no debts'));
     fireEvent.press(screen.getByText('Save and ask again'));
+    return onAsk;
+  }
+
+  test('a prompt saves its fact', async () => {
+    await answerDebtPrompt();
+
     expect((await waitForSavedUpdate()).debts).toEqual([]);
+  });
+
+  test('a saved prompt asks the question again', async () => {
+    const onAsk = await answerDebtPrompt();
+
     await waitFor(() => expect(onAsk).toHaveBeenCalledWith('And $500?'));
   });
 

@@ -6,8 +6,9 @@ import { StyleSheet, View } from 'react-native';
 
 import { BarList } from '@/components/charts/BarList';
 import { Column, Row } from '@/components/Flex';
-import { LabeledValue, TileGrid } from '@/components/LabeledValue';
+import { LabeledValue } from '@/components/LabeledValue';
 import { Text } from '@/components/Text';
+import { TileGrid } from '@/components/TileGrid';
 import { AllocationBars } from '@/features/planning/components/AllocationBars';
 import { colors } from '@/theme/tokens';
 import { getChangeColor } from '@/theme/tones';
@@ -76,7 +77,7 @@ function MarkedBars({ chart: { rows, format, marker_label } }: { chart: BarsChar
       {rows.some(({ marker }) => marker !== undefined) && (
         <Row>
           <View style={styles.marker} />
-          <Text variant="caption" color="textSecondary" style={styles.markerLabel}>
+          <Text variant="caption" style={styles.markerLabel}>
             {marker_label}
           </Text>
         </Row>

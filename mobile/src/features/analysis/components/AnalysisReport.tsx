@@ -3,17 +3,18 @@ import type { PortfolioAnalysis } from '@keelson/core/api/analysis';
 import { DISCLAIMER } from '@keelson/core/coach/disclaimer';
 import { formatCountWithNoun } from '@keelson/core/formatting/text';
 import { describeRiskBand } from '@keelson/core/profile/labels';
-import { type ReactElement, useState } from 'react';
+import { useState, type ReactElement } from 'react';
 
 import { AllocationBar } from '@/components/charts/AllocationBar';
 import { Column, Row } from '@/components/Flex';
-import { Footnote, Notice } from '@/components/Notice';
+import { Footnote } from '@/components/Footnote';
+import { Notice } from '@/components/Notice';
 import { SegmentedPills } from '@/components/SegmentedPills';
 import { Text } from '@/components/Text';
 import { FreshnessBadge } from '@/features/market/components/FreshnessBadge';
 import { colors } from '@/theme/tokens';
 
-import { FINDING_GROUPS, type FindingGroup, listGroupFindings } from '../findingGroups';
+import { FINDING_GROUPS, listGroupFindings, type FindingGroup } from '../findingGroups';
 import { FindingCard } from './FindingCard';
 
 const GROUP_LABELS: Record<FindingGroup, string> = {
@@ -40,9 +41,7 @@ export function AnalysisReport({ analysis, hasRefreshFailed }: AnalysisReportPro
     <>
       <Column gap="xs">
         <Row justify="space-between">
-          <Text variant="label" color="textSecondary">
-            Your portfolio
-          </Text>
+          <Text variant="label">Your portfolio</Text>
           <FreshnessBadge freshness={freshness} hasRefreshFailed={hasRefreshFailed} />
         </Row>
         <Text variant="title" role="heading">
@@ -50,9 +49,7 @@ export function AnalysisReport({ analysis, hasRefreshFailed }: AnalysisReportPro
             ? `${formatCountWithNoun(reviewFindings.length, 'thing')} to review`
             : 'In good shape'}
         </Text>
-        <Text variant="bodySmall" color="textSecondary">
-          {summary}
-        </Text>
+        <Text variant="bodySmall">{summary}</Text>
       </Column>
       <AllocationBar
         summary={summary}

@@ -1,5 +1,4 @@
 import type { Finding, FindingId } from '@keelson/core/api/analysis';
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { Card } from '@/components/Card';
@@ -9,6 +8,7 @@ import type { IconName } from '@/components/Icon';
 import { IconTile } from '@/components/IconTile';
 import { Notice } from '@/components/Notice';
 import { Text } from '@/components/Text';
+import { openLesson } from '@/features/lessons/openLesson';
 import { askCoach } from '@/navigation/askCoach';
 import type { Tone } from '@/theme/tones';
 
@@ -45,9 +45,7 @@ export function FindingCard({ finding }: FindingCardProps): ReactElement {
       <Row gap="md" align="flex-start">
         <IconTile icon={FINDING_ICONS[id]} tone={STATUS_TONES[status]} />
         <Column gap="none" flex={1}>
-          <Text variant="label" color="textSecondary">
-            {title}
-          </Text>
+          <Text variant="label">{title}</Text>
           <Text variant="subheading" role="heading">
             {headline.replace(/\.$/, '')}
           </Text>
@@ -74,7 +72,7 @@ export function FindingCard({ finding }: FindingCardProps): ReactElement {
           icon="book"
           label="Lesson"
           accessibilityLabel={`Lesson: ${title}`}
-          onPress={() => router.push(`/lessons/${lesson_slug}`)}
+          onPress={() => openLesson(lesson_slug)}
         />
       </Row>
     </Card>

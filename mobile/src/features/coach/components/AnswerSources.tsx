@@ -1,5 +1,4 @@
 import type { AnswerAuthor, Source } from '@keelson/core/api/coach';
-import { formatCalendarDate, formatInstant } from '@keelson/core/formatting/dates';
 import { formatCountWithNoun } from '@keelson/core/formatting/text';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -9,9 +8,9 @@ import { Icon } from '@/components/Icon';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import { useIsNarrow } from '@/components/useIsNarrow';
+import { formatExactTime, formatRecentTime, isTimestamp } from '@/formatting/timeText';
 import { colors, sizes, spacing } from '@/theme/tokens';
 
-import { formatRecentTime } from '../formatRecentTime';
 import { openAnswerLink } from '../openAnswerLink';
 
 type AnswerSourcesProps = { sources: Source[]; author: AnswerAuthor };
@@ -69,7 +68,7 @@ function SourceRow({ source }: SourceRowProps): ReactElement {
       <Text variant="caption" color={url ? 'primary' : 'textBody'}>
         {title}
       </Text>
-      {as_of !== null && <Text variant="caption">{formatSourceTime(as_of)}</Text>}
+      {as_of !== null && <Text variant="caption">{formatExactTime(as_of)}</Text>}
     </View>
   );
   if (!url) return text;
@@ -83,16 +82,6 @@ function SourceRow({ source }: SourceRowProps): ReactElement {
       />
     </Touchable>
   );
-}
-
-function isTimestamp(asOf: string): boolean {
-  return asOf.includes('T');
-}
-
-function formatSourceTime(asOf: string): string {
-  return isTimestamp(asOf)
-    ? formatInstant(asOf, 'monthDayTime')
-    : formatCalendarDate(asOf, 'monthDayYear');
 }
 
 const styles = StyleSheet.create({

@@ -1,16 +1,14 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Chip, ChipScroller } from '@/components/Chip';
 import { Icon } from '@/components/Icon';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import { useIsNarrow } from '@/components/useIsNarrow';
 import { askCoach } from '@/navigation/askCoach';
-import { colors, radii, sizes, spacing } from '@/theme/tokens';
+import { colors, radii, spacing } from '@/theme/tokens';
 import { applyOpacity } from '@/theme/tones';
 
-import { useStarterQuestions } from '../hooks/useStarterQuestions';
 import { COMPOSER_PLACEHOLDER } from './ComposerInput';
 
 /** Looks like the composer, and opens a new chat. */
@@ -29,20 +27,6 @@ export function AskPrompt(): ReactElement {
   );
 }
 
-/** The starter questions on one line. They are optional here, so they have no error state. */
-export function StarterChips(): ReactElement {
-  const starters = useStarterQuestions().data ?? [];
-  return (
-    <View style={styles.chips}>
-      <ChipScroller>
-        {starters.map(({ text }) => (
-          <Chip key={text} variant="coach" label={text} onPress={() => askCoach(text)} />
-        ))}
-      </ChipScroller>
-    </View>
-  );
-}
-
 const styles = StyleSheet.create({
   prompt: {
     flexDirection: 'row',
@@ -57,5 +41,4 @@ const styles = StyleSheet.create({
   },
   text: { flex: 1 },
   arrow: { padding: 10, borderRadius: radii.pill, backgroundColor: colors.coachFill },
-  chips: { minHeight: sizes.touchTarget },
 });

@@ -14,8 +14,9 @@ import { spacing } from '@/theme/tokens';
 
 import { useSendBlocker } from '../hooks/useSendBlocker';
 import { useThreads } from '../hooks/useThreads';
-import { AskPrompt, StarterChips } from './AskPrompt';
+import { AskPrompt } from './AskPrompt';
 import { SendBlockerNotice } from './SendBlockerNotice';
+import { StarterChips } from './StarterChips';
 import { StarterList } from './StarterList';
 import { ThreadOptionsSheet } from './ThreadOptionsSheet';
 import { ThreadRow, ThreadRowsSkeleton } from './ThreadRow';

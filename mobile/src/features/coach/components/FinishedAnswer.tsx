@@ -8,9 +8,10 @@ import Animated, { FadeIn } from 'react-native-reanimated';
 
 import { Chip } from '@/components/Chip';
 import { Column, Row } from '@/components/Flex';
+import { Footnote } from '@/components/Footnote';
 import { Icon } from '@/components/Icon';
 import { MarkdownText } from '@/components/MarkdownText';
-import { Footnote, Notice } from '@/components/Notice';
+import { Notice } from '@/components/Notice';
 import { Text } from '@/components/Text';
 import { showToast } from '@/components/toast';
 import { Touchable } from '@/components/Touchable';

@@ -10,9 +10,9 @@ import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import { useHasLargeText } from '@/components/useHasLargeText';
 import { useIsNarrow } from '@/components/useIsNarrow';
+import { formatRecentTime } from '@/formatting/timeText';
 import { radii, sizes, spacing } from '@/theme/tokens';
 
-import { formatRecentTime } from '../formatRecentTime';
 import { getIntentIcon } from '../intentIcons';
 
 type ThreadRowProps = { thread: ChatThread; onOpen: () => void; onShowOptions: () => void };

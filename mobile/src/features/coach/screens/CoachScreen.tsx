@@ -1,12 +1,12 @@
-import { type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 
+import { refetchActiveQueries } from '@/api/queryClient';
 import { SettingsButton } from '@/components/HeaderButtons';
 import { IconButton } from '@/components/IconButton';
 import { PageHeader } from '@/components/PageHeader';
 import { Screen } from '@/components/Screen';
 import { SegmentedPills } from '@/components/SegmentedPills';
 import { LearnSection } from '@/features/lessons/components/LearnSection';
-import { refetchActiveQueries } from '@/features/market/hooks/marketQueries';
 import { PlanSection } from '@/features/planning/components/PlanSection';
 import { askCoach } from '@/navigation/askCoach';
 import { useSectionParam } from '@/navigation/useSectionParam';

@@ -4,10 +4,10 @@ import { StyleSheet, View } from 'react-native';
 import { Badge } from '@/components/Badge';
 import { Card } from '@/components/Card';
 import { Column, Row } from '@/components/Flex';
+import { Footnote } from '@/components/Footnote';
 import type { IconName } from '@/components/Icon';
 import { IconTile } from '@/components/IconTile';
 import { Illustration, type IllustrationName } from '@/components/Illustration';
-import { Footnote } from '@/components/Notice';
 import { Text } from '@/components/Text';
 import { colors } from '@/theme/tokens';
 

@@ -5,7 +5,7 @@ import { useState, type ReactElement } from 'react';
 import { Button } from '@/components/Button';
 import { SearchField } from '@/components/fields/SearchField';
 import { useDebouncedText } from '@/components/fields/useDebouncedText';
-import { Footnote } from '@/components/Notice';
+import { Footnote } from '@/components/Footnote';
 import { QueryView } from '@/components/QueryView';
 import { SectionHeading } from '@/components/SectionHeading';
 import { Skeleton } from '@/components/Skeleton';

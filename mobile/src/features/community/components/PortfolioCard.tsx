@@ -46,11 +46,13 @@ export function PortfolioCard({ portfolio }: PortfolioCardProps): ReactElement {
       </Row>
       {allocation.length > 0 && <SectorBar allocation={allocation} />}
       {top_holdings.length > 0 && (
-        <Row>
-          {top_holdings.map((holding) => (
-            <HoldingTile key={holding.symbol} holding={holding} />
-          ))}
-        </Row>
+        <CompactTextScale>
+          <Row>
+            {top_holdings.map((holding) => (
+              <HoldingTile key={holding.symbol} holding={holding} />
+            ))}
+          </Row>
+        </CompactTextScale>
       )}
     </Card>
   );
@@ -59,16 +61,14 @@ export function PortfolioCard({ portfolio }: PortfolioCardProps): ReactElement {
 export function PortfolioCardSkeleton(): ReactElement {
   return (
     <Card>
-      <CompactTextScale>
-        <Row gap="md">
-          <Skeleton width={sizes.logo} height={sizes.logo} radius={radii.pill} />
-          <Column flex={1} gap="sm">
-            <Skeleton width="60%" />
-            <Skeleton width="35%" height={10} />
-          </Column>
-          <Skeleton width={52} height={20} />
-        </Row>
-      </CompactTextScale>
+      <Row gap="md">
+        <Skeleton width={sizes.logo} height={sizes.logo} radius={radii.pill} />
+        <Column flex={1} gap="sm">
+          <Skeleton width="60%" />
+          <Skeleton width="35%" height={10} />
+        </Column>
+        <Skeleton width={52} height={20} />
+      </Row>
       <Skeleton height={10} />
       <Skeleton width="70%" height={10} />
       <Row>

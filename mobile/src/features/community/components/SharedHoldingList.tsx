@@ -5,11 +5,12 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Chip, ChipScroller } from '@/components/Chip';
+import { FittedText } from '@/components/FittedText';
 import { Column, Row } from '@/components/Flex';
-import { Footnote, Notice } from '@/components/Notice';
+import { Footnote } from '@/components/Footnote';
+import { Notice } from '@/components/Notice';
 import { ScreenList } from '@/components/ScreenList';
 import { SectionHeading } from '@/components/SectionHeading';
-import { FittedText } from '@/components/FittedText';
 import { Term } from '@/components/Term';
 import { Text } from '@/components/Text';
 import { FreshnessBadge } from '@/features/market/components/FreshnessBadge';

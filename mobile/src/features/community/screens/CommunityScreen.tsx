@@ -1,12 +1,12 @@
-import { type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 
+import { refetchActiveQueries } from '@/api/queryClient';
 import { SettingsButton } from '@/components/HeaderButtons';
 import { IconButton } from '@/components/IconButton';
 import { PageHeader } from '@/components/PageHeader';
 import { Screen } from '@/components/Screen';
 import { SegmentedPills } from '@/components/SegmentedPills';
 import { FundsSection } from '@/features/funds/components/FundsSection';
-import { refetchActiveQueries } from '@/features/market/hooks/marketQueries';
 import { useSectionParam } from '@/navigation/useSectionParam';
 
 import { openInvite } from '../communityRoutes';

@@ -1,16 +1,17 @@
 import type { FundHolders } from '@keelson/core/api/funds';
 import { FILING_LAG_NOTE } from '@keelson/core/funds/labels';
 import { listHoldersByRanking } from '@keelson/core/funds/rankings';
-import { type ReactElement, useState } from 'react';
+import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { Button } from '@/components/Button';
 import { Column } from '@/components/Flex';
-import { LabeledValue, TileGrid } from '@/components/LabeledValue';
-import { Footnote } from '@/components/Notice';
+import { Footnote } from '@/components/Footnote';
+import { LabeledValue } from '@/components/LabeledValue';
 import { QueryView } from '@/components/QueryView';
 import { SectionHeading } from '@/components/SectionHeading';
 import { SkeletonRows } from '@/components/Skeleton';
+import { TileGrid } from '@/components/TileGrid';
 
 import { useFundHolders } from '../hooks/fundQueries';
 import { HolderRow } from './HolderRow';

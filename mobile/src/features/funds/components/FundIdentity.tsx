@@ -20,11 +20,7 @@ export function FundIdentity({ fund: { name, manager } }: FundIdentityProps): Re
         <Text role="heading" variant={isLarge ? 'title' : 'heading'}>
           {name}
         </Text>
-        {manager !== null && (
-          <Text variant="bodySmall" color="textSecondary">
-            {manager}
-          </Text>
-        )}
+        {manager !== null && <Text variant="bodySmall">{manager}</Text>}
       </Column>
     </Row>
   );

@@ -41,7 +41,7 @@ export function FundTrendsCard(): ReactElement {
             {trends[ranking].length > 0 ? (
               <ActivityRanking ranking={ranking} entries={trends[ranking].slice(0, ROW_COUNT)} />
             ) : (
-              <Text variant="bodySmall" color="textSecondary" align="center">
+              <Text variant="bodySmall" align="center">
                 The latest filings have nothing to rank here.
               </Text>
             )}

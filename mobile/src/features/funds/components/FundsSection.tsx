@@ -1,12 +1,12 @@
 import type { FundSummary } from '@keelson/core/api/funds';
 import { formatCountWithNoun } from '@keelson/core/formatting/text';
 import { FILING_LAG_NOTE } from '@keelson/core/funds/labels';
-import { type ReactElement, useState } from 'react';
+import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { SearchField } from '@/components/fields/SearchField';
 import { Column } from '@/components/Flex';
-import { Footnote } from '@/components/Notice';
+import { Footnote } from '@/components/Footnote';
 import { QueryView } from '@/components/QueryView';
 import { SectionHeading } from '@/components/SectionHeading';
 import { Skeleton, SkeletonRows } from '@/components/Skeleton';

@@ -2,11 +2,12 @@ import type { FundPositionsPage, PositionFilter } from '@keelson/core/api/funds'
 import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 
+import { refetchActiveQueries } from '@/api/queryClient';
+import { QueryFallback } from '@/components/QueryFallback';
 import { QueryView } from '@/components/QueryView';
 import { ScreenList } from '@/components/ScreenList';
 import { SkeletonRows } from '@/components/Skeleton';
 import { EmptyView } from '@/components/StatusViews';
-import { refetchActiveQueries } from '@/features/market/hooks/marketQueries';
 
 import { useLaterPositionsPages } from '../hooks/positionQueries';
 import { PositionRow } from './PositionRow';
@@ -50,13 +51,11 @@ export function PositionList({
       }
       ListFooterComponent={
         hasNextPage ? (
-          <QueryView
-            query={{ data: undefined, error, fetchStatus, refetch: loadNextPage }}
+          <QueryFallback
+            query={{ error, fetchStatus, refetch: loadNextPage }}
             skeleton={<SkeletonRows rowCount={2} />}
             isCompact
-          >
-            {() => null}
-          </QueryView>
+          />
         ) : null
       }
       onEndReached={hasNextPage ? loadNextPage : undefined}

@@ -1,18 +1,18 @@
 import type { FundPositionsPage, PositionFilter } from '@keelson/core/api/funds';
 import { useLocalSearchParams } from 'expo-router';
-import { type ReactElement, useState } from 'react';
+import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { hasErrorStatus } from '@/api/apiError';
 import { Chip } from '@/components/Chip';
 import { Column, Row } from '@/components/Flex';
 import { CoachButton } from '@/components/HeaderButtons';
-import { TileGrid } from '@/components/LabeledValue';
 import { QueryView } from '@/components/QueryView';
 import { Screen } from '@/components/Screen';
 import { Skeleton, SkeletonRows } from '@/components/Skeleton';
 import { StackHeader } from '@/components/StackHeader';
 import { EmptyView } from '@/components/StatusViews';
+import { TileGrid } from '@/components/TileGrid';
 import { SampleDataBadge } from '@/features/market/components/SampleDataBadge';
 import { goBack } from '@/navigation/goBack';
 import { openWebPage } from '@/navigation/openWebPage';

@@ -6,7 +6,7 @@ import { StyleSheet } from 'react-native';
 import { Card } from '@/components/Card';
 import { Disclosure } from '@/components/Disclosure';
 import { Column } from '@/components/Flex';
-import { Footnote } from '@/components/Notice';
+import { Footnote } from '@/components/Footnote';
 import { spacing } from '@/theme/tokens';
 
 import { CalculatorChart } from './CalculatorChart';

@@ -24,9 +24,7 @@ export function CalculatorChart({ label, output }: CalculatorChartProps): ReactE
         <FittedText variant="hero" color={isWarning ? 'warning' : 'text'} isTabular>
           {reading.headline}
         </FittedText>
-        <Text variant="bodySmall" color="textSecondary">
-          {reading.caption}
-        </Text>
+        <Text variant="bodySmall">{reading.caption}</Text>
       </View>
       <BarChart
         mode="stacked"

@@ -9,7 +9,7 @@ import { radii } from '@/theme/tokens';
 
 import { CalculatorTile } from '../calculators/CalculatorTile';
 import { useLessonProgress, useNextLesson } from '../hooks/useLessonProgress';
-import { useTracks } from '../hooks/useLessons';
+import { useAllLessons, useTracks } from '../hooks/useLessons';
 import { LessonLink } from './LessonLink';
 import { NextLessonCard } from './NextLessonCard';
 import { TrackList } from './TrackList';
@@ -21,9 +21,7 @@ export function LearnOverview(): ReactElement {
     ({ slug, completed_at }) =>
       completed_at === null && slug !== nextLessonQuery.data?.lesson?.slug,
   )?.slug;
-  const unfinishedLesson = tracksQuery.data
-    ?.flatMap(({ lessons }) => lessons)
-    .find(({ slug }) => slug === unfinishedSlug);
+  const unfinishedLesson = useAllLessons().find(({ slug }) => slug === unfinishedSlug);
   // When the tracks failed too, their own banner says so.
   const hasNextLessonView = tracksQuery.data || nextLessonQuery.data || nextLessonQuery.isFetching;
 

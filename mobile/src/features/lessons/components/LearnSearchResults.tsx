@@ -5,12 +5,12 @@ import { View } from 'react-native';
 
 import { useIsOnline } from '@/api/connectivity';
 import { useDebouncedText } from '@/components/fields/useDebouncedText';
-import { Footnote } from '@/components/Notice';
+import { Footnote } from '@/components/Footnote';
 import { QueryView } from '@/components/QueryView';
 import { SectionHeading } from '@/components/SectionHeading';
 import { SkeletonRows } from '@/components/Skeleton';
 
-import { useGlossary, useLessonSearch, useTracks } from '../hooks/useLessons';
+import { useAllLessons, useGlossary, useLessonSearch } from '../hooks/useLessons';
 import { LessonRow } from './LessonRow';
 import { NoMatchView } from './NoMatchView';
 import { TermRow } from './TermRow';
@@ -53,9 +53,9 @@ export function LearnSearchResults({ query }: LearnSearchResultsProps): ReactEle
 }
 
 function OfflineResults({ query }: LearnSearchResultsProps): ReactElement {
-  const lessons = (useTracks().data ?? [])
-    .flatMap((track) => track.lessons)
-    .filter(({ title }) => title.toLowerCase().includes(query.toLowerCase()));
+  const lessons = useAllLessons().filter(({ title }) =>
+    title.toLowerCase().includes(query.toLowerCase()),
+  );
   return (
     <>
       <LessonResults lessons={lessons} />

@@ -6,8 +6,9 @@ import { useState, type ReactElement } from 'react';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { Column, Row } from '@/components/Flex';
+import { Footnote } from '@/components/Footnote';
 import { IconTile } from '@/components/IconTile';
-import { Footnote, Notice } from '@/components/Notice';
+import { Notice } from '@/components/Notice';
 import { Text } from '@/components/Text';
 
 import { useSaveProgress } from '../hooks/useLessonProgress';
@@ -74,7 +75,7 @@ function QuizResult({ lesson, nextLesson, correctCount, onRetake }: QuizResultPr
           <Text role="heading" variant="subheading">
             Lesson complete
           </Text>
-          <Text variant="bodySmall" color="textSecondary">
+          <Text variant="bodySmall">
             {nextLesson ? `${score}\nUp next: ${nextLesson.title}` : score}
           </Text>
         </Column>

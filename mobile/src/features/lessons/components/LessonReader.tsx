@@ -18,7 +18,7 @@ import { spacing, type ColorName } from '@/theme/tokens';
 
 import { Calculator } from '../calculators/Calculator';
 import { useLessonProgress, useSaveProgress } from '../hooks/useLessonProgress';
-import { useTracks } from '../hooks/useLessons';
+import { useAllLessons } from '../hooks/useLessons';
 import { getLessonStatus, listIncompleteLessons } from '../lessonProgress';
 import { LessonChartView } from './LessonChartView';
 import { LessonIntroduction } from './LessonIntroduction';
@@ -32,7 +32,7 @@ type CalloutProps = { label: string; icon: IconName; color: ColorName; children:
 
 export function LessonReader({ lesson }: LessonReaderProps): ReactElement {
   const progress = useLessonProgress().data;
-  const allLessons = useTracks().data?.flatMap(({ lessons }) => lessons) ?? [];
+  const allLessons = useAllLessons();
   const relatedLessons = allLessons.filter(({ slug }) => lesson.related.includes(slug));
   const [nextLesson] = listIncompleteLessons(allLessons.slice(lesson.position), progress);
 

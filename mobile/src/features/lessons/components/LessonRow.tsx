@@ -1,5 +1,4 @@
 import type { LessonPreview } from '@keelson/core/api/lessons';
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { IconTile } from '@/components/IconTile';
@@ -9,6 +8,7 @@ import { useLessonProgress } from '../hooks/useLessonProgress';
 import { describeLesson } from '../lessonDisplay';
 import { getLessonIcon } from '../lessonIcons';
 import { getLessonStatus } from '../lessonProgress';
+import { openLesson } from '../openLesson';
 
 type LessonRowProps = { lesson: LessonPreview; subtitle?: string; hasDivider?: boolean };
 
@@ -32,7 +32,7 @@ export function LessonRow({
       }
       hasChevron
       hasDivider={hasDivider}
-      onPress={() => router.push(`/lessons/${lesson.slug}`)}
+      onPress={() => openLesson(lesson.slug)}
     />
   );
 }

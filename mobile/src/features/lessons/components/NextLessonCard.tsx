@@ -1,5 +1,4 @@
 import type { RecommendedLesson } from '@keelson/core/api/lessons';
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { Card } from '@/components/Card';
@@ -11,6 +10,7 @@ import { Text } from '@/components/Text';
 import { useIsNarrow } from '@/components/useIsNarrow';
 
 import { getLessonIcon } from '../lessonIcons';
+import { openLesson } from '../openLesson';
 
 type NextLessonCardProps = { lesson: RecommendedLesson | null };
 
@@ -27,7 +27,7 @@ export function NextLessonCard({ lesson }: NextLessonCardProps): ReactElement {
     );
   }
   return (
-    <Card hasCoachEdge onPress={() => router.push(`/lessons/${lesson.slug}`)}>
+    <Card hasCoachEdge onPress={() => openLesson(lesson.slug)}>
       <Row gap="md">
         {!isNarrow && <IconTile icon={getLessonIcon(lesson)} tone="coach" size={52} />}
         <Column gap="xs" flex={1}>
@@ -35,9 +35,7 @@ export function NextLessonCard({ lesson }: NextLessonCardProps): ReactElement {
             {`Next for you · ${lesson.reading_minutes} min`}
           </Text>
           <Text variant="subheading">{lesson.title}</Text>
-          <Text variant="bodySmall" color="textSecondary">
-            {lesson.reason}
-          </Text>
+          <Text variant="bodySmall">{lesson.reason}</Text>
         </Column>
         <Icon name="chevronRight" size={18} />
       </Row>

@@ -1,6 +1,6 @@
 import type { GlossaryEntry } from '@keelson/core/api/lessons';
 import { findTerm } from '@keelson/core/lessons/glossary';
-import { router, usePathname } from 'expo-router';
+import { usePathname } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { IconTile } from '@/components/IconTile';
@@ -12,6 +12,7 @@ import { closeTerm, useTermStore } from '@/components/termStore';
 import { Text } from '@/components/Text';
 
 import { useGlossary } from '../hooks/useLessons';
+import { openLesson } from '../openLesson';
 
 type DefinitionProps = { entry: GlossaryEntry };
 
@@ -33,13 +34,13 @@ export function TermSheet(): ReactElement {
 }
 
 function Definition({ entry }: DefinitionProps): ReactElement {
-  const lessonPath = `/lessons/${entry.lesson_slug}` as const;
+  const lessonPath = `/lessons/${entry.lesson_slug}`;
   // Lessons are unreachable until onboarding is finished.
   const canOpenLesson = ![lessonPath, '/onboarding'].includes(usePathname());
 
-  function openLesson(): void {
+  function readLesson(): void {
     closeTerm();
-    router.push(lessonPath);
+    openLesson(entry.lesson_slug);
   }
 
   return (
@@ -53,7 +54,7 @@ function Definition({ entry }: DefinitionProps): ReactElement {
           leading={<IconTile icon="book" />}
           hasChevron
           hasDivider
-          onPress={openLesson}
+          onPress={readLesson}
         />
       )}
     </>

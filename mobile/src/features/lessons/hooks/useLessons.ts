@@ -1,4 +1,10 @@
-import type { GlossaryEntry, Lesson, LessonSearchResult, Track } from '@keelson/core/api/lessons';
+import type {
+  GlossaryEntry,
+  Lesson,
+  LessonPreview,
+  LessonSearchResult,
+  Track,
+} from '@keelson/core/api/lessons';
 import { HOUR_MS } from '@keelson/core/math/timeUnits';
 import { keepPreviousData, useQuery, type UseQueryResult } from '@tanstack/react-query';
 
@@ -10,6 +16,11 @@ const CONTENT_STALE_TIME_MS = HOUR_MS;
 
 export function useTracks(): UseQueryResult<Track[]> {
   return useContentQuery('/tracks');
+}
+
+/** The lessons of every track, in reading order. Empty until the tracks have loaded. */
+export function useAllLessons(): LessonPreview[] {
+  return useTracks().data?.flatMap(({ lessons }) => lessons) ?? [];
 }
 
 export function useLesson(slug: string): UseQueryResult<Lesson> {

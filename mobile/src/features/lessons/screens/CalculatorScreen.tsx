@@ -10,11 +10,11 @@ import { StackHeader } from '@/components/StackHeader';
 import { Calculator } from '../calculators/Calculator';
 import { LessonLink } from '../components/LessonLink';
 import { MissingContentView } from '../components/MissingContentView';
-import { useTracks } from '../hooks/useLessons';
+import { useAllLessons } from '../hooks/useLessons';
 
 export function CalculatorScreen(): ReactElement {
   const calculator = calculatorIdSchema.safeParse(useLocalSearchParams().calculator).data;
-  const tracks = useTracks().data;
+  const allLessons = useAllLessons();
   const [resetCount, setResetCount] = useState(0);
   const [hasChanges, setHasChanges] = useState(false);
 
@@ -32,7 +32,7 @@ export function CalculatorScreen(): ReactElement {
   }
 
   const { title, description, lessonSlug } = CALCULATOR_CATALOG[calculator];
-  const lesson = tracks?.flatMap(({ lessons }) => lessons).find(({ slug }) => slug === lessonSlug);
+  const lesson = allLessons.find(({ slug }) => slug === lessonSlug);
   const resetButton = hasChanges && <IconButton icon="undo" label="Reset" onPress={resetInputs} />;
   return (
     <Screen header={<StackHeader title={title} actions={resetButton} />}>

@@ -1,6 +1,6 @@
 import type { Track } from '@keelson/core/api/lessons';
 import { TRACK_LABELS } from '@keelson/core/lessons/trackLabels';
-import { router, useLocalSearchParams } from 'expo-router';
+import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
@@ -19,6 +19,7 @@ import { TrackRing } from '../components/TrackRing';
 import { useLessonProgress } from '../hooks/useLessonProgress';
 import { useTracks } from '../hooks/useLessons';
 import { getLessonStatus, listIncompleteLessons } from '../lessonProgress';
+import { openLesson } from '../openLesson';
 
 type TrackProps = { track: Track };
 
@@ -36,7 +37,7 @@ export function TrackScreen(): ReactElement {
           ? 'Start the first lesson'
           : `Continue with lesson ${track.lessons.indexOf(nextLesson) + 1}`
       }
-      onPress={() => router.push(`/lessons/${nextLesson.slug}`)}
+      onPress={() => openLesson(nextLesson.slug)}
     />
   );
 

@@ -5,6 +5,7 @@ import { AnswerCards } from '@/features/coach/cards/AnswerCards';
 
 import { failEndpoint, getRequests, stubEndpoint } from '../../../../jest/fakeApi';
 import { router } from '../../../../jest/fakeRouter';
+import { moveSlider } from '../../../../jest/moveSlider';
 import { renderScreen, setOnline } from '../../../../jest/renderScreen';
 import { LearnSection } from '../components/LearnSection';
 import { TermSheet } from '../components/TermSheet';
@@ -185,8 +186,7 @@ test('the term sheet links to the lesson that defines the term', async () => {
 
 test('Reset restores the default inputs of a calculator', () => {
   renderScreen(<CalculatorScreen />, { params: { calculator: 'compound_growth' } });
-  const slider = screen.getByTestId('Yearly return slider', { includeHiddenElements: true });
-  fireEvent(slider, 'valueChange', 0);
+  moveSlider('Yearly return', 0);
 
   fireEvent.press(screen.getByLabelText('Reset'));
 

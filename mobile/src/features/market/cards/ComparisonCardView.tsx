@@ -1,15 +1,15 @@
 import type { MarketCardOf } from '@keelson/core/api/coach-cards/marketCards';
 import { formatCalendarDate } from '@keelson/core/formatting/dates';
 import { formatSignedPct } from '@keelson/core/formatting/numbers';
-import { type ReactElement, useState } from 'react';
+import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { LegendMarker } from '@/components/charts/Legend';
 import { LineChart } from '@/components/charts/LineChart';
 import { FittedText } from '@/components/FittedText';
 import { Column, Row } from '@/components/Flex';
-import { TileGrid } from '@/components/LabeledValue';
 import { Text } from '@/components/Text';
+import { TileGrid } from '@/components/TileGrid';
 import { Touchable } from '@/components/Touchable';
 import type { CardViewProps } from '@/features/coach/cards/cardViews';
 import { chartColors, colors, radii, spacing } from '@/theme/tokens';

@@ -1,10 +1,11 @@
 import type { MarketCardOf } from '@keelson/core/api/coach-cards/marketCards';
 import { formatCalendarDate } from '@keelson/core/formatting/dates';
 import { formatPct, formatUsd } from '@keelson/core/formatting/numbers';
-import { type ReactElement, useState } from 'react';
+import { useState, type ReactElement } from 'react';
 
 import { BarChart } from '@/components/charts/BarChart';
-import { LabeledValue, TileGrid } from '@/components/LabeledValue';
+import { LabeledValue } from '@/components/LabeledValue';
+import { TileGrid } from '@/components/TileGrid';
 import type { CardViewProps } from '@/features/coach/cards/cardViews';
 import { colors } from '@/theme/tokens';
 

@@ -4,8 +4,9 @@ import type { ReactElement } from 'react';
 
 import { BarList } from '@/components/charts/BarList';
 import { Column } from '@/components/Flex';
-import { LabeledValue, TileGrid } from '@/components/LabeledValue';
+import { LabeledValue } from '@/components/LabeledValue';
 import { Text } from '@/components/Text';
+import { TileGrid } from '@/components/TileGrid';
 import type { CardViewProps } from '@/features/coach/cards/cardViews';
 import { getChangeColor } from '@/theme/tones';
 

@@ -5,8 +5,8 @@ import type { ReactElement, ReactNode } from 'react';
 import { Badge } from '@/components/Badge';
 import { Card } from '@/components/Card';
 import { CardLink } from '@/components/CardLink';
+import { formatRecentTime } from '@/formatting/timeText';
 
-import { formatRecentInstant } from '../priceAge';
 import { openTicker } from '../openTicker';
 
 type MarketCardFrameProps = {
@@ -27,9 +27,7 @@ export function MarketCardFrame({
   return (
     <Card
       title={title}
-      trailing={
-        freshness && <Badge label={`As of ${formatRecentInstant(freshness.as_of)}`} hasDot />
-      }
+      trailing={freshness && <Badge label={`As of ${formatRecentTime(freshness.as_of)}`} hasDot />}
       hasCoachEdge
     >
       {children}

@@ -5,8 +5,8 @@ import { StyleSheet } from 'react-native';
 
 import { FittedText } from '@/components/FittedText';
 import { Column } from '@/components/Flex';
-import { TileGrid } from '@/components/LabeledValue';
 import { Text } from '@/components/Text';
+import { TileGrid } from '@/components/TileGrid';
 import type { CardViewProps } from '@/features/coach/cards/cardViews';
 import { radii, spacing } from '@/theme/tokens';
 import { getToneColor, getToneTint, type Tone } from '@/theme/tones';

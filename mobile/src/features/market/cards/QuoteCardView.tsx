@@ -1,17 +1,18 @@
 import type { MarketCardOf } from '@keelson/core/api/coach-cards/marketCards';
 import { formatUsd } from '@keelson/core/formatting/numbers';
-import { type ReactElement, useState } from 'react';
+import { useState, type ReactElement } from 'react';
 
 import { ChangeText } from '@/components/ChangeText';
 import { FittedText } from '@/components/FittedText';
 import { Column, Row } from '@/components/Flex';
 import { InstrumentLogo } from '@/components/InstrumentLogo';
 import type { CardViewProps } from '@/features/coach/cards/cardViews';
+import { formatExactTime } from '@/formatting/timeText';
 
 import { PriceLine } from '../components/PriceLine';
 import { PriceRangeBar } from '../components/PriceRangeBar';
 import { StatisticTiles } from '../components/StatisticTiles';
-import { formatPointTime, getPointChange } from '../priceChartText';
+import { getPointChange } from '../priceChartText';
 import { MarketCardFrame } from './MarketCardFrame';
 
 export function QuoteCardView({ card }: CardViewProps<MarketCardOf<'quote'>>): ReactElement {
@@ -46,7 +47,7 @@ export function QuoteCardView({ card }: CardViewProps<MarketCardOf<'quote'>>): R
           {...change}
           suffix={
             scrubIndex !== null && point
-              ? formatPointTime(point)
+              ? formatExactTime(point.time)
               : period_label.replace(/^over the /, '')
           }
         />

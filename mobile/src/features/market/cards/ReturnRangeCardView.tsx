@@ -3,8 +3,9 @@ import { formatCalendarDate } from '@keelson/core/formatting/dates';
 import { formatSignedPct } from '@keelson/core/formatting/numbers';
 import type { ReactElement } from 'react';
 
-import { LabeledValue, TileGrid } from '@/components/LabeledValue';
+import { LabeledValue } from '@/components/LabeledValue';
 import { Text } from '@/components/Text';
+import { TileGrid } from '@/components/TileGrid';
 import type { CardViewProps } from '@/features/coach/cards/cardViews';
 import { getChangeColor } from '@/theme/tones';
 

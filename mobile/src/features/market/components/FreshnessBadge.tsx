@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { useIsOnline } from '@/api/connectivity';
 import { Badge } from '@/components/Badge';
 
-import { getFreshnessLabel } from '../priceAge';
+import { getFreshnessLabel } from '../freshnessLabel';
 import { useMarketStatus } from '../hooks/useMarketStatus';
 
 type FreshnessBadgeProps = {

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { Column } from '@/components/Flex';
-import { Footnote } from '@/components/Notice';
+import { Footnote } from '@/components/Footnote';
 import { QueryView } from '@/components/QueryView';
 import { SectionHeading } from '@/components/SectionHeading';
 import { Skeleton } from '@/components/Skeleton';

@@ -2,7 +2,7 @@ import type { Ticker } from '@keelson/core/api/ticker';
 import type { ReactElement } from 'react';
 
 import { Card } from '@/components/Card';
-import { Footnote } from '@/components/Notice';
+import { Footnote } from '@/components/Footnote';
 import { Term } from '@/components/Term';
 
 import { PriceRangeBar } from './PriceRangeBar';

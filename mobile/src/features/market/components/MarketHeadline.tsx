@@ -18,7 +18,7 @@ export function MarketHeadline({ overview, hasRefreshFailed }: MarketHeadlinePro
   const { data: status } = useMarketStatus();
   const isCurrent = useIsOnline() && !hasRefreshFailed;
   const quote = overview.indexes[0]?.quote ?? null;
-  const label = useSessionLabel(quote);
+  const label = useSessionLabel(quote?.trading_date);
   const isOver = label !== 'today' || !status?.is_open;
 
   return (

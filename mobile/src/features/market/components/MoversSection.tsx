@@ -1,8 +1,8 @@
 import type { MarketOverview } from '@keelson/core/api/marketOverview';
-import { type ReactElement, useState } from 'react';
+import { useState, type ReactElement } from 'react';
 
 import { Column } from '@/components/Flex';
-import { Footnote } from '@/components/Notice';
+import { Footnote } from '@/components/Footnote';
 import { SectionHeading } from '@/components/SectionHeading';
 import { SegmentedPills } from '@/components/SegmentedPills';
 

@@ -6,7 +6,8 @@ import { MOVE_SIZE_LABELS } from '@keelson/core/market/marketSummary';
 import type { ReactElement } from 'react';
 
 import { Card } from '@/components/Card';
-import { LabeledValue, TileGrid } from '@/components/LabeledValue';
+import { LabeledValue } from '@/components/LabeledValue';
+import { TileGrid } from '@/components/TileGrid';
 
 type PerspectiveCardProps = { overview: MarketOverview };
 

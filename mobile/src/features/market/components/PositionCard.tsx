@@ -11,8 +11,9 @@ import { Card } from '@/components/Card';
 import { ChangeText } from '@/components/ChangeText';
 import { Row } from '@/components/Flex';
 import { Icon } from '@/components/Icon';
-import { LabeledValue, TileGrid } from '@/components/LabeledValue';
+import { LabeledValue } from '@/components/LabeledValue';
 import { Text } from '@/components/Text';
+import { TileGrid } from '@/components/TileGrid';
 import { usePortfolio } from '@/features/portfolio/hooks/usePortfolio';
 import { describeLot } from '@/features/portfolio/lotText';
 import { getChangeColor } from '@/theme/tones';
@@ -24,9 +25,7 @@ type PositionCardProps = { symbol: string };
 /** Shows nothing unless the user holds `symbol`. */
 export function PositionCard({ symbol }: PositionCardProps): ReactElement | null {
   const { data: portfolio } = usePortfolio();
-  const sessionLabel = useSessionLabel(
-    portfolio?.day_change_date ? { trading_date: portfolio.day_change_date } : null,
-  );
+  const sessionLabel = useSessionLabel(portfolio?.day_change_date);
   const holding = portfolio?.holdings.find((candidate) => candidate.symbol === symbol);
   if (!holding) return null;
 

@@ -7,8 +7,8 @@ import { TrendLine } from '@/components/charts/TrendLine';
 import { InstrumentLogo } from '@/components/InstrumentLogo';
 import { ListRow } from '@/components/ListRow';
 import { Text } from '@/components/Text';
+import { formatRecentTime } from '@/formatting/timeText';
 
-import { formatRecentInstant } from '../priceAge';
 import { openTicker } from '../openTicker';
 
 type QuoteRowProps = {
@@ -46,6 +46,6 @@ export function QuoteRow({ item, title, hasDivider, trailing }: QuoteRowProps): 
 function QuoteDetail({ quote }: { quote: Quote | null }): ReactElement {
   if (!quote) return <Text variant="caption">No price</Text>;
   if (quote.is_stale)
-    return <Text variant="caption">{`As of ${formatRecentInstant(quote.as_of)}`}</Text>;
+    return <Text variant="caption">{`As of ${formatRecentTime(quote.as_of)}`}</Text>;
   return <ChangeText variant="caption" pct={quote.change_pct} />;
 }

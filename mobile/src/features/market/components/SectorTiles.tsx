@@ -9,7 +9,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { FittedText } from '@/components/FittedText';
-import { TileGrid } from '@/components/LabeledValue';
+import { TileGrid } from '@/components/TileGrid';
 import { Touchable } from '@/components/Touchable';
 import { useIsNarrow } from '@/components/useIsNarrow';
 import { colors, radii, sizes, spacing } from '@/theme/tokens';

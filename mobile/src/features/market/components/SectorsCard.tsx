@@ -1,17 +1,17 @@
 import {
-  type MarketOverview,
   SECTOR_PERIODS,
+  type MarketOverview,
   type SectorPeriod,
 } from '@keelson/core/api/marketOverview';
 import { SECTORS } from '@keelson/core/market/sectors';
-import { type ReactElement, useState } from 'react';
+import { useState, type ReactElement } from 'react';
 
 import { Card } from '@/components/Card';
-import { TileGrid } from '@/components/LabeledValue';
 import { SegmentedPills } from '@/components/SegmentedPills';
 import { Skeleton } from '@/components/Skeleton';
 import { Term } from '@/components/Term';
 import { Text } from '@/components/Text';
+import { TileGrid } from '@/components/TileGrid';
 import { radii, sizes } from '@/theme/tokens';
 
 import { SectorTiles } from './SectorTiles';

@@ -3,7 +3,8 @@ import { formatAbbreviatedUsd, formatPct, formatSignedPct } from '@keelson/core/
 import { findCatalogEtf } from '@keelson/core/market/etfCatalog';
 import type { ReactElement } from 'react';
 
-import { LabeledValue, TileGrid } from '@/components/LabeledValue';
+import { LabeledValue } from '@/components/LabeledValue';
+import { TileGrid } from '@/components/TileGrid';
 import { getChangeColor } from '@/theme/tones';
 
 type StatisticTilesProps = { symbol: string; statistics: TickerStatistics };

@@ -10,23 +10,24 @@ import { formatUsd } from '@keelson/core/formatting/numbers';
 import { findCatalogEtf } from '@keelson/core/market/etfCatalog';
 import { INSTRUMENT_TYPE_LABELS } from '@keelson/core/market/instrumentNames';
 import { SECTOR_LABELS } from '@keelson/core/market/sectors';
-import { type ReactElement, useState } from 'react';
+import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { ChangeText } from '@/components/ChangeText';
+import { RangePills } from '@/components/charts/RangePills';
 import { Column, Row } from '@/components/Flex';
 import { HeroAmount } from '@/components/HeroAmount';
 import { InstrumentLogo } from '@/components/InstrumentLogo';
 import { QueryView } from '@/components/QueryView';
-import { SegmentedPills } from '@/components/SegmentedPills';
 import { Skeleton } from '@/components/Skeleton';
 import { EmptyView } from '@/components/StatusViews';
 import { Text } from '@/components/Text';
+import { formatExactTime } from '@/formatting/timeText';
 import { radii } from '@/theme/tokens';
 
 import { useSessionLabel } from '../hooks/useMarketStatus';
 import { usePriceChart } from '../hooks/useTicker';
-import { formatPointTime, getPointChange } from '../priceChartText';
+import { getPointChange } from '../priceChartText';
 import { FreshnessBadge } from './FreshnessBadge';
 import { PriceLine } from './PriceLine';
 
@@ -35,7 +36,6 @@ type ChangeLinesProps = { quote: Quote | null; chart?: PriceChart; scrubbedPoint
 
 const CHART_HEIGHT = 160;
 const AXIS_HEIGHT = 20;
-const RANGE_OPTIONS = CHART_RANGES.map((value) => ({ value, label: value }));
 const RANGE_LABELS: Record<ChartRange, string> = {
   '1D': 'latest day',
   '1W': 'past week',
@@ -97,13 +97,7 @@ export function TickerPrice({ ticker, hasRefreshFailed }: TickerPriceProps): Rea
           }
         </QueryView>
       </View>
-      <SegmentedPills
-        label="Chart range"
-        variant="bare"
-        options={RANGE_OPTIONS}
-        value={range}
-        onChange={setRange}
-      />
+      <RangePills ranges={CHART_RANGES} value={range} onChange={setRange} />
     </Column>
   );
 }
@@ -115,13 +109,13 @@ function describeCategory({ symbol, type, sector }: Ticker): string {
 }
 
 function ChangeLines({ quote, chart, scrubbedPoint }: ChangeLinesProps): ReactElement {
-  const sessionLabel = useSessionLabel(quote);
+  const sessionLabel = useSessionLabel(quote?.trading_date);
   const startPoint = chart?.points[0];
   if (startPoint && scrubbedPoint) {
     return (
       <>
         <ChangeText {...getPointChange(startPoint, scrubbedPoint)} />
-        <Text variant="caption">{formatPointTime(scrubbedPoint)}</Text>
+        <Text variant="caption">{formatExactTime(scrubbedPoint.time)}</Text>
       </>
     );
   }
@@ -137,7 +131,7 @@ function ChangeLines({ quote, chart, scrubbedPoint }: ChangeLinesProps): ReactEl
         <ChangeText
           variant="caption"
           {...getPointChange(startPoint, { time: quote.as_of, price: Number(quote.price) })}
-          suffix={`price change, ${chart.covers_range ? RANGE_LABELS[chart.range] : `since ${formatPointTime(startPoint)}`}`}
+          suffix={`price change, ${chart.covers_range ? RANGE_LABELS[chart.range] : `since ${formatExactTime(startPoint.time)}`}`}
         />
       )}
     </>

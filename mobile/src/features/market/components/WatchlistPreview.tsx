@@ -7,13 +7,12 @@ import { Column } from '@/components/Flex';
 import { QueryView } from '@/components/QueryView';
 import { SectionHeading } from '@/components/SectionHeading';
 import { SkeletonRows } from '@/components/Skeleton';
-import { EmptyView } from '@/components/StatusViews';
 
 import { useWatchlist } from '../hooks/useWatchlist';
+import { EmptyWatchlist } from './EmptyWatchlist';
 import { QuoteList } from './QuoteList';
 
 type WatchlistPreviewProps = { badge: ReactNode; onSearch: () => void };
-type EmptyWatchlistProps = { onSearch: () => void; isCompact?: boolean };
 
 export function WatchlistPreview({ badge, onSearch }: WatchlistPreviewProps): ReactElement {
   const watchlistQuery = useWatchlist();
@@ -42,17 +41,5 @@ export function WatchlistPreview({ badge, onSearch }: WatchlistPreviewProps): Re
         }
       </QueryView>
     </Column>
-  );
-}
-
-export function EmptyWatchlist({ onSearch, isCompact }: EmptyWatchlistProps): ReactElement {
-  return (
-    <EmptyView
-      illustration="watchlist"
-      title="Nothing on your watchlist"
-      message="Tap the star on any stock or ETF to follow its price here."
-      action={{ label: 'Find a stock', icon: 'search', variant: 'secondary', onPress: onSearch }}
-      isCompact={isCompact}
-    />
   );
 }

@@ -2,7 +2,6 @@ import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useIsFocused } from 'expo-router';
 
 import { getJson } from '@/api/apiClient';
-import { queryClient } from '@/api/queryClient';
 
 const POLLING_INTERVAL_MS = 60_000;
 
@@ -34,9 +33,4 @@ export function useMarketQuery<Data>(
 
 export function getTickerPath(symbol: string): `/tickers/${string}` {
   return `/tickers/${encodeURIComponent(symbol)}`;
-}
-
-/** For pull to refresh on a screen whose sections each have their own query. */
-export function refetchActiveQueries(): Promise<void> {
-  return queryClient.refetchQueries({ type: 'active' });
 }

@@ -1,4 +1,4 @@
-import type { MarketStatus, PriceFreshness } from '@keelson/core/api/market';
+import type { MarketStatus } from '@keelson/core/api/market';
 import { formatCalendarDate } from '@keelson/core/formatting/dates';
 import { describeTradingDate } from '@keelson/core/market/freshness';
 import type { UseQueryResult } from '@tanstack/react-query';
@@ -12,12 +12,11 @@ export function useMarketStatus(): UseQueryResult<MarketStatus> {
 }
 
 /** Names the session that a price belongs to: "today" or "on Friday". */
-export function useSessionLabel(freshness: Pick<PriceFreshness, 'trading_date'> | null): string {
+export function useSessionLabel(tradingDate: string | null | undefined): string {
   const { data: status, isError } = useMarketStatus();
   const isOnline = useIsOnline();
-  if (!freshness) return '';
+  if (!tradingDate) return '';
   // A status that could not be refreshed may be days old, so its "today" is not trusted.
-  if (!status || isError || !isOnline)
-    return `on ${formatCalendarDate(freshness.trading_date, 'monthDay')}`;
-  return describeTradingDate(freshness.trading_date, status.current_date);
+  if (!status || isError || !isOnline) return `on ${formatCalendarDate(tradingDate, 'monthDay')}`;
+  return describeTradingDate(tradingDate, status.current_date);
 }

@@ -3,10 +3,11 @@ import { formatCalendarDate } from '@keelson/core/formatting/dates';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { refetchActiveQueries } from '@/api/queryClient';
 import { Card } from '@/components/Card';
 import { Column } from '@/components/Flex';
+import { Footnote } from '@/components/Footnote';
 import { CoachButton } from '@/components/HeaderButtons';
-import { Footnote } from '@/components/Notice';
 import { QueryView } from '@/components/QueryView';
 import { Screen } from '@/components/Screen';
 import { SectionHeading } from '@/components/SectionHeading';
@@ -25,7 +26,6 @@ import { PerspectiveCard } from '../components/PerspectiveCard';
 import { QuoteRow } from '../components/QuoteRow';
 import { SectorsCard, SectorsSkeleton } from '../components/SectorsCard';
 import { YieldCurve } from '../components/YieldCurve';
-import { refetchActiveQueries } from '../hooks/marketQueries';
 import { useMarketOverview } from '../hooks/useMarketOverview';
 
 export function MarketsScreen(): ReactElement {

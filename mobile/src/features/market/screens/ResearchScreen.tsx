@@ -1,8 +1,9 @@
 import { MAX_SEARCH_LENGTH } from '@keelson/core/api/market';
 import { router, useLocalSearchParams } from 'expo-router';
-import { type ReactElement, useEffect, useRef, useState } from 'react';
+import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { Keyboard, type ScrollView, type TextInput } from 'react-native';
 
+import { refetchActiveQueries } from '@/api/queryClient';
 import { SearchField } from '@/components/fields/SearchField';
 import { CoachButton, SettingsButton } from '@/components/HeaderButtons';
 import { PageHeader } from '@/components/PageHeader';
@@ -13,7 +14,6 @@ import { MarketDigest } from '../components/MarketDigest';
 import { RecentSymbols } from '../components/RecentSymbols';
 import { SearchMatches } from '../components/SearchMatches';
 import { WatchlistPreview } from '../components/WatchlistPreview';
-import { refetchActiveQueries } from '../hooks/marketQueries';
 import { useInstrumentSearch } from '../hooks/useInstrumentSearch';
 import { useMarketOverview } from '../hooks/useMarketOverview';
 import { useRecentSearches } from '../hooks/useRecentSearches';

@@ -3,6 +3,7 @@ import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { hasErrorStatus } from '@/api/apiError';
+import { refetchActiveQueries } from '@/api/queryClient';
 import { ButtonRow } from '@/components/ButtonRow';
 import { Column, Row } from '@/components/Flex';
 import { Notice } from '@/components/Notice';
@@ -23,7 +24,6 @@ import { KeyFiguresCard } from '../components/KeyFiguresCard';
 import { PositionCard } from '../components/PositionCard';
 import { TickerPrice } from '../components/TickerPrice';
 import { WatchButton } from '../components/WatchButton';
-import { refetchActiveQueries } from '../hooks/marketQueries';
 import { useTicker } from '../hooks/useTicker';
 
 type TickerContentProps = { ticker: Ticker; hasRefreshFailed: boolean };

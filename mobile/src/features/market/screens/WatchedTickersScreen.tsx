@@ -2,7 +2,7 @@ import type { WatchItem } from '@keelson/core/api/market';
 import { formatCountWithNoun } from '@keelson/core/formatting/text';
 import { combineFreshness } from '@keelson/core/market/freshness';
 import { router } from 'expo-router';
-import { type ReactElement, useState } from 'react';
+import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Column, Row } from '@/components/Flex';
@@ -15,10 +15,10 @@ import { StackHeader } from '@/components/StackHeader';
 import { Text } from '@/components/Text';
 import { spacing } from '@/theme/tokens';
 
+import { EmptyWatchlist } from '../components/EmptyWatchlist';
 import { FreshnessBadge } from '../components/FreshnessBadge';
 import { QuoteRow } from '../components/QuoteRow';
 import { WatchButton } from '../components/WatchButton';
-import { EmptyWatchlist } from '../components/WatchlistPreview';
 import { useWatchlist } from '../hooks/useWatchlist';
 
 const SORT_OPTIONS = [
@@ -48,7 +48,6 @@ export function WatchedTickersScreen(): ReactElement {
             <ScreenList
               data={[...items].sort(COMPARATORS[sortOrder])}
               keyExtractor={({ symbol }) => symbol}
-              maintainVisibleContentPosition={{ disabled: true }}
               onRefresh={watchlistQuery.refetch}
               ListHeaderComponent={
                 <Column style={styles.header}>

@@ -1,5 +1,4 @@
 import type { AccountOrderCard } from '@keelson/core/api/coach-cards/planningCards';
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -8,6 +7,7 @@ import { CardLink } from '@/components/CardLink';
 import { ListRow } from '@/components/ListRow';
 import { StepNumber } from '@/components/StepNumber';
 import type { CardViewProps } from '@/features/coach/cards/cardViews';
+import { openLesson } from '@/features/lessons/openLesson';
 import { spacing } from '@/theme/tokens';
 
 import { openPlan } from '../planningRoutes';
@@ -28,7 +28,7 @@ export function AccountsCard({ card }: CardViewProps<AccountOrderCard>): ReactEl
             leading={<StepNumber number={index + 1} />}
             hasChevron
             hasDivider={index > 0}
-            onPress={() => router.push(`/lessons/${lesson_slug}`)}
+            onPress={() => openLesson(lesson_slug)}
           />
         ))}
       </View>

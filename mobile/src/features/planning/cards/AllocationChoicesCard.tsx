@@ -7,8 +7,9 @@ import { Badge } from '@/components/Badge';
 import { Card } from '@/components/Card';
 import { CardLink } from '@/components/CardLink';
 import { Column } from '@/components/Flex';
-import { LabeledValue, TileGrid } from '@/components/LabeledValue';
+import { LabeledValue } from '@/components/LabeledValue';
 import { Text } from '@/components/Text';
+import { TileGrid } from '@/components/TileGrid';
 import type { CardViewProps } from '@/features/coach/cards/cardViews';
 
 import { AllocationBars } from '../components/AllocationBars';

@@ -7,7 +7,7 @@ import { useState, type ReactElement } from 'react';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { Column } from '@/components/Flex';
-import { Footnote } from '@/components/Notice';
+import { Footnote } from '@/components/Footnote';
 import { QueryView } from '@/components/QueryView';
 import { Skeleton } from '@/components/Skeleton';
 import { Text } from '@/components/Text';

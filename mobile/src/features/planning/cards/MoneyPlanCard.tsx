@@ -8,7 +8,7 @@ import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { CardLink } from '@/components/CardLink';
 import { Disclosure } from '@/components/Disclosure';
-import { Footnote } from '@/components/Notice';
+import { Footnote } from '@/components/Footnote';
 import type { CardViewProps } from '@/features/coach/cards/cardViews';
 import { spacing } from '@/theme/tokens';
 

@@ -1,7 +1,6 @@
 import type { PlanStep } from '@keelson/core/api/coach-cards/planningCards';
 import { formatExactPct } from '@keelson/core/formatting/numbers';
 import { formatExactUsd } from '@keelson/core/planning/labels';
-import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -10,6 +9,7 @@ import { Icon } from '@/components/Icon';
 import { StepNumber } from '@/components/StepNumber';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
+import { openLesson } from '@/features/lessons/openLesson';
 import { openTicker } from '@/features/market/openTicker';
 import { sizes, spacing } from '@/theme/tokens';
 
@@ -30,7 +30,7 @@ export function PlanStepRow({ step, number }: PlanStepRowProps): ReactElement {
   function openStep(): void {
     if (action === 'buy') setIsSheetVisible(true);
     else if (action === 'sell') openTicker(symbol);
-    else router.push(`/lessons/${LESSON_SLUGS[action]}`);
+    else openLesson(LESSON_SLUGS[action]);
   }
 
   return (

@@ -14,10 +14,11 @@ import type { ReactElement } from 'react';
 import { Button } from '@/components/Button';
 import { Column } from '@/components/Flex';
 import { InstrumentLogo } from '@/components/InstrumentLogo';
-import { LabeledValue, TileGrid } from '@/components/LabeledValue';
+import { LabeledValue } from '@/components/LabeledValue';
 import { ListRow } from '@/components/ListRow';
 import { BottomSheet } from '@/components/sheets/BottomSheet';
 import { Text } from '@/components/Text';
+import { TileGrid } from '@/components/TileGrid';
 import { useWatchToggle } from '@/features/market/hooks/useWatchlist';
 import { openTicker } from '@/features/market/openTicker';
 
@@ -53,7 +54,7 @@ export function PurchaseSheet({ isVisible, ...props }: PurchaseSheetProps): Reac
         />
         <LabeledValue label="Fee a year" value={formatExactPct(step.expense_ratio_pct ?? 0)} />
       </TileGrid>
-      <Text variant="bodySmall" color="textSecondary">
+      <Text variant="bodySmall">
         {step.alternative_symbol} does the same job from another provider. Keelson doesn’t place
         trades: buy through your broker, then add it here.
       </Text>

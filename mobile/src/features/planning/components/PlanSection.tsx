@@ -11,7 +11,6 @@ import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { Disclosure } from '@/components/Disclosure';
 import { Column } from '@/components/Flex';
-import { TileGrid } from '@/components/LabeledValue';
 import { ListRow } from '@/components/ListRow';
 import { Notice } from '@/components/Notice';
 import { QueryView } from '@/components/QueryView';
@@ -20,6 +19,7 @@ import { Skeleton, SkeletonRows } from '@/components/Skeleton';
 import { StepNumber } from '@/components/StepNumber';
 import { Term } from '@/components/Term';
 import { Text } from '@/components/Text';
+import { TileGrid } from '@/components/TileGrid';
 import { radii } from '@/theme/tokens';
 
 import { usePlan } from '../hooks/usePlan';

@@ -6,8 +6,9 @@ import { StyleSheet } from 'react-native';
 
 import { LineChart } from '@/components/charts/LineChart';
 import { Row } from '@/components/Flex';
-import { LabeledValue, TileGrid } from '@/components/LabeledValue';
+import { LabeledValue } from '@/components/LabeledValue';
 import { Text } from '@/components/Text';
+import { TileGrid } from '@/components/TileGrid';
 import { useIsNarrow } from '@/components/useIsNarrow';
 import { colors, spacing } from '@/theme/tokens';
 
@@ -46,7 +47,7 @@ export function ProjectionView({
         <Text variant="hero" isTabular>
           {probabilityPct === null ? formatSelected(median) : formatProbability(probabilityPct)}
         </Text>
-        <Text variant="bodySmall" color="textSecondary" style={styles.caption}>
+        <Text variant="bodySmall" style={styles.caption}>
           {probabilityPct === null ? `typical by ${firstYear + selectedIndex}` : probabilityCaption}
         </Text>
       </Row>

@@ -62,7 +62,7 @@ export function TargetAllocationCard({ plan }: TargetAllocationCardProps): React
           ))}
         </Column>
       </CompactTextScale>
-      <Text variant="bodySmall" color="textSecondary">
+      <Text variant="bodySmall">
         {plan.allocation_summary} Investors call this mix{' '}
         <Term name="Asset allocation">asset allocation</Term>.
       </Text>

@@ -28,9 +28,7 @@ export function TopRecommendationCard(): ReactElement {
               <Icon name="chevronRight" size={18} />
             </Row>
             <Text variant="subheading">{recommendation.title}</Text>
-            <Text variant="bodySmall" color="textSecondary">
-              {recommendation.body}
-            </Text>
+            <Text variant="bodySmall">{recommendation.body}</Text>
           </Column>
         </Card>
       )}

@@ -4,8 +4,8 @@ import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { Button } from '@/components/Button';
-import { Footnote } from '@/components/Notice';
-import { QueryView } from '@/components/QueryView';
+import { Footnote } from '@/components/Footnote';
+import { QueryFallback } from '@/components/QueryFallback';
 import { Screen } from '@/components/Screen';
 import { useDiscardGuard } from '@/components/sheets/useDiscardGuard';
 import { Skeleton } from '@/components/Skeleton';
@@ -32,7 +32,7 @@ export function SituationScreen(): ReactElement {
   }
   return (
     <Screen header={HEADER}>
-      <QueryView<unknown>
+      <QueryFallback
         query={situationQuery.data ? profileQuery : situationQuery}
         skeleton={
           <>
@@ -42,9 +42,7 @@ export function SituationScreen(): ReactElement {
             ))}
           </>
         }
-      >
-        {() => null}
-      </QueryView>
+      />
     </Screen>
   );
 }
@@ -69,9 +67,7 @@ function SituationEditor({ situation, profile }: SituationEditorProps): ReactEle
       header={HEADER}
       footer={<Button label="Save" isLoading={form.isSaving} onPress={saveAndClose} />}
     >
-      <Text variant="bodySmall" color="textSecondary">
-        Rough figures are fine, and you can skip anything.
-      </Text>
+      <Text variant="bodySmall">Rough figures are fine, and you can skip anything.</Text>
       {SITUATION_SECTIONS.map((section) => (
         <SituationSectionCard
           key={section}

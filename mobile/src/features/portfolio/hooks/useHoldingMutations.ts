@@ -1,11 +1,10 @@
 import type { HoldingInput, HoldingUpdate, UndoableReply } from '@keelson/core/api/holdings';
-import type { Holding, Portfolio, Visibility } from '@keelson/core/api/portfolio';
+import type { Holding } from '@keelson/core/api/portfolio';
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 
 import { deleteJson, postJson, putJson } from '@/api/apiClient';
 import { hasErrorStatus } from '@/api/apiError';
 import { queryClient } from '@/api/queryClient';
-import { playSuccessHaptic } from '@/components/haptics';
 import { showToast } from '@/components/toast';
 
 import { PORTFOLIO_QUERY_KEY } from './usePortfolio';
@@ -71,21 +70,6 @@ export function useDismissSplitNotice(): UseMutationResult<unknown, Error, strin
   return useMutation({
     mutationFn: (holdingId: string) => deleteJson(`/holdings/${holdingId}/split-notice`),
     onSuccess: refreshPortfolio,
-  });
-}
-
-export function useSetVisibility(
-  portfolioId: string,
-): UseMutationResult<Portfolio, Error, Visibility> {
-  return useMutation({
-    mutationFn: (visibility: Visibility) =>
-      putJson<Portfolio>(`/portfolios/${portfolioId}`, { visibility }),
-    onSuccess(portfolio) {
-      playSuccessHaptic();
-      queryClient.setQueryData(PORTFOLIO_QUERY_KEY, portfolio);
-      // Follow requests are accepted or reopened along with the visibility.
-      void queryClient.invalidateQueries();
-    },
   });
 }
 

@@ -2,7 +2,7 @@ import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import * as z from 'zod';
 
-import { QueryView } from '@/components/QueryView';
+import { QueryFallback } from '@/components/QueryFallback';
 import { Screen } from '@/components/Screen';
 import { Skeleton } from '@/components/Skeleton';
 import { StackHeader } from '@/components/StackHeader';
@@ -39,14 +39,12 @@ export function HoldingEditorScreen(): ReactElement {
   }
   return (
     <Screen header={<StackHeader title={holding_id ? 'Edit holding' : 'Add holding'} />}>
-      <QueryView
+      <QueryFallback
         query={portfolioQuery}
         skeleton={[0, 1, 2].map((index) => (
           <Skeleton key={index} height={72} />
         ))}
-      >
-        {() => null}
-      </QueryView>
+      />
     </Screen>
   );
 }

@@ -2,6 +2,7 @@ import type { Portfolio } from '@keelson/core/api/portfolio';
 import { formatInstant } from '@keelson/core/formatting/dates';
 import type { ReactElement } from 'react';
 
+import { refetchActiveQueries } from '@/api/queryClient';
 import { Button } from '@/components/Button';
 import { ButtonRow } from '@/components/ButtonRow';
 import { Card } from '@/components/Card';
@@ -13,7 +14,6 @@ import { Screen } from '@/components/Screen';
 import { Skeleton } from '@/components/Skeleton';
 import { IndexTilesSkeleton } from '@/features/market/components/IndexTiles';
 import { IndexTilesSection } from '@/features/market/components/IndexTilesSection';
-import { refetchActiveQueries } from '@/features/market/hooks/marketQueries';
 import { TopRecommendationCard } from '@/features/planning/components/TopRecommendationCard';
 import { askCoach } from '@/navigation/askCoach';
 import { radii, sizes } from '@/theme/tokens';

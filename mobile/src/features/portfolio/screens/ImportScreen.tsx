@@ -6,7 +6,7 @@ import { StackHeader } from '@/components/StackHeader';
 
 import { FileImport } from '../components/import/FileImport';
 import { ImportIntroduction } from '../components/import/ImportIntroduction';
-import { usePickCsvFile, type CsvFile } from '../hooks/useHoldingFiles';
+import { usePickCsvFile, type CsvFile } from '../hooks/useHoldingImport';
 
 export function ImportScreen(): ReactElement {
   const [file, setFile] = useState<CsvFile | null>(null);

@@ -4,7 +4,6 @@ import { failEndpoint, getRequests, stubEndpoint } from '../../../../jest/fakeAp
 import { router } from '../../../../jest/fakeRouter';
 import { createPricedHolding, stubPortfolio } from '../../../../jest/portfolioFixtures';
 import { renderScreen, setOnline } from '../../../../jest/renderScreen';
-import { HomeScreen } from './HomeScreen';
 import { PortfolioScreen } from './PortfolioScreen';
 
 const HOLDINGS = [
@@ -28,141 +27,83 @@ async function renderPortfolio(holdings = HOLDINGS, fields = {}) {
   return { ...result, firstRow };
 }
 
-describe('Home', () => {
-  const createPoint = (date, return_pct, benchmark_return_pct) => ({
-    date,
-    value: 1000,
-    gain: 0,
-    return_pct,
-    benchmark_return_pct,
-  });
-
-  function renderHome(historyFields = {}) {
-    stubPortfolio(HOLDINGS);
-    stubEndpoint('GET /portfolios/:id/history', ({ params }) => ({
-      range: params.range,
-      estimated_points: [],
-      points: [createPoint('2026-12-08', 0, 0), createPoint('2027-01-08', 12.5, 9.25)],
-      includes_dividends: true,
-      ...historyFields,
-    }));
-    renderScreen(<HomeScreen />);
-  }
-
-  test('an empty portfolio shows the first-holding card', async () => {
-    stubPortfolio([]);
-    renderScreen(<HomeScreen />);
-    expect(await screen.findByText('Add your first holding')).toBeOnTheScreen();
-  });
-
-  test('on Sunday the day change is labelled Friday', async () => {
-    stubEndpoint('GET /market/status', { current_date: '2027-01-10', trading_date: '2027-01-08' });
-    renderHome();
-    expect(await screen.findByText('+$14.00 (4.00%) on Friday')).toBeOnTheScreen();
-  });
-
-  test("the return is shown beside the S&P 500's", async () => {
-    renderHome();
-    expect(await screen.findByText('Return +12.50%')).toBeOnTheScreen();
-    expect(screen.getByText('S&P 500 +9.25%')).toBeOnTheScreen();
-  });
-
-  test('a return without dividends is labelled as a price change', async () => {
-    renderHome({ includes_dividends: false });
-    expect(await screen.findByText('Price change +12.50%')).toBeOnTheScreen();
-  });
-
-  test('the estimated line is labelled', async () => {
-    renderHome({ estimated_points: [{ date: '2026-12-07', value: 990 }] });
-    expect(await screen.findByText('Today’s holdings at past prices')).toBeOnTheScreen();
-  });
-
-  test('a range pill loads that range', async () => {
-    renderHome();
-    fireEvent.press(await screen.findByRole('tab', { name: '1W' }));
-    expect(await screen.findByText('Past week')).toBeOnTheScreen();
-  });
+test('a failed load offers Retry', async () => {
+  failEndpoint('GET /portfolios');
+  renderScreen(<PortfolioScreen />);
+  expect(await screen.findByRole('button', { name: 'Retry' })).toBeOnTheScreen();
 });
 
-describe('Portfolio', () => {
-  test('a failed load offers Retry', async () => {
-    failEndpoint('GET /portfolios');
-    renderScreen(<PortfolioScreen />);
-    expect(await screen.findByRole('button', { name: 'Retry' })).toBeOnTheScreen();
-  });
+test('a row opens its ticker', async () => {
+  fireEvent.press((await renderPortfolio()).firstRow);
+  expect(router.push).toHaveBeenCalledWith('/tickers/MSFT');
+});
 
-  test('a row opens its ticker', async () => {
-    fireEvent.press((await renderPortfolio()).firstRow);
-    expect(router.push).toHaveBeenCalledWith('/tickers/MSFT');
-  });
+test('a donut slice filters the list', async () => {
+  await renderPortfolio();
+  await pressButton(/Bonds/);
+  fireEvent.press(screen.getByRole('radio', { name: /^Bonds/ }));
+  expect(listShownSymbols()).toEqual(['BND']);
+});
 
-  test('a donut slice filters the list', async () => {
-    await renderPortfolio();
-    await pressButton(/Bonds/);
-    fireEvent.press(screen.getByRole('radio', { name: /^Bonds/ }));
-    expect(listShownSymbols()).toEqual(['BND']);
-  });
+test('offline, prices get the "as of" badge', async () => {
+  await renderPortfolio();
+  setOnline(false);
+  expect(await screen.findByText(/^As of /)).toBeOnTheScreen();
+});
 
-  test('offline, prices get the "as of" badge', async () => {
-    await renderPortfolio();
-    setOnline(false);
-    expect(await screen.findByText(/^As of /)).toBeOnTheScreen();
-  });
+test('a delisted holding has its own "as of" badge', async () => {
+  await renderPortfolio([createPricedHolding({ is_stale: true, as_of: '2026-11-20T12:00:00Z' })]);
+  expect(screen.getByText(/^As of Nov 2\d, 2026$/)).toBeOnTheScreen();
+});
 
-  test('a delisted holding has its own "as of" badge', async () => {
-    await renderPortfolio([createPricedHolding({ is_stale: true, as_of: '2026-11-20T12:00:00Z' })]);
-    expect(screen.getByText(/^As of Nov 2\d, 2026$/)).toBeOnTheScreen();
-  });
+test('a holding without a price is named', async () => {
+  await renderPortfolio([createPricedHolding({ price: null, value: null, weight_pct: null })]);
+  expect(screen.getByText('No price yet for AAPL, so your total is partial.')).toBeOnTheScreen();
+});
 
-  test('a holding without a price is named', async () => {
-    await renderPortfolio([createPricedHolding({ price: null, value: null, weight_pct: null })]);
-    expect(screen.getByText('No price yet for AAPL, so your total is partial.')).toBeOnTheScreen();
-  });
+test('a split is announced', async () => {
+  const split_notice = { execution_date: '2027-01-07', split_from: 1, split_to: 4 };
+  await renderPortfolio([createPricedHolding({ split_notice })]);
+  expect(screen.getByText('AAPL split 4-for-1')).toBeOnTheScreen();
+});
 
-  test('a split is announced', async () => {
-    const split_notice = { execution_date: '2027-01-07', split_from: 1, split_to: 4 };
-    await renderPortfolio([createPricedHolding({ split_notice })]);
-    expect(screen.getByText('AAPL split 4-for-1')).toBeOnTheScreen();
-  });
+test('a long press deletes without a swipe', async () => {
+  stubEndpoint('DELETE /holdings/:id', { undo_id: 'undo-1' });
+  fireEvent((await renderPortfolio()).firstRow, 'longPress');
+  await pressButton('Delete');
+  expect(await screen.findByText('MSFT deleted')).toBeOnTheScreen();
+});
 
-  test('a long press deletes without a swipe', async () => {
-    stubEndpoint('DELETE /holdings/:id', { undo_id: 'undo-1' });
-    fireEvent((await renderPortfolio()).firstRow, 'longPress');
-    await pressButton('Delete');
-    expect(await screen.findByText('MSFT deleted')).toBeOnTheScreen();
-  });
+test('a screen reader can edit without a swipe', async () => {
+  const event = { nativeEvent: { actionName: 'edit' } };
+  fireEvent((await renderPortfolio()).firstRow, 'accessibilityAction', event);
+  expect(router.push).toHaveBeenCalledWith('/holding-editor?holding_id=id-MSFT&mode=edit');
+});
 
-  test('a screen reader can edit without a swipe', async () => {
-    const event = { nativeEvent: { actionName: 'edit' } };
-    fireEvent((await renderPortfolio()).firstRow, 'accessibilityAction', event);
-    expect(router.push).toHaveBeenCalledWith('/holding-editor?holding_id=id-MSFT&mode=edit');
-  });
+test('going public waits for confirmation', async () => {
+  await renderPortfolio();
+  fireEvent.press(screen.getByRole('tab', { name: 'Public' }));
+  await screen.findByRole('button', { name: 'Make it public' });
+  expect(getRequests('PUT /portfolios/:id')).toEqual([]);
+});
 
-  test('going public waits for confirmation', async () => {
-    await renderPortfolio();
-    fireEvent.press(screen.getByRole('tab', { name: 'Public' }));
-    await screen.findByRole('button', { name: 'Make it public' });
-    expect(getRequests('PUT /portfolios/:id')).toEqual([]);
-  });
+test('the visibility sheet shows the rounded figures that viewers get', async () => {
+  await renderPortfolio([createPricedHolding({ gain_pct: 31.52 })]);
+  fireEvent.press(screen.getByRole('tab', { name: 'Shared' }));
+  expect(await screen.findByText('+32%')).toBeOnTheScreen();
+});
 
-  test('the visibility sheet shows the rounded figures that viewers get', async () => {
-    await renderPortfolio([createPricedHolding({ gain_pct: 31.52 })]);
-    fireEvent.press(screen.getByRole('tab', { name: 'Shared' }));
-    expect(await screen.findByText('+32%')).toBeOnTheScreen();
-  });
+test('going private takes effect at once', async () => {
+  await renderPortfolio(HOLDINGS, { visibility: 'public' });
+  fireEvent.press(screen.getByRole('tab', { name: 'Private' }));
+  expect(await screen.findByText('Your portfolio is private')).toBeOnTheScreen();
+});
 
-  test('going private takes effect at once', async () => {
-    await renderPortfolio(HOLDINGS, { visibility: 'public' });
-    fireEvent.press(screen.getByRole('tab', { name: 'Private' }));
-    expect(await screen.findByText('Your portfolio is private')).toBeOnTheScreen();
-  });
-
-  test('an export goes to the share sheet', async () => {
-    stubEndpoint('GET /holdings/export', 'Symbol,Quantity');
-    const { services } = await renderPortfolio();
-    await pressButton('Import or export');
-    await pressButton(/^Export as CSV/);
-    const expectedFile = expect.objectContaining({ content: 'Symbol,Quantity' });
-    await waitFor(() => expect(services.files.shareFile).toHaveBeenCalledWith(expectedFile));
-  });
+test('an export goes to the share sheet', async () => {
+  stubEndpoint('GET /holdings/export', 'Symbol,Quantity');
+  const { services } = await renderPortfolio();
+  await pressButton('Import or export');
+  await pressButton(/^Export as CSV/);
+  const expectedFile = expect.objectContaining({ content: 'Symbol,Quantity' });
+  await waitFor(() => expect(services.files.shareFile).toHaveBeenCalledWith(expectedFile));
 });

@@ -5,8 +5,8 @@ import { Avatar } from '@/components/Avatar';
 import { Card } from '@/components/Card';
 import { Divider } from '@/components/Divider';
 import { Column, Row } from '@/components/Flex';
+import { Footnote } from '@/components/Footnote';
 import { IconTile } from '@/components/IconTile';
-import { Footnote } from '@/components/Notice';
 import { Text } from '@/components/Text';
 
 import type { ProfileForm } from '../hooks/useProfileForm';

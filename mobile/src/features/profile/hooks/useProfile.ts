@@ -2,12 +2,12 @@ import type { Profile, ProfileInput } from '@keelson/core/api/profile';
 import {
   useMutation,
   useQuery,
-  useQueryClient,
   type UseMutationResult,
   type UseQueryResult,
 } from '@tanstack/react-query';
 
 import { getJson, putJson } from '@/api/apiClient';
+import { queryClient } from '@/api/queryClient';
 import { playSuccessHaptic } from '@/components/haptics';
 
 const PROFILE_QUERY_KEY = ['profile'];
@@ -20,7 +20,6 @@ export function useProfile(): UseQueryResult<Profile> {
 }
 
 export function useSaveProfile(): UseMutationResult<Profile, Error, ProfileInput> {
-  const queryClient = useQueryClient();
   return useMutation({
     mutationFn: (input: ProfileInput) => putJson<Profile>('/profile', input),
     onSuccess(profile) {

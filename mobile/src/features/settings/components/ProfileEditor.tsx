@@ -4,7 +4,7 @@ import type { ComponentType, ReactElement } from 'react';
 import { Button } from '@/components/Button';
 import { playErrorHaptic } from '@/components/haptics';
 import { PageIntroduction } from '@/components/PageIntroduction';
-import { QueryView } from '@/components/QueryView';
+import { QueryFallback } from '@/components/QueryFallback';
 import { Screen } from '@/components/Screen';
 import { useDiscardGuard } from '@/components/sheets/useDiscardGuard';
 import { Skeleton } from '@/components/Skeleton';
@@ -28,9 +28,10 @@ export function ProfileEditor(props: ProfileEditorProps): ReactElement {
   return (
     <Screen header={<StackHeader />}>
       <PageIntroduction title={props.title} description={props.description} />
-      <QueryView query={profileQuery} skeleton={<Skeleton height={200} radius={radii.card} />}>
-        {() => null}
-      </QueryView>
+      <QueryFallback
+        query={profileQuery}
+        skeleton={<Skeleton height={200} radius={radii.card} />}
+      />
     </Screen>
   );
 }

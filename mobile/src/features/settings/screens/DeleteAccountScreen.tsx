@@ -1,12 +1,12 @@
 import { useState, type ReactElement } from 'react';
 
 import { Button } from '@/components/Button';
-import { Footnote } from '@/components/Notice';
+import { Footnote } from '@/components/Footnote';
 import { PageIntroduction } from '@/components/PageIntroduction';
 import { Screen } from '@/components/Screen';
 import { ConfirmationSheet } from '@/components/sheets/ConfirmationSheet';
 import { StackHeader } from '@/components/StackHeader';
-import { useExportHoldings } from '@/features/portfolio/hooks/useHoldingFiles';
+import { useExportHoldings } from '@/features/portfolio/hooks/useExportHoldings';
 import { usePortfolio } from '@/features/portfolio/hooks/usePortfolio';
 
 import { SettingsGroup, SettingsRow } from '../components/SettingsGroup';

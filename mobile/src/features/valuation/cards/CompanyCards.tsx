@@ -8,9 +8,10 @@ import { View } from 'react-native';
 import { Card } from '@/components/Card';
 import { CardLink } from '@/components/CardLink';
 import { BarList } from '@/components/charts/BarList';
-import { LabeledValue, TileGrid } from '@/components/LabeledValue';
+import { LabeledValue } from '@/components/LabeledValue';
 import { ListRow } from '@/components/ListRow';
 import { Text } from '@/components/Text';
+import { TileGrid } from '@/components/TileGrid';
 import type { CardViewProps } from '@/features/coach/cards/cardViews';
 import { openTicker } from '@/features/market/openTicker';
 

@@ -59,7 +59,7 @@ function ProjectionChart({
   return (
     <>
       {selectedYear && (
-        <Text variant="bodySmall" color="textSecondary" isTabular>
+        <Text variant="bodySmall" isTabular>
           <Text weight="semibold" color="text">
             {formatAbbreviatedUsd(selectedYear.cashFlow)}
           </Text>

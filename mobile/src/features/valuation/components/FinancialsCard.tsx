@@ -6,8 +6,9 @@ import { formatMultiple } from '@keelson/core/valuation/labels';
 import type { ReactElement } from 'react';
 
 import { Card } from '@/components/Card';
-import { LabeledValue, TileGrid } from '@/components/LabeledValue';
-import { Footnote } from '@/components/Notice';
+import { Footnote } from '@/components/Footnote';
+import { LabeledValue } from '@/components/LabeledValue';
+import { TileGrid } from '@/components/TileGrid';
 
 import { FinancialResults } from './FinancialResults';
 

@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 
 import { Card } from '@/components/Card';
 import { Row } from '@/components/Flex';
-import { TileGrid } from '@/components/LabeledValue';
 import { Skeleton } from '@/components/Skeleton';
+import { TileGrid } from '@/components/TileGrid';
 
 const BAR_HEIGHTS = [70, 84, 96, 108, 120];
 

@@ -2,7 +2,8 @@ import type { Valuation } from '@keelson/core/api/valuation';
 import { formatSignedPct, formatUsd } from '@keelson/core/formatting/numbers';
 import type { ReactElement } from 'react';
 
-import { LabeledValue, TileGrid } from '@/components/LabeledValue';
+import { LabeledValue } from '@/components/LabeledValue';
+import { TileGrid } from '@/components/TileGrid';
 import { getToneColor } from '@/theme/tones';
 
 import { LABEL_TONES } from './ValuationBadge';

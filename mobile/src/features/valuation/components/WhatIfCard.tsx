@@ -46,7 +46,7 @@ export function WhatIfCard({
         </Row>
         <HeroAmount value={valuePerShare} cents="full" />
         {comparison && (
-          <Text variant="bodySmall" color="textSecondary">
+          <Text variant="bodySmall">
             <Text weight="semibold" color={LABEL_TONES[comparison.label]} isTabular>
               {formatSignedPct(100 * comparison.margin_of_safety)}
             </Text>{' '}

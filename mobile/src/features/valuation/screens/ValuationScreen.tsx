@@ -1,12 +1,12 @@
 import type { Valuation, ValuationInputs } from '@keelson/core/api/valuation';
 import { DISCLAIMER } from '@keelson/core/coach/disclaimer';
-import { type Assumptions, projectCashFlows } from '@keelson/core/valuation/discountedCashFlow';
+import { projectCashFlows, type Assumptions } from '@keelson/core/valuation/discountedCashFlow';
 import { useLocalSearchParams } from 'expo-router';
-import { type ReactElement, useState } from 'react';
+import { useState, type ReactElement } from 'react';
 
 import { Button } from '@/components/Button';
+import { Footnote } from '@/components/Footnote';
 import { CoachButton } from '@/components/HeaderButtons';
-import { Footnote } from '@/components/Notice';
 import { QueryView } from '@/components/QueryView';
 import { Screen } from '@/components/Screen';
 import { SectionHeading } from '@/components/SectionHeading';

@@ -1,11 +1,11 @@
 import { COUNTRY_NAMES } from '@keelson/core/planning/countries';
 import type { ReactElement } from 'react';
 
+import { ChoiceChips } from '@/components/fields/ChoiceChips';
 import { NumberField } from '@/components/fields/NumberField';
 import { Term } from '@/components/Term';
 
 import type { SituationForm } from '../../hooks/useSituationForm';
-import { ChoiceChips } from './ChoiceChips';
 
 type FieldProps = { form: SituationForm };
 type AmountFieldProps = FieldProps & { name: keyof typeof AMOUNT_FIELD_TEXT };

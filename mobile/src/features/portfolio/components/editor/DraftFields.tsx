@@ -15,7 +15,7 @@ import { useHasLargeText } from '@/components/useHasLargeText';
 
 import type { EditorMode } from '../../holdingDraft';
 import type { HoldingForm } from '../../hooks/useHoldingForm';
-import { CurrencyField } from '../ChoiceField';
+import { CurrencyField } from '../CurrencyField';
 
 type DraftFieldsProps = {
   form: HoldingForm;

@@ -8,7 +8,8 @@ import { Card } from '@/components/Card';
 import { ChangeText } from '@/components/ChangeText';
 import { Divider } from '@/components/Divider';
 import { Column, Row } from '@/components/Flex';
-import { Footnote, Notice } from '@/components/Notice';
+import { Footnote } from '@/components/Footnote';
+import { Notice } from '@/components/Notice';
 import { Term } from '@/components/Term';
 import { Text } from '@/components/Text';
 

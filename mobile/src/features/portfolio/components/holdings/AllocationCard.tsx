@@ -29,7 +29,6 @@ export function AllocationCard({
     label,
     value: weight_pct,
     valueText: formatWeightPct(weight_pct, 0),
-    detail: 'of total',
     color: getChartColor(index),
   }));
   const descriptions = donutSlices.map(({ label, valueText }) => `${label} ${valueText}`);
@@ -40,7 +39,7 @@ export function AllocationCard({
         slices={donutSlices}
         centerValue={formatDecimal(holdingCount)}
         centerLabel={holdingCount === 1 ? 'holding' : 'holdings'}
-        selectedLabel={selectedLabel ?? null}
+        selectedLabel={selectedLabel}
         onSelect={(index) => onSelect(index === null ? undefined : slices[index]?.label)}
       />
       {children}

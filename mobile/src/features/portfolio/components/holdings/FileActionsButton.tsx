@@ -1,10 +1,11 @@
 import { useState, type ReactElement } from 'react';
 
 import { IconButton } from '@/components/IconButton';
+import { ActionSheet, type SheetAction } from '@/components/sheets/ActionSheet';
 
 import { openImport } from '../../holdingRoutes';
-import { useExportHoldings, useUndoLastImport } from '../../hooks/useHoldingFiles';
-import { ActionSheet, type SheetAction } from '../ActionSheet';
+import { useExportHoldings } from '../../hooks/useExportHoldings';
+import { useUndoLastImport } from '../../hooks/useHoldingImport';
 
 type FileActionsButtonProps = { hasHoldings: boolean };
 

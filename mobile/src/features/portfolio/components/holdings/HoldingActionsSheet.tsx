@@ -2,12 +2,13 @@ import type { PricedHolding } from '@keelson/core/api/portfolio';
 import { formatSignedUsd } from '@keelson/core/formatting/numbers';
 import type { ReactElement } from 'react';
 
-import { LabeledValue, TileGrid } from '@/components/LabeledValue';
+import { LabeledValue } from '@/components/LabeledValue';
+import { ActionSheet, type SheetAction } from '@/components/sheets/ActionSheet';
+import { TileGrid } from '@/components/TileGrid';
 import { getChangeColor } from '@/theme/tones';
 
 import { openHoldingEditor } from '../../holdingRoutes';
 import { formatShareCost } from '../../lotText';
-import { ActionSheet, type SheetAction } from '../ActionSheet';
 
 type HoldingActionsSheetProps = {
   holding: PricedHolding | undefined;

@@ -4,16 +4,16 @@ import { calculateSectorSlices } from '@keelson/core/portfolio/sectorSlices';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { refetchActiveQueries } from '@/api/queryClient';
 import { Chip } from '@/components/Chip';
 import { Divider } from '@/components/Divider';
 import { Column, Row } from '@/components/Flex';
-import { Footnote } from '@/components/Notice';
+import { Footnote } from '@/components/Footnote';
 import { ScreenList } from '@/components/ScreenList';
 import { SectionHeading } from '@/components/SectionHeading';
 import { ChoiceSheet, type Choice } from '@/components/sheets/ChoiceSheet';
 import { useIsNarrow } from '@/components/useIsNarrow';
 import { AnalysisLinkRow } from '@/features/analysis/components/AnalysisLinkRow';
-import { refetchActiveQueries } from '@/features/market/hooks/marketQueries';
 import { chartColors, spacing } from '@/theme/tokens';
 
 import { useDeleteHolding } from '../../hooks/useHoldingMutations';

@@ -6,7 +6,7 @@ import { StyleSheet } from 'react-native';
 
 import { ChangeText } from '@/components/ChangeText';
 import { Column, Row } from '@/components/Flex';
-import { Footnote } from '@/components/Notice';
+import { Footnote } from '@/components/Footnote';
 import { Text } from '@/components/Text';
 import { colors, radii, spacing } from '@/theme/tokens';
 

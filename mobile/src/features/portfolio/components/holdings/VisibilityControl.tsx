@@ -11,7 +11,7 @@ import { BottomSheet } from '@/components/sheets/BottomSheet';
 import { showToast } from '@/components/toast';
 import { useAskPushPermission } from '@/features/community/hooks/usePushPermission';
 
-import { useSetVisibility } from '../../hooks/useHoldingMutations';
+import { useSetVisibility } from '../../hooks/useSetVisibility';
 import { ViewerPreview } from './ViewerPreview';
 
 type VisibilityControlProps = { portfolio: Portfolio };

@@ -18,8 +18,7 @@ type HoldingMoversProps = { portfolio: Portfolio };
 const MOVER_COUNT = 3;
 
 export function HoldingMovers({ portfolio }: HoldingMoversProps): ReactElement | null {
-  const { day_change_date: trading_date } = portfolio;
-  const dayLabel = useSessionLabel(trading_date === null ? null : { trading_date });
+  const dayLabel = useSessionLabel(portfolio.day_change_date);
   const movers = listTopMovers(portfolio.holdings, MOVER_COUNT);
   if (movers.length === 0) return null;
   return (

@@ -33,8 +33,7 @@ export function ValueHeadline({ portfolio, selectedPoint }: ValueHeadlineProps):
 }
 
 function HeadlineChange({ portfolio, selectedPoint }: ValueHeadlineProps): ReactElement {
-  const { day_change_date: trading_date } = portfolio;
-  const dayLabel = useSessionLabel(trading_date === null ? null : { trading_date });
+  const dayLabel = useSessionLabel(portfolio.day_change_date);
   if (selectedPoint) {
     return hasReturn(selectedPoint) ? (
       <ChangeText amount={selectedPoint.gain} suffix="up to this day" />

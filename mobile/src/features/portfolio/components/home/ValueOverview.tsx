@@ -2,9 +2,9 @@ import { VALUE_RANGES, type Portfolio, type ValueRange } from '@keelson/core/api
 import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { RangePills } from '@/components/charts/RangePills';
 import { Column } from '@/components/Flex';
 import { QueryView } from '@/components/QueryView';
-import { SegmentedPills } from '@/components/SegmentedPills';
 
 import { useValueHistory } from '../../hooks/usePortfolio';
 import type { ChartPoint } from '../../valueChart';
@@ -12,8 +12,6 @@ import { CHART_HEIGHT, ValueChart, ValueChartSkeleton } from './ValueChart';
 import { ValueHeadline } from './ValueHeadline';
 
 type ValueOverviewProps = { portfolio: Portfolio };
-
-const RANGE_OPTIONS = VALUE_RANGES.map((range) => ({ value: range, label: range }));
 
 export function ValueOverview({ portfolio }: ValueOverviewProps): ReactElement {
   const [range, setRange] = useState<ValueRange>('1Y');
@@ -34,13 +32,7 @@ export function ValueOverview({ portfolio }: ValueOverviewProps): ReactElement {
           )}
         </QueryView>
       </Column>
-      <SegmentedPills
-        label="Chart range"
-        variant="bare"
-        options={RANGE_OPTIONS}
-        value={range}
-        onChange={setRange}
-      />
+      <RangePills ranges={VALUE_RANGES} value={range} onChange={setRange} />
     </Column>
   );
 }

@@ -2,6 +2,7 @@ import type { ImportColumns, ImportOptions } from '@keelson/core/api/holdingImpo
 import { useState, type ReactElement, type ReactNode } from 'react';
 
 import { Button } from '@/components/Button';
+import { ChoiceField } from '@/components/fields/ChoiceField';
 import { PageIntroduction } from '@/components/PageIntroduction';
 import { QueryView } from '@/components/QueryView';
 import { Screen } from '@/components/Screen';
@@ -9,8 +10,8 @@ import { SegmentedPills } from '@/components/SegmentedPills';
 import type { Choice } from '@/components/sheets/ChoiceSheet';
 import { Skeleton } from '@/components/Skeleton';
 
-import { useImportColumns, type CsvFile } from '../../hooks/useHoldingFiles';
-import { ChoiceField, CurrencyField } from '../ChoiceField';
+import { useImportColumns, type CsvFile } from '../../hooks/useHoldingImport';
+import { CurrencyField } from '../CurrencyField';
 
 type ColumnPickerProps = {
   header: ReactNode;

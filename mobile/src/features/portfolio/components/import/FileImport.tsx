@@ -7,15 +7,15 @@ import { ButtonRow } from '@/components/ButtonRow';
 import { Row } from '@/components/Flex';
 import { IconButton } from '@/components/IconButton';
 import { IconTile } from '@/components/IconTile';
-import { QueryView } from '@/components/QueryView';
+import { QueryFallback } from '@/components/QueryFallback';
 import { Screen } from '@/components/Screen';
+import { ActionSheet } from '@/components/sheets/ActionSheet';
 import { Skeleton, SkeletonRows } from '@/components/Skeleton';
 import { EmptyView } from '@/components/StatusViews';
 import { Text } from '@/components/Text';
 import { radii } from '@/theme/tokens';
 
-import { useImportPreview, type CsvFile } from '../../hooks/useHoldingFiles';
-import { ActionSheet } from '../ActionSheet';
+import { useImportPreview, type CsvFile } from '../../hooks/useHoldingImport';
 import { ColumnPicker } from './ColumnPicker';
 import { ImportReview } from './ImportReview';
 
@@ -79,9 +79,7 @@ export function FileImport({ header, file, onPickFile }: FileImportProps): React
           action={{ label: 'Choose another file', onPress: onPickFile }}
         />
       ) : (
-        <QueryView query={previewQuery} skeleton={<ReviewSkeleton />}>
-          {() => null}
-        </QueryView>
+        <QueryFallback query={previewQuery} skeleton={<ReviewSkeleton />} />
       )}
     </Screen>
   );

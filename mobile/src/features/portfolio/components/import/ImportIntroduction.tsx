@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Card } from '@/components/Card';
 import { Disclosure } from '@/components/Disclosure';
 import { Divider } from '@/components/Divider';
-import { Footnote } from '@/components/Notice';
+import { Footnote } from '@/components/Footnote';
 import { EmptyView } from '@/components/StatusViews';
 import { Text } from '@/components/Text';
 import { spacing } from '@/theme/tokens';

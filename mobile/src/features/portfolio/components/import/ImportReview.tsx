@@ -9,17 +9,18 @@ import { Button } from '@/components/Button';
 import { ButtonRow } from '@/components/ButtonRow';
 import { Card } from '@/components/Card';
 import { Column } from '@/components/Flex';
-import { LabeledValue, TileGrid } from '@/components/LabeledValue';
+import { LabeledValue } from '@/components/LabeledValue';
 import { Screen } from '@/components/Screen';
 import { ScreenList } from '@/components/ScreenList';
 import { useDiscardGuard } from '@/components/sheets/useDiscardGuard';
 import { Text } from '@/components/Text';
+import { TileGrid } from '@/components/TileGrid';
 import { spacing } from '@/theme/tokens';
 
 import { returnToPortfolio } from '../../holdingRoutes';
-import { useApplyImport } from '../../hooks/useHoldingFiles';
+import { useApplyImport } from '../../hooks/useHoldingImport';
 import { listReviewItems, type ReviewItem, type ReviewSection } from './reviewItems';
-import { PositionRow, SkippedLine } from './ReviewRows';
+import { ImportedPositionRow, SkippedLine } from './ReviewRows';
 
 type ImportReviewProps = {
   header: ReactNode;
@@ -86,7 +87,7 @@ export function ImportReview({
     }
     if (item.type === 'skipped') return <SkippedLine row={item.row} hasDivider={!item.isFirst} />;
     return (
-      <PositionRow
+      <ImportedPositionRow
         row={item.row}
         resolution={resolutions[item.row.symbol]}
         hasDivider={!item.isFirst}

@@ -20,7 +20,7 @@ import { spacing } from '@/theme/tokens';
 
 import { formatShareCost } from '../../lotText';
 
-type PositionRowProps = {
+type ImportedPositionRowProps = {
   row: PreviewRow;
   resolution: ImportResolution | undefined;
   hasDivider: boolean;
@@ -47,12 +47,12 @@ const SKIP_EXPLANATIONS: Record<SkipReason, string> = {
   extra_fields: 'It has more columns than the header',
 };
 
-export function PositionRow({
+export function ImportedPositionRow({
   row,
   resolution,
   hasDivider,
   onResolve,
-}: PositionRowProps): ReactElement {
+}: ImportedPositionRowProps): ReactElement {
   const { symbol, quantity, held_quantity: heldQuantity } = row;
   return (
     <View>

@@ -1,17 +1,11 @@
 import type { MarketStatus, PriceFreshness } from '@keelson/core/api/market';
-import { formatInstant } from '@keelson/core/formatting/dates';
 
+import { formatRecentTime } from '@/formatting/timeText';
 import type { Tone } from '@/theme/tones';
 
 type FreshnessLabel = { label: string; tone: Tone };
 
 export const SAMPLE_DATA_LABEL: FreshnessLabel = { label: 'Sample data', tone: 'warning' };
-
-/** The time for an instant from today, and otherwise the date. */
-export function formatRecentInstant(instant: string, now = new Date()): string {
-  const isToday = formatInstant(instant, 'monthDayYear') === formatInstant(now, 'monthDayYear');
-  return formatInstant(instant, isToday ? 'time' : 'monthDay');
-}
 
 /** `isCurrent` is false when the phone could not refresh the prices. */
 export function getFreshnessLabel(
@@ -20,7 +14,7 @@ export function getFreshnessLabel(
   isCurrent: boolean,
 ): FreshnessLabel | null {
   if (!status || !isCurrent || freshness?.is_stale) {
-    return freshness && { label: `As of ${formatRecentInstant(freshness.as_of)}`, tone: 'neutral' };
+    return freshness && { label: `As of ${formatRecentTime(freshness.as_of)}`, tone: 'neutral' };
   }
   if (status.is_sample_data) return SAMPLE_DATA_LABEL;
   if (freshness?.feed === 'end_of_day') return { label: 'End-of-day prices', tone: 'neutral' };

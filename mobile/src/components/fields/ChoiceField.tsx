@@ -1,12 +1,13 @@
-import { CURRENCY_NAMES } from '@keelson/core/portfolio/currencies';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Icon } from '@/components/Icon';
-import { ChoiceSheet, type Choice } from '@/components/sheets/ChoiceSheet';
-import { Text } from '@/components/Text';
-import { Touchable } from '@/components/Touchable';
 import { colors, radii, sizes, spacing } from '@/theme/tokens';
+
+import { Icon } from '../Icon';
+import { ChoiceSheet, type Choice } from '../sheets/ChoiceSheet';
+import { Text } from '../Text';
+import { Touchable } from '../Touchable';
+import { FieldLabel } from './FieldLabel';
 
 type ChoiceFieldProps<Value> = {
   label: string;
@@ -14,14 +15,6 @@ type ChoiceFieldProps<Value> = {
   value: Value;
   onChange: (value: Value) => void;
 };
-
-type CurrencyFieldProps = Pick<ChoiceFieldProps<string>, 'value' | 'onChange'>;
-
-const CURRENCY_CHOICES = Object.entries(CURRENCY_NAMES).map(([code, name]) => ({
-  value: code,
-  label: code,
-  description: name,
-}));
 
 /** Looks like a text field and opens a sheet of choices. */
 export function ChoiceField<Value>({
@@ -33,9 +26,7 @@ export function ChoiceField<Value>({
   const selectedLabel = selected?.label ?? 'Choose';
   return (
     <View style={styles.field}>
-      <Text variant="bodySmall" weight="semibold" color="textBody">
-        {label}
-      </Text>
+      <FieldLabel>{label}</FieldLabel>
       <Touchable
         aria-label={`${label}: ${selectedLabel}`}
         style={styles.box}
@@ -54,10 +45,6 @@ export function ChoiceField<Value>({
       />
     </View>
   );
-}
-
-export function CurrencyField(props: CurrencyFieldProps): ReactElement {
-  return <ChoiceField {...props} label="Currency" choices={CURRENCY_CHOICES} />;
 }
 
 const styles = StyleSheet.create({

@@ -1,9 +1,9 @@
 import type { ReactElement, ReactNode } from 'react';
 
-import { Chip } from '@/components/Chip';
-import { Column, Row } from '@/components/Flex';
-import { playSelectionHaptic } from '@/components/haptics';
-import { Text } from '@/components/Text';
+import { Chip } from '../Chip';
+import { Column, Row } from '../Flex';
+import { playSelectionHaptic } from '../haptics';
+import { FieldLabel } from './FieldLabel';
 
 type ChoiceChipsProps<Value> = {
   label: string;
@@ -24,9 +24,7 @@ export function ChoiceChips<Value>({
 }: ChoiceChipsProps<Value>): ReactElement {
   return (
     <Column gap="sm">
-      <Text variant="bodySmall" weight="semibold" color="textBody">
-        {title}
-      </Text>
+      <FieldLabel>{title}</FieldLabel>
       <Row role="radiogroup" aria-label={label} isWrapping>
         {options.map((option) => (
           <Chip

@@ -17,7 +17,7 @@ import {
 import { randomUUID } from 'expo-crypto';
 import { create } from 'zustand';
 
-import { getText, postJson } from '@/api/apiClient';
+import { postJson } from '@/api/apiClient';
 import { ApiError } from '@/api/apiError';
 import { MEMORY_ONLY } from '@/api/queryClient';
 import { playSuccessHaptic } from '@/components/haptics';
@@ -99,16 +99,6 @@ export function useUndoLastImport(): { canUndo: boolean; undoImport: () => void 
       if (undoId !== null) undoMutation.mutate(undoId);
     },
   };
-}
-
-export function useExportHoldings(): UseMutationResult<unknown, Error, void> {
-  const { files } = useServices();
-  return useMutation({
-    async mutationFn() {
-      const content = await getText('/holdings/export');
-      await files.shareFile({ name: 'keelson-holdings.csv', mimeType: 'text/csv', content });
-    },
-  });
 }
 
 function getLastUndoId(): string | null {

@@ -1,10 +1,10 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
-import type { Action } from '@/components/Button';
-import { IconTile } from '@/components/IconTile';
-import { ListRow } from '@/components/ListRow';
-import { BottomSheet } from '@/components/sheets/BottomSheet';
+import type { Action } from '../Button';
+import { IconTile } from '../IconTile';
+import { ListRow } from '../ListRow';
+import { BottomSheet } from './BottomSheet';
 
 export type SheetAction = Required<Action> & { description?: string; isDestructive?: boolean };
 
