@@ -55,6 +55,9 @@ const HANDLERS: Record<Topic<'suggestion'>, TopicHandler> = {
   raise_cash: suggestWithdrawal,
   fund_choice: suggestFunds,
   later_steps: suggestLaterSteps,
+  purchase_timing: suggestMoneyPlan,
+  sale_tax: suggestSale,
+  affordability: suggestWithdrawal,
   rationale: explainRationale,
   situation_update: answerSituationUpdate,
 };
