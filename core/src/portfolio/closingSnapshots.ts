@@ -1,9 +1,15 @@
 import type { Dividend } from '../market/dividends';
-import { findDateIndex, findDateIndexes, type PriceHistory } from '../market/priceHistory';
-import { listTradingDates } from '../market/tradingCalendar';
+import {
+  findCloseOnOrBefore,
+  findDateIndex,
+  findDateIndexes,
+  type PriceHistory,
+} from '../market/priceHistory';
+import { getPreviousTradingDate, listTradingDates } from '../market/tradingCalendar';
 import { addDays } from '../math/calendarDate';
 import { Decimal } from '../math/decimal';
-import { calculateReturnIndex, type Positions, restatePositions, type Snapshot } from './snapshot';
+import { getHeldQuantity, type Positions, restatePositions } from './positions';
+import { advanceSnapshot, revalueSnapshot, type Snapshot } from './snapshot';
 import type { SplitsBySymbol } from './splitAdjustment';
 
 // Closes are floats, and a sum of them is exact to about this many digits.
@@ -36,13 +42,43 @@ export function closeSnapshot(
     const value = new Decimal(values[index] ?? 0).toSignificantDigits(CLOSING_VALUE_DIGITS);
     return {
       date,
-      total_value: value.toFixed(),
+      ...revalueSnapshot(snapshot, value),
       net_flow: date === snapshot.date ? snapshot.net_flow : '0',
-      return_index: calculateReturnIndex(snapshot, value),
       dividend_income: incomes.get(index)?.toFixed() ?? '0',
       positions: null,
     };
   });
+}
+
+/** Prices the pending shares of `snapshot` at its day's closes. Those without a close stay pending. */
+export function pricePendingShares(
+  snapshot: Snapshot,
+  { histories, splits }: Pick<ClosingPrices, 'histories' | 'splits'>,
+): Snapshot {
+  const positions = restatePositions(snapshot.positions ?? [], splits);
+  const tradingDate = getPreviousTradingDate(addDays(snapshot.date, 1));
+  const quotes = new Map(
+    positions.map(({ symbol, price }) => {
+      const close = findFinalClose(histories, symbol, tradingDate);
+      return [symbol, { price: new Decimal(close ?? price).toFixed(), is_stale: !close }];
+    }),
+  );
+  const holdings = positions.map((position) => ({
+    ...position,
+    quantity: getHeldQuantity(position),
+  }));
+  return advanceSnapshot(snapshot, holdings, snapshot.date, { quotes, splits });
+}
+
+/** Undefined while the history of `symbol` ends before `tradingDate`. */
+export function findFinalClose(
+  histories: Histories,
+  symbol: string,
+  tradingDate: string,
+): number | undefined {
+  const history = histories.get(symbol);
+  if (!history || (history.dates.at(-1) ?? '') < tradingDate) return undefined;
+  return findCloseOnOrBefore(history, tradingDate) ?? history.closes[0];
 }
 
 /** The value of `positions` on the ascending `dates`. One with no history keeps its own price. */

@@ -1,17 +1,15 @@
 import type { Quote } from '../api/market';
-import { calculateSplitFactor } from '../market/splits';
 import { Decimal, sumDecimals } from '../math/decimal';
-import { roundAmount } from './lots';
-import { findDueSplit, type SplitsBySymbol } from './splitAdjustment';
-import type { StoredHolding } from './storedHolding';
-
-type HeldShares = Pick<StoredHolding, 'symbol' | 'quantity' | 'split_adjusted_through'>;
-
-/** A split that the user entered. It counts as a flow unless the market data later confirms it. */
-type ManualSplit = { previous_adjusted_through: string; added_quantity: string; price: string };
-
-export type Position = HeldShares & { price: string; manual_split?: ManualSplit };
-export type Positions = Position[];
+import { findEnteredSplit, findUnconfirmedSplit, reverseConfirmedFlows } from './manualSplits';
+import {
+  type HeldShares,
+  type Position,
+  type Positions,
+  restatePositions,
+  sumPendingValues,
+  sumPositionValues,
+} from './positions';
+import type { SplitsBySymbol } from './splitAdjustment';
 
 export type Snapshot = {
   /** In New York. */
@@ -40,128 +38,95 @@ export function advanceSnapshot(
   previous: Snapshot | undefined,
   holdings: readonly HeldShares[],
   date: string,
-  { quotes, splits }: SnapshotPrices,
+  prices: SnapshotPrices,
 ): Snapshot {
-  const previousPositions = restatePositions(previous?.positions ?? [], splits);
-  const previousBySymbol = new Map(
-    previousPositions.map((position) => [position.symbol, position]),
-  );
-  const priceShares = (shares: HeldShares): Position[] => {
-    const { symbol, quantity, split_adjusted_through } = shares;
-    const quote = quotes.get(symbol);
-    // A stale quote can be months old, and the move since then would count as return.
-    const isEnteredOnDate = split_adjusted_through === date && !previousBySymbol.has(symbol);
-    if (isEnteredOnDate && quote?.is_stale) return [];
-    const price = quote?.price ?? previousBySymbol.get(symbol)?.price;
-    return price === undefined ? [] : [{ symbol, quantity, split_adjusted_through, price }];
-  };
-
-  const positions = holdings
-    .flatMap(priceShares)
-    .map((position) => trackManualSplit(position, previousBySymbol.get(position.symbol), splits));
-  const totalValue = sumPositionValues(positions);
-  const valueBeforeFlow = sumPositionValues(previousPositions.flatMap(priceShares));
-  const correction = reverseConfirmedFlows(previousPositions, splits);
+  const previousPositions = restatePositions(previous?.positions ?? [], prices.splits);
+  const positions = listPositions(holdings, previousPositions, prices);
+  const totalValue = sumPositionValues(positions).plus(sumPendingValues(positions));
+  const beforeFlow = previous
+    ? revalueSnapshot(previous, sumQuotedValues(previousPositions, prices.quotes))
+    : { total_value: '0', return_index: 1 };
+  const correction = reverseConfirmedFlows(previousPositions, prices.splits);
   const earlierFlow = previous?.date === date ? previous.net_flow : 0;
+  const flow = totalValue.minus(beforeFlow.total_value);
   return {
     date,
     total_value: totalValue.toFixed(),
-    net_flow: totalValue.minus(valueBeforeFlow).plus(earlierFlow).minus(correction.flow).toFixed(),
-    return_index: previous
-      ? calculateReturnIndex(previous, valueBeforeFlow) * correction.growth
-      : 1,
+    net_flow: flow.plus(earlierFlow).minus(correction.flow).toFixed(),
+    return_index: beforeFlow.return_index * correction.growth,
     dividend_income: '0',
     positions,
   };
 }
 
-/** `snapshot` at newer prices, with no change in what is held. */
+/** The totals of `snapshot` at newer prices, with no change in what is held. */
 export function repriceSnapshot(snapshot: Snapshot, quotes: SnapshotPrices['quotes']): Snapshot {
-  const positions = (snapshot.positions ?? []).map((position) => ({
-    ...position,
-    price: quotes.get(position.symbol)?.price ?? position.price,
-  }));
-  const value = sumPositionValues(positions);
+  const positionValue = sumQuotedValues(snapshot.positions ?? [], quotes);
+  return { ...snapshot, ...revalueSnapshot(snapshot, positionValue), positions: null };
+}
+
+/** The totals after price moves alone take `sumPositionValues` of `snapshot` to `positionValue`. */
+export function revalueSnapshot(
+  snapshot: Snapshot,
+  positionValue: Decimal,
+): Pick<Snapshot, 'total_value' | 'return_index'> {
+  const pendingValue = sumPendingValues(snapshot.positions ?? []);
+  const previousValue = Decimal.sub(snapshot.total_value, pendingValue).toNumber();
+  const growth = previousValue > 0 ? positionValue.toNumber() / previousValue : 1;
   return {
-    ...snapshot,
-    total_value: value.toFixed(),
-    return_index: calculateReturnIndex(snapshot, value),
-    positions,
+    total_value: positionValue.plus(pendingValue).toFixed(),
+    return_index: snapshot.return_index * growth,
   };
 }
 
-/** The index after price moves alone take the positions of `snapshot` to `value`. */
-export function calculateReturnIndex(snapshot: Snapshot, value: Decimal): number {
-  const previousValue = Number(snapshot.total_value);
-  return snapshot.return_index * (previousValue > 0 ? value.toNumber() / previousValue : 1);
-}
-
-/** Expresses positions in today's shares, as quotes and split-adjusted history are. */
-export function restatePositions(positions: Positions, splits: SplitsBySymbol): Positions {
-  return positions.map((position) => {
-    const dueSplit = findDueSplit(position, splits);
-    if (!dueSplit) return position;
-    const { symbol, quantity, price, split_adjusted_through } = position;
-    const factor = calculateSplitFactor(splits.get(symbol) ?? [], split_adjusted_through);
-    return {
-      symbol,
-      quantity: roundAmount(factor.times(quantity)),
-      price: roundAmount(new Decimal(price).div(factor)),
-      split_adjusted_through: dueSplit.execution_date,
-    };
-  });
-}
-
-function trackManualSplit(
-  position: Position,
-  previous: Position | undefined,
-  splits: SplitsBySymbol,
-): Position {
-  if (previous && position.split_adjusted_through > previous.split_adjusted_through) {
-    const manualSplit = {
-      previous_adjusted_through: previous.split_adjusted_through,
-      added_quantity: new Decimal(position.quantity).minus(previous.quantity).toFixed(),
-      price: position.price,
-    };
-    return { ...position, manual_split: manualSplit };
-  }
-  const isPending =
-    previous?.manual_split &&
-    Decimal.sub(position.quantity, previous.manual_split.added_quantity).gt(0) &&
-    !findConfirmedSplit(previous, splits);
-  return isPending ? { ...position, manual_split: previous.manual_split } : position;
-}
-
-/** The shares of a confirmed split were no purchase: their flow is taken back and becomes growth. */
-function reverseConfirmedFlows(
-  positions: Positions,
-  splits: SplitsBySymbol,
-): { flow: Decimal; growth: number } {
-  let flow = new Decimal(0);
-  let addedValue = new Decimal(0);
-  for (const position of positions) {
-    const split = findConfirmedSplit(position, splits);
-    if (!split) continue;
-    flow = flow.plus(Decimal.mul(split.added_quantity, split.price));
-    addedValue = addedValue.plus(Decimal.mul(split.added_quantity, position.price));
-  }
-  if (addedValue.isZero()) return { flow, growth: 1 };
-  const value = sumPositionValues(positions);
-  return { flow, growth: value.div(value.minus(addedValue)).toNumber() };
-}
-
-function findConfirmedSplit(
-  { symbol, manual_split }: Position,
-  splits: SplitsBySymbol,
-): ManualSplit | undefined {
-  if (!manual_split) return undefined;
-  const isReported = findDueSplit(
-    { symbol, split_adjusted_through: manual_split.previous_adjusted_through },
-    splits,
+function listPositions(
+  holdings: readonly HeldShares[],
+  previousPositions: Positions,
+  prices: SnapshotPrices,
+): Positions {
+  const previousBySymbol = new Map(
+    previousPositions.map((position) => [position.symbol, position]),
   );
-  return isReported ? manual_split : undefined;
+  const heldSymbols = new Set(holdings.map(({ symbol }) => symbol));
+  const deletedHoldings = previousPositions
+    .filter(({ symbol }) => !heldSymbols.has(symbol))
+    .map((position) => ({ ...position, quantity: '0' }));
+  return [...holdings, ...deletedHoldings]
+    .flatMap((shares) => buildPosition(shares, previousBySymbol.get(shares.symbol), prices) ?? [])
+    .filter(({ quantity, pending_quantity }) => quantity !== '0' || pending_quantity);
 }
 
-function sumPositionValues(positions: Positions): Decimal {
-  return sumDecimals(positions.map(({ quantity, price }) => new Decimal(quantity).times(price)));
+/** Undefined for a symbol that has never had a price. */
+function buildPosition(
+  shares: HeldShares,
+  previous: Position | undefined,
+  { quotes, splits }: SnapshotPrices,
+): Position | undefined {
+  const { symbol, split_adjusted_through } = shares;
+  const quote = quotes.get(symbol);
+  const price = quote?.price ?? previous?.price;
+  if (price === undefined) return undefined;
+
+  const enteredSplit = previous && findEnteredSplit(shares, price, previous);
+  // A stale quote can be months old, and the move since then would count as return.
+  const isFlowPending = quote?.is_stale && !enteredSplit;
+  const quantity = isFlowPending ? (previous?.quantity ?? '0') : shares.quantity;
+  const pendingQuantity = Decimal.sub(shares.quantity, quantity);
+  return {
+    symbol,
+    quantity,
+    split_adjusted_through,
+    price,
+    pending_quantity: pendingQuantity.isZero() ? undefined : pendingQuantity.toFixed(),
+    manual_split: enteredSplit ?? (previous && findUnconfirmedSplit(quantity, previous, splits)),
+  };
+}
+
+/** A position without a quote keeps its price. */
+function sumQuotedValues(positions: Positions, quotes: SnapshotPrices['quotes']): Decimal {
+  return sumDecimals(
+    positions.map(({ symbol, quantity, price }) =>
+      Decimal.mul(quantity, quotes.get(symbol)?.price ?? price),
+    ),
+  );
 }

@@ -3,7 +3,8 @@ import type { ReturnPoint, ValuePoint, ValueRange } from '../api/portfolio';
 import { getRangePeriod } from '../market/performance';
 import { findDateIndex, findDateIndexes, type PriceHistory } from '../market/priceHistory';
 import { calculateClosingValues, type Histories } from './closingSnapshots';
-import type { Positions, Snapshot } from './snapshot';
+import { getHeldQuantity, type Positions } from './positions';
+import type { Snapshot } from './snapshot';
 
 export type Benchmark = { history: PriceHistory; quote: Pick<Quote, 'price' | 'trading_date'> };
 
@@ -98,7 +99,11 @@ export function estimatePastValues(
   const dates = longestDates
     .slice(Math.max(findDateIndex(longestDates, startDate), 0))
     .filter((date) => date < firstSnapshotDate);
-  const values = calculateClosingValues(positions, dates, histories);
+  const heldPositions = positions.map((position) => ({
+    ...position,
+    quantity: getHeldQuantity(position),
+  }));
+  const values = calculateClosingValues(heldPositions, dates, histories);
   return dates.map((date, index) => ({ date, value: roundChartValue(values[index] ?? 0) }));
 }
 

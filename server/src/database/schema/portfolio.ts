@@ -1,6 +1,6 @@
 import { INSTRUMENT_TYPES } from '@keelson/core/api/market';
 import { type SplitNotice, VISIBILITIES } from '@keelson/core/api/portfolio';
-import type { Positions } from '@keelson/core/portfolio/snapshot';
+import type { Positions } from '@keelson/core/portfolio/positions';
 import type { StoredHolding } from '@keelson/core/portfolio/storedHolding';
 import { sql } from 'drizzle-orm';
 import {

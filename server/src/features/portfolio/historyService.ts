@@ -3,7 +3,11 @@ import type { ValueHistory, ValuePoint, ValueRange } from '@keelson/core/api/por
 import { MARKET_SYMBOL } from '@keelson/core/market/benchmarks';
 import { getPreviousTradingDate } from '@keelson/core/market/tradingCalendar';
 import { addMonths } from '@keelson/core/math/calendarDate';
-import { closeSnapshot, type ClosingPrices } from '@keelson/core/portfolio/closingSnapshots';
+import {
+  closeSnapshot,
+  type ClosingPrices,
+  findFinalClose,
+} from '@keelson/core/portfolio/closingSnapshots';
 import { repriceSnapshot, type Snapshot } from '@keelson/core/portfolio/snapshot';
 import {
   type Benchmark,
@@ -65,7 +69,7 @@ export function createHistoryService(
   async function querySnapshots(userId: string, startDate: string | null): Promise<PricedHistory> {
     const stored = await loadHistory(userId, startDate);
     if (!stored) throw new PortfolioNotFoundError();
-    const prices = await store.loadPrices(listSymbols(stored.portfolio.holdings));
+    const prices = await store.loadPrices(stored.portfolio);
     return { ...stored, portfolio: { ...stored.portfolio, ...prices } };
   }
 
@@ -198,7 +202,8 @@ function hasClosingData(
   const lastTradingDate = getPreviousTradingDate(nextDate);
   return listSymbols(positions ?? []).every((symbol) => {
     if (instruments.get(symbol)?.is_active === false) return true;
-    const lastCloseDate = histories.get(symbol)?.dates.at(-1) ?? '';
-    return lastCloseDate >= lastTradingDate && dividends.has(symbol);
+    return (
+      findFinalClose(histories, symbol, lastTradingDate) !== undefined && dividends.has(symbol)
+    );
   });
 }

@@ -1,7 +1,6 @@
 import { MAX_HOLDING_COUNT } from '@keelson/core/api/holdings';
 import type { Quote } from '@keelson/core/api/market';
 import type { UsdRates } from '@keelson/core/portfolio/currencies';
-import { advanceSnapshot, type SnapshotPrices } from '@keelson/core/portfolio/snapshot';
 import {
   adjustForSplits,
   findDueSplit,
@@ -25,7 +24,7 @@ import {
   type StoredPortfolio,
   upsertHoldings,
 } from './queries';
-import { findLatestSnapshot, upsertSnapshots } from './snapshotQueries';
+import { loadSnapshotMarketData, saveSnapshot } from './snapshotWriter';
 
 export type PortfolioDependencies = Runtime & { market: MarketReader };
 
@@ -47,8 +46,9 @@ type Edit<Result> = (context: EditContext) => Result | Promise<Result>;
 export type PortfolioStore = {
   /** Writes only if a split or the day's snapshot is due. */
   readPortfolio: (userId: string) => Promise<StoredPortfolio & Prices>;
-  loadPrices: (symbols: string[]) => Promise<Prices>;
-  /** Whether `portfolio` reflects every split and has today's snapshot. */
+  /** For the holdings, and for deleted ones whose shares are still pending. */
+  loadPrices: (portfolio: PortfolioState) => Promise<Prices>;
+  /** Whether `portfolio` reflects every split and has today's snapshot, with every flow that can be priced. */
   isUpToDate: (portfolio: PortfolioState & Prices) => boolean;
   /** Runs `edit` in one transaction. Prices and rates are loaded first, also for `additions`. */
   editHoldings: <Result>(
@@ -71,7 +71,12 @@ export function createPortfolioStore({
     return portfolio;
   }
 
-  async function loadPrices(symbols: string[]): Promise<Prices> {
+  async function loadPrices(
+    { holdings, latest_snapshot }: PortfolioState,
+    addedSymbols: string[] = [],
+  ): Promise<Prices> {
+    const pendingSymbols = latest_snapshot?.pending_symbols ?? [];
+    const symbols = [...listSymbols(holdings), ...pendingSymbols, ...addedSymbols];
     const [quotes, splits] = await Promise.all([
       market.getQuotes(symbols),
       market.getSplits(symbols),
@@ -81,24 +86,31 @@ export function createPortfolioStore({
 
   async function loadPortfolioWithPrices(userId: string): Promise<StoredPortfolio & Prices> {
     const portfolio = await loadPortfolio(userId);
-    return { ...portfolio, ...(await loadPrices(listSymbols(portfolio.holdings))) };
+    return { ...portfolio, ...(await loadPrices(portfolio)) };
   }
 
   function isUpToDate(portfolio: PortfolioState & Prices): boolean {
     const { holdings, latest_snapshot, quotes, splits } = portfolio;
     if (holdings.some((holding) => findDueSplit(holding, splits))) return false;
     if (!latest_snapshot) return quotes.size === 0;
-    const hasNewlyPricedHolding = quotes.size > latest_snapshot.position_count;
-    return latest_snapshot.date >= getNewYorkDate(clock.now()) && !hasNewlyPricedHolding;
+    const { date, position_count, pending_symbols } = latest_snapshot;
+    const hasNewlyPricedFlow =
+      quotes.size > position_count ||
+      pending_symbols.some((symbol) => quotes.get(symbol)?.is_stale === false);
+    return date >= getNewYorkDate(clock.now()) && !hasNewlyPricedFlow;
   }
 
   const editHoldings: PortfolioStore['editHoldings'] = async (userId, additions, edit) => {
     const portfolio = await loadPortfolio(userId);
-    const involved = [...portfolio.holdings, ...additions];
     const [prices, usdRates] = await Promise.all([
-      loadPrices(uniq(listSymbols(involved))),
-      market.getUsdRates(listCurrencies(involved)),
+      loadPrices(portfolio, listSymbols(additions)),
+      market.getUsdRates(listCurrencies([...portfolio.holdings, ...additions])),
     ]);
+    const snapshotMarketData = await loadSnapshotMarketData(
+      market,
+      { ...portfolio, ...prices },
+      getNewYorkDate(clock.now()),
+    );
 
     return database.runAsUser(userId, async (executor) => {
       if (!(await lockPortfolio(executor, portfolio.id))) throw new ProfileNotFoundError();
@@ -117,7 +129,7 @@ export function createPortfolioStore({
       // An undo can restore a holding from before a split.
       applySplits(context, prices.splits);
       await saveHoldings(context, storedHoldings);
-      await saveSnapshot(context, prices);
+      await saveSnapshot(context, snapshotMarketData);
       return result;
     });
   };
@@ -166,17 +178,4 @@ async function saveHoldings(
   const deletedIds = storedHoldings.flatMap(({ id, symbol }) => (holdings.has(symbol) ? [] : id));
   await deleteHoldings(executor, deletedIds);
   await upsertHoldings(executor, portfolioId, changed, now);
-}
-
-async function saveSnapshot(
-  { executor, portfolioId, holdings, currentDate }: EditContext,
-  prices: SnapshotPrices,
-): Promise<void> {
-  const previous = await findLatestSnapshot(executor, portfolioId);
-  // Around midnight, another process's clock may already be on the next day.
-  const date = previous && previous.date > currentDate ? previous.date : currentDate;
-  const snapshot = advanceSnapshot(previous, [...holdings.values()], date, prices);
-  if (previous || snapshot.positions?.length) {
-    await upsertSnapshots(executor, portfolioId, [snapshot]);
-  }
 }

@@ -24,7 +24,7 @@ export type PortfolioRow = Pick<Portfolio, 'id' | 'name' | 'visibility' | 'base_
 
 export type StoredPortfolio = PortfolioRow & {
   holdings: StoredHolding[];
-  latest_snapshot: { date: string; position_count: number } | null;
+  latest_snapshot: { date: string; position_count: number; pending_symbols: string[] } | null;
 };
 
 /** What decides whether a split or today's snapshot is due. */
@@ -45,7 +45,8 @@ export const STORED_PORTFOLIO_COLUMNS = {
       from holdings where portfolio_id = portfolios.id order by symbol
     ) holding)`,
   latest_snapshot: sql<StoredPortfolio['latest_snapshot']>`(
-    select json_build_object('date', date, 'position_count', jsonb_array_length(positions))
+    select json_build_object('date', date, 'position_count', jsonb_array_length(positions),
+      'pending_symbols', jsonb_path_query_array(positions, '$[*] ? (exists(@.pending_quantity)).symbol'))
     from value_snapshots where portfolio_id = portfolios.id order by date desc limit 1)`,
 };
 
