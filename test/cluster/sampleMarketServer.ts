@@ -113,8 +113,10 @@ function createCorporateActionHandlers(market: MarketDataProvider): Handlers {
     },
     '/stocks/v1/dividends': async (query) => {
       const startDate = query.get('ex_dividend_date.gte') ?? '';
+      const dividends = await market.fetchDividends(getSymbols(query), startDate);
+      if (!dividends) return null;
       return wrapResults(
-        (await market.fetchDividends(getSymbols(query), startDate)).map((dividend) => ({
+        dividends.map((dividend) => ({
           ticker: dividend.symbol,
           ex_dividend_date: dividend.ex_dividend_date,
           pay_date: dividend.pay_date,

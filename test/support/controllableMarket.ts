@@ -145,10 +145,10 @@ function applyOverrides(
       ),
     ],
     fetchDividends: async (symbols, startDate) => [
-      ...(await sample.fetchDividends(
+      ...((await sample.fetchDividends(
         symbols.filter((symbol) => !overrides.dividends.has(symbol)),
         startDate,
-      )),
+      )) ?? []),
       ...symbols.flatMap((symbol) =>
         Object.entries(overrides.dividends.get(symbol) ?? {}).map(([date, amount]) => ({
           symbol,

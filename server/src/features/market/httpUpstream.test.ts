@@ -1,3 +1,4 @@
+import { DAY_MS } from '@keelson/core/math/timeUnits';
 import { expect, onTestFinished, test } from 'vitest';
 
 import { DEFAULT_TEST_TIME } from '../../../../test/fakes/fakeClock';
@@ -47,6 +48,17 @@ test('a symbol that no list contains can be found, opened and held', async () =>
   expect((await user.get('/search?q=aapl')).body).toMatchObject([{ symbol: 'AAPL' }]);
   expect((await user.get('/tickers/AAPL')).body.quote.price).toBe('120');
   expect((await user.get('/portfolios')).body[0].total_value).toBe('1200');
+});
+
+test('without a dividends endpoint, the return is labelled as a price change', async () => {
+  const { server, user } = await startMinimalSetup();
+  await user.post('/holdings', { symbol: 'AAPL', quantity: '10', avg_cost: '100' });
+  server.clock.advanceTime(3 * DAY_MS);
+  const [{ id }] = (await user.get('/portfolios')).body;
+
+  const history = await user.get(`/portfolios/${id}/history?range=1M`);
+
+  expect(history.body.includes_dividends).toBe(false);
 });
 
 test.each([401, 429])(

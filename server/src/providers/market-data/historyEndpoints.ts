@@ -16,6 +16,7 @@ import {
 /** How far back the smaller plans go. */
 const PLAN_HISTORY_MONTHS = [60, 24];
 const SPLITS_PATH = '/stocks/v1/splits';
+const DIVIDENDS_PATH = '/stocks/v1/dividends';
 const BAR_QUERY = { adjusted: true, sort: 'asc', limit: 50_000 };
 
 type HistoryEndpoints = Pick<
@@ -25,7 +26,7 @@ type HistoryEndpoints = Pick<
   fetchDividendRows: (
     symbols: string[],
     startDate: string,
-  ) => Promise<ReturnType<typeof parseDividends>>;
+  ) => Promise<ReturnType<typeof parseDividends> | null>;
 };
 
 export function createHistoryEndpoints(client: UpstreamClient, clock: Clock): HistoryEndpoints {
@@ -35,8 +36,8 @@ export function createHistoryEndpoints(client: UpstreamClient, clock: Clock): Hi
   async function fetchWithinPlan<Row>(
     kind: string,
     startDate: string,
-    fetchRows: (startDate: string) => Promise<Row[]>,
-  ): Promise<Row[]> {
+    fetchRows: (startDate: string) => Promise<Row[] | null>,
+  ): Promise<Row[] | null> {
     const currentDate = getNewYorkDate(clock.now());
     const planDates = PLAN_HISTORY_MONTHS.map((monthCount) =>
       addDays(addMonths(currentDate, -monthCount), 1),
@@ -54,29 +55,31 @@ export function createHistoryEndpoints(client: UpstreamClient, clock: Clock): Hi
     }
   }
 
-  function fetchBars<Row>(
+  async function fetchBars<Row>(
     symbol: string,
     interval: string,
     [startDate, endDate]: [string, string],
     parseRows: (body: unknown) => Row[],
   ): Promise<Row[]> {
     const path = `/v2/aggs/ticker/${encodeURIComponent(symbol)}/range/${interval}`;
-    return fetchWithinPlan('bars', startDate, (date) =>
+    const bars = await fetchWithinPlan('bars', startDate, (date) =>
       client.readPages(startPaging<Row>(`${path}/${date}/${endDate}`, BAR_QUERY), parseRows),
     );
+    return bars ?? [];
   }
 
+  /** Null when the upstream lacks the endpoint (404) or the plan excludes it (403). */
   function fetchEvents<Row>(
     path: string,
     dateField: string,
     symbols: string[],
     startDate: string,
     parseRows: (body: unknown) => Row[],
-  ): Promise<Row[]> {
+  ): Promise<Row[] | null> {
     const query = { 'ticker.any_of': symbols.join(','), sort: `${dateField}.asc`, limit: 5000 };
     return fetchWithinPlan(path, startDate, (date) =>
       client.readPages(startPaging<Row>(path, { ...query, [`${dateField}.gte`]: date }), parseRows),
-    );
+    ).catch(ignoreForbidden);
   }
 
   return {
@@ -94,11 +97,9 @@ export function createHistoryEndpoints(client: UpstreamClient, clock: Clock): Hi
         [startDate, endDate],
         parseIntradayPrices,
       ),
-    async fetchSplits(symbols, startDate) {
-      const splits = fetchEvents(SPLITS_PATH, 'execution_date', symbols, startDate, parseSplits);
-      return (await splits.catch(ignoreForbidden)) ?? [];
-    },
+    fetchSplits: async (symbols, startDate) =>
+      (await fetchEvents(SPLITS_PATH, 'execution_date', symbols, startDate, parseSplits)) ?? [],
     fetchDividendRows: (symbols, startDate) =>
-      fetchEvents('/stocks/v1/dividends', 'ex_dividend_date', symbols, startDate, parseDividends),
+      fetchEvents(DIVIDENDS_PATH, 'ex_dividend_date', symbols, startDate, parseDividends),
   };
 }

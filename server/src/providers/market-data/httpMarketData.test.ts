@@ -161,6 +161,18 @@ test('a dividend in another currency is converted to dollars', async () => {
   ]);
 });
 
+test.each([403, 404])('dividends are unknown when their endpoint returns %i', async (status) => {
+  const { adapter } = await startMarketUpstream({ '/stocks/v1/dividends': replyWithError(status) });
+
+  expect(await adapter.fetchDividends(['KO'], '2026-01-01')).toBeNull();
+});
+
+test('a dividends reply without rows means that none were paid', async () => {
+  const { adapter } = await startMarketUpstream({ '/stocks/v1/dividends': { status: 'OK' } });
+
+  expect(await adapter.fetchDividends(['KO'], '2026-01-01')).toEqual([]);
+});
+
 test('extended hours count as closed', async () => {
   const { adapter } = await startMarketUpstream({
     '/v1/marketstatus/now': { market: 'extended-hours' },

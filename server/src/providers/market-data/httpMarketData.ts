@@ -40,6 +40,7 @@ export function createHttpMarketData(settings: UpstreamSettings, clock: Clock): 
     /** Some US listings pay in another currency. Without its rate, a payment is left out. */
     async fetchDividends(symbols, startDate) {
       const rows = await fetchDividendRows(symbols, startDate);
+      if (!rows) return null;
       const usdRates = new Map([['USD', 1]]);
       for (const currency of uniq(rows.map((row) => row.currency))) {
         if (currency !== 'USD')

@@ -73,8 +73,8 @@ export type MarketDataProvider = {
   fetchUsdRate: (currency: string) => Promise<string | null>;
   /** Includes those announced for a future date. */
   fetchSplits: (symbols: string[], startDate: string) => Promise<ProviderSplit[]>;
-  /** Includes those declared for a future date. */
-  fetchDividends: (symbols: string[], startDate: string) => Promise<ProviderDividend[]>;
+  /** Includes those declared for a future date. Null when not offered: an empty list means none paid. */
+  fetchDividends: (symbols: string[], startDate: string) => Promise<ProviderDividend[] | null>;
   fetchIsMarketOpen: () => Promise<boolean | null>;
   fetchHolidays: () => Promise<MarketHoliday[]>;
   /** Newest first, for the whole market when `symbol` is null. */

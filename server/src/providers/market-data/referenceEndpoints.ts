@@ -30,7 +30,7 @@ export function createReferenceEndpoints(client: UpstreamClient): ReferenceEndpo
         startPaging<Listing>(TICKERS_PATH, { ...ACTIVE_STOCKS_QUERY, limit: 1000 });
       interruptedDownload = null;
       try {
-        return await client.readPages(progress, parseListings);
+        return (await client.readPages(progress, parseListings)) ?? [];
       } catch (error) {
         if (hasUpstreamStatus(error, 429)) interruptedDownload = progress;
         throw error;

@@ -32,10 +32,11 @@ export type UpstreamClient = {
   getResponse: (path: string) => Promise<Response | null>;
   /** Null for a 404. */
   getJson: (path: string, query?: Query) => Promise<unknown>;
+  /** Null for a 404 on the first page. The upstream reports "no rows" with a 200. */
   readPages: <Row>(
     progress: PagingProgress<Row>,
     parseRows: (body: unknown) => Row[],
-  ) => Promise<Row[]>;
+  ) => Promise<Row[] | null>;
 };
 
 const envelopeSchema = z
@@ -101,7 +102,8 @@ export function createUpstreamClient(
           );
         }
         const body = await getJson(progress.nextPath);
-        if (body === null && progress.visitedPaths.size > 0) {
+        if (body === null) {
+          if (progress.visitedPaths.size === 0) return null;
           throw new MarketDataError(404, `the page ${progress.nextPath} is missing`);
         }
         const { next_url } = envelopeSchema.parse(body);

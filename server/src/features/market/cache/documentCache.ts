@@ -26,7 +26,8 @@ type DocumentOptions<Value> = {
 type SymbolRowOptions<Row> = {
   name: string;
   maxEntryCount: number;
-  fetchRows: (symbols: string[]) => Promise<Row[]>;
+  /** Null, for rows that the upstream does not offer, is cached for each symbol. */
+  fetchRows: (symbols: string[]) => Promise<Row[] | null>;
 };
 
 /** A cache whose upstream takes one key a call. */
@@ -47,16 +48,16 @@ export function createDocumentCache<Value>(
 export function createSymbolRowCache<Row extends { symbol: string }>(
   context: CacheContext,
   { name, maxEntryCount, fetchRows }: SymbolRowOptions<Row>,
-): UpstreamCache<Omit<Row, 'symbol'>[]> {
-  return createUpstreamCache<Omit<Row, 'symbol'>[]>(context, {
+): UpstreamCache<Omit<Row, 'symbol'>[] | null> {
+  return createUpstreamCache<Omit<Row, 'symbol'>[] | null>(context, {
     name,
     maxEntryCount,
     store: createDocumentStore(context.database.system, name),
     batchSize: ROW_BATCH_SYMBOL_COUNT,
     async fetchValues(symbols) {
-      const rowsBySymbol = new Map(
-        Object.entries(groupBy(await fetchRows(symbols), (row): string => row.symbol)),
-      );
+      const rows = await fetchRows(symbols);
+      if (!rows) return new Map(symbols.map((key) => [key, null]));
+      const rowsBySymbol = new Map(Object.entries(groupBy(rows, (row): string => row.symbol)));
       return new Map(
         symbols.map((key) => [key, (rowsBySymbol.get(key) ?? []).map(({ symbol, ...row }) => row)]),
       );

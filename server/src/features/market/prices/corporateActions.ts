@@ -63,10 +63,11 @@ export function createCorporateActions(
   const dividendCache = createSymbolRowCache(context, {
     name: 'dividends',
     maxEntryCount: HISTORY_ENTRY_COUNT,
-    fetchRows: async (symbols) =>
-      sortBy(await marketData.fetchDividends(symbols, getStartDate(HISTORY_LOOKBACK_MONTHS)), [
-        'ex_dividend_date',
-      ]),
+    async fetchRows(symbols) {
+      const startDate = getStartDate(HISTORY_LOOKBACK_MONTHS);
+      const dividends = await marketData.fetchDividends(symbols, startDate);
+      return dividends && sortBy(dividends, ['ex_dividend_date']);
+    },
   });
   const alignedDividends = new WeakMap<
     StoredDividend[],
@@ -78,7 +79,7 @@ export function createCorporateActions(
     const freshSinceMs = Math.max(clock.now().getTime() - SPLITS_TTL_MS, dayStartMs);
     const hits = await splitCache.readEntries(symbols, { freshSinceMs, missTimeoutMs });
     return mapDefinedValues(hits, ({ value }) =>
-      value.filter(({ execution_date }) => execution_date <= status.current_date),
+      value?.filter(({ execution_date }) => execution_date <= status.current_date),
     );
   };
 
@@ -100,7 +101,7 @@ export function createCorporateActions(
         getSplits(symbols, missTimeoutMs),
       ]);
       return mapDefinedValues(hits, ({ value }, symbol) =>
-        alignDividends(value, splits.get(symbol) ?? []),
+        value ? alignDividends(value, splits.get(symbol) ?? []) : undefined,
       );
     },
   };
