@@ -1,7 +1,11 @@
 import type { CalculatorId, CalculatorInputs } from '../api/calculators';
 import { MONTHS_PER_YEAR } from '../math/timeUnits';
 import { RETURN_ASSUMPTIONS } from '../planning/returnAssumptions';
-import { EMERGENCY_FUND_MONTHS, WITHDRAWAL_RATE_PCT } from '../planning/thresholds';
+import {
+  ASSUMED_APR_PCT,
+  EMERGENCY_FUND_MONTHS,
+  WITHDRAWAL_RATE_PCT,
+} from '../planning/thresholds';
 
 export const INDEX_FUND_FEE_PCT = 0.03;
 
@@ -51,7 +55,7 @@ export const CALCULATOR_CATALOG: Record<CalculatorId, CatalogEntry> = {
     title: 'Loan payment',
     description: 'What a mortgage or loan costs',
     lessonSlug: 'mortgages',
-    defaultInputs: { amount: 300_000, apr_pct: 6.5 },
+    defaultInputs: { amount: 300_000, apr_pct: ASSUMED_APR_PCT.mortgage },
   },
   fee_drag: {
     title: 'Cost of fees',

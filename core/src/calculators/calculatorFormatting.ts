@@ -1,7 +1,6 @@
-import { formatUsd } from '../formatting/numbers';
+import { formatExactUsd, formatUsd } from '../formatting/numbers';
 import { formatCountWithNoun } from '../formatting/text';
 import { MONTHS_PER_YEAR } from '../math/timeUnits';
-import { formatExactUsd } from '../planning/labels';
 import { convertYearsToMonths } from './growth';
 
 const MAX_PRINTED_AMOUNT = 1e12;

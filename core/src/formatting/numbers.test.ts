@@ -2,6 +2,8 @@ import { expect, test } from 'vitest';
 
 import {
   formatAbbreviatedUsd,
+  formatApproximateUsd,
+  formatExactUsd,
   formatQuantity,
   formatSignedPct,
   formatUsd,
@@ -50,4 +52,18 @@ test.each([
   [null, 1, '—'],
 ])('formatWeightPct(%s, %s) is %s', (weightPct, fractionDigits, expected) => {
   expect(formatWeightPct(weightPct, fractionDigits)).toBe(expected);
+});
+
+it.each([
+  ['1200', '$1,200'],
+  ['1200.5', '$1,200.50'],
+])('formatExactUsd(%s) is %s', (value, expected) => {
+  expect(formatExactUsd(value)).toBe(expected);
+});
+
+it.each([
+  ['26351', '$26,400'],
+  ['4.804', '$4.80'],
+])('formatApproximateUsd(%s) is %s', (value, expected) => {
+  expect(formatApproximateUsd(value)).toBe(expected);
 });

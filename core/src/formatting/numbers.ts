@@ -38,6 +38,17 @@ export function formatUsd(value: OptionalValue, fractionDigits = 2): string {
   return formatStyled(value, { fractionDigits, prefix: '$' });
 }
 
+/** `$1,200`, or `$1,200.50` when `amount` has cents. */
+export function formatExactUsd(amount: DecimalValue): string {
+  return formatUsd(amount, new Decimal(amount).toDecimalPlaces(2).isInteger() ? 0 : 2);
+}
+
+/** Three significant digits, for a figure that follows "about": `$26,400`, `$4.80`. */
+export function formatApproximateUsd(amount: DecimalValue): string {
+  const rounded = new Decimal(amount).toSignificantDigits(3);
+  return rounded.abs().lt(10) ? formatExactUsd(rounded) : formatUsd(rounded, 0);
+}
+
 /** `+$1,234.50` */
 export function formatSignedUsd(value: OptionalValue, fractionDigits = 2): string {
   return formatStyled(value, { fractionDigits, prefix: '$', isSigned: true });

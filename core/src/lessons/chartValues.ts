@@ -1,6 +1,5 @@
 import type { LessonChart } from '../api/lessonChart';
-import { formatExactPct, formatQuantity } from '../formatting/numbers';
-import { formatExactUsd } from '../planning/labels';
+import { formatExactPct, formatExactUsd, formatQuantity } from '../formatting/numbers';
 
 const FORMATTERS = { usd: formatExactUsd, pct: formatExactPct, count: formatQuantity };
 

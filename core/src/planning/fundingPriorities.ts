@@ -1,9 +1,9 @@
 import type { FundingPriority } from '../api/planning';
 import type { Situation } from '../api/situation';
-import { formatExactPct } from '../formatting/numbers';
+import { formatExactPct, formatExactUsd } from '../formatting/numbers';
 import { sumDecimals } from '../math/decimal';
 import { getEmergencyFund, listFundingNeeds, listHighInterestDebts } from './fundingNeeds';
-import { describeDebtTerms, formatExactUsd, formatMonthsCovered } from './labels';
+import { describeDebtTerms, formatMonthsCovered } from './labels';
 import { HIGH_INTEREST_APR_PCT } from './thresholds';
 
 const NEARLY_COMPLETE_FRACTION = 0.75;

@@ -1,9 +1,9 @@
 import type { Goal } from '../api/profile';
 import type { Debt, DebtType } from '../api/situation';
 
-import { formatDecimal, formatExactPct, formatPct, formatUsd } from '../formatting/numbers';
+import { formatDecimal, formatExactPct, formatExactUsd, formatPct } from '../formatting/numbers';
 import { formatCountWithNoun, joinList } from '../formatting/text';
-import { Decimal, type DecimalValue } from '../math/decimal';
+import { Decimal } from '../math/decimal';
 import { GOAL_LABELS, GOAL_PHRASES } from '../profile/labels';
 import { type Allocation, getStockPct } from './allocation';
 import type { FundRole } from './fundSelection';
@@ -43,17 +43,6 @@ export const FUND_ROLE_PHRASES: Record<FundRole, string> = {
 };
 
 export const GOAL_TITLES: Record<Goal, string> = { ...GOAL_LABELS, other: 'Your other goal' };
-
-/** `$1,200`, or `$1,200.50` when `amount` has cents. */
-export function formatExactUsd(amount: DecimalValue): string {
-  return formatUsd(amount, new Decimal(amount).toDecimalPlaces(2).isInteger() ? 0 : 2);
-}
-
-/** Three significant digits, for a figure that follows "about": `$26,400`, `$4.80`. */
-export function formatApproximateUsd(amount: DecimalValue): string {
-  const rounded = new Decimal(amount).toSignificantDigits(3);
-  return rounded.abs().lt(10) ? formatExactUsd(rounded) : formatUsd(rounded, 0);
-}
 
 /** `2.8`; rounded down, so that an incomplete fund never reads as complete. */
 export function formatMonthsCovered(savings: Decimal, monthlyExpenses: Decimal): string {

@@ -1,10 +1,11 @@
 import type { MissingFact } from '../api/coach-cards/planningCards';
 import type { Situation } from '../api/situation';
+import { formatExactUsd } from '../formatting/numbers';
 import { GOAL_PHRASES } from '../profile/labels';
 import { getEmergencyFund, listOpenDebts } from './fundingNeeds';
 import { type DatedGoal, listDatedGoals, listUndatedGoals } from './goals';
 import type { Investor } from './investor';
-import { DEBT_TYPE_LABELS, describeDebtTerms, formatExactUsd } from './labels';
+import { DEBT_TYPE_LABELS, describeDebtTerms } from './labels';
 import { RETURN_ASSUMPTIONS } from './returnAssumptions';
 import { isFactKnown } from './situation';
 import { HIGH_INTEREST_APR_PCT } from './thresholds';

@@ -1,6 +1,6 @@
 import type { PlanStep } from '../api/coach-cards/planningCards';
 import type { Debt, Situation } from '../api/situation';
-import { formatExactPct } from '../formatting/numbers';
+import { formatApproximateUsd, formatExactPct, formatExactUsd } from '../formatting/numbers';
 import { formatShareCount } from '../formatting/text';
 import { Decimal } from '../math/decimal';
 import {
@@ -8,13 +8,7 @@ import {
   estimateMonthlyExpenses,
   type FundingPayment,
 } from './fundingNeeds';
-import {
-  DEBT_PHRASES,
-  describeMonthsCovered,
-  formatApproximateUsd,
-  formatExactUsd,
-  FUND_ROLE_LABELS,
-} from './labels';
+import { DEBT_PHRASES, describeMonthsCovered, FUND_ROLE_LABELS } from './labels';
 import type { MoneyPlan } from './moneyPlan';
 import type { Purchase } from './purchases';
 import type { Sale } from './sales';

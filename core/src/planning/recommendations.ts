@@ -1,6 +1,6 @@
 import type { Recommendation } from '../api/planning';
 import type { Situation } from '../api/situation';
-import { formatPct } from '../formatting/numbers';
+import { formatApproximateUsd, formatExactUsd, formatPct } from '../formatting/numbers';
 import { describeInvestor, describeRiskBand, GOAL_PHRASES } from '../profile/labels';
 import { calculateCurrentAllocation, calculateDrift } from './allocation';
 import {
@@ -12,13 +12,7 @@ import {
 import { fundGoals, projectGoal } from './goalProjection';
 import { listUndatedGoals } from './goals';
 import type { Investor } from './investor';
-import {
-  DEBT_PHRASES,
-  describeDebtTerms,
-  formatApproximateUsd,
-  formatExactUsd,
-  FUND_ROLE_PHRASES,
-} from './labels';
+import { DEBT_PHRASES, describeDebtTerms, FUND_ROLE_PHRASES } from './labels';
 import { listOversizedHoldings } from './positionLimits';
 import { formatProbability, getGoalStatus, TARGET_PROBABILITY_PCT } from './successProbability';
 import { calculateTargetAllocation } from './targetAllocation';

@@ -1,4 +1,5 @@
 import type { RiskBand } from '../api/profile';
+import type { DebtType } from '../api/situation';
 
 // The figures in this module are as of 2027-01-08.
 
@@ -11,6 +12,15 @@ export const FUNDING_ORDER_SOURCE = {
 // whitecoatinvestor.com/hrf_faq/what-order-should-i-fund-my-accounts-in
 export const HIGH_INTEREST_APR_PCT = 8;
 export const LOW_INTEREST_APR_PCT = 4;
+
+/** Used when the user names a debt without its rate; the answer then says so. Our own choices. */
+export const ASSUMED_APR_PCT: Record<DebtType, number> = {
+  credit_card: 22,
+  student_loan: 6,
+  car_loan: 7,
+  mortgage: 6.5,
+  other: 12,
+};
 
 // thecrunch.co/newsletter/prioritizing-your-money
 export const STARTER_FUND_MONTHS = 1;

@@ -1,17 +1,9 @@
 import { type Goal, GOALS } from '../api/profile';
 import type { Debt, DebtType, Situation, SituationUpdate } from '../api/situation';
 import { COUNTRY_NAMES } from './countries';
-import { DEBT_TYPE_LABELS, describeDebtTerms, formatExactUsd, GOAL_TITLES } from './labels';
+import { formatExactUsd } from '../formatting/numbers';
+import { DEBT_TYPE_LABELS, describeDebtTerms, GOAL_TITLES } from './labels';
 import { mergeSituation } from './situation';
-
-/** Used when the user names a debt without its rate; the answer then says so. */
-export const ASSUMED_APR_PCT: Record<DebtType, number> = {
-  credit_card: 22,
-  student_loan: 6,
-  car_loan: 7,
-  mortgage: 6,
-  other: 12,
-};
 
 const AMOUNT_FACT_LABELS = {
   monthly_income: 'Monthly income',

@@ -1,7 +1,6 @@
-import { formatPct } from '../../formatting/numbers';
+import { formatApproximateUsd, formatPct } from '../../formatting/numbers';
 import { joinSentences } from '../../formatting/text';
 import { Decimal } from '../../math/decimal';
-import { formatApproximateUsd } from '../../planning/labels';
 import { calculateMaxDrawdown } from '../../risk/riskStatistics';
 import type { AnalysisInput } from '../analysisInput';
 import { type Assessment, describeWindowGaps, reportShortHistory } from './assessment';

@@ -1,7 +1,6 @@
-import { formatPct } from '../../formatting/numbers';
+import { formatApproximateUsd, formatPct } from '../../formatting/numbers';
 import { joinSentences } from '../../formatting/text';
 import { applyAllocation } from '../../planning/allocation';
-import { formatApproximateUsd } from '../../planning/labels';
 import {
   calculateStressLoss,
   calculateWorstStressLoss,

@@ -1,8 +1,7 @@
 import type { RiskBand } from '../../api/profile';
-import { formatPct } from '../../formatting/numbers';
+import { formatApproximateUsd, formatPct } from '../../formatting/numbers';
 import { joinSentences } from '../../formatting/text';
 import { Decimal } from '../../math/decimal';
-import { formatApproximateUsd } from '../../planning/labels';
 import { describeRiskBand } from '../../profile/labels';
 import { calculateBeta, calculateVolatility } from '../../risk/riskStatistics';
 import type { AnalysisInput } from '../analysisInput';

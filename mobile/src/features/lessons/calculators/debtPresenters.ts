@@ -11,7 +11,7 @@ import {
   calculateMonthlyInterest,
 } from '@keelson/core/calculators/debt';
 import { convertYearsToMonths } from '@keelson/core/calculators/growth';
-import { formatExactUsd } from '@keelson/core/planning/labels';
+import { formatExactUsd } from '@keelson/core/formatting/numbers';
 
 import { colors } from '@/theme/tokens';
 

@@ -1,5 +1,5 @@
 import type { AllocationOptionsCard } from '@keelson/core/api/coach-cards/planningCards';
-import { formatApproximateUsd } from '@keelson/core/planning/labels';
+import { formatApproximateUsd } from '@keelson/core/formatting/numbers';
 import { RISK_BAND_LABELS } from '@keelson/core/profile/labels';
 import type { ReactElement } from 'react';
 

@@ -5,7 +5,7 @@ import type { Runtime } from '../../../dependencies';
 import type { Services } from '../../../services';
 import { ProfileNotFoundError } from '../../profile/service';
 import { isContinuingCrisis } from '../tools/conversation/answerDistress';
-import { applyThreadFacts } from '../tools/planning/threadFacts';
+import { applyThreadFacts } from '../tools/planning/mentions/threadFacts';
 import { runTool } from '../tools/runTool';
 import type { ToolContext, ToolResult, Turn } from '../tools/tool';
 import type { RoutedQuestion } from '../understanding/question';

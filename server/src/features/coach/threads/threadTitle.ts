@@ -3,7 +3,7 @@ import type { Intent } from '@keelson/core/coach/intents';
 import { formatUsd } from '@keelson/core/formatting/numbers';
 import { capitalizeFirst, joinList } from '@keelson/core/formatting/text';
 
-import { findTypedRequest } from '../tools/planning/moneyRequest';
+import { findTypedRequest } from '../tools/planning/mentions/moneyRequest';
 import type { RoutedQuestion } from '../understanding/question';
 import type { Topic } from '../understanding/topics';
 import { createExcerpt } from './excerpts';
@@ -92,6 +92,9 @@ const TITLE_TEMPLATES: { [Key in Intent]: Partial<Record<Topic<Key> | 'default',
     emergency_fund: 'My emergency fund',
     raise_cash: 'Raising cash',
     later_steps: 'My steps in order',
+    purchase_timing: 'When to invest',
+    sale_tax: 'Tax on a sale',
+    affordability: 'What I can afford',
     fund_choice: 'Choosing a fund',
     account_type: 'Which account to use',
     situation_update: 'My situation',

@@ -20,7 +20,7 @@ import { answerComparison } from './market/answerComparison';
 import { answerMarketOverview } from './market/answerMarketOverview';
 import { answerNews } from './market/answerNews';
 import { answerQuote } from './market/answerQuote';
-import { answerGoalProjection } from './planning/answerGoalProjection';
+import { answerGoalProjection } from './planning/projection/answerGoalProjection';
 import { answerSuggestion } from './planning/answerSuggestion';
 import type { CoachTool, ToolContext, ToolResult } from './tool';
 

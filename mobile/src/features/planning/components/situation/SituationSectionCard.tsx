@@ -1,7 +1,7 @@
 import type { Profile } from '@keelson/core/api/profile';
+import { formatExactUsd } from '@keelson/core/formatting/numbers';
 import { formatCountWithNoun } from '@keelson/core/formatting/text';
 import { hasDefaultHorizon } from '@keelson/core/planning/goals';
-import { formatExactUsd } from '@keelson/core/planning/labels';
 import { useState, type ReactElement } from 'react';
 
 import { Card } from '@/components/Card';

@@ -17,7 +17,10 @@ import type { RoutedQuestion, SuggestedQuestion } from '../../understanding/ques
 import type { Topic } from '../../understanding/topics';
 import { reportUnknownSymbols, requestPortfolioAccess } from '../commonResults';
 import { isRepeatedAnswer, refocusAnswer } from '../planning/refocusAnswer';
-import { compareAllocations, describePortfolioRisk } from '../planning/suggestAllocation';
+import {
+  compareAllocations,
+  describePortfolioRisk,
+} from '../planning/allocation/suggestAllocation';
 import { loadHoldingsSource, PROFILE_SOURCE } from '../sources';
 import type { Figure, ToolContext, ToolResult } from '../tool';
 import {

@@ -18,17 +18,17 @@ import {
   type SectorExposure,
 } from '@keelson/core/analysis/sectorExposure';
 import type { FindingId } from '@keelson/core/api/analysis';
-import { formatExactPct } from '@keelson/core/formatting/numbers';
+import { formatApproximateUsd, formatExactPct } from '@keelson/core/formatting/numbers';
 import { joinList, joinSentences } from '@keelson/core/formatting/text';
 import { SECTOR_ETF_SYMBOLS, SECTOR_LABELS } from '@keelson/core/market/sectors';
 import { sumDecimals } from '@keelson/core/math/decimal';
-import { formatApproximateUsd, FUND_ROLE_PHRASES } from '@keelson/core/planning/labels';
+import { FUND_ROLE_PHRASES } from '@keelson/core/planning/labels';
 import { STRESS_YEAR_SOURCE, STRESS_YEARS } from '@keelson/core/planning/stressYears';
 import { DRIFT_THRESHOLD_PCT } from '@keelson/core/planning/thresholds';
 import { calculateVolatility } from '@keelson/core/risk/riskStatistics';
 import { orderBy } from 'es-toolkit';
 
-import { findNamedAssetClass } from '../planning/assetClassMentions';
+import { findNamedAssetClass } from '../planning/mentions/assetClassMentions';
 import {
   type AnalysisAnswer,
   type AnalysisRequest,

@@ -1,10 +1,10 @@
 import type { Situation } from '@keelson/core/api/situation';
-import { formatUsd } from '@keelson/core/formatting/numbers';
+import { formatExactUsd, formatUsd } from '@keelson/core/formatting/numbers';
 import { joinList, joinSentences } from '@keelson/core/formatting/text';
 import type { Decimal } from '@keelson/core/math/decimal';
 import { listOpenDebts } from '@keelson/core/planning/fundingNeeds';
 import type { Investor } from '@keelson/core/planning/investor';
-import { DEBT_PHRASES, describeDebtTerms, formatExactUsd } from '@keelson/core/planning/labels';
+import { DEBT_PHRASES, describeDebtTerms } from '@keelson/core/planning/labels';
 import { calculateNetWorth } from '@keelson/core/planning/netWorth';
 
 import { leadWithAskedFact } from '../planning/answerParts';

@@ -5,7 +5,7 @@ import { isEqual } from 'es-toolkit';
 import type { RoutedQuestion } from '../../understanding/question';
 import type { ToolResult } from '../tool';
 import { citeProfile, joinParagraphs, type PlanningContext } from './answerParts';
-import { extractFacts } from './threadFacts';
+import { extractFacts } from './mentions/threadFacts';
 
 const DIRECT_ANSWER_PATTERN = /^\*\*(.+?)\*\*/;
 

@@ -1,12 +1,13 @@
 import type { CoachCard } from '@keelson/core/api/coach-cards/coachCard';
 import type { MissingFact } from '@keelson/core/api/coach-cards/planningCards';
 import type { PriceFreshness } from '@keelson/core/api/market';
+import { formatApproximateUsd } from '@keelson/core/formatting/numbers';
 import { joinList, joinSentences, type OptionalSentence } from '@keelson/core/formatting/text';
 import { combineFreshness } from '@keelson/core/market/freshness';
 import type { ClassValues } from '@keelson/core/planning/allocation';
 import { listDatedGoals, listUndatedGoals } from '@keelson/core/planning/goals';
 import type { Investor } from '@keelson/core/planning/investor';
-import { describeDatedGoal, formatApproximateUsd } from '@keelson/core/planning/labels';
+import { describeDatedGoal } from '@keelson/core/planning/labels';
 import { listFundingAssumptions } from '@keelson/core/planning/planBasis';
 import { calculateWorstStressLoss } from '@keelson/core/planning/stressYears';
 import { describeRiskBand, GOAL_PHRASES } from '@keelson/core/profile/labels';

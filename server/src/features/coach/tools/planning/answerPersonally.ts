@@ -1,14 +1,15 @@
 import { formatExactPct } from '@keelson/core/formatting/numbers';
 import { joinSentences } from '@keelson/core/formatting/text';
 import type { Investor } from '@keelson/core/planning/investor';
-import { ASSUMED_APR_PCT, describeFacts } from '@keelson/core/planning/typedFacts';
+import { ASSUMED_APR_PCT } from '@keelson/core/planning/thresholds';
+import { describeFacts } from '@keelson/core/planning/typedFacts';
 
 import type { RoutedQuestion } from '../../understanding/question';
 import type { ToolResult } from '../tool';
 import { loadInvestorSources, type PlanningContext } from './answerParts';
-import { listDebtRatesPct } from './debtMentions';
-import { convertThreadToUsd } from './foreignAmounts';
-import { extractFacts, isHypothetical } from './threadFacts';
+import { listDebtRatesPct } from './mentions/debtMentions';
+import { convertThreadToUsd } from './mentions/foreignAmounts';
+import { extractFacts, isHypothetical } from './mentions/threadFacts';
 
 /** Runs `answer` in US dollars, then adds the personal sources and any offer to save facts. */
 export async function answerPersonally<Question extends RoutedQuestion>(

@@ -4,7 +4,7 @@ import type { RoutedQuestion } from '../../understanding/question';
 import type { Topic } from '../../understanding/topics';
 import { createLessonCard } from '../lessons/lessonReferences';
 import type { ToolContext, ToolResult } from '../tool';
-import { classifyAmounts } from './amountRoles';
+import { classifyAmounts } from './mentions/amountRoles';
 import { FOLLOW_UPS } from './followUps';
 
 type Principle = { text: string; lessonSlug: string };

@@ -4,7 +4,7 @@ import { formatExactPct } from '@keelson/core/formatting/numbers';
 import { calculatePercentageOf } from '@keelson/core/math/percent';
 import { listOpenDebts } from '@keelson/core/planning/fundingNeeds';
 import { DEBT_PHRASES } from '@keelson/core/planning/labels';
-import { HIGH_INTEREST_APR_PCT } from '@keelson/core/planning/thresholds';
+import { ASSUMED_APR_PCT, HIGH_INTEREST_APR_PCT } from '@keelson/core/planning/thresholds';
 import { sum, sumBy } from 'es-toolkit';
 
 import { assumeExampleAmount, type CalculationRequest, findTypedYears } from './calculation';
@@ -13,7 +13,6 @@ import { assignFigures, type FigureSlot, SALARY_SLOT } from './typedFigures';
 type DebtProfile = {
   type: DebtType;
   exampleAmount: number;
-  aprPct: number;
   years: number;
   lessonSlug: string;
 };
@@ -33,7 +32,6 @@ export type DebtQuestion = {
 const GENERIC_PROFILE: DebtProfile = {
   type: 'other',
   exampleAmount: 10_000,
-  aprPct: 12,
   years: 5,
   lessonSlug: 'debt-payoff-methods',
 };
@@ -41,14 +39,13 @@ const GENERIC_PROFILE: DebtProfile = {
 const PROFILES_BY_PATTERN: [RegExp, DebtProfile][] = [
   [
     /\b(?:mort?gage|house|home|condo)\b/,
-    { type: 'mortgage', exampleAmount: 300_000, aprPct: 6.5, years: 30, lessonSlug: 'mortgages' },
+    { type: 'mortgage', exampleAmount: 300_000, years: 30, lessonSlug: 'mortgages' },
   ],
   [
     /\b(?:car|auto|truck|vehicle)\b/,
     {
       type: 'car_loan',
       exampleAmount: 30_000,
-      aprPct: 7,
       years: 5,
       lessonSlug: 'car-loans-and-leases',
     },
@@ -58,7 +55,6 @@ const PROFILES_BY_PATTERN: [RegExp, DebtProfile][] = [
     {
       type: 'student_loan',
       exampleAmount: 30_000,
-      aprPct: 6,
       years: 10,
       lessonSlug: 'student-loans',
     },
@@ -68,7 +64,6 @@ const PROFILES_BY_PATTERN: [RegExp, DebtProfile][] = [
     {
       type: 'credit_card',
       exampleAmount: 5_000,
-      aprPct: 22,
       years: 3,
       lessonSlug: 'debt-payoff-methods',
     },
@@ -155,7 +150,10 @@ export function readDebtQuestion(request: CalculationRequest): DebtQuestion {
     aprPct:
       typed.aprPct ??
       storedDebt?.apr_pct ??
-      assumeValue(profile.aprPct, `a rate of ${formatExactPct(profile.aprPct)}`),
+      assumeValue(
+        ASSUMED_APR_PCT[profile.type],
+        `a rate of ${formatExactPct(ASSUMED_APR_PCT[profile.type])}`,
+      ),
     payment: isPaymentSuperseded(request)
       ? undefined
       : (payment ?? (storedDebt && assumeStoredPayment(storedDebt, request))),

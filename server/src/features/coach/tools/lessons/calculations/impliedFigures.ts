@@ -4,7 +4,7 @@ import { MONTHS_PER_YEAR } from '@keelson/core/math/timeUnits';
 import { minBy, without } from 'es-toolkit';
 
 import type { RoutedQuestion } from '../../../understanding/question';
-import { getMentionPhrase } from '../../planning/amountRoles';
+import { getMentionPhrase } from '../../planning/mentions/amountRoles';
 import { measureLogDistance, SALARY_CUE } from './typedFigures';
 
 type Question = RoutedQuestion<'calculation'>;

@@ -1,10 +1,14 @@
 import { formatAmount, formatYears } from '@keelson/core/calculators/calculatorFormatting';
 import { calculateGrowth } from '@keelson/core/calculators/growth';
 import { calculateRealReturnPct } from '@keelson/core/calculators/returns';
-import { formatDecimal, formatExactPct, formatQuantity } from '@keelson/core/formatting/numbers';
+import {
+  formatDecimal,
+  formatExactPct,
+  formatExactUsd,
+  formatQuantity,
+} from '@keelson/core/formatting/numbers';
 import { applyChangePct, calculatePercentageOf } from '@keelson/core/math/percent';
 import { MONTHS_PER_YEAR } from '@keelson/core/math/timeUnits';
-import { formatExactUsd } from '@keelson/core/planning/labels';
 import { sumBy } from 'es-toolkit';
 
 import { createBarsCard } from '../lessonReferences';

@@ -12,9 +12,8 @@ import {
   calculateMinimumPaymentPayoff,
   calculateMonthlyInterest,
 } from '@keelson/core/calculators/debt';
-import { formatExactPct } from '@keelson/core/formatting/numbers';
+import { formatExactPct, formatExactUsd } from '@keelson/core/formatting/numbers';
 import { formatCountWithNoun, joinSentences } from '@keelson/core/formatting/text';
-import { formatExactUsd } from '@keelson/core/planning/labels';
 
 import { createCalculatorCard } from '../lessonReferences';
 import { type Calculation, type CalculationRequest, validateInputs } from './calculation';

@@ -3,12 +3,16 @@ import {
   calculateAnnualizedReturnPct,
   calculateBreakEvenGainPct,
 } from '@keelson/core/calculators/returns';
-import { formatExactPct, formatQuantity, formatSignedPct } from '@keelson/core/formatting/numbers';
+import {
+  formatExactPct,
+  formatExactUsd,
+  formatQuantity,
+  formatSignedPct,
+} from '@keelson/core/formatting/numbers';
 import { applyChangePct, calculateChangePct } from '@keelson/core/math/percent';
-import { formatExactUsd } from '@keelson/core/planning/labels';
 
 import type { RateMention } from '../../../understanding/question';
-import { getMentionPhrase } from '../../planning/amountRoles';
+import { getMentionPhrase } from '../../planning/mentions/amountRoles';
 import { createBarsCard } from '../lessonReferences';
 import {
   assumeExampleAmount,

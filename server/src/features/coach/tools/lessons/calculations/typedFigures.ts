@@ -3,7 +3,11 @@ import { minBy, sortBy } from 'es-toolkit';
 
 import type { AmountMention, RoutedQuestion } from '../../../understanding/question';
 import type { Topic } from '../../../understanding/topics';
-import { convertToMonthlyAmount, getMentionPhrase } from '../../planning/amountRoles';
+import {
+  convertToMonthlyAmount,
+  getMentionPhrase,
+  MIN_IMPLIED_YEARLY_AMOUNT,
+} from '../../planning/mentions/amountRoles';
 
 type FigureKind = 'lump_sum' | 'monthly' | 'rate';
 
@@ -32,9 +36,6 @@ export const SALARY_SLOT: FigureSlot<'monthlySalary'> = {
   cue: SALARY_CUE,
   isCueRequired: true,
 };
-
-/** In "I spend 48k", an amount this large with no stated period is yearly rather than monthly. */
-const MIN_IMPLIED_YEARLY_AMOUNT = 15_000;
 
 /** In "the interest on $5,000 a month", the period belongs to the result. */
 const BALANCE_PATTERN =

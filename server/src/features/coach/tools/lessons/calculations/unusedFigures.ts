@@ -3,7 +3,7 @@ import { formatExactPct } from '@keelson/core/formatting/numbers';
 import { attempt, isEqual } from 'es-toolkit';
 
 import type { RoutedQuestion } from '../../../understanding/question';
-import { getMentionPhrase } from '../../planning/amountRoles';
+import { getMentionPhrase } from '../../planning/mentions/amountRoles';
 import type { Calculation } from './calculation';
 import { SALARY_CUE } from './typedFigures';
 

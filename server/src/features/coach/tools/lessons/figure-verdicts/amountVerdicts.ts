@@ -1,6 +1,5 @@
 import { formatAmount } from '@keelson/core/calculators/calculatorFormatting';
-import { formatPct } from '@keelson/core/formatting/numbers';
-import { formatApproximateUsd } from '@keelson/core/planning/labels';
+import { formatApproximateUsd, formatPct } from '@keelson/core/formatting/numbers';
 import { type FilingStatus, getTaxLimits } from '@keelson/core/tax/taxLimits';
 import { estimateIncomeTax } from '@keelson/core/tax/taxRules';
 

@@ -3,7 +3,7 @@ import { MONTHS_PER_YEAR } from '@keelson/core/math/timeUnits';
 import type { Investor } from '@keelson/core/planning/investor';
 
 import type { RoutedQuestion } from '../../../understanding/question';
-import { convertToMonthlyAmount } from '../../planning/amountRoles';
+import { convertToMonthlyAmount } from '../../planning/mentions/amountRoles';
 import { listContinuedQuestions } from '../calculations/typedFigures';
 import type { LessonNote } from '../personal-notes/lessonNote';
 import { assessDepositBalance, assessRothEligibility, assessTaxBracket } from './amountVerdicts';

@@ -5,9 +5,8 @@ import {
 } from '@keelson/core/calculators/calculatorCatalog';
 import { formatAmount, formatYears } from '@keelson/core/calculators/calculatorFormatting';
 import { calculateFeeDrag } from '@keelson/core/calculators/feeDrag';
-import { formatExactPct } from '@keelson/core/formatting/numbers';
+import { formatApproximateUsd, formatExactPct } from '@keelson/core/formatting/numbers';
 import { calculatePercentageOf } from '@keelson/core/math/percent';
-import { formatApproximateUsd } from '@keelson/core/planning/labels';
 import { RETURN_ASSUMPTIONS } from '@keelson/core/planning/returnAssumptions';
 import {
   HIGH_INTEREST_APR_PCT,

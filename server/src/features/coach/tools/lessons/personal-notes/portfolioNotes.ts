@@ -3,7 +3,12 @@ import { formatYears } from '@keelson/core/calculators/calculatorFormatting';
 import { calculateFeeDrag } from '@keelson/core/calculators/feeDrag';
 import { calculateGrowth } from '@keelson/core/calculators/growth';
 import { calculateWithdrawal } from '@keelson/core/calculators/withdrawal';
-import { formatExactPct, formatPct, formatUsd } from '@keelson/core/formatting/numbers';
+import {
+  formatApproximateUsd,
+  formatExactPct,
+  formatPct,
+  formatUsd,
+} from '@keelson/core/formatting/numbers';
 import { joinList } from '@keelson/core/formatting/text';
 import { findCatalogEtf } from '@keelson/core/market/etfCatalog';
 import { ETF_CATEGORIES } from '@keelson/core/market/etfCategories';
@@ -11,11 +16,7 @@ import { getAge } from '@keelson/core/planning/accountTypes';
 import { calculateCurrentAllocation } from '@keelson/core/planning/allocation';
 import { listDatedGoals } from '@keelson/core/planning/goals';
 import type { Investor } from '@keelson/core/planning/investor';
-import {
-  describeAllocation,
-  formatApproximateUsd,
-  FUND_ROLE_PHRASES,
-} from '@keelson/core/planning/labels';
+import { describeAllocation, FUND_ROLE_PHRASES } from '@keelson/core/planning/labels';
 import { hasSizeLimit } from '@keelson/core/planning/positionLimits';
 import { getWithdrawalRule, type WithdrawalRule } from '@keelson/core/planning/retirement';
 import { calculateWorstStressLoss } from '@keelson/core/planning/stressYears';

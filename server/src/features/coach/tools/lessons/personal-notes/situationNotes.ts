@@ -5,7 +5,7 @@ import { formatAmount, formatYears } from '@keelson/core/calculators/calculatorF
 import { calculateMonthlyInterest } from '@keelson/core/calculators/debt';
 import { calculateEmergencyFund } from '@keelson/core/calculators/emergencyFund';
 import { calculateInflation } from '@keelson/core/calculators/inflation';
-import { formatExactPct, formatUsd } from '@keelson/core/formatting/numbers';
+import { formatApproximateUsd, formatExactPct, formatUsd } from '@keelson/core/formatting/numbers';
 import { Decimal } from '@keelson/core/math/decimal';
 import { calculatePercentageOf } from '@keelson/core/math/percent';
 import { getGoalAllocation } from '@keelson/core/planning/allocationTables';
@@ -18,7 +18,6 @@ import {
   describeDatedGoal,
   describeDebtTerms,
   describeMonthsCovered,
-  formatApproximateUsd,
 } from '@keelson/core/planning/labels';
 import { calculateNetWorth } from '@keelson/core/planning/netWorth';
 import { estimateRetirementTarget } from '@keelson/core/planning/retirement';

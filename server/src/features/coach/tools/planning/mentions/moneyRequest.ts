@@ -1,0 +1,114 @@
+import { Decimal } from '@keelson/core/math/decimal';
+import { listDatedGoals } from '@keelson/core/planning/goals';
+import type { Investor } from '@keelson/core/planning/investor';
+import type { MoneyRequest } from '@keelson/core/planning/moneyPlan';
+
+import type { AmountMention, RoutedQuestion } from '../../../understanding/question';
+import { type AmountRole, classifyAmounts, convertToMonthlyAmount } from './amountRoles';
+import { listQuestionChain } from '../answerParts';
+import { findHorizonYears, findNamedGoal } from './goalMentions';
+import { asksAboutSavings } from './threadFacts';
+
+const EXAMPLE_AMOUNT = 1000;
+const MIN_AMOUNT = 0.01;
+const ALTERNATIVE_PATTERN =
+  /\b(?:or|not|instead|between|of (?:it|that|my|the))\b|\dk?(?:-| to )\$?\d/i;
+
+export type ParsedMoneyRequest = MoneyRequest & {
+  /** `contribution` is the stored monthly one, and `surplus` is income less expenses. */
+  origin: 'question' | 'contribution' | 'surplus' | 'example';
+};
+
+export function parseMoneyRequest(
+  question: RoutedQuestion,
+  investor: Investor,
+): ParsedMoneyRequest {
+  const chain = listQuestionChain(question).filter(({ intent }) => intent === 'suggestion');
+  const typedRequest = chain.reduceRight<MoneyRequest | undefined>(
+    (earlier, link) => findTypedRequest(link) ?? (earlier && scaleRequest(earlier, link.text)),
+    undefined,
+  );
+  return {
+    ...(typedRequest ? { ...typedRequest, origin: 'question' } : getDefaultRequest(investor)),
+    earmark: chain.map((link) => findEarmark(link, investor)).find(Boolean),
+    preferredSymbol: [...question.symbols, ...question.proxySymbols][0],
+  };
+}
+
+/** The amount that this message alone asks about. */
+export function findTypedRequest(question: RoutedQuestion): MoneyRequest | undefined {
+  return listRequestedAmounts(question).map(convertToRequest)[0];
+}
+
+/** Both parts of "$1,000 now and $200 a month"; null unless the message adds one amount to another. */
+export function parseCombinedRequests(
+  question: RoutedQuestion,
+  investor: Investor,
+): [ParsedMoneyRequest, ParsedMoneyRequest] | null {
+  const [first, second] = listRequestedAmounts(question).map((amount): ParsedMoneyRequest => ({
+    ...convertToRequest(amount),
+    origin: 'question',
+    earmark: findEarmark(narrowToClause(question, amount), investor),
+  }));
+  if (!first || !second || ALTERNATIVE_PATTERN.test(question.text)) return null;
+  return first.cadence === 'monthly' && second.cadence === 'once'
+    ? [second, first]
+    : [first, second];
+}
+
+/** In "$5,000 for the house and $2,000 for retirement", each amount has the goal that follows it. */
+function narrowToClause(
+  question: RoutedQuestion,
+  { followingText }: AmountMention,
+): RoutedQuestion {
+  const clause = { ...question, text: followingText };
+  return findNamedGoal(clause) ? clause : question;
+}
+
+export function listRequestedAmounts(question: RoutedQuestion): AmountMention[] {
+  const amounts = classifyAmounts(question).filter((amount) => amount.value >= MIN_AMOUNT);
+  const roles: AmountRole[] = asksAboutSavings(question)
+    ? ['savings']
+    : ['subject', 'contribution'];
+  return roles.flatMap((role) => amounts.filter((candidate) => candidate.role === role));
+}
+
+function convertToRequest(amount: AmountMention): MoneyRequest {
+  const cadence = amount.cadence === 'once' ? 'once' : 'monthly';
+  return { amount: convertToMonthlyAmount(amount), cadence };
+}
+
+/** Money for the sole goal needs no earmark, since the holdings serve that goal too. */
+function findEarmark(question: RoutedQuestion, investor: Investor): MoneyRequest['earmark'] {
+  const datedGoals = listDatedGoals(investor);
+  const namedGoal = findNamedGoal(question);
+  const matchingGoal = datedGoals.find(({ goal }) => goal === namedGoal);
+  if (matchingGoal) return datedGoals.length > 1 ? matchingGoal : undefined;
+  const horizonYears = findHorizonYears(question, investor.currentYear);
+  const goal = namedGoal ?? findNamedGoal(question.previous ?? question) ?? 'other';
+  return horizonYears ? { goal, horizonYears } : undefined;
+}
+
+/** Applies "what about half?" or "and double that?" to the earlier amount. */
+function scaleRequest(request: MoneyRequest, text: string): MoneyRequest {
+  const { amount } = request;
+  if (/(?<!and )\bhalf\b(?! and)/i.test(text))
+    return { ...request, amount: amount.div(2).toDecimalPlaces(2) };
+  return /\b(?:double|twice) (?:that|as much)\b/i.test(text)
+    ? { ...request, amount: amount.times(2) }
+    : request;
+}
+
+export function getDefaultRequest({ situation }: Investor): ParsedMoneyRequest {
+  const { monthly_contribution, monthly_income, monthly_expenses } = situation;
+  const contribution = new Decimal(monthly_contribution ?? 0);
+  if (contribution.gt(0))
+    return { amount: contribution, cadence: 'monthly', origin: 'contribution' };
+  const surplus =
+    monthly_income && monthly_expenses
+      ? new Decimal(monthly_income).minus(monthly_expenses).floor()
+      : null;
+  return surplus?.gt(0)
+    ? { amount: surplus, cadence: 'monthly', origin: 'surplus' }
+    : { amount: new Decimal(EXAMPLE_AMOUNT), cadence: 'once', origin: 'example' };
+}

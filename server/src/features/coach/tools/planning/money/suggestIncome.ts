@@ -1,0 +1,115 @@
+import type { TargetFund } from '@keelson/core/api/coach-cards/planningCards';
+import { calculateRequiredBalance } from '@keelson/core/calculators/withdrawal';
+import { formatApproximateUsd, formatExactUsd, formatPct } from '@keelson/core/formatting/numbers';
+import { calculatePercentageOf } from '@keelson/core/math/percent';
+import { sumAmounts } from '@keelson/core/planning/fundingNeeds';
+import { listDatedGoals } from '@keelson/core/planning/goals';
+import { describeAllocation } from '@keelson/core/planning/labels';
+import { type MoneyPlan, planMoney } from '@keelson/core/planning/moneyPlan';
+import { listTargetFunds } from '@keelson/core/planning/purchases';
+import { sumBy } from 'es-toolkit';
+
+import type { AmountMention, RoutedQuestion } from '../../../understanding/question';
+import type { ToolResult } from '../../tool';
+import { convertToMonthlyAmount, getMentionPhrase } from '../mentions/amountRoles';
+import { citeProfile, joinParagraphs, type PlanningContext } from '../answerParts';
+import { FOLLOW_UPS } from '../followUps';
+import { parseMoneyRequest } from '../mentions/moneyRequest';
+import { buildPlanResult, formatRequestAmount } from './planResult';
+import {
+  describeEmployerMatch,
+  describeNeedSubject,
+  describePlanRisk,
+  listCashPayments,
+} from './planSentences';
+import { loadYieldsPct } from '../trades/securityEvidence';
+import { describeCaveats, suggestMoneyPlan } from './suggestMoneyPlan';
+
+const EXAMPLE_BALANCE = 10_000;
+const DESIRED_INCOME_PATTERN =
+  /\b(?:want|need|get|make|earn|generate|pays?(?: me)?) #|# (?:(?:in|of|from) )?(?:passive |dividend )?(?:income|dividends)/;
+
+export async function suggestIncome(
+  question: RoutedQuestion,
+  context: PlanningContext,
+): Promise<ToolResult> {
+  const { investor } = context;
+  const desiredIncome = question.amounts.find(
+    (amount) => amount.cadence !== 'once' && DESIRED_INCOME_PATTERN.test(getMentionPhrase(amount)),
+  );
+  // In "monthly income from $300,000", the income is monthly and the balance is not.
+  const amounts = question.amounts
+    .filter((amount) => amount !== desiredIncome)
+    .map((amount): AmountMention =>
+      /\b(?:from|off) #$/.test(getMentionPhrase(amount)) && amount.followingText === ''
+        ? { ...amount, cadence: 'once' }
+        : amount,
+    );
+  const request = parseMoneyRequest({ ...question, amounts }, investor);
+  // Money that is needed within three years stays in Treasury bills, which pay income too.
+  if (planMoney(investor, request).target.cash === 100) {
+    return suggestMoneyPlan({ ...question, amounts }, context);
+  }
+
+  const incomeGoal = listDatedGoals(investor).find(({ goal }) => goal === 'income');
+  // Someone who asks for income without having it as a goal wants it to start now.
+  const earmark = { goal: 'income' as const, horizonYears: incomeGoal?.horizonYears ?? 0 };
+  const plan = planMoney(investor, { ...request, earmark });
+  const funds = listTargetFunds(plan.target, investor.portfolio.holdings, true);
+  const yieldPct = await loadBlendedYieldPct(funds, context);
+  const [firstPayment] = listCashPayments(plan);
+  const text = joinParagraphs(
+    [
+      firstPayment
+        ? `**Take care of your ${describeNeedSubject(firstPayment.need)} first, then pair bonds with a dividend fund.**`
+        : '**Pair bonds with a dividend fund.**',
+      `For ${citeProfile(investor)}, I would hold income money as ${describeAllocation(plan.target)}.`,
+      describeYield(yieldPct, plan, Number(investor.portfolio.total_value), desiredIncome),
+      describeEmployerMatch(plan),
+    ],
+    [
+      'Payouts can be cut.',
+      describePlanRisk(plan),
+      ...describeCaveats(request, question, investor),
+    ],
+  );
+  const title = `Income plan for ${formatRequestAmount(request)}`;
+  const followUps = [FOLLOW_UPS.dividendLesson, FOLLOW_UPS.accountType, FOLLOW_UPS.onTrack];
+  return buildPlanResult(
+    { plan, text, title, followUps, showsLaterFunds: true },
+    question,
+    context,
+  );
+}
+
+/** Null unless every fund's yield is known. */
+async function loadBlendedYieldPct(
+  funds: readonly TargetFund[],
+  context: PlanningContext,
+): Promise<number | null> {
+  const quotes = await context.market.getQuotes(funds.map((fund) => fund.symbol));
+  const yieldsPct = await loadYieldsPct(quotes, context);
+  if (yieldsPct.size < funds.length) return null;
+  return sumBy(funds, (fund) => (fund.weight_pct * (yieldsPct.get(fund.symbol) ?? 0)) / 100);
+}
+
+function describeYield(
+  yieldPct: number | null,
+  plan: MoneyPlan,
+  portfolioValue: number,
+  desiredIncome?: AmountMention,
+): string {
+  if (!yieldPct) return 'I can’t load these funds’ payouts right now.';
+  const opening = `That mix paid about ${formatPct(yieldPct)} over the past year`;
+  if (desiredIncome) {
+    const monthlyIncome = convertToMonthlyAmount(desiredIncome);
+    const balance = calculateRequiredBalance(12 * monthlyIncome.toNumber(), yieldPct);
+    return `${opening}, so ${formatExactUsd(monthlyIncome)} a month would take about ${formatApproximateUsd(balance)} invested; you hold ${formatApproximateUsd(portfolioValue)}.`;
+  }
+  const isLumpSum = plan.request.cadence === 'once' && plan.purchases.length > 0;
+  const balance = isLumpSum
+    ? sumAmounts(plan.purchases).toNumber()
+    : Math.max(portfolioValue, EXAMPLE_BALANCE);
+  const yearlyIncome = calculatePercentageOf(yieldPct, balance);
+  return `${opening}, or ${formatApproximateUsd(yearlyIncome)} a year on ${formatApproximateUsd(balance)} (${formatApproximateUsd(yearlyIncome / 12)} a month).`;
+}
