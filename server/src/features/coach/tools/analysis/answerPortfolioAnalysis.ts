@@ -16,11 +16,11 @@ import { describeInvestor } from '@keelson/core/profile/labels';
 import type { RoutedQuestion, SuggestedQuestion } from '../../understanding/question';
 import type { Topic } from '../../understanding/topics';
 import { reportUnknownSymbols, requestPortfolioAccess } from '../commonResults';
-import { isRepeatedAnswer, refocusAnswer } from '../planning/refocusAnswer';
 import {
   compareAllocations,
   describePortfolioRisk,
 } from '../planning/allocation/suggestAllocation';
+import { isRepeatedAnswer, refocusAnswer } from '../planning/refocusAnswer';
 import { loadHoldingsSource, PROFILE_SOURCE } from '../sources';
 import type { Figure, ToolContext, ToolResult } from '../tool';
 import {

@@ -7,8 +7,8 @@ import {
   rankByGain,
   rankResults,
 } from '@keelson/core/analysis/rules/performers';
-import { describeExclusion } from '@keelson/core/analysis/wording';
 import { sliceReturnPoints } from '@keelson/core/analysis/sliceReturnPoints';
+import { describeExclusion } from '@keelson/core/analysis/wording';
 import type { ValueHistory } from '@keelson/core/api/portfolio';
 import { formatPct, formatSignedPct } from '@keelson/core/formatting/numbers';
 import { capitalizeFirst, joinSentences } from '@keelson/core/formatting/text';

@@ -4,8 +4,8 @@ import type { RoutedQuestion } from '../../understanding/question';
 import type { Topic } from '../../understanding/topics';
 import { createLessonCard } from '../lessons/lessonReferences';
 import type { ToolContext, ToolResult } from '../tool';
-import { classifyAmounts } from './mentions/amountRoles';
 import { FOLLOW_UPS } from './followUps';
+import { classifyAmounts } from './mentions/amountRoles';
 
 type Principle = { text: string; lessonSlug: string };
 

@@ -17,9 +17,9 @@ import {
   type PlanningContext,
 } from '../answerParts';
 import { parseMoneyRequest } from '../mentions/moneyRequest';
+import { listRequestedAllocations } from '../mentions/requestedAllocation';
 import { buildPlanResult, formatRequestAmount } from '../money/planResult';
 import { describePlanHeadline, describePlanRisk } from '../money/planSentences';
-import { listRequestedAllocations } from '../mentions/requestedAllocation';
 import {
   buildAllocationResult,
   compareAllocations,

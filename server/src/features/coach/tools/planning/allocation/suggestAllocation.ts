@@ -34,8 +34,8 @@ import {
   joinParagraphs,
   type PlanningContext,
 } from '../answerParts';
-import { findNamedAssetClass } from '../mentions/assetClassMentions';
 import { FOLLOW_UPS } from '../followUps';
+import { findNamedAssetClass } from '../mentions/assetClassMentions';
 import { describeNeedSubject } from '../money/planSentences';
 
 /** Losses are shown on this amount when nothing is held. */

@@ -1,5 +1,5 @@
-import { joinList } from '@keelson/core/formatting/text';
 import { formatExactPct, formatPct } from '@keelson/core/formatting/numbers';
+import { joinList } from '@keelson/core/formatting/text';
 import type { Allocation } from '@keelson/core/planning/allocation';
 import { selectFund, selectSingleFund } from '@keelson/core/planning/fundSelection';
 import type { Investor } from '@keelson/core/planning/investor';
@@ -9,8 +9,8 @@ import { listTargetFunds } from '@keelson/core/planning/purchases';
 import type { RoutedQuestion } from '../../../understanding/question';
 import type { ToolResult } from '../../tool';
 import { citeProfile, joinParagraphs, type PlanningContext } from '../answerParts';
-import { findNamedAssetClass } from '../mentions/assetClassMentions';
 import { FOLLOW_UPS } from '../followUps';
+import { findNamedAssetClass } from '../mentions/assetClassMentions';
 import {
   buildAllocationResult,
   compareAllocations,

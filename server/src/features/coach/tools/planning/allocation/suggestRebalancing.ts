@@ -27,9 +27,9 @@ import { FOLLOW_UPS } from '../followUps';
 import { findTypedRequest, parseMoneyRequest } from '../mentions/moneyRequest';
 import { buildPlanResult, formatRequestAmount } from '../money/planResult';
 import { describeNeeds, describePlanRisk, listCashPayments } from '../money/planSentences';
-import { compareAllocations, describePrerequisite } from './suggestAllocation';
 import { describeCaveats } from '../money/suggestMoneyPlan';
 import { formatSizeLimit } from '../trades/verdictSentences';
+import { compareAllocations, describePrerequisite } from './suggestAllocation';
 
 const NO_SALE_PATTERN =
   /\b(?:do(?:es)?n.?t|do not|not|without|never|no|avoid|won.?t|can.?t)\b.{0,16}\b(?:sell|tax)|\b(?:lot of|much) tax|\b(?:stop buying|avoid (?:that|it)|slowly|gradually|over time|new money)/i;

@@ -4,8 +4,8 @@ import type { Investor } from '@keelson/core/planning/investor';
 import type { MoneyRequest } from '@keelson/core/planning/moneyPlan';
 
 import type { AmountMention, RoutedQuestion } from '../../../understanding/question';
-import { type AmountRole, classifyAmounts, convertToMonthlyAmount } from './amountRoles';
 import { listQuestionChain } from '../answerParts';
+import { type AmountRole, classifyAmounts, convertToMonthlyAmount } from './amountRoles';
 import { findHorizonYears, findNamedGoal } from './goalMentions';
 import { asksAboutSavings } from './threadFacts';
 

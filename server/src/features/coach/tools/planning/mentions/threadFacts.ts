@@ -11,6 +11,7 @@ import { isUndefined, omitBy } from 'es-toolkit';
 
 import type { RoutedQuestion } from '../../../understanding/question';
 import type { Topic } from '../../../understanding/topics';
+import { listQuestionChain } from '../answerParts';
 import {
   type AmountRole,
   classifyAmounts,
@@ -18,7 +19,6 @@ import {
   convertToMonthlyIncome,
   getMentionPhrase,
 } from './amountRoles';
-import { listQuestionChain } from '../answerParts';
 import { extractDebts } from './debtMentions';
 import { findHorizonYears, findNamedGoal, findOwnAge, findTargetAge } from './goalMentions';
 

@@ -7,15 +7,15 @@ import { getTaxLimits, IRS_GUIDANCE_URL } from '@keelson/core/tax/taxLimits';
 
 import type { RoutedQuestion } from '../../../understanding/question';
 import type { ToolResult } from '../../tool';
-import { citeProfile, joinParagraphs, type PlanningContext } from '../answerParts';
-import { FOLLOW_UPS } from '../followUps';
-import { findNamedGoal } from '../mentions/goalMentions';
 import {
   buildAllocationResult,
   compareAllocations,
   describeAllocationRisk,
   describePrerequisite,
 } from '../allocation/suggestAllocation';
+import { citeProfile, joinParagraphs, type PlanningContext } from '../answerParts';
+import { FOLLOW_UPS } from '../followUps';
+import { findNamedGoal } from '../mentions/goalMentions';
 
 const RETIREMENT_ACCOUNT_PATTERN = /\b(?:roth|ira|40[13] ?\(?[kb]|traditional)/i;
 const ROTH_COMPARISON_PATTERN = /\btraditional\b|\bpre-?tax\b/i;

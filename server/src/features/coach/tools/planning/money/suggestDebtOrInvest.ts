@@ -18,8 +18,8 @@ import {
 import type { RoutedQuestion } from '../../../understanding/question';
 import type { ToolResult } from '../../tool';
 import { describeAssumptions, joinParagraphs, type PlanningContext } from '../answerParts';
-import { findDebtType, listDebtRatesPct } from '../mentions/debtMentions';
 import { FOLLOW_UPS } from '../followUps';
+import { findDebtType, listDebtRatesPct } from '../mentions/debtMentions';
 import { parseMoneyRequest } from '../mentions/moneyRequest';
 import { buildPlanResult } from './planResult';
 import {

@@ -11,10 +11,11 @@ import { sumBy } from 'es-toolkit';
 
 import type { AmountMention, RoutedQuestion } from '../../../understanding/question';
 import type { ToolResult } from '../../tool';
-import { convertToMonthlyAmount, getMentionPhrase } from '../mentions/amountRoles';
 import { citeProfile, joinParagraphs, type PlanningContext } from '../answerParts';
 import { FOLLOW_UPS } from '../followUps';
+import { convertToMonthlyAmount, getMentionPhrase } from '../mentions/amountRoles';
 import { parseMoneyRequest } from '../mentions/moneyRequest';
+import { loadYieldsPct } from '../trades/securityEvidence';
 import { buildPlanResult, formatRequestAmount } from './planResult';
 import {
   describeEmployerMatch,
@@ -22,7 +23,6 @@ import {
   describePlanRisk,
   listCashPayments,
 } from './planSentences';
-import { loadYieldsPct } from '../trades/securityEvidence';
 import { describeCaveats, suggestMoneyPlan } from './suggestMoneyPlan';
 
 const EXAMPLE_BALANCE = 10_000;

@@ -30,6 +30,7 @@ import {
   type ParsedMoneyRequest,
   parseMoneyRequest,
 } from '../mentions/moneyRequest';
+import { applyFacts, asksAboutSavings } from '../mentions/threadFacts';
 import { buildPlanResult, findUndatedNamedGoal, formatRequestAmount } from './planResult';
 import {
   describeEmployerMatch,
@@ -41,7 +42,6 @@ import {
   describePlanRisk,
   listCashPayments,
 } from './planSentences';
-import { applyFacts, asksAboutSavings } from '../mentions/threadFacts';
 
 const PHASING_PATTERN =
   /\b(?:lump sum or|or (?:a )?lump sum|all at once|spread (?:it )?out|gradually|dollar[- ]cost|dca)\b/i;

@@ -20,7 +20,6 @@ import { GOAL_PHRASES } from '@keelson/core/profile/labels';
 import type { RoutedQuestion, SuggestedQuestion } from '../../../understanding/question';
 import { createFigures } from '../../figures';
 import type { Figure, ToolContext, ToolResult } from '../../tool';
-import { classifyAmounts } from '../mentions/amountRoles';
 import {
   createPromptCards,
   joinParagraphs,
@@ -30,6 +29,8 @@ import {
 import { answerPersonally } from '../answerPersonally';
 import { FOLLOW_UPS } from '../followUps';
 import { answerInGeneral } from '../generalAnswers';
+import { classifyAmounts } from '../mentions/amountRoles';
+import { refocusAnswer } from '../refocusAnswer';
 import { explainProjection, explainRetirementIncome } from './projectionExplanations';
 import { type ProjectionInputs, resolveProjectionInputs } from './projectionInputs';
 import { PAUSE_PATTERN } from './projectionOverrides';
@@ -45,7 +46,6 @@ import {
   describeRetirementIncome,
   describeStatus,
 } from './projectionSentences';
-import { refocusAnswer } from '../refocusAnswer';
 
 const MEDIAN_PROBABILITY_PCT = 50;
 const EXAMPLE_CONTRIBUTION = 200;

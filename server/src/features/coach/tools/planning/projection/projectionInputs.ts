@@ -10,8 +10,8 @@ import { estimateRetirementTarget, getWithdrawalRule } from '@keelson/core/plann
 import { clamp, pick } from 'es-toolkit';
 
 import type { RoutedQuestion } from '../../../understanding/question';
-import { parseProjectionOverrides, type ProjectionOverrides } from './projectionOverrides';
 import { applyFacts, extractFacts } from '../mentions/threadFacts';
+import { parseProjectionOverrides, type ProjectionOverrides } from './projectionOverrides';
 
 const DEFAULT_RETIREMENT_AGE = 65;
 

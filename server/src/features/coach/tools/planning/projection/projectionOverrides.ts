@@ -7,6 +7,7 @@ import { pick, sumBy, takeWhile } from 'es-toolkit';
 
 import type { RoutedQuestion } from '../../../understanding/question';
 import type { Topic } from '../../../understanding/topics';
+import { listQuestionChain } from '../answerParts';
 import {
   type ClassifiedAmount,
   classifyAmounts,
@@ -14,7 +15,6 @@ import {
   convertToMonthlyIncome,
   getMentionPhrase,
 } from '../mentions/amountRoles';
-import { listQuestionChain } from '../answerParts';
 import { findHorizonYears, findNamedGoal, findTargetAge } from '../mentions/goalMentions';
 import { parseMoneyRequest } from '../mentions/moneyRequest';
 

@@ -21,22 +21,22 @@ import type { RoutedQuestion } from '../../../understanding/question';
 import { createLessonCard } from '../../lessons/lessonReferences';
 import type { ToolResult } from '../../tool';
 import {
-  citeProfile,
-  joinParagraphs,
-  listQuestionChain,
-  type PlanningContext,
-} from '../answerParts';
-import { findDebtType } from '../mentions/debtMentions';
-import { FOLLOW_UPS } from '../followUps';
-import { COMPROMISES, isObjection, type RationaleSubject } from './objections';
-import {
   buildAllocationResult,
   compareAllocations,
   describeAllocationRisk,
   describePortfolioRisk,
 } from '../allocation/suggestAllocation';
+import {
+  citeProfile,
+  joinParagraphs,
+  listQuestionChain,
+  type PlanningContext,
+} from '../answerParts';
+import { FOLLOW_UPS } from '../followUps';
+import { findDebtType } from '../mentions/debtMentions';
 import { compareWithInvesting } from '../money/suggestDebtOrInvest';
 import { formatSizeLimit } from '../trades/verdictSentences';
+import { COMPROMISES, isObjection, type RationaleSubject } from './objections';
 
 const SUBJECT_PATTERNS: Record<RationaleSubject, RegExp> = {
   shortfall: /\bnot? (?:any |more )?(?:bonds|international|us stocks)/i,

@@ -22,6 +22,7 @@ import { SINGLE_STOCK_LIMIT_PCT } from '@keelson/core/planning/thresholds';
 import type { RoutedQuestion, SuggestedQuestion } from '../../../understanding/question';
 import { createTextResult, reportUnknownSymbols } from '../../commonResults';
 import type { ToolResult } from '../../tool';
+import { describePrerequisite } from '../allocation/suggestAllocation';
 import {
   asksAboutTax,
   citeProfile,
@@ -35,7 +36,6 @@ import { findTypedRequest, parseMoneyRequest } from '../mentions/moneyRequest';
 import { buildPlanResult, formatRequestAmount } from '../money/planResult';
 import { describeNeedSubject, listCashPayments } from '../money/planSentences';
 import { loadSecurityEvidence } from './securityEvidence';
-import { describePrerequisite } from '../allocation/suggestAllocation';
 import {
   describePurchaseVerdict,
   describeSaleVerdict,

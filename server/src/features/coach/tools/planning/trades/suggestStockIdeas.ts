@@ -16,6 +16,8 @@ import { difference, groupBy, uniq } from 'es-toolkit';
 
 import type { RoutedQuestion } from '../../../understanding/question';
 import type { ToolResult } from '../../tool';
+import { describePrerequisite } from '../allocation/suggestAllocation';
+import { suggestFunds } from '../allocation/suggestFunds';
 import {
   citeProfile,
   describeStressLoss,
@@ -23,10 +25,8 @@ import {
   type PlanningContext,
 } from '../answerParts';
 import { createSuggestionFollowUp, FOLLOW_UPS } from '../followUps';
-import { loadSecurityEvidence } from './securityEvidence';
-import { describePrerequisite } from '../allocation/suggestAllocation';
-import { suggestFunds } from '../allocation/suggestFunds';
 import { suggestMoneyPlan } from '../money/suggestMoneyPlan';
+import { loadSecurityEvidence } from './securityEvidence';
 import { formatSizeLimit } from './verdictSentences';
 
 // Each candidate costs upstream calls when it is first read, so the pool is kept small.

@@ -12,7 +12,8 @@ import type { Sale } from '@keelson/core/planning/sales';
 
 import type { RoutedQuestion } from '../../../understanding/question';
 import type { ToolResult } from '../../tool';
-import { classifyAmounts } from '../mentions/amountRoles';
+import { compareAllocations, describePortfolioRisk } from '../allocation/suggestAllocation';
+import { describeTax } from '../allocation/suggestRebalancing';
 import {
   citeProfile,
   joinParagraphs,
@@ -20,10 +21,9 @@ import {
   type PlanningContext,
 } from '../answerParts';
 import { FOLLOW_UPS } from '../followUps';
+import { classifyAmounts } from '../mentions/amountRoles';
 import { buildPlanResult } from '../money/planResult';
-import { compareAllocations, describePortfolioRisk } from '../allocation/suggestAllocation';
 import { buildEmergencyFundResult } from '../money/suggestEmergencyFund';
-import { describeTax } from '../allocation/suggestRebalancing';
 
 const EXAMPLE_AMOUNT = 1000;
 const MAX_NAMED_SALE_COUNT = 3;
