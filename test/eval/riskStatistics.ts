@@ -7,8 +7,8 @@ import {
   calculateDailyReturns,
   calculateMaxDrawdown,
   calculatePortfolioReturns,
-  calculateTotalReturn,
   calculateVolatility,
+  compoundReturns,
 } from '@keelson/core/risk/riskStatistics';
 import Papa from 'papaparse';
 
@@ -67,7 +67,7 @@ function compareWindow(
 
   const compareSeries = (name: string, returns: number[], expected: Statistics) =>
     Object.entries({
-      total_return: calculateTotalReturn(returns),
+      total_return: (compoundReturns(returns).at(-1) ?? NaN) - 1,
       annualized_volatility: calculateVolatility(returns),
       beta: calculateBeta(returns, benchmarkReturns),
       correlation_with_benchmark: calculateCorrelation(returns, benchmarkReturns),

@@ -22,12 +22,15 @@ export function createQuote(
 }
 
 /** Takes closes by date, or a list of closes that ends on Thursday 7 January 2027. */
-export function createHistory(values: Record<string, number> | number[]): PriceHistory {
-  const closes = Object.values(values);
+export function createHistory(
+  values: Record<string, number> | number[],
+  dividends: PriceHistory['dividends'] = [],
+): PriceHistory {
+  const closes = Float64Array.from(Object.values(values));
   const dates = Array.isArray(values)
     ? listTradingDates('2022-01-01', '2027-01-07').slice(-closes.length)
     : Object.keys(values);
-  return { dates, closes, totalReturnCloses: closes, includesDividends: true };
+  return { dates, closes, dividends };
 }
 
 export function createDividend(exDate: string, amount: number, isSpecial = false) {

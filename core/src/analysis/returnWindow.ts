@@ -1,5 +1,9 @@
 import { MARKET_SYMBOL } from '../market/benchmarks';
-import { findDateIndex, type PriceHistory } from '../market/priceHistory';
+import {
+  calculateTotalReturnCloses,
+  findDateIndex,
+  type PriceHistory,
+} from '../market/priceHistory';
 import {
   calculateDailyReturns,
   calculatePortfolioReturns,
@@ -71,8 +75,8 @@ export function findReturnWindow(
         .map(({ symbol }) => symbol)
         .filter((symbol) => !coveredSymbols.has(symbol)),
       includesDividends:
-        benchmark.includesDividends &&
-        coveredHoldings.every(({ history }) => history.includesDividends),
+        benchmark.dividends !== null &&
+        coveredHoldings.every(({ history }) => history.dividends !== null),
     };
   }
   return null;
@@ -88,12 +92,17 @@ function coversDates(history: PriceHistory, dates: readonly string[]): boolean {
 /** A day without a trade keeps the previous close. */
 function calculateAlignedReturns(history: PriceHistory, dates: readonly string[]): number[] {
   const startIndex = findDateIndex(history.dates, dates[0] ?? '');
-  const endIndex = startIndex + dates.length;
-  const hasEveryDate =
-    history.dates[startIndex] === dates[0] && history.dates[endIndex - 1] === dates.at(-1);
+  const closes = calculateTotalReturnCloses(history, startIndex);
+  const hasSameDates =
+    closes.length === dates.length &&
+    history.dates[startIndex] === dates[0] &&
+    history.dates.at(-1) === dates.at(-1);
   return calculateDailyReturns(
-    hasEveryDate
-      ? history.totalReturnCloses.slice(startIndex, endIndex)
-      : dates.map((date) => history.totalReturnCloses[findDateIndex(history.dates, date)] ?? NaN),
+    hasSameDates
+      ? closes
+      : Float64Array.from(
+          dates,
+          (date) => closes[findDateIndex(history.dates, date) - startIndex] ?? NaN,
+        ),
   );
 }

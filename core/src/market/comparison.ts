@@ -26,11 +26,9 @@ export function compareHistories(
   const baseDate =
     [period.baseDate, ...securities.map(({ history }) => history.dates[0] ?? '')].sort().at(-1) ??
     '';
-  const includesDividends = securities.every(({ history }) => history.includesDividends);
+  const includesDividends = securities.every(({ history }) => history.dividends !== null);
   const performances = securities.flatMap(({ history, quote }) => {
-    const comparableHistory = includesDividends
-      ? history
-      : { ...history, totalReturnCloses: history.closes, includesDividends };
+    const comparableHistory = includesDividends ? history : { ...history, dividends: null };
     return measurePerformance(comparableHistory, quote, { ...period, baseDate }) ?? [];
   });
   if (!performances[0] || performances.length < securities.length) return null;

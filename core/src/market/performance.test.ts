@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 
-import { createHistory, createQuote } from '../../../test/support/marketFixtures';
+import { createDividend, createHistory, createQuote } from '../../../test/support/marketFixtures';
 import { compareHistories } from './comparison';
 import { rankContributions } from './contributions';
 import {
@@ -107,8 +107,8 @@ describe('a comparison', () => {
   });
 
   test("leaves out all dividends when one security's are unknown", () => {
-    const payer = { history: { ...history, totalReturnCloses: [45, 50, 80, 110] }, quote };
-    const unknownPayer = { history: { ...history, includesDividends: false }, quote };
+    const payer = { history: { ...history, dividends: [createDividend('2027-01-04', 80)] }, quote };
+    const unknownPayer = { history: { ...history, dividends: null }, quote };
 
     expect(compareHistories([payer, unknownPayer], period).performances[0].totalReturnPct).toBe(25);
   });

@@ -10,13 +10,18 @@ import {
   calculateVolatility,
   MIN_RETURN_COUNT,
 } from '../risk/riskStatistics';
-import { findDateIndex, type PriceHistory } from './priceHistory';
+import { calculateTotalReturnCloses, findDateIndex, type PriceHistory } from './priceHistory';
 import { getNextTradingDate } from './tradingCalendar';
 
 /** From the last close on or before `baseDate`, to `endDate` or else the current price. */
 export type Period = { baseDate: string; endDate: string | null };
 
-export type Performance = PriceHistory & {
+export type Performance = {
+  dates: readonly string[];
+  closes: readonly number[];
+  totalReturnCloses: readonly number[];
+  /** False when dividends could not be loaded, so `totalReturnCloses` equals `closes`. */
+  includesDividends: boolean;
   startDate: string;
   endDate: string;
   startPrice: number;
@@ -53,12 +58,13 @@ export function measurePerformance(
   const baseIndex = findDateIndex(history.dates, baseDate);
   const endIndex =
     lastCloseDate === null ? undefined : findDateIndex(history.dates, lastCloseDate) + 1;
-  const slicePeriod = <Value>(values: readonly Value[]): Value[] =>
-    values.slice(Math.max(baseIndex, 0), endIndex);
+  const startIndex = Math.max(baseIndex, 0);
 
-  const dates = slicePeriod(history.dates);
-  const closes = slicePeriod(history.closes);
-  const totalReturnCloses = slicePeriod(history.totalReturnCloses);
+  const dates = history.dates.slice(startIndex, endIndex);
+  const closes = Array.from(history.closes.subarray(startIndex, endIndex));
+  const totalReturnCloses = Array.from(
+    calculateTotalReturnCloses(history, startIndex).subarray(0, dates.length),
+  );
   if (finalQuote) {
     dates.push(finalQuote.trading_date);
     closes.push(Number(finalQuote.price));
@@ -72,7 +78,7 @@ export function measurePerformance(
     dates,
     closes,
     totalReturnCloses,
-    includesDividends: history.includesDividends,
+    includesDividends: history.dividends !== null,
     startDate: dates[0] ?? baseDate,
     endDate: dates.at(-1) ?? baseDate,
     startPrice,

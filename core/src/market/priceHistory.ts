@@ -3,12 +3,10 @@ import type { Dividend } from './dividends';
 /** Daily values in parallel arrays, oldest first. The arrays are shared: never change them. */
 export type PriceHistory = {
   dates: readonly string[];
-  /** Adjusted for splits only. */
-  closes: readonly number[];
-  /** Also adjusted for reinvested dividends, and scaled so that the last value is the last close. */
-  totalReturnCloses: readonly number[];
-  /** False when dividends could not be loaded, so `totalReturnCloses` shows price change only. */
-  includesDividends: boolean;
+  /** Adjusted for splits only. A typed array keeps thousands of cached histories off the heap. */
+  closes: Float64Array;
+  /** Oldest first. Null when they could not be loaded, so a return is the price change only. */
+  dividends: readonly Dividend[] | null;
 };
 
 /** The index of the last of the ascending `dates` that is on or before `date`, or -1. */
@@ -43,25 +41,34 @@ export function findCloseOnOrBefore(
   return history.closes[findDateIndex(history.dates, date)];
 }
 
-/** Reinvests each dividend at the first close on or after its ex-dividend date. */
-export function calculateTotalReturnCloses(
-  { dates, closes }: Pick<PriceHistory, 'dates' | 'closes'>,
-  dividends: readonly Dividend[],
-): readonly number[] {
-  if (dividends.length === 0) return closes;
+/**
+ * The closes from `startIndex` on, with each dividend reinvested at the first close on or after its
+ * ex-dividend date. They are scaled so that the last value is the last close.
+ */
+export function calculateTotalReturnCloses(history: PriceHistory, startIndex = 0): Float64Array {
+  const adjustedCloses = history.closes.slice(startIndex);
+  for (const [exDateIndex, amount] of sumDividendsByIndex(history, startIndex)) {
+    const close = history.closes[exDateIndex];
+    if (close === undefined) continue;
+    const factor = close / (close + amount);
+    for (let index = 0; index < exDateIndex - startIndex; index += 1) {
+      adjustedCloses[index] = (adjustedCloses[index] ?? NaN) * factor;
+    }
+  }
+  return adjustedCloses;
+}
+
+/** The dividends after `startIndex`, by the index of the close at which each is reinvested. */
+function sumDividendsByIndex(
+  { dates, dividends }: PriceHistory,
+  startIndex: number,
+): Map<number, number> {
   const amountsByIndex = new Map<number, number>();
-  for (const { ex_dividend_date, amount } of dividends) {
+  for (const { ex_dividend_date, amount } of dividends ?? []) {
+    if (ex_dividend_date <= (dates[startIndex] ?? '')) continue;
     const previousIndex = findDateIndex(dates, ex_dividend_date);
     const index = dates[previousIndex] === ex_dividend_date ? previousIndex : previousIndex + 1;
     amountsByIndex.set(index, (amountsByIndex.get(index) ?? 0) + amount);
   }
-
-  const adjustedCloses = closes.slice();
-  let factor = 1;
-  for (let index = closes.length - 1; index >= 0; index -= 1) {
-    const close = closes[index] ?? 0;
-    adjustedCloses[index] = close * factor;
-    factor *= close / (close + (amountsByIndex.get(index) ?? 0));
-  }
-  return adjustedCloses;
+  return amountsByIndex;
 }

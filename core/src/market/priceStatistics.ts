@@ -13,7 +13,7 @@ import {
 } from '../risk/riskStatistics';
 import { calculateTrailingYieldPct, type Dividend, sumTrailingDividends } from './dividends';
 import { getRangePeriod, measurePerformance, measureRisk } from './performance';
-import type { PriceHistory } from './priceHistory';
+import { calculateTotalReturnCloses, type PriceHistory } from './priceHistory';
 
 type TickerData = {
   instrument: Instrument;
@@ -38,7 +38,7 @@ export function measureDistanceFromHigh(
 }
 
 export function measureMoveSize(history: PriceHistory, changePct: number): MoveSize | null {
-  const movePcts = calculateDailyReturns(history.closes.slice(-TRADING_DAYS_PER_YEAR - 1)).map(
+  const movePcts = calculateDailyReturns(history.closes.subarray(-TRADING_DAYS_PER_YEAR - 1)).map(
     (dailyReturn) => Math.abs(dailyReturn) * 100,
   );
   if (movePcts.length < MIN_RETURN_COUNT) return null;
@@ -49,9 +49,10 @@ export function measureMoveSize(history: PriceHistory, changePct: number): MoveS
 
 /** Null unless the history is about twice as long as a span of `tradingDayCount`. */
 export function measureReturnDistribution(
-  { totalReturnCloses }: PriceHistory,
+  history: PriceHistory,
   tradingDayCount: number,
 ): ReturnDistribution | null {
+  const totalReturnCloses = Array.from(calculateTotalReturnCloses(history));
   const returnPcts = totalReturnCloses
     .slice(tradingDayCount)
     .map((endValue, index) => calculateChangePct(totalReturnCloses[index] ?? NaN, endValue));

@@ -11,6 +11,8 @@ const createSplit = (execution_date, split_to, split_from = 1) => ({
   split_to,
 });
 
+const listAlignedCloses = (...parameters) => [...alignClosesWithSplits(...parameters)];
+
 test('the split factor multiplies the splits after a date', () => {
   const splits = [
     createSplit('2020-01-02', 5),
@@ -69,29 +71,23 @@ describe('closes', () => {
   const splits = [createSplit('2027-01-08', 2)];
 
   test('fetched before a split are divided by it', () => {
-    expect(alignClosesWithSplits(createHistory([200, 210]), splits, '2027-01-07')).toEqual([
-      100, 105,
-    ]);
+    expect(listAlignedCloses(createHistory([200, 210]), splits, '2027-01-07')).toEqual([100, 105]);
   });
 
   test('fetched after a split are left alone', () => {
-    expect(alignClosesWithSplits(createHistory([100, 105]), splits, '2027-01-11')).toEqual([
-      100, 105,
-    ]);
+    expect(listAlignedCloses(createHistory([100, 105]), splits, '2027-01-11')).toEqual([100, 105]);
   });
 
   test.each([
     ['unadjusted', [200, 210]],
     ['adjusted', [100, 105]],
   ])('fetched %s on the day of a split follow the current price', (_name, closes) => {
-    expect(alignClosesWithSplits(createHistory(closes), splits, '2027-01-08', 104)).toEqual([
-      100, 105,
-    ]);
+    expect(listAlignedCloses(createHistory(closes), splits, '2027-01-08', 104)).toEqual([100, 105]);
   });
 
   test('from the day of a split onward are never divided', () => {
     const history = createHistory({ '2027-01-07': 210, '2027-01-08': 104 });
 
-    expect(alignClosesWithSplits(history, splits, '2027-01-08')).toEqual([105, 104]);
+    expect(listAlignedCloses(history, splits, '2027-01-08')).toEqual([105, 104]);
   });
 });

@@ -1,4 +1,5 @@
 import { Decimal } from '../math/decimal';
+import type { PriceHistory } from './priceHistory';
 
 /** From `execution_date` on, every `split_from` old shares trade as `split_to` new ones. */
 export type Split = { execution_date: string; split_from: number; split_to: number };
@@ -33,11 +34,11 @@ export function isPreSplitPrice(
  * on that very date, the next price (or else `currentPrice`) shows whether they were adjusted.
  */
 export function alignClosesWithSplits(
-  { dates, closes }: { dates: readonly string[]; closes: readonly number[] },
+  { dates, closes }: Pick<PriceHistory, 'dates' | 'closes'>,
   executedSplits: readonly Split[],
   fetchedDate: string,
   currentPrice?: number,
-): readonly number[] {
+): Float64Array {
   let alignedCloses = closes;
   for (const { execution_date, split_from, split_to } of executedSplits) {
     if (execution_date < fetchedDate) continue;

@@ -1,7 +1,12 @@
 import type { Quote } from '../api/market';
 import type { ReturnPoint, ValuePoint, ValueRange } from '../api/portfolio';
 import { getRangePeriod } from '../market/performance';
-import { findDateIndex, findDateIndexes, type PriceHistory } from '../market/priceHistory';
+import {
+  calculateTotalReturnCloses,
+  findDateIndex,
+  findDateIndexes,
+  type PriceHistory,
+} from '../market/priceHistory';
 import { calculateClosingValues, type Histories } from './closingSnapshots';
 import { getHeldQuantity, type Positions } from './positions';
 import type { Snapshot } from './snapshot';
@@ -132,10 +137,14 @@ function listBenchmarkLevels(
   dates: readonly string[],
   includesDividends: boolean,
 ): (number | undefined)[] {
-  const levels = includesDividends ? history.totalReturnCloses : history.closes;
   const closeIndexes = findDateIndexes(history.dates, dates);
+  const startIndex = Math.max(closeIndexes[0] ?? 0, 0);
+  const dividends = includesDividends ? history.dividends : null;
+  const levels = calculateTotalReturnCloses({ ...history, dividends }, startIndex);
   return dates.map((date, index) =>
-    date >= quote.trading_date ? Number(quote.price) : levels[closeIndexes[index] ?? -1],
+    date >= quote.trading_date
+      ? Number(quote.price)
+      : levels[(closeIndexes[index] ?? -1) - startIndex],
   );
 }
 

@@ -13,9 +13,9 @@ export const TRADING_DAYS_PER_YEAR = 252;
 export const MIN_RETURN_COUNT = 60;
 
 export function calculateDailyReturns(prices: ArrayLike<number>): number[] {
-  const dailyReturns: number[] = [];
-  for (let index = 1; index < prices.length; index++) {
-    dailyReturns.push((prices[index] ?? NaN) / (prices[index - 1] ?? NaN) - 1);
+  const dailyReturns = new Array<number>(Math.max(prices.length - 1, 0));
+  for (let index = 0; index < dailyReturns.length; index++) {
+    dailyReturns[index] = (prices[index + 1] ?? NaN) / (prices[index] ?? NaN) - 1;
   }
   return dailyReturns;
 }
@@ -24,10 +24,6 @@ export function calculateDailyReturns(prices: ArrayLike<number>): number[] {
 export function compoundReturns(dailyReturns: readonly number[]): number[] {
   let value = 1;
   return [value, ...dailyReturns.map((dailyReturn) => (value *= 1 + dailyReturn))];
-}
-
-export function calculateTotalReturn(dailyReturns: readonly number[]): number {
-  return dailyReturns.reduce((value, dailyReturn) => value * (1 + dailyReturn), 1) - 1;
 }
 
 /** The annualized sample standard deviation. */

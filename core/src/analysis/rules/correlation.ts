@@ -19,10 +19,9 @@ export function assessCorrelation(
     MAX_COMPARED_COUNT,
   );
   const symbols = components.map(({ symbol }) => symbol);
-  const rows = components.map((component, index) =>
-    components
-      .slice(0, index)
-      .map((other) => calculateCorrelation(component.dailyReturns, other.dailyReturns)),
+  const series = components.map(({ dailyReturns }) => dailyReturns);
+  const rows = series.map((dailyReturns, index) =>
+    series.slice(0, index).map((otherReturns) => calculateCorrelation(dailyReturns, otherReturns)),
   );
   const pairs = rows
     .flatMap((row, rowIndex) =>

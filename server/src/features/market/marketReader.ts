@@ -14,6 +14,7 @@ import type { Period } from '@keelson/core/market/performance';
 import type { PriceHistory } from '@keelson/core/market/priceHistory';
 import type { Split } from '@keelson/core/market/splits';
 import type { MarketHoliday } from '@keelson/core/market/tradingCalendar';
+import type { SplitsBySymbol } from '@keelson/core/portfolio/splitAdjustment';
 
 import { HttpError } from '../../http/httpError';
 
@@ -21,6 +22,8 @@ export type ListedInstrument = InstrumentSummary & {
   /** 1 is the best known. */
   popularity_rank: number;
 };
+
+export type Prices = { quotes: ReadonlyMap<string, Quote>; splits: SplitsBySymbol };
 
 export class MarketUnavailableError extends HttpError {
   constructor() {
@@ -48,6 +51,8 @@ export type MarketReader = {
   listActiveInstruments: () => Promise<readonly ListedInstrument[]>;
   /** Prices are always on the same side of a split as `getSplits`. */
   getQuotes: (symbols: readonly string[]) => Promise<Map<string, Quote>>;
+  /** `getQuotes` and `getSplits` in one read. */
+  getPrices: (symbols: readonly string[]) => Promise<Prices>;
   /** US dollars per unit of each currency, as a decimal string. */
   getUsdRates: (currencies: readonly string[]) => Promise<Map<string, string>>;
   /**

@@ -1,6 +1,6 @@
 import { groupBy } from 'es-toolkit';
 
-import { createDocumentStore } from './documentStore';
+import { createDocumentStore, type JsonCodec } from './documentStore';
 import {
   type CacheContext,
   createUpstreamCache,
@@ -20,7 +20,7 @@ type DocumentOptions<Value> = {
   name: string;
   maxEntryCount: number;
   fetchValue: (key: string) => Promise<Value>;
-  parseValue?: (json: string) => Value;
+  codec?: JsonCodec<Value>;
 };
 
 type SymbolRowOptions<Row> = {
@@ -33,12 +33,12 @@ type SymbolRowOptions<Row> = {
 /** A cache whose upstream takes one key a call. */
 export function createDocumentCache<Value>(
   context: CacheContext,
-  { name, maxEntryCount, fetchValue, parseValue }: DocumentOptions<Value>,
+  { name, maxEntryCount, fetchValue, codec }: DocumentOptions<Value>,
 ): UpstreamCache<Value> {
   return createUpstreamCache(context, {
     name,
     maxEntryCount,
-    store: createDocumentStore(context.database.system, name, parseValue),
+    store: createDocumentStore(context.database.system, name, codec),
     batchSize: 1,
     fetchValues: async ([key = '']) => new Map([[key, await fetchValue(key)]]),
   });

@@ -61,15 +61,15 @@ export function createChartReader(
     const freshSinceMs = Math.max(context.clock.now().getTime() - ttlMs, transitionMs);
     const hits = await intradayCache.readEntries(symbols, { freshSinceMs, missTimeoutMs });
     const splits = await getSplits(symbols, 0);
-    return mapDefinedValues(hits, ({ value, fetchedAtMs }, symbol) => ({
-      ...value,
-      closes: alignClosesWithSplits(
-        value,
+    return mapDefinedValues(hits, ({ value, fetchedAtMs }, symbol) => {
+      const closes = alignClosesWithSplits(
+        { dates: value.dates, closes: Float64Array.from(value.closes) },
         splits.get(symbol) ?? [],
         getNewYorkDate(new Date(fetchedAtMs)),
         Number(quotes.get(symbol)?.price),
-      ),
-    }));
+      );
+      return { ...value, closes: [...closes] };
+    });
   }
 
   async function getDayChart(symbol: string): Promise<PriceChart | null> {

@@ -1,8 +1,6 @@
-import type { Dividend } from '@keelson/core/market/dividends';
-import { calculateTotalReturnCloses, type PriceHistory } from '@keelson/core/market/priceHistory';
+import type { PriceHistory } from '@keelson/core/market/priceHistory';
 import { alignClosesWithSplits, type Split } from '@keelson/core/market/splits';
 import { addMonths } from '@keelson/core/math/calendarDate';
-import { isEqual } from 'es-toolkit';
 import { LRUCache } from 'lru-cache';
 
 import { getNewYorkDate } from '../../../calendar/newYorkTime';
@@ -22,15 +20,7 @@ import {
 } from './corporateActions';
 import type { QuoteReader } from './quoteReader';
 
-/** Total-return closes double a history's memory, and take microseconds to derive again. */
-const DERIVED_ENTRY_COUNT = 100;
-
 type StoredCloses = Pick<PriceHistory, 'dates' | 'closes'>;
-type DerivedHistory = {
-  history: PriceHistory;
-  dividends?: readonly Dividend[];
-  splitCount: number;
-};
 
 export type HistoryReader = Pick<MarketReader, 'getHistories' | 'getSparklines'>;
 
@@ -41,7 +31,6 @@ export function createHistoryReader(
   { getQuotes }: QuoteReader,
 ): HistoryReader {
   const internDates = createDateInterner();
-  const derivedHistories = new LRUCache<StoredCloses, DerivedHistory>({ max: DERIVED_ENTRY_COUNT });
 
   async function fetchCloses(symbol: string, monthCount: number): Promise<DailyClose[]> {
     const { status, lastClosedSession } = await marketClock.getMarketTime();
@@ -52,13 +41,19 @@ export function createHistoryReader(
   const closeCache = createDocumentCache<StoredCloses>(context, {
     name: 'daily_closes',
     maxEntryCount: HISTORY_ENTRY_COUNT,
-    parseValue: (json) => internDates(JSON.parse(json)),
+    codec: {
+      stringify: ({ dates, closes }) => JSON.stringify({ dates, closes: [...closes] }),
+      parse(json) {
+        const { dates, closes } = JSON.parse(json);
+        return { dates: internDates(dates), closes: Float64Array.from(closes) };
+      },
+    },
     async fetchValue(symbol) {
       const rows = await fetchCloses(symbol, HISTORY_LOOKBACK_MONTHS);
-      return internDates({
-        dates: rows.map(({ date }) => date),
-        closes: rows.map(({ close }) => close),
-      });
+      return {
+        dates: internDates(rows.map(({ date }) => date)),
+        closes: Float64Array.from(rows, ({ close }) => close),
+      };
     },
   });
   // A sparkline has no scale, so a later split does not make it wrong.
@@ -73,27 +68,15 @@ export function createHistoryReader(
     return Math.max(dayStartMs, closeSettledMs);
   }
 
-  async function deriveHistory(
+  async function alignCloses(
     symbol: string,
     { value, fetchedAtMs }: CacheEntry<StoredCloses>,
     splits: readonly Split[],
-    dividends: readonly Dividend[] | undefined,
-  ): Promise<PriceHistory> {
+  ): Promise<Float64Array> {
     const fetchedDate = getNewYorkDate(new Date(fetchedAtMs));
     const needsQuote = splits.some(({ execution_date }) => execution_date === fetchedDate);
     const quote = needsQuote ? (await getQuotes([symbol])).get(symbol) : undefined;
-    const closes = alignClosesWithSplits(value, splits, fetchedDate, quote && Number(quote.price));
-    const history = {
-      dates: value.dates,
-      closes,
-      totalReturnCloses: calculateTotalReturnCloses(
-        { dates: value.dates, closes },
-        dividends ?? [],
-      ),
-      includesDividends: dividends !== undefined,
-    };
-    derivedHistories.set(value, { history, dividends, splitCount: splits.length });
-    return history;
+    return alignClosesWithSplits(value, splits, fetchedDate, quote && Number(quote.price));
   }
 
   return {
@@ -107,13 +90,11 @@ export function createHistoryReader(
       for (const [symbol, hit] of hits) {
         if (hit.value.dates.length === 0) continue;
         const splits = splitsBySymbol.get(symbol) ?? [];
-        const dividends = dividendsBySymbol.get(symbol);
-        const derived = derivedHistories.get(hit.value);
-        const isCurrent = derived?.splitCount === splits.length && derived.dividends === dividends;
-        histories.set(
-          symbol,
-          isCurrent ? derived.history : await deriveHistory(symbol, hit, splits, dividends),
-        );
+        histories.set(symbol, {
+          dates: hit.value.dates,
+          closes: splits.length > 0 ? await alignCloses(symbol, hit, splits) : hit.value.closes,
+          dividends: dividendsBySymbol.get(symbol) ?? null,
+        });
       }
       return histories;
     },
@@ -129,15 +110,15 @@ export function createHistoryReader(
 }
 
 /** Most symbols trade on the same dates, and the strings would take five times the closes' memory. */
-function createDateInterner(): (stored: StoredCloses) => StoredCloses {
+function createDateInterner(): (dates: string[]) => readonly string[] {
   const dateArrays = new LRUCache<string, readonly string[]>({ max: 200 });
   const dateStrings = new LRUCache<string, string>({ max: 4000, memoMethod: (date) => date });
-  return ({ dates, closes }) => {
+  return (dates) => {
     const key = `${dates[0]} ${dates.at(-1)} ${dates.length}`;
     const knownDates = dateArrays.get(key);
-    if (knownDates && isEqual(knownDates, dates)) return { dates: knownDates, closes };
+    if (knownDates?.every((date, index) => date === dates[index])) return knownDates;
     const internedDates = dates.map((date) => dateStrings.memo(date));
     dateArrays.set(key, internedDates);
-    return { dates: internedDates, closes };
+    return internedDates;
   };
 }

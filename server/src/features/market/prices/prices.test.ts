@@ -1,3 +1,4 @@
+import { calculateTotalReturnCloses } from '@keelson/core/market/priceHistory';
 import { beforeEach, describe, expect, test } from 'vitest';
 
 import { DEFAULT_TEST_TIME } from '../../../../../test/fakes/fakeClock';
@@ -133,27 +134,20 @@ describe('a history', () => {
   });
 
   test('includes dividends in its total return', async () => {
-    expect(await getHistory()).toMatchObject({
-      closes: [104, 100],
-      totalReturnCloses: [100, 100],
-      includesDividends: true,
-    });
+    expect(calculateTotalReturnCloses(await getHistory())).toEqual(Float64Array.of(100, 100));
   });
 
   test('says when its dividends could not be loaded', async () => {
     upstream.fail('fetchDividends');
 
-    expect(await getHistory()).toMatchObject({
-      totalReturnCloses: [104, 100],
-      includesDividends: false,
-    });
+    expect((await getHistory()).dividends).toBeNull();
   });
 
-  test('is the same object until it changes', async () => {
-    const history = await getHistory();
+  test('has the same array of closes until they change', async () => {
+    const { closes } = await getHistory();
     clock.advanceTime(60 * 60_000);
 
-    expect(await getHistory()).toBe(history);
+    expect((await getHistory()).closes).toBe(closes);
   });
 
   test("gains the day's close in the evening", async () => {
@@ -186,7 +180,10 @@ describe('a history', () => {
 
       expect((await market.getSplits(['KO'])).get('KO')).toEqual([MONDAY_SPLIT]);
       expect(await getQuote()).toMatchObject({ price: '30', prev_close: '25' });
-      expect(await getHistory()).toMatchObject({ closes: [26, 25], totalReturnCloses: [25, 25] });
+      expect(await getHistory()).toMatchObject({
+        closes: Float64Array.of(26, 25),
+        dividends: [{ amount: 1 }],
+      });
     });
 
     test.each([
@@ -198,7 +195,7 @@ describe('a history', () => {
         upstream.setCloses('KO', { '2027-01-06': closes[0], '2027-01-07': closes[1] });
         clock.setTime(MONDAY_BEFORE_OPEN);
 
-        expect((await getHistory()).closes).toEqual([26, 25]);
+        expect((await getHistory()).closes).toEqual(Float64Array.of(26, 25));
       },
     );
   });

@@ -9,7 +9,7 @@ import {
 } from '../cache/documentCache';
 import { type CacheContext, createUpstreamCache } from '../cache/upstreamCache';
 import type { MarketClock } from '../marketClock';
-import type { MarketReader } from '../marketReader';
+import type { MarketReader, Prices } from '../marketReader';
 import type { CorporateActions } from './corporateActions';
 import { createQuoteStore } from './quoteStore';
 
@@ -20,7 +20,7 @@ const QUOTE_BATCH_SIZE = 250;
 const QUOTE_MISS_TIMEOUT_MS = 4000;
 const USD_RATE_TTL_MS = HOUR_MS;
 
-export type QuoteReader = Pick<MarketReader, 'getQuotes' | 'getUsdRates'>;
+export type QuoteReader = Pick<MarketReader, 'getQuotes' | 'getPrices' | 'getUsdRates'>;
 
 export function createQuoteReader(
   context: CacheContext,
@@ -54,26 +54,32 @@ export function createQuoteReader(
     fetchValue: (currency) => marketData.fetchUsdRate(currency),
   });
 
+  /** Each quote is as traded on its `trading_date`. */
+  async function readQuotes(symbols: readonly string[]): Promise<Map<string, Quote>> {
+    if (symbols.length === 0) return new Map();
+    const { is_open } = await marketClock.getStatus();
+    const { transitionMs, closeSettledMs } = await marketClock.getMarketTime();
+    const expiredAtMs = clock.now().getTime() - (is_open ? OPEN_QUOTE_TTL_MS : CLOSED_QUOTE_TTL_MS);
+    const hits = await quoteCache.readEntries(symbols, {
+      // A price from 3:59 PM must not pass for the close during the next half hour.
+      freshSinceMs: Math.max(expiredAtMs + 1, transitionMs, closeSettledMs),
+      missTimeoutMs: QUOTE_MISS_TIMEOUT_MS,
+      acceptsPartialResult: true,
+    });
+    return mapDefinedValues(hits, ({ value, isStale }) =>
+      value && isStale ? markStale(value) : (value ?? undefined),
+    );
+  }
+
   return {
     async getQuotes(symbols) {
-      if (symbols.length === 0) return new Map();
-      const { is_open } = await marketClock.getStatus();
-      const { transitionMs, closeSettledMs } = await marketClock.getMarketTime();
-      const expiredAtMs =
-        clock.now().getTime() - (is_open ? OPEN_QUOTE_TTL_MS : CLOSED_QUOTE_TTL_MS);
-      const hits = await quoteCache.readEntries(symbols, {
-        // A price from 3:59 PM must not pass for the close during the next half hour.
-        freshSinceMs: Math.max(expiredAtMs + 1, transitionMs, closeSettledMs),
-        missTimeoutMs: QUOTE_MISS_TIMEOUT_MS,
-        acceptsPartialResult: true,
-      });
-      const quotes = mapDefinedValues(hits, ({ value, isStale }) =>
-        value && isStale ? markStale(value) : (value ?? undefined),
-      );
-      const splits = await getSplits([...quotes.keys()], 0);
-      return mapDefinedValues(quotes, (quote, symbol) =>
-        alignQuoteWithSplits(quote, splits.get(symbol) ?? []),
-      );
+      const quotes = await readQuotes(symbols);
+      return alignQuotes({ quotes, splits: await getSplits([...quotes.keys()], 0) });
+    },
+
+    async getPrices(symbols) {
+      const [quotes, splits] = await Promise.all([readQuotes(symbols), getSplits(symbols)]);
+      return { quotes: alignQuotes({ quotes, splits }), splits };
     },
 
     async getUsdRates(currencies) {
@@ -87,6 +93,12 @@ export function createQuoteReader(
       return mapDefinedValues(hits, ({ value }) => value ?? undefined).set('USD', '1');
     },
   };
+}
+
+function alignQuotes({ quotes, splits }: Prices): Map<string, Quote> {
+  return mapDefinedValues(quotes, (quote, symbol) =>
+    alignQuoteWithSplits(quote, splits.get(symbol) ?? []),
+  );
 }
 
 function markStale(quote: Quote): Quote {
