@@ -4,6 +4,7 @@ import pg from 'pg';
 
 import { ConfigurationError } from '../config/environment';
 import type { Logger } from '../logger';
+import { memoizeWeakly } from '../memoizeWeakly';
 import { DatabaseConnectionError, isDeadlock } from './errors';
 import { appRole } from './policies';
 
@@ -14,7 +15,10 @@ const QUERY_TIMEOUT_MS = 30_000;
 const IDLE_TRANSACTION_TIMEOUT_MS = 60_000;
 const MAX_DEADLOCK_RETRY_COUNT = 3;
 
-/** What query functions take as their first parameter. */
+/**
+ * What query functions take as their first parameter. Each connection keeps one, so a frequent
+ * query can build its prepared statement once with `memoizeWeakly`.
+ */
 export type Executor = NodePgDatabase;
 
 type Operation<Result> = (executor: Executor) => Promise<Result>;
@@ -33,6 +37,8 @@ export type Database = {
   /** For migrations, the job runner and shutdown. */
   pool: pg.Pool;
 };
+
+const getExecutor = memoizeWeakly((client: pg.PoolClient): Executor => drizzle(client));
 
 export async function connectDatabase(databaseUrl: string, logger: Logger): Promise<Database> {
   const pool = new pg.Pool({
@@ -84,7 +90,7 @@ async function attemptTransaction<Result>(
   let isConnectionBroken = false;
   try {
     await client.query(beginStatements).catch(throwConnectionError);
-    const result = await operation(drizzle(client));
+    const result = await operation(getExecutor(client));
     await client.query('commit').catch(throwConnectionError);
     return result;
   } catch (error) {

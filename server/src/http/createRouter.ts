@@ -26,9 +26,15 @@ export async function createRouter(
     bodyLimit: BODY_LIMIT_BYTES,
     trustProxy: settings.TRUSTED_PROXIES,
     frameworkErrors: handleError,
+    // With `setValidatorCompiler` instead, Fastify would still load Ajv and its own serializer.
+    schemaController: {
+      compilersFactory: {
+        // The declared types of these factories admit only JSON Schema compilers.
+        buildValidator: () => validatorCompiler as never,
+        buildSerializer: () => compileSerializer as never,
+      },
+    },
   }).withTypeProvider<ZodTypeProvider>();
-  router.setValidatorCompiler(validatorCompiler);
-  router.setSerializerCompiler(compileSerializer);
   acceptEmptyJsonBody(router);
   router.setErrorHandler(handleError);
   router.setNotFoundHandler((request) => {

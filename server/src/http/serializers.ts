@@ -1,5 +1,7 @@
 import * as z from 'zod';
 
+import { memoizeWeakly } from '../memoizeWeakly';
+
 type Serializer = (reply: object) => string;
 
 /** Validates a reply and drops undeclared fields. The type provider's own cannot be compiled. */
@@ -10,13 +12,7 @@ export function compileSerializer({ schema }: { schema: z.ZodType }): Serializer
 
 /** Serializes each reply object once. Only for a route whose cached replies are never changed. */
 export function compileCachingSerializer(schema: z.ZodType): Serializer {
-  const serializeReply = compileSerializer({ schema });
-  const jsonByReply = new WeakMap<object, string>();
-  return (reply) => {
-    const json = jsonByReply.get(reply) ?? serializeReply(reply);
-    jsonByReply.set(reply, json);
-    return json;
-  };
+  return memoizeWeakly(compileSerializer({ schema }));
 }
 
 /** For a reply that is a new array of cached objects. */

@@ -1,5 +1,6 @@
 import { INSTRUMENT_TYPES, PRICE_FEEDS } from '@keelson/core/api/market';
 import { SECTORS } from '@keelson/core/market/sectors';
+import { sql } from 'drizzle-orm';
 import {
   boolean,
   date,
@@ -65,6 +66,9 @@ export const quotes = pgTable(
   () => [createPublicReadPolicy()],
 );
 
+/** Selects the documents that hold at least one split, which few symbols have. */
+export const isSplitList = sql`kind = 'splits' and value_json <> '[]'`;
+
 /** Upstream data that is only ever read whole, such as one symbol's closes or headlines. */
 export const marketDocuments = pgTable(
   'market_documents',
@@ -74,7 +78,11 @@ export const marketDocuments = pgTable(
     value_json: text().notNull(),
     fetched_at: timestamp({ withTimezone: true }).notNull(),
   },
-  (table) => [primaryKey({ columns: [table.kind, table.key] }), index().on(table.fetched_at)],
+  (table) => [
+    primaryKey({ columns: [table.kind, table.key] }),
+    index().on(table.fetched_at),
+    index('market_documents_split_list_index').on(table.key).where(isSplitList),
+  ],
 ).enableRLS();
 
 export const watchItems = pgTable(

@@ -4,12 +4,12 @@ import { and, eq, gt, isNull, lte, sql } from 'drizzle-orm';
 import type { Executor } from '../../database/database';
 import { getSingleRow } from '../../database/rows';
 import { sessions, signInNonces, users } from '../../database/schema/accounts';
+import { memoizeWeakly } from '../../memoizeWeakly';
 
 const SESSION_IDLE_TIMEOUT_MS = 60 * DAY_MS;
 
 export type SessionRow = typeof sessions.$inferSelect;
 type UserRow = typeof users.$inferSelect;
-type SessionLookup = (tokenHash: string, now: Date) => Promise<SessionRow | undefined>;
 
 export async function insertNonce(
   executor: Executor,
@@ -55,9 +55,8 @@ export async function insertSession(executor: Executor, session: SessionRow): Pr
   await executor.insert(sessions).values(session);
 }
 
-/** Prepared once, since it runs on every request. It finds no session of a suspended user. */
-export function prepareSessionLookup(executor: Executor): SessionLookup {
-  const statement = executor
+const prepareSessionLookup = memoizeWeakly((executor: Executor) =>
+  executor
     .select({ session: sessions })
     .from(sessions)
     .innerJoin(users, eq(users.id, sessions.user_id))
@@ -68,11 +67,18 @@ export function prepareSessionLookup(executor: Executor): SessionLookup {
         isNull(users.suspended_at),
       ),
     )
-    .prepare('find_session');
-  return async (tokenHash, now) => {
-    const [row] = await statement.execute({ tokenHash, idleCutoff: getIdleCutoff(now) });
-    return row?.session;
-  };
+    .prepare('find_session'),
+);
+
+/** It finds no session that has expired or that belongs to a suspended user. */
+export async function findActiveSession(
+  executor: Executor,
+  tokenHash: string,
+  now: Date,
+): Promise<SessionRow | undefined> {
+  const idleCutoff = getIdleCutoff(now);
+  const [row] = await prepareSessionLookup(executor).execute({ tokenHash, idleCutoff });
+  return row?.session;
 }
 
 export async function renewSession(

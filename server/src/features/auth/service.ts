@@ -33,8 +33,6 @@ export function createAuthService({
   logger,
   identity,
 }: Runtime & Pick<Providers, 'identity'>): AuthService {
-  const lookUpSession = queries.prepareSessionLookup(database.system);
-
   async function verifySubject(request: SignInRequest): Promise<string> {
     try {
       const { subject, nonce } = await identity.verifyToken(request);
@@ -102,7 +100,7 @@ export function createAuthService({
 
     async findSession(token) {
       const now = clock.now();
-      const session = await lookUpSession(hashToken(token), now);
+      const session = await queries.findActiveSession(database.system, hashToken(token), now);
       if (session && now.getTime() - session.last_used_at.getTime() > SESSION_RENEWAL_INTERVAL_MS) {
         await queries.renewSession(database.system, session.token_hash, now);
       }

@@ -5,6 +5,7 @@ import type { Executor } from '../../database/database';
 import { getSingleRow } from '../../database/rows';
 import { follows } from '../../database/schema/community';
 import { investorDirectory, type sharedHoldings } from '../../database/schema/communityViews';
+import { memoizeWeakly } from '../../memoizeWeakly';
 
 const SEARCH_RESULT_COUNT = 20;
 export const DISCOVERY_RESULT_COUNT = 10;
@@ -138,17 +139,20 @@ export async function getFollowPage(
   };
 }
 
+const prepareHandleLookup = memoizeWeakly((executor: Executor) =>
+  executor
+    .select(PORTFOLIO_COLUMNS)
+    .from(investorDirectory)
+    .where(eq(investorDirectory.handle, sql.placeholder('handle')))
+    .prepare('list_portfolios_by_handle'),
+);
+
 /** At most one row. Prepared, since planning it takes longer than running it. */
 export function listPortfoliosByHandle(
   executor: Executor,
   handle: string,
 ): Promise<SharedPortfolioRow[]> {
-  return executor
-    .select(PORTFOLIO_COLUMNS)
-    .from(investorDirectory)
-    .where(eq(investorDirectory.handle, handle))
-    .prepare('list_portfolios_by_handle')
-    .execute();
+  return prepareHandleLookup(executor).execute({ handle });
 }
 
 /** In the order of `owners`. */

@@ -1,11 +1,10 @@
 import type { SharedHolding, SharedPortfolio } from '@keelson/core/api/community';
 import { getSectorGroup } from '@keelson/core/market/sectorGroup';
 import { getFreshness, type Pricing } from '@keelson/core/portfolio/portfolioFigures';
-import type { SplitsBySymbol } from '@keelson/core/portfolio/splitAdjustment';
 import { uniq } from 'es-toolkit';
 
 import type { Executor } from '../../database/database';
-import type { MarketReader } from '../market/marketReader';
+import type { MarketReader, Prices } from '../market/marketReader';
 import {
   listCurrencies,
   listSymbols,
@@ -13,7 +12,7 @@ import {
 } from '../portfolio/portfolioStore';
 import type { SharedHoldingRow, SharedPortfolioRow } from './directoryQueries';
 
-type MarketData = Pricing & { splits: SplitsBySymbol };
+type MarketData = Pricing & Prices;
 
 /**
  * Reads portfolios from the restricted view, which prices them with the stored market data. Loading
@@ -38,9 +37,8 @@ async function loadMarketData(
   holdings: SharedHoldingRow[],
 ): Promise<MarketData> {
   const symbols = uniq(listSymbols(holdings));
-  const [quotes, splits, instruments, usdRates] = await Promise.all([
-    market.getQuotes(symbols),
-    market.getSplits(symbols),
+  const [{ quotes, splits }, instruments, usdRates] = await Promise.all([
+    market.getPrices(symbols),
     market.getInstruments(symbols),
     market.getUsdRates(listCurrencies(holdings)),
   ]);

@@ -4,6 +4,7 @@ import { count, eq, max, sql } from 'drizzle-orm';
 import type { Executor } from '../../database/database';
 import { getSingleRow } from '../../database/rows';
 import { fundReports, funds } from '../../database/schema/filings';
+import { memoizeWeakly } from '../../memoizeWeakly';
 
 type FundStatus = TrackedFund & {
   active: boolean;
@@ -31,14 +32,18 @@ export function listFundStatuses(executor: Executor): Promise<FundStatus[]> {
     .orderBy(funds.name);
 }
 
-/** Changes whenever a fund or one of its reports does, including an edit in plain SQL. */
-export async function getFundsChecksum(executor: Executor): Promise<string> {
-  const rows = await executor
+const prepareChecksum = memoizeWeakly((executor: Executor) =>
+  executor
     .select({
       checksum: sql<string>`coalesce(md5(string_agg(${funds}::text, '' order by ${funds.id})), '')`,
     })
-    .from(funds);
-  return getSingleRow(rows).checksum;
+    .from(funds)
+    .prepare('get_funds_checksum'),
+);
+
+/** Changes whenever a fund or one of its reports does, including an edit in plain SQL. */
+export async function getFundsChecksum(executor: Executor): Promise<string> {
+  return getSingleRow(await prepareChecksum(executor).execute()).checksum;
 }
 
 /** Adds a fund, or updates and reactivates the one that has its CIK. */

@@ -14,6 +14,7 @@ import {
   inArray,
   isNotNull,
   min,
+  type Placeholder,
   type SQL,
   sql,
 } from 'drizzle-orm';
@@ -21,6 +22,7 @@ import {
 import type { Executor } from '../../database/database';
 import { fundPositions, fundReports, funds } from '../../database/schema/filings';
 import { holdings, portfolios } from '../../database/schema/portfolio';
+import { memoizeWeakly } from '../../memoizeWeakly';
 
 export type StoredReport = typeof fundReports.$inferSelect;
 export type ReportKey = Pick<StoredReport, 'fund_id' | 'period'>;
@@ -28,7 +30,9 @@ type PositionSelection = { change?: PositionChange; symbols?: string[]; page: nu
 
 const { fund_id, period, rank, ...positionColumns } = getTableColumns(fundPositions);
 
-function matchReport(key: ReportKey): SQL | undefined {
+const KEY_PLACEHOLDERS = { fund_id: sql.placeholder('fund_id'), period: sql.placeholder('period') };
+
+function matchReport(key: Record<keyof ReportKey, string | Placeholder>): SQL | undefined {
   return and(eq(fund_id, key.fund_id), eq(period, key.period));
 }
 
@@ -51,6 +55,16 @@ export function listPositions(executor: Executor, key: ReportKey): Promise<FundP
   return executor.select(positionColumns).from(fundPositions).where(matchReport(key)).orderBy(rank);
 }
 
+const prepareRankRange = memoizeWeakly((executor: Executor) => {
+  const isInRange = between(rank, sql.placeholder('firstRank'), sql.placeholder('lastRank'));
+  return executor
+    .select(positionColumns)
+    .from(fundPositions)
+    .where(and(matchReport(KEY_PLACEHOLDERS), isInRange))
+    .orderBy(rank)
+    .prepare('list_positions_by_rank');
+});
+
 /** Returns one row more than a page when another page follows. */
 export function listPositionsPage(
   executor: Executor,
@@ -62,14 +76,18 @@ export function listPositionsPage(
     change && eq(fundPositions.change, change),
     symbols && inArray(fundPositions.symbol, symbols),
   );
-  // Ranks are consecutive, so an unfiltered page reads only its own rows.
-  const rankRange = between(rank, skippedCount + 1, skippedCount + POSITIONS_PAGE_SIZE + 1);
+  if (!filter) {
+    // Ranks are consecutive, so an unfiltered page reads only its own rows.
+    const firstRank = skippedCount + 1;
+    const lastRank = firstRank + POSITIONS_PAGE_SIZE;
+    return prepareRankRange(executor).execute({ ...key, firstRank, lastRank });
+  }
   return executor
     .select(positionColumns)
     .from(fundPositions)
-    .where(and(matchReport(key), filter ?? rankRange))
+    .where(and(matchReport(key), filter))
     .orderBy(rank)
-    .offset(filter ? skippedCount : 0)
+    .offset(skippedCount)
     .limit(POSITIONS_PAGE_SIZE + 1);
 }
 
@@ -135,18 +153,34 @@ export function listSymbolActivity(
     .orderBy(desc(sql`sum(${weight_pct})`), symbol);
 }
 
+// As a join, the planner would read every position of a large fund instead of one for each holding.
+const prepareCommonSymbols = memoizeWeakly((executor: Executor) => {
+  const position = executor
+    .select({ rank })
+    .from(fundPositions)
+    .where(
+      and(
+        matchReport(KEY_PLACEHOLDERS),
+        eq(fundPositions.symbol, holdings.symbol),
+        gt(fundPositions.shares, 0),
+      ),
+    )
+    .limit(1);
+  return executor
+    .select({ symbol: holdings.symbol })
+    .from(holdings)
+    .innerJoin(portfolios, eq(portfolios.id, holdings.portfolio_id))
+    .where(and(eq(portfolios.owner_id, sql.placeholder('userId')), isNotNull(position)))
+    .orderBy(holdings.symbol)
+    .prepare('list_common_symbols');
+});
+
 export async function listCommonSymbols(
   executor: Executor,
   userId: string,
   key: ReportKey,
 ): Promise<string[]> {
-  const rows = await executor
-    .selectDistinct({ symbol: holdings.symbol })
-    .from(portfolios)
-    .innerJoin(holdings, eq(holdings.portfolio_id, portfolios.id))
-    .innerJoin(fundPositions, eq(fundPositions.symbol, holdings.symbol))
-    .where(and(eq(portfolios.owner_id, userId), matchReport(key), gt(fundPositions.shares, 0)))
-    .orderBy(holdings.symbol);
+  const rows = await prepareCommonSymbols(executor).execute({ ...key, userId });
   return rows.map((row) => row.symbol);
 }
 

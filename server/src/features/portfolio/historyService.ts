@@ -21,14 +21,10 @@ import {
 import { uniq } from 'es-toolkit';
 
 import { getNewYorkDate } from '../../calendar/newYorkTime';
+import type { Prices } from '../market/marketReader';
 import { PortfolioNotFoundError } from './errors';
 import { createHistoryLoader } from './historyLoader';
-import {
-  listSymbols,
-  type PortfolioDependencies,
-  type PortfolioStore,
-  type Prices,
-} from './portfolioStore';
+import { listSymbols, type PortfolioDependencies, type PortfolioStore } from './portfolioStore';
 import { createResultCache } from './resultCache';
 import { type StoredHistory, upsertSnapshots } from './snapshotQueries';
 
@@ -150,7 +146,13 @@ export function createHistoryService(
     const valuesJson = JSON.stringify([startDate, includesDividends, estimatedPoints, snapshots]);
     return chartCache.getResult({
       key: `${id} ${range}`,
-      listInputs: () => [valuesJson, benchmark?.history, benchmark?.quote, ...quotes.values()],
+      listInputs: () => [
+        valuesJson,
+        benchmark?.history.closes,
+        benchmark?.history.dividends,
+        benchmark?.quote,
+        ...quotes.values(),
+      ],
       rowCount: estimatedPoints.length + columns.date.length + quotes.size,
       calculateResult() {
         const replacements = new Map(past.snapshotsByDate);
@@ -187,7 +189,7 @@ export function createHistoryService(
         loadBenchmark(),
         estimateEarlierValues(latest, startDate, firstDate),
       ]);
-      const includesDividends = past.hasDividends && (benchmark?.history.includesDividends ?? true);
+      const includesDividends = past.hasDividends && benchmark?.history.dividends !== null;
       const data = { range, estimatedPoints, columns: snapshots.columns, past, latest };
       return getChart(portfolio, data, { startDate, benchmark, includesDividends });
     },

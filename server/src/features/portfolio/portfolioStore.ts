@@ -1,5 +1,4 @@
 import { MAX_HOLDING_COUNT } from '@keelson/core/api/holdings';
-import type { Quote } from '@keelson/core/api/market';
 import type { UsdRates } from '@keelson/core/portfolio/currencies';
 import {
   adjustForSplits,
@@ -12,7 +11,7 @@ import { uniq } from 'es-toolkit';
 import { getNewYorkDate } from '../../calendar/newYorkTime';
 import type { Executor } from '../../database/database';
 import type { Runtime } from '../../dependencies';
-import type { MarketReader } from '../market/marketReader';
+import type { MarketReader, Prices } from '../market/marketReader';
 import { ProfileNotFoundError } from '../profile/service';
 import { HoldingLimitError } from './errors';
 import {
@@ -37,8 +36,6 @@ export type EditContext = {
   now: Date;
   currentDate: string;
 };
-
-export type Prices = { quotes: ReadonlyMap<string, Quote>; splits: SplitsBySymbol };
 
 type Edit<Result> = (context: EditContext) => Result | Promise<Result>;
 
@@ -71,17 +68,12 @@ export function createPortfolioStore({
     return portfolio;
   }
 
-  async function loadPrices(
+  function loadPrices(
     { holdings, latest_snapshot }: PortfolioState,
     addedSymbols: string[] = [],
   ): Promise<Prices> {
     const pendingSymbols = latest_snapshot?.pending_symbols ?? [];
-    const symbols = [...listSymbols(holdings), ...pendingSymbols, ...addedSymbols];
-    const [quotes, splits] = await Promise.all([
-      market.getQuotes(symbols),
-      market.getSplits(symbols),
-    ]);
-    return { quotes, splits };
+    return market.getPrices([...listSymbols(holdings), ...pendingSymbols, ...addedSymbols]);
   }
 
   async function loadPortfolioWithPrices(userId: string): Promise<StoredPortfolio & Prices> {

@@ -13,6 +13,7 @@ import {
   portfolios,
 } from '../../database/schema/portfolio';
 import { getExcludedValues } from '../../database/upsert';
+import { memoizeWeakly } from '../../memoizeWeakly';
 
 const STORED_HOLDING_COLUMNS = omit(getTableColumns(holdings), [
   'portfolio_id',
@@ -50,17 +51,20 @@ export const STORED_PORTFOLIO_COLUMNS = {
     from value_snapshots where portfolio_id = portfolios.id order by date desc limit 1)`,
 };
 
+const preparePortfolioLookup = memoizeWeakly((executor: Executor) =>
+  executor
+    .select(STORED_PORTFOLIO_COLUMNS)
+    .from(portfolios)
+    .where(eq(portfolios.owner_id, sql.placeholder('userId')))
+    .prepare('find_portfolio'),
+);
+
 /** One prepared statement, since every screen that shows a figure starts here. */
 export async function findPortfolio(
   executor: Executor,
   userId: string,
 ): Promise<StoredPortfolio | undefined> {
-  const [portfolio] = await executor
-    .select(STORED_PORTFOLIO_COLUMNS)
-    .from(portfolios)
-    .where(eq(portfolios.owner_id, userId))
-    .prepare('find_portfolio')
-    .execute();
+  const [portfolio] = await preparePortfolioLookup(executor).execute({ userId });
   return portfolio;
 }
 

@@ -5,6 +5,7 @@ import { desc, eq, sql } from 'drizzle-orm';
 import type { Executor } from '../../database/database';
 import { portfolios, valueSnapshots } from '../../database/schema/portfolio';
 import { getExcludedValues } from '../../database/upsert';
+import { memoizeWeakly } from '../../memoizeWeakly';
 import { type PortfolioState, STORED_PORTFOLIO_COLUMNS } from './queries';
 
 export type StoredHistory = {
@@ -39,16 +40,8 @@ export async function findLatestSnapshot(
   return snapshot;
 }
 
-/**
- * The snapshots are oldest first, from the last one on or before `startDate`; all of them if there
- * is none. They arrive as one array a column, since a year of result rows is slow to parse.
- */
-export async function findPortfolioHistory(
-  executor: Executor,
-  userId: string,
-  startDate: string | null,
-): Promise<StoredHistory | undefined> {
-  const [history] = await executor
+const prepareHistoryLookup = memoizeWeakly((executor: Executor) =>
+  executor
     .select({
       portfolio: {
         id: portfolios.id,
@@ -72,15 +65,26 @@ export async function findPortfolioHistory(
           select * from value_snapshots
           where portfolio_id = portfolios.id and date >= (
             select coalesce(max(date), '-infinity') from value_snapshots
-            where portfolio_id = portfolios.id and date <= ${startDate})
+            where portfolio_id = portfolios.id and date <= ${sql.placeholder('startDate')})
           order by date
         ) snapshot
         having count(*) > 0)`,
     })
     .from(portfolios)
-    .where(eq(portfolios.owner_id, userId))
-    .prepare('find_portfolio_history')
-    .execute();
+    .where(eq(portfolios.owner_id, sql.placeholder('userId')))
+    .prepare('find_portfolio_history'),
+);
+
+/**
+ * The snapshots are oldest first, from the last one on or before `startDate`; all of them if there
+ * is none. They arrive as one array a column, since a year of result rows is slow to parse.
+ */
+export async function findPortfolioHistory(
+  executor: Executor,
+  userId: string,
+  startDate: string | null,
+): Promise<StoredHistory | undefined> {
+  const [history] = await prepareHistoryLookup(executor).execute({ userId, startDate });
   return history;
 }
 

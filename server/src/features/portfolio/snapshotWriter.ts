@@ -1,8 +1,8 @@
 import { type Histories, pricePendingShares } from '@keelson/core/portfolio/closingSnapshots';
 import { advanceSnapshot, type SnapshotPrices } from '@keelson/core/portfolio/snapshot';
 
-import type { MarketReader } from '../market/marketReader';
-import type { EditContext, Prices } from './portfolioStore';
+import type { MarketReader, Prices } from '../market/marketReader';
+import type { EditContext } from './portfolioStore';
 import type { PortfolioState } from './queries';
 import { findLatestSnapshot, upsertSnapshots } from './snapshotQueries';
 
