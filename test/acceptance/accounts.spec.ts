@@ -41,7 +41,7 @@ test('check 1: answers 4,4,4,4,4 give score 20, band aggressive and an empty Hom
 
   await page.getByRole('button', { name: 'Settings' }).tap();
   await expect(page.getByText('Score 20 of 25')).toBeVisible();
-  await expect(page.getByText('Aggressive', { exact: true })).toBeVisible();
+  await expect(page.getByRole('heading', { name: 'Aggressive' })).toBeVisible();
 });
 
 test('the prefilled handle is the one that is saved', async ({ app, page }) => {

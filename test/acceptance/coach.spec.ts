@@ -51,14 +51,14 @@ test('check 10: coach limit', async ({ app, page, server }) => {
 
 test('a follow-up scrolls its question to the top of the same chat', async ({ app, page }) => {
   const user = await app.openAsNewUser('/coach');
-  await getButton(page, "How's the market today?").tap();
+  await getButton(page, 'How’s the market today?').tap();
   const followUp = await getFollowUps(page).first().innerText();
   await getFollowUps(page).first().tap();
 
   await expect(
     page.getByTestId('turn').getByText(followUp, { exact: true }).first(),
   ).toBeInViewport();
-  await expect(page.getByTestId('turn').getByText("How's the market today?")).not.toBeInViewport();
+  await expect(page.getByTestId('turn').getByText('How’s the market today?')).not.toBeInViewport();
   await page.getByText('48 left today').waitFor();
   expect((await user.get('/coach/threads')).body.threads).toMatchObject([
     { title: "Today's market" },

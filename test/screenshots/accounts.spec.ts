@@ -8,7 +8,7 @@ test('sign-in', async ({ app, page, network, captureScreen }) => {
 
   await network.goOffline();
   await loginButton.tap();
-  await expect(page.getByText("Can't reach sign-in, try again")).toBeVisible();
+  await expect(page.getByText('Can’t reach sign-in, try again')).toBeVisible();
   await captureScreen('sign-in-offline');
 
   await network.goOnline();

@@ -79,6 +79,16 @@ test('lesson with a calculator', async ({ app, page, captureScreen }) => {
   await captureScreen('lesson-full', { isFullHeight: true });
 });
 
+test('questions of a lesson', async ({ app, page, captureScreen }) => {
+  await app.openAsNewUser('/lessons/credit-scores');
+  const showAllButton = page.getByRole('button', { name: /^Show all/ });
+  await page.getByRole('button', { name: /\?$/ }).first().click();
+  await showAllButton.scrollIntoViewIfNeeded();
+  await captureScreen('lesson-questions');
+  await showAllButton.click();
+  await captureScreen('lesson-questions-all');
+});
+
 test('lesson with US figures', async ({ app, page, captureScreen }) => {
   await app.openAsNewUser('/lessons/contribution-limits');
   await page.getByText('6 of 12').waitFor();
@@ -133,6 +143,7 @@ for (const [name, question] of [
   ['fee-verdict', 'is 0.75% a high expense ratio'],
   ['calculation', '$200 a month at 7% for 30 years'],
   ['amount-bars', 'if a stock falls 40% what gain do I need to break even'],
+  ['employer-match', 'How much is a 4% match on $70,000?'],
   ['quiz', 'quiz me on bonds'],
 ] as const) {
   test(`chat card: ${name}`, async ({ app, page, captureScreen }) => {

@@ -23,6 +23,7 @@ test('plan while scrubbing, sliding and offline', async ({ app, page, network, c
     .getByRole('slider', { name: 'Monthly contribution' })
     .click({ position: { x: 40, y: 20 } });
   await page.getByText('Plan on $').waitFor();
+  await page.getByRole('button', { name: /gives an 80% chance/ }).tap();
   await captureScreen('plan-slider');
   await network.goOffline();
   await captureScreen('plan-offline');
@@ -53,6 +54,8 @@ test('plan with huge figures and an undated goal', async ({ app, page, server, c
   await app.openAsUser(user, PLAN_PATH);
   await page.getByText('Next steps').waitFor();
   await captureScreen('plan-huge', { isFullHeight: true });
+  await page.getByRole('radio', { name: 'Growth' }).tap();
+  await captureScreen('plan-second-goal');
 });
 
 test('situation editor', async ({ app, page, captureScreen }) => {
@@ -84,6 +87,9 @@ test('situation editor of a new user', async ({ app, page, network, captureScree
 
 for (const [name, login, question] of [
   ['plan', 'mid-career', 'I have $5,000. What should I do with it?'],
+  ['two-plans', 'mid-career', 'I have $10,000 now and $500 a month. What should I do?'],
+  ['raise-cash', 'mid-career', 'I need $5,000 in cash. What should I sell?'],
+  ['net-worth', 'mid-career', 'What is my net worth?'],
   ['rebalance', 'mid-career', 'How do I rebalance?'],
   ['verdict', 'mid-career', 'Should I buy more NVDA?'],
   ['ideas', 'mid-career', 'Give me stock ideas'],

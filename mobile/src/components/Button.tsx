@@ -79,7 +79,7 @@ export function Button({
   );
 }
 
-const outline = { borderWidth: 1, borderColor: colors.border, backgroundColor: colors.surface };
+const outline = { borderWidth: 1, borderColor: colors.border, backgroundColor: colors.control };
 
 const styles = StyleSheet.create({
   button: {

@@ -87,7 +87,7 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderRadius: CHIP_HEIGHT / 2,
   },
-  neutral: { borderColor: colors.border, backgroundColor: colors.surface },
+  neutral: { borderColor: colors.border, backgroundColor: colors.control },
   coach: {
     borderColor: applyOpacity(colors.coachEdge, 0.45),
     backgroundColor: applyOpacity(colors.coachEdge, 0.1),

@@ -52,9 +52,9 @@ const styles = StyleSheet.create({
     minHeight: sizes.touchTarget,
     flexDirection: 'row',
     alignItems: 'center',
-    paddingVertical: 10,
+    paddingVertical: spacing.md,
   },
   rowTitle: { flex: 1 },
   captionTitle: { flexShrink: 1 },
-  content: { gap: spacing.sm, paddingBottom: spacing.sm },
+  content: { gap: spacing.sm, paddingBottom: spacing.md },
 });

@@ -30,10 +30,8 @@ export function FittedText({
   const fontScale = Math.min(useWindowDimensions().fontScale, maxFontScales.compact);
   const widthInEms = estimateWidthInEms(children) + estimateWidthInEms(suffix) * SUFFIX_SCALE;
   const fittingSize = width > 0 ? Math.floor(width / (widthInEms * fontScale)) : Infinity;
-  const fontSize = Math.min(
-    textVariants[variant].fontSize,
-    Math.max(fittingSize, MIN_FONT_SIZE / fontScale),
-  );
+  const { fontSize: fullSize, letterSpacing } = { letterSpacing: 0, ...textVariants[variant] };
+  const fontSize = Math.min(fullSize, Math.max(fittingSize, MIN_FONT_SIZE / fontScale));
 
   return (
     <View style={styles.container} onLayout={onLayout}>
@@ -42,7 +40,7 @@ export function FittedText({
         variant={variant}
         numberOfLines={1}
         maxFontSizeMultiplier={maxFontScales.compact}
-        style={{ fontSize }}
+        style={{ fontSize, letterSpacing: (letterSpacing * fontSize) / fullSize }}
       >
         {children}
         {suffix !== '' && (

@@ -48,7 +48,7 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderColor: colors.border,
     borderRadius: radii.control,
-    backgroundColor: colors.surface,
+    backgroundColor: colors.control,
   },
   bare: {},
   coach: { borderRadius: radii.pill, backgroundColor: colors.coachFill },

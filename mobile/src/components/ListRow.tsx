@@ -3,6 +3,7 @@ import { StyleSheet, View, type AccessibilityProps } from 'react-native';
 
 import { colors, spacing, type ColorName } from '@/theme/tokens';
 
+import { FittedText } from './FittedText';
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -14,7 +15,11 @@ type ListRowProps = AccessibilityProps & {
   titleColor?: ColorName;
   /** Muted text after the title, such as a weight. */
   titleDetail?: string;
+  /** Shrinks a one-word title, such as a handle, instead of breaking it. */
+  isTitleFitted?: boolean;
   subtitle?: ReactNode;
+  /** `bodySmall` suits whole sentences. */
+  subtitleVariant?: 'caption' | 'bodySmall';
   /** How many lines the title and the subtitle may each take. */
   maxLineCount?: number;
   /** An InstrumentLogo, Avatar or IconTile. */
@@ -38,7 +43,9 @@ export function ListRow({
   title,
   titleColor,
   titleDetail,
+  isTitleFitted = false,
   subtitle,
+  subtitleVariant = 'caption',
   maxLineCount = 1,
   leading,
   middle,
@@ -70,12 +77,18 @@ export function ListRow({
     <>
       {leading}
       <View style={styles.text}>
-        <Text variant="bodyStrong" color={titleColor} numberOfLines={lineCount}>
-          {title}
-          {titleDetail !== undefined && <Text variant="caption">{` · ${titleDetail}`}</Text>}
-        </Text>
+        {isTitleFitted ? (
+          <FittedText variant="bodyStrong" color={titleColor}>
+            {title}
+          </FittedText>
+        ) : (
+          <Text variant="bodyStrong" color={titleColor} numberOfLines={lineCount}>
+            {title}
+            {titleDetail !== undefined && <Text variant="caption">{` · ${titleDetail}`}</Text>}
+          </Text>
+        )}
         {subtitle ? (
-          <Text variant="caption" numberOfLines={lineCount}>
+          <Text variant={subtitleVariant} numberOfLines={lineCount}>
             {subtitle}
           </Text>
         ) : null}

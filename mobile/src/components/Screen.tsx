@@ -1,11 +1,17 @@
 import { useScrollToTop } from 'expo-router';
-import { useRef, type ReactElement, type ReactNode, type RefObject } from 'react';
+import { useRef, useState, type ReactElement, type ReactNode, type RefObject } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
 
 import { colors, spacing } from '@/theme/tokens';
 
 import { useScreenInsets } from './screenPresentation';
+import {
+  ScrollPositionContext,
+  SetScrollPositionContext,
+  useReportScroll,
+  type ScrollPosition,
+} from './scrollPosition';
 import { useLayoutSize } from './useLayoutSize';
 import { useRefreshControl, type RefreshHandler } from './useRefreshControl';
 
@@ -23,14 +29,14 @@ type ScreenProps = {
   onRefresh?: RefreshHandler;
   /** Receives the scroll view of the `scroll` variant. */
   scrollRef?: RefObject<ScrollView | null>;
-  /** Receives the vertical offset of the `scroll` variant. */
-  onScroll?: (offset: number) => void;
   children: ReactNode;
 };
 
-type ScrollContentProps = Pick<ScreenProps, 'onRefresh' | 'scrollRef' | 'onScroll' | 'children'> & {
+type ScrollContentProps = Pick<ScreenProps, 'onRefresh' | 'scrollRef' | 'children'> & {
   paddingBottom: number;
 };
+
+type FormContentProps = { footerHeight: number; paddingBottom: number; children: ReactNode };
 
 // Leaves room for the error line under a focused field.
 const FOCUSED_FIELD_MARGIN = 40;
@@ -42,39 +48,33 @@ export function Screen({
   footer,
   onRefresh,
   scrollRef,
-  onScroll,
   children,
 }: ScreenProps): ReactElement {
   const insets = useScreenInsets();
+  const [scrollPosition, setScrollPosition] = useState<ScrollPosition>('top');
   const { height: footerHeight, onLayout: onFooterLayout } = useLayoutSize();
   const footerInset = Math.max(insets.bottom, spacing.md);
   const paddingBottom = spacing.xl + (footer ? 0 : insets.bottom);
 
   return (
     <View style={[styles.screen, { paddingTop: insets.top }]}>
-      {header}
-      {variant === 'fixed' && <View style={styles.fill}>{children}</View>}
-      {variant === 'scroll' && (
-        <ScrollContent
-          onRefresh={onRefresh}
-          scrollRef={scrollRef}
-          onScroll={onScroll}
-          paddingBottom={paddingBottom}
-        >
-          {children}
-        </ScrollContent>
-      )}
-      {variant === 'form' && (
-        <KeyboardAwareScrollView
-          bottomOffset={footerHeight + FOCUSED_FIELD_MARGIN}
-          keyboardShouldPersistTaps="handled"
-          keyboardDismissMode="interactive"
-          style={styles.fill}
-          contentContainerStyle={styles.grow}
-        >
-          <View style={[styles.content, { paddingBottom }]}>{children}</View>
-        </KeyboardAwareScrollView>
-      )}
+      <View>
+        <ScrollPositionContext value={scrollPosition}>{header}</ScrollPositionContext>
+        {scrollPosition !== 'top' && <View style={styles.headerBorder} />}
+      </View>
+      <SetScrollPositionContext value={setScrollPosition}>
+        {variant === 'fixed' && <View style={styles.fill}>{children}</View>}
+        {variant === 'scroll' && (
+          <ScrollContent onRefresh={onRefresh} scrollRef={scrollRef} paddingBottom={paddingBottom}>
+            {children}
+          </ScrollContent>
+        )}
+        {variant === 'form' && (
+          <FormContent footerHeight={footerHeight} paddingBottom={paddingBottom}>
+            {children}
+          </FormContent>
+        )}
+      </SetScrollPositionContext>
       {footer ? (
         <KeyboardStickyView offset={{ opened: footerInset - spacing.md }}>
           <View style={[styles.footer, { paddingBottom: footerInset }]} onLayout={onFooterLayout}>
@@ -89,13 +89,13 @@ export function Screen({
 function ScrollContent({
   onRefresh,
   scrollRef,
-  onScroll,
   paddingBottom,
   children,
 }: ScrollContentProps): ReactElement {
   const ownRef = useRef<ScrollView>(null);
   const ref = scrollRef ?? ownRef;
   const refreshControl = useRefreshControl(onRefresh);
+  const reportScroll = useReportScroll();
   useScrollToTop(ref);
 
   return (
@@ -106,15 +106,40 @@ function ScrollContent({
       keyboardDismissMode="on-drag"
       contentContainerStyle={[styles.content, { paddingBottom }]}
       scrollEventThrottle={SCROLL_EVENT_INTERVAL_MS}
-      onScroll={onScroll && (({ nativeEvent }) => onScroll(nativeEvent.contentOffset.y))}
+      onScroll={reportScroll}
     >
       {children}
     </ScrollView>
   );
 }
 
+function FormContent({ footerHeight, paddingBottom, children }: FormContentProps): ReactElement {
+  const reportScroll = useReportScroll();
+
+  return (
+    <KeyboardAwareScrollView
+      bottomOffset={footerHeight + FOCUSED_FIELD_MARGIN}
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="interactive"
+      style={styles.fill}
+      contentContainerStyle={styles.grow}
+      onScroll={reportScroll}
+    >
+      <View style={[styles.content, { paddingBottom }]}>{children}</View>
+    </KeyboardAwareScrollView>
+  );
+}
+
 const styles = StyleSheet.create({
   screen: { flex: 1, backgroundColor: colors.background },
+  headerBorder: {
+    position: 'absolute',
+    left: 0,
+    right: 0,
+    bottom: 0,
+    height: 1,
+    backgroundColor: colors.border,
+  },
   fill: { flex: 1 },
   grow: { flexGrow: 1 },
   content: {

@@ -5,9 +5,10 @@ import { useRef, type ReactElement } from 'react';
 import { spacing } from '@/theme/tokens';
 
 import { useScreenInsets } from './screenPresentation';
+import { useReportScroll } from './scrollPosition';
 import { useRefreshControl, type RefreshHandler } from './useRefreshControl';
 
-type ScreenListProps<Item> = Omit<FlashListProps<Item>, 'onRefresh'> & {
+type ScreenListProps<Item> = Omit<FlashListProps<Item>, 'onRefresh' | 'onScroll'> & {
   onRefresh?: RefreshHandler;
 };
 
@@ -16,6 +17,7 @@ export function ScreenList<Item>({ onRefresh, ...listProps }: ScreenListProps<It
   const listRef = useRef<FlashListRef<Item>>(null);
   const insets = useScreenInsets();
   const refreshControl = useRefreshControl(onRefresh);
+  const reportScroll = useReportScroll();
   useScrollToTop(listRef);
 
   return (
@@ -31,6 +33,7 @@ export function ScreenList<Item>({ onRefresh, ...listProps }: ScreenListProps<It
         paddingHorizontal: spacing.gutter,
         paddingBottom: spacing.xl + insets.bottom,
       }}
+      onScroll={reportScroll}
       {...listProps}
     />
   );

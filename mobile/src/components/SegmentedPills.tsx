@@ -74,7 +74,7 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderColor: colors.border,
     borderRadius: radii.pill,
-    backgroundColor: colors.surface,
+    backgroundColor: colors.control,
   },
   bare: {},
   inline: { marginVertical: -6 },

@@ -8,30 +8,38 @@ import { maxFontScales } from '@/theme/typography';
 import { Row } from './Flex';
 import { IconButton } from './IconButton';
 import { PresentationContext } from './screenPresentation';
+import { ScrollPositionContext } from './scrollPosition';
 import { Text } from './Text';
 import { useLayoutSize } from './useLayoutSize';
 
 type StackHeaderProps = {
   title?: string;
+  /** Replaces `title` once the screen's own headline has scrolled out of view. */
+  scrolledTitle?: string;
   /** IconButtons. */
   actions?: ReactNode;
 };
 
 /** The header of a pushed screen, with Back, or of a modal, with Close. */
-export function StackHeader({ title, actions }: StackHeaderProps): ReactElement {
+export function StackHeader({
+  title,
+  scrolledTitle = title,
+  actions,
+}: StackHeaderProps): ReactElement {
   const isModal = use(PresentationContext) === 'modal';
+  const visibleTitle = use(ScrollPositionContext) === 'pastHeadline' ? scrolledTitle : title;
   const { width: actionsWidth, onLayout } = useLayoutSize();
 
   return (
     <Row justify="space-between" style={styles.header}>
-      <View style={{ minWidth: title ? actionsWidth : 0 }}>
+      <View style={[styles.navigation, { flexBasis: actionsWidth }]}>
         <IconButton
           icon={isModal ? 'close' : 'chevronLeft'}
           label={isModal ? 'Close' : 'Back'}
           onPress={goBack}
         />
       </View>
-      {title ? (
+      {visibleTitle ? (
         <Text
           role="heading"
           variant="subheading"
@@ -40,7 +48,7 @@ export function StackHeader({ title, actions }: StackHeaderProps): ReactElement 
           maxFontSizeMultiplier={maxFontScales.compact}
           style={styles.title}
         >
-          {title}
+          {visibleTitle}
         </Text>
       ) : null}
       <Row justify="flex-end" style={styles.actions} onLayout={onLayout}>
@@ -52,6 +60,8 @@ export function StackHeader({ title, actions }: StackHeaderProps): ReactElement 
 
 const styles = StyleSheet.create({
   header: { paddingTop: spacing.xs, paddingBottom: spacing.sm, paddingHorizontal: spacing.gutter },
-  title: { flex: 1 },
+  // As wide as the actions, which centres the title. It shrinks before a long title does.
+  navigation: { minWidth: sizes.touchTarget, flexShrink: 10_000 },
+  title: { flexGrow: 1, flexShrink: 1 },
   actions: { minWidth: sizes.touchTarget },
 });

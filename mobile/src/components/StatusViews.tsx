@@ -90,13 +90,13 @@ export function OfflineView({ onRetry, isCompact = false }: OfflineViewProps): R
   );
 }
 
-function createRetryAction(onRetry: () => void): EmptyViewProps['action'] {
+export function createRetryAction(onRetry: () => void): EmptyViewProps['action'] {
   return { label: 'Retry', icon: 'refresh', variant: 'secondary', onPress: onRetry };
 }
 
 const styles = StyleSheet.create({
   view: { alignItems: 'center', justifyContent: 'center', gap: 6, paddingVertical: spacing.sm },
   fullView: { flexGrow: 1, paddingVertical: spacing.xl, paddingHorizontal: spacing.lg },
-  message: { maxWidth: 256 },
+  message: { maxWidth: 296 },
   action: { minWidth: 168, marginTop: spacing.md },
 });

@@ -1,11 +1,12 @@
-import { createContext, use, type ReactElement, type ReactNode } from 'react';
+import { Children, createContext, use, type ReactElement, type ReactNode } from 'react';
 import {
-  Text as NativeText,
   StyleSheet,
+  Text as NativeText,
   type TextProps as NativeTextProps,
   type TextStyle,
 } from 'react-native';
 
+import { applySmartQuotes } from '@/formatting/smartQuotes';
 import { colors, type ColorName } from '@/theme/tokens';
 import {
   fontFamilies,
@@ -52,6 +53,7 @@ export function Text({
   align,
   isTabular = false,
   style,
+  children,
   ...nativeProps
 }: TextProps): ReactElement {
   const isNested = use(IsNestedContext);
@@ -73,7 +75,11 @@ export function Text({
           isTabular && styles.tabular,
           style,
         ]}
-      />
+      >
+        {Children.map(children, (child) =>
+          typeof child === 'string' ? applySmartQuotes(child) : child,
+        )}
+      </NativeText>
     </IsNestedContext>
   );
 }

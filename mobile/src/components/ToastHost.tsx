@@ -55,7 +55,7 @@ function ToastOverlay({ toast }: ToastOverlayProps): ReactElement {
     return Toast.hide;
   }, [toast]);
 
-  const topOffset = insets.top + sizes.touchTarget + spacing.xl;
+  const topOffset = insets.top + sizes.touchTarget + spacing.lg;
   const manager = (
     <ToastManager
       config={TOAST_CONFIG}

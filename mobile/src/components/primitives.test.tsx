@@ -1,6 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
 import { act, fireEvent, screen, within } from '@testing-library/react-native';
 import { getLocales } from 'expo-localization';
+import { BackHandler, Platform } from 'react-native';
 
 import { getJson } from '@/api/apiClient';
 import { queryClient } from '@/api/queryClient';
@@ -12,6 +13,7 @@ import { renderScreen, setOnline } from '../../jest/renderScreen';
 import { Button } from './Button';
 import { ChangeText } from './ChangeText';
 import { parseNumberText } from './fields/numberText';
+import { SearchField } from './fields/SearchField';
 import { SliderField } from './fields/SliderField';
 import { MarkdownText } from './MarkdownText';
 import { QueryView } from './QueryView';
@@ -129,6 +131,17 @@ test.each([
   expect(screen.getByText(expectedText)).toHaveStyle({ color: expectedColor });
 });
 
+test.each([
+  ["Today's market isn't open", 'Today’s market isn’t open'],
+  ["Investors' fees", 'Investors’ fees'],
+  ['What is a "bear market"?', 'What is a “bear market”?'],
+  ["What does 'vested' mean?", 'What does ‘vested’ mean?'],
+])('Text shows %s as %s', (text, expectedText) => {
+  renderScreen(<Text>{text}</Text>);
+
+  expect(screen.getByText(expectedText)).toBeVisible();
+});
+
 test('ChangeText moves the sign to the percentage when the amount rounds to zero', () => {
   renderScreen(<ChangeText amount="-0.000002" pct={-0.72} />);
   expect(screen.getByText('$0.00 (−0.72%)')).toBeVisible();
@@ -171,6 +184,16 @@ describe('a toast', () => {
     screen.rerender(renderSheet(false));
     expect(screen.getByText('Saved')).toBeVisible();
   });
+});
+
+test('the back button clears a search on Android only', () => {
+  const addListener = jest.spyOn(BackHandler, 'addEventListener');
+  const onChangeText = jest.fn();
+  renderScreen(<SearchField placeholder="Search" value="apple" onChangeText={onChangeText} />);
+
+  for (const [, listener] of addListener.mock.calls) listener();
+
+  expect(onChangeText.mock.calls).toEqual(Platform.OS === 'android' ? [['']] : []);
 });
 
 test('a screen reader steps a slider without float noise', () => {

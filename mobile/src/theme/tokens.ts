@@ -2,6 +2,8 @@ export const colors = {
   background: '#0F172A',
   surface: '#172033',
   surfaceRaised: '#1E293B',
+  /** Translucent: it matches `surface` on the page, and `surfaceRaised` on a card or a sheet. */
+  control: '#94A3B811',
   tabBar: '#111827',
   border: '#27344B',
   track: '#334155',

@@ -1,16 +1,12 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { colors, radii, type ColorName } from '@/theme/tokens';
+import { colors, radii, spacing, type ColorName } from '@/theme/tokens';
 import { getChangeColor } from '@/theme/tones';
 
-import { FittedText } from '../FittedText';
 import { Column, Row } from '../Flex';
-
-const LABEL_CHARACTER_WIDTH = 7;
-const VALUE_CHARACTER_WIDTH = 9;
-const TEXT_PADDING = 22;
-const MAX_TEXT_WIDTH = 104;
+import { Text } from '../Text';
+import { getValueDomain, type ValueDomain } from './plotGeometry';
 
 type Bar = {
   label: string;
@@ -26,72 +22,104 @@ type BarListProps = {
   bars: readonly Bar[];
   /** Defaults to gain or loss, by each value's sign. */
   color?: ColorName;
+  /** Puts each label and figure above its bar, as happens anyway when they leave it no room. */
+  isStacked?: boolean;
 };
 
-/** Labelled horizontal bars on one scale. Negative values extend left of the zero line. */
-export function BarList({ bars, color }: BarListProps): ReactElement {
-  const values = bars.flatMap(({ value, marker = 0 }) => [value, marker]);
-  const minValue = Math.min(0, ...values);
-  const valueSpan = Math.max(0, ...values) - minValue || 1;
-  const getWidth = (value: number): `${number}%` => `${(100 * value) / valueSpan}%`;
-  const labelWidth = estimateColumnWidth(
-    bars.map(({ label }) => label),
-    LABEL_CHARACTER_WIDTH,
-  );
-  const valueWidth = estimateColumnWidth(
-    bars.map(({ valueText }) => valueText),
-    VALUE_CHARACTER_WIDTH,
-  );
+type BarTrackProps = Pick<Bar, 'value' | 'marker'> & { color: ColorName; domain: ValueDomain };
+
+const LABEL_CHARACTER_WIDTH = 7;
+const VALUE_CHARACTER_WIDTH = 9;
+const TEXT_PADDING = 22;
+const MIN_TRACK_WIDTH = 80;
+/** The gutters, the padding of a card and the gaps of a row. */
+const HORIZONTAL_SPACING = 2 * (spacing.gutter + spacing.lg + spacing.sm);
+
+/** Labelled horizontal bars on one scale, for a Card. */
+export function BarList({ bars, color, isStacked = false }: BarListProps): ReactElement {
+  const { width, fontScale } = useWindowDimensions();
+  const domain = getValueDomain([0, ...bars.flatMap(({ value, marker = 0 }) => [value, marker])]);
+  const labelWidth =
+    fontScale *
+    estimateColumnWidth(
+      bars.map(({ label }) => label),
+      LABEL_CHARACTER_WIDTH,
+    );
+  const valueWidth =
+    fontScale *
+    estimateColumnWidth(
+      bars.map(({ valueText }) => valueText),
+      VALUE_CHARACTER_WIDTH,
+    );
+  const isInline =
+    !isStacked && width - HORIZONTAL_SPACING - labelWidth - valueWidth >= MIN_TRACK_WIDTH;
 
   return (
-    <Column gap="sm">
-      {bars.map(({ label, value, valueText, marker, color: barColor }) => (
-        <Row key={label} accessible>
-          <View style={{ width: labelWidth }}>
-            <FittedText variant="bodySmall" color="textBody">
-              {label}
-            </FittedText>
-          </View>
-          <View style={styles.track}>
-            <View
-              style={[
-                styles.bar,
-                {
-                  left: getWidth(Math.min(value, 0) - minValue),
-                  width: getWidth(Math.abs(value)),
-                  backgroundColor: colors[barColor ?? color ?? getChangeColor(value)],
-                },
-              ]}
-            />
-            {marker !== undefined && (
-              <View style={[styles.marker, { left: getWidth(marker - minValue) }]} />
-            )}
-          </View>
-          <View style={{ width: valueWidth }}>
-            <FittedText
-              variant="bodyStrong"
-              color={barColor ?? (color ? 'text' : getChangeColor(value))}
-              align="right"
-              isTabular
-            >
-              {valueText}
-            </FittedText>
-          </View>
-        </Row>
-      ))}
+    <Column gap={isInline ? 'sm' : 'md'}>
+      {bars.map((bar, index) => {
+        const signColor = getChangeColor(bar.value);
+        const track = <BarTrack {...bar} color={bar.color ?? color ?? signColor} domain={domain} />;
+        return (
+          <Column key={index} accessible gap="xs">
+            <Row>
+              <Text
+                variant="bodySmall"
+                color="textBody"
+                style={isInline ? { minWidth: labelWidth } : styles.fill}
+              >
+                {bar.label}
+              </Text>
+              {isInline && <View style={styles.fill}>{track}</View>}
+              <Text
+                variant="bodyStrong"
+                color={bar.color ?? (color ? 'text' : signColor)}
+                align="right"
+                isTabular
+                style={isInline && { minWidth: valueWidth }}
+              >
+                {bar.valueText}
+              </Text>
+            </Row>
+            {!isInline && track}
+          </Column>
+        );
+      })}
     </Column>
   );
 }
 
-function estimateColumnWidth(texts: string[], characterWidth: number): number {
-  return Math.min(
-    Math.max(0, ...texts.map((text) => text.length)) * characterWidth + TEXT_PADDING,
-    MAX_TEXT_WIDTH,
+/** Among gains, a loss extends left of zero. Losses alone extend right, like any other bar. */
+function BarTrack({ value, marker, color, domain: [min, max] }: BarTrackProps): ReactElement {
+  const getOffsetPct = (point: number): number =>
+    (100 * (max > 0 ? point - min : -point)) / (max - min);
+  const [zeroPct, valuePct] = [getOffsetPct(0), getOffsetPct(value)];
+
+  return (
+    <View style={styles.track}>
+      <View
+        style={[
+          styles.bar,
+          {
+            left: `${Math.min(zeroPct, valuePct)}%`,
+            width: `${Math.abs(valuePct - zeroPct)}%`,
+            backgroundColor: colors[color],
+          },
+        ]}
+      />
+      {marker !== undefined && (
+        <View style={[styles.marker, { left: `${getOffsetPct(marker)}%` }]} />
+      )}
+    </View>
   );
 }
 
+function estimateColumnWidth(texts: string[], characterWidth: number): number {
+  return Math.max(0, ...texts.map((text) => text.length)) * characterWidth + TEXT_PADDING;
+}
+
 const styles = StyleSheet.create({
-  track: { flex: 1, height: 8, borderRadius: radii.pill, backgroundColor: colors.surfaceRaised },
+  fill: { flex: 1 },
+  track: { height: 8, borderRadius: radii.pill, backgroundColor: colors.border },
   bar: { position: 'absolute', height: '100%', minWidth: 3, borderRadius: radii.pill },
   marker: {
     position: 'absolute',

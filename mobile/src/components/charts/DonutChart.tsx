@@ -18,6 +18,8 @@ import { LegendMarker } from './Legend';
 
 type DonutSlice = {
   label: string;
+  /** Replaces `label` in the legend of a narrow screen. */
+  shortLabel: string;
   value: number;
   /** Shown in the legend, such as "44%". */
   valueText: string;
@@ -36,8 +38,8 @@ type DonutChartProps = {
   onSelect: (index: number | null) => void;
 };
 
-const REGULAR_LAYOUT = { ringSize: 120, minLegendWidth: 150 };
-const NARROW_LAYOUT = { ringSize: 92, minLegendWidth: 130 };
+const REGULAR_LAYOUT = { ringSize: 120, minLegendWidth: 150, gap: 'lg' } as const;
+const NARROW_LAYOUT = { ringSize: 92, minLegendWidth: 130, gap: 'xs' } as const;
 // chart-kit keeps this much around the ring.
 const KIT_PADDING = 10;
 
@@ -51,8 +53,9 @@ export function DonutChart({
   onSelect,
 }: DonutChartProps): ReactElement {
   const { fontScale } = useWindowDimensions();
-  const { ringSize, minLegendWidth } =
-    useIsNarrow() && fontScale <= 1 ? NARROW_LAYOUT : REGULAR_LAYOUT;
+  const isNarrow = useIsNarrow();
+  const { ringSize, minLegendWidth, gap } =
+    isNarrow && fontScale <= 1 ? NARROW_LAYOUT : REGULAR_LAYOUT;
   const [isChoosing, setIsChoosing] = useState(false);
   const selectedIndex = slices.findIndex(({ label }) => label === selectedLabel);
   const selectedSlice = slices[selectedIndex];
@@ -67,7 +70,7 @@ export function DonutChart({
   }
 
   return (
-    <Row gap="lg" justify="center" isWrapping>
+    <Row gap={gap} justify="center" isWrapping>
       <View
         accessible
         role="img"
@@ -109,10 +112,9 @@ export function DonutChart({
             <Text
               variant="bodySmall"
               color={selectedSlice && slice !== selectedSlice ? 'textSecondary' : 'text'}
-              numberOfLines={1}
               style={styles.legendLabel}
             >
-              {slice.label}
+              {isNarrow ? slice.shortLabel : slice.label}
             </Text>
             <Text variant="bodySmall" weight="semibold" color="text" isTabular>
               {slice.valueText}
@@ -124,11 +126,12 @@ export function DonutChart({
         isVisible={isChoosing}
         title="Filter"
         choices={[
-          { value: null, label: 'Everything' },
-          ...slices.map(({ label, valueText }, value) => ({
+          { value: null, label: 'Everything', leading: <LegendMarker color={colors.text} /> },
+          ...slices.map(({ label, valueText, color }, value) => ({
             value,
             label,
-            description: valueText,
+            description: `${valueText} of total`,
+            leading: <LegendMarker color={color} />,
           })),
         ]}
         value={selectedSlice ? selectedIndex : null}
@@ -143,7 +146,7 @@ const styles = StyleSheet.create({
   ring: {
     alignItems: 'center',
     justifyContent: 'center',
-    marginHorizontal: spacing.xs,
+    marginRight: spacing.sm,
   },
   plot: { position: 'absolute', top: -KIT_PADDING, left: -KIT_PADDING },
   center: { pointerEvents: 'none' },

@@ -177,8 +177,10 @@ const styles = StyleSheet.create({
   referenceLabel: {
     position: 'absolute',
     zIndex: 1,
-    paddingRight: spacing.xs,
-    backgroundColor: colors.surface,
+    paddingHorizontal: 6,
+    borderRadius: 6,
+    backgroundColor: colors.track,
+    overflow: 'hidden',
   },
   cursor: {
     position: 'absolute',

@@ -15,7 +15,7 @@ export type LineSeries = {
   /** One value per x position; null leaves a gap. All series have the same length. */
   values: ChartValues;
   color: string;
-  /** `area` adds a gradient under the line. `dashed` is for a muted, hypothetical series. */
+  /** `line` has no gradient under it. `dashed` is for a muted, hypothetical series. */
   variant?: 'area' | 'line' | 'dashed';
 };
 
@@ -60,8 +60,8 @@ function createKitSeries(
     yKey: getSeriesKey(seriesIndex),
     color,
     strokeWidth: isDashed ? 1.5 : 2,
-    strokeDasharray: isDashed ? [3, 4] : undefined,
-    area: variant === 'area',
+    strokeDasharray: isDashed ? [5, 2.5] : undefined,
+    area: variant !== 'line',
     areaFill: { fromColor: color, toColor: color, fromOpacity: 0.28, toOpacity: 0 },
   };
 }

@@ -57,8 +57,14 @@ describe('DonutChart', () => {
   const donutProps = {
     summary: 'Summary',
     slices: [
-      { label: 'Technology', value: 60, valueText: '60%', color: colors.primary },
-      { label: 'Bonds', value: 40, valueText: '40%', color: colors.gain },
+      {
+        label: 'Technology',
+        shortLabel: 'Tech',
+        value: 60,
+        valueText: '60%',
+        color: colors.primary,
+      },
+      { label: 'Bonds', shortLabel: 'Bonds', value: 40, valueText: '40%', color: colors.gain },
     ],
     centerValue: '2',
     centerLabel: 'holdings',

@@ -60,7 +60,7 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderColor: colors.border,
     borderRadius: radii.control,
-    backgroundColor: colors.surface,
+    backgroundColor: colors.control,
   },
   value: { flexShrink: 1 },
 });

@@ -54,7 +54,7 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderColor: colors.border,
     borderRadius: radii.control,
-    backgroundColor: colors.surface,
+    backgroundColor: colors.control,
   },
   focused: { borderColor: colors.primary },
   invalid: { borderColor: colors.loss },

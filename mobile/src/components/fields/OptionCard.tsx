@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { colors, radii, sizes, spacing } from '@/theme/tokens';
-import { getToneTint } from '@/theme/tones';
+import { applyOpacity, getToneTint } from '@/theme/tones';
 
 import { Column, Row } from '../Flex';
 import { playSelectionHaptic } from '../haptics';
@@ -69,12 +69,14 @@ export function OptionCard({
         {icon && <Icon name={icon} size={26} color={isSelected ? tone : 'textSecondary'} />}
         {layout === 'row' && text}
         <View style={styles.mark}>
-          {isSelected && (
+          {isSelected ? (
             <Icon
               name={tone === 'loss' ? 'closeCircleFilled' : 'checkCircleFilled'}
               color={tone}
               size={MARK_SIZE}
             />
+          ) : (
+            <View style={styles.emptyMark} />
           )}
         </View>
       </Row>
@@ -84,7 +86,7 @@ export function OptionCard({
 }
 
 const styles = StyleSheet.create({
-  card: { borderWidth: 1, borderColor: colors.border, backgroundColor: colors.surface },
+  card: { borderWidth: 1, borderColor: colors.border, backgroundColor: colors.control },
   row: {
     minHeight: sizes.control,
     justifyContent: 'center',
@@ -94,4 +96,11 @@ const styles = StyleSheet.create({
   },
   tile: { gap: 14, padding: spacing.lg, borderRadius: radii.card },
   mark: { width: MARK_SIZE, height: MARK_SIZE },
+  emptyMark: {
+    flex: 1,
+    margin: 1,
+    borderWidth: 1.5,
+    borderColor: applyOpacity(colors.textSecondary, 0.6),
+    borderRadius: radii.pill,
+  },
 });

@@ -5,6 +5,7 @@ import { spacing } from '@/theme/tokens';
 
 import { Icon } from '../Icon';
 import { IconButton } from '../IconButton';
+import { useAndroidBack } from '../useAndroidBack';
 import { InputBox, type InputBoxProps } from './InputBox';
 
 type SearchFieldProps = InputBoxProps & {
@@ -16,6 +17,8 @@ type SearchFieldProps = InputBoxProps & {
 
 export function SearchField(props: SearchFieldProps): ReactElement {
   const { placeholder, value, onChangeText } = props;
+  useAndroidBack(value !== '', () => onChangeText(''));
+
   return (
     <InputBox
       role="searchbox"

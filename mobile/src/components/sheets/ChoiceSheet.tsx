@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { playSelectionHaptic } from '../haptics';
@@ -6,7 +6,12 @@ import { Icon } from '../Icon';
 import { ListRow } from '../ListRow';
 import { BottomSheet } from './BottomSheet';
 
-export type Choice<Value> = { value: Value; label: string; description?: string };
+export type Choice<Value> = {
+  value: Value;
+  label: string;
+  description?: string;
+  leading?: ReactNode;
+};
 
 type ChoiceSheetProps<Value> = {
   isVisible: boolean;
@@ -39,6 +44,7 @@ export function ChoiceSheet<Value>({
             aria-checked={choice.value === value}
             title={choice.label}
             subtitle={choice.description}
+            leading={choice.leading}
             valueDetail={
               choice.value === value && <Icon name="checkCircleFilled" color="primary" />
             }

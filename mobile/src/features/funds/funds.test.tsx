@@ -152,7 +152,7 @@ test('holders beyond the first four appear on request', async () => {
   stubEndpoint('GET /tickers/AAPL/holders', { holders, fund_count: 26 });
   renderScreen(<FundHoldersSection symbol="AAPL" />);
 
-  fireEvent.press(await screen.findByText('Show 1 more'));
+  fireEvent.press(await screen.findByText('Show all 5 funds'));
 
   expect(screen.getByText('Fund 5')).toBeOnTheScreen();
 });

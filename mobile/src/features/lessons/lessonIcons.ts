@@ -74,7 +74,7 @@ const SLUGS_BY_ICON: [IconName, string[]][] = [
   ['target', ['concentration-risk', 'retirement-savings-target']],
   ['trendDown', ['bull-and-bear-markets', 'debt-payoff-methods', 'recessions', 'short-selling']],
   ['trendUp', ['capital-gains-tax', 'compound-interest', 'why-prices-move']],
-  ['umbrella', ['emergency-fund', 'futures-and-hedging', 'insurance-basics']],
+  ['lifebuoy', ['emergency-fund', 'futures-and-hedging', 'insurance-basics']],
   ['wallet', ['budgeting']],
   ['warning', ['scams-and-fraud']],
 ];

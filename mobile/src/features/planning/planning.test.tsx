@@ -58,6 +58,16 @@ describe('My plan', () => {
     expect(await waitForSavedUpdate()).toEqual({ monthly_contribution: '500' });
   });
 
+  test('a chip switches to another goal', async () => {
+    const secondGoal = { ...plan.goals[0], goal: 'growth', target_year: 2060 };
+    stubEndpoint('GET /plan', { ...plan, goals: [plan.goals[0], secondGoal] });
+    renderScreen(<PlanSection />);
+
+    fireEvent.press(await screen.findByRole('radio', { name: 'Growth' }));
+
+    expect(screen.getByText('Growth in 2060')).toBeOnTheScreen();
+  });
+
   test('offline, the plan says when it was loaded', async () => {
     stubEndpoint('GET /plan', plan);
     renderScreen(<PlanSection />);

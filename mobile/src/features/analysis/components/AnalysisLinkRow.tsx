@@ -5,7 +5,7 @@ import { Badge } from '@/components/Badge';
 import { Icon } from '@/components/Icon';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
-import { sizes, spacing } from '@/theme/tokens';
+import { colors, sizes, spacing } from '@/theme/tokens';
 
 import { listGroupFindings } from '../findingGroups';
 import { usePortfolioAnalysis } from '../hooks/usePortfolioAnalysis';
@@ -39,9 +39,10 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.sm,
-    minHeight: sizes.touchTarget,
-    marginTop: -spacing.sm,
-    marginBottom: -spacing.md,
+    minHeight: sizes.control,
+    marginBottom: -spacing.lg,
+    borderTopWidth: 1,
+    borderTopColor: colors.border,
   },
   title: { flex: 1 },
 });

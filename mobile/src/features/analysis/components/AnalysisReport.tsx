@@ -1,11 +1,11 @@
 import { describeExclusion } from '@keelson/core/analysis/wording';
 import type { PortfolioAnalysis } from '@keelson/core/api/analysis';
-import { DISCLAIMER } from '@keelson/core/coach/disclaimer';
 import { formatCountWithNoun } from '@keelson/core/formatting/text';
 import { describeRiskBand } from '@keelson/core/profile/labels';
 import { useState, type ReactElement } from 'react';
 
 import { AllocationBar } from '@/components/charts/AllocationBar';
+import { Disclaimer } from '@/components/Disclaimer';
 import { Column, Row } from '@/components/Flex';
 import { Footnote } from '@/components/Footnote';
 import { Notice } from '@/components/Notice';
@@ -73,7 +73,7 @@ export function AnalysisReport({ analysis, hasRefreshFailed }: AnalysisReportPro
       <Footnote>
         Risk figures show how what you own today would have done in the past, with dividends.
       </Footnote>
-      <Text variant="caption">{DISCLAIMER}</Text>
+      <Disclaimer />
     </>
   );
 }

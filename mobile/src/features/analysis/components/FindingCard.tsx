@@ -19,7 +19,7 @@ const FINDING_ICONS: Record<FindingId, IconName> = {
   allocation: 'balance',
   sectors: 'grid',
   overlap: 'layers',
-  stress_loss: 'umbrella',
+  stress_loss: 'storm',
   volatility: 'gauge',
   drawdown: 'trendDown',
   correlation: 'merge',

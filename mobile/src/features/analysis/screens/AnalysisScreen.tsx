@@ -8,7 +8,7 @@ import { QueryView } from '@/components/QueryView';
 import { Screen } from '@/components/Screen';
 import { Skeleton } from '@/components/Skeleton';
 import { StackHeader } from '@/components/StackHeader';
-import { EmptyView } from '@/components/StatusViews';
+import { createRetryAction, EmptyView } from '@/components/StatusViews';
 import { radii, sizes } from '@/theme/tokens';
 
 import { AnalysisReport } from '../components/AnalysisReport';
@@ -31,12 +31,7 @@ export function AnalysisScreen(): ReactElement {
               illustration="chart"
               title="Waiting for prices"
               message="The check-up starts as soon as one of your holdings has a price."
-              action={{
-                label: 'Retry',
-                icon: 'refresh',
-                variant: 'secondary',
-                onPress: () => void analysisQuery.refetch(),
-              }}
+              action={createRetryAction(() => void analysisQuery.refetch())}
             />
           ) : (
             <EmptyView

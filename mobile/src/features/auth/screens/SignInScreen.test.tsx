@@ -63,7 +63,7 @@ test.each(['POST /auth/nonce', 'POST /auth/session'])(
   async (endpoint) => {
     disconnectEndpoint(endpoint);
     pressSignIn();
-    expect(await screen.findByText("Can't reach sign-in, try again")).toBeVisible();
+    expect(await screen.findByText('Can’t reach sign-in, try again')).toBeVisible();
   },
 );
 

@@ -1,15 +1,14 @@
 import type { ConversationCard } from '@keelson/core/api/coach-cards/coachCard';
 import { openURL } from 'expo-linking';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
 
 import { Card } from '@/components/Card';
+import { CardRows } from '@/components/CardRows';
 import type { IconName } from '@/components/Icon';
 import { IconTile } from '@/components/IconTile';
 import { ListRow } from '@/components/ListRow';
 import { showErrorToast } from '@/components/toast';
 import { openWebPage } from '@/navigation/openWebPage';
-import { spacing } from '@/theme/tokens';
 
 import type { CardViewProps } from './cardViews';
 
@@ -18,7 +17,7 @@ type SupportCardProps = CardViewProps<Extract<ConversationCard, { type: 'support
 export function SupportCard({ card }: SupportCardProps): ReactElement {
   return (
     <Card hasCoachEdge title={card.title}>
-      <View style={styles.contacts}>
+      <CardRows>
         {card.contacts.map(({ name, description, url }, index) => (
           <ListRow
             key={url}
@@ -31,7 +30,7 @@ export function SupportCard({ card }: SupportCardProps): ReactElement {
             onPress={() => openContact(url)}
           />
         ))}
-      </View>
+      </CardRows>
     </Card>
   );
 }
@@ -45,7 +44,3 @@ function getContactIcon(url: string): IconName {
   if (url.startsWith('tel:')) return 'phone';
   return url.startsWith('sms:') ? 'chat' : 'globe';
 }
-
-const styles = StyleSheet.create({
-  contacts: { marginVertical: -spacing.sm },
-});

@@ -1,18 +1,18 @@
 import type { ChatMessage } from '@keelson/core/api/coach';
 import { removeMarkdown } from '@keelson/core/coach/answerText';
-import { DISCLAIMER, removeDisclaimer } from '@keelson/core/coach/disclaimer';
+import { removeDisclaimer } from '@keelson/core/coach/disclaimer';
 import { setStringAsync } from 'expo-clipboard';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
 
 import { Chip } from '@/components/Chip';
+import { Disclaimer } from '@/components/Disclaimer';
 import { Column, Row } from '@/components/Flex';
 import { Footnote } from '@/components/Footnote';
 import { Icon } from '@/components/Icon';
 import { MarkdownText } from '@/components/MarkdownText';
 import { Notice } from '@/components/Notice';
-import { Text } from '@/components/Text';
 import { showToast } from '@/components/toast';
 import { Touchable } from '@/components/Touchable';
 import { durationsMs, sizes, spacing } from '@/theme/tokens';
@@ -86,9 +86,7 @@ function AnswerFooter({ answer, hasText }: AnswerFooterProps): ReactElement {
           </Touchable>
         </Row>
       )}
-      <Text variant="caption" weight="regular">
-        {DISCLAIMER}
-      </Text>
+      <Disclaimer />
     </View>
   );
 }

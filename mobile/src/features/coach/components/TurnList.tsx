@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import type { StoreApi } from 'zustand';
 
 import { Icon } from '@/components/Icon';
+import { useReportScroll } from '@/components/scrollPosition';
 import { Touchable } from '@/components/Touchable';
 import { colors, radii, sizes, spacing } from '@/theme/tokens';
 
@@ -35,6 +36,7 @@ export function TurnList({
   const isPending = latestTurn?.answer === null;
   const isStreaming = isPending || latestTurn?.answer?.status === 'streaming';
   const scroll = useChatScroll(listRef, { isStreaming, isComposerFocused });
+  const reportScroll = useReportScroll();
   useRevealFocusedField(listRef, viewportRef, !isComposerFocused);
 
   const showSentQuestion = useEffectEvent(scroll.scrollToEnd);
@@ -63,7 +65,10 @@ export function TurnList({
         keyboardDismissMode="on-drag"
         onStartReached={onStartReached}
         onStartReachedThreshold={1}
-        onScroll={scroll.onScroll}
+        onScroll={(event) => {
+          scroll.onScroll(event);
+          reportScroll(event);
+        }}
         onContentSizeChange={scroll.onContentSizeChange}
       />
       {scroll.hasScrolledUp && (
@@ -84,7 +89,7 @@ const styles = StyleSheet.create({
   endButton: {
     position: 'absolute',
     bottom: spacing.sm,
-    right: spacing.gutter,
+    alignSelf: 'center',
     width: sizes.touchTarget,
     height: sizes.touchTarget,
     alignItems: 'center',

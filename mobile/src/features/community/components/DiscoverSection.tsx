@@ -6,6 +6,7 @@ import { ScrollView, StyleSheet } from 'react-native';
 import { Avatar } from '@/components/Avatar';
 import { Card } from '@/components/Card';
 import { ChangeText } from '@/components/ChangeText';
+import { FittedText } from '@/components/FittedText';
 import { Column, Row } from '@/components/Flex';
 import { QueryView } from '@/components/QueryView';
 import { SectionHeading } from '@/components/SectionHeading';
@@ -64,9 +65,7 @@ function DiscoverCard({ portfolio }: DiscoverCardProps): ReactElement {
         <Row gap="md">
           <Avatar name={handle} />
           <Column flex={1} gap="none">
-            <Text variant="bodyStrong" numberOfLines={1}>
-              @{handle}
-            </Text>
+            <FittedText variant="bodyStrong">{`@${handle}`}</FittedText>
             <Text variant="caption">
               {follower_count
                 ? formatCountWithNoun(follower_count, 'follower')

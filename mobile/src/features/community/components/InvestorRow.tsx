@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 
 import { Avatar } from '@/components/Avatar';
 import { ListRow } from '@/components/ListRow';
+import { useIsNarrow } from '@/components/useIsNarrow';
 
 import { openInvestor } from '../communityRoutes';
 
@@ -19,12 +20,15 @@ export function InvestorRow({
   hasDivider,
   children,
 }: InvestorRowProps): ReactElement {
+  const isNarrow = useIsNarrow();
+
   return (
     <ListRow
       title={`@${handle}`}
+      isTitleFitted
       subtitle={subtitle}
       maxLineCount={2}
-      leading={<Avatar name={handle} />}
+      leading={!isNarrow && <Avatar name={handle} />}
       trailing={children}
       hasDivider={hasDivider}
       onPress={() => openInvestor(handle)}

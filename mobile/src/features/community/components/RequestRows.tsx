@@ -1,9 +1,11 @@
 import type { Investor } from '@keelson/core/api/community';
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { Button } from '@/components/Button';
 import { Row } from '@/components/Flex';
 import { IconButton } from '@/components/IconButton';
+import { spacing } from '@/theme/tokens';
 
 import { useAcceptRequest, useDeclineRequest } from '../hooks/communityMutations';
 import { FollowButton } from './FollowButton';
@@ -16,7 +18,7 @@ export function ReceivedRequestRow({ investor, hasDivider }: RequestRowProps): R
   const declineMutation = useDeclineRequest();
   return (
     <InvestorRow handle={investor.handle} subtitle="Wants to follow" hasDivider={hasDivider}>
-      <Row gap="none">
+      <Row gap="none" style={styles.actions}>
         <Button
           label="Accept"
           accessibilityLabel={`Accept @${investor.handle}`}
@@ -45,3 +47,6 @@ export function SentRequestRow({ investor, hasDivider }: RequestRowProps): React
     </InvestorRow>
   );
 }
+
+// Lines the decline icon up with the gutter.
+const styles = StyleSheet.create({ actions: { marginRight: -spacing.md } });

@@ -7,7 +7,7 @@ import { ChangeText } from '@/components/ChangeText';
 import { InstrumentLogo } from '@/components/InstrumentLogo';
 import { ListRow } from '@/components/ListRow';
 import { Text } from '@/components/Text';
-import { openTicker } from '@/features/market/openTicker';
+import { openTicker } from '@/features/market/marketRoutes';
 
 type SharedHoldingRowProps = {
   holding: SharedHolding;

@@ -8,6 +8,7 @@ import { Screen } from '@/components/Screen';
 import { Skeleton, SkeletonRows } from '@/components/Skeleton';
 import { StackHeader } from '@/components/StackHeader';
 import { EmptyView } from '@/components/StatusViews';
+import { useIsNarrow } from '@/components/useIsNarrow';
 import { AllocationSkeleton } from '@/features/portfolio/components/holdings/AllocationCard';
 import { radii } from '@/theme/tokens';
 
@@ -24,6 +25,7 @@ type PortfolioContentProps = { portfolio: SharedPortfolio | null; hasRefreshFail
 export function SharedPortfolioScreen(): ReactElement {
   const { handle } = useLocalSearchParams<{ handle: string }>();
   const portfolioQuery = useSharedPortfolio(handle);
+  const isNarrow = useIsNarrow();
   const otherInvestor = portfolioQuery.data?.is_self ? null : portfolioQuery.data;
   const hasHeadline = portfolioQuery.isLoading || Boolean(portfolioQuery.data);
 
@@ -33,6 +35,7 @@ export function SharedPortfolioScreen(): ReactElement {
       header={
         <StackHeader
           title={hasHeadline ? undefined : `@${handle}`}
+          scrolledTitle={isNarrow ? undefined : `@${handle}`}
           actions={otherInvestor && <InvestorActions investor={otherInvestor} />}
         />
       }

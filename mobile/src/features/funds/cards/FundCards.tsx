@@ -8,7 +8,8 @@ import { View } from 'react-native';
 import { Badge } from '@/components/Badge';
 import { Card } from '@/components/Card';
 import { CardLink } from '@/components/CardLink';
-import { openTicker } from '@/features/market/openTicker';
+import { CardRows } from '@/components/CardRows';
+import { openTicker } from '@/features/market/marketRoutes';
 import type { FilingCardProps } from '@/features/valuation/cards/CompanyCards';
 import { getChangeColor } from '@/theme/tones';
 
@@ -44,7 +45,7 @@ export function FundPositionsCoachCard({ card }: FilingCardProps<'fund_positions
 export function FundHoldersCoachCard({ card }: FilingCardProps<'fund_holders'>): ReactElement {
   return (
     <Card hasCoachEdge title={`Superinvestors in ${card.name}`}>
-      <View>
+      <CardRows>
         {card.holders.map((holder, index) => (
           <HolderRow
             key={holder.fund.id + holder.position.cusip}
@@ -52,8 +53,8 @@ export function FundHoldersCoachCard({ card }: FilingCardProps<'fund_holders'>):
             hasDivider={index > 0}
           />
         ))}
-        <CardLink label={`More on ${card.name}`} onPress={() => openTicker(card.symbol)} />
-      </View>
+      </CardRows>
+      <CardLink label={`More on ${card.name}`} onPress={() => openTicker(card.symbol)} />
     </Card>
   );
 }

@@ -1,10 +1,9 @@
 import type { FundHolders } from '@keelson/core/api/funds';
 import { FILING_LAG_NOTE } from '@keelson/core/funds/labels';
 import { listHoldersByRanking } from '@keelson/core/funds/rankings';
-import { useState, type ReactElement } from 'react';
-import { View } from 'react-native';
+import type { ReactElement } from 'react';
 
-import { Button } from '@/components/Button';
+import { ExpandableList } from '@/components/ExpandableList';
 import { Column } from '@/components/Flex';
 import { Footnote } from '@/components/Footnote';
 import { LabeledValue } from '@/components/LabeledValue';
@@ -31,8 +30,6 @@ export function FundHoldersSection({ symbol }: FundHoldersSectionProps): ReactEl
 }
 
 function HolderList({ holders, fund_count, is_sample }: FundHolders): ReactElement {
-  const [isExpanded, setIsExpanded] = useState(false);
-  const visibleHolders = isExpanded ? holders : holders.slice(0, COLLAPSED_ROW_COUNT);
   return (
     <Column>
       <SectionHeading title="Superinvestors" />
@@ -50,22 +47,15 @@ function HolderList({ holders, fund_count, is_sample }: FundHolders): ReactEleme
           value={String(listHoldersByRanking(holders, 'most_sold').length)}
         />
       </TileGrid>
-      <View>
-        {visibleHolders.map((holder, index) => (
+      <ExpandableList collapsedRowCount={COLLAPSED_ROW_COUNT} pluralNoun="funds">
+        {holders.map((holder, index) => (
           <HolderRow
             key={holder.fund.id + holder.position.cusip}
             holder={holder}
             hasDivider={index > 0}
           />
         ))}
-        {holders.length > COLLAPSED_ROW_COUNT && (
-          <Button
-            variant="text"
-            label={isExpanded ? 'Show fewer' : `Show ${holders.length - COLLAPSED_ROW_COUNT} more`}
-            onPress={() => setIsExpanded(!isExpanded)}
-          />
-        )}
-      </View>
+      </ExpandableList>
       <Footnote icon="clock">
         {is_sample && 'Sample data. '}
         {FILING_LAG_NOTE}

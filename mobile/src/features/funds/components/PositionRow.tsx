@@ -7,7 +7,7 @@ import { IconTile } from '@/components/IconTile';
 import { InstrumentLogo } from '@/components/InstrumentLogo';
 import { ListRow } from '@/components/ListRow';
 import { Text } from '@/components/Text';
-import { openTicker } from '@/features/market/openTicker';
+import { openTicker } from '@/features/market/marketRoutes';
 
 import { ChangeBadge } from './ChangeBadge';
 

@@ -7,9 +7,9 @@ import { InstrumentLogo } from '@/components/InstrumentLogo';
 import { ProgressMeter } from '@/components/ProgressMeter';
 import { CompactTextScale, Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
-import { openTicker } from '@/features/market/openTicker';
 import { useIsNarrow } from '@/components/useIsNarrow';
-import { type ColorName, sizes, spacing } from '@/theme/tokens';
+import { openTicker } from '@/features/market/marketRoutes';
+import { sizes, spacing, type ColorName } from '@/theme/tokens';
 
 type RankingRowProps = {
   security: { symbol: string | null; name: string; logo_url: string | null };
@@ -46,7 +46,7 @@ export function RankingRow({
           >
             {name}
             {/* Two share classes of one company have the same name. */}
-            {symbol !== null && symbol !== name && <Text variant="caption">{` · ${symbol}`}</Text>}
+            {symbol !== null && symbol !== name && <Text variant="caption">{` ${symbol}`}</Text>}
           </Text>
           {detail && !isNarrow ? <Text variant="caption">{detail}</Text> : null}
           <Text variant="bodySmall" weight="semibold" color="text" isTabular>

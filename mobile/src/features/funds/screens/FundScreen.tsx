@@ -13,7 +13,6 @@ import { Skeleton, SkeletonRows } from '@/components/Skeleton';
 import { StackHeader } from '@/components/StackHeader';
 import { EmptyView } from '@/components/StatusViews';
 import { TileGrid } from '@/components/TileGrid';
-import { SampleDataBadge } from '@/features/market/components/SampleDataBadge';
 import { goBack } from '@/navigation/goBack';
 import { openWebPage } from '@/navigation/openWebPage';
 import { radii, spacing } from '@/theme/tokens';
@@ -31,17 +30,20 @@ export function FundScreen(): ReactElement {
   const { fundId } = useLocalSearchParams<{ fundId: string }>();
   const latestQuery = useFirstPositionsPage({ fundId });
   const hasHeadline = latestQuery.isLoading || Boolean(latestQuery.data?.report);
-  const headerActions = latestQuery.data?.report && (
-    <Row>
-      {latestQuery.data.is_sample && <SampleDataBadge />}
-      <CoachButton question={`What did ${latestQuery.data.fund.name} buy and sell last quarter?`} />
-    </Row>
+  const coachButton = latestQuery.data?.report && (
+    <CoachButton question={`What did ${latestQuery.data.fund.name} buy and sell last quarter?`} />
   );
 
   return (
     <Screen
       variant="fixed"
-      header={<StackHeader title={hasHeadline ? undefined : 'Fund'} actions={headerActions} />}
+      header={
+        <StackHeader
+          title={hasHeadline ? undefined : 'Fund'}
+          scrolledTitle={latestQuery.data?.fund.name}
+          actions={coachButton}
+        />
+      }
     >
       {hasErrorStatus(latestQuery.error, 404) ? (
         <NoReportView title="Fund not found" message="We don’t track this fund any more." />
@@ -79,7 +81,7 @@ function FundReports({ latestPage, latestPeriod }: FundReportsProps): ReactEleme
 
   const header = (
     <Column style={styles.header}>
-      <FundIdentity fund={fund} />
+      <FundIdentity fund={fund} isSample={latestPage.is_sample} />
       <Row isWrapping>
         <PeriodPicker periods={periods} value={period} onChange={selectPeriod} />
         {filingUrl && (

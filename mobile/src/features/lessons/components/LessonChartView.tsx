@@ -1,12 +1,12 @@
 import type { LessonChart } from '@keelson/core/api/lessonChart';
 import { formatChartValue } from '@keelson/core/lessons/chartValues';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
+import { BarList } from '@/components/charts/BarList';
 import { FittedText } from '@/components/FittedText';
-import { Column, Row } from '@/components/Flex';
+import { Column } from '@/components/Flex';
 import { Text } from '@/components/Text';
-import { colors, radii, spacing } from '@/theme/tokens';
 
 type LessonChartViewProps = {
   chart: LessonChart;
@@ -21,7 +21,6 @@ export function LessonChartView({
   label,
   headline,
 }: LessonChartViewProps): ReactElement {
-  const maxValue = Math.max(...bars.map(({ value }) => value)) || 1;
   return (
     <Column>
       {headline === undefined ? (
@@ -35,32 +34,11 @@ export function LessonChartView({
           <FittedText variant="title">{headline}</FittedText>
         </View>
       )}
-      {bars.map(({ label: barLabel, value }) => (
-        <Column key={barLabel} accessible gap="xs">
-          <Row>
-            <Text variant="bodySmall" color="textBody" style={styles.label}>
-              {barLabel}
-            </Text>
-            <Text variant="bodyStrong" isTabular>
-              {formatChartValue(value, format)}
-            </Text>
-          </Row>
-          <View style={styles.track}>
-            <View style={[styles.bar, { width: `${(Math.max(value, 0) / maxValue) * 100}%` }]} />
-          </View>
-        </Column>
-      ))}
+      <BarList
+        isStacked
+        color="primary"
+        bars={bars.map((bar) => ({ ...bar, valueText: formatChartValue(bar.value, format) }))}
+      />
     </Column>
   );
 }
-
-const styles = StyleSheet.create({
-  label: { flex: 1 },
-  track: { height: 10, borderRadius: radii.pill, backgroundColor: colors.surfaceRaised },
-  bar: {
-    minWidth: spacing.xs,
-    height: '100%',
-    borderRadius: radii.pill,
-    backgroundColor: colors.primary,
-  },
-});

@@ -1,12 +1,10 @@
 import type { Lesson } from '@keelson/core/api/lessons';
 import { IRS_GUIDANCE_URL } from '@keelson/core/tax/taxLimits';
-import { Fragment, useEffect, type ReactElement, type ReactNode } from 'react';
+import { useEffect, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Card } from '@/components/Card';
 import { Chip } from '@/components/Chip';
-import { Disclosure } from '@/components/Disclosure';
-import { Divider } from '@/components/Divider';
 import { Column, Row } from '@/components/Flex';
 import { Icon, type IconName } from '@/components/Icon';
 import { Notice } from '@/components/Notice';
@@ -20,6 +18,7 @@ import { Calculator } from '../calculators/Calculator';
 import { useLessonProgress, useSaveProgress } from '../hooks/useLessonProgress';
 import { useAllLessons } from '../hooks/useLessons';
 import { getLessonStatus, listIncompleteLessons } from '../lessonProgress';
+import { CommonQuestions } from './CommonQuestions';
 import { LessonChartView } from './LessonChartView';
 import { LessonIntroduction } from './LessonIntroduction';
 import { LessonQuiz } from './LessonQuiz';
@@ -49,7 +48,7 @@ export function LessonReader({ lesson }: LessonReaderProps): ReactElement {
       <LessonBody lesson={lesson} />
       <SectionHeading title="Check yourself" />
       <LessonQuiz lesson={lesson} nextLesson={nextLesson} />
-      <CommonQuestions lesson={lesson} />
+      <CommonQuestions questions={lesson.questions} />
       <SectionHeading title="Terms in this lesson" />
       <Row isWrapping>
         {lesson.terms.map(({ term }) => (
@@ -123,22 +122,6 @@ function Callout({ label, icon, color, children }: CalloutProps): ReactElement {
       </Row>
       {children}
     </Card>
-  );
-}
-
-function CommonQuestions({ lesson }: LessonReaderProps): ReactElement {
-  return (
-    <Column gap="xs">
-      <SectionHeading title="People also ask" />
-      {lesson.questions.map(({ question, answer }, index) => (
-        <Fragment key={question}>
-          {index > 0 && <Divider />}
-          <Disclosure title={question}>
-            <Text>{answer}</Text>
-          </Disclosure>
-        </Fragment>
-      ))}
-    </Column>
   );
 }
 

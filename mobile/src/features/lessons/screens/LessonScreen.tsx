@@ -1,6 +1,6 @@
 import { createLessonRequest } from '@keelson/core/lessons/lessonRequest';
 import { useLocalSearchParams } from 'expo-router';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 
 import { hasErrorStatus } from '@/api/apiError';
 import { CoachButton } from '@/components/HeaderButtons';
@@ -16,9 +16,6 @@ import { useLesson } from '../hooks/useLessons';
 
 type LessonPageProps = { slug: string };
 
-/** Past this scroll offset the lesson's own title is out of view. */
-const TITLE_HIDDEN_OFFSET = 90;
-
 export function LessonScreen(): ReactElement {
   const { slug } = useLocalSearchParams<LessonPageProps>();
   return <LessonPage key={slug} slug={slug} />;
@@ -26,7 +23,6 @@ export function LessonScreen(): ReactElement {
 
 function LessonPage({ slug }: LessonPageProps): ReactElement {
   const lessonQuery = useLesson(slug);
-  const [isTitleHidden, setIsTitleHidden] = useState(false);
   const coachButton = lessonQuery.data && (
     <CoachButton
       label="Ask the coach about this lesson"
@@ -35,15 +31,7 @@ function LessonPage({ slug }: LessonPageProps): ReactElement {
   );
 
   return (
-    <Screen
-      header={
-        <StackHeader
-          title={isTitleHidden ? lessonQuery.data?.title : undefined}
-          actions={coachButton}
-        />
-      }
-      onScroll={(offset) => setIsTitleHidden(offset > TITLE_HIDDEN_OFFSET)}
-    >
+    <Screen header={<StackHeader scrolledTitle={lessonQuery.data?.title} actions={coachButton} />}>
       {hasErrorStatus(lessonQuery.error, 404) ? (
         <MissingContentView kind="lesson" />
       ) : (

@@ -43,7 +43,7 @@ export function TrackScreen(): ReactElement {
 
   return (
     <Screen
-      header={<StackHeader />}
+      header={<StackHeader scrolledTitle={track && TRACK_LABELS[track.id].shortTitle} />}
       footer={footer}
       onRefresh={() => Promise.all([tracksQuery.refetch(), progressQuery.refetch()])}
     >

@@ -169,6 +169,27 @@ test('a bold term in a lesson opens its definition', async () => {
   expect(await screen.findByText(BUDGET_TERM.definition)).toBeOnTheScreen();
 });
 
+describe('a lesson with 12 questions', () => {
+  beforeEach(() => {
+    const questions = Array.from({ length: 12 }, (_, index) => ({
+      question: `Why ${index + 1}?`,
+      answer: 'Because.',
+    }));
+    stubEndpoint('GET /lessons/budgeting', { ...LESSON, questions });
+    renderLesson();
+  });
+
+  test('lists the first five', async () => {
+    expect(await screen.findAllByText(/^Why/)).toHaveLength(5);
+  });
+
+  test('lists them all on request', async () => {
+    fireEvent.press(await screen.findByText('Show all 12 questions'));
+
+    expect(screen.getAllByText(/^Why/)).toHaveLength(12);
+  });
+});
+
 test('an unknown lesson says that it was not found', async () => {
   renderLesson('unknown');
 

@@ -2,8 +2,9 @@ import type { MarketCardOf } from '@keelson/core/api/coach-cards/marketCards';
 import { formatCalendarDate } from '@keelson/core/formatting/dates';
 import { formatSignedPct } from '@keelson/core/formatting/numbers';
 import { useState, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
+import { CardLink } from '@/components/CardLink';
 import { LegendMarker } from '@/components/charts/Legend';
 import { LineChart } from '@/components/charts/LineChart';
 import { FittedText } from '@/components/FittedText';
@@ -15,7 +16,7 @@ import type { CardViewProps } from '@/features/coach/cards/cardViews';
 import { chartColors, colors, radii, spacing } from '@/theme/tokens';
 import { getChangeColor } from '@/theme/tones';
 
-import { openTicker } from '../openTicker';
+import { openTicker, returnToResearch } from '../marketRoutes';
 import { listAxisLabels } from '../priceChartText';
 import { ComparisonTable } from './ComparisonTable';
 import { MarketCardFrame } from './MarketCardFrame';
@@ -70,7 +71,10 @@ export function ComparisonCardView({
         xLabels={listAxisLabels(dates)}
         onScrub={setScrubIndex}
       />
-      <ComparisonTable securities={securities} />
+      <View>
+        <ComparisonTable securities={securities} />
+        <CardLink label="Research others" onPress={returnToResearch} />
+      </View>
     </MarketCardFrame>
   );
 }

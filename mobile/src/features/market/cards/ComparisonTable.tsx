@@ -73,7 +73,7 @@ export function ComparisonTable({ securities }: ComparisonTableProps): ReactElem
         {!isStacked && <View style={styles.label} />}
         <Cells
           values={securities.map(({ symbol }) => symbol)}
-          variant="caption"
+          variant="label"
           isStacked={isStacked}
         />
       </View>
@@ -93,14 +93,14 @@ export function ComparisonTable({ securities }: ComparisonTableProps): ReactElem
   );
 }
 
-type CellsProps = { values: string[]; variant: 'caption' | 'bodyStrong'; isStacked: boolean };
+type CellsProps = { values: string[]; variant: 'label' | 'bodyStrong'; isStacked: boolean };
 
 function Cells({ values, variant, isStacked }: CellsProps): ReactElement {
   return (
-    <Row accessible gap="xs" flex={isStacked ? undefined : 1}>
+    <Row accessible gap={isStacked ? 'sm' : 'xs'} flex={isStacked ? undefined : 1}>
       {values.map((value, index) => (
         <Column key={index} flex={1}>
-          <FittedText variant={variant} align={isStacked ? 'left' : 'right'} isTabular>
+          <FittedText variant={variant} color="text" align={isStacked ? 'left' : 'right'} isTabular>
             {value}
           </FittedText>
         </Column>

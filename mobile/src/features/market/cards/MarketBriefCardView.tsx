@@ -11,7 +11,7 @@ import type { CardViewProps } from '@/features/coach/cards/cardViews';
 import { getChangeColor } from '@/theme/tones';
 
 import { SectorTiles } from '../components/SectorTiles';
-import { openTicker } from '../openTicker';
+import { openTicker } from '../marketRoutes';
 import { MarketCardFrame } from './MarketCardFrame';
 
 export function MarketBriefCardView({

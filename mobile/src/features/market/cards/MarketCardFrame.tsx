@@ -1,5 +1,4 @@
 import type { PriceFreshness } from '@keelson/core/api/market';
-import { router } from 'expo-router';
 import type { ReactElement, ReactNode } from 'react';
 
 import { Badge } from '@/components/Badge';
@@ -7,7 +6,7 @@ import { Card } from '@/components/Card';
 import { CardLink } from '@/components/CardLink';
 import { formatRecentTime } from '@/formatting/timeText';
 
-import { openTicker } from '../openTicker';
+import { openMarkets, openTicker } from '../marketRoutes';
 
 type MarketCardFrameProps = {
   title: ReactNode;
@@ -34,7 +33,7 @@ export function MarketCardFrame({
       {linkedSymbol !== undefined && (
         <CardLink
           label={`Open ${linkedSymbol ?? 'Markets'}`}
-          onPress={() => (linkedSymbol ? openTicker(linkedSymbol) : router.push('/markets'))}
+          onPress={() => (linkedSymbol ? openTicker(linkedSymbol) : openMarkets())}
         />
       )}
     </Card>

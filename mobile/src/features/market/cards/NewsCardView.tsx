@@ -1,8 +1,8 @@
 import type { MarketCardOf } from '@keelson/core/api/coach-cards/marketCards';
 import { formatSignedPct } from '@keelson/core/formatting/numbers';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 
+import { CardRows } from '@/components/CardRows';
 import { BarList } from '@/components/charts/BarList';
 import { Divider } from '@/components/Divider';
 import type { CardViewProps } from '@/features/coach/cards/cardViews';
@@ -23,11 +23,11 @@ export function NewsCardView({ card }: CardViewProps<MarketCardOf<'news'>>): Rea
           }))}
         />
       )}
+      {moves.length > 0 && headlines.length > 0 && <Divider />}
       {headlines.length > 0 && (
-        <View>
-          {moves.length > 0 && <Divider />}
+        <CardRows>
           <HeadlineList headlines={headlines} />
-        </View>
+        </CardRows>
       )}
     </MarketCardFrame>
   );

@@ -1,6 +1,7 @@
 import type { MarketCardOf } from '@keelson/core/api/coach-cards/marketCards';
 import type { ReactElement } from 'react';
 
+import { CardRows } from '@/components/CardRows';
 import type { CardViewProps } from '@/features/coach/cards/cardViews';
 
 import { QuoteList } from '../components/QuoteList';
@@ -11,7 +12,9 @@ export function QuoteListCardView({
 }: CardViewProps<MarketCardOf<'quote_list'>>): ReactElement {
   return (
     <MarketCardFrame title={card.title} freshness={card.freshness} linkedSymbol={null}>
-      <QuoteList items={card.items} />
+      <CardRows>
+        <QuoteList items={card.items} />
+      </CardRows>
     </MarketCardFrame>
   );
 }

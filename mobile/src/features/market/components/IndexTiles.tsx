@@ -12,7 +12,7 @@ import { CompactTextScale, Text } from '@/components/Text';
 import { radii, spacing } from '@/theme/tokens';
 import { getChangeColor } from '@/theme/tones';
 
-import { openTicker } from '../openTicker';
+import { openTicker } from '../marketRoutes';
 
 type IndexTilesProps = { indexes: readonly BenchmarkQuote[] };
 type IndexTilesSkeletonProps = { tileCount: number };

@@ -1,5 +1,4 @@
 import { combineFreshness } from '@keelson/core/market/freshness';
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { Column } from '@/components/Flex';
@@ -7,6 +6,7 @@ import { QueryView } from '@/components/QueryView';
 import { SectionHeading } from '@/components/SectionHeading';
 
 import { useIndexQuotes } from '../hooks/useMarketOverview';
+import { openMarkets } from '../marketRoutes';
 import { FreshnessBadge } from './FreshnessBadge';
 import { IndexTiles, IndexTilesSkeleton } from './IndexTiles';
 
@@ -31,7 +31,7 @@ export function IndexTilesSection({
             <FreshnessBadge freshness={freshness} hasRefreshFailed={indexesQuery.isError} />
           )
         }
-        action={{ label: 'See all', onPress: () => router.push('/markets') }}
+        action={{ label: 'See all', onPress: openMarkets }}
       />
       <QueryView
         query={indexesQuery}

@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { Column } from '@/components/Flex';
@@ -6,6 +5,7 @@ import { QueryView } from '@/components/QueryView';
 import { SectionHeading } from '@/components/SectionHeading';
 
 import { useMarketOverview } from '../hooks/useMarketOverview';
+import { openMarkets } from '../marketRoutes';
 import { MoversSection } from './MoversSection';
 import { SectorsCard, SectorsSkeleton } from './SectorsCard';
 
@@ -14,10 +14,7 @@ export function MarketDigest(): ReactElement {
   const overviewQuery = useMarketOverview();
   return (
     <Column>
-      <SectionHeading
-        title="Markets"
-        action={{ label: 'See all', onPress: () => router.push('/markets') }}
-      />
+      <SectionHeading title="Markets" action={{ label: 'See all', onPress: openMarkets }} />
       <QueryView query={overviewQuery} skeleton={<SectorsSkeleton />} isCompact>
         {({ sectors, gainers, losers }) => (
           <>

@@ -9,7 +9,7 @@ import { ListRow } from '@/components/ListRow';
 import { Text } from '@/components/Text';
 import { formatRecentTime } from '@/formatting/timeText';
 
-import { openTicker } from '../openTicker';
+import { openTicker } from '../marketRoutes';
 
 type QuoteRowProps = {
   item: {
@@ -32,6 +32,7 @@ export function QuoteRow({ item, title, hasDivider, trailing }: QuoteRowProps): 
     <ListRow
       title={title ?? symbol}
       subtitle={short_name === symbol ? item.name : short_name}
+      maxLineCount={2}
       leading={<InstrumentLogo symbol={symbol} logoUrl={logo_url} />}
       middle={sparkline && !trailing ? <TrendLine values={sparkline} /> : undefined}
       value={formatUsd(quote?.price ?? null)}

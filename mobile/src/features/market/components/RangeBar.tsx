@@ -1,9 +1,10 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { GaugeMarker } from '@/components/charts/GaugeMarker';
 import { Column, Row } from '@/components/Flex';
 import { CompactTextScale, Text } from '@/components/Text';
-import { colors, radii } from '@/theme/tokens';
+import { colors, spacing } from '@/theme/tokens';
 
 type RangeEnd = { label: string; value: number };
 
@@ -20,8 +21,6 @@ type RangeBarProps = {
   formatValue: (value: number) => string;
 };
 
-const MARKER_SIZE = 16;
-
 export function RangeBar({
   summary,
   low,
@@ -36,18 +35,14 @@ export function RangeBar({
 
   return (
     <Column gap="xs">
-      <View accessible role="img" aria-label={summary} style={styles.frame}>
-        <View style={styles.track} />
+      <View accessible role="img" aria-label={summary} style={styles.track}>
         <View
           style={[
-            styles.track,
             styles.band,
             { left: `${getOffsetPct(band[0])}%`, right: `${100 - getOffsetPct(band[1])}%` },
           ]}
         />
-        <View style={styles.markerTrack}>
-          <View style={[styles.marker, { left: `${getOffsetPct(markerValue)}%` }]} />
-        </View>
+        <GaugeMarker position={getOffsetPct(markerValue) / 100} />
       </View>
       <CompactTextScale>
         <Row justify="space-between">
@@ -73,23 +68,6 @@ export function RangeBar({
 }
 
 const styles = StyleSheet.create({
-  frame: { height: MARKER_SIZE, justifyContent: 'center' },
-  track: {
-    position: 'absolute',
-    left: 0,
-    right: 0,
-    height: 6,
-    borderRadius: radii.pill,
-    backgroundColor: colors.track,
-  },
-  band: { backgroundColor: colors.primary },
-  markerTrack: { marginRight: MARKER_SIZE },
-  marker: {
-    width: MARKER_SIZE,
-    height: MARKER_SIZE,
-    borderWidth: 2,
-    borderColor: colors.surface,
-    borderRadius: radii.pill,
-    backgroundColor: colors.text,
-  },
+  track: { height: 10, marginVertical: spacing.xs, borderRadius: 3, backgroundColor: colors.track },
+  band: { position: 'absolute', height: '100%', borderRadius: 3, backgroundColor: colors.primary },
 });

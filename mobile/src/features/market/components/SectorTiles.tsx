@@ -15,7 +15,7 @@ import { useIsNarrow } from '@/components/useIsNarrow';
 import { colors, radii, sizes, spacing } from '@/theme/tokens';
 import { applyOpacity } from '@/theme/tones';
 
-import { openTicker } from '../openTicker';
+import { openTicker } from '../marketRoutes';
 
 type SectorTilesProps = { sectors: readonly SectorChange[] };
 

@@ -20,6 +20,7 @@ export function StatisticTiles({ symbol, statistics }: StatisticTilesProps): Rea
           label="Market cap"
           term="Market cap"
           value={formatAbbreviatedUsd(market_cap)}
+          caption="All its shares"
         />
       )}
       {etf && (
@@ -27,6 +28,7 @@ export function StatisticTiles({ symbol, statistics }: StatisticTilesProps): Rea
           label="Yearly fee"
           term="Expense ratio"
           value={`About ${formatPct(etf.expenseRatioPct, 2)}`}
+          caption="Of what you hold"
         />
       )}
       {dividend_yield_pct !== null && (
@@ -34,6 +36,7 @@ export function StatisticTiles({ symbol, statistics }: StatisticTilesProps): Rea
           label="Dividend yield"
           term="Dividend yield"
           value={dividend_yield_pct === 0 ? 'None' : formatPct(dividend_yield_pct, 2)}
+          caption="In the past year"
         />
       )}
       {year_return_pct !== null && (

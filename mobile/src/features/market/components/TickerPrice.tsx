@@ -54,15 +54,15 @@ export function TickerPrice({ ticker, hasRefreshFailed }: TickerPriceProps): Rea
 
   return (
     <Column gap="sm">
-      <Row isWrapping>
+      <Row>
         <InstrumentLogo symbol={symbol} logoUrl={logo_url} />
-        <Column flex={1} gap="none" style={styles.name}>
-          <Text variant="bodyStrong" numberOfLines={2}>
-            {short_name}
-          </Text>
-          <Text variant="caption">{describeCategory(ticker)}</Text>
+        <Column flex={1} gap="none">
+          <Text variant="bodyStrong">{short_name}</Text>
+          <Row justify="space-between" isWrapping>
+            <Text variant="caption">{describeCategory(ticker)}</Text>
+            {quote && <FreshnessBadge freshness={quote} hasRefreshFailed={hasRefreshFailed} />}
+          </Row>
         </Column>
-        {quote && <FreshnessBadge freshness={quote} hasRefreshFailed={hasRefreshFailed} />}
       </Row>
       <Column gap="none">
         <View testID="ticker-price">
@@ -139,8 +139,6 @@ function ChangeLines({ quote, chart, scrubbedPoint }: ChangeLinesProps): ReactEl
 }
 
 const styles = StyleSheet.create({
-  // With large text, the badge wraps to its own line.
-  name: { minWidth: '40%' },
   changes: { minHeight: 40, gap: 2 },
   chart: { minHeight: CHART_HEIGHT + AXIS_HEIGHT, justifyContent: 'center' },
 });

@@ -18,7 +18,7 @@ import { useInstrumentSearch } from '../hooks/useInstrumentSearch';
 import { useMarketOverview } from '../hooks/useMarketOverview';
 import { useRecentSearches } from '../hooks/useRecentSearches';
 import { useWatchlist } from '../hooks/useWatchlist';
-import { openTicker } from '../openTicker';
+import { openTicker } from '../marketRoutes';
 
 export function ResearchScreen(): ReactElement {
   const [searchText, setSearchText] = useState('');

@@ -1,4 +1,5 @@
 import type { Ticker } from '@keelson/core/api/ticker';
+import { formatUsd } from '@keelson/core/formatting/numbers';
 import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 
@@ -25,6 +26,7 @@ import { PositionCard } from '../components/PositionCard';
 import { TickerPrice } from '../components/TickerPrice';
 import { WatchButton } from '../components/WatchButton';
 import { useTicker } from '../hooks/useTicker';
+import { returnToResearch } from '../marketRoutes';
 
 type TickerContentProps = { ticker: Ticker; hasRefreshFailed: boolean };
 
@@ -38,6 +40,9 @@ export function TickerScreen(): ReactElement {
       header={
         <StackHeader
           title={ticker?.symbol ?? typedSymbol.toUpperCase()}
+          scrolledTitle={
+            ticker?.quote ? `${ticker.symbol} · ${formatUsd(ticker.quote.price)}` : undefined
+          }
           actions={ticker && <WatchButton symbol={ticker.symbol} />}
         />
       }
@@ -52,7 +57,7 @@ export function TickerScreen(): ReactElement {
           action={{
             label: 'Search by name',
             icon: 'search',
-            onPress: () => router.dismissTo('/research'),
+            onPress: returnToResearch,
           }}
         />
       ) : (

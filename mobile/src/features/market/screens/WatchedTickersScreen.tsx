@@ -1,7 +1,6 @@
 import type { WatchItem } from '@keelson/core/api/market';
 import { formatCountWithNoun } from '@keelson/core/formatting/text';
 import { combineFreshness } from '@keelson/core/market/freshness';
-import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
@@ -20,6 +19,7 @@ import { FreshnessBadge } from '../components/FreshnessBadge';
 import { QuoteRow } from '../components/QuoteRow';
 import { WatchButton } from '../components/WatchButton';
 import { useWatchlist } from '../hooks/useWatchlist';
+import { returnToResearch } from '../marketRoutes';
 
 const SORT_OPTIONS = [
   { value: 'added', label: 'Newest' },
@@ -43,7 +43,7 @@ export function WatchedTickersScreen(): ReactElement {
       <QueryView query={watchlistQuery} skeleton={<SkeletonRows rowCount={8} />} hasGutter>
         {(items) =>
           items.length === 0 ? (
-            <EmptyWatchlist onSearch={() => router.dismissTo('/research')} />
+            <EmptyWatchlist onSearch={returnToResearch} />
           ) : (
             <ScreenList
               data={[...items].sort(COMPARATORS[sortOrder])}

@@ -1,14 +1,13 @@
 import type { AccountOrderCard } from '@keelson/core/api/coach-cards/planningCards';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
 
 import { Card } from '@/components/Card';
 import { CardLink } from '@/components/CardLink';
+import { CardRows } from '@/components/CardRows';
 import { ListRow } from '@/components/ListRow';
 import { StepNumber } from '@/components/StepNumber';
 import type { CardViewProps } from '@/features/coach/cards/cardViews';
 import { openLesson } from '@/features/lessons/openLesson';
-import { spacing } from '@/theme/tokens';
 
 import { openPlan } from '../planningRoutes';
 
@@ -18,7 +17,7 @@ export function AccountsCard({ card }: CardViewProps<AccountOrderCard>): ReactEl
       hasCoachEdge
       title={card.accounts.length > 1 ? 'Fill them in this order' : 'The account that fits'}
     >
-      <View style={styles.accounts}>
+      <CardRows>
         {card.accounts.map(({ title, detail, lesson_slug }, index) => (
           <ListRow
             key={title}
@@ -31,10 +30,8 @@ export function AccountsCard({ card }: CardViewProps<AccountOrderCard>): ReactEl
             onPress={() => openLesson(lesson_slug)}
           />
         ))}
-      </View>
+      </CardRows>
       <CardLink label="Open My plan" onPress={openPlan} />
     </Card>
   );
 }
-
-const styles = StyleSheet.create({ accounts: { marginVertical: -spacing.sm } });

@@ -1,6 +1,5 @@
 import type { StockIdeasCard } from '@keelson/core/api/coach-cards/planningCards';
 import { formatExactPct, formatUsd } from '@keelson/core/formatting/numbers';
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { Badge } from '@/components/Badge';
@@ -11,7 +10,7 @@ import { InstrumentLogo } from '@/components/InstrumentLogo';
 import { ListRow } from '@/components/ListRow';
 import type { CardViewProps } from '@/features/coach/cards/cardViews';
 import { WatchButton } from '@/features/market/components/WatchButton';
-import { openTicker } from '@/features/market/openTicker';
+import { openTicker, returnToResearch } from '@/features/market/marketRoutes';
 
 import { PointList } from '../components/PointList';
 
@@ -37,7 +36,7 @@ export function IdeasCard({ card }: CardViewProps<StockIdeasCard>): ReactElement
           <PointList points={idea.points_against} icon="remove" color="loss" />
         </Column>
       ))}
-      <CardLink label="Research other stocks" onPress={() => router.dismissTo('/research')} />
+      <CardLink label="Research other stocks" onPress={returnToResearch} />
     </Card>
   );
 }

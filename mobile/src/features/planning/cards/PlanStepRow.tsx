@@ -1,6 +1,5 @@
 import type { PlanStep } from '@keelson/core/api/coach-cards/planningCards';
-import { formatExactPct } from '@keelson/core/formatting/numbers';
-import { formatExactUsd } from '@keelson/core/planning/labels';
+import { formatExactPct, formatExactUsd } from '@keelson/core/formatting/numbers';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -10,7 +9,7 @@ import { StepNumber } from '@/components/StepNumber';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import { openLesson } from '@/features/lessons/openLesson';
-import { openTicker } from '@/features/market/openTicker';
+import { openTicker } from '@/features/market/marketRoutes';
 import { sizes, spacing } from '@/theme/tokens';
 
 import { PurchaseSheet } from './PurchaseSheet';

@@ -1,13 +1,13 @@
 import type { PlanStep } from '@keelson/core/api/coach-cards/planningCards';
 import {
   formatExactPct,
+  formatExactUsd,
   formatQuantity,
   formatUsd,
   MISSING_VALUE,
 } from '@keelson/core/formatting/numbers';
 import { findCatalogEtf } from '@keelson/core/market/etfCatalog';
 import { ETF_CATEGORIES } from '@keelson/core/market/etfCategories';
-import { formatExactUsd } from '@keelson/core/planning/labels';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
@@ -20,7 +20,7 @@ import { BottomSheet } from '@/components/sheets/BottomSheet';
 import { Text } from '@/components/Text';
 import { TileGrid } from '@/components/TileGrid';
 import { useWatchToggle } from '@/features/market/hooks/useWatchlist';
-import { openTicker } from '@/features/market/openTicker';
+import { openTicker } from '@/features/market/marketRoutes';
 
 type PurchaseProps = { step: PlanStep; symbol: string; onClose: () => void };
 type PurchaseSheetProps = PurchaseProps & { isVisible: boolean };

@@ -7,7 +7,7 @@ import { InstrumentLogo } from '@/components/InstrumentLogo';
 import { ListRow } from '@/components/ListRow';
 import { Text } from '@/components/Text';
 import { WatchButton } from '@/features/market/components/WatchButton';
-import { openTicker } from '@/features/market/openTicker';
+import { openTicker } from '@/features/market/marketRoutes';
 import { spacing } from '@/theme/tokens';
 
 type TargetFundListProps = { title: string; funds: readonly TargetFund[] };

@@ -8,7 +8,7 @@ import { Column, Row } from '@/components/Flex';
 import { InstrumentLogo } from '@/components/InstrumentLogo';
 import { Text } from '@/components/Text';
 import type { CardViewProps } from '@/features/coach/cards/cardViews';
-import { openTicker } from '@/features/market/openTicker';
+import { openTicker } from '@/features/market/marketRoutes';
 import type { Tone } from '@/theme/tones';
 
 import { PointList } from '../components/PointList';

@@ -1,23 +1,19 @@
 import type { GoalPlan } from '@keelson/core/api/planning';
-import { formatMonthCount } from '@keelson/core/calculators/calculatorFormatting';
-import { formatUsd } from '@keelson/core/formatting/numbers';
+import { formatExactUsd } from '@keelson/core/formatting/numbers';
 import type { Decimal } from '@keelson/core/math/decimal';
-import { formatExactUsd, GOAL_TITLES } from '@keelson/core/planning/labels';
-import { TARGET_PROBABILITY_PCT } from '@keelson/core/planning/successProbability';
+import { GOAL_TITLES } from '@keelson/core/planning/labels';
 import { useState, type ReactElement } from 'react';
 
 import { Badge } from '@/components/Badge';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { CardLink } from '@/components/CardLink';
-import { FactList, type Fact } from '@/components/FactList';
 import { SliderField } from '@/components/fields/SliderField';
-import { Term } from '@/components/Term';
-import { Text } from '@/components/Text';
 import { showToast } from '@/components/toast';
 
 import { useSaveSituation } from '../hooks/useSituation';
 import { openSituationEditor } from '../planningRoutes';
+import { GoalDetails } from './GoalDetails';
 import { GoalStatusBadge } from './GoalStatusBadge';
 import { ProjectionView } from './ProjectionView';
 
@@ -82,12 +78,7 @@ export function GoalCard({ goal, totalContribution }: GoalCardProps): ReactEleme
           onPress={saveContribution}
         />
       )}
-      {!isUnfunded && <FactList facts={listGoalFacts(goal)} />}
-      <Text variant="caption">
-        All figures are in <Term name="Today's dollars">today’s dollars</Term>.
-        {scenario.delay_months > 0 &&
-          ` New money goes to your foundations for the first ${formatMonthCount(scenario.delay_months)}.`}
-      </Text>
+      <GoalDetails goal={goal} delayMonthCount={scenario.delay_months} />
       {goal.target_amount === null && (
         <CardLink
           label="Set a target to see your chance"
@@ -96,15 +87,4 @@ export function GoalCard({ goal, totalContribution }: GoalCardProps): ReactEleme
       )}
     </Card>
   );
-}
-
-function listGoalFacts({ assigned_assets, required_contribution, scenario }: GoalPlan): Fact[] {
-  const facts = [{ label: 'Set aside so far', value: formatUsd(assigned_assets, 0) }];
-  if (Number(required_contribution) > Number(scenario.monthly_contribution)) {
-    facts.push({
-      label: `For an ${TARGET_PROBABILITY_PCT}% chance`,
-      value: `${formatExactUsd(required_contribution ?? 0)} a month`,
-    });
-  }
-  return facts;
 }

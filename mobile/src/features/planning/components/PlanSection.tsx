@@ -1,14 +1,12 @@
 import type { FinancialPlan } from '@keelson/core/api/planning';
-import { DISCLAIMER } from '@keelson/core/coach/disclaimer';
 import { formatInstant } from '@keelson/core/formatting/dates';
-import { sumDecimals } from '@keelson/core/math/decimal';
-import { GOAL_PHRASES } from '@keelson/core/profile/labels';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { useIsOnline } from '@/api/connectivity';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
+import { Disclaimer } from '@/components/Disclaimer';
 import { Disclosure } from '@/components/Disclosure';
 import { Column } from '@/components/Flex';
 import { ListRow } from '@/components/ListRow';
@@ -25,7 +23,7 @@ import { radii } from '@/theme/tokens';
 import { usePlan } from '../hooks/usePlan';
 import { openRecommendation, openSituationEditor } from '../planningRoutes';
 import { FundingPriorityList } from './FundingPriorityList';
-import { GoalCard } from './GoalCard';
+import { PlanGoals } from './PlanGoals';
 import { PointList } from './PointList';
 import { TargetAllocationCard } from './TargetAllocationCard';
 
@@ -44,7 +42,7 @@ export function PlanSection(): ReactElement {
               message={`Your plan as of ${formatInstant(new Date(planQuery.dataUpdatedAt), 'monthDayTime')}`}
             />
           )}
-          <Goals plan={plan} />
+          <PlanGoals plan={plan} />
           <View>
             <SectionHeading
               title="Foundations"
@@ -67,33 +65,6 @@ export function PlanSection(): ReactElement {
   );
 }
 
-function Goals({ plan }: PlanProps): ReactElement {
-  const totalContribution = sumDecimals(
-    plan.goals.map((goal) => goal.scenario.monthly_contribution),
-  );
-  return (
-    <>
-      {plan.undated_goals.map((goal) => (
-        <Notice
-          key={goal}
-          tone="primary"
-          icon="calendar"
-          message={`Saving for ${GOAL_PHRASES[goal]} starts once it has a year.`}
-          action={{ label: 'Add year', onPress: () => openSituationEditor('goals') }}
-        />
-      ))}
-      {plan.goals.map((goal) => (
-        // A newly saved contribution resets the sliders.
-        <GoalCard
-          key={`${goal.goal} ${totalContribution}`}
-          goal={goal}
-          totalContribution={totalContribution}
-        />
-      ))}
-    </>
-  );
-}
-
 function NextSteps({ plan }: PlanProps): ReactElement {
   return (
     <View>
@@ -103,7 +74,8 @@ function NextSteps({ plan }: PlanProps): ReactElement {
           key={recommendation.kind}
           title={recommendation.title}
           subtitle={recommendation.body}
-          maxLineCount={5}
+          subtitleVariant="bodySmall"
+          maxLineCount={6}
           leading={<StepNumber number={index + 1} />}
           hasChevron
           hasDivider={index > 0}
@@ -124,7 +96,7 @@ function Assumptions({ plan }: PlanProps): ReactElement {
         </Text>
         <PointList points={plan.assumptions} icon="check" />
       </Disclosure>
-      <Text variant="caption">{DISCLAIMER}</Text>
+      <Disclaimer />
     </View>
   );
 }
@@ -135,7 +107,7 @@ function PlanSkeleton(): ReactElement {
       <Card>
         <Skeleton width={160} height={20} />
         <Skeleton width={110} height={44} radius={radii.tile} />
-        <Skeleton height={160} radius={radii.tile} />
+        <Skeleton height={136} radius={radii.tile} />
         <Skeleton height={20} />
         <TileGrid>
           {[0, 1, 2].map((index) => (

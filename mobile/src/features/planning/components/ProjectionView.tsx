@@ -22,6 +22,8 @@ type ProjectionViewProps = {
   children?: ReactNode;
 };
 
+const CHART_HEIGHT = 112;
+
 /** A goal's headline figure, percentile chart and outcomes. All three follow a finger on the chart. */
 export function ProjectionView({
   projection: { years, scenario, target_amount, target_year },
@@ -68,6 +70,7 @@ export function ProjectionView({
             : { value: Number(target_amount), label: `Goal ${formatAbbreviatedUsd(target_amount)}` }
         }
         xLabels={listAxisYears(firstYear, target_year)}
+        height={CHART_HEIGHT}
         onScrub={setScrubIndex}
       />
       {children}

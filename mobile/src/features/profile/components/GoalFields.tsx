@@ -10,23 +10,14 @@ import { getFieldError } from '@/components/fields/getFieldError';
 import { OptionCard } from '@/components/fields/OptionCard';
 import { SliderField } from '@/components/fields/SliderField';
 import { Column } from '@/components/Flex';
-import type { IconName } from '@/components/Icon';
 import { useHasLargeText } from '@/components/useHasLargeText';
 import { useIsNarrow } from '@/components/useIsNarrow';
 import { spacing } from '@/theme/tokens';
 
+import { GOAL_ICONS } from '../goalIcons';
 import type { ProfileForm } from '../hooks/useProfileForm';
 
 type GoalFieldsProps = { form: ProfileForm };
-
-const GOAL_ICONS: Record<Goal, IconName> = {
-  retirement: 'retirement',
-  house: 'home',
-  income: 'cash',
-  growth: 'trendUp',
-  education: 'education',
-  other: 'more',
-};
 
 export function GoalFields({ form: { api } }: GoalFieldsProps): ReactElement {
   // Compact options keep the horizon slider on the first screenful of a small phone.

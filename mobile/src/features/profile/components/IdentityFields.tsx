@@ -2,14 +2,15 @@ import { displayNameSchema, handleSchema } from '@keelson/core/api/profile';
 import { useRef, type ReactElement } from 'react';
 import { ActivityIndicator, type TextInput } from 'react-native';
 
+import { Badge } from '@/components/Badge';
 import { getFieldError } from '@/components/fields/getFieldError';
 import { TextField } from '@/components/fields/TextField';
 import { Column } from '@/components/Flex';
-import { Badge } from '@/components/Badge';
 import { colors } from '@/theme/tokens';
 
 import type { HandleStatus } from '../hooks/useHandleLookup';
 import type { ProfileForm } from '../hooks/useProfileForm';
+import { IdentityPreview } from './IdentityPreview';
 
 type IdentityFieldsProps = { form: ProfileForm };
 
@@ -54,6 +55,7 @@ export function IdentityFields({ form }: IdentityFieldsProps): ReactElement {
           />
         )}
       </api.Field>
+      <IdentityPreview form={form} />
     </Column>
   );
 }

@@ -1,5 +1,4 @@
-import { useEffect, useState, type ReactElement } from 'react';
-import { BackHandler, Platform } from 'react-native';
+import { useState, type ReactElement } from 'react';
 
 import { Button } from '@/components/Button';
 import { Column } from '@/components/Flex';
@@ -7,13 +6,13 @@ import { playErrorHaptic } from '@/components/haptics';
 import { PageIntroduction } from '@/components/PageIntroduction';
 import { Screen } from '@/components/Screen';
 import { ConfirmationSheet } from '@/components/sheets/ConfirmationSheet';
+import { useAndroidBack } from '@/components/useAndroidBack';
 import { useIsNarrow } from '@/components/useIsNarrow';
 import { markOnboarded } from '@/session/sessionLifecycle';
 import { signOut } from '@/session/signOut';
 
 import { GoalFields } from '../components/GoalFields';
 import { IdentityFields } from '../components/IdentityFields';
-import { IdentityPreview } from '../components/IdentityPreview';
 import { OnboardingHeader } from '../components/OnboardingHeader';
 import { RiskFields } from '../components/RiskFields';
 import { useProfileForm } from '../hooks/useProfileForm';
@@ -47,14 +46,7 @@ export function OnboardingScreen(): ReactElement {
   // Each risk answer leads to the next question, so the button has no use until the last.
   const isAnswering = isLastStep && !form.hasAllRiskAnswers;
 
-  useEffect(() => {
-    if (Platform.OS !== 'android' || stepIndex === 0) return undefined;
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      setStepIndex(stepIndex - 1);
-      return true;
-    });
-    return () => subscription.remove();
-  }, [stepIndex]);
+  useAndroidBack(!isFirstStep, () => setStepIndex(stepIndex - 1));
 
   async function advanceStep(): Promise<void> {
     if (await form.validateFields()) setStepIndex(stepIndex + 1);
@@ -94,7 +86,6 @@ export function OnboardingScreen(): ReactElement {
       <Column gap={isNarrow ? 'md' : 'xl'}>
         <PageIntroduction title={title} description={subtitle} />
         <Fields form={form} />
-        {isFirstStep && <IdentityPreview form={form} />}
       </Column>
       <ConfirmationSheet
         isVisible={isConfirmingExit}

@@ -2,6 +2,7 @@ import type { Profile } from '@keelson/core/api/profile';
 import type { ComponentType, ReactElement } from 'react';
 
 import { Button } from '@/components/Button';
+import { Column } from '@/components/Flex';
 import { playErrorHaptic } from '@/components/haptics';
 import { PageIntroduction } from '@/components/PageIntroduction';
 import { QueryFallback } from '@/components/QueryFallback';
@@ -49,7 +50,7 @@ function LoadedEditor({ title, description, Fields, profile }: LoadedEditorProps
   return (
     <Screen
       variant="form"
-      header={<StackHeader />}
+      header={<StackHeader scrolledTitle={title} />}
       footer={
         <Button
           label="Save"
@@ -59,8 +60,10 @@ function LoadedEditor({ title, description, Fields, profile }: LoadedEditorProps
         />
       }
     >
-      <PageIntroduction title={title} description={description} />
-      <Fields form={form} />
+      <Column gap="xl">
+        <PageIntroduction title={title} description={description} />
+        <Fields form={form} />
+      </Column>
       {discardSheet}
     </Screen>
   );

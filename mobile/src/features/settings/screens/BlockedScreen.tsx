@@ -55,6 +55,7 @@ function BlockedRow({ investor, hasDivider }: BlockedRowProps): ReactElement {
   return (
     <ListRow
       title={`@${investor.handle}`}
+      isTitleFitted
       leading={<Avatar name={investor.handle} />}
       hasDivider={hasDivider}
       trailing={

@@ -15,7 +15,7 @@ export function DataProvenanceScreen(): ReactElement {
   const isSampleData = useMarketStatus().data?.is_sample_data;
   const freshness = usePortfolio().data?.freshness ?? null;
   return (
-    <Screen header={<StackHeader />}>
+    <Screen header={<StackHeader scrolledTitle="Data sources" />}>
       <PageIntroduction
         title="Data sources"
         description="Where each figure comes from, and how fresh it is."

@@ -31,7 +31,7 @@ export function DeleteAccountScreen(): ReactElement {
 
   return (
     <Screen
-      header={<StackHeader />}
+      header={<StackHeader scrolledTitle="Delete account" />}
       footer={
         <Button
           label="Delete my account"

@@ -9,7 +9,7 @@ import { TopicCard } from '../components/TopicCard';
 
 export function DisclaimerScreen(): ReactElement {
   return (
-    <Screen header={<StackHeader />}>
+    <Screen header={<StackHeader scrolledTitle="Disclaimer" />}>
       <PageIntroduction title="Disclaimer" description={`${DISCLAIMER}.`} />
       <TopicCard icon="coach" tone="coach" title="A coach, not an adviser">
         The coach works from what you tell it, and it can be wrong. Before a big decision, or one

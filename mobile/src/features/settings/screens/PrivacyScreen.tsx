@@ -9,7 +9,7 @@ import { TopicCard } from '../components/TopicCard';
 
 export function PrivacyScreen(): ReactElement {
   return (
-    <Screen header={<StackHeader />}>
+    <Screen header={<StackHeader scrolledTitle="Privacy" />}>
       <PageIntroduction title="Privacy" description="What we keep, and who can see it." />
       <TopicCard icon="eye" title="What others can see">
         Anyone signed in can find your handle. If you share your portfolio, viewers also see each

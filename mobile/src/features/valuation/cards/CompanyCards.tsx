@@ -3,17 +3,18 @@ import { formatAbbreviatedUsd, formatUsd } from '@keelson/core/formatting/number
 import { formatMultiple } from '@keelson/core/valuation/labels';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 
 import { Card } from '@/components/Card';
 import { CardLink } from '@/components/CardLink';
+import { CardRows } from '@/components/CardRows';
 import { BarList } from '@/components/charts/BarList';
 import { LabeledValue } from '@/components/LabeledValue';
 import { ListRow } from '@/components/ListRow';
 import { Text } from '@/components/Text';
 import { TileGrid } from '@/components/TileGrid';
 import type { CardViewProps } from '@/features/coach/cards/cardViews';
-import { openTicker } from '@/features/market/openTicker';
+import { openLesson } from '@/features/lessons/openLesson';
+import { openTicker } from '@/features/market/marketRoutes';
 
 import { FinancialResults } from '../components/FinancialResults';
 import { ValuationBadge } from '../components/ValuationBadge';
@@ -39,8 +40,8 @@ export function ValuationCoachCard({ card }: FilingCardProps<'valuation'>): Reac
 export function ValuationListCoachCard({ card }: FilingCardProps<'valuation_list'>): ReactElement {
   return (
     <Card hasCoachEdge title="Price against value">
-      <View>
-        {card.valuations.map(({ symbol, name, price, intrinsic_value, label }) => (
+      <CardRows>
+        {card.valuations.map(({ symbol, name, price, intrinsic_value, label }, index) => (
           <ListRow
             key={symbol}
             title={name}
@@ -51,11 +52,13 @@ export function ValuationListCoachCard({ card }: FilingCardProps<'valuation_list
             }
             value={formatUsd(price)}
             valueDetail={<ValuationBadge label={label} />}
-            hasDivider
+            maxLineCount={2}
+            hasDivider={index > 0}
             onPress={() => openTicker(symbol)}
           />
         ))}
-      </View>
+      </CardRows>
+      <CardLink label="How we estimate value" onPress={() => openLesson('intrinsic-value')} />
     </Card>
   );
 }

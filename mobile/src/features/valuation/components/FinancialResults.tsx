@@ -6,7 +6,7 @@ import {
   formatFiscalYear,
   formatReportedAmount,
 } from '@keelson/core/valuation/labels';
-import { type ReactElement, useState } from 'react';
+import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { BarChart } from '@/components/charts/BarChart';
@@ -15,6 +15,7 @@ import { TERM_HINT, termUnderline } from '@/components/Term';
 import { openTerm } from '@/components/termStore';
 import { CompactTextScale, Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
+import { useIsNarrow } from '@/components/useIsNarrow';
 import { colors, sizes, spacing } from '@/theme/tokens';
 import { getChartColor } from '@/theme/tones';
 
@@ -22,7 +23,7 @@ type FinancialResultsProps = { financials: FinancialYear[]; currency: string };
 type YearRowProps = { year: FinancialYear; currency: string; isSelected: boolean };
 
 /** Each column is as wide as its header needs. */
-const COLUMN_FLEX = { revenue: 1.7, net_income: 2.1, free_cash_flow: 2.5 };
+const COLUMN_FLEX = { revenue: 1.8, net_income: 2, free_cash_flow: 2.4 };
 
 /** A bar chart over a table, whose header is the legend and whose rows follow the finger. */
 export function FinancialResults({ financials, currency }: FinancialResultsProps): ReactElement {
@@ -57,6 +58,8 @@ export function FinancialResults({ financials, currency }: FinancialResultsProps
 }
 
 function TableHeader({ currency }: Pick<FinancialResultsProps, 'currency'>): ReactElement {
+  const isNarrow = useIsNarrow();
+
   return (
     <Row gap="xs" align="flex-start" style={styles.header}>
       <Text variant="caption" style={[styles.yearCell, styles.currency]}>
@@ -70,7 +73,11 @@ function TableHeader({ currency }: Pick<FinancialResultsProps, 'currency'>): Rea
           onPress={() => openTerm(FINANCIAL_METRIC_NAMES[metric])}
         >
           <View style={[styles.seriesMarker, { backgroundColor: getChartColor(index) }]} />
-          <Text variant="caption" align="right" style={termUnderline}>
+          <Text
+            variant="caption"
+            align="right"
+            style={[termUnderline, isNarrow && styles.narrowHeaderText]}
+          >
             {FINANCIAL_METRIC_NAMES[metric]}
           </Text>
         </Touchable>
@@ -121,6 +128,8 @@ const styles = StyleSheet.create({
     gap: spacing.xs,
     paddingVertical: spacing.sm,
   },
+  // Wraps the two-word headers, which would otherwise touch their neighbours.
+  narrowHeaderText: { marginLeft: spacing.xs },
   seriesMarker: { width: 18, height: 4, borderRadius: 2 },
   row: { paddingVertical: 6, paddingHorizontal: spacing.sm, borderRadius: spacing.sm },
   selectedRow: { backgroundColor: colors.surfaceRaised },

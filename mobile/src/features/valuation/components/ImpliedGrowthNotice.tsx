@@ -35,12 +35,12 @@ export function ImpliedGrowthNotice({
     );
   }
   const { minPct, maxPct } = WHAT_IF_RANGES.growth_rate;
-  const fitsSlider = 100 * rate >= minPct && 100 * rate <= maxPct;
+  const canApply = rate !== inputs.growth_rate && 100 * rate >= minPct && 100 * rate <= maxPct;
   return (
     <Notice
       {...noticeProps}
       message={`${formatUsd(price)} is fair if free cash flow ${describeYearlyChange(rate)} for ten years.`}
-      action={fitsSlider ? { label: 'Try it', onPress: () => onApply(rate) } : undefined}
+      action={canApply ? { label: 'Try it', onPress: () => onApply(rate) } : undefined}
     />
   );
 }

@@ -1,11 +1,10 @@
 import type { Valuation, ValuationInputs } from '@keelson/core/api/valuation';
-import { DISCLAIMER } from '@keelson/core/coach/disclaimer';
 import { projectCashFlows, type Assumptions } from '@keelson/core/valuation/discountedCashFlow';
 import { useLocalSearchParams } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 
 import { Button } from '@/components/Button';
-import { Footnote } from '@/components/Footnote';
+import { Disclaimer } from '@/components/Disclaimer';
 import { CoachButton } from '@/components/HeaderButtons';
 import { QueryView } from '@/components/QueryView';
 import { Screen } from '@/components/Screen';
@@ -92,7 +91,7 @@ function ModelExplorer({ valuation, defaultInputs }: ModelExplorerProps): ReactE
           onPress={() => openWebPage(filings_url)}
         />
       )}
-      <Footnote>{DISCLAIMER}</Footnote>
+      <Disclaimer />
     </>
   );
 }

@@ -1,4 +1,5 @@
 import { formatDecimal, formatWeightPct } from '@keelson/core/formatting/numbers';
+import { SECTOR_LABELS, SECTORS, SHORT_SECTOR_LABELS } from '@keelson/core/market/sectors';
 import type { SectorSlice } from '@keelson/core/portfolio/sectorSlices';
 import type { ReactElement, ReactNode } from 'react';
 
@@ -27,6 +28,7 @@ export function AllocationCard({
 }: AllocationCardProps): ReactElement {
   const donutSlices = slices.map(({ label, weight_pct }, index) => ({
     label,
+    shortLabel: getShortLabel(label),
     value: weight_pct,
     valueText: formatWeightPct(weight_pct, 0),
     color: getChartColor(index),
@@ -45,6 +47,11 @@ export function AllocationCard({
       {children}
     </Card>
   );
+}
+
+function getShortLabel(sliceLabel: string): string {
+  const sector = SECTORS.find((candidate) => SECTOR_LABELS[candidate] === sliceLabel);
+  return sector ? SHORT_SECTOR_LABELS[sector] : sliceLabel;
 }
 
 export function AllocationSkeleton(): ReactElement {

@@ -16,7 +16,7 @@ import { InstrumentLogo } from '@/components/InstrumentLogo';
 import { ListRow } from '@/components/ListRow';
 import { CompactTextScale, Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
-import { openTicker } from '@/features/market/openTicker';
+import { openTicker } from '@/features/market/marketRoutes';
 import { colors, sizes, spacing, type ColorName } from '@/theme/tokens';
 
 import { openHoldingEditor } from '../../holdingRoutes';

@@ -11,7 +11,7 @@ import { InstrumentLogo } from '@/components/InstrumentLogo';
 import { ListRow } from '@/components/ListRow';
 import { SectionHeading } from '@/components/SectionHeading';
 import { useSessionLabel } from '@/features/market/hooks/useMarketStatus';
-import { openTicker } from '@/features/market/openTicker';
+import { openTicker } from '@/features/market/marketRoutes';
 
 type HoldingMoversProps = { portfolio: Portfolio };
 
@@ -33,6 +33,7 @@ export function HoldingMovers({ portfolio }: HoldingMoversProps): ReactElement |
             key={symbol}
             title={symbol}
             subtitle={short_name}
+            maxLineCount={2}
             leading={<InstrumentLogo symbol={symbol} logoUrl={logo_url} />}
             value={formatSignedUsd(day_change)}
             valueDetail={<ChangeText variant="caption" pct={day_change_pct} />}

@@ -121,10 +121,7 @@ export function ImportReview({
             {fileSummary}
             <TileGrid>
               <LabeledValue label="New" value={formatDecimal(newCount)} />
-              <LabeledValue
-                label="You hold"
-                value={formatDecimal(preview.rows.length - newCount)}
-              />
+              <LabeledValue label="Held" value={formatDecimal(preview.rows.length - newCount)} />
               <LabeledValue label="Skipped" value={formatDecimal(preview.skipped_rows.length)} />
             </TileGrid>
           </Card>

@@ -59,6 +59,7 @@ export function ImportedPositionRow({
       <ListRow
         title={symbol}
         subtitle={heldQuantity === null ? row.name : `You hold ${formatShareCount(heldQuantity)}`}
+        maxLineCount={2}
         leading={<InstrumentLogo symbol={symbol} logoUrl={row.logo_url} />}
         value={formatShareCount(quantity)}
         valueDetail={
