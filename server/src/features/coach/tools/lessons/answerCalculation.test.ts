@@ -51,7 +51,7 @@ test.each([
   ['adding 250 monthly to my 15,000 for 10 years at 5%', '$63,526'],
   ['i make 80k and save 15% for 30 years at 7%', '$1,219,971'],
   ['i put in 500 a month and my employer adds 250 a month for 30 years', '$750 a month'],
-  ['what would $50 a week be worth in 30 years', '$50 a week ($217 a month)'],
+  ['what would $50 a week be worth in 30 years', '$50 a week at 7% becomes $264,327'],
   ['what will i have if i save 400 a month for 3 years no interest', '$14,400'],
   ['how much interest does 25k make per month at 4%', 'earns about $83.33 a month'],
   ['5k in a 6 month cd at 5%', 'earns $123'],
@@ -60,11 +60,16 @@ test.each([
   ['how much can i pull from 2.1m a year', '$84,000 a year'],
   ['balance 6700 apr 23.5 payment 260', '$260 a month clears $6,700'],
   ['how long to 10x at 10%', '24.2 years'],
-  ['need 5000 in 18 months how much a week', '$64 a week'],
+  ['need 5000 in 18 months how much a week', '$64.10 a week'],
   ['is 300 a month enough for 100k in 15 years', 'short of your $100,000 goal'],
   ['200 vs 300 a month on a 6000 card at 21%', '$200 a month clears $6,000'],
   ['car is 32k, trade in 7k, 5 years at 6%', '$483.32'],
   ['how much house can i afford on 90k salary', '$261,048'],
+  ['How much house can I afford on $90,000 a year?', '$261,048'],
+  ['how much a week to save 3000 by december', '$3,000 in 11 months'],
+  ['what does a 0.75 vs 0.04 expense ratio cost on 60k over 35 years', '$131,467'],
+  ['what is the payment if i refinance 310k from 7.4% to 6.1%', 'saves $268 a month'],
+  ['1200 is what percent of 5200', '23.1%'],
   ['i earn 4% and inflation is 3% whats my real return', 'about 1% a year'],
   ['rent 1500 food 500 car 400 how much emergency fund', '$7,200'],
   ['can i retire with 800k spending 45k a year', 'Drawing $45,000 a year, $800,000'],
@@ -164,9 +169,9 @@ test("a dividend question about a security uses the security's yield", async () 
 });
 
 test('a figure that does not affect the result is named before the result', async () => {
-  const answer = await askInSequence('mortgage 320k 6.2% plus 400 a month taxes');
+  const answer = await askInSequence('monthly payment on a 320k mortgage at 6.2% with 1.5% points');
 
-  expect(getDirectAnswer(answer)).toBe("I'm not sure where to put your $400.");
+  expect(getDirectAnswer(answer)).toBe("I'm not sure where to put your 1.5%.");
 });
 
 test('a follow-up about interest leads with the interest', async () => {

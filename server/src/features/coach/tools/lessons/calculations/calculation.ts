@@ -6,24 +6,29 @@ import {
 import type { AmountBarsCard, CalculatorCard } from '@keelson/core/api/coach-cards/lessonCards';
 import { resolveCalculatorInputs } from '@keelson/core/calculators/calculatorCatalog';
 import { formatAmount } from '@keelson/core/calculators/calculatorFormatting';
-import { MONTHS_PER_YEAR } from '@keelson/core/math/timeUnits';
 import type { Investor } from '@keelson/core/planning/investor';
 
-import type { RoutedQuestion } from '../../../understanding/question';
+import type { Topic } from '../../../understanding/topics';
 import type { InvestorDataKind } from '../investorSource';
 import { getPortfolioValue } from '../personal-notes/portfolioNotes';
-import type { SecurityYield } from './securityYield';
+import type { Outcomes } from './compareOutcomes';
+import type { InputCadences, InputName, Inputs, InputSlot } from './reading/inputs';
+import type { TypedNumber } from './reading/typedNumbers';
+
+export type CalculationTopic = Exclude<Topic<'calculation'>, 'breakdown'>;
 
 export type CalculationRequest = {
-  /** The question and those that it continues, oldest first. */
-  questions: RoutedQuestion[];
-  /** The text of `questions`, in lower case. */
-  text: string;
-  /** The text of the last question alone, in lower case. It selects the result to lead with. */
+  /** The inputs of the whole thread. A later message overrides an earlier one. */
+  inputs: Inputs;
+  /** The inputs of the latest message alone. */
+  latestInputs: Inputs;
+  cadences: InputCadences;
+  /** The messages that this solver has answered in a row, oldest first, in lower case. */
+  texts: string[];
+  /** The last of `texts`. It selects the result to lead with. */
   latestText: string;
   investor: Investor | null;
   currentYear: number;
-  securityYield: SecurityYield | null;
   /** Whether the money earns bank or Treasury interest, so that a stock return would mislead. */
   isAboutCash: boolean;
   /** Returns `value`, and adds `description` to the answer's "I assumed …" sentence. */
@@ -32,21 +37,40 @@ export type CalculationRequest = {
 
 export type Calculation = {
   answer: string;
+  /** The parts of the result, such as deposits and growth. */
   reason: string;
+  /** What the result leaves out. A follow-up does not repeat it. */
+  caveat?: string;
+  /** How the result was reached, with a bold first sentence. A calculator card has a default. */
+  working?: string;
   card: CalculatorCard | AmountBarsCard;
   lessonSlug: string;
-  /** Whether the text already compares two scenarios. */
-  hasComparison?: boolean;
-  /** Whether the solver read its figures from `text` rather than from the parsed mentions. */
-  isParsedFromText?: boolean;
   /** Follow-up questions that change one input. */
   variations: string[];
+  /** Every figure of the solution, whether typed, assumed or computed. */
+  facts: Inputs;
+  /** The results that are compared with those of the answer before. */
+  outcomes?: Outcomes;
+  /** The inputs that this solution computes or ignores, which later messages do not keep. */
+  discardedInputs?: readonly InputName[];
 };
 
-export type Solver = (request: CalculationRequest) => Calculation;
+export type Solver = {
+  slots: readonly InputSlot[];
+  /** A follow-up leaves another solver for this one only when its text matches. */
+  cue: RegExp;
+  /** Follow-up topics that modify this calculation instead of starting another. */
+  absorbedTopics?: readonly CalculationTopic[];
+  /** Rewrites numbers whose meaning depends on one another, before they are assigned. */
+  rewriteNumbers?: (numbers: TypedNumber[]) => TypedNumber[];
+  /** Reads inputs that `text` states without a number. An undefined value clears an earlier one. */
+  readWording?: (text: string, earlierInputs: Inputs) => Inputs;
+  /** Selects this solver's inputs from the `facts` of a different solver. */
+  carryFacts?: (facts: Inputs, text: string) => Inputs;
+  solve: (request: CalculationRequest) => Calculation;
+};
 
 export const EXAMPLE_AMOUNT = 10_000;
-const ASSUMED_RETIREMENT_AGE = 65;
 
 /** `message` is shown to the user. */
 export class InvalidInputError extends Error {}
@@ -73,45 +97,4 @@ export function assumeInvestedAmount(request: CalculationRequest, exampleAmount?
   return portfolioValue > 0
     ? request.assumeValue(portfolioValue, "your portfolio's value today", 'portfolio')
     : assumeExampleAmount(request, exampleAmount);
-}
-
-/** The latest time span, typed as a duration, ages or calendar years. */
-export function findTypedYears(request: CalculationRequest): number | undefined {
-  const years = request.questions
-    .map((_question, index) => findSpanYears(request.questions.slice(0, index + 1), request))
-    .findLast((spanYears) => spanYears !== undefined);
-  if (years !== undefined) return years;
-  const age = request.questions.flatMap(({ ages }) => ages)[0]?.age;
-  if (age === undefined || age >= ASSUMED_RETIREMENT_AGE || !request.text.includes('retire')) {
-    return undefined;
-  }
-  return request.assumeValue(
-    ASSUMED_RETIREMENT_AGE - age,
-    `retirement at ${ASSUMED_RETIREMENT_AGE}`,
-  );
-}
-
-/** The span that the last of `questions` states. An earlier question may give the current age. */
-function findSpanYears(
-  questions: readonly RoutedQuestion[],
-  { investor, currentYear }: CalculationRequest,
-): number | undefined {
-  const { durations = [], calendarYears = [], ages = [] } = questions.at(-1) ?? {};
-  if (durations[0]) return durations[0].monthCount / MONTHS_PER_YEAR;
-
-  const [firstYear, secondYear = currentYear] = calendarYears;
-  if (firstYear !== undefined) return Math.max(Math.abs(firstYear - secondYear), 1);
-
-  if (ages.length === 0) return undefined;
-  const endAge = Math.max(...ages.map(({ age }) => age));
-  const youngestAge = Math.min(
-    ...questions.flatMap((question) => question.ages.map(({ age }) => age)),
-  );
-  if (youngestAge < endAge) return endAge - youngestAge;
-  const birthYear = investor?.situation.birth_year;
-  const isEndAge = ages.some(({ precedingText }) =>
-    /\b(by|until|till|at|when|turn)\b(?: \S+){0,3}$/.test(precedingText),
-  );
-  const remainingYears = birthYear && isEndAge ? birthYear + endAge - currentYear : 0;
-  return remainingYears > 0 ? remainingYears : undefined;
 }

@@ -1,45 +1,29 @@
-import type { CalculatorCard } from '@keelson/core/api/coach-cards/lessonCards';
-import { resolveCalculatorInputs } from '@keelson/core/calculators/calculatorCatalog';
-import { formatAmount } from '@keelson/core/calculators/calculatorFormatting';
-import { calculateDebtPayoff, calculateLoan } from '@keelson/core/calculators/debt';
-import { calculateGrowth, calculateRequiredContribution } from '@keelson/core/calculators/growth';
+import { formatAmount, formatMonthCount } from '@keelson/core/calculators/calculatorFormatting';
+import { joinList } from '@keelson/core/formatting/text';
 
-import type { Calculation } from './calculation';
+const DIFFERENCE_FORMATTERS = {
+  monthlyAmount: (size: number, direction: string) => `${formatAmount(size)} ${direction} a month`,
+  monthCount: (size: number, direction: string) => `${formatMonthCount(size)} ${direction}`,
+  endValue: (size: number, direction: string) => `${formatAmount(size)} ${direction} at the end`,
+  requiredBalance: (size: number, direction: string) =>
+    `${formatAmount(size)} ${direction} to save`,
+  interest: (size: number, direction: string) => `${formatAmount(size)} ${direction} in interest`,
+  fees: (size: number, direction: string) => `${formatAmount(size)} ${direction} lost to fees`,
+};
 
-/** Two outcomes are comparable when their `measure` is equal. */
-type Outcome = { amount: number; measure: string };
+type Measure = keyof typeof DIFFERENCE_FORMATTERS;
 
-/** `$226,384 less in interest`; null when the results are equal or of different kinds. */
-export function compareOutcomes(
-  card: Calculation['card'],
-  baseCard: Calculation['card'] | undefined,
-): string | null {
-  if (card.type !== 'calculator' || baseCard?.type !== 'calculator') return null;
-  const outcome = calculateOutcome(card);
-  const baseOutcome = calculateOutcome(baseCard);
-  if (!outcome || outcome.measure !== baseOutcome?.measure) return null;
-  const difference = Math.round(outcome.amount) - Math.round(baseOutcome.amount);
-  if (difference === 0) return null;
-  return `${formatAmount(Math.abs(difference))} ${difference > 0 ? 'more' : 'less'} ${outcome.measure}`;
-}
+export type Outcomes = Partial<Record<Measure, number>>;
 
-function calculateOutcome(card: CalculatorCard): Outcome | null {
-  const inputs = resolveCalculatorInputs(card.calculator, card.inputs);
-  switch (card.calculator) {
-    case 'compound_growth':
-      // With a target, the question was about the time or the starting amount.
-      return inputs.target_amount > 0
-        ? null
-        : { amount: calculateGrowth(inputs).endingValue, measure: 'at the end' };
-    case 'savings_target':
-      return { amount: calculateRequiredContribution(inputs), measure: 'a month' };
-    case 'loan_payment':
-      return { amount: calculateLoan(inputs).totalInterest, measure: 'in interest' };
-    case 'debt_payoff': {
-      const payoff = calculateDebtPayoff(inputs);
-      return payoff && { amount: payoff.totalInterest, measure: 'in interest' };
-    }
-    default:
-      return null;
-  }
+/** `$756 more a month and $226,384 less in interest`; empty when no shared measure differs. */
+export function compareOutcomes(outcomes: Outcomes = {}, baseOutcomes: Outcomes = {}): string {
+  const differences = (Object.keys(DIFFERENCE_FORMATTERS) as Measure[]).flatMap((measure) => {
+    const [value, baseValue] = [outcomes[measure], baseOutcomes[measure]];
+    if (value === undefined || baseValue === undefined) return [];
+    const difference = Math.round(value) - Math.round(baseValue);
+    return difference === 0
+      ? []
+      : DIFFERENCE_FORMATTERS[measure](Math.abs(difference), difference > 0 ? 'more' : 'less');
+  });
+  return joinList(differences);
 }

@@ -1,129 +1,109 @@
-import type { Topic } from '../../../understanding/topics';
-import type { Solver } from './calculation';
+import type { CalculationTopic, Solver } from './calculation';
 import {
-  solveAverageCost,
-  solveEmployerMatch,
-  solvePercentageOf,
-  solvePriceToEarnings,
-  solveSimpleInterest,
-} from './solveArithmetic';
-import { solveDebt } from './solveDebt';
-import { solveDividendIncome } from './solveDividendIncome';
-import { solveEmergencyFund } from './solveEmergencyFund';
-import { solveFeeDrag } from './solveFeeDrag';
-import { solveDoublingTime, solveGrowth } from './solveGrowth';
-import { solveInflation } from './solveInflation';
-import { solveBreakEven, solvePercentageGain } from './solveReturns';
-import { solveSavingsTarget } from './solveSavingsTarget';
-import { solveWithdrawal } from './solveWithdrawal';
+  averageCostSolver,
+  employerMatchSolver,
+  percentageSolver,
+  priceToEarningsSolver,
+} from './solvers/arithmeticSolvers';
+import { debtSolver } from './solvers/debtSolver';
+import { dividendIncomeSolver } from './solvers/dividendIncomeSolver';
+import { doublingTimeSolver } from './solvers/doublingTimeSolver';
+import { emergencyFundSolver } from './solvers/emergencyFundSolver';
+import { feeDragSolver } from './solvers/feeDragSolver';
+import { growthSolver } from './solvers/growthSolver';
+import { inflationSolver } from './solvers/inflationSolver';
+import { refinanceSolver } from './solvers/refinanceSolver';
+import { breakEvenSolver, percentageGainSolver } from './solvers/returnSolvers';
+import { savingsTargetSolver } from './solvers/savingsTargetSolver';
+import { withdrawalSolver } from './solvers/withdrawalSolver';
 
-type CalculationTopic = Topic<'calculation'>;
-
-const SOLVERS: Record<CalculationTopic, Solver> = {
-  compound_growth: solveGrowth,
-  savings_target: solveSavingsTarget,
-  debt_payoff: solveDebt,
-  loan_payment: solveDebt,
-  fee_drag: solveFeeDrag,
-  inflation: solveInflation,
-  emergency_fund: solveEmergencyFund,
-  safe_withdrawal: solveWithdrawal,
-  dividend_income: solveDividendIncome,
-  percentage_gain: solvePercentageGain,
-  break_even: solveBreakEven,
-  doubling_time: solveDoublingTime,
-  breakdown: solveGrowth,
+export const SOLVERS_BY_TOPIC: Record<CalculationTopic, Solver> = {
+  compound_growth: growthSolver,
+  savings_target: savingsTargetSolver,
+  debt_payoff: debtSolver,
+  loan_payment: debtSolver,
+  fee_drag: feeDragSolver,
+  inflation: inflationSolver,
+  emergency_fund: emergencyFundSolver,
+  safe_withdrawal: withdrawalSolver,
+  dividend_income: dividendIncomeSolver,
+  percentage_gain: percentageGainSolver,
+  break_even: breakEvenSolver,
+  doubling_time: doublingTimeSolver,
 };
 
-/** These take an amount, a rate and a time like most others, so the router confuses them. */
-const GROWTH_TOPICS: CalculationTopic[] = ['compound_growth', 'savings_target', 'doubling_time'];
-
-const DEBT_TOPICS: CalculationTopic[] = ['debt_payoff', 'loan_payment'];
-const RETURN_TOPICS: CalculationTopic[] = ['percentage_gain', 'break_even'];
-
-/** The first match decides. An override without `topics` applies to every topic. */
-const OVERRIDES: { pattern: RegExp; solver: Solver; topics?: CalculationTopic[] }[] = [
-  {
-    pattern:
-      /^(?:what'?s|what is|how much is)? ?[\d.]+ ?(?:%|percent) of \$?\d(?!.*\b(?:years|yrs)\b)|\b(?:tax|tip) on\b/,
-    solver: solvePercentageOf,
-  },
-  { pattern: /\bsimple interest\b/, solver: solveSimpleInterest },
-  { pattern: /\b(?:average|avg) (?:cost|price)|\bcost basis\b/, solver: solveAverageCost },
-  { pattern: /^(?!.*\b(?:years|yrs|inflation)\b).*\bmatch/, solver: solveEmployerMatch },
-  { pattern: /\bp\/?e\b/, solver: solvePriceToEarnings },
-  {
-    pattern: /\bhow (?:long|many years)\b/,
-    solver: solveSavingsTarget,
-    topics: ['percentage_gain'],
-  },
-  {
-    pattern: /\dk? (?:a|per|every|each) (?:day|week|month)\b/,
-    solver: solveGrowth,
-    topics: RETURN_TOPICS,
-  },
-  {
-    pattern:
-      /^(?!.*\b(?:afford|loan|mortgage|house|car|pay|owe|debt|borrow)).*\b(?:earns?|makes?(?! it)|savings|hysa|apy|cds?)\b/,
-    solver: solveGrowth,
-    topics: DEBT_TOPICS,
-  },
-  {
-    pattern:
-      /\b(?:mortgage|loan|owe|borrow\w*|financing|year fixed|\d+[k%]? down|trade[ -]?in|pay(?:ing)? off|how much (?:house|home|car))\b/,
-    solver: solveDebt,
-    topics: GROWTH_TOPICS,
-  },
-  {
-    pattern: /\b(?:social security|pension|(?:month|year) in retirement)\b/,
-    solver: solveWithdrawal,
-    topics: ['savings_target'],
-  },
-  {
-    pattern: /\b(?:fees?|expense ratio)\b(?!.*\bhow long\b)/,
-    solver: solveFeeDrag,
-    topics: GROWTH_TOPICS,
-  },
-  { pattern: /\brefi/, solver: solveDebt },
-  {
-    pattern: /^(?!.*\b(?:need|want|goal|to|until|when)\b).*\b(?:cds?|hysa|apy)\b/,
-    solver: solveGrowth,
-    topics: ['savings_target'],
-  },
-  {
-    pattern: /\b(?:mattress|(?:will|would) \S+ buy)\b/,
-    solver: solveInflation,
-    topics: GROWTH_TOPICS,
-  },
-  { pattern: /\bexpenses\b.*\d months\b/, solver: solveEmergencyFund, topics: GROWTH_TOPICS },
-  { pattern: /\bmillionaire\b/, solver: solveSavingsTarget, topics: GROWTH_TOPICS },
+/** These have no topic of their own, so their cue selects them. */
+const SOLVERS_WITHOUT_TOPIC = [
+  averageCostSolver,
+  employerMatchSolver,
+  priceToEarningsSolver,
+  refinanceSolver,
+  percentageSolver,
 ];
 
-/** A question of one of these topics matches `pattern`. Any other goes to `fallbackSolver`. */
-const REQUIRED_WORDING: Partial<
-  Record<CalculationTopic, { pattern: RegExp; fallbackSolver: Solver }>
-> = {
-  doubling_time: {
-    pattern: /doubl|tripl|quadrupl|twice|\b\d+x\b|\b72\b/,
-    fallbackSolver: solveGrowth,
-  },
-  debt_payoff: {
-    pattern:
-      /pay|paid|owe|debt|loan|card|\bcc\b|visa|amex|balance|apr|mortgage|interest|minimum|clear|%/,
-    fallbackSolver: solveGrowth,
-  },
-  break_even: {
-    pattern: /even|recover|back|make (?:it )?up|recoup|need/,
-    fallbackSolver: solvePercentageGain,
-  },
-};
+/** These take an amount, a rate and a time like most others, so the router confuses them. */
+const SAVING_TOPICS: CalculationTopic[] = ['compound_growth', 'savings_target', 'doubling_time'];
 
-/** The solver of `topic`, unless the wording of `text` plainly belongs to another calculation. */
-export function selectSolver(topic: CalculationTopic, text: string): Solver {
+/** Wording that overrules a routed topic among `topics`. The first match decides. */
+const OVERRIDES: { topics: CalculationTopic[]; pattern: RegExp; solver: Solver }[] = [
+  { topics: ['safe_withdrawal'], pattern: /(?:%|percent) of/, solver: withdrawalSolver },
+  { topics: ['fee_drag'], pattern: /(?:%|percent) of/, solver: feeDragSolver },
+  { topics: ['percentage_gain'], pattern: /\b(?:doubl|tripl)ed\b/, solver: doublingTimeSolver },
+  {
+    topics: ['break_even'],
+    pattern: /\b(?:have left|left with|how much (?:did|do) i lose)\b/,
+    solver: percentageGainSolver,
+  },
+  { topics: ['debt_payoff'], pattern: /\b(?:turn|grow)\b/, solver: savingsTargetSolver },
+  {
+    topics: ['percentage_gain'],
+    pattern: /\bhow (?:long|many years)\b/,
+    solver: savingsTargetSolver,
+  },
+  {
+    topics: ['percentage_gain', 'break_even'],
+    pattern: /^(?!.*% of).*\dk? (?:a|per|every|each) (?:day|week|month)\b/,
+    solver: growthSolver,
+  },
+  {
+    topics: ['debt_payoff', 'loan_payment'],
+    pattern:
+      /^(?!.*\b(?:loan|mortgage|owe|debt|card)).*\b(?:interest does|savings account|hysa|apy|cds?)\b/,
+    solver: growthSolver,
+  },
+  {
+    topics: SAVING_TOPICS,
+    pattern:
+      /^(?!.*\binvest).*\b(?:mortgage|loan|owe|borrow\w*|financing|year fixed|\d+[k%]? down(?! (?:in|by|payment))|trade[ -]?in|pay(?:ing)? off|how much (?:house|home|car))\b/,
+    solver: debtSolver,
+  },
+  {
+    topics: ['savings_target'],
+    pattern: /\b(?:social security|pension|(?:month|year) in retirement)\b/,
+    solver: withdrawalSolver,
+  },
+  {
+    topics: ['savings_target'],
+    pattern: /^(?!.*\b(?:need|want|goal|to|until|when)\b).*\d.*\b(?:cds?|hysa|apy)\b.*\d/,
+    solver: growthSolver,
+  },
+  { topics: SAVING_TOPICS, pattern: /\bexpenses\b.*\d months\b/, solver: emergencyFundSolver },
+];
+
+/** The solver of `topic`, unless `text` belongs to another or only changes a figure of `previousSolver`. */
+export function selectSolver(
+  topic: CalculationTopic,
+  text: string,
+  previousSolver?: Solver,
+): Solver {
+  if (previousSolver?.absorbedTopics?.includes(topic)) return previousSolver;
   const override = OVERRIDES.find(
-    ({ pattern, topics }) => (topics?.includes(topic) ?? true) && pattern.test(text),
+    ({ topics, pattern }) => topics.includes(topic) && pattern.test(text),
   );
   if (override) return override.solver;
-  const wording = REQUIRED_WORDING[topic];
-  return wording && !wording.pattern.test(text) ? wording.fallbackSolver : SOLVERS[topic];
+
+  const solver = SOLVERS_WITHOUT_TOPIC.find(({ cue }) => cue.test(text)) ?? SOLVERS_BY_TOPIC[topic];
+  // "Refinance at 6?" changes the rate of the debt under discussion.
+  if (solver === refinanceSolver && previousSolver === debtSolver) return debtSolver;
+  return previousSolver && !solver.cue.test(text) ? previousSolver : solver;
 }

@@ -3,8 +3,8 @@ import { MONTHS_PER_YEAR } from '@keelson/core/math/timeUnits';
 import type { Investor } from '@keelson/core/planning/investor';
 
 import type { RoutedQuestion } from '../../../understanding/question';
+import { listContinuedQuestions } from '../../continuedQuestions';
 import { convertToMonthlyAmount } from '../../planning/mentions/amountRoles';
-import { listContinuedQuestions } from '../calculations/typedFigures';
 import type { LessonNote } from '../personal-notes/lessonNote';
 import { assessDepositBalance, assessRothEligibility, assessTaxBracket } from './amountVerdicts';
 import {

@@ -1,0 +1,92 @@
+import { calculateTrailingYieldPct } from '@keelson/core/market/dividends';
+import { findCatalogEtf } from '@keelson/core/market/etfCatalog';
+import { round } from 'es-toolkit';
+
+import { getNewYorkDate } from '../../../../../calendar/newYorkTime';
+import type { RoutedQuestion } from '../../../understanding/question';
+import { createMarketSource, FUND_FEE_SOURCE } from '../../sources';
+import type { Source, ToolContext } from '../../tool';
+import type { Solver } from './calculation';
+import type { Inputs } from './reading/inputs';
+import { dividendIncomeSolver } from './solvers/dividendIncomeSolver';
+import { feeDragSolver } from './solvers/feeDragSolver';
+
+/** Current market figures that a calculation uses. `description` completes "I assumed …". */
+export type MarketInputs = { inputs: Inputs; description: string; source: Source };
+
+const TREASURY_BILL_PATTERN = /\bt[ -]?bills?\b|\btreasur/i;
+const CURRENT_INFLATION_PATTERN = /\b(?:today['’]?s|current|latest) (?:rate of )?inflation/i;
+
+/** Loads the rate that `question` names instead of typing it; null when it names none or none is available. */
+export async function loadMarketInputs(
+  question: RoutedQuestion,
+  solver: Solver,
+  context: ToolContext,
+): Promise<MarketInputs | null> {
+  if (CURRENT_INFLATION_PATTERN.test(question.text)) return loadInflationRate(context);
+  if (question.rates.length > 0) return null;
+  if (TREASURY_BILL_PATTERN.test(question.text)) return loadTreasuryBillYield(context);
+
+  const symbols =
+    question.symbols.length > 0 ? question.symbols : (question.previous?.symbols ?? []);
+  if (solver === feeDragSolver) return readFundFees(symbols);
+  return solver === dividendIncomeSolver && symbols[0]
+    ? loadDividendYield(symbols[0], context)
+    : null;
+}
+
+function readFundFees(symbols: string[]): MarketInputs | null {
+  const [fund, otherFund] = symbols.flatMap((symbol) => findCatalogEtf(symbol) ?? []);
+  if (!fund) return null;
+  return {
+    inputs: { feePct: fund.expenseRatioPct, comparisonFeePct: otherFund?.expenseRatioPct },
+    description: otherFund
+      ? `the current fees of ${fund.symbol} and ${otherFund.symbol}`
+      : `the current fee of ${fund.symbol}`,
+    source: FUND_FEE_SOURCE,
+  };
+}
+
+async function loadDividendYield(
+  symbol: string,
+  { market, now }: ToolContext,
+): Promise<MarketInputs | null> {
+  const [quotes, dividendsBySymbol, status] = await Promise.all([
+    market.getQuotes([symbol]),
+    market.getDividends([symbol]),
+    market.getStatus(),
+  ]);
+  const quote = quotes.get(symbol);
+  const dividends = dividendsBySymbol.get(symbol);
+  if (!quote || !dividends) return null;
+  return {
+    inputs: {
+      yieldPct: calculateTrailingYieldPct(dividends, quote.price, getNewYorkDate(now)),
+      sharePrice: Number(quote.price),
+      dividendPerShare: undefined,
+    },
+    description: `${symbol}'s yield over the past year`,
+    source: createMarketSource(`${symbol} price and dividends`, quote.as_of, status),
+  };
+}
+
+async function loadTreasuryBillYield({ market }: ToolContext): Promise<MarketInputs | null> {
+  const [yields, status] = await Promise.all([market.getTreasuryYields(), market.getStatus()]);
+  if (!yields?.three_month_pct) return null;
+  return {
+    inputs: { returnPct: round(yields.three_month_pct, 2) },
+    description: 'that the 3-month Treasury yield stays where it is',
+    source: createMarketSource('US Treasury yields', yields.date, status),
+  };
+}
+
+async function loadInflationRate({ market }: ToolContext): Promise<MarketInputs | null> {
+  const [readings, status] = await Promise.all([market.getInflation(), market.getStatus()]);
+  const reading = readings.at(-1);
+  if (!reading) return null;
+  return {
+    inputs: { inflationPct: round(reading.annual_pct, 1) },
+    description: 'that inflation stays at its latest reading',
+    source: createMarketSource('US Consumer Price Index', reading.date, status),
+  };
+}
