@@ -5,13 +5,12 @@ import { waitUntil } from '../cluster/waitUntil';
 import { listMessages } from '../support/coachClient';
 import {
   createConsentingUser,
-  getHeldQuantity,
   HEARTBEAT_EXPIRY_MS,
   queueRevocationJob,
   setUpFaultScenario,
   startAnswerStream,
-  startWriters,
 } from './faultScenario';
+import { getHeldQuantity, startWriters } from './holdingWriters';
 
 const WRITER_COUNT = 5;
 

@@ -1,5 +1,4 @@
 import { randomUUID } from 'node:crypto';
-import type { ServerResponse } from 'node:http';
 import { finished } from 'node:stream/promises';
 
 import pg from 'pg';
@@ -12,19 +11,16 @@ import type { ServerProcess } from '../cluster/serverProcess';
 import { startUpstreamProxy } from '../cluster/upstreamProxy';
 import { waitUntil } from '../cluster/waitUntil';
 import { createThread, parseAnswerEvents } from '../support/coachClient';
-import { createChunk } from '../support/completionServer';
 import { startLocalHttpServer } from '../support/localHttpServer';
+import { startPausableModelServer } from './pausableModelServer';
 
 /** Longer than the heartbeat timeouts of answers and of job runners. */
 export const HEARTBEAT_EXPIRY_MS = 61_000;
-export const FIRST_SENTENCE = 'A bond is a loan.';
-export const ONE_SHARE = { symbol: 'AAPL', quantity: '1', avg_cost: '100' };
-
 /** A cluster for one test file, with a fault proxy in front of the database and each upstream. */
 export async function setUpFaultScenario() {
   vi.setConfig({ testTimeout: 180_000 });
   const cluster = await createCluster();
-  const model = await startModelServer();
+  const model = await startPausableModelServer();
   const revocationServer = await startLocalHttpServer((_request, response) => response.end());
   const databaseProxy = await startDatabaseProxy(cluster.environment.DATABASE_URL);
   const upstreams = {
@@ -100,52 +96,4 @@ export async function startAnswerStream(user: HttpClient) {
   const events = finished(response).then(parseBody, parseBody);
   await waitUntil(() => body.includes('event: delta'));
   return { threadId, events };
-}
-
-/** Adds one share at a time on `writerCount` connections, each until its first failure. */
-export function startWriters(user: HttpClient, writerCount: number) {
-  let acknowledgedCount = 0;
-  async function addSharesUntilFailure() {
-    while (true) {
-      const response = await user.post('/holdings', ONE_SHARE).catch(() => null);
-      if (!response || response.status >= 300) return response;
-      acknowledgedCount += 1;
-    }
-  }
-  return {
-    getAcknowledgedCount: () => acknowledgedCount,
-    /** The last response of each writer; null for a broken connection. */
-    failures: Promise.all(Array.from({ length: writerCount }, addSharesUntilFailure)),
-  };
-}
-
-export async function getHeldQuantity(user: HttpClient) {
-  const [portfolio] = (await user.get('/portfolios')).body;
-  return Number(portfolio.holdings[0].quantity);
-}
-
-/** A Chat Completions server that can pause its answers after `FIRST_SENTENCE`. */
-async function startModelServer() {
-  const encodeEvent = (chunk: object) => `data: ${JSON.stringify(chunk)}\n\n`;
-  const finishAnswer = (response: ServerResponse) =>
-    response.end(`${encodeEvent(createChunk({ content: ' interest.' }, 'stop'))}data: [DONE]\n\n`);
-  const pausedResponses: ServerResponse[] = [];
-  let isPaused = false;
-
-  const server = await startLocalHttpServer((_request, response) => {
-    response.writeHead(200, { 'content-type': 'text/event-stream' });
-    response.write(encodeEvent(createChunk({ content: `${FIRST_SENTENCE} The borrower pays` })));
-    if (isPaused) pausedResponses.push(response);
-    else finishAnswer(response);
-  });
-  return {
-    ...server,
-    pauseAnswers() {
-      isPaused = true;
-    },
-    resumeAnswers() {
-      isPaused = false;
-      pausedResponses.splice(0).forEach(finishAnswer);
-    },
-  };
 }

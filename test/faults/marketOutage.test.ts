@@ -5,7 +5,8 @@ import { createHttpUser } from '../cluster/httpClient';
 import { UPSTREAM_FAULTS } from '../cluster/upstreamProxy';
 import { waitUntil } from '../cluster/waitUntil';
 import { askCoach } from '../support/coachClient';
-import { ONE_SHARE, setUpFaultScenario } from './faultScenario';
+import { setUpFaultScenario } from './faultScenario';
+import { ONE_SHARE } from './holdingWriters';
 
 /** Every cached value expires, and the market is open again at the same hour. */
 const WEEK_MS = 7 * DAY_MS;

@@ -6,13 +6,12 @@ import { waitUntil } from '../cluster/waitUntil';
 import { askCoach, sendQuestion, setUsedMessageCount } from '../support/coachClient';
 import {
   createConsentingUser,
-  FIRST_SENTENCE,
-  getHeldQuantity,
-  ONE_SHARE,
   queueRevocationJob,
   setUpFaultScenario,
   startAnswerStream,
 } from './faultScenario';
+import { getHeldQuantity, ONE_SHARE } from './holdingWriters';
+import { FIRST_SENTENCE } from './pausableModelServer';
 
 const SYMBOLS = ['AAPL', 'MSFT', 'NVDA', 'VTI', 'KO', 'BND', 'AMZN'];
 const QUESTIONS = [

@@ -11,7 +11,7 @@ import { findReturnWindow, type ReturnWindow } from './returnWindow';
 
 export type WeightedHolding = InvestorHolding & { value: string; weight_pct: number };
 
-export type AnalysisMarketData = {
+type AnalysisMarketData = {
   /** For each holding and the benchmark. */
   histories: ReadonlyMap<string, PriceHistory>;
   /** Omits a symbol whose dividends could not be loaded. */

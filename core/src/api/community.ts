@@ -7,7 +7,7 @@ import { visibilitySchema } from './portfolio';
 import { handleSchema } from './profile';
 
 export const FOLLOW_STATUSES = ['pending', 'accepted'] as const;
-export const followStatusSchema = z.enum(FOLLOW_STATUSES);
+const followStatusSchema = z.enum(FOLLOW_STATUSES);
 export type FollowStatus = z.infer<typeof followStatusSchema>;
 
 export const MAX_REPORT_REASON_LENGTH = 500;
@@ -42,7 +42,7 @@ export const investorSchema = investorIdentitySchema.extend({
 });
 export type Investor = z.infer<typeof investorSchema>;
 
-export const sharedHoldingSchema = z.object({
+const sharedHoldingSchema = z.object({
   symbol: z.string(),
   short_name: z.string(),
   logo_url: z.string().nullable(),

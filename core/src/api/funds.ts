@@ -5,7 +5,7 @@ import { dateSchema } from './common';
 export const POSITIONS_PAGE_SIZE = 100;
 
 export const POSITION_CHANGES = ['new', 'added', 'reduced', 'sold', 'same'] as const;
-export const positionChangeSchema = z.enum(POSITION_CHANGES);
+const positionChangeSchema = z.enum(POSITION_CHANGES);
 export type PositionChange = z.infer<typeof positionChangeSchema>;
 
 export const trackedFundSchema = z.object({
@@ -40,7 +40,7 @@ export const fundPositionSchema = z.object({
 export type FundPosition = z.infer<typeof fundPositionSchema>;
 
 /** One quarter of a fund, with its amendments applied. */
-export const fundReportSchema = z.object({
+const fundReportSchema = z.object({
   period: dateSchema,
   filed_on: dateSchema,
   filing_url: z.string().nullable(),
@@ -60,7 +60,7 @@ export const fundSummarySchema = trackedFundSchema.extend({
 });
 export type FundSummary = z.infer<typeof fundSummarySchema>;
 
-export const positionFilterSchema = z.enum([...POSITION_CHANGES, 'in_common']);
+const positionFilterSchema = z.enum([...POSITION_CHANGES, 'in_common']);
 export type PositionFilter = z.infer<typeof positionFilterSchema>;
 
 export const fundPositionsQuerySchema = z.object({

@@ -44,7 +44,7 @@ export const importColumnsSchema = z.object({
 });
 export type ImportColumns = z.infer<typeof importColumnsSchema>;
 
-export const SKIP_REASONS = [
+const SKIP_REASONS = [
   'cash',
   'option',
   'fixed_income',

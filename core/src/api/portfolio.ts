@@ -11,14 +11,14 @@ export type Visibility = z.infer<typeof visibilitySchema>;
 export const visibilityInputSchema = z.object({ visibility: visibilitySchema });
 
 /** A split that changed a holding's quantity and cost, kept until the owner dismisses it. */
-export const splitNoticeSchema = z.object({
+const splitNoticeSchema = z.object({
   execution_date: dateSchema,
   split_from: z.number(),
   split_to: z.number(),
 });
 export type SplitNotice = z.infer<typeof splitNoticeSchema>;
 
-export const holdingSchema = z.object({
+const holdingSchema = z.object({
   id: z.string(),
   symbol: z.string(),
   asset_type: instrumentTypeSchema,
@@ -55,7 +55,7 @@ export const pricedHoldingSchema = holdingSchema.extend({
 });
 export type PricedHolding = z.infer<typeof pricedHoldingSchema>;
 
-export const portfolioFiguresSchema = z.object({
+const portfolioFiguresSchema = z.object({
   total_value: decimalSchema,
   day_change: decimalSchema,
   day_change_pct: z.number(),

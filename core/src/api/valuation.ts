@@ -7,7 +7,7 @@ export const VALUATION_LABELS = ['undervalued', 'fair', 'overvalued', 'not_compu
 export const valuationLabelSchema = z.enum(VALUATION_LABELS);
 export type ValuationLabel = z.infer<typeof valuationLabelSchema>;
 
-export const notComputableReasonSchema = z.enum([
+const notComputableReasonSchema = z.enum([
   'etf',
   'not_common_stock',
   'depositary_receipt',
@@ -34,16 +34,11 @@ export const financialYearSchema = z.object({
 });
 export type FinancialYear = z.infer<typeof financialYearSchema>;
 
-export const growthBasisSchema = z.enum([
-  'historical',
-  'floored',
-  'capped',
-  'first_fcf_not_positive',
-]);
+const growthBasisSchema = z.enum(['historical', 'floored', 'capped', 'first_fcf_not_positive']);
 export type GrowthBasis = z.infer<typeof growthBasisSchema>;
 
 /** Rates are fractions: 0.09 is 9%. */
-export const valuationInputsSchema = z.object({
+const valuationInputsSchema = z.object({
   first_fiscal_year: z.number(),
   first_fcf: decimalSchema,
   latest_fiscal_year: z.number(),

@@ -29,7 +29,9 @@ export function buildPositions(
   const heldPositions = holdings.map((holding, index) => ({
     ...holding,
     weight_pct: totalValue > 0 ? (100 * holding.value_usd) / totalValue : 0,
-    ...(previousHoldings ? computeTrade(holding, predecessors[index], splitRatios) : UNKNOWN_TRADE),
+    ...(previousHoldings
+      ? calculateTrade(holding, predecessors[index], splitRatios)
+      : UNKNOWN_TRADE),
   }));
   const stillHeld = new Set(predecessors);
   const soldHoldings = (previousHoldings ?? []).filter((holding) => !stillHeld.has(holding));
@@ -57,7 +59,7 @@ function findPredecessors(
   return holdings.map(({ cusip, symbol }) => byCusip.get(cusip) ?? unmatchedBySymbol.get(symbol));
 }
 
-function computeTrade(
+function calculateTrade(
   holding: IdentifiedHolding,
   previous: IdentifiedHolding | undefined,
   splitRatios: SplitRatios,

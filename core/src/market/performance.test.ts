@@ -1,20 +1,13 @@
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 
-import { createDividend, createHistory, createQuote } from '../../../test/support/marketFixtures';
-import { compareHistories } from './comparison';
-import { rankContributions } from './contributions';
+import { createHistory, createQuote } from '../../../test/support/marketFixtures';
 import {
   calculateAnnualReturnPct,
   downsampleSeries,
   measurePerformance,
   measureRisk,
 } from './performance';
-import {
-  measureDistanceFromHigh,
-  measureMoveSize,
-  measureReturnDistribution,
-} from './priceStatistics';
 
 const history = createHistory({
   '2026-12-30': 90,
@@ -85,86 +78,6 @@ describe('performance', () => {
 
     expect(risk).toEqual({ volatility_pct: null, max_drawdown_pct: expect.closeTo(-20) });
   });
-});
-
-describe('a comparison', () => {
-  const period = createPeriod('2026-12-31');
-
-  test('starts every security on the first date that all of them have', () => {
-    const newcomer = {
-      history: createHistory({ '2027-01-04': 10, '2027-01-07': 12 }),
-      quote: createQuote(15),
-    };
-    const comparison = compareHistories([{ history, quote }, newcomer], period);
-
-    expect(comparison.coversPeriod).toBe(false);
-    expect(
-      comparison.performances.map(({ returnPcts }) => [returnPcts[0], returnPcts.at(-1)]),
-    ).toEqual([
-      [0, 56.25],
-      [0, 50],
-    ]);
-  });
-
-  test("leaves out all dividends when one security's are unknown", () => {
-    const payer = { history: { ...history, dividends: [createDividend('2027-01-04', 80)] }, quote };
-    const unknownPayer = { history: { ...history, dividends: null }, quote };
-
-    expect(compareHistories([payer, unknownPayer], period).performances[0].totalReturnPct).toBe(25);
-  });
-});
-
-describe('statistics', () => {
-  const alternatingHistory = createHistory(
-    Array.from({ length: 101 }, (_, index) => 100 + (index % 2)),
-  );
-
-  test('the distance from the high is measured from the highest close', () => {
-    expect(measureDistanceFromHigh(alternatingHistory, createQuote(90.9))).toEqual({
-      high_price: 101,
-      high_date: '2027-01-06',
-      distance_pct: expect.closeTo(-10),
-    });
-  });
-
-  test('a price above every close is the high', () => {
-    expect(measureDistanceFromHigh(alternatingHistory, createQuote(120))).toEqual({
-      high_price: 120,
-      high_date: '2027-01-08',
-      distance_pct: 0,
-    });
-  });
-
-  test.each([
-    [0.2, 'quiet'],
-    [0.995, 'ordinary'],
-    [-3, 'extreme'],
-  ])('among 1% days, a move of %d is %s', (changePct, expectedLevel) => {
-    expect(measureMoveSize(alternatingHistory, changePct).level).toBe(expectedLevel);
-  });
-
-  test('a return distribution covers every span of the given length', () => {
-    expect(measureReturnDistribution(alternatingHistory, 1)).toMatchObject({
-      gain_frequency_pct: 50,
-      max_pct: expect.closeTo(1),
-      min_pct: expect.closeTo(-0.99),
-    });
-  });
-
-  test('a short history gives no return distribution', () => {
-    expect(measureReturnDistribution(alternatingHistory, 63)).toBeNull();
-  });
-});
-
-test('contributions are ranked by size, whether gains or losses', () => {
-  const { total, contributions } = rankContributions([
-    { symbol: 'A', amount: '10.1' },
-    { symbol: 'B', amount: '-30' },
-    { symbol: 'C', amount: '20.2' },
-  ]);
-
-  expect(contributions.map(({ symbol }) => symbol)).toEqual(['B', 'C', 'A']);
-  expect(total.toFixed()).toBe('0.3');
 });
 
 test('downsampling keeps both ends within the limit', () => {

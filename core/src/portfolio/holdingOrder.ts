@@ -1,4 +1,4 @@
-import type { PricedHolding } from '@keelson/core/api/portfolio';
+import type { PricedHolding } from '../api/portfolio';
 
 export type HoldingOrder = 'value' | 'gain' | 'dayChange' | 'name';
 

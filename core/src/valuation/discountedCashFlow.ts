@@ -27,7 +27,7 @@ export type ModelInputs = Pick<
   'latest_fcf' | 'shares_out' | 'growth_rate' | 'discount_rate' | 'terminal_growth_rate'
 >;
 
-export type ProjectedYear = { yearOffset: number; cashFlow: number; presentValue: number };
+type ProjectedYear = { yearOffset: number; cashFlow: number; presentValue: number };
 
 export type CashFlowProjection = {
   years: ProjectedYear[];
@@ -58,14 +58,14 @@ export function projectCashFlows(inputs: ModelInputs): CashFlowProjection {
 
 /** The growth rate at which the value per share equals `price`; null outside −50% to 100%. */
 export function findImpliedGrowthRate(inputs: ModelInputs, price: DecimalValue): number | null {
-  const computeExcessValue = (growth_rate: number): number =>
+  const calculateExcessValue = (growth_rate: number): number =>
     new Decimal(projectCashFlows({ ...inputs, growth_rate }).valuePerShare).minus(price).toNumber();
   const isInRange =
-    computeExcessValue(MIN_IMPLIED_GROWTH_RATE) < 0 &&
-    computeExcessValue(MAX_IMPLIED_GROWTH_RATE) > 0;
+    calculateExcessValue(MIN_IMPLIED_GROWTH_RATE) < 0 &&
+    calculateExcessValue(MAX_IMPLIED_GROWTH_RATE) > 0;
   if (!isInRange) return null;
   return bisect(
-    computeExcessValue,
+    calculateExcessValue,
     MIN_IMPLIED_GROWTH_RATE,
     MAX_IMPLIED_GROWTH_RATE,
     MAX_BISECTION_STEPS,

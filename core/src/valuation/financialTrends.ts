@@ -1,4 +1,5 @@
 import type { FinancialYear } from '../api/valuation';
+import { calculateAnnualizedReturnPct } from '../calculators/returns';
 import { countDaysBetween } from '../math/calendarDate';
 import { DAYS_PER_YEAR } from '../math/timeUnits';
 
@@ -31,7 +32,7 @@ export function computeGrowthRate(series: readonly MetricPoint[]): number | null
   if (!first || !last || first === last) return null;
   if (Number(first.value) <= 0 || Number(last.value) <= 0) return null;
   const yearCount = Math.round(countDaysBetween(first.period_end, last.period_end) / DAYS_PER_YEAR);
-  return (Number(last.value) / Number(first.value)) ** (1 / yearCount) - 1;
+  return calculateAnnualizedReturnPct(Number(first.value), Number(last.value), yearCount) / 100;
 }
 
 export function summarizeFinancials(financials: readonly FinancialYear[]): FinancialSummary {

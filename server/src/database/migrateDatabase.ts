@@ -8,7 +8,7 @@ import { MIGRATIONS_DIRECTORY } from '../paths';
 import type { Database } from './database';
 import { appRole } from './policies';
 
-/** Brings the schema up to date. Processes that start together take turns on an advisory lock. */
+/** Brings the schema up to date. An advisory lock serializes processes that start together. */
 export async function migrateDatabase(database: Database): Promise<void> {
   // A migration, or the wait for the lock, may take longer than the main pool's `query_timeout`.
   const client = new pg.Client(database.pool.options.connectionString);

@@ -5,7 +5,7 @@ import type { Database, Executor } from '../database/database';
 import type { Logger } from '../logger';
 
 const JOB_CONCURRENCY = 4;
-export const MAX_ATTEMPTS = 12;
+export const MAX_ATTEMPT_COUNT = 12;
 
 export type Job = {
   name: string;
@@ -32,7 +32,7 @@ export async function enqueueJob(
   await executor.execute(sql`
     select graphile_worker.add_job(
       ${name}, ${JSON.stringify(payload)}::json,
-      job_key => ${key ?? null}, max_attempts => ${MAX_ATTEMPTS}
+      job_key => ${key ?? null}, max_attempts => ${MAX_ATTEMPT_COUNT}
     )`);
 }
 

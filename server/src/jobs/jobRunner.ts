@@ -4,7 +4,7 @@ import { delay } from 'es-toolkit';
 import { parseCronItems, type ParsedCronItem, run } from 'graphile-worker';
 
 import type { Runtime } from '../dependencies';
-import { createRunnerOptions, enqueueJob, type Job, MAX_ATTEMPTS } from './jobQueue';
+import { createRunnerOptions, enqueueJob, type Job, MAX_ATTEMPT_COUNT } from './jobQueue';
 import { startPoolHeartbeat } from './workerPoolHeartbeat';
 
 const RESTART_DELAY_MS = 2000;
@@ -72,7 +72,13 @@ function parseSchedules(jobs: Job[]): ParsedCronItem[] {
   return parseCronItems(
     jobs.flatMap(({ name, schedule }) =>
       schedule
-        ? [{ task: name, match: schedule, options: { jobKey: name, maxAttempts: MAX_ATTEMPTS } }]
+        ? [
+            {
+              task: name,
+              match: schedule,
+              options: { jobKey: name, maxAttempts: MAX_ATTEMPT_COUNT },
+            },
+          ]
         : [],
     ),
   );

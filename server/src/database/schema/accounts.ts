@@ -1,6 +1,16 @@
 import { GOALS, RISK_BANDS } from '@keelson/core/api/profile';
-import { sql } from 'drizzle-orm';
-import { check, index, integer, pgEnum, pgTable, text, timestamp, uuid } from 'drizzle-orm/pg-core';
+import { type NotNull, sql } from 'drizzle-orm';
+import {
+  check,
+  index,
+  integer,
+  pgEnum,
+  pgTable,
+  type PgUUIDBuilderInitial,
+  text,
+  timestamp,
+  uuid,
+} from 'drizzle-orm/pg-core';
 
 import { createOwnerPolicy } from '../policies';
 
@@ -28,9 +38,7 @@ export const sessions = pgTable(
   'sessions',
   {
     token_hash: text().primaryKey(),
-    user_id: uuid()
-      .notNull()
-      .references(() => users.id, { onDelete: 'cascade' }),
+    user_id: createUserIdColumn(),
     last_used_at: timestamp({ withTimezone: true }).notNull(),
   },
   (table) => [index().on(table.user_id)],
@@ -46,9 +54,7 @@ export const riskBandEnum = pgEnum('risk_band', RISK_BANDS);
 export const investorProfiles = pgTable(
   'investor_profiles',
   {
-    user_id: uuid()
-      .primaryKey()
-      .references(() => users.id, { onDelete: 'cascade' }),
+    user_id: createUserIdColumn().primaryKey(),
     goals: text({ enum: GOALS }).array().notNull(),
     horizon_years: integer().notNull(),
     risk_answers: integer().array(5).notNull(),
@@ -61,3 +67,12 @@ export const investorProfiles = pgTable(
     createOwnerPolicy(table.user_id),
   ],
 );
+
+export type IdColumn = NotNull<PgUUIDBuilderInitial<''>>;
+
+/** A row with this column is deleted with its user's account. */
+export function createUserIdColumn(): IdColumn {
+  return uuid()
+    .notNull()
+    .references(() => users.id, { onDelete: 'cascade' });
+}

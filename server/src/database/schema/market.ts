@@ -12,11 +12,10 @@ import {
   primaryKey,
   text,
   timestamp,
-  uuid,
 } from 'drizzle-orm/pg-core';
 
 import { createOwnerPolicy, createPublicReadPolicy } from '../policies';
-import { users } from './accounts';
+import { createUserIdColumn } from './accounts';
 
 export const instrumentTypeEnum = pgEnum('instrument_type', INSTRUMENT_TYPES);
 
@@ -88,9 +87,7 @@ export const marketDocuments = pgTable(
 export const watchItems = pgTable(
   'watch_items',
   {
-    user_id: uuid()
-      .notNull()
-      .references(() => users.id, { onDelete: 'cascade' }),
+    user_id: createUserIdColumn(),
     symbol: text()
       .notNull()
       .references(() => instruments.symbol),

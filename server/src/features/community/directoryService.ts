@@ -11,6 +11,7 @@ import type { PortfolioDependencies } from '../portfolio/portfolioStore';
 import * as queries from './directoryQueries';
 import { createDiscovery } from './discovery';
 import { InvestorNotFoundError } from './errors';
+import { listPortfoliosByHandle, listPortfoliosByOwners } from './portfolioQueries';
 import { readSharedPortfolios } from './portfolioReader';
 
 export const FOLLOWEE_PAGE_SIZE = 10;
@@ -32,7 +33,7 @@ export function createDirectoryService(dependencies: PortfolioDependencies): Dir
   async function readSummaries(viewerId: string, owners: Investor[]): Promise<PortfolioSummary[]> {
     if (owners.length === 0) return [];
     const portfolios = await readSharedPortfolios(dependencies, viewerId, (executor) =>
-      queries.listPortfoliosByOwners(executor, owners),
+      listPortfoliosByOwners(executor, owners),
     );
     return portfolios.map(summarizePortfolio);
   }
@@ -45,7 +46,7 @@ export function createDirectoryService(dependencies: PortfolioDependencies): Dir
 
     async getSharedPortfolio(viewerId, handle) {
       const [portfolio] = await readSharedPortfolios(dependencies, viewerId, (executor) =>
-        queries.listPortfoliosByHandle(executor, handle),
+        listPortfoliosByHandle(executor, handle),
       );
       if (!portfolio) throw new InvestorNotFoundError();
       return portfolio;

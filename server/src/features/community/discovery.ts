@@ -7,7 +7,7 @@ import {
   DISCOVERY_RESULT_COUNT,
   listDiscoverableInvestors,
   listMostFollowedUsers,
-} from './directoryQueries';
+} from './discoveryQueries';
 
 export const CANDIDATE_COUNT = 100;
 export const CANDIDATE_PERIOD_MS = 5 * MINUTE_MS;

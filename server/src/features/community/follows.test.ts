@@ -226,7 +226,7 @@ describe('a block', () => {
     expect(await searchUser(blocked, blocker)).toEqual([]);
   });
 
-  test('removes the follows both ways, and unblocking does not restore them', async () => {
+  test('deletes the follows in both directions permanently', async () => {
     const { blocker, blocked } = await startBlockScenario();
 
     await blocker.delete(`/blocks/${blocked.id}`);

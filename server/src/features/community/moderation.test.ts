@@ -92,7 +92,7 @@ describe('a report', () => {
 });
 
 describe('a suspended user', () => {
-  test('vanishes from profiles, search and lists', async () => {
+  test('is hidden from profiles, search and lists', async () => {
     const { owner, viewer, requestFollow, viewPortfolio } = await startReportScenario();
     await requestFollow();
     await owner.post('/follows', { handle: viewer.handle });
@@ -114,12 +114,19 @@ describe('a suspended user', () => {
     expect((await owner.get(`/users/${owner.handle}/portfolio`)).body.follower_count).toBe(0);
   });
 
-  test('is signed out and cannot sign in', async () => {
+  test('is signed out', async () => {
     const { owner } = await startReportScenario();
 
     await runOperator('users', 'suspend', owner.handle);
 
     expect((await owner.get('/profile')).status).toBe(401);
+  });
+
+  test('cannot sign in', async () => {
+    const { owner } = await startReportScenario();
+
+    await runOperator('users', 'suspend', owner.handle);
+
     await expect(server.signIn(owner.identityToken)).rejects.toThrow('account_suspended');
   });
 

@@ -83,7 +83,7 @@ export function createNotificationService({
         type: FOLLOW_REQUEST_NOTIFICATION,
         collapseKey: `${FOLLOW_REQUEST_NOTIFICATION}:${request.follower_handle}`,
       });
-      if (result.status === 'dead_token') await queries.deleteDevice(database.system, device.id);
+      if (result.status === 'invalid_token') await queries.deleteDevice(database.system, device.id);
       if (result.status === 'rejected') {
         logger.error({ platform: device.platform, reason: result.reason }, 'push was rejected');
       }

@@ -86,7 +86,7 @@ test("a session's new token replaces its old one", async () => {
 
 test('a dead token is removed', async () => {
   const { requestAndRunJobs } = await startPushScenario();
-  sendPush.mockResolvedValue({ status: 'dead_token' });
+  sendPush.mockResolvedValue({ status: 'invalid_token' });
 
   await requestAndRunJobs();
 

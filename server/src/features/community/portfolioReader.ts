@@ -10,7 +10,7 @@ import {
   listSymbols,
   type PortfolioDependencies,
 } from '../portfolio/portfolioStore';
-import type { SharedHoldingRow, SharedPortfolioRow } from './directoryQueries';
+import type { SharedHoldingRow, SharedPortfolioRow } from './portfolioQueries';
 
 type MarketData = Pricing & Prices;
 

@@ -124,7 +124,7 @@ describe('with only the funds of each test', () => {
     expect((await user.get(`/funds/${randomUUID()}/positions`)).status).toBe(404);
   });
 
-  test('the list has the latest value and the top holdings', async () => {
+  test('the list has the latest report', async () => {
     await importTestFund(server, TWO_QUARTERS);
 
     const [summary] = (await user.get('/funds')).body;
@@ -134,6 +134,13 @@ describe('with only the funds of each test', () => {
       total_value_usd: 100_000,
       position_count: 4,
     });
+  });
+
+  test('the list has the top holdings', async () => {
+    await importTestFund(server, TWO_QUARTERS);
+
+    const [summary] = (await user.get('/funds')).body;
+
     expect(listSymbols(summary.top_positions)).toEqual(['AAPL', 'KO', 'V', 'MSFT']);
   });
 

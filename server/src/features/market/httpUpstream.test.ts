@@ -77,14 +77,22 @@ test.each([401, 429])(
   },
 );
 
-test('a logo is fetched once and served by this API without a token', async () => {
-  const { upstream, server, user } = await startMinimalSetup();
+test('a logo is served by this API without a token', async () => {
+  const { server, user } = await startMinimalSetup();
   const { logo_url } = (await user.get('/tickers/AAPL')).body;
-  await server.anonymous.get(logo_url);
 
   expect(await server.anonymous.get(logo_url)).toMatchObject({
     body: 'png bytes',
     headers: { 'content-type': 'image/png' },
   });
+});
+
+test('a logo is fetched once', async () => {
+  const { upstream, server, user } = await startMinimalSetup();
+  const { logo_url } = (await user.get('/tickers/AAPL')).body;
+
+  await server.anonymous.get(logo_url);
+  await server.anonymous.get(logo_url);
+
   expect(upstream.listPaths().filter((path) => path === '/icon.png')).toHaveLength(1);
 });

@@ -20,7 +20,7 @@ const STATUS_TTL_MS = 5 * MINUTE_MS;
 const CLOSE_SETTLEMENT_DELAY_MS = 20 * MINUTE_MS;
 
 /** The calendar at one instant, with the boundaries that caches expire on. */
-export type MarketTime = {
+type MarketTime = {
   status: Omit<MarketStatus, 'is_sample_data'>;
   lastClosedSession: TradingSession;
   /** Midnight in New York, when splits take effect. */

@@ -1,13 +1,6 @@
-import type { Instrument } from '@keelson/core/api/market';
 import type { ValueHistory, ValuePoint, ValueRange } from '@keelson/core/api/portfolio';
 import { MARKET_SYMBOL } from '@keelson/core/market/benchmarks';
-import { getPreviousTradingDate } from '@keelson/core/market/tradingCalendar';
 import { addMonths } from '@keelson/core/math/calendarDate';
-import {
-  closeSnapshot,
-  type ClosingPrices,
-  findFinalClose,
-} from '@keelson/core/portfolio/closingSnapshots';
 import { repriceSnapshot, type Snapshot } from '@keelson/core/portfolio/snapshot';
 import {
   type Benchmark,
@@ -18,7 +11,6 @@ import {
   type ReturnOptions,
   type SnapshotColumns,
 } from '@keelson/core/portfolio/valueHistory';
-import { uniq } from 'es-toolkit';
 
 import { getNewYorkDate } from '../../calendar/newYorkTime';
 import type { Prices } from '../market/marketReader';
@@ -26,7 +18,8 @@ import { PortfolioNotFoundError } from './errors';
 import { createHistoryLoader } from './historyLoader';
 import { listSymbols, type PortfolioDependencies, type PortfolioStore } from './portfolioStore';
 import { createResultCache } from './resultCache';
-import { type StoredHistory, upsertSnapshots } from './snapshotQueries';
+import { type ClosedSnapshots, closePastSnapshots } from './snapshotCloser';
+import { type StoredHistory } from './snapshotQueries';
 
 const ALL_TIME_ESTIMATE_MONTHS = 12;
 const MAX_CACHED_ROW_COUNT = 20_000;
@@ -44,9 +37,6 @@ export type HistoryService = {
 };
 
 type PricedHistory = StoredHistory & { portfolio: Prices };
-type ClosingData = ClosingPrices & { instruments: ReadonlyMap<string, Instrument> };
-/** By the date of an unclosed snapshot: that day and the missed days after it, at closing prices. */
-type ClosedSnapshots = { snapshotsByDate: Map<string, Snapshot[]>; hasDividends: boolean };
 type ChartData = {
   range: ValueRange;
   estimatedPoints: ValuePoint[];
@@ -56,9 +46,10 @@ type ChartData = {
 };
 
 export function createHistoryService(
-  { database, clock, market }: PortfolioDependencies,
+  dependencies: PortfolioDependencies,
   store: PortfolioStore,
 ): HistoryService {
+  const { database, clock, market } = dependencies;
   const { loadHistory } = createHistoryLoader(database);
   const chartCache = createResultCache<ValueHistory>(MAX_CACHED_ROW_COUNT);
 
@@ -75,42 +66,6 @@ export function createHistoryService(
     if (store.isUpToDate(stored.portfolio)) return stored;
     await store.readPortfolio(userId);
     return querySnapshots(userId, startDate);
-  }
-
-  async function loadClosingData(symbols: string[]): Promise<ClosingData> {
-    const [histories, dividends, splits, instruments] = await Promise.all([
-      market.getHistories(symbols),
-      market.getDividends(symbols),
-      market.getSplits(symbols),
-      market.getInstruments(symbols),
-    ]);
-    return { histories, dividends, splits, instruments };
-  }
-
-  /** Values that rest on incomplete data are shown but not saved, so a later request corrects them. */
-  async function closePastSnapshots(
-    userId: string,
-    portfolioId: string,
-    pastSnapshots: Snapshot[],
-    storedDates: string[],
-  ): Promise<ClosedSnapshots> {
-    const snapshotsByDate = new Map<string, Snapshot[]>();
-    if (pastSnapshots.length === 0) return { snapshotsByDate, hasDividends: true };
-    const symbols = uniq(listSymbols(pastSnapshots.flatMap(({ positions }) => positions ?? [])));
-    const data = await loadClosingData(symbols);
-    const finalSnapshots: Snapshot[] = [];
-    for (const snapshot of pastSnapshots) {
-      const nextDate = storedDates.find((date) => date > snapshot.date) ?? snapshot.date;
-      const closed = closeSnapshot(snapshot, nextDate, data);
-      if (hasClosingData(snapshot, nextDate, data)) finalSnapshots.push(...closed);
-      snapshotsByDate.set(snapshot.date, closed);
-    }
-    if (finalSnapshots.length > 0) {
-      await database.runAsUser(userId, (executor) =>
-        upsertSnapshots(executor, portfolioId, finalSnapshots),
-      );
-    }
-    return { snapshotsByDate, hasDividends: symbols.every((symbol) => data.dividends.has(symbol)) };
   }
 
   async function loadBenchmark(): Promise<Benchmark | null> {
@@ -180,12 +135,7 @@ export function createHistoryService(
       }
 
       const [past, benchmark, estimatedPoints] = await Promise.all([
-        closePastSnapshots(
-          userId,
-          portfolio.id,
-          snapshots.unclosed.slice(0, -1),
-          snapshots.columns.date,
-        ),
+        closePastSnapshots(dependencies, userId, portfolio.id, snapshots),
         loadBenchmark(),
         estimateEarlierValues(latest, startDate, firstDate),
       ]);
@@ -194,18 +144,4 @@ export function createHistoryService(
       return getChart(portfolio, data, { startDate, benchmark, includesDividends });
     },
   };
-}
-
-function hasClosingData(
-  { positions }: Snapshot,
-  nextDate: string,
-  { histories, dividends, instruments }: ClosingData,
-): boolean {
-  const lastTradingDate = getPreviousTradingDate(nextDate);
-  return listSymbols(positions ?? []).every((symbol) => {
-    if (instruments.get(symbol)?.is_active === false) return true;
-    return (
-      findFinalClose(histories, symbol, lastTradingDate) !== undefined && dividends.has(symbol)
-    );
-  });
 }

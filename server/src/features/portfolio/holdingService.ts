@@ -7,6 +7,12 @@ import type { StoredHolding } from '@keelson/core/portfolio/storedHolding';
 import type { HoldingChange } from '../../database/schema/portfolio';
 import { HttpError, NotFoundError } from '../../http/httpError';
 import {
+  deleteUndoRecord,
+  findUndoChanges,
+  insertIdempotencyKey,
+  insertUndoRecord,
+} from './editRecordQueries';
+import {
   HoldingNotFoundError,
   MissingExchangeRateError,
   StaleHoldingError,
@@ -14,13 +20,7 @@ import {
 } from './errors';
 import { changeHolding, createHolding } from './holdingChanges';
 import type { EditContext, PortfolioDependencies, PortfolioStore } from './portfolioStore';
-import {
-  clearSplitNotice,
-  deleteUndoRecord,
-  findUndoChanges,
-  insertIdempotencyKey,
-  insertUndoRecord,
-} from './queries';
+import { clearSplitNotice } from './queries';
 
 export type HoldingService = {
   /** Merges into the holding of the same symbol, if there is one. */

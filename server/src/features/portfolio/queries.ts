@@ -1,17 +1,10 @@
 import type { Portfolio, Visibility } from '@keelson/core/api/portfolio';
 import type { StoredHolding } from '@keelson/core/portfolio/storedHolding';
-import { eq, getTableColumns, inArray, lt, sql } from 'drizzle-orm';
+import { eq, getTableColumns, inArray, sql } from 'drizzle-orm';
 import { omit } from 'es-toolkit';
 
 import type { Executor } from '../../database/database';
-import { getSingleRow } from '../../database/rows';
-import {
-  type HoldingChange,
-  holdingIdempotencyKeys,
-  holdings,
-  holdingUndoRecords,
-  portfolios,
-} from '../../database/schema/portfolio';
+import { holdings, portfolios } from '../../database/schema/portfolio';
 import { getExcludedValues } from '../../database/upsert';
 import { memoizeWeakly } from '../../memoizeWeakly';
 
@@ -21,7 +14,7 @@ const STORED_HOLDING_COLUMNS = omit(getTableColumns(holdings), [
   'updated_at',
 ]);
 
-export type PortfolioRow = Pick<Portfolio, 'id' | 'name' | 'visibility' | 'base_currency'>;
+type PortfolioRow = Pick<Portfolio, 'id' | 'name' | 'visibility' | 'base_currency'>;
 
 export type StoredPortfolio = PortfolioRow & {
   holdings: StoredHolding[];
@@ -129,50 +122,4 @@ export async function clearSplitNotice(executor: Executor, holdingId: string): P
     .where(eq(holdings.id, holdingId))
     .returning({ id: holdings.id });
   return rows.length > 0;
-}
-
-/** Returns false if the key has been used before. */
-export async function insertIdempotencyKey(
-  executor: Executor,
-  row: typeof holdingIdempotencyKeys.$inferInsert,
-): Promise<boolean> {
-  const rows = await executor
-    .insert(holdingIdempotencyKeys)
-    .values(row)
-    .onConflictDoNothing()
-    .returning();
-  return rows.length > 0;
-}
-
-export async function insertUndoRecord(
-  executor: Executor,
-  row: typeof holdingUndoRecords.$inferInsert,
-): Promise<string> {
-  const rows = await executor
-    .insert(holdingUndoRecords)
-    .values(row)
-    .returning({ id: holdingUndoRecords.id });
-  return getSingleRow(rows).id;
-}
-
-export async function findUndoChanges(
-  executor: Executor,
-  undoId: string,
-): Promise<HoldingChange[] | undefined> {
-  const [record] = await executor
-    .select({ changes: holdingUndoRecords.changes })
-    .from(holdingUndoRecords)
-    .where(eq(holdingUndoRecords.id, undoId));
-  return record?.changes;
-}
-
-export async function deleteUndoRecord(executor: Executor, undoId: string): Promise<void> {
-  await executor.delete(holdingUndoRecords).where(eq(holdingUndoRecords.id, undoId));
-}
-
-export async function deleteEditRecordsBefore(executor: Executor, cutoff: Date): Promise<void> {
-  await executor.delete(holdingUndoRecords).where(lt(holdingUndoRecords.created_at, cutoff));
-  await executor
-    .delete(holdingIdempotencyKeys)
-    .where(lt(holdingIdempotencyKeys.created_at, cutoff));
 }

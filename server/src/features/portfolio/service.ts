@@ -4,6 +4,7 @@ import { DAY_MS } from '@keelson/core/math/timeUnits';
 import { CURRENCY_CODES } from '@keelson/core/portfolio/currencies';
 import { calculatePortfolioFigures } from '@keelson/core/portfolio/portfolioFigures';
 
+import { deleteEditRecordsBefore } from './editRecordQueries';
 import { PortfolioNotFoundError } from './errors';
 import { createHistoryService, type HistoryService } from './historyService';
 import { createHoldingService, type HoldingService } from './holdingService';
@@ -14,7 +15,7 @@ import {
   listSymbols,
   type PortfolioDependencies,
 } from './portfolioStore';
-import { deleteEditRecordsBefore, updateVisibility } from './queries';
+import { updateVisibility } from './queries';
 import { createResultCache } from './resultCache';
 
 // Each one needs a price history, which costs an upstream call for a symbol that is not cached.

@@ -8,15 +8,14 @@ import { getExcludedValues } from '../../database/upsert';
 import { memoizeWeakly } from '../../memoizeWeakly';
 import { type PortfolioState, STORED_PORTFOLIO_COLUMNS } from './queries';
 
-export type StoredHistory = {
-  portfolio: PortfolioState;
-  /** Null if there is no snapshot. */
-  snapshots: {
-    columns: SnapshotColumns;
-    /** Those that still have positions, in full. The latest snapshot is always one of them. */
-    unclosed: Snapshot[];
-  } | null;
+export type StoredSnapshots = {
+  columns: SnapshotColumns;
+  /** Those that still have positions, in full. The latest snapshot is always one of them. */
+  unclosed: Snapshot[];
 };
+
+/** `snapshots` is null if there are none. */
+export type StoredHistory = { portfolio: PortfolioState; snapshots: StoredSnapshots | null };
 
 const SNAPSHOT_COLUMNS = {
   date: valueSnapshots.date,

@@ -130,13 +130,20 @@ describe('freshness', () => {
 });
 
 describe('outages', () => {
-  test('a filings outage is an error and is not stored', async () => {
+  test('a filings outage is an error', async () => {
     server.filings.startOutage();
 
     expect(await requestValuation('HD')).toMatchObject({
       status: 503,
       body: { code: 'filings_unavailable' },
     });
+  });
+
+  test('a filings outage is not stored as a valuation', async () => {
+    server.filings.startOutage();
+
+    await requestValuation('HD');
+
     expect(await server.queryRows(`select from valuations where symbol = 'HD'`)).toEqual([]);
   });
 

@@ -1,6 +1,6 @@
 import type { SignInRequest } from '@keelson/core/api/auth';
 
-export type VerifiedIdentity = {
+type VerifiedIdentity = {
   subject: string;
   /** The token's nonce, which the caller consumes. Null only from a provider without nonces. */
   nonce: string | null;

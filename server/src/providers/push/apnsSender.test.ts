@@ -112,9 +112,9 @@ test('an expired provider token is replaced and the send repeated', async () => 
 });
 
 test.each([
-  [410, { reason: 'Unregistered', timestamp: Date.parse('2027-01-02') }, 'dead_token'],
+  [410, { reason: 'Unregistered', timestamp: Date.parse('2027-01-02') }, 'invalid_token'],
   [410, { reason: 'Unregistered', timestamp: Date.parse('2026-12-31') }, 'rejected'],
-  [410, { reason: 'ExpiredToken' }, 'dead_token'],
+  [410, { reason: 'ExpiredToken' }, 'invalid_token'],
   [400, { reason: 'BadDeviceToken' }, 'rejected'],
   [403, { reason: 'InvalidProviderToken' }, 'rejected'],
 ])('status %i with %j gives %s', async (status, body, expectedStatus) => {

@@ -70,7 +70,7 @@ export function createApnsSender(config: ApnsConfig, clock: Clock): PushSender {
     }
     if (!refusal) return { status: 'sent' };
     const isRegisteredSince = device.registered_at.getTime() > (refusal.timestamp ?? Infinity);
-    if (refusal.status === 410 && !isRegisteredSince) return { status: 'dead_token' };
+    if (refusal.status === 410 && !isRegisteredSince) return { status: 'invalid_token' };
     return { status: 'rejected', reason: refusal.reason };
   };
 }

@@ -105,12 +105,12 @@ test('a refused access token is replaced and the send repeated', async () => {
 });
 
 test.each([
-  [404, [{ errorCode: 'UNREGISTERED' }], 'dead_token'],
+  [404, [{ errorCode: 'UNREGISTERED' }], 'invalid_token'],
   [404, [], 'rejected'],
   [
     400,
     [{ errorCode: 'INVALID_ARGUMENT' }, { fieldViolations: [{ field: 'message.token' }] }],
-    'dead_token',
+    'invalid_token',
   ],
   [
     400,

@@ -98,7 +98,7 @@ function classifyRefusal(status: number, body: unknown): PushResult {
   const isTokenInvalid = details
     .flatMap((detail) => detail.fieldViolations)
     .some(({ field }) => field === 'message.token');
-  if (errorCode === 'UNREGISTERED' || isTokenInvalid) return { status: 'dead_token' };
+  if (errorCode === 'UNREGISTERED' || isTokenInvalid) return { status: 'invalid_token' };
   return { status: 'rejected', reason: errorCode ?? error?.status ?? `HTTP ${status}` };
 }
 

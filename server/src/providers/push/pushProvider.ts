@@ -13,7 +13,7 @@ export type PushNotification = {
 
 /** `rejected` is a refusal that a retry cannot change and that says nothing about the token. */
 export type PushResult =
-  { status: 'sent' } | { status: 'dead_token' } | { status: 'rejected'; reason: string };
+  { status: 'sent' } | { status: 'invalid_token' } | { status: 'rejected'; reason: string };
 
 /** Rejects when the failure is transient, so that the job is retried. */
 export type PushSender = (

@@ -29,24 +29,22 @@ export function buildDirectory(rows: readonly SummaryFields[]): InstrumentDirect
     // With a key added after the spread, V8 would give each object a hidden class of its own.
     .map((row, index) => ({ popularity_rank: index + 1, ...summarizeInstrument(row) }));
   const bySymbol = new Map(instruments.map((instrument) => [instrument.symbol, instrument]));
+  // Only symbols with a separator or a lowercase letter, since a typed "AB.C" is not the company ABC.
   // Reversed, so that the best-known instrument keeps a contested key.
   const byCompactSymbol = new Map(
-    instruments.toReversed().map((instrument) => [getCompactSymbol(instrument.symbol), instrument]),
+    instruments
+      .filter(({ symbol }) => getCompactSymbol(symbol) !== symbol)
+      .toReversed()
+      .map((instrument) => [getCompactSymbol(instrument.symbol), instrument]),
   );
 
   return {
     instruments,
     getSearch: once(() => createInstrumentSearch(instruments)),
-
-    findByTypedSymbol(typedSymbol) {
-      const canonicalSymbol = getCanonicalSymbol(typedSymbol);
-      const exactMatch = bySymbol.get(typedSymbol) ?? bySymbol.get(canonicalSymbol);
-      if (exactMatch) return exactMatch;
-      const compactSymbol = getCompactSymbol(typedSymbol);
-      const looseMatch = byCompactSymbol.get(compactSymbol);
-      // A typed separator names a share class or a foreign listing: "AB.C" is not the company ABC.
-      return looseMatch?.symbol === compactSymbol ? undefined : looseMatch;
-    },
+    findByTypedSymbol: (typedSymbol) =>
+      bySymbol.get(typedSymbol) ??
+      bySymbol.get(getCanonicalSymbol(typedSymbol)) ??
+      byCompactSymbol.get(getCompactSymbol(typedSymbol)),
   };
 }
 

@@ -3,8 +3,9 @@ import { DAY_MS, HOUR_MS } from '@keelson/core/math/timeUnits';
 import { compact, uniq, uniqBy } from 'es-toolkit';
 
 import type { Logo } from '../../../providers/market-data/marketDataProvider';
-import { createDocumentCache, mapDefinedValues, readValue } from '../cache/documentCache';
+import { createDocumentCache, readValue } from '../cache/documentCache';
 import type { CacheContext, CacheHit } from '../cache/upstreamCache';
+import { mapDefinedValues } from '../mapDefinedValues';
 import type { MarketClock } from '../marketClock';
 import { type ListedInstrument, type MarketReader, MarketUnavailableError } from '../marketReader';
 import { createDirectoryLoader } from './directoryLoader';

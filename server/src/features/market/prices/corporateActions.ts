@@ -7,12 +7,9 @@ import { sortBy, uniqBy } from 'es-toolkit';
 
 import { getNewYorkDate } from '../../../calendar/newYorkTime';
 import type { ProviderDividend } from '../../../providers/market-data/marketDataProvider';
-import {
-  ALL_SYMBOLS_ENTRY_COUNT,
-  createSymbolRowCache,
-  mapDefinedValues,
-} from '../cache/documentCache';
+import { ALL_SYMBOLS_ENTRY_COUNT, createSymbolRowCache } from '../cache/documentCache';
 import type { CacheContext } from '../cache/upstreamCache';
+import { mapDefinedValues } from '../mapDefinedValues';
 import type { MarketClock } from '../marketClock';
 
 const SPLITS_TTL_MS = 15 * MINUTE_MS;

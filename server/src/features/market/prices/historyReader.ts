@@ -5,12 +5,9 @@ import { LRUCache } from 'lru-cache';
 
 import { getNewYorkDate } from '../../../calendar/newYorkTime';
 import type { DailyClose } from '../../../providers/market-data/marketDataProvider';
-import {
-  ALL_SYMBOLS_ENTRY_COUNT,
-  createDocumentCache,
-  mapDefinedValues,
-} from '../cache/documentCache';
+import { ALL_SYMBOLS_ENTRY_COUNT, createDocumentCache } from '../cache/documentCache';
 import type { CacheContext, CacheEntry } from '../cache/upstreamCache';
+import { mapDefinedValues } from '../mapDefinedValues';
 import type { MarketClock } from '../marketClock';
 import type { MarketReader } from '../marketReader';
 import {

@@ -2,12 +2,9 @@ import type { Quote } from '@keelson/core/api/market';
 import { alignQuoteWithSplits, buildQuote } from '@keelson/core/market/quotes';
 import { HOUR_MS, MINUTE_MS } from '@keelson/core/math/timeUnits';
 
-import {
-  ALL_SYMBOLS_ENTRY_COUNT,
-  createDocumentCache,
-  mapDefinedValues,
-} from '../cache/documentCache';
+import { ALL_SYMBOLS_ENTRY_COUNT, createDocumentCache } from '../cache/documentCache';
 import { type CacheContext, createUpstreamCache } from '../cache/upstreamCache';
+import { mapDefinedValues } from '../mapDefinedValues';
 import type { MarketClock } from '../marketClock';
 import type { MarketReader, Prices } from '../marketReader';
 import type { CorporateActions } from './corporateActions';

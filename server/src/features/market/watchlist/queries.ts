@@ -18,7 +18,7 @@ export function listWatchRows(executor: Executor, userId: string): Promise<Watch
     .orderBy(desc(watchItems.added_at), watchItems.symbol);
 }
 
-/** Makes one user's concurrent additions take turns, so that they cannot pass the limit together. */
+/** Serializes one user's concurrent additions, so that they cannot exceed the limit together. */
 export async function lockWatchlist(executor: Executor, userId: string): Promise<void> {
   await executor
     .select({ id: users.id })

@@ -29,7 +29,7 @@ export function findSections(rows: CsvRow[], options: ImportOptions): Section[] 
   );
 }
 
-export function listsTransactions({ columns, rows }: Section): boolean {
+export function hasTransactions({ columns, rows }: Section): boolean {
   const { transaction, asset_type: typeColumn = -1 } = columns;
   return (
     transaction !== undefined ||

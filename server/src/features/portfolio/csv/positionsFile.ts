@@ -4,7 +4,7 @@ import { resolveCostColumn } from './costColumn';
 import { CsvError } from './csvError';
 import { createNumberReader } from './csvNumbers';
 import { parseCsv } from './csvRows';
-import { findSections, listsTransactions } from './csvSections';
+import { findSections, hasTransactions } from './csvSections';
 import { getRowLabel, type PositionRow, readPosition } from './positionRow';
 
 export type PositionsFile = { positions: PositionRow[]; skippedRows: SkippedRow[] };
@@ -13,7 +13,7 @@ export type PositionsFile = { positions: PositionRow[]; skippedRows: SkippedRow[
 export function readPositionsFile(fileText: string, options: ImportOptions): PositionsFile {
   const table = parseCsv(fileText);
   const sections = findSections(table.rows, options);
-  if (sections.every(listsTransactions)) {
+  if (sections.every(hasTransactions)) {
     throw new CsvError(
       'transaction_history',
       'This file is a transaction history, not a list of what you own now. ' +
@@ -30,7 +30,7 @@ export function readPositionsFile(fileText: string, options: ImportOptions): Pos
   for (const foundSection of sections) {
     const section = hasChosenColumns ? foundSection : resolveCostColumn(foundSection, readNumber);
     const context = { section, readNumber, defaultCurrency: options.currency ?? 'USD' };
-    const isTransactionSection = listsTransactions(section);
+    const isTransactionSection = hasTransactions(section);
     for (const row of section.rows) {
       const result = isTransactionSection ? 'transaction_section' : readPosition(row, context);
       if (typeof result === 'string') {
