@@ -1,8 +1,6 @@
-import {
-  createRoutingHistory,
-  shortenRepeatedAnswer,
-} from '@keelson/server/features/coach/pipeline/conversationFlow';
+import { createRoutingHistory } from '@keelson/server/features/coach/pipeline/conversationFlow';
 import { prepareAnswer } from '@keelson/server/features/coach/pipeline/prepareAnswer';
+import { shortenRepeatedAnswer } from '@keelson/server/features/coach/pipeline/repeatedAnswers';
 import { inheritSubjects } from '@keelson/server/features/coach/understanding/inheritSubjects';
 import { createQuestionRouter } from '@keelson/server/features/coach/understanding/questionRouter';
 
@@ -25,7 +23,9 @@ export async function answerRoutedThread(server: TestServer, ...turns: string[])
     const [, isFollowUp, intent, topic, text] = TURN_PATTERN.exec(turn);
     const route = { intent, topic };
     const parsed = await parseText(text);
-    const previous = isFollowUp ? (await createRoutingHistory(history, parseText)).at(-1) : null;
+    const previous = isFollowUp
+      ? (await createRoutingHistory(history, text, parseText)).at(-1)
+      : null;
     const question = {
       ...(previous ? inheritSubjects(parsed, route, previous) : parsed),
       ...route,

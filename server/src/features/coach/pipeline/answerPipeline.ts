@@ -7,13 +7,10 @@ import { findThreadFocus } from '../tools/threadFocus';
 import type { ToolResult } from '../tools/tool';
 import { createQuestionRouter } from '../understanding/questionRouter';
 import type { AnswerDraft, AnswerPipeline } from './attempt';
-import {
-  createRoutingHistory,
-  applyAnsweredRoute,
-  shortenRepeatedAnswer,
-} from './conversationFlow';
+import { createRoutingHistory, applyAnsweredRoute } from './conversationFlow';
 import { hasFixedAnswer, type PipelineDependencies, prepareAnswer } from './prepareAnswer';
 import { createMissingCitation } from './profileCitation';
+import { shortenRepeatedAnswer } from './repeatedAnswers';
 
 /** Routes a message, runs its tools, and has a model word the results. */
 export function createAnswerPipeline(dependencies: PipelineDependencies): AnswerPipeline {
@@ -21,7 +18,7 @@ export function createAnswerPipeline(dependencies: PipelineDependencies): Answer
 
   return async function* generateAnswer(attempt, draft, signal) {
     const { languageModel, history } = attempt;
-    const earlierQuestions = await createRoutingHistory(history, parseText);
+    const earlierQuestions = await createRoutingHistory(history, attempt.question, parseText);
     const focus = findThreadFocus(history.turns, dependencies.lessons);
     draft.questions = await routeMessage(attempt.question, earlierQuestions, focus);
     const prepared = await prepareAnswer(dependencies, attempt, draft.questions);

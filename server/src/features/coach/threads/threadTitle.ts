@@ -10,7 +10,7 @@ import { createExcerpt } from './excerpts';
 import type { ThreadTitle } from './threadQueries';
 
 const MAX_GENERATED_TITLE_LENGTH = 40;
-const MAX_TITLE_SYMBOL_COUNT = 3;
+const MAX_TITLE_SYMBOL_COUNT = 4;
 
 /** The next question with a subject replaces a title that one of these intents gave. */
 const SUBJECTLESS_INTENTS: Intent[] = ['greeting', 'out_of_scope', 'privacy_refusal'];
@@ -28,6 +28,8 @@ const TITLE_TEMPLATES: { [Key in Intent]: Partial<Record<Topic<Key> | 'default',
     emergency_fund: 'Emergency fund size',
     safe_withdrawal: 'Retirement withdrawals',
     dividend_income: 'Dividend income',
+    percentage_gain: 'A percentage',
+    break_even: 'Breaking even',
     doubling_time: 'Time to double',
     breakdown: 'How a result adds up',
   },
@@ -46,11 +48,16 @@ const TITLE_TEMPLATES: { [Key in Intent]: Partial<Record<Topic<Key> | 'default',
     dividend: '{symbols} dividends',
     profile: 'About {symbols}',
     forecast: '{symbols} outlook',
+    risk: '{symbols} risk',
   },
   news: { default: '{symbols} news', move_explanation: 'Why {symbols} moved' },
   valuation: { default: '{symbols} valuation', financials: '{symbols} financials' },
   comparison: { default: '{comparison}' },
-  fund_activity: { holders: 'Who holds {symbols}' },
+  fund_activity: {
+    default: 'Fund trades',
+    holdings: 'Fund holdings',
+    holders: 'Who holds {symbols}',
+  },
   portfolio_analysis: {
     default: 'My portfolio check-up',
     diversification: 'My diversification',
@@ -146,7 +153,8 @@ function getPlaceholderValues(
   const request = findTypedRequest(question);
   const period = request?.cadence === 'monthly' ? ' a month' : '';
   return {
-    '{symbols}': joinList(titleSymbols),
+    '{symbols}':
+      joinList(titleSymbols) || (cards[0]?.type === 'valuation_list' ? 'My stocks’' : undefined),
     '{comparison}': titleSymbols.length > 1 ? titleSymbols.join(' vs ') : undefined,
     '{amount}': request && `${formatUsd(request.amount, 0)}${period}`,
     '{lesson}': cards.find((card) => card.type === 'lesson')?.title,

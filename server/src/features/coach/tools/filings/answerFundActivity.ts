@@ -1,16 +1,17 @@
 import { escapeMarkdown } from '@keelson/core/formatting/markdown';
 import { formatCountWithNoun } from '@keelson/core/formatting/text';
-import { compact, uniqBy } from 'es-toolkit';
+import { compact, pick, uniqBy } from 'es-toolkit';
 
 import type { FundOverview } from '../../../funds/service';
 import type { RoutedQuestion } from '../../understanding/question';
 import { createTextResult, reportUnknownSymbols } from '../commonResults';
-import type { ToolContext, ToolResult } from '../tool';
+import { listContinuedQuestions } from '../continuedQuestions';
+import type { ToolContext, ToolResult, Turn } from '../tool';
 import { answerFund } from './answerFund';
 import { answerFundHolders } from './answerFundHolders';
 import { answerFundTrends } from './answerFundTrends';
 import { FILING_CAVEAT, joinNames, LESSON_FOLLOW_UP, TREND_FOLLOW_UPS } from './fundWording';
-import { isAboutOwnHoldings, resolveSymbols } from './questionScope';
+import { isAboutOwnHoldings } from './questionScope';
 
 type Question = RoutedQuestion<'fund_activity'>;
 
@@ -20,7 +21,7 @@ const FUNDS_LINK = '[Funds](/community?section=funds)';
 const FILING_CARD_TYPES = ['fund_positions', 'fund_holders', 'fund_trends'];
 
 const OTHER_HOLDERS_PATTERN = /\b(who|anyone|anybody) else\b/i;
-const FUND_LIST_PATTERN = /\b(you|we|app|i) (track|follow|cover)\b/i;
+const FUND_LIST_PATTERN = /\b(you|we|app|i) (track|follow|cover)\b|whose portfolios/i;
 const POLITICIAN_PATTERN = /politician|congress|senat|lawmaker|president|pelosi/i;
 /** Tells a question about funds in general from one about an investor whom we do not track. */
 const ALL_FUNDS_PATTERN =
@@ -30,14 +31,26 @@ export async function answerFundActivity(
   routed: Question,
   context: ToolContext,
 ): Promise<ToolResult> {
-  const question: Question = OTHER_HOLDERS_PATTERN.test(routed.text)
-    ? { ...routed, fundIds: [], symbols: resolveSymbols(routed, context.history) }
-    : routed;
+  const question = resolveFunds(routed, context.history);
   const result = await answerQuestion({ ...question, topic: selectTopic(question) }, context);
   const isCaveatRepeated = context.history.some(({ cards }) =>
     cards.some(({ type }) => FILING_CARD_TYPES.includes(type)),
   );
   return isCaveatRepeated ? { ...result, text: removeCaveat(result.text) } : result;
+}
+
+/** "Who else?" asks about every fund, and "he" means the last one named, however long ago. */
+function resolveFunds(question: Question, history: Turn[]): Question {
+  const { text, fundIds, untrackedFundNames } = question;
+  if (OTHER_HOLDERS_PATTERN.test(text)) return { ...question, fundIds: [], untrackedFundNames: [] };
+  if (fundIds.length + untrackedFundNames.length > 0 || !/\b(?:s?he|his|her|him)\b/i.test(text))
+    return question;
+  const lastFundTurn = history.findLast(
+    (turn) => turn.question.fundIds.length + turn.question.untrackedFundNames.length > 0,
+  );
+  return lastFundTurn
+    ? { ...question, ...pick(lastFundTurn.question, ['fundIds', 'untrackedFundNames']) }
+    : question;
 }
 
 async function answerQuestion(question: Question, context: ToolContext): Promise<ToolResult> {
@@ -62,14 +75,15 @@ async function answerQuestion(question: Question, context: ToolContext): Promise
     return createTextResult(text, [LESSON_FOLLOW_UP]);
   }
   if (symbols.length > 0) {
-    return mergeResults(
-      symbols.map((symbol) => answerFundHolders(symbol, question.topic, context)),
-    );
+    return mergeResults(symbols.map((symbol) => answerFundHolders(symbol, question, context)));
   }
   if (question.unknownSymbols.length > 0) return reportUnknownSymbols(question, TREND_FOLLOW_UPS);
   if (FUND_LIST_PATTERN.test(question.text)) return listTrackedFunds(context);
-  const wording = `${question.previous?.text ?? ''} ${question.text}`;
-  if (ALL_FUNDS_PATTERN.test(wording) || isAboutOwnHoldings(question)) {
+  if (
+    question.previous?.intent === 'fund_activity' ||
+    ALL_FUNDS_PATTERN.test(question.text) ||
+    isAboutOwnHoldings(question)
+  ) {
     return answerFundTrends({ period, fund_count, is_sample }, question, context);
   }
   return createTextResult(
@@ -105,9 +119,10 @@ function reportUntrackedFund(name: string): ToolResult {
 
 /** "Berkshire" names both a fund and a stock. It is the stock only in "who owns Berkshire?". */
 async function resolveSubjects(
-  { fundIds, symbols, topic }: Question,
+  question: Question,
   { funds, market }: ToolContext,
 ): Promise<{ overviews: FundOverview[]; symbols: string[] }> {
+  const { fundIds, symbols, topic } = question;
   const namedSymbols = symbols.slice(0, MAX_SUBJECT_COUNT);
   const instruments = await market.getInstruments(namedSymbols);
   const overviews = compact(
@@ -116,11 +131,25 @@ async function resolveSubjects(
   const otherSymbols = namedSymbols.filter(
     (symbol) => !overviews.some(({ cik }) => Number(cik) === Number(instruments.get(symbol)?.cik)),
   );
+  if (otherSymbols.length > 0) return { overviews, symbols: otherSymbols };
+  const earlierSymbols = listEarlierSymbols(question).filter(
+    (symbol) => !namedSymbols.includes(symbol),
+  );
   const isAboutFundStock =
-    topic === 'holders' && namedSymbols.length > 0 && otherSymbols.length === 0;
+    topic === 'holders' && namedSymbols.length > 0 && earlierSymbols.length === 0;
   return isAboutFundStock
     ? { overviews: [], symbols: namedSymbols }
-    : { overviews, symbols: otherSymbols };
+    : { overviews, symbols: earlierSymbols };
+}
+
+/** "Who sold?" and "does Ackman own it?" are about the stock of the question before. */
+function listEarlierSymbols({ text, fundIds, previous }: Question): string[] {
+  const refersBack =
+    /\b(?:it|that|them|those|either)\b/i.test(text) ||
+    (fundIds.length === 0 && !ALL_FUNDS_PATTERN.test(text));
+  const earlier =
+    previous && listContinuedQuestions(previous).findLast(({ symbols }) => symbols.length > 0);
+  return refersBack && earlier ? earlier.symbols.slice(0, MAX_SUBJECT_COUNT) : [];
 }
 
 /** Joins one result per subject, with the caveat and the follow-ups of the last alone. */

@@ -4,7 +4,8 @@ import { formatAbbreviatedUsd, formatPct } from '@keelson/core/formatting/number
 import { joinSentences } from '@keelson/core/formatting/text';
 import { listHoldersByRanking, type Ranking, RANKINGS } from '@keelson/core/funds/rankings';
 
-import type { Topic } from '../../understanding/topics';
+import type { RoutedQuestion } from '../../understanding/question';
+import { type Fact, stateFacts } from '../askedFacts';
 import type { ToolContext, ToolResult } from '../tool';
 import {
   createCoverageSource,
@@ -22,24 +23,31 @@ const NO_HOLDERS_NOTE =
 
 export async function answerFundHolders(
   symbol: string,
-  topic: Topic<'fund_activity'>,
+  question: RoutedQuestion<'fund_activity'>,
   { funds }: ToolContext,
 ): Promise<ToolResult> {
   const { holders, ...coverage } = await funds.getFundHolders(symbol);
   const name = holders[0]?.position.name ?? symbol;
-  const ranking = TOPIC_RANKINGS[topic];
+  const ranking = TOPIC_RANKINGS[question.topic];
   const matches = listHoldersByRanking(holders, ranking);
   const count = `${matches.length || 'None'} of the ${coverage.fund_count} funds we track`;
-  const details = joinSentences(
-    matches[0] && describeLeader(matches[0], ranking),
-    matches.length > 1 &&
-      `After it ${matches.length > 2 ? 'come' : 'comes'} ${joinNames(matches.slice(1).map(({ fund }) => fund))}.`,
-    describeTradeCounts(holders),
-    holders.length === 0 && NO_HOLDERS_NOTE,
-  );
+  const facts: Fact[] = [
+    { text: `${count} ${RANKINGS[ranking].verb} ${escapeMarkdown(name)} in their latest quarter.` },
+    {
+      cue: /the most|biggest|largest|top holder|how much/,
+      text: matches[0] && describeLeader(matches[0], ranking),
+    },
+    {
+      text:
+        matches.length > 1 &&
+        `Next ${matches.length > 2 ? 'come' : 'comes'} ${joinNames(matches.slice(1).map(({ fund }) => fund))}.`,
+    },
+    { cue: /\bnet\b|overall|mixed|buying or/, text: describeTradeCounts(holders) },
+    { text: holders.length === 0 && NO_HOLDERS_NOTE },
+  ];
   const cardHolders = (matches.length > 0 ? matches : holders).slice(0, MAX_CARD_ROW_COUNT);
   return {
-    text: `**${count} ${RANKINGS[ranking].verb} ${escapeMarkdown(name)} in their latest quarter.** ${details}\n\n${FILING_CAVEAT}`,
+    text: `${joinSentences(...stateFacts(question, facts, escapeMarkdown(name)))}\n\n${FILING_CAVEAT}`,
     figures: cardHolders.flatMap(({ fund, position }) => listPositionFigures(fund.name, position)),
     cards: holders.length > 0 ? [{ type: 'fund_holders', symbol, name, holders: cardHolders }] : [],
     sources: [createCoverageSource(coverage)],

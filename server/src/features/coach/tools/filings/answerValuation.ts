@@ -2,9 +2,10 @@ import { type Valuation, VALUATION_LABELS } from '@keelson/core/api/valuation';
 import { escapeMarkdown } from '@keelson/core/formatting/markdown';
 import { formatPct, formatUsd } from '@keelson/core/formatting/numbers';
 import { joinList, joinSentences } from '@keelson/core/formatting/text';
+import { MARKET_SYMBOL } from '@keelson/core/market/benchmarks';
 import type { Investor } from '@keelson/core/planning/investor';
 import { VALUATION_LABEL_PHRASES } from '@keelson/core/valuation/labels';
-import { compact } from 'es-toolkit';
+import { compact, isEqual } from 'es-toolkit';
 
 import type { RoutedQuestion, SuggestedQuestion } from '../../understanding/question';
 import { createTextResult, reportUnknownSymbols, requestPortfolioAccess } from '../commonResults';
@@ -13,13 +14,14 @@ import { listValuationFigures, listValuationSources } from './companyAnswer';
 import { describeFinancials } from './describeFinancials';
 import { describeIntrinsicValue, METHOD_PATTERN } from './describeIntrinsicValue';
 import { describeMultiples, mentionsMultiple } from './describeMultiples';
-import { isAboutOwnHoldings, PORTFOLIO_ACCESS_OFFER, resolveSymbols } from './questionScope';
+import { isAboutOwnHoldings, PORTFOLIO_ACCESS_OFFER } from './questionScope';
 
 type Question = RoutedQuestion<'valuation'>;
 type Answer = Pick<ToolResult, 'text' | 'cards'>;
 
 const MAX_COMPANY_COUNT = 8;
 const MAX_CARD_COUNT = 2;
+const OWN_STOCKS_PATTERN = /\bmy (?:other )?(?:stocks|holdings)|\b(?:stocks|ones) i (?:own|hold)/i;
 
 const TOPIC_DESCRIBERS = {
   intrinsic_value: describeIntrinsicValue,
@@ -34,11 +36,15 @@ const GENERAL_FOLLOW_UPS: SuggestedQuestion[] = [
 
 export async function answerValuation(routed: Question, context: ToolContext): Promise<ToolResult> {
   const question = { ...routed, topic: selectTopic(routed) };
-  const symbols = resolveSymbols(question, context.history);
+  const { symbols, previous } = question;
+  if (OWN_STOCKS_PATTERN.test(question.text) && isEqual(symbols, previous?.symbols))
+    return answerForHoldings(question, context);
   if (symbols.length > 0) return answerForSymbols(symbols, question, context);
   if (question.unknownSymbols.length > 0) return reportUnknownSymbols(question, GENERAL_FOLLOW_UPS);
   if (isAboutOwnHoldings(question)) return answerForHoldings(question, context);
-  const [proxySymbol] = question.proxySymbols;
+  const proxySymbol = /\b(?:market|stocks)\b/i.test(question.text)
+    ? (question.proxySymbols[0] ?? MARKET_SYMBOL)
+    : question.proxySymbols[0];
   if (proxySymbol) return explainEtfLimit('a whole market or sector', proxySymbol);
   return createTextResult(
     '**Which company do you have in mind?** I value one company at a time. Give me a name or a ticker and I’ll estimate what a share is worth, or show its P/E ratio and five years of results.',
@@ -136,9 +142,9 @@ function describeCompanies(valuations: Valuation[], question: Question): Answer 
   const answers = valuations.map((valuation) =>
     TOPIC_DESCRIBERS[question.topic](valuation, question),
   );
-  const [firstHeadline, ...otherHeadlines] = answers.map((answer) => answer.headline);
+  const headlines = answers.map((answer) => answer.headline);
   return {
-    text: `**${firstHeadline}** ${otherHeadlines.join(' ')}\n\nEach figure comes from that company’s latest annual report, and their years can end in different months.`,
+    text: `${joinSentences(`**${headlines.slice(0, MAX_CARD_COUNT).join(' ')}**`, ...headlines.slice(MAX_CARD_COUNT))}\n\nEach figure comes from that company’s latest annual report, and their years can end in different months.`,
     cards: compact(answers.map((answer) => answer.card)).slice(0, MAX_CARD_COUNT),
   };
 }
@@ -149,6 +155,7 @@ function summarizeLabels(valuations: Valuation[]): Answer {
       .filter((entry) => entry.label === label)
       .map(({ name }) => escapeMarkdown(name));
     if (names.length === 0) return [];
+    if (label === 'not_computable') return `I have no figure for ${joinList(names, 'or')}`;
     return `${joinList(names)} ${names.length === 1 ? 'is' : 'are'} ${VALUATION_LABEL_PHRASES[label]}`;
   });
   return {

@@ -1,5 +1,4 @@
 import type { FinancialYear, Valuation } from '@keelson/core/api/valuation';
-import { formatCalendarDate } from '@keelson/core/formatting/dates';
 import { escapeMarkdown } from '@keelson/core/formatting/markdown';
 import { formatPct } from '@keelson/core/formatting/numbers';
 import { joinList, joinSentences } from '@keelson/core/formatting/text';
@@ -18,12 +17,13 @@ import {
 import { compact } from 'es-toolkit';
 
 import type { ParsedQuestion, RoutedQuestion } from '../../understanding/question';
+import { type Fact, orderFacts } from '../askedFacts';
 import { buildFinancialsCard, type CompanyAnswer } from './companyAnswer';
 
 const BALANCE_SHEET_PATTERN =
-  /\b(debts?|owe|balance sheet|assets|liabilities|equity|roe|cash(?! ?flow))\b/i;
+  /\b(debts?|owe|balance sheet|assets|liabilities|equity|roe|bankrupt|broke|cash(?! ?flow))\b/i;
 const CASH_FLOW_PATTERN = /cash ?flow|fcf|burn|generat\w+.*cash|cash.*generat/i;
-const PROFIT_PATTERN = /profit|earn|income|los[se]|losing|mak(e|ing) (any )?money/i;
+const PROFIT_PATTERN = /profit|earn|income|los[se]|losing|\bmoney\b|health|business ok|afford/i;
 
 export function describeFinancials(valuation: Valuation, question: RoutedQuestion): CompanyAnswer {
   const { financials, currency } = valuation;
@@ -41,24 +41,27 @@ export function describeFinancials(valuation: Valuation, question: RoutedQuestio
   const otherResults = FINANCIAL_METRICS.filter((other) => other !== metric).map((other) =>
     describeResult(year, other, currency),
   );
-  const result = `${describeResult(year, metric, currency)} in fiscal ${year.fiscal_year}`;
-  const growth = describeGrowth(financials, metric);
-  const margin = describeMargin(year);
-  const answer =
-    (/margin/i.test(question.text) && margin) ||
-    (/grow|trend|shrink/i.test(question.text) && growth) ||
-    result;
-  const facts = compact([result, joinList(otherResults), margin, growth]).filter(
-    (fact) => fact !== answer,
-  );
-  const missingData = describeMissingData(company, year, question);
+  const facts: Fact[] = [
+    {
+      cue: /(?:than|from|vs\.?) (?:last year|(?:the )?year before|before)|year before|getting better|up or down|revenue up/,
+      isCueRequired: true,
+      text: describeYearlyChange(valuation, year, metric),
+    },
+    { text: `It ${describeResult(year, metric, currency)} in fiscal ${year.fiscal_year}.` },
+    { text: `It ${joinList(otherResults)}.` },
+    { cue: /margin/, text: describeMargin(year) },
+    {
+      cue: /grow|trend|shrink|climb|falling|holding up|chang|how fast|(?:five|5) years?/,
+      text: describeGrowth(financials, metric),
+    },
+  ];
+  const [headline = '', ...details] = compact([
+    describeMissingData(company, year, question),
+    ...orderFacts(question, facts, company),
+  ]);
   return {
-    headline: missingData ?? `${company} ${answer}.`,
-    detail: joinSentences(
-      missingData && `It ${answer}.`,
-      ...facts.map((fact) => `It ${fact}.`),
-      `Fiscal ${year.fiscal_year} ended ${formatCalendarDate(year.period_end, 'monthDayYear')}.`,
-    ),
+    headline,
+    detail: joinSentences(...details),
     card: buildFinancialsCard(valuation),
   };
 }
@@ -105,7 +108,7 @@ function describeResult(year: FinancialYear, metric: FinancialMetric, currency: 
 function describeMargin(year: FinancialYear): string | null {
   const { net_margin_pct } = summarizeFinancials([year]);
   if (net_margin_pct === null || net_margin_pct <= 0) return null;
-  return `kept ${formatPct(net_margin_pct)} of its sales as profit after all costs`;
+  return `It kept ${formatPct(net_margin_pct)} of its sales as profit after all costs.`;
 }
 
 function describeGrowth(financials: FinancialYear[], metric: FinancialMetric): string | null {
@@ -114,5 +117,16 @@ function describeGrowth(financials: FinancialYear[], metric: FinancialMetric): s
   if (rate === null) return null;
   const name = FINANCIAL_METRIC_NAMES[metric].toLowerCase();
   const trend = rate < 0 ? `seen its ${name} fall` : `grown its ${name}`;
-  return `has ${trend} ${formatFractionAsPct(Math.abs(rate))} a year since ${series[0]?.fiscal_year}`;
+  return `It has ${trend} ${formatFractionAsPct(Math.abs(rate))} a year since ${series[0]?.fiscal_year}.`;
+}
+
+function describeYearlyChange(
+  { financials, currency }: Valuation,
+  year: FinancialYear,
+  metric: FinancialMetric,
+): string | null {
+  const earlierValue = financials[financials.indexOf(year) - 1]?.[metric];
+  if (year[metric] === null || !earlierValue) return null;
+  const [value, earlier] = [Number(year[metric]), Number(earlierValue)];
+  return `Its ${FINANCIAL_METRIC_NAMES[metric].toLowerCase()} ${value < earlier ? 'fell' : 'rose'} from ${formatReportedAmount(earlier, currency)} to ${formatReportedAmount(value, currency)} in fiscal ${year.fiscal_year}.`;
 }

@@ -8,6 +8,7 @@ import {
   formatUsd,
 } from '@keelson/core/formatting/numbers';
 import { joinSentences } from '@keelson/core/formatting/text';
+import { Decimal } from '@keelson/core/math/decimal';
 import {
   type Assumptions,
   findImpliedGrowthRate,
@@ -20,15 +21,22 @@ import {
   formatFractionAsPct,
   VALUATION_LABEL_PHRASES,
 } from '@keelson/core/valuation/labels';
-import { compareWithPrice, type PriceComparison } from '@keelson/core/valuation/marginOfSafety';
+import {
+  compareWithPrice,
+  FAIR_MARGIN,
+  type PriceComparison,
+} from '@keelson/core/valuation/marginOfSafety';
 import { clamp } from 'es-toolkit';
 
 import type { RateMention, RoutedQuestion } from '../../understanding/question';
+import { type Fact, orderFacts } from '../askedFacts';
 import { buildFinancialsCard, type CompanyAnswer } from './companyAnswer';
 
 export const METHOD_PATTERN =
-  /^\W*why\W*$|why (do you|is that|so)|based on|how (come|did|do|is|was)|explain|calculat|work(ed)? (it |that )?out/i;
+  /^\W*why\W*$|why (do you|is that|so|the gap)|based on|walk me|steps|inputs|what assumptions|are you sure|how (come|did|do|is|was)|explain|calculat|work(ed)? (it |that )?out/i;
 const DISCOUNT_RATE_PATTERN = /discount|return|wacc/;
+const BARE_RATE_PATTERN =
+  /^(|and |(?:what|how) about |try |use |\D*(?:growth|discount)[a-z ]*)(\d{1,2}(?:\.\d+)?)\??$/;
 const ASSUMPTION_PATTERN = /grow|discount|wacc/i;
 
 type ValuationCard = Extract<FilingCard, { type: 'valuation' }> & PriceComparison;
@@ -50,10 +58,11 @@ export function describeIntrinsicValue(
     };
   }
   const estimate = { ...valuation, inputs, price };
-  if (question.rates.length > 0 && ASSUMPTION_PATTERN.test(question.text)) {
-    return describeWhatIf(estimate, readAssumptions(question.rates));
-  }
-  return METHOD_PATTERN.test(question.text) ? describeMethod(estimate) : describeVerdict(estimate);
+  const assumptions = readAssumptions(question);
+  if (assumptions) return describeWhatIf(estimate, assumptions);
+  return METHOD_PATTERN.test(question.text)
+    ? describeMethod(estimate)
+    : describeVerdict(estimate, question);
 }
 
 function buildCard({ symbol, name, inputs, price }: Estimate): ValuationCard {
@@ -69,19 +78,29 @@ function buildCard({ symbol, name, inputs, price }: Estimate): ValuationCard {
   };
 }
 
-function describeVerdict(estimate: Estimate): CompanyAnswer {
+function describeVerdict(estimate: Estimate, question: RoutedQuestion): CompanyAnswer {
   const { name, inputs, sector } = estimate;
   const card = buildCard(estimate);
-  const basis = `We start from ${formatAbbreviatedUsd(inputs.latest_fcf)} of free cash flow, the cash left after running the business. ${describeGrowthBasis(inputs)}`;
-  const caveat = joinSentences(
-    describeImpliedGrowth(estimate),
+  const facts: Fact[] = [
+    {
+      cue: /what price|entry|price (?:makes|would)/,
+      isCueRequired: true,
+      text: `It would look undervalued on our estimate at ${formatUsd(new Decimal(projectCashFlows(inputs).valuePerShare).times(1 - FAIR_MARGIN))} or less.`,
+    },
+    {
+      text: `It looks ${VALUATION_LABEL_PHRASES[card.label]}: we estimate that a share is worth ${formatUsd(card.intrinsic_value)}.`,
+    },
+    { cue: /by how much|margin of safety/, text: describePriceGap(card) },
+    { cue: /priced in|baked|assuming|have to be true/, text: describeImpliedGrowth(estimate) },
+  ];
+  const [headline, ...details] = orderFacts(question, facts, escapeMarkdown(name));
+  const caveat =
     sector === 'financials'
       ? 'Treat our estimate as a rough guide, above all for a lender or an insurer.'
-      : 'Our estimate leaves out debt and cash, so treat it as a rough guide.',
-  );
+      : 'Our estimate leaves out debt and cash, so treat it as a rough guide.';
   return {
-    headline: `${escapeMarkdown(name)} looks ${VALUATION_LABEL_PHRASES[card.label]}: we estimate that a share is worth ${formatUsd(card.intrinsic_value)}.`,
-    detail: [describePriceGap(card), basis, caveat].join('\n\n'),
+    headline,
+    detail: `${joinSentences(...details)}\n\n${describeGrowthBasis(inputs)} ${caveat}`,
     card,
   };
 }
@@ -115,8 +134,14 @@ function describeWhatIf(estimate: Estimate, assumptions: Partial<Assumptions>): 
   };
 }
 
-function readAssumptions(rates: RateMention[]): Partial<Assumptions> {
-  const assumptions: Partial<Assumptions> = {};
+/** The rates typed in `question`, over those of the what-if questions before it; null when it has none. */
+function readAssumptions(question: RoutedQuestion): Partial<Assumptions> | null {
+  const { text, previous } = question;
+  const continuesEstimate = previous?.topic === 'intrinsic_value';
+  const rates = continuesEstimate ? readRates(question) : question.rates;
+  if (rates.length === 0 || !(continuesEstimate || ASSUMPTION_PATTERN.test(text))) return null;
+
+  const assumptions = (continuesEstimate && readAssumptions(previous)) || {};
   for (const { valuePct, precedingText, followingText } of rates) {
     const nearestWords = [...precedingText.split(' ').slice(-3), followingText.split(' ')[0]];
     const field = DISCOUNT_RATE_PATTERN.test(nearestWords.join(' '))
@@ -128,17 +153,25 @@ function readAssumptions(rates: RateMention[]): Partial<Assumptions> {
   return assumptions;
 }
 
+/** After an estimate, the number in "what about 5?" or "discount at 8" is a rate. */
+function readRates({ text, rates }: RoutedQuestion): RateMention[] {
+  const [, precedingText = '', digits] = BARE_RATE_PATTERN.exec(text.toLowerCase()) ?? [];
+  return digits
+    ? [{ valuePct: Number(digits), precedingText: precedingText.trim(), followingText: '' }]
+    : rates;
+}
+
 function describePriceGap({ price, margin_of_safety }: ValuationCard): string {
   const gap =
     margin_of_safety <= -1
       ? `${formatDecimal(1 - margin_of_safety, 1)} times`
       : `${formatFractionAsPct(Math.abs(margin_of_safety))} ${margin_of_safety > 0 ? 'below' : 'above'}`;
-  return `The price of ${formatUsd(price)} is ${gap} that.`;
+  return `The price of ${formatUsd(price)} is ${gap} that estimate.`;
 }
 
 function describeImpliedGrowth({ inputs, price }: Estimate): string | null {
   const rate = findImpliedGrowthRate(inputs, price);
   return rate === null
     ? null
-    : `Today’s price makes sense if that cash ${describeYearlyChange(rate)} for ten years.`;
+    : `Today’s price makes sense if its free cash flow, the cash left after running the business, ${describeYearlyChange(rate)} for ten years.`;
 }

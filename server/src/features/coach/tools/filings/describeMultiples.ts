@@ -2,12 +2,15 @@ import type { Multiples, Valuation } from '@keelson/core/api/valuation';
 import { escapeMarkdown } from '@keelson/core/formatting/markdown';
 import { formatAbbreviatedUsd, formatDecimal, formatUsd } from '@keelson/core/formatting/numbers';
 
-import type { ParsedQuestion } from '../../understanding/question';
+import type { RoutedQuestion } from '../../understanding/question';
 import { buildFinancialsCard, type CompanyAnswer } from './companyAnswer';
 
 const MARKET_CAP_PATTERN = /market ?(cap|value)|mkt cap|how (big|large)/i;
 const EARNINGS_PER_SHARE_PATTERN = /\beps\b|(earn\w*|profit) (per|a) share/i;
 const UNAVAILABLE_RATIO_PATTERN = /\b(forward|peg|ebitda|ev|book|p\/?b|enterprise value)\b/i;
+const OTHER_RATIO_PATTERN = /sales|revenue|\bp\/?s\b|cash ?flow|fcf/i;
+const RATING_PATTERN =
+  /\b(?:that|it) (?:so )?(?:high|low|good|bad|a lot|rich|cheap|normal)\b|\bwhat'?s normal/i;
 const PRICE_TO_EARNINGS_PATTERN = /\bp\/?e\b|price.to.earnings/i;
 
 /** As in the price-to-earnings lesson. */
@@ -28,7 +31,7 @@ export function mentionsMultiple(text: string): boolean {
   );
 }
 
-export function describeMultiples(valuation: Valuation, { text }: ParsedQuestion): CompanyAnswer {
+export function describeMultiples(valuation: Valuation, question: RoutedQuestion): CompanyAnswer {
   const { symbol, name, multiples } = valuation;
   const company = escapeMarkdown(name);
   if (!multiples) {
@@ -41,9 +44,20 @@ export function describeMultiples(valuation: Valuation, { text }: ParsedQuestion
   const year = `fiscal ${valuation.financials.at(-1)?.fiscal_year}`;
   const wording = selectWording(
     { company, price: formatUsd(valuation.price), year, multiples },
-    text,
+    findRatioText(question),
   );
   return { ...wording, card: { type: 'multiples', symbol, name, multiples } };
+}
+
+/** "And AMD?" or "is that high?" after a ratio to sales or cash flow is about that ratio. */
+function findRatioText({ text, previous }: RoutedQuestion): string {
+  const namesRatio =
+    mentionsMultiple(text) ||
+    UNAVAILABLE_RATIO_PATTERN.test(text) ||
+    OTHER_RATIO_PATTERN.test(text);
+  return !namesRatio && previous?.topic === 'multiples' && OTHER_RATIO_PATTERN.test(previous.text)
+    ? previous.text
+    : text;
 }
 
 function selectWording(subject: Subject, text: string): Wording {
@@ -51,6 +65,8 @@ function selectWording(subject: Subject, text: string): Wording {
     const { headline, detail } = describeRatio(subject, 'price_to_earnings');
     return { headline: `I don’t have that ratio, but ${headline}`, detail };
   }
+  if (RATING_PATTERN.test(text) && subject.multiples.price_to_earnings !== null)
+    return rateMultiple(subject.multiples.price_to_earnings);
   if (MARKET_CAP_PATTERN.test(text)) return describeMarketCap(subject);
   if (EARNINGS_PER_SHARE_PATTERN.test(text)) return describeEarningsPerShare(subject);
   if (/sales|revenue|\bp\/?s\b/i.test(text)) return describeRatio(subject, 'price_to_sales');
@@ -73,7 +89,15 @@ function describeRatio(
   const comparison = field === 'price_to_earnings' ? `, ${compareWithMarket(ratio)}` : '';
   return {
     headline: `${company} has a ${name} of ${formatDecimal(ratio, 1)}${comparison}.`,
-    detail: `At ${price} a share, you pay ${formatUsd(ratio)} for each $1 of ${basis} that it made in ${year}.\n\nThe higher the ratio, the more growth the price already counts on. Industries differ, so compare it with similar companies too. Many sites use the last four quarters, so their figure can differ.`,
+    detail: `At ${price} a share, you pay ${formatUsd(ratio)} for each $1 of ${basis} that it made in ${year}.\n\nThe higher the ratio, the more growth the price already counts on. Many sites use the last four quarters, so their figure can differ.`,
+  };
+}
+
+function rateMultiple(priceToEarnings: number): Wording {
+  return {
+    headline: `A P/E of ${formatDecimal(priceToEarnings, 1)} is ${compareWithMarket(priceToEarnings)}.`,
+    detail:
+      'That alone makes it neither a bargain nor a bad deal. Investors pay more for profit that they expect to grow, and less when they expect it to fall.',
   };
 }
 

@@ -3,6 +3,7 @@ import { compact, difference, uniq } from 'es-toolkit';
 
 import type { RoutedQuestion, SuggestedQuestion } from '../../understanding/question';
 import { createTextResult } from '../commonResults';
+import { answerQuote } from '../market/answerQuote';
 import type { ToolContext, ToolResult } from '../tool';
 import { type Calculation, InvalidInputError } from './calculations/calculation';
 import { type CalculationStep, isSolvable, solveThread } from './calculations/calculationThread';
@@ -23,10 +24,16 @@ const EXAMPLE_QUESTIONS: SuggestedQuestion[] = [
   { text: 'What is my gain if I bought at $42 and sold at $57?', intent: 'calculation' },
 ];
 
+const PAST_INVESTMENT_PATTERN =
+  /\b(?:ago|since|had|bought|invested|last year)\b|\bput\b.*\bin 20\d\d\b/i;
+
 export async function answerCalculation(
   question: RoutedQuestion<'calculation'>,
   context: ToolContext,
 ): Promise<ToolResult> {
+  if (isAboutPastInvestment(question))
+    return answerQuote({ ...question, intent: 'quote', topic: 'performance' }, context);
+
   const step = await solveThread(question, context);
   if (!step) {
     return createTextResult(
@@ -41,13 +48,28 @@ export async function answerCalculation(
   const isUnchanged = result.answer === getCalculation(step.previous?.result)?.answer;
   const text =
     isSolvable(question) && !(isUnchanged && asksAboutResult(question.text))
-      ? describeResult(result, step)
+      ? describeResult(result, step, question.symbols)
       : describeBreakdown(question.text, {
           calculation: result,
           comparison: describeComparison(result, step),
           assumptions: listAssumptions(step),
         });
   return createCalculationResult(text, result, step, context);
+}
+
+/** "$1,000 in NVDA 5 years ago" needs the security's actual return, not an assumed one. */
+function isAboutPastInvestment({
+  symbols,
+  proxySymbols,
+  lookback,
+  amounts,
+  rates,
+  text,
+}: RoutedQuestion): boolean {
+  const hasOneLumpSum =
+    amounts.length === 1 && amounts[0]?.cadence === 'once' && rates.length === 0;
+  const namesSecurity = symbols.length + proxySymbols.length > 0;
+  return namesSecurity && hasOneLumpSum && lookback !== null && PAST_INVESTMENT_PATTERN.test(text);
 }
 
 function getCalculation(
@@ -57,7 +79,11 @@ function getCalculation(
 }
 
 /** A follow-up leaves out the caveat and the assumptions that the answer before it stated. */
-function describeResult(calculation: Calculation, step: CalculationStep): string {
+function describeResult(
+  calculation: Calculation,
+  step: CalculationStep,
+  [symbol]: string[],
+): string {
   const { answer, reason, caveat } = calculation;
   const alternative = getCalculation(step.alternative);
   const comparison = describeComparison(calculation, step);
@@ -73,7 +99,11 @@ function describeResult(calculation: Calculation, step: CalculationStep): string
       ? `**I'm not sure where to put your ${joinList(unusedFigures)}.** Here is the rest: ${answer} If that isn't what you meant, ask again with a word for each figure.`
       : joinSentences(`**${joinSentences(answer, alternative?.answer)}**`, details),
     newAssumptions.length > 0 &&
-      `I assumed ${joinList(newAssumptions)}. You can tell me other figures.`,
+      joinSentences(
+        `I assumed ${joinList(newAssumptions)}.`,
+        symbol && !step.marketInputs && `That is not a forecast for ${symbol}.`,
+        'You can tell me other figures.',
+      ),
   ]).join('\n\n');
 }
 

@@ -1,5 +1,6 @@
 import { INDEX_BENCHMARKS, MARKET_SYMBOL } from '@keelson/core/market/benchmarks';
-import { SECTOR_SYMBOLS } from '@keelson/core/market/sectors';
+import { SECTOR_ETF_SYMBOLS, SECTOR_SYMBOLS } from '@keelson/core/market/sectors';
+import { difference } from 'es-toolkit';
 
 import type { RoutedQuestion } from '../../understanding/question';
 import type { ToolContext, ToolResult } from '../tool';
@@ -20,13 +21,17 @@ import {
 } from './marketRequest';
 import { answerEachSubject, type SubjectAnswer } from './marketResult';
 
+const RANKING_PATTERN = /\b(which|best|worst|leading|lagging|strongest|weakest)\b/i;
 const RATES_PATTERN = /\b(rates?|fed|yields?)\b/i;
 
 export async function answerMarketOverview(
   question: RoutedQuestion<'market_overview'>,
   context: ToolContext,
 ): Promise<ToolResult> {
-  const request = await loadMarketRequest(question, context);
+  const request = await loadMarketRequest(
+    question.topic === 'sectors' ? await resolveSectors(question, context) : question,
+    context,
+  );
   switch (question.topic) {
     case 'summary':
     case 'sectors':
@@ -48,10 +53,26 @@ export async function answerMarketOverview(
   }
 }
 
+/** "The worst one?" ranks every sector, and "is its sector down too?" means that of the last company. */
+async function resolveSectors(
+  question: RoutedQuestion,
+  { market }: ToolContext,
+): Promise<RoutedQuestion> {
+  const { text, previous, proxySymbols } = question;
+  if (!previous) return question;
+  if (RANKING_PATTERN.test(text))
+    return { ...question, proxySymbols: difference(proxySymbols, previous.proxySymbols) };
+  const [company] = (await market.getInstruments(previous.symbols)).values();
+  return company?.sector && proxySymbols.length === 0
+    ? { ...question, symbols: [], proxySymbols: [SECTOR_ETF_SYMBOLS[company.sector]] }
+    : question;
+}
+
 /** A follow-up that names no subject, such as "will they go down?", keeps the previous topic. */
 function describeOutlook(request: MarketRequest): Promise<ToolResult> {
   const { text, previous } = request.question;
-  const namesStocks = request.subjects.length > 0 || /\b(market|stocks)\b/i.test(text);
+  const namesStocks =
+    request.subjects.length > 0 || /\b(market|stocks|recession|crash)\b/i.test(text);
   const previousTopic = namesStocks ? undefined : previous?.topic;
   if (/inflation/i.test(text)) return describeInflation(request);
   if (RATES_PATTERN.test(text) || previousTopic === 'rates') return describeRates(request);

@@ -3,17 +3,19 @@ import type { Topic } from '../../understanding/topics';
 import type { ToolContext, ToolResult } from '../tool';
 import { compareSecurities } from './compareSecurities';
 import { describeDividend } from './describeDividend';
-import { describePerformance, describeRange } from './describePerformance';
+import { describePerformance } from './describePerformance';
 import { describePrice } from './describePrice';
 import { describeProfile } from './describeProfile';
+import { describeRange } from './describeRange';
 import { describeReturnRange } from './describeReturnRange';
+import { describeRisk } from './describeRisk';
 import { loadMarketRequest, type MarketRequest, reportMissingSubject } from './marketRequest';
 import { answerEachSubject, type SubjectAnswer } from './marketResult';
 
 const ANSWERS: Record<Topic<'quote'>, SubjectAnswer> = {
   price: describePrice,
   performance: describePerformance,
-  risk: describePerformance,
+  risk: describeRisk,
   range: (request) => answerEachSubject(request, describeRange),
   dividend: describeDividend,
   profile: (request) => answerEachSubject(request, describeProfile),

@@ -9,12 +9,15 @@ import { zip } from 'es-toolkit';
 
 import type { SuggestedQuestion } from '../../understanding/question';
 import type { Topic } from '../../understanding/topics';
+import { asksForMore } from '../askedFacts';
 import { listFigures } from '../figures';
 import { FUND_FEE_SOURCE, markSampleData } from '../sources';
 import type { Figure, Source, ToolResult } from '../tool';
 import { describeComparison } from './comparisonVerdicts';
 import { listSecurityQuestions } from './followUps';
 import {
+  findAskedAmount,
+  findOwnLookback,
   getAnswerPeriod,
   getDefaultLookback,
   type MarketRequest,
@@ -26,6 +29,7 @@ import { formatUnsignedUsd } from './marketWording';
 import { getCoveredLabel } from './securityParts';
 
 const MAX_COMPARED_COUNT = 4;
+const EXAMPLE_AMOUNT = 10_000;
 
 const COMPARISON_QUESTIONS: SuggestedQuestion[] = [
   { text: 'Which one is riskier?', intent: 'comparison', topic: 'risk' },
@@ -55,9 +59,11 @@ export async function compareSecurities(
   if (!freshness || !subjects[0] || subjects.length < 2)
     return reportUnavailable(`past prices for ${joinList(missingSymbols, 'or')}`);
 
+  // Risk needs a long history, so only a comparison of returns keeps an earlier question's period.
+  const askedLookback =
+    topic === 'return' ? request.question.lookback : findOwnLookback(request.question);
   const hasAskedPeriod = getAnswerPeriod(request, freshness).period !== null;
-  const lookback =
-    (hasAskedPeriod ? request.question.lookback : null) ?? getDefaultLookback(request, '5Y');
+  const lookback = (hasAskedPeriod ? askedLookback : null) ?? getDefaultLookback(request, '5Y');
   const comparison = compareHistories(subjects, lookback);
   if (!comparison) return reportUnavailable(`their prices ${lookback.label}`);
 
@@ -80,7 +86,17 @@ export async function compareSecurities(
   return buildPricedResult(request, {
     freshness,
     sentences: [
-      ...describeComparison(topic, { securities, label, includesDividends }),
+      // An overview leads with returns, so risk is what it has more to tell about.
+      ...describeComparison(
+        topic === 'overview' && asksForMore(request.question) ? 'risk' : topic,
+        {
+          securities,
+          label,
+          includesDividends,
+          questionText: request.question.text,
+          amount: findAskedAmount(request.question) ?? EXAMPLE_AMOUNT,
+        },
+      ),
       missingSymbols.length > 0 && `I have no past prices for ${joinList(missingSymbols, 'or')}.`,
       histories.size > MAX_COMPARED_COUNT &&
         'I compare up to four at a time, so these are the first four you named.',

@@ -16,6 +16,9 @@ export type ComparisonFacts = {
   securities: NamedSecurity[];
   label: string;
   includesDividends: boolean;
+  questionText: string;
+  /** The dollars in which figures are illustrated. */
+  amount: number;
 };
 
 type Metric =

@@ -1,5 +1,5 @@
 import { formatDecimal, formatPct } from '@keelson/core/formatting/numbers';
-import { joinList, type OptionalSentence } from '@keelson/core/formatting/text';
+import { capitalizeFirst, joinList, type OptionalSentence } from '@keelson/core/formatting/text';
 import { findCatalogEtf } from '@keelson/core/market/etfCatalog';
 import { VALUATION_LABEL_PHRASES } from '@keelson/core/valuation/labels';
 import { uniq } from 'es-toolkit';
@@ -17,10 +17,12 @@ import {
   rankSecurities,
   type Ranking,
 } from './comparisonFacts';
-import { describeYearlyFee } from './describeProfile';
 import { formatUnsignedUsd, formatLead } from './marketWording';
 
-const EXAMPLE_AMOUNT = 10_000;
+const DIFFERENCE_PATTERN =
+  /differ|\bsame\b|\bholds?\b|what (?:is )?each|broader|apart|interchangeable/i;
+const DRAWDOWN_PATTERN = /fell|fall|drop|crash|drawdown|los[es]|downturn|selloff/i;
+const SAFETY_PATTERN = /safe|stead|stable|calm|smooth|\bless\b|lower risk|sleep/i;
 
 const VERDICTS: Record<Topic<'comparison'>, (facts: ComparisonFacts) => OptionalSentence[]> = {
   overview: describeOverall,
@@ -54,11 +56,16 @@ function describeOverall(facts: ComparisonFacts): OptionalSentence[] {
   const returns = rankSecurities(facts, 'total_return_pct');
   const volatilities = rankSecurities(facts, 'volatility_pct');
   if (!returns || !volatilities) return describeReturns(facts);
+  const verdict = `${capitalizeFirst(compareReturnAndRisk(facts, returns, volatilities))}.`;
+  const contents = describeContents(facts);
+  const [lead, detail] =
+    contents && DIFFERENCE_PATTERN.test(facts.questionText)
+      ? [contents, verdict]
+      : [verdict, contents];
   return [
-    formatLead(compareReturnAndRisk(facts, returns, volatilities)),
-    describeContents(facts),
+    `**${lead}**`,
+    detail,
     describeTotalReturns(facts),
-    describeDrawdowns(facts),
     describeExpenseRatios(facts),
     'Past returns don’t show which will do better next.',
   ];
@@ -72,7 +79,7 @@ function compareReturnAndRisk(
   const [best, leastVolatile] = [returns.highest, volatilities.lowest];
   const steadier = selectComparisonForm(facts, 'steadier', 'the steadiest');
   const verdict = `${best.name} did ${selectComparisonForm(facts, 'better', 'best')} ${facts.label}`;
-  // The worst falls follow this sentence, so they must not contradict it.
+  // The card shows the worst falls, so they must not contradict this sentence.
   const hasDeeperFall = volatilities.ascending.some(
     ({ max_drawdown_pct }) => Math.abs(max_drawdown_pct) < Math.abs(leastVolatile.max_drawdown_pct),
   );
@@ -94,16 +101,14 @@ function describeReturns(facts: ComparisonFacts): OptionalSentence[] {
   if (!ranking) return [];
   const endValues = ranking.ascending
     .toReversed()
-    .map(
-      ({ name, value }) => `${formatUnsignedUsd(EXAMPLE_AMOUNT * (1 + value / 100))} in ${name}`,
-    );
+    .map(({ name, value }) => `${formatUnsignedUsd(facts.amount * (1 + value / 100))} in ${name}`);
   const verdict = isNearTie(ranking)
     ? 'They did about the same'
     : `${ranking.highest.name} did ${selectComparisonForm(facts, 'better', 'best')}`;
   return [
     formatLead(`${verdict} ${facts.label}`),
     describeTotalReturns(facts),
-    `Starting with ${formatUnsignedUsd(EXAMPLE_AMOUNT)}, you would have ${joinList(endValues, 'or')}.`,
+    `Starting with ${formatUnsignedUsd(facts.amount)}, you would have ${joinList(endValues, 'or')}.`,
     'Past returns don’t show which will do better next.',
   ];
 }
@@ -117,14 +122,18 @@ function describeRisks(facts: ComparisonFacts): OptionalSentence[] {
       describeTotalReturns(facts),
     ];
   const { lowest, highest, ascending } = ranking;
-  const verdict = isNearTie(ranking)
-    ? `They have been about equally risky ${facts.label}`
-    : `${highest.name} has been ${selectComparisonForm(facts, 'riskier', 'the riskiest')} ${facts.label}, and ${lowest.name} ${selectComparisonForm(facts, 'steadier', 'the steadiest')}`;
+  const riskier = `${highest.name} has been ${selectComparisonForm(facts, 'riskier', 'the riskiest')}`;
+  const steadier = `${lowest.name} has been ${selectComparisonForm(facts, 'steadier', 'the steadiest')}`;
+  const askedVerdict = SAFETY_PATTERN.test(facts.questionText) ? steadier : riskier;
+  const volatilities = `Volatility, roughly how far a normal year strays from the average, was ${formatRankedValues(ascending.toReversed(), formatPct)}`;
+  if (DRAWDOWN_PATTERN.test(facts.questionText))
+    return [`**${describeDrawdowns(facts)}**`, `${volatilities} ${facts.label}.`];
   return [
-    formatLead(verdict),
-    `Volatility, roughly how far a normal year strays from the average, was ${formatRankedValues(ascending.toReversed(), formatPct)}.`,
+    formatLead(
+      `${isNearTie(ranking) ? 'They have been about equally risky' : askedVerdict} ${facts.label}`,
+    ),
+    `${volatilities}.`,
     describeDrawdowns(facts),
-    describeTotalReturns(facts),
   ];
 }
 
@@ -150,8 +159,8 @@ function describeYields(facts: ComparisonFacts): OptionalSentence[] {
         : `${describeTiedLeaders(ranking, ranking.highest.value, 'pays', 'pay')} the ${selectComparisonForm(facts, 'higher', 'highest')} dividend yield`,
     ),
     `Over the past year the yield was ${formatRankedValues(descending, (value) => formatPct(value, 2))}.`,
-    `On ${formatUnsignedUsd(EXAMPLE_AMOUNT)}, that is about ${joinList(
-      descending.map(({ value }) => formatUnsignedUsd(Math.round((EXAMPLE_AMOUNT * value) / 100))),
+    `On ${formatUnsignedUsd(facts.amount)}, that is about ${joinList(
+      descending.map(({ value }) => formatUnsignedUsd(Math.round((facts.amount * value) / 100))),
       selectComparisonForm(facts, 'against', 'and'),
     )} a year.`,
     'Income is only part of the return.',
@@ -180,9 +189,8 @@ function describeFees(facts: ComparisonFacts): OptionalSentence[] {
     ),
     describeExpenseRatios(facts),
     !isSameFee &&
-      `The gap comes to ${describeYearlyFee(ranking.highest.value - ranking.lowest.value)} each year.`,
+      `The gap comes to ${formatUnsignedUsd((facts.amount * (ranking.highest.value - ranking.lowest.value)) / 100)} a year on ${formatUnsignedUsd(facts.amount)}.`,
     describeContents(facts),
-    describeTotalReturns(facts, facts.label),
   ];
 }
 
@@ -191,11 +199,6 @@ function describeValuations(facts: ComparisonFacts): OptionalSentence[] {
   if (!ranking && rankSecurities(facts, 'expense_ratio_pct')) return describeFees(facts);
   const labels = facts.securities.flatMap(({ name, valuation_label: label }) =>
     label && label !== 'not_computable' ? `${name} looks ${VALUATION_LABEL_PHRASES[label]}` : [],
-  );
-  const fundMoves = facts.securities.flatMap(({ name, fund_moves }) =>
-    fund_moves
-      ? `${fund_moves.buyer_count} bought and ${fund_moves.seller_count} sold ${name}`
-      : [],
   );
   return [
     formatLead(
@@ -207,7 +210,7 @@ function describeValuations(facts: ComparisonFacts): OptionalSentence[] {
       ? `The P/E ratio, price divided by yearly profit, is ${formatRankedValues(ranking.ascending, (value) => formatDecimal(value, 1))}.`
       : 'That needs at least two companies that report a profit in US dollars.',
     labels.length > 0 && `By our cash-flow estimate, ${joinList(labels)}.`,
-    fundMoves.length > 0 && `In the latest filings of the funds we track, ${fundMoves.join('; ')}.`,
+
     'A lower price often comes with slower expected growth.',
   ];
 }

@@ -2,6 +2,7 @@ import { formatCalendarDate } from '@keelson/core/formatting/dates';
 import { formatPct, formatUsd } from '@keelson/core/formatting/numbers';
 import { measureDistanceFromHigh } from '@keelson/core/market/priceStatistics';
 
+import { type Fact, stateFacts } from '../askedFacts';
 import type { ToolResult } from '../tool';
 import { MARKET_QUESTIONS } from './followUps';
 import {
@@ -11,7 +12,6 @@ import {
   type Subject,
 } from './marketRequest';
 import { buildPricedResult } from './marketResult';
-import { formatLead } from './marketWording';
 import { buildPeriodCard, loadHistory, loadPerformance } from './securityParts';
 
 const CORRECTION_PCT = 10;
@@ -32,20 +32,27 @@ export async function describeDistanceFromHigh(
 
   const drawdownPct = -high.distance_pct;
   const since = `since ${formatCalendarDate(history.dates[0] ?? '', 'monthYear')}`;
+  const facts: Fact[] = [
+    {
+      text:
+        drawdownPct < 0.05
+          ? 'It is at its high.'
+          : `It is ${formatPct(drawdownPct)} below its high, ${classifyDrawdown(drawdownPct)}.`,
+    },
+    {
+      cue: /\bwhen\b|how long/,
+      text:
+        drawdownPct === 0
+          ? `${symbol}, the fund that tracks it, is at ${formatUsd(quote.price)}, above every close ${since}.`
+          : `It peaked on ${formatCalendarDate(high.high_date, 'monthDayYear')}, when ${symbol}, the fund that tracks it, closed at ${formatUsd(high.high_price)}.`,
+    },
+    {
+      text: `A fall of ${CORRECTION_PCT}% from a high is called a correction, and ${BEAR_MARKET_PCT}% a bear market.`,
+    },
+  ];
   return buildPricedResult(request, {
     freshness: quote,
-    sentences: [
-      formatLead(
-        drawdownPct < 0.05
-          ? `${name} is at its high`
-          : `${name} is ${formatPct(drawdownPct)} below its high, ${classifyDrawdown(drawdownPct)}`,
-      ),
-      `${symbol}, the fund that tracks it, is at ${formatUsd(quote.price)}.`,
-      drawdownPct === 0
-        ? `That tops every close ${since}, where my prices start.`
-        : `Its highest close ${since} was ${formatUsd(high.high_price)}, on ${formatCalendarDate(high.high_date, 'monthDayYear')}.`,
-      `A fall of ${CORRECTION_PCT}% from a high is called a correction, and ${BEAR_MARKET_PCT}% a bear market. Neither a high nor a dip tells you what comes next.`,
-    ],
+    sentences: stateFacts(request.question, facts, name),
     cards: [buildPeriodCard(index, performance, lookback.label)],
     followUps: [
       request.investor ? MARKET_QUESTIONS.ownStressLoss : MARKET_QUESTIONS.year,

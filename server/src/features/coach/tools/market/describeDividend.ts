@@ -9,8 +9,10 @@ import {
 } from '@keelson/core/market/dividends';
 import type { Decimal } from '@keelson/core/math/decimal';
 
+import { type Fact, stateFacts } from '../askedFacts';
 import { createMarketSource } from '../sources';
 import type { ToolResult } from '../tool';
+import { createDividendGrowthFact, loadPayoutFact, loadYieldRatingFact } from './dividendFacts';
 import { listSecurityQuestions, MARKET_QUESTIONS } from './followUps';
 import {
   getDefaultLookback,
@@ -56,27 +58,35 @@ export async function describeDividend(
   const yieldPct = calculateTrailingYieldPct(dividends, quote.price, status.current_date);
   const frequency =
     FREQUENCY_LABELS[trailing.length] ?? `${formatCountWithNoun(trailing.length, 'time')} a year`;
-  const amountFact = `paid ${formatUsd(annualDividend)} a share over the past year, a yield of ${formatPct(yieldPct, 2)}`;
-  const timingFact = upcoming
-    ? `next goes ex-dividend on ${formatCalendarDate(upcoming.ex_dividend_date, 'monthDay')}, and pays ${frequency}`
-    : `pays ${frequency}`;
-  const asksTiming = /\b(when|often|date|next|monthly|quarterly)\b/i.test(question.text);
+  const [ratingFact, payoutFact] = await Promise.all([
+    loadYieldRatingFact(request, yieldPct),
+    loadPayoutFact(request, subject, annualDividend),
+  ]);
+  const confirmation = getYesOrNoPrefix(question.text, PAYS_PATTERN, true);
+  const facts: Fact[] = [
+    payoutFact,
+    ratingFact,
+    createDividendGrowthFact(dividends, status.current_date),
+    {
+      text: `${confirmation ? confirmation + fullName : 'It'} paid ${formatUsd(annualDividend)} a share over the past year, a yield of ${formatPct(yieldPct, 2)}.`,
+    },
+    {
+      cue: question.amounts.length + question.shareCounts.length > 0 ? /./ : undefined,
+      text: describeIncome(request, subject, annualDividend),
+    },
+    { cue: /often|frequen|\b(?:monthly|quarterly|every month)\b/, text: `It pays ${frequency}.` },
+    {
+      cue: /\b(?:when|date|next|last (?:one|payment|dividend)|qualify|about to)\b/,
+      isCueRequired: !upcoming,
+      text: upcoming
+        ? describeUpcoming(upcoming)
+        : `It last paid ${formatUsd(latest.amount)}, to those who owned it before ${formatCalendarDate(latest.ex_dividend_date, 'monthDay')}, and I have no date for the next.`,
+    },
+  ];
 
   return buildPricedResult(request, {
     freshness: quote,
-    sentences: [
-      formatLead(
-        asksTiming
-          ? `${fullName} ${timingFact}`
-          : `${getYesOrNoPrefix(question.text, PAYS_PATTERN, true)}${fullName} ${amountFact}`,
-      ),
-      `It ${asksTiming ? amountFact : `pays ${frequency}`}.`,
-      upcoming
-        ? describeUpcoming(upcoming)
-        : `The last payment was ${formatUsd(latest.amount)}, to those who owned it before ${formatCalendarDate(latest.ex_dividend_date, 'monthDay')}, and I have no date for the next.`,
-      describeIncome(request, subject, annualDividend),
-      'Dividends can be raised or cut.',
-    ],
+    sentences: [...stateFacts(question, facts, fullName), 'Dividends can be raised or cut.'],
     personalNote:
       holding &&
       `${describeShares(holding)} would earn about ${formatUnsignedUsd(annualDividend.times(holding.quantity))} a year at that rate.`,
@@ -96,7 +106,10 @@ export async function describeDividend(
           .map(({ ex_dividend_date, amount }) => ({ ex_dividend_date, amount })),
       },
     ],
-    sources: [createMarketSource('Dividend history', latest.ex_dividend_date, status)],
+    sources: [
+      createMarketSource('Dividend history', latest.ex_dividend_date, status),
+      ...payoutFact.sources,
+    ],
     followUps: [
       ...listSecurityQuestions(symbol, 'performance', 'suitability'),
       MARKET_QUESTIONS.dividendLesson,
@@ -142,16 +155,16 @@ function describeUpcoming({ amount, ex_dividend_date, pay_date }: Dividend): str
 
 function describeIncome(
   { question }: MarketRequest,
-  { quote, holding }: Subject,
+  { name, quote, holding }: Subject,
   annualDividend: Decimal,
 ): string | null {
   const [shareCount] = question.shareCounts;
   if (shareCount && shareCount !== 1) {
-    return `At that rate, ${formatQuantity(shareCount)} shares earn about ${formatUnsignedUsd(annualDividend.times(shareCount))} a year.`;
+    return `${formatQuantity(shareCount)} shares of ${name} earn about ${formatUnsignedUsd(annualDividend.times(shareCount))} a year.`;
   }
   const amount =
     question.amounts.find(({ cadence }) => cadence === 'once')?.value ??
     (holding ? null : EXAMPLE_AMOUNT);
   if (!amount) return null;
-  return `At ${formatUsd(quote.price)} a share, ${formatUnsignedUsd(amount)} earns about ${formatUnsignedUsd(annualDividend.times(amount).div(quote.price))} a year.`;
+  return `At ${formatUsd(quote.price)} a share, ${formatUnsignedUsd(amount)} of ${name} earns about ${formatUnsignedUsd(annualDividend.times(amount).div(quote.price))} a year.`;
 }

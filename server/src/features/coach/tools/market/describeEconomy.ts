@@ -1,6 +1,6 @@
 import type { TreasuryYields } from '@keelson/core/api/market';
 import { formatCalendarDate } from '@keelson/core/formatting/dates';
-import { formatPct, formatUsd } from '@keelson/core/formatting/numbers';
+import { formatDecimal, formatPct } from '@keelson/core/formatting/numbers';
 import { capitalizeFirst, joinList, joinSentences } from '@keelson/core/formatting/text';
 import {
   FED_INFLATION_TARGET_PCT,
@@ -8,19 +8,23 @@ import {
   type YieldPoint,
 } from '@keelson/core/market/marketSummary';
 import { addMonths } from '@keelson/core/math/calendarDate';
-import { minBy } from 'es-toolkit';
+import { maxBy, minBy } from 'es-toolkit';
 
+import { convertNumberWords } from '../../understanding/parsing/numberWords';
 import type { RoutedQuestion } from '../../understanding/question';
+import { type Fact, stateFacts } from '../askedFacts';
 import { listFigures } from '../figures';
 import { createMarketSource } from '../sources';
 import type { ToolResult } from '../tool';
 import { MARKET_QUESTIONS } from './followUps';
 import { type MarketRequest, reportUnavailable } from './marketRequest';
-import { formatUnsignedUsd, formatLead } from './marketWording';
+import { formatUnsignedUsd } from './marketWording';
 
 const EXAMPLE_AMOUNT = 1000;
 const BENCHMARK_MONTH_COUNTS = [3, 24, 120];
-const TREASURY_PATTERN = /treasur|bills?\b|\d[ -]?[my]/i;
+const TREND_CUE =
+  /\b(?:up|down|higher|lower|ris\w+|fall\w*|fell|jump\w*|chang\w+|ago|last (?:week|month|year))\b/;
+const TREASURY_PATTERN = /treasur|yields?\b|bills?\b|\d[ -]?[my]/i;
 
 /** Rates that the upstream lacks, with the Treasury maturity that each tends to follow. */
 const RELATED_RATES = [
@@ -57,9 +61,6 @@ export async function describeRates({
   if (!yields || !point) return reportUnavailable('interest rates');
 
   const fact = `the ${point.label} Treasury yield is ${formatPct(point.yieldPct, 2)}`;
-  const otherYields = points
-    .filter((other) => other !== point && BENCHMARK_MONTH_COUNTS.includes(other.monthCount))
-    .map(({ label, yieldPct }) => `the ${label} pays ${formatPct(yieldPct, 2)}`);
   const missingRateName =
     relatedRate?.name ??
     (point.monthCount === getAskedMaturity(question) ? undefined : 'that maturity');
@@ -71,20 +72,29 @@ export async function describeRates({
     ? null
     : (describeCurve(question, yields) ?? describeYieldLevel(question, history, point));
 
+  const change = describeYieldChange(
+    history,
+    point,
+    question.lookback?.baseDate ?? addMonths(yields.date, -1),
+  );
+  const facts: Fact[] = [
+    { text: verdict && `${capitalizeFirst(verdict)}.` },
+    { text: `${capitalizeFirst(limitation ? `${limitation}, but ${fact}` : fact)}.` },
+    {
+      text:
+        relatedRate?.relation ??
+        `On ${formatCalendarDate(yields.date, 'monthDay')}, lending ${formatUnsignedUsd(EXAMPLE_AMOUNT)} to the US government for that long paid about ${formatUnsignedUsd((EXAMPLE_AMOUNT * point.yieldPct) / 100)} a year.`,
+    },
+    { cue: limitation ? undefined : TREND_CUE, text: change },
+    {
+      cue: /\bmean\b|affect/,
+      isCueRequired: true,
+      text: 'When yields rise, savers earn more, loans cost more and bond prices fall.',
+    },
+  ];
+
   return {
-    text: joinSentences(
-      formatLead(verdict ?? (limitation ? `${limitation}, but ${fact}` : fact)),
-      verdict && `${capitalizeFirst(fact)}.`,
-      `That is what the US government paid on ${formatCalendarDate(yields.date, 'monthDay')} to borrow for that long: about ${formatUnsignedUsd((EXAMPLE_AMOUNT * point.yieldPct) / 100)} a year on ${formatUnsignedUsd(EXAMPLE_AMOUNT)}.`,
-      relatedRate?.relation,
-      describeYieldChange(
-        history,
-        point,
-        question.lookback?.baseDate ?? addMonths(yields.date, -1),
-      ),
-      otherYields.length > 0 && `Meanwhile ${joinList(otherYields)}.`,
-      'When yields rise, savers earn more, loans cost more and bond prices fall.',
-    ),
+    text: joinSentences(...stateFacts(question, facts, `the ${point.label} Treasury yield`)),
     figures: listFigures(
       'market',
       'pct',
@@ -114,18 +124,44 @@ export async function describeInflation({
   const [monthTrend, yearTrend] = [compareWithEarlier(1), compareWithEarlier(12)];
   const fact = `US inflation was ${formatPct(latest.annual_pct)} in ${formatCalendarDate(latest.date, 'monthYear')}${monthTrend ? `, ${monthTrend} a month before` : ''}`;
   const billPct = yields?.three_month_pct;
-  return {
-    text: joinSentences(
-      formatLead(
-        question.topic === 'forecast' ? `I can’t predict where it goes, but ${fact}` : fact,
-      ),
-      `So what cost $100 a year earlier cost about ${formatUsd(100 + Number(latest.annual_pct.toFixed(1)))}.`,
-      yearTrend && `The rate is ${yearTrend} a year before.`,
-      `The Federal Reserve aims for about ${FED_INFLATION_TARGET_PCT}%.`,
-      'Cash that earns less than inflation buys a little less each year.',
-      typeof billPct === 'number' &&
+  const gapPct = Number(latest.annual_pct.toFixed(1)) - FED_INFLATION_TARGET_PCT;
+  const position =
+    gapPct === 0
+      ? 'at'
+      : `${formatDecimal(Math.abs(gapPct), 1)} points ${gapPct > 0 ? 'above' : 'below'}`;
+  const isForecast = question.topic === 'forecast';
+  const facts: Fact[] = [
+    {
+      cue: /\b(?:core|food|grocer\w+|rent|gas|wages|feels)\b/,
+      isCueRequired: true,
+      text: 'I have only the overall rate, an average that your own costs can run well above or below.',
+    },
+    {
+      cue: /next (?:report|reading|release|cpi)/,
+      isCueRequired: true,
+      text: 'I don’t have release dates, but a new figure comes out once a month.',
+    },
+    {
+      cue: /year (?:ago|back|before|earlier)|last year/,
+      isCueRequired: true,
+      text:
+        yearTrend && `At ${formatPct(latest.annual_pct)}, inflation is ${yearTrend} a year before.`,
+    },
+    { text: isForecast ? `I can’t predict where it goes, but ${fact}.` : `${fact}.` },
+    {
+      cue: isForecast
+        ? undefined
+        : /\b(?:that'?s?|it) (?:high|low|good|bad|normal)\b|target|control|good or bad/,
+      text: `It is ${position} the Federal Reserve’s ${FED_INFLATION_TARGET_PCT}% target.`,
+    },
+    {
+      text:
+        typeof billPct === 'number' &&
         `Three-month Treasury bills pay ${formatPct(billPct, 2)}, which ${billPct >= latest.annual_pct ? 'keeps up before tax' : 'does not keep up'}.`,
-    ),
+    },
+  ];
+  return {
+    text: joinSentences(...stateFacts(question, facts, 'inflation')),
     figures: [],
     cards: [{ type: 'inflation_rate', readings: [...readings] }],
     sources: [
@@ -141,6 +177,8 @@ export function selectYieldPoint(
   points: YieldPoint[],
   question: RoutedQuestion,
 ): YieldPoint | undefined {
+  if (/pays? (?:the )?(?:best|most)|which term/i.test(question.text))
+    return maxBy(points, ({ yieldPct }) => yieldPct);
   const monthCount = findRelatedRate(question)?.monthCount ?? getAskedMaturity(question);
   return minBy(points, (point) => Math.abs(point.monthCount - monthCount));
 }
@@ -158,7 +196,7 @@ function findRateText({ text, previous }: RoutedQuestion): string {
 }
 
 function getAskedMaturity(question: RoutedQuestion): number {
-  const text = findRateText(question);
+  const text = convertNumberWords(findRateText(question).toLowerCase());
   const [, count, unit] =
     /(?<!past |last )\b(\d{1,2})[ -]?(m|y)(?:o|onth|r|ear)?\b/i.exec(text) ?? [];
   if (count) return Number(count) * (unit?.toLowerCase() === 'y' ? 12 : 1);
@@ -183,7 +221,8 @@ function describeYieldLevel(
   { field, yieldPct }: YieldPoint,
 ): string | null {
   const [firstReading] = history;
-  if (!/\b(high|low|normal)\b(?![ -]yield)/i.test(text) || !firstReading) return null;
+  if (!/(?<!how )\b(high|low|normal|good|historically)\b(?![ -]yield)/i.test(text) || !firstReading)
+    return null;
   const yieldsPct = history.flatMap((reading) => reading[field] ?? []);
   const [lowPct, highPct] = [Math.min(...yieldsPct), Math.max(...yieldsPct)];
   if (lowPct === highPct) return null;
@@ -199,7 +238,7 @@ function describeYieldChange(
   const earlier = history.findLast(({ date }) => date <= baseDate) ?? history[0];
   const earlierPct = earlier?.[field];
   if (!earlier || earlier === history.at(-1) || typeof earlierPct !== 'number') return null;
-  return `The yield is ${compareRates(yieldPct, earlierPct, 2)} on ${formatCalendarDate(earlier.date, 'monthDayYear')}.`;
+  return `It is ${compareRates(yieldPct, earlierPct, 2)} on ${formatCalendarDate(earlier.date, 'monthDayYear')}.`;
 }
 
 /** `up from 4.10%` */

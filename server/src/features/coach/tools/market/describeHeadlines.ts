@@ -1,7 +1,7 @@
 import { joinList } from '@keelson/core/formatting/text';
 import { orderBy, uniqBy } from 'es-toolkit';
 
-import type { ToolResult } from '../tool';
+import type { ToolResult, Turn } from '../tool';
 import { listSecurityQuestions, MARKET_QUESTIONS } from './followUps';
 import { CARD_HEADLINE_COUNT, citeHeadline, listHeadlineSources } from './headlineParts';
 import { getSessionPeriod, type MarketRequest, type Subject } from './marketRequest';
@@ -11,13 +11,17 @@ import { describePosition } from './securityParts';
 
 /** Events that people ask about, with the words that a headline about one would use. */
 const EVENT_PATTERNS = {
-  earnings: /earning|quarterly results/i,
+  earnings: /earning|quarterly results|\b(?:they|it|does \S+) report\b|reporting/i,
+  'an analyst rating': /upgrade|downgrade|analyst/i,
+  'its chief executive': /\bceo\b|chief executive/i,
   'a lawsuit': /lawsuit|\bsue[sd]?\b|court/i,
   'a stock split': /split/i,
   layoffs: /layoffs?|laying off|job cuts/i,
   'a takeover': /acqui|merg|takeover|buyout/i,
   'a recall': /recall/i,
 };
+
+const MORE_PATTERN = /\b(?:more|else|other|older|earlier)\b/i;
 
 /** With `isMarketWide`, `subjects` holds only the market's index. */
 export async function describeHeadlines(
@@ -33,9 +37,13 @@ export async function describeHeadlines(
   const [eventName, eventPattern] =
     Object.entries(EVENT_PATTERNS).find(([, pattern]) => pattern.test(question.text)) ?? [];
   const match = lists.flat().find((headline) => headline && eventPattern?.test(headline.title));
+  const asksForMore = question.previous?.topic === 'headlines' && MORE_PATTERN.test(question.text);
+  const shownIds = asksForMore ? listShownHeadlineIds(request.history) : [];
   const countEach = Math.ceil((CARD_HEADLINE_COUNT + 1) / subjects.length);
   const newest = orderBy(
-    lists.flatMap((list) => list?.slice(0, countEach) ?? []),
+    lists.flatMap(
+      (list) => list?.filter(({ id }) => !shownIds.includes(id)).slice(0, countEach) ?? [],
+    ),
     ['published_at'],
     ['desc'],
   );
@@ -52,21 +60,25 @@ export async function describeHeadlines(
   const [headline] = headlines;
   const absence = lists.includes(null)
     ? `I can’t get headlines on ${topic} right now`
-    : `I have no recent headlines on ${topic}`;
+    : `I have no ${asksForMore ? 'other' : 'recent'} headlines on ${topic}`;
   const presence = eventName
     ? `${match ? 'A' : 'No'} recent headline on ${topic} mentions ${eventName}`
-    : `Here is the latest on ${topic}`;
+    : `Here ${asksForMore ? 'are earlier headlines' : 'is the latest'} on ${topic}`;
   const finding = headline ? presence : absence;
-  const asksEarningsDate = eventName === 'earnings' && /\b(when|date)/i.test(question.text);
+  const limitation = describeLimitation(
+    question.text,
+    eventName,
+    topic,
+    `${joinList(moves)} ${label}`,
+  );
 
   return buildPricedResult(request, {
     freshness: subject.quote,
     sentences: [
-      asksEarningsDate
-        ? `${formatLead(`I don’t have earnings dates for ${topic}`)} The company’s investor relations page lists them. ${finding}.`
-        : formatLead(finding),
-      headline && `${match ? 'It' : 'The newest'} is ${citeHeadline(headline, status)}.`,
-      `As for prices, ${joinList(moves)} ${label}.`,
+      limitation ?? formatLead(finding),
+      headline &&
+        `${match && !limitation ? 'It' : 'The top headline'} is ${citeHeadline(headline, status)}.`,
+      !limitation && `As for prices, ${joinList(moves)} ${label}.`,
       headline &&
         `I see only headlines, not ${eventName === 'earnings' ? 'results, estimates or ' : ''}the articles, so read a story before you act on it.`,
     ],
@@ -92,4 +104,23 @@ export async function describeHeadlines(
       ? [MARKET_QUESTIONS.summary, MARKET_QUESTIONS.movers]
       : listSecurityQuestions(subject.symbol, 'move', 'performance'),
   });
+}
+
+function listShownHeadlineIds(history: Turn[]): string[] {
+  return history
+    .flatMap(({ cards }) => cards)
+    .flatMap((card) => (card.type === 'news' ? card.headlines.map(({ id }) => id) : []));
+}
+
+function describeLimitation(
+  text: string,
+  eventName: string | undefined,
+  topic: string,
+  priceMoves: string,
+): string | null {
+  if (eventName === 'earnings' && /\b(when|date)/i.test(text))
+    return `${formatLead(`I don’t have earnings dates for ${topic}`)} The company’s investor relations page lists them.`;
+  return /good or bad|\b(?:negative|positive|bullish|bearish)\b/i.test(text)
+    ? formatLead(`I can’t judge a story from its headline alone, but ${priceMoves}`)
+    : null;
 }

@@ -13,10 +13,10 @@ import { range } from 'es-toolkit';
 
 import { getNewYorkDate } from '../../../../calendar/newYorkTime';
 import { getSession } from '../../../../calendar/tradingSessions';
+import { type Fact, stateFacts } from '../askedFacts';
 import type { ToolResult } from '../tool';
 import { MARKET_QUESTIONS } from './followUps';
 import type { MarketRequest } from './marketRequest';
-import { formatLead } from './marketWording';
 
 /** How people name a holiday, by a word of its official name. */
 const HOLIDAY_PATTERNS = {
@@ -39,6 +39,17 @@ const DATE_NICKNAMES = {
   'veterans day': 'nov 11',
 };
 
+const TIME_ZONES = [
+  {
+    cue: /pacific|west coast|california|\bp[sd]?t\b/,
+    name: 'Pacific time',
+    timeZone: 'America/Los_Angeles',
+  },
+  { cue: /mountain|denver|\bm[sd]t\b/, name: 'Mountain time', timeZone: 'America/Denver' },
+  { cue: /central|chicago|\bc[sd]?t\b/, name: 'Central time', timeZone: 'America/Chicago' },
+  { cue: /london|\b(?:uk|gmt|bst)\b/, name: 'UK time', timeZone: 'Europe/London' },
+];
+
 type Holidays = readonly MarketHoliday[];
 
 export async function describeHours({
@@ -50,20 +61,44 @@ export async function describeHours({
   const holidays = await market.getAnnouncedHolidays();
   const text = question.text.toLowerCase().replace(/['’]/g, '');
   const upcomingDates = range(366).map((dayCount) => addDays(status.current_date, dayCount));
-  const closures = upcomingDates
-    .flatMap((date) => findHoliday(date, holidays) ?? [])
-    .filter(({ is_early_close }) => !is_early_close);
+  const upcomingHolidays = upcomingDates.flatMap((date) => findHoliday(date, holidays) ?? []);
+  const closures = upcomingHolidays.filter(({ is_early_close }) => !is_early_close);
   const askedDate = findHolidayDate(text, closures) ?? findNamedDate(text, upcomingDates);
   const nextClosure = closures.find(({ date }) => date > (askedDate ?? status.current_date));
 
+  const earlyClose = upcomingHolidays.find(({ is_early_close }) => is_early_close);
+  const facts: Fact[] = askedDate
+    ? [
+        { text: `${describeDate(askedDate, holidays)}.` },
+        { text: `Right now it is ${describeStatus(status)}.` },
+      ]
+    : [
+        ...TIME_ZONES.map(({ cue, ...zone }) => ({
+          cue,
+          isCueRequired: true,
+          text: describeLocalHours(zone, status, holidays),
+        })),
+        {
+          cue: /half days? com|next (?:half day|early close)|early closes/,
+          isCueRequired: true,
+          text: earlyClose && `${describeDate(earlyClose.date, holidays)}.`,
+        },
+        {
+          cue: /columbus|indigenous|halloween|valentine|boxing day/,
+          isCueRequired: true,
+          text: 'That is not a market holiday, so stocks trade as usual unless it falls on a weekend.',
+        },
+        { text: `The US stock market is ${describeStatus(status)}.` },
+        {
+          cue: status.is_open ? /\b(?:when|time)\b.*\bopen|opening|hours/ : /(?<!many )hours/,
+          text: 'Regular hours are 9:30 AM to 4:00 PM ET, Monday to Friday.',
+        },
+      ];
+
   return {
     text: joinSentences(
-      askedDate
-        ? formatLead(describeDate(askedDate, holidays))
-        : formatLead(`The US stock market is ${describeStatus(status)}`),
-      askedDate && `Right now it is ${describeStatus(status)}.`,
-      !askedDate && 'Regular hours are 9:30 AM to 4:00 PM ET, Monday to Friday.',
-      'An ordinary order placed while it is closed waits for the next open.',
+      ...stateFacts(question, facts),
+      !status.is_open && 'An ordinary order placed while it is closed waits for the next open.',
       nextClosure &&
         `${askedDate ? 'After that, the' : 'The'} next market holiday is ${nextClosure.name}, on ${formatCalendarDate(nextClosure.date, 'weekdayMonthDay')}.`,
     ),
@@ -72,6 +107,17 @@ export async function describeHours({
     sources: [{ title: 'New York Stock Exchange calendar', as_of: now.toISOString(), url: null }],
     followUps: [MARKET_QUESTIONS.summary, MARKET_QUESTIONS.movers],
   };
+}
+
+function describeLocalHours(
+  { name, timeZone }: { name: string; timeZone: string },
+  { next_close_at }: MarketStatus,
+  holidays: Holidays,
+): string {
+  const date = getNewYorkDate(new Date(next_close_at));
+  const { opensAt, closesAt } = getSession(date, holidays);
+  const timeFormat = new Intl.DateTimeFormat('en-US', { timeZone, timeStyle: 'short' });
+  return `On ${formatCalendarDate(date, 'weekday')}, the US market trades from ${timeFormat.format(opensAt)} to ${timeFormat.format(closesAt)} ${name}.`;
 }
 
 function findHolidayDate(text: string, closures: Holidays): string | undefined {
@@ -97,6 +143,9 @@ function findNamedDate(text: string, upcomingDates: string[]): string | undefine
     );
     if (namedDate) return namedDate;
   }
+  const [, dayOfMonth] = /\bthe (\d{1,2})(?:st|nd|rd|th)\b/.exec(text) ?? [];
+  if (dayOfMonth)
+    return upcomingDates.find((date) => date.endsWith(`-${dayOfMonth.padStart(2, '0')}`));
   if (/\b(tomorrow|tmrw?)\b/.test(text)) return upcomingDates[1];
   const weekdayText = text.replace('weekend', 'saturday');
   return upcomingDates

@@ -1,7 +1,12 @@
 import type { MarketCardOf } from '@keelson/core/api/coach-cards/marketCards';
 import type { SectorChange } from '@keelson/core/api/marketOverview';
 import { formatPct, formatSignedPct } from '@keelson/core/formatting/numbers';
-import { joinList, joinSentences, type OptionalSentence } from '@keelson/core/formatting/text';
+import {
+  capitalizeFirst,
+  joinList,
+  joinSentences,
+  type OptionalSentence,
+} from '@keelson/core/formatting/text';
 import { findBenchmark, MARKET_SYMBOL } from '@keelson/core/market/benchmarks';
 import { summarizeMarket } from '@keelson/core/market/marketSummary';
 import { type Sector, SECTOR_ETF_SYMBOLS, SECTOR_LABELS } from '@keelson/core/market/sectors';
@@ -30,9 +35,19 @@ import {
 import { summarizePortfolioImpact } from './portfolioImpact';
 import { describeProxy, loadMoveSize } from './securityParts';
 
-export const CAUSE_PATTERN = /\b(why|driv\w+|behind|caus\w+|reason)\b/i;
+export const CAUSE_PATTERN = /\b(why|driv\w+|behind|caus\w+|reason|because|how come)\b/i;
 const NEWS_PATTERN = /\b(news|headlines?)\b/i;
-const RARITY_PATTERN = /\b(unusual|normal|rare|typical|big (deal|move|drop))\b/i;
+const RARITY_PATTERN =
+  /\b(unusual|normal|rare|typical|volatile|nervous|jumpy|a lot|that bad|big (deal|move|drop))\b/i;
+const SIZE_PATTERN = /\b(by how much|how many (points|percent))\b/i;
+/** What people ask about along with the market, although the upstream lacks it. */
+const MISSING_DATA_PATTERNS = {
+  'the VIX': /\bvix\b/i,
+  'figures on jobs or economic growth': /econom|unemploy|jobs|\bgdp\b/i,
+  'futures prices': /futures/i,
+  'exchange rates': /\bthe (?:dollar|euro|yen)\b/i,
+  'other countries’ indexes': /europe|asia|japan|china|\b(?:ftse|dax|nikkei)\b/i,
+};
 const SECOND_INDEX_SYMBOL = 'QQQ';
 
 type BriefCard = MarketCardOf<'market_brief'>;
@@ -54,7 +69,9 @@ export async function describeMarket(request: MarketRequest, index: Subject): Pr
   if (changePct === undefined) return describePerformance(request, index);
 
   const headline = headlines?.[0];
-  const isIndexNamed = request.subjects.length > 0;
+  const isIndexNamed = request.subjects.length > 0 || SIZE_PATTERN.test(question.text);
+  const [missingData] =
+    Object.entries(MISSING_DATA_PATTERNS).find(([, pattern]) => pattern.test(question.text)) ?? [];
   const summary = isIndexNamed
     ? `${index.name} ${describeMove(changePct, isOver)} ${label}`
     : summarizeMarket(changePct, card.sectors, answerPeriod);
@@ -62,6 +79,7 @@ export async function describeMarket(request: MarketRequest, index: Subject): Pr
     ? `In fact, ${summary.replace(/^Stocks/, 'stocks')}`
     : summary;
   const asksRarity = moveSize && RARITY_PATTERN.test(question.text);
+  const finding = asksRarity ? `This is ${describeMoveSize(moveSize)}` : correctedSummary;
   const isCauseFollowUp = asksCause && question.previous?.intent === 'market_overview';
 
   return buildPricedResult(request, {
@@ -69,7 +87,9 @@ export async function describeMarket(request: MarketRequest, index: Subject): Pr
     sentences: isCauseFollowUp
       ? describeSectorSpread(card)
       : [
-          formatLead(asksRarity ? `This is ${describeMoveSize(moveSize)}` : correctedSummary),
+          missingData
+            ? `${formatLead(`I don’t have ${missingData}`)} ${capitalizeFirst(finding)}.`
+            : formatLead(finding),
           answerPeriod.note,
           !isIndexNamed &&
             `The S&P 500 ${describeMove(changePct, isOver)}, going by ${MARKET_SYMBOL}, a fund that tracks it.`,

@@ -14,7 +14,8 @@ import { findMentionedDirection, formatLead } from './marketWording';
 export async function describeMovers(request: MarketRequest): Promise<ToolResult> {
   const { market, question, investor } = request;
   const { gainers, losers } = await market.getOverview();
-  const direction = findMentionedDirection(question.text);
+  const earlierText = question.previous?.topic === 'movers' ? question.previous.text : '';
+  const direction = findMentionedDirection(question.text) ?? findMentionedDirection(earlierText);
   const leadsWithLosers = gainers.length === 0 || (direction === 'down' && losers.length > 0);
   const [[leader, ...others], [opposite]] = leadsWithLosers ? [losers, gainers] : [gainers, losers];
   if (!leader) return reportUnavailable('the day’s biggest movers');

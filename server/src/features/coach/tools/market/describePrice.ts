@@ -1,3 +1,4 @@
+import type { PricePoint } from '@keelson/core/api/ticker';
 import {
   formatDecimal,
   formatQuantity,
@@ -8,6 +9,7 @@ import { joinList, type OptionalSentence } from '@keelson/core/formatting/text';
 import { combineFreshness } from '@keelson/core/market/freshness';
 import { Decimal } from '@keelson/core/math/decimal';
 
+import { type Fact, stateFacts } from '../askedFacts';
 import { listFigures } from '../figures';
 import type { ToolResult } from '../tool';
 import { listSecurityQuestions, MARKET_QUESTIONS } from './followUps';
@@ -28,7 +30,13 @@ import {
   loadSessionCard,
 } from './securityParts';
 
-const EXTENDED_HOURS_PATTERN = /after[ -]?(hours|market)|pre[ -]?market|overnight|futures/i;
+const FEED_PHRASES = {
+  live: 'a live price',
+  delayed: 'a delayed price',
+  end_of_day: 'an end-of-day price',
+};
+const MOVE_CUE =
+  /\b(?:(?<!look |pull |holding |end |what'?s )up|down|green|red|move|react|change|by how much)\b/;
 const THRESHOLD_PATTERN = /\b(?:(under|below|less than)|over|above|more than|past)$/;
 
 export async function describePrice(
@@ -44,22 +52,21 @@ export async function describePrice(
     market.getTicker(subject.instrument),
     loadMoveSize(request, subject),
   ]);
-  const range = statistics.year_range;
+  const facts: Fact[] = [
+    ...listSessionFacts(request, subject, card.points),
+    ...listQuoteFacts(request, subject),
+    {
+      cue: /\b(?:that|this) (?:good|bad|normal|unusual|a lot|a big)\b/,
+      text:
+        moveSize &&
+        quote.change_pct !== 0 &&
+        `For ${subject.name}, that is ${describeMoveSize(moveSize)}.`,
+    },
+  ];
 
   return buildPricedResult(request, {
     freshness: quote,
-    sentences: [
-      ...describeQuote(request, subject),
-      note,
-      moveSize &&
-        quote.change_pct !== 0 &&
-        `For ${subject.name}, that is ${describeMoveSize(moveSize)}.`,
-      describeProxy(subject),
-      range &&
-        `Over the past year ${subject.isProxy ? 'the fund' : 'it'} has ranged between ${formatUsd(range.low)} and ${formatUsd(range.high)}.`,
-      EXTENDED_HOURS_PATTERN.test(question.text) &&
-        'I only have prices from regular trading hours.',
-    ],
+    sentences: [...stateFacts(question, facts, subject.fullName), note, describeProxy(subject)],
     personalNote: describePosition(request, subject),
     figures: listFigures(symbol, 'pct', {
       'return over the past year': statistics.year_return_pct,
@@ -69,28 +76,61 @@ export async function describePrice(
   });
 }
 
-function describeQuote(request: MarketRequest, subject: Subject): string[] {
+function listQuoteFacts(request: MarketRequest, subject: Subject): Fact[] {
   const { fullName, quote, isProxy } = subject;
   const { label, isOver } = getSessionPeriod(request, quote);
   const move = `${describeMove(quote.change_pct, isOver)} ${label}`;
-  if (isProxy) return [formatLead(`${fullName} ${move}`)];
+  if (isProxy) return [{ text: `It ${move}.` }];
 
   const price = formatUsd(quote.price);
   const calculation = describeCalculation(request, subject);
   if (calculation)
-    return [formatLead(calculation), `One share costs ${price}, and the price ${move}.`];
-  if (quote.is_stale)
     return [
-      formatLead(`The last price I have for ${fullName} is ${price}`),
-      `Up to then, it ${describeMove(quote.change_pct, true)} that day.`,
+      { text: `${calculation}.` },
+      { text: `One share costs ${price}, and the price ${move}.` },
     ];
-  if (isOver)
+  if (quote.is_stale) {
     return [
-      formatLead(`${fullName} closed at ${price} ${label}`),
-      `It ${describeMove(quote.change_pct, true)} from ${formatUsd(quote.prev_close)}.`,
+      { text: `The last price I have for ${fullName} is ${price}.` },
+      { text: `Up to then, it ${describeMove(quote.change_pct, true)} that day.` },
     ];
+  }
   const time = formatEasternTime(quote.as_of, request.status.current_date);
-  return [formatLead(`${fullName} is at ${price} as of ${time}`), `It ${move}.`];
+  return [
+    { text: isOver ? `It closed at ${price} ${label}.` : `It is at ${price} as of ${time}.` },
+    { cue: MOVE_CUE, text: `It ${move}, from ${formatUsd(quote.prev_close)}.` },
+  ];
+}
+
+function listSessionFacts(
+  request: MarketRequest,
+  { quote }: Subject,
+  points: PricePoint[],
+): Fact[] {
+  const prices = [Number(quote.price), ...points.map(({ price }) => price)];
+  const time = formatEasternTime(quote.as_of, request.status.current_date);
+  const feed = request.status.is_sample_data ? 'a sample price' : FEED_PHRASES[quote.feed];
+  const facts: Fact[] = [
+    {
+      cue: /\b(?:live|delayed|real.?time)\b.*\?|\b(?:that|this) (?:live|delayed|real.?time)|when was that/,
+      text: `That is ${feed}, from ${time}.`,
+    },
+    {
+      cue: /after[ -]?(?:hours|market)|pre[ -]?market|overnight|futures/,
+      text: 'I only have prices from regular trading hours.',
+    },
+    {
+      cue: /volume|open(?:ed)? at|opening price|\b(?:bid|ask price)\b/,
+      text: 'I have its price and its daily move, but not its volume, opening price or order book.',
+    },
+    {
+      cue: /\b(?:high and low|day['’]?s? (?:high|low|range)|today['’]?s (?:high|low|range)|intraday)/,
+      text:
+        points.length > 0 &&
+        `It has traded between about ${formatUsd(Math.min(...prices))} and ${formatUsd(Math.max(...prices))} ${getSessionPeriod(request, quote).label}.`,
+    },
+  ];
+  return facts.map((fact) => ({ ...fact, isCueRequired: true }));
 }
 
 /** Answers "what do 10 shares cost", "what does $1,000 buy" and "is it under $100". */

@@ -7,7 +7,9 @@ import { ETF_CATEGORIES } from '@keelson/core/market/etfCategories';
 import { SECTOR_LABELS } from '@keelson/core/market/sectors';
 import { Decimal } from '@keelson/core/math/decimal';
 
+import { type Fact, stateFacts } from '../askedFacts';
 import { listFigures } from '../figures';
+import { rateFundFee } from '../lessons/figure-verdicts/rateVerdicts';
 import { FUND_FEE_SOURCE } from '../sources';
 import type { ToolResult } from '../tool';
 import { listSecurityQuestions } from './followUps';
@@ -18,7 +20,7 @@ import {
   type Subject,
 } from './marketRequest';
 import { buildPricedResult } from './marketResult';
-import { describeMove, describeReturn, formatUnsignedUsd, formatLead } from './marketWording';
+import { describeMove, formatUnsignedUsd } from './marketWording';
 import {
   buildPeriodCard,
   describePosition,
@@ -26,8 +28,9 @@ import {
   loadSessionCard,
 } from './securityParts';
 
-const FEE_PATTERN = /\b(fees?|expenses?|er|charges?)\b/i;
-const SIZE_PATTERN = /market ?cap|how (big|large)/i;
+const FEE_PATTERN =
+  /\b(fees?|expenses?|er|charges?|commission|costs? (?:per year|to (?:own|hold)))\b/i;
+const SIZE_CUE = /market ?cap|\b(?:big|large)|\bsize\b|worth|whole company/;
 const FEE_EXAMPLE_AMOUNT = 10_000;
 const MAX_DESCRIPTION_LENGTH = 280;
 
@@ -53,15 +56,16 @@ export async function describeProfile(
   return buildPricedResult(request, {
     freshness: quote,
     sentences: [
-      ...(isStock
-        ? describeCompany(request, subject, statistics)
-        : describeFund(request, subject, etf)),
+      ...stateFacts(
+        request.question,
+        isStock ? listCompanyFacts(subject, statistics) : listFundFacts(subject, etf),
+        isStock ? subject.fullName : symbol,
+      ),
       `A share costs ${formatUsd(quote.price)} and ${describeMove(quote.change_pct, isOver)} ${label}.`,
-      statistics.year_return_pct !== null &&
-        `It ${describeReturn(statistics.year_return_pct)} over the past year${statistics.dividend_yield_pct ? ', counting dividends' : ''}.`,
     ],
     personalNote: describeOwnFee(request, subject, etf) ?? describePosition(request, subject),
     figures: listFigures(symbol, 'pct', {
+      'return over the past year': statistics.year_return_pct,
       'dividend yield': statistics.dividend_yield_pct,
       'worst fall in the past year': statistics.max_drawdown_pct,
     }),
@@ -77,53 +81,68 @@ export async function describeProfile(
 }
 
 /** "$3 on every $10,000" */
-export function describeYearlyFee(expenseRatioPct: number): string {
+function describeYearlyFee(expenseRatioPct: number): string {
   return `${formatUnsignedUsd(new Decimal(expenseRatioPct).times(FEE_EXAMPLE_AMOUNT / 100))} on every ${formatUnsignedUsd(FEE_EXAMPLE_AMOUNT)}`;
 }
 
-function describeCompany(
-  { question }: MarketRequest,
-  { fullName, instrument }: Subject,
+function listCompanyFacts(
+  { symbol, name, instrument }: Subject,
   { market_cap }: TickerStatistics,
-): OptionalSentence[] {
-  const sector = instrument.sector
-    ? ` in the ${SECTOR_LABELS[instrument.sector].toLowerCase()} sector`
-    : ' listed in the US';
-  const size = market_cap && `worth about ${formatAbbreviatedUsd(market_cap)} on the stock market`;
-  const description = getFirstSentence(instrument.description);
-  if (size && SIZE_PATTERN.test(question.text)) {
-    return [
-      formatLead(`${fullName} is ${size}`),
-      'That is its market cap: the share price times the number of shares.',
-      description,
-    ];
-  }
-  const summary = `is a company${sector}${size ? `, ${size}` : ''}`;
-  if (description && !/sector|industry/i.test(question.text))
-    return [`**${description}**`, `It ${summary}.`];
-  return [formatLead(`${fullName} ${summary}`), description];
+): Fact[] {
+  const { sector, description } = instrument;
+  return [
+    {
+      cue: /compet|rival|\b(?:ceo|based|headquarter\w*|employees|founded|who runs)\b/,
+      isCueRequired: true,
+      text: 'I have its business, sector and size, but not its people, history or rivals.',
+    },
+    { cue: /ticker|symbol/, isCueRequired: true, text: `The ticker of ${name} is ${symbol}.` },
+    { text: getFirstSentence(description) },
+    {
+      cue: /sector|industry|\b(?:fund|etf)\b/,
+      text: `It is a company ${sector ? `in the ${SECTOR_LABELS[sector].toLowerCase()} sector` : 'listed in the US'}.`,
+    },
+    {
+      cue: SIZE_CUE,
+      text:
+        market_cap && `It is worth about ${formatAbbreviatedUsd(market_cap)} on the stock market.`,
+    },
+  ];
 }
 
-function describeFund(
-  { question }: MarketRequest,
-  { symbol, instrument }: Subject,
-  etf: CatalogEtf | undefined,
-): OptionalSentence[] {
+function listFundFacts({ instrument }: Subject, etf: CatalogEtf | undefined): Fact[] {
   if (!etf) {
     return [
-      formatLead(`${symbol} is a fund called ${escapeMarkdown(instrument.name)}`),
-      'I don’t know what it holds or charges, so check its issuer’s page before you buy.',
+      { text: `It is a fund called ${escapeMarkdown(instrument.name)}.` },
+      { text: 'I don’t know what it holds or charges, so check its issuer’s page before you buy.' },
     ];
   }
-  const contents = `holds ${etf.sector ? `${SECTOR_LABELS[etf.sector].toLowerCase()} companies` : ETF_CATEGORIES[etf.category].label}`;
-  const fee = `charges about ${formatPct(etf.expenseRatioPct, 2)} a year, or ${describeYearlyFee(etf.expenseRatioPct)}`;
-  const asksFee = FEE_PATTERN.test(question.text);
+  const contents = etf.sector
+    ? `${SECTOR_LABELS[etf.sector].toLowerCase()} companies`
+    : ETF_CATEGORIES[etf.category].label;
+  const fee = formatPct(etf.expenseRatioPct, 2);
   return [
-    formatLead(asksFee ? `${symbol} ${fee}` : `${symbol} is a fund that ${contents}`),
-    `Its full name is ${etf.name}, and it ${asksFee ? contents : fee}.`,
-    !etf.isBroad && 'It is a narrow fund, so it is no substitute for a broad one.',
-    /holdings|what'?s in|inside/i.test(question.text) &&
-      'I don’t have its list of holdings; its issuer publishes one.',
+    {
+      cue: /\b(?:that|fee|ratio) (?:good|bad|ok|low|high|cheap|expensive|a lot)\b|\b(?:high|low) fee/,
+      isCueRequired: true,
+      text: `Its ${fee} fee is ${rateFundFee(etf.expenseRatioPct)}.`,
+    },
+    {
+      cue: /how many|holdings|which (?:companies|stocks)|biggest ones/,
+      isCueRequired: true,
+      text: `I don’t have its list of holdings, which ${etf.issuer} publishes.`,
+    },
+    { cue: /\bwho\b|issuer/, isCueRequired: true, text: `It is run by ${etf.issuer}.` },
+    { text: `It is a fund that holds ${contents}.` },
+    {
+      cue: FEE_PATTERN,
+      text: `It charges about ${fee} a year, or ${describeYearlyFee(etf.expenseRatioPct)}.`,
+    },
+    { text: `Its full name is ${etf.name}.` },
+    {
+      cue: /diversif/,
+      text: !etf.isBroad && 'It is a narrow fund, so it is no substitute for a broad one.',
+    },
   ];
 }
 

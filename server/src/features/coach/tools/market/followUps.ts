@@ -42,6 +42,7 @@ const SECURITY_QUESTIONS = {
     topic: 'performance',
   },
   range: { text: 'What is the 52-week range of {symbol}?', intent: 'quote', topic: 'range' },
+  risk: { text: 'How risky is {symbol}?', intent: 'quote', topic: 'risk' },
   dividend: { text: 'Does {symbol} pay a dividend?', intent: 'quote', topic: 'dividend' },
   headlines: { text: '{symbol} headlines', intent: 'news', topic: 'headlines' },
   move: { text: 'Why did {symbol} move today?', intent: 'news', topic: 'move_explanation' },

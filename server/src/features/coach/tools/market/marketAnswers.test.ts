@@ -116,7 +116,7 @@ describe('a security', () => {
 
     // 80 / 64, and (80 + 4) / 64
     expect(text).toContain('is up 25.00% over the past year');
-    expect(text).toContain('With dividends reinvested it gained 31.3%');
+    expect(text).toContain('It gained 31.3% with dividends reinvested');
   });
 
   test('with too short a history is measured from a named date', async () => {

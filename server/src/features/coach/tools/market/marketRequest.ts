@@ -6,7 +6,7 @@ import { describeTradingDate } from '@keelson/core/market/freshness';
 import { getRangePeriod, type Period } from '@keelson/core/market/performance';
 import { getNextTradingDate } from '@keelson/core/market/tradingCalendar';
 import type { InvestorHolding } from '@keelson/core/planning/investor';
-import { uniq } from 'es-toolkit';
+import { difference, isEqual, uniq } from 'es-toolkit';
 
 import type { LookbackPeriod, RoutedQuestion } from '../../understanding/question';
 import { createTextResult, reportUnknownSymbols } from '../commonResults';
@@ -47,9 +47,10 @@ export type AnswerPeriod = {
 };
 
 export async function loadMarketRequest(
-  question: RoutedQuestion,
+  routedQuestion: RoutedQuestion,
   context: ToolContext,
 ): Promise<MarketRequest> {
+  const question = { ...routedQuestion, proxySymbols: listOwnProxySymbols(routedQuestion) };
   const symbols = uniq([...question.symbols, ...question.proxySymbols]).slice(0, MAX_SUBJECT_COUNT);
   const status = await context.market.getStatus();
   const subjects = await loadSubjects(context, symbols, question.symbols);
@@ -57,6 +58,34 @@ export async function loadMarketRequest(
     (symbol) => !subjects.some((subject) => subject.symbol === symbol),
   );
   return { ...context, question, status, subjects, unpricedSymbols };
+}
+
+/** After "Intel vs the S&P 500", "how risky is it?" is about Intel alone. */
+function listOwnProxySymbols({
+  intent,
+  symbols,
+  proxySymbols,
+  previous,
+}: RoutedQuestion): string[] {
+  const leavesComparison =
+    intent !== 'comparison' && symbols.length > 0 && previous?.symbols.length;
+  return leavesComparison ? difference(proxySymbols, previous.proxySymbols) : proxySymbols;
+}
+
+/** The question's period, unless it is inherited from a question on another topic. */
+export function findOwnLookback({
+  lookback,
+  topic,
+  previous,
+}: RoutedQuestion): LookbackPeriod | null {
+  if (!previous || !isEqual(lookback, previous.lookback)) return lookback;
+  return previous.topic === topic ? findOwnLookback(previous) : null;
+}
+
+/** The lump sum of the question, or of the question on the same topic that it continues. */
+export function findAskedAmount({ amounts, topic, previous }: RoutedQuestion): number | undefined {
+  const amount = amounts.find(({ cadence }) => cadence === 'once')?.value;
+  return amount ?? (previous?.topic === topic ? findAskedAmount(previous) : undefined);
 }
 
 /** A symbol outside `namedSymbols` takes the name of the index or asset that it tracks. */

@@ -1,3 +1,4 @@
+import type { CoachCard } from '@keelson/core/api/coach-cards/coachCard';
 import { omit, pick } from 'es-toolkit';
 
 import type { RoutedQuestion } from '../../../understanding/question';
@@ -42,7 +43,7 @@ const CASH_LESSON_SLUGS = [
 ];
 const CASH_PATTERN =
   /\b(?:hysa|apy|cds?|savings account|in savings|high.yield savings|treasur\w+|t[ -]?bills?|with interest)\b|(?<!compound )\binterest (?:on|will|would|do|does|from|earned)\b/;
-const INVESTING_PATTERN = /\b(?:stocks?|the market|invested|index|etfs?|401k|ira)\b/;
+const INVESTING_PATTERN = /\b(?:stocks?|the market|invest\w*|index|etfs?|401k|ira)\b/;
 
 export function isSolvable(question: RoutedQuestion): question is SolvableQuestion {
   return question.intent === 'calculation' && question.topic !== 'breakdown';
@@ -99,6 +100,8 @@ async function solveStep(
 
   const solver = selectSolver(question.topic, text, previous?.state.solver);
   let state = carryState(previous?.state, solver, text, hasAmount);
+  if (state.texts.length === 0 && interruption?.cards.some(isCashCard))
+    state = { ...state, isAboutCash: true };
   if (referredTurn) state = applyReferredTurn(state, referredTurn, context);
   state = applyAccountType(state, text);
 
@@ -163,14 +166,7 @@ function applyReferredTurn(
     readQuotedInputs(turn),
     state.solver.slots.map(({ name }) => name),
   );
-  const isAboutCash =
-    state.isAboutCash ||
-    turn.cards.some(
-      (card) =>
-        card.type === 'treasury_yields' ||
-        (card.type === 'lesson' && CASH_LESSON_SLUGS.includes(card.slug)),
-    );
-  const quotedState = addInputs({ ...state, isAboutCash }, quotedInputs);
+  const quotedState = addInputs(state, quotedInputs);
 
   // The "10 year" of a yield is not a time span, and money to invest is not a debt.
   const hasOwnFigures =
@@ -178,6 +174,13 @@ function applyReferredTurn(
   if (!hasOwnFigures) return quotedState;
   const { inputs, cadences, texts } = solveMessage(normalizeText(text), quotedState, context).state;
   return addInputs({ ...quotedState, cadences, texts }, inputs);
+}
+
+function isCashCard(card: CoachCard): boolean {
+  return (
+    card.type === 'treasury_yields' ||
+    (card.type === 'lesson' && CASH_LESSON_SLUGS.includes(card.slug))
+  );
 }
 
 /** "And in stocks?" after a savings account calls for another rate. */

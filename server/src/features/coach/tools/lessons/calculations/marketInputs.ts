@@ -4,12 +4,13 @@ import { round } from 'es-toolkit';
 
 import { getNewYorkDate } from '../../../../../calendar/newYorkTime';
 import type { RoutedQuestion } from '../../../understanding/question';
-import { createMarketSource, FUND_FEE_SOURCE } from '../../sources';
+import { createMarketSource, FUND_FEE_SOURCE, loadHoldingsSource } from '../../sources';
 import type { Source, ToolContext } from '../../tool';
 import type { Solver } from './calculation';
 import type { Inputs } from './reading/inputs';
 import { dividendIncomeSolver } from './solvers/dividendIncomeSolver';
 import { feeDragSolver } from './solvers/feeDragSolver';
+import { breakEvenSolver } from './solvers/returnSolvers';
 
 /** Current market figures that a calculation uses. `description` completes "I assumed …". */
 export type MarketInputs = { inputs: Inputs; description: string; source: Source };
@@ -29,10 +30,28 @@ export async function loadMarketInputs(
 
   const symbols =
     question.symbols.length > 0 ? question.symbols : (question.previous?.symbols ?? []);
+  if (solver === breakEvenSolver && /^\D*\b(?:i|me|my|even)\b\D*$/i.test(question.text))
+    return loadHoldingValues(symbols, context);
   if (solver === feeDragSolver) return readFundFees(symbols);
   return solver === dividendIncomeSolver && symbols[0]
     ? loadDividendYield(symbols[0], context)
     : null;
+}
+
+async function loadHoldingValues(
+  symbols: string[],
+  context: ToolContext,
+): Promise<MarketInputs | null> {
+  const holding = context.investor?.portfolio.holdings.find(({ symbol }) =>
+    symbols.includes(symbol),
+  );
+  if (!holding?.value || !holding.gain) return null;
+  const endValue = Number(holding.value);
+  return {
+    inputs: { startValue: endValue - Number(holding.gain), endValue },
+    description: `the cost and value of your ${holding.symbol}`,
+    source: await loadHoldingsSource(context),
+  };
 }
 
 function readFundFees(symbols: string[]): MarketInputs | null {

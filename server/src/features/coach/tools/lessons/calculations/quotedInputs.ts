@@ -15,6 +15,8 @@ export function readQuotedInputs({ question, cards }: Turn): Inputs {
     const point = selectYieldPoint(listYieldPoints(card.yields), question);
     return point ? { returnPct: round(point.yieldPct, 2) } : {};
   }
+  if (card?.type === 'quote' && card.price_range)
+    return { startValue: Number(card.price_range.high), endValue: Number(card.quote.price) };
   const reading = card?.type === 'inflation_rate' && card.readings.at(-1);
   return reading ? { inflationPct: round(reading.annual_pct, 1) } : {};
 }

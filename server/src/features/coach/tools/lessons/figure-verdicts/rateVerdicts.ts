@@ -24,13 +24,18 @@ import { findRating, type VerdictRequest } from './verdictRequest';
 const MAX_MODERATE_FEE_PCT = 0.5;
 const STOCK_RETURN = formatExactPct(RETURN_ASSUMPTIONS.classes.us_stocks.compoundReturnPct);
 
-export function assessFundFee(feePct: number, request: VerdictRequest): LessonNote | null {
-  const rating = findRating(feePct, [
+/** Completes "The fee is …". */
+export function rateFundFee(feePct: number): string {
+  return findRating(feePct, [
     [0.1, 'low, in line with the cheapest funds'],
     [MAX_MODERATE_FEE_PCT, 'moderate, though you can pay less'],
     [1, 'high for an index fund'],
     [Infinity, 'high for any fund'],
   ]);
+}
+
+export function assessFundFee(feePct: number, request: VerdictRequest): LessonNote | null {
+  const rating = rateFundFee(feePct);
   const asksIfHigh = /\b(?:high|expensive|a lot|too much)\b/i.test(request.question.text);
   const confirmation = asksIfHigh && feePct > MAX_MODERATE_FEE_PCT ? 'Yes, ' : '';
   const verdict = `**${confirmation}${formatExactPct(feePct)} is ${rating}.** Broad index funds charge about ${formatExactPct(INDEX_FUND_FEE_PCT)}.`;

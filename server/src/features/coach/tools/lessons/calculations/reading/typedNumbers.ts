@@ -44,7 +44,7 @@ const ALTERNATIVE_PATTERN =
 
 /** In "the interest on $5,000 a month", the cadence belongs to the result. */
 const BALANCE_PATTERN =
-  /\b(?:pay|pays|earn|interest|yield|dividends) on #|\b(?:pull|take|withdraw|draw|get|make|income|dividends)(?: out)? (?:from|off|out of) #/;
+  /\b(?:pay|pays|earn|interest|yield|dividends) on #|\b(?:pull|take|withdraw|draw|get|make|income|dividends)(?: out)? (?:from|off|out of) #|\b(?:would|will|does) #.* (?:generate|bring|yield|produce|support)/;
 /** A larger amount is a balance, whatever cadence stands beside it. */
 const MAX_RECURRING_AMOUNT = { yearly: 400_000, other: 40_000 };
 
