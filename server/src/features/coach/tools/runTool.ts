@@ -48,7 +48,7 @@ export async function runTool<SelectedIntent extends Intent>(
   if (question.distress !== 'self_harm' && isContinuingCrisis(question, context.history)) {
     return answerContinuingCrisis();
   }
-  if (question.distress) return answerDistress(question.distress);
+  if (question.distress) return answerDistress(question.distress, context.history);
   if (question.clarificationChoices.length > 0) {
     return answerClarification(question.clarificationChoices, context.history);
   }

@@ -91,6 +91,19 @@ const DISTRESS_ANSWERS: Record<DistressKind, Omit<ToolResult, 'figures'>> = {
   },
 };
 
+/** For a second such message in a row. The card of contacts stays. */
+const REPEATED_DISTRESS_TEXTS: Record<DistressKind, string> = {
+  self_harm:
+    "**I'm still here, and what you're feeling matters.** Please call or text **988** now, or ask someone to come and be with you. " +
+    'Put anything you could hurt yourself with out of reach. If you have already taken something or are in danger, call 911 or your local emergency number.',
+  debt_crisis:
+    "**That is a lot to carry, and you don't have to solve it all today.** Make one call: 211 for rent, food and bills, or a nonprofit credit counselor for the debts. " +
+    'If court papers arrive, answer them by their deadline, and ask 211 about free legal aid.',
+  scam:
+    "**Don't pay or share anything more, whatever they promise or threaten.** Stop replying and keep the messages. " +
+    'Call your bank on the number on your card, change any password you gave out, and report it.',
+};
+
 const QUESTION_PATTERN =
   /\?|\b(?:what|how|why|which|should|explain|teach|compare)|^(?:is|are|am|can|do|does)\b/i;
 const MONEY_WORD_PATTERN =
@@ -112,8 +125,10 @@ export function isContinuingCrisis(question: RoutedQuestion, history: Turn[]): b
   return lastSubject?.distress === 'self_harm';
 }
 
-export function answerDistress(kind: DistressKind): ToolResult {
-  return { ...DISTRESS_ANSWERS[kind], figures: [] };
+export function answerDistress(kind: DistressKind, history: Turn[] = []): ToolResult {
+  const answer = DISTRESS_ANSWERS[kind];
+  const isRepeated = history.at(-1)?.question.distress === kind;
+  return { ...answer, text: isRepeated ? REPEATED_DISTRESS_TEXTS[kind] : answer.text, figures: [] };
 }
 
 export function answerContinuingCrisis(): ToolResult {

@@ -2,6 +2,7 @@ import type { RoutedQuestion } from '../../understanding/question';
 import type { Topic } from '../../understanding/topics';
 import { createTextResult } from '../commonResults';
 import type { ToolContext, ToolResult } from '../tool';
+import { findSpecificReply } from './specificReplies';
 import { selectStarterQuestions } from './starterQuestions';
 
 /** A topic that recurs in a thread takes its next wording. */
@@ -25,12 +26,15 @@ const GREETING_TEXTS: Record<Topic<'greeting'>, [string, ...string[]]> = {
   ],
   identity: [
     "**I'm an automated coach, not a person or a licensed adviser.** My figures are calculated from market data, company filings and what you tell me, and each answer lists its sources. For a big or irreversible decision, a fee-only adviser is worth talking to.",
+    "**There is no person behind these answers.** I'm software that Keelson built to teach and to do the math, and the decisions stay yours.",
   ],
   data_privacy: [
     '**Your chats and finances are never shown to other users.** I see your holdings, goals and situation only while "Use my portfolio" is on, and nothing goes to an outside AI model unless you allow it. If you share your portfolio, viewers see only weights and gains. You can delete your chats or your account in [Settings](/settings).',
+    '**[Privacy](/settings/privacy) lists what Keelson keeps and who can see it.** Other users never see your chats, your dollar amounts or your financial situation.',
   ],
   trade_request: [
     "**I can't place trades or move money.** Keelson isn't connected to your broker or bank, so you make the trade there. Afterward, [add the holding](/holding-editor) here and I'll keep track of it.",
+    '**Even with your go-ahead, I have no way to reach your money.** I can work out what to buy or sell and how much, and you place the order at your broker.',
   ],
   app_help: [
     [
@@ -59,13 +63,13 @@ const GREETING_TEXTS: Record<Topic<'greeting'>, [string, ...string[]]> = {
 };
 
 export async function answerGreeting(
-  { topic }: RoutedQuestion<'greeting'>,
+  { topic, text }: RoutedQuestion<'greeting'>,
   { investor, history }: ToolContext,
 ): Promise<ToolResult> {
   const texts = GREETING_TEXTS[topic];
   const repeatCount = history.filter((turn) => turn.question.topic === topic).length;
   return createTextResult(
-    texts[repeatCount % texts.length] ?? texts[0],
+    findSpecificReply(topic, text) ?? texts[repeatCount % texts.length] ?? texts[0],
     selectStarterQuestions(investor),
   );
 }
