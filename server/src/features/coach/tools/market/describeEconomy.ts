@@ -1,7 +1,7 @@
 import type { TreasuryYields } from '@keelson/core/api/market';
 import { formatCalendarDate } from '@keelson/core/formatting/dates';
 import { formatDecimal, formatPct } from '@keelson/core/formatting/numbers';
-import { capitalizeFirst, joinList, joinSentences } from '@keelson/core/formatting/text';
+import { capitalizeFirst, joinSentences } from '@keelson/core/formatting/text';
 import {
   FED_INFLATION_TARGET_PCT,
   listYieldPoints,
@@ -21,7 +21,6 @@ import { type MarketRequest, reportUnavailable } from './marketRequest';
 import { formatUnsignedUsd } from './marketWording';
 
 const EXAMPLE_AMOUNT = 1000;
-const BENCHMARK_MONTH_COUNTS = [3, 24, 120];
 const TREND_CUE =
   /\b(?:up|down|higher|lower|ris\w+|fall\w*|fell|jump\w*|chang\w+|ago|last (?:week|month|year))\b/;
 const TREASURY_PATTERN = /treasur|yields?\b|bills?\b|\d[ -]?[my]/i;

@@ -1,7 +1,6 @@
 import type { TickerStatistics } from '@keelson/core/api/ticker';
 import { escapeMarkdown } from '@keelson/core/formatting/markdown';
 import { formatAbbreviatedUsd, formatPct, formatUsd } from '@keelson/core/formatting/numbers';
-import type { OptionalSentence } from '@keelson/core/formatting/text';
 import { type CatalogEtf, findCatalogEtf } from '@keelson/core/market/etfCatalog';
 import { ETF_CATEGORIES } from '@keelson/core/market/etfCategories';
 import { SECTOR_LABELS } from '@keelson/core/market/sectors';
