@@ -11,6 +11,7 @@ type FittedTextProps = Pick<TextProps, 'color' | 'align' | 'role' | 'isTabular'>
   children: string;
   /** Follows the text, smaller and muted. */
   suffix?: string;
+  maxFontScale?: number;
 };
 
 const SUFFIX_SCALE = 0.6;
@@ -24,10 +25,11 @@ export function FittedText({
   variant,
   children,
   suffix = '',
+  maxFontScale = maxFontScales.compact,
   ...textProps
 }: FittedTextProps): ReactElement {
   const { width, onLayout } = useLayoutSize();
-  const fontScale = Math.min(useWindowDimensions().fontScale, maxFontScales.compact);
+  const fontScale = Math.min(useWindowDimensions().fontScale, maxFontScale);
   const widthInEms = estimateWidthInEms(children) + estimateWidthInEms(suffix) * SUFFIX_SCALE;
   const fittingSize = width > 0 ? Math.floor(width / (widthInEms * fontScale)) : Infinity;
   const { fontSize: fullSize, letterSpacing } = { letterSpacing: 0, ...textVariants[variant] };
@@ -39,7 +41,7 @@ export function FittedText({
         {...textProps}
         variant={variant}
         numberOfLines={1}
-        maxFontSizeMultiplier={maxFontScales.compact}
+        maxFontSizeMultiplier={maxFontScale}
         style={{ fontSize, letterSpacing: (letterSpacing * fontSize) / fullSize }}
       >
         {children}

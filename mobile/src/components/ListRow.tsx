@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View, type AccessibilityProps } from 'react-native';
 
 import { colors, spacing, type ColorName } from '@/theme/tokens';
+import { maxFontScales } from '@/theme/typography';
 
 import { FittedText } from './FittedText';
 import { Icon } from './Icon';
@@ -78,7 +79,7 @@ export function ListRow({
       {leading}
       <View style={styles.text}>
         {isTitleFitted ? (
-          <FittedText variant="bodyStrong" color={titleColor}>
+          <FittedText variant="bodyStrong" maxFontScale={maxFontScales.regular} color={titleColor}>
             {title}
           </FittedText>
         ) : (

@@ -9,7 +9,7 @@ import { Row } from './Flex';
 import { IconButton } from './IconButton';
 import { PresentationContext } from './screenPresentation';
 import { ScrollPositionContext } from './scrollPosition';
-import { Text } from './Text';
+import { CompactTextScale, Text } from './Text';
 import { useLayoutSize } from './useLayoutSize';
 
 type StackHeaderProps = {
@@ -52,7 +52,7 @@ export function StackHeader({
         </Text>
       ) : null}
       <Row justify="flex-end" style={styles.actions} onLayout={onLayout}>
-        {actions}
+        <CompactTextScale>{actions}</CompactTextScale>
       </Row>
     </Row>
   );

@@ -48,7 +48,8 @@ type MarkersProps = Pick<LineChartProps, 'series'> & { scale: PlotScale; index: 
 const DOT_SIZE = 9;
 /** Room around the plot for the dot at an extreme value. */
 const PLOT_INSET = 6;
-const LABEL_HEIGHT = 20;
+/** At the largest text size, with its margin. */
+const MAX_LABEL_HEIGHT = 26;
 const NO_BANDS: readonly Band[] = [];
 
 export function LineChart({
@@ -117,7 +118,10 @@ export function LineChart({
 
 function Guides({ bands, referenceLine, scale, width, height }: GuidesProps): ReactElement {
   const lineY = scale.getY(referenceLine?.value ?? 0);
-  const labelTop = lineY > LABEL_HEIGHT ? lineY - LABEL_HEIGHT : lineY + spacing.xs;
+  const labelPosition =
+    lineY > MAX_LABEL_HEIGHT
+      ? { bottom: height - PLOT_INSET * 2 - lineY + spacing.xs }
+      : { top: lineY + spacing.xs };
   return (
     <>
       <Svg width={width} height={height} style={styles.guides}>
@@ -143,11 +147,7 @@ function Guides({ bands, referenceLine, scale, width, height }: GuidesProps): Re
         </G>
       </Svg>
       {referenceLine?.label !== undefined && (
-        <AxisLabel
-          color="text"
-          weight="semibold"
-          style={[styles.referenceLabel, { top: labelTop }]}
-        >
+        <AxisLabel color="text" weight="semibold" style={[styles.referenceLabel, labelPosition]}>
           {referenceLine.label}
         </AxisLabel>
       )}

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '@/theme/tokens';
+import { maxFontScales } from '@/theme/typography';
 
 import { Icon } from '../Icon';
 import { IconButton } from '../IconButton';
@@ -27,6 +28,7 @@ export function SearchField(props: SearchFieldProps): ReactElement {
       autoComplete="off"
       autoCorrect={false}
       enterKeyHint="search"
+      maxFontSizeMultiplier={maxFontScales.compact}
       leading={<Icon name="search" />}
       trailing={
         value !== '' && (

@@ -56,7 +56,7 @@ export function SliderField({
 
   return (
     <View>
-      <Row>
+      <Row isWrapping>
         <Text variant="caption" style={styles.label}>
           {term === undefined ? label : <Term name={term}>{label}</Term>}
         </Text>
@@ -112,7 +112,7 @@ function roundSliderValue(value: number): number {
 }
 
 const styles = StyleSheet.create({
-  label: { flex: 1 },
+  label: { flex: 1, minWidth: '35%' },
   valueButton: { flexDirection: 'row', alignItems: 'center', gap: 6 },
   track: { marginTop: -spacing.xs, marginBottom: -spacing.sm },
   slider: {

@@ -45,9 +45,7 @@ export function ChoiceSheet<Value>({
             title={choice.label}
             subtitle={choice.description}
             leading={choice.leading}
-            valueDetail={
-              choice.value === value && <Icon name="checkCircleFilled" color="primary" />
-            }
+            trailing={choice.value === value && <Icon name="checkCircleFilled" color="primary" />}
             hasDivider={index > 0}
             onPress={() => selectValue(choice.value)}
           />

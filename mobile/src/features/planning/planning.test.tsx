@@ -3,6 +3,8 @@ import { UNKNOWN_SITUATION } from '@keelson/core/planning/situation';
 import { formatProbability } from '@keelson/core/planning/successProbability';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
+import { AnswerCards } from '@/features/coach/cards/AnswerCards';
+
 import { createTestInvestor } from '../../../../test/support/testInvestor';
 import { failEndpoint, getRequests, stubEndpoint } from '../../../jest/fakeApi';
 import { onScreenRemoved, router } from '../../../jest/fakeRouter';
@@ -159,6 +161,25 @@ describe('coach cards', () => {
     const onAsk = await answerDebtPrompt();
 
     await waitFor(() => expect(onAsk).toHaveBeenCalledWith('And $500?'));
+  });
+
+  test('a second plan does not repeat the account note of the first', () => {
+    const plan = {
+      type: 'plan',
+      risk_band: 'balanced',
+      steps: [],
+      later_funds: [],
+      basis: [],
+      account_note: 'Hold this in an IRA.',
+    };
+    const cards = [
+      { ...plan, title: 'Now' },
+      { ...plan, title: 'Each month' },
+    ];
+
+    renderScreen(<AnswerCards cards={cards} onAsk={jest.fn()} />);
+
+    expect(screen.getAllByText('Hold this in an IRA.')).toHaveLength(1);
   });
 
   test('saving a typed debt keeps the stored debts', async () => {

@@ -32,7 +32,13 @@ export function AnswerCards({ cards: allCards, onAsk }: AnswerCardsProps): React
   return (
     <>
       {cards.map((card, index) => (
-        <AnswerCard key={index} card={card} footer={footer} onAsk={onAsk} />
+        <AnswerCard
+          key={index}
+          card={card}
+          previousCard={cards[index - 1]}
+          footer={footer}
+          onAsk={onAsk}
+        />
       ))}
     </>
   );

@@ -3,6 +3,8 @@ import type { ComponentType, ReactNode } from 'react';
 
 export type CardViewProps<Card extends CoachCard> = {
   card: Card;
+  /** The card above this one in the same answer. */
+  previousCard?: CoachCard;
   /** Sends `question` as the user's next message in this chat. */
   onAsk: (question: string) => void;
   /** The link to a lesson, for the card types that `extractFooterLesson` pairs with one. */

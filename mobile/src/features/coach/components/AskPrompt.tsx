@@ -9,16 +9,17 @@ import { askCoach } from '@/navigation/askCoach';
 import { colors, radii, spacing } from '@/theme/tokens';
 import { applyOpacity } from '@/theme/tones';
 
-import { COMPOSER_PLACEHOLDER } from './ComposerInput';
+import { useComposerPlaceholder } from '../hooks/useComposerPlaceholder';
 
 /** Looks like the composer, and opens a new chat. */
 export function AskPrompt(): ReactElement {
   const isNarrow = useIsNarrow();
+  const placeholder = useComposerPlaceholder();
   return (
     <Touchable style={styles.prompt} onPress={() => askCoach()}>
       {!isNarrow && <Icon name="coach" color="coach" size={20} />}
       <Text numberOfLines={1} style={styles.text}>
-        {COMPOSER_PLACEHOLDER}
+        {placeholder}
       </Text>
       <View style={styles.arrow}>
         <Icon name="arrowRight" color="text" size={20} />

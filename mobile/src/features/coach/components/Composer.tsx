@@ -7,7 +7,7 @@ import { FieldError } from '@/components/fields/FieldError';
 import { SwitchField } from '@/components/fields/SwitchField';
 import { Row } from '@/components/Flex';
 import { IconButton } from '@/components/IconButton';
-import { Text } from '@/components/Text';
+import { CompactTextScale, Text } from '@/components/Text';
 import { colors, spacing } from '@/theme/tokens';
 
 import { useCoachStatus } from '../hooks/useCoachStatus';
@@ -55,15 +55,17 @@ export function Composer({
           <SendBlockerNotice blocker={blocker} />
         </View>
       )}
-      <Row justify="space-between" gap="none" isWrapping>
-        <SwitchField
-          variant="coach"
-          label="Use my portfolio"
-          isOn={toggle.isOn}
-          onChange={toggle.setIsOn}
-        />
-        <Counter draftLength={draft.length} />
-      </Row>
+      <CompactTextScale>
+        <Row justify="space-between" gap="none" isWrapping>
+          <SwitchField
+            variant="coach"
+            label="Use my portfolio"
+            isOn={toggle.isOn}
+            onChange={toggle.setIsOn}
+          />
+          <Counter draftLength={draft.length} />
+        </Row>
+      </CompactTextScale>
       <Row align="flex-end">
         <ComposerInput
           value={draft}

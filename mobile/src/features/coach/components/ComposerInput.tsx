@@ -2,8 +2,11 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
 
 import { Text } from '@/components/Text';
+import { useHasLargeText } from '@/components/useHasLargeText';
 import { colors, sizes, spacing } from '@/theme/tokens';
 import { maxFontScales, textVariants } from '@/theme/typography';
+
+import { useComposerPlaceholder } from '../hooks/useComposerPlaceholder';
 
 type ComposerInputProps = {
   value: string;
@@ -11,8 +14,6 @@ type ComposerInputProps = {
   onFocusChange: (isFocused: boolean) => void;
 };
 
-export const COMPOSER_PLACEHOLDER = 'Ask about money or markets';
-const MAX_VISIBLE_LINE_COUNT = 4;
 const VERTICAL_PADDING = 11;
 
 /** A one-line input that grows with its text, and then scrolls. */
@@ -22,6 +23,9 @@ export function ComposerInput({
   onFocusChange,
 }: ComposerInputProps): ReactElement {
   const [isFocused, setIsFocused] = useState(false);
+  const placeholder = useComposerPlaceholder();
+  // More lines of large text would leave no room for the chat above the keyboard.
+  const maxLineCount = useHasLargeText() ? 2 : 4;
 
   function handleFocusChange(hasFocus: boolean): void {
     setIsFocused(hasFocus);
@@ -31,14 +35,14 @@ export function ComposerInput({
   return (
     <View style={[styles.box, isFocused && styles.focused]}>
       {/* An invisible copy sets the height: a multiline TextInput does not shrink when code clears it. */}
-      <Text aria-hidden numberOfLines={MAX_VISIBLE_LINE_COUNT} style={styles.sizer}>
+      <Text aria-hidden numberOfLines={maxLineCount} style={styles.sizer}>
         {`${value} `}
       </Text>
       <TextInput
         aria-label="Message"
         multiline
         value={value}
-        placeholder={COMPOSER_PLACEHOLDER}
+        placeholder={placeholder}
         placeholderTextColor={colors.textSecondary}
         selectionColor={colors.coach}
         keyboardAppearance="dark"

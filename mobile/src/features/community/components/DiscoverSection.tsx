@@ -11,7 +11,7 @@ import { Column, Row } from '@/components/Flex';
 import { QueryView } from '@/components/QueryView';
 import { SectionHeading } from '@/components/SectionHeading';
 import { Skeleton } from '@/components/Skeleton';
-import { Text } from '@/components/Text';
+import { CompactTextScale, Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import { radii, spacing } from '@/theme/tokens';
 
@@ -48,7 +48,9 @@ export function DiscoverSection(): ReactElement | null {
             contentContainerStyle={styles.cards}
           >
             {portfolios.map((portfolio) => (
-              <DiscoverCard key={portfolio.id} portfolio={portfolio} />
+              <CompactTextScale key={portfolio.id}>
+                <DiscoverCard portfolio={portfolio} />
+              </CompactTextScale>
             ))}
           </ScrollView>
         )}

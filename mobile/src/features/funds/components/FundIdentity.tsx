@@ -20,7 +20,7 @@ export function FundIdentity({
   return (
     <Row gap="md">
       <Avatar name={name} size={FUND_AVATAR_SIZE} />
-      <Column flex={1} gap="none">
+      <Column flex={1} gap="xs">
         <Text role="heading" variant={isLarge ? 'title' : 'heading'}>
           {name}
         </Text>

@@ -1,13 +1,11 @@
 import type { CalculatorId, CalculatorInputs } from '@keelson/core/api/calculators';
 import { resolveCalculatorInputs } from '@keelson/core/calculators/calculatorCatalog';
 import { useState, type ReactElement, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
 
 import { Card } from '@/components/Card';
-import { Disclosure } from '@/components/Disclosure';
-import { Column } from '@/components/Flex';
+import { CardDetails } from '@/components/CardDetails';
 import { Footnote } from '@/components/Footnote';
-import { spacing } from '@/theme/tokens';
+import { useIsNarrow } from '@/components/useIsNarrow';
 
 import { CalculatorChart } from './CalculatorChart';
 import { CalculatorSlider } from './CalculatorSlider';
@@ -25,6 +23,7 @@ type CalculatorProps = {
 };
 
 const MAX_COMPACT_SLIDER_COUNT = 3;
+const CHART_HEIGHTS = { compact: 110, regular: 150 };
 
 export function Calculator({
   calculator,
@@ -34,6 +33,7 @@ export function Calculator({
   footer,
   onInputChange,
 }: CalculatorProps): ReactElement {
+  const isNarrow = useIsNarrow();
   const startingInputs = resolveCalculatorInputs(calculator, initialInputs);
   const [inputs, setInputs] = useState(startingInputs);
   const { sliders, presentOutput } = CALCULATOR_VIEWS[calculator];
@@ -61,18 +61,19 @@ export function Calculator({
 
   return (
     <Card hasCoachEdge>
-      <CalculatorChart label={label} output={output} />
+      <CalculatorChart
+        label={label}
+        output={output}
+        height={CHART_HEIGHTS[isCompact || isNarrow ? 'compact' : 'regular']}
+      />
       {mainSliders.map(renderSlider)}
       {isCompact ? (
-        <Column style={styles.details}>
-          <Disclosure
-            variant="caption"
-            title={mainSliders.length < sliders.length ? 'More options' : 'What this assumes'}
-          >
-            {sliders.filter((slider) => !mainSliders.includes(slider)).map(renderSlider)}
-            {assumptions}
-          </Disclosure>
-        </Column>
+        <CardDetails
+          title={mainSliders.length < sliders.length ? 'More options' : 'What this assumes'}
+        >
+          {sliders.filter((slider) => !mainSliders.includes(slider)).map(renderSlider)}
+          {assumptions}
+        </CardDetails>
       ) : (
         assumptions
       )}
@@ -80,8 +81,3 @@ export function Calculator({
     </Card>
   );
 }
-
-const styles = StyleSheet.create({
-  // The disclosure's touch target already provides this space.
-  details: { marginVertical: -spacing.md },
-});

@@ -9,9 +9,9 @@ import { Text } from '@/components/Text';
 
 import type { CalculatorOutput } from './calculatorOutput';
 
-type CalculatorChartProps = { label: string; output: CalculatorOutput };
+type CalculatorChartProps = { label: string; output: CalculatorOutput; height: number };
 
-export function CalculatorChart({ label, output }: CalculatorChartProps): ReactElement {
+export function CalculatorChart({ label, output, height }: CalculatorChartProps): ReactElement {
   const { result, series, bars, isWarning } = output;
   const [scrubIndex, setScrubIndex] = useState<number | null>(null);
   const reading = (scrubIndex === null ? undefined : bars[scrubIndex]) ?? result;
@@ -28,6 +28,7 @@ export function CalculatorChart({ label, output }: CalculatorChartProps): ReactE
       </View>
       <BarChart
         mode="stacked"
+        height={height}
         summary={summary}
         labels={bars.map((bar) => bar.label)}
         series={series.map(({ color }, index) => ({

@@ -1,11 +1,10 @@
 import type { LessonChart } from '@keelson/core/api/lessonChart';
 import { formatChartValue } from '@keelson/core/lessons/chartValues';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 
 import { BarList } from '@/components/charts/BarList';
-import { FittedText } from '@/components/FittedText';
 import { Column } from '@/components/Flex';
+import { HeadlineFigure } from '@/components/HeadlineFigure';
 import { Text } from '@/components/Text';
 
 type LessonChartViewProps = {
@@ -29,10 +28,7 @@ export function LessonChartView({
           <Text variant="subheading">{title}</Text>
         </Column>
       ) : (
-        <View>
-          <Text variant="label">{title}</Text>
-          <FittedText variant="title">{headline}</FittedText>
-        </View>
+        <HeadlineFigure label={title} value={headline} />
       )}
       <BarList
         isStacked

@@ -11,7 +11,8 @@ export function TermRow({ entry, hasDivider }: TermRowProps): ReactElement {
     <ListRow
       title={entry.term}
       subtitle={entry.definition}
-      maxLineCount={4}
+      subtitleVariant="bodySmall"
+      maxLineCount={5}
       hasDivider={hasDivider}
       onPress={() => openTerm(entry.term)}
     />

@@ -3,12 +3,10 @@ import { formatMonthCount } from '@keelson/core/calculators/calculatorFormatting
 import { formatExactUsd, formatUsd } from '@keelson/core/formatting/numbers';
 import { TARGET_PROBABILITY_PCT } from '@keelson/core/planning/successProbability';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
 
-import { Disclosure } from '@/components/Disclosure';
+import { CardDetails } from '@/components/CardDetails';
 import { Term } from '@/components/Term';
 import { Text } from '@/components/Text';
-import { spacing } from '@/theme/tokens';
 
 type GoalDetailsProps = { goal: GoalPlan; delayMonthCount: number };
 
@@ -22,18 +20,13 @@ export function GoalDetails({ goal, delayMonthCount }: GoalDetailsProps): ReactE
       : 'About these figures';
 
   return (
-    <View style={styles.details}>
-      <Disclosure variant="caption" icon="info" title={title}>
-        <Text variant="bodySmall">
-          You have {formatUsd(assigned_assets, 0)} set aside so far. All figures are in{' '}
-          <Term name="Today's dollars">today’s dollars</Term>.
-          {delayMonthCount > 0 &&
-            ` New money goes to your foundations for the first ${formatMonthCount(delayMonthCount)}.`}
-        </Text>
-      </Disclosure>
-    </View>
+    <CardDetails icon="info" title={title}>
+      <Text variant="bodySmall">
+        You have {formatUsd(assigned_assets, 0)} set aside so far. All figures are in{' '}
+        <Term name="Today's dollars">today’s dollars</Term>.
+        {delayMonthCount > 0 &&
+          ` New money goes to your foundations for the first ${formatMonthCount(delayMonthCount)}.`}
+      </Text>
+    </CardDetails>
   );
 }
-
-// The disclosure's touch target already provides this space.
-const styles = StyleSheet.create({ details: { marginVertical: -spacing.md } });

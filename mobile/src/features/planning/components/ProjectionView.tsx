@@ -11,6 +11,7 @@ import { Text } from '@/components/Text';
 import { TileGrid } from '@/components/TileGrid';
 import { useIsNarrow } from '@/components/useIsNarrow';
 import { colors, spacing } from '@/theme/tokens';
+import { maxFontScales } from '@/theme/typography';
 
 import { interpolateYearly, listAxisYears } from '../projectionChart';
 
@@ -49,7 +50,11 @@ export function ProjectionView({
         <Text variant="hero" isTabular>
           {probabilityPct === null ? formatSelected(median) : formatProbability(probabilityPct)}
         </Text>
-        <Text variant="bodySmall" style={styles.caption}>
+        <Text
+          variant="bodySmall"
+          maxFontSizeMultiplier={maxFontScales.compact}
+          style={styles.caption}
+        >
           {probabilityPct === null ? `typical by ${firstYear + selectedIndex}` : probabilityCaption}
         </Text>
       </Row>

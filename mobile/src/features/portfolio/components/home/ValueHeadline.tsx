@@ -6,7 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { ChangeText } from '@/components/ChangeText';
 import { Row } from '@/components/Flex';
 import { HeroAmount } from '@/components/HeroAmount';
-import { Text } from '@/components/Text';
+import { CompactTextScale, Text } from '@/components/Text';
 import { useSessionLabel } from '@/features/market/hooks/useMarketStatus';
 import { spacing } from '@/theme/tokens';
 
@@ -27,7 +27,10 @@ export function ValueHeadline({ portfolio, selectedPoint }: ValueHeadlineProps):
         <PortfolioFreshnessBadge />
       </Row>
       <HeroAmount value={selectedPoint?.value ?? totalValue} />
-      <HeadlineChange portfolio={portfolio} selectedPoint={selectedPoint} />
+      {/* A line that wrapped during a scrub would move the chart under the finger. */}
+      <CompactTextScale>
+        <HeadlineChange portfolio={portfolio} selectedPoint={selectedPoint} />
+      </CompactTextScale>
     </View>
   );
 }
