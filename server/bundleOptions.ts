@@ -3,10 +3,19 @@ import type { BuildOptions } from 'esbuild';
 import packageManifest from './package.json' with { type: 'json' };
 
 /**
- * These have hundreds of ES modules that the server never calls, and Node keeps each one in memory.
+ * These have many modules that the server never calls, and Node keeps each one in memory.
  * The type provider is listed so that it shares the bundled copy of zod.
  */
-const TREE_SHAKEN_PACKAGES = ['drizzle-orm', 'es-toolkit', 'fastify-type-provider-zod', 'zod'];
+const TREE_SHAKEN_PACKAGES = [
+  'drizzle-orm',
+  'es-toolkit',
+  'fast-xml-parser',
+  'fastify-type-provider-zod',
+  'jose',
+  'obscenity',
+  'p-queue',
+  'zod',
+];
 
 export const BUNDLE_OPTIONS: BuildOptions = {
   bundle: true,
