@@ -62,9 +62,7 @@ export const lessonSchema = lessonPreviewSchema.extend({
   summary: z.string(),
   simple_explanation: z.string(),
   aliases: z.array(z.string()),
-  questions: z
-    .array(z.object({ question: z.string(), phrasings: z.array(z.string()), answer: z.string() }))
-    .min(4),
+  questions: z.array(z.object({ question: z.string(), answer: z.string() })).min(4),
   terms: z.array(termSchema),
   quiz: z.array(quizQuestionSchema).length(QUIZ_QUESTION_COUNT),
   /** Draws the figures of `example`, and can be read without it. */

@@ -1,4 +1,4 @@
-import { readFileSync } from 'node:fs';
+import { readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 
 import { parse as parseYaml } from 'yaml';
@@ -12,23 +12,24 @@ export const commaListSchema = z.string().transform((text) => text.split(/,\s+/)
 /** Returns the non-blank lines of a text file under the content directory. */
 export function readContentLines(relativePath: string): string[] {
   return readContentFile(relativePath)
-    .split(/\r?\n/)
+    .split('\n')
     .filter((line) => line !== '');
 }
 
-/** Reads a file in which a `[label]` heading labels the lines below it. Throws for one not in `labels`. */
-export function readLabelledLines<Label extends string>(
+/** Reads a file in which a `[heading]` labels the lines below it. Throws for an invalid heading. */
+export function readLabelledLines<Label>(
   relativePath: string,
-  labels: readonly Label[],
+  headingSchema: z.ZodType<Label>,
 ): { text: string; label: Label }[] {
-  const labelledLines: { text: string; label: Label }[] = [];
-  let label: Label | undefined;
-  for (const line of readContentLines(relativePath)) {
-    if (line.startsWith('[')) label = labels.find((candidate) => line === `[${candidate}]`);
-    else if (label) labelledLines.push({ text: line, label });
-    else throw new Error(`Line "${line}" of ${relativePath} has no valid heading`);
-  }
-  return labelledLines;
+  const sections = readContentLines(relativePath)
+    .join('\n')
+    .split(/\n(?=\[)/);
+  return sections.flatMap((section) => {
+    const [heading = '', ...texts] = section.split('\n');
+    const { data: label } = headingSchema.safeParse(heading.slice(1, -1));
+    if (!label) throw new Error(`${relativePath} has the invalid heading "${heading}"`);
+    return texts.map((text) => ({ text, label }));
+  });
 }
 
 /** Throws when the YAML file under the content directory does not match `schema`. */
@@ -37,5 +38,12 @@ export function readContentYaml<Data>(relativePath: string, schema: z.ZodType<Da
 }
 
 export function readContentFile(relativePath: string): string {
-  return readFileSync(path.join(CONTENT_DIRECTORY, relativePath), 'utf8');
+  return readFileSync(path.join(CONTENT_DIRECTORY, relativePath), 'utf8').replaceAll('\r\n', '\n');
+}
+
+/** Returns the paths of a directory's files, relative to the content directory and in order. */
+export function listContentFiles(relativeDirectory: string): string[] {
+  return readdirSync(path.join(CONTENT_DIRECTORY, relativeDirectory))
+    .sort()
+    .map((fileName) => path.join(relativeDirectory, fileName));
 }

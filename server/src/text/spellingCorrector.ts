@@ -1,4 +1,4 @@
-import { groupBy, minBy, sortBy } from 'es-toolkit';
+import { groupBy, minBy } from 'es-toolkit';
 import { distance } from 'fastest-levenshtein';
 
 import { isEnglishWord } from './englishWords';
@@ -10,11 +10,9 @@ const MIN_LENGTH_FOR_ONE_EDIT = 4;
 const MIN_LENGTH_FOR_TWO_EDITS = 8;
 const CORRECTABLE_WORD_PATTERN = /^[a-z]{1,20}$/;
 
-/** Among equally near words, the one with the greatest weight in `weightByWord` wins. */
-export function createSpellingCorrector(
-  weightByWord: Iterable<[string, number]>,
-): SpellingCorrector {
-  const wordsByInitial = groupWordsByInitial(new Map(weightByWord));
+/** Among equally near words, the first in `vocabulary` wins. */
+export function createSpellingCorrector(vocabulary: string[]): SpellingCorrector {
+  const wordsByInitial = groupBy(vocabulary, (word) => word.charAt(0));
 
   return (word) =>
     CORRECTABLE_WORD_PATTERN.test(word) && !isEnglishWord(word)
@@ -33,12 +31,6 @@ export function findNearestWord(word: string, vocabulary: readonly string[]): st
     .filter((spelling) => Math.abs(spelling.length - word.length) <= maxEditCount)
     .filter((spelling) => countEdits(word, spelling) <= maxEditCount);
   return minBy(candidates, (spelling) => countEdits(word, spelling)) ?? word;
-}
-
-/** Each group is ordered by weight, greatest first. */
-function groupWordsByInitial(weightByWord: Map<string, number>): Record<string, string[]> {
-  const words = sortBy([...weightByWord], [([, weight]) => -weight]).map(([word]) => word);
-  return groupBy(words, (word) => word.charAt(0));
 }
 
 /** The Levenshtein distance, except that a transposition is one edit instead of two. */

@@ -42,8 +42,7 @@ export function createLessonLibrary(clock: Clock): LessonLibrary {
     listGlossary: () => getCurriculum().glossary,
     searchLessons: (query) => getRetriever().searchLessons(query).map(getLesson),
     findSubject: (message) => getRetriever().findSubject(message),
-    retrieveFollowUp: (message, thread) => getRetriever().retrieveFollowUp(message, thread),
-    retrieveLessons: (question, previousSlug) =>
-      getRetriever().retrieveLessons(question, previousSlug),
+    retrieveLessons: (question, salienceBySlug) =>
+      getRetriever().retrieveLessons(question, salienceBySlug),
   };
 }

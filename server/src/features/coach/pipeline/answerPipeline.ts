@@ -3,7 +3,7 @@ import {
   FallbackRequiredError,
   streamVerifiedAnswer,
 } from '../language-model/streamVerifiedAnswer';
-import { findThreadFocus } from '../tools/threadFocus';
+import { findThreadLessonSlug } from '../tools/lessons/teaching/threadLesson';
 import type { ToolResult } from '../tools/tool';
 import { createQuestionRouter } from '../understanding/questionRouter';
 import type { AnswerDraft, AnswerPipeline } from './attempt';
@@ -19,8 +19,8 @@ export function createAnswerPipeline(dependencies: PipelineDependencies): Answer
   return async function* generateAnswer(attempt, draft, signal) {
     const { languageModel, history } = attempt;
     const earlierQuestions = await createRoutingHistory(history, attempt.question, parseText);
-    const focus = findThreadFocus(history.turns, dependencies.lessons);
-    draft.questions = await routeMessage(attempt.question, earlierQuestions, focus);
+    const lessonSlug = findThreadLessonSlug(history.turns);
+    draft.questions = await routeMessage(attempt.question, earlierQuestions, lessonSlug);
     const prepared = await prepareAnswer(dependencies, attempt, draft.questions);
     draft.questions = draft.questions.map((question) => applyAnsweredRoute(question, prepared));
     const results = prepared.answeredQuestions.map((answeredQuestion) =>

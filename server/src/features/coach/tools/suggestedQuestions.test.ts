@@ -7,7 +7,7 @@ import { loadExamples } from '../understanding/classification/examples';
 import type { RoutedQuestion, SuggestedQuestion } from '../understanding/question';
 import { createQuestionRouter } from '../understanding/questionRouter';
 import { selectStarterQuestions } from './conversation/starterQuestions';
-import { findThreadFocus } from './threadFocus';
+import { findThreadLessonSlug } from './lessons/teaching/threadLesson';
 import type { Turn } from './tool';
 
 const MAX_CRAWL_DEPTH = 4;
@@ -22,7 +22,7 @@ const { routeMessage } = createQuestionRouter(dependencies);
 function listOpeningQuestions() {
   const examplesByTopic = groupBy(
     loadExamples(),
-    ({ label, distress }) => distress ?? `${label.intent}/${label.topic}`,
+    ({ intent, topic, distress }) => distress ?? `${intent}/${topic}`,
   );
   const examples = Object.values(examplesByTopic)
     .flatMap((group) => group.slice(0, EXAMPLES_PER_TOPIC))
@@ -58,11 +58,7 @@ async function crawlSuggestedQuestions(userId: string, usePortfolio: boolean) {
 
   for (const { suggestion, turns } of queue) {
     const questions = turns.map((turn) => turn.question);
-    const routed = await routeMessage(
-      suggestion.text,
-      questions,
-      findThreadFocus(turns, server.services.lessons),
-    );
+    const routed = await routeMessage(suggestion.text, questions, findThreadLessonSlug(turns));
     if ('intent' in suggestion && !isRoutedAsIntended(suggestion, routed)) {
       const routes = routed.map(({ intent, topic }) => `${intent}/${topic}`);
       failures.push(

@@ -11,22 +11,15 @@ prepareQuestionRouting(lessons);
 const QUOTE = { intent: 'quote', topic: 'price' };
 const NEWS = { intent: 'news', topic: 'headlines' };
 
-async function listChoices(text, label, alternative) {
-  const classification = {
-    label,
-    alternatives: [alternative],
-    isListed: false,
-    isLessonQuestion: false,
-    distress: null,
-  };
-  return listClarificationChoices(await parseText(text), classification, lessons);
+async function listChoices(text, ...routes) {
+  return listClarificationChoices(await parseText(text), routes, lessons);
 }
 
-it('offers the likeliest readings when their scores are low and close', async () => {
+it('offers the likeliest readings when their probabilities are low', async () => {
   const choices = await listChoices(
     'tesla thing',
-    { ...QUOTE, score: 0.2 },
-    { ...NEWS, score: 0.19 },
+    { ...QUOTE, probability: 0.2 },
+    { ...NEWS, probability: 0.19 },
   );
   expect(choices.map(({ text }) => text)).toEqual([
     'What is TSLA trading at?',
@@ -35,15 +28,17 @@ it('offers the likeliest readings when their scores are low and close', async ()
 });
 
 it('offers no choice when one reading is clearly ahead', async () => {
-  expect(await listChoices('tesla', { ...QUOTE, score: 0.8 }, { ...NEWS, score: 0.1 })).toEqual([]);
+  expect(
+    await listChoices('tesla', { ...QUOTE, probability: 0.8 }, { ...NEWS, probability: 0.1 }),
+  ).toEqual([]);
 });
 
 it('words the choice for every topic so that it takes its own route', async () => {
   const labels = Object.entries(TOPICS).flatMap(([intent, topics]) =>
-    topics.map((topic) => ({ intent, topic, score: 0.1 })),
+    topics.map((topic) => ({ intent, topic, probability: 0.1 })),
   );
   const choiceLists = await Promise.all(
-    labels.map((label) => listChoices('KO PEP $500 bonds', label, { ...QUOTE, score: 0.1 })),
+    labels.map((label) => listChoices('KO PEP $500 bonds', label, { ...QUOTE, probability: 0.1 })),
   );
   for (const { text, ...route } of choiceLists.flat()) {
     expect(await routeThread(text), text).toMatchObject(route);

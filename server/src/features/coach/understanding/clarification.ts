@@ -1,53 +1,54 @@
-import { createLessonRequest } from '@keelson/core/lessons/lessonRequest';
 import { formatDecimal } from '@keelson/core/formatting/numbers';
+import { createLessonRequest } from '@keelson/core/lessons/lessonRequest';
+import { once, uniqBy } from 'es-toolkit';
 
 import type { LessonLibrary } from '../../lessons/lessonLibrary';
 import { loadExamples } from './classification/examples';
-import type { Classification, ScoredLabel } from './classification/intentClassifier';
+import type { ScoredRoute } from './classification/intentClassifier';
 import type { ParsedQuestion, SuggestedQuestion } from './question';
 import { isSmallTalk } from './routeSubjects';
-import type { Topic } from './topics';
+import { formatRoute, type Route, type Topic } from './topics';
 
 type LessonSource = Pick<LessonLibrary, 'getLesson' | 'retrieveLessons'>;
 
-const MIN_CONFIDENT_SCORE = 0.28;
-const MIN_CONFIDENT_MARGIN = 0.06;
+const MIN_CONFIDENT_PROBABILITY = 0.25;
+const MIN_OFFERED_PROBABILITY = 0.04;
 const MAX_CHOICE_COUNT = 3;
-const UNOFFERED_TOPICS: Topic[] = ['other_user', 'rationale', 'assumptions', 'situation_update'];
+const UNOFFERED_TOPICS: Topic[] = [
+  'other_user',
+  'rationale',
+  'assumptions',
+  'situation_update',
+  'breakdown',
+];
 
-/** Returns the likeliest readings of `question`, or none when `classification` is confident. */
+/** The first example of a topic is worded to be shown as a choice. */
+const loadChoiceExamples = once(() => uniqBy(loadExamples(), formatRoute));
+
+/** Returns the likeliest readings of `question`, or none when the first of `routes` is likely enough. */
 export function listClarificationChoices(
   question: ParsedQuestion,
-  { label, alternatives }: Pick<Classification, 'label' | 'alternatives'>,
+  routes: ScoredRoute[],
   lessons: LessonSource,
 ): SuggestedQuestion[] {
-  const margin = label.score - (alternatives[0]?.score ?? 0);
-  if (label.score >= MIN_CONFIDENT_SCORE || margin >= MIN_CONFIDENT_MARGIN) return [];
-  const choices = [label, ...alternatives]
-    .filter(({ score }) => score > 0)
-    .flatMap((candidate) => createChoice(candidate, question, lessons) ?? [])
+  if (routes.some(({ probability }) => probability >= MIN_CONFIDENT_PROBABILITY)) return [];
+  const choices = routes
+    .filter(({ probability }) => probability >= MIN_OFFERED_PROBABILITY)
+    .flatMap((route) => createChoice(route, question, lessons) ?? [])
     .slice(0, MAX_CHOICE_COUNT);
   return choices.length > 1 ? choices : [];
 }
 
 function createChoice(
-  label: ScoredLabel,
+  route: Route,
   question: ParsedQuestion,
   lessons: LessonSource,
 ): SuggestedQuestion | null {
-  if (
-    label.intent === 'continuation' ||
-    isSmallTalk(label) ||
-    UNOFFERED_TOPICS.includes(label.topic)
-  ) {
-    return null;
-  }
-  if (label.intent === 'lesson') return createLessonChoice(question, lessons);
-  const { intent, topic } = label;
-  const firstExample = loadExamples().find(
-    (example) => example.label.intent === intent && example.label.topic === topic,
-  );
-  const text = fillPlaceholders(firstExample?.text ?? '', question);
+  const { intent, topic } = route;
+  if (isSmallTalk(route) || UNOFFERED_TOPICS.includes(topic)) return null;
+  if (topic === 'explanation') return createLessonChoice(question, lessons);
+  const example = loadChoiceExamples().find((entry) => formatRoute(entry) === formatRoute(route));
+  const text = fillPlaceholders(example?.text ?? '', question);
   return text === '' || text.includes('{') ? null : { text, intent, topic };
 }
 

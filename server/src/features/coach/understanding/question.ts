@@ -1,6 +1,5 @@
 import type { Intent } from '@keelson/core/coach/intents';
 
-import type { LessonThread } from '../../lessons/retrieval/followUpRetrieval';
 import type { Topic } from './topics';
 
 /**
@@ -52,7 +51,10 @@ export type ParsedQuestion = {
   lookback: LookbackPeriod | null;
 };
 
-export type DistressKind = 'debt_crisis' | 'scam' | 'self_harm';
+/** Most urgent first. */
+export const DISTRESS_KINDS = ['self_harm', 'scam', 'debt_crisis'] as const;
+
+export type DistressKind = (typeof DISTRESS_KINDS)[number];
 
 /** A question that the coach offers as a chip, with the route that it must take when sent. */
 export type SuggestedQuestion = { text: string; intent: Intent; topic?: Topic };
@@ -66,9 +68,4 @@ export type RoutedQuestion<SelectedIntent extends Intent = Intent> = ParsedQuest
   distress: DistressKind | null;
   /** Non-empty when confidence is low: the coach asks which one was meant. */
   clarificationChoices: SuggestedQuestion[];
-};
-
-export type ThreadFocus = LessonThread & {
-  /** The calculation, security or plan under discussion, which a teaching question does not end. */
-  request: RoutedQuestion | null;
 };

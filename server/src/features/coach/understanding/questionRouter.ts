@@ -5,22 +5,25 @@ import type { Clock } from '../../../clock';
 import type { FundReader } from '../../funds/service';
 import type { LessonLibrary } from '../../lessons/lessonLibrary';
 import { createLessonRetriever } from '../../lessons/retrieval/lessonRetriever';
-import { countLessonWords } from '../../lessons/retrieval/lessonVocabulary';
+import { collectLessonWords } from '../../lessons/retrieval/lessonVocabulary';
 import type { MarketReader } from '../../market/marketReader';
-import { trainIntentClassifier } from './classification/intentClassifier';
+import { createIntentClassifier } from './classification/intentClassifier';
 import { createEntityIndex, type EntityIndex, type EntitySources } from './parsing/entityIndex';
 import { maskText } from './parsing/maskText';
 import { parseQuestion } from './parsing/parseQuestion';
-import type { ParsedQuestion, RoutedQuestion, ThreadFocus } from './question';
+import type { ParsedQuestion, RoutedQuestion } from './question';
 import { routeQuestion } from './routeQuestion';
 import { routeAsTwoQuestions } from './twoQuestions';
 
 export type QuestionRouter = {
-  /** Returns one question, or two when the message holds two. `history` is oldest first. */
+  /**
+   * Returns one question, or two when the message holds two. `history` is oldest first,
+   * and `lessonSlug` is the lesson that its latest teaching answer quoted.
+   */
   routeMessage: (
     message: string,
     history: RoutedQuestion[],
-    focus?: ThreadFocus | null,
+    lessonSlug?: string,
   ) => Promise<RoutedQuestion[]>;
   /** Reads the names and figures of any text, without classifying it. */
   parseText: (text: string) => Promise<ParsedQuestion>;
@@ -30,15 +33,12 @@ type QuestionRouterDependencies = {
   clock: Clock;
   market: Pick<MarketReader, 'listActiveInstruments'>;
   funds: Pick<FundReader, 'listTrackedFunds'>;
-  lessons: Pick<
-    LessonLibrary,
-    'listLessons' | 'getLesson' | 'retrieveLessons' | 'retrieveFollowUp'
-  >;
+  lessons: Pick<LessonLibrary, 'listLessons' | 'getLesson' | 'retrieveLessons'>;
 };
 
-/** Builds the classifier and the lesson indexes, which the first question would otherwise wait for. */
+/** Loads the models and builds the lesson indexes, which the first question would otherwise wait for. */
 export function prepareQuestionRouting(lessons: Pick<LessonLibrary, 'listLessons'>): void {
-  trainIntentClassifier(lessons.listLessons());
+  createIntentClassifier(lessons.listLessons());
   createLessonRetriever(lessons.listLessons());
 }
 
@@ -49,13 +49,13 @@ export function createQuestionRouter(dependencies: QuestionRouterDependencies): 
   async function routeMessage(
     message: string,
     history: RoutedQuestion[],
-    focus: ThreadFocus | null = null,
+    lessonSlug?: string,
   ): Promise<RoutedQuestion[]> {
     const context = {
-      ...trainIntentClassifier(lessons.listLessons()),
+      ...createIntentClassifier(lessons.listLessons()),
       entityIndex: await loadEntityIndex(),
       lessons,
-      focus,
+      lessonSlug,
       today: getNewYorkDate(clock.now()),
     };
     const question = routeQuestion(message, history, context);
@@ -84,8 +84,8 @@ function createEntityIndexLoader(
       dependencies.funds.listTrackedFunds(),
     ]);
     if (latest?.instruments !== instruments || !isEqual(latest.funds, funds)) {
-      const countByWord = countLessonWords(dependencies.lessons.listLessons());
-      const isLessonWord = (word: string): boolean => countByWord.has(word);
+      const lessonWords = collectLessonWords(dependencies.lessons.listLessons());
+      const isLessonWord = (word: string): boolean => lessonWords.has(word);
       latest = {
         instruments,
         funds,

@@ -1,5 +1,4 @@
 import { splitWords } from '../../../text/words';
-import { extractTerms, listNamingTerms } from '../../lessons/retrieval/followUpTerms';
 import { isSubjectWord } from '../../lessons/retrieval/lessonVocabulary';
 
 // A template is a lower-case question whose names and figures are masked.
@@ -24,19 +23,6 @@ const DUMMY_PRONOUN_PATTERN = new RegExp(
   ].join('|'),
 );
 
-const CONNECTIVE_PATTERN =
-  /^(?:(?:ok|okay|hmm|so|now)\W+)?(?:and|but|what if|what about|how about|also|then|suppose|say)\b|\binstead\b/;
-
-/** What precedes a property whose owner is left out: "what's the [p/e]", "any [news]". */
-const ELLIPSIS_OPENER_PATTERN =
-  /^(?:and |ok |so )?(?:(?:what|how|when)(?:'?s| is| are| was| about) the |what about |how much |any |the |show (?:me )?)?/;
-const PROPERTY_PATTERN = /^(?!(?:what|an?|my|explain|define)\b)[\w/-]+(?: [\w/-]+)?\W*$/;
-
-const BARE_SUBJECT_PATTERN =
-  /^(?:at |in |for |over |with )?\{\w+\}(?:%| (?:years?|months?|(?:a|per) \w+))?\W*$/;
-
-const DEFINITION_REQUEST_PATTERN = /\b(?:explain|define|how do(?:es)? \w+ work)\b/;
-
 const UNIT_WORDS = new Set([
   'percent',
   'year',
@@ -50,7 +36,6 @@ const UNIT_WORDS = new Set([
 
 /** A longer question has a subject of its own, which is what its pronouns refer to. */
 const MAX_REFERRING_WORD_COUNT = 4;
-const MAX_ELLIPTICAL_WORD_COUNT = 3;
 
 /** Counts the words of a template that are neither function words, placeholders nor units. */
 export function countOwnWords(words: string[]): number {
@@ -66,47 +51,6 @@ export function hasReference(template: string): boolean {
   return hasPronoun && countOwnWords(splitWords(template)) <= MAX_REFERRING_WORD_COUNT;
 }
 
-/** Returns `template` with `subject` where one is implied, or null when it implies none. */
-export function insertImpliedSubject(template: string, subject: string): string | null {
-  if (hasReference(template)) return template.replace(PRONOUN_PATTERN, subject);
-  const property = template.replace(ELLIPSIS_OPENER_PATTERN, '');
-  return PROPERTY_PATTERN.test(property) ? `${subject} ${property}` : null;
-}
-
-/** Returns `template` with "he" or "they" written out as a fund manager, or null without one. */
-export function insertImpliedManager(template: string): string | null {
-  const resolvedTemplate = template.replace(/\b(?:he|she|they|his|her|their)\b/, '{manager}');
-  return resolvedTemplate === template ? null : resolvedTemplate;
-}
-
-/** True when `template` is worded as a change to the last question: "and if I add $50?". */
-export function hasConnective(template: string): boolean {
-  return CONNECTIVE_PATTERN.test(template);
-}
-
-/** True when `template` refers back, or asks for a property and names no owner: "any fees?". */
-export function isElliptical(template: string): boolean {
-  if (hasReference(template) || hasConnective(template)) return true;
-  const words = splitWords(template);
-  return (
-    countOwnWords(words) <= MAX_ELLIPTICAL_WORD_COUNT &&
-    listNamingTerms(extractTerms(words)).length === 0 &&
-    !DEFINITION_REQUEST_PATTERN.test(template)
-  );
-}
-
-/** True when `template` is one name or figure and nothing else: "microsoft?", "10k?". */
-export function isBareSubject(template: string): boolean {
-  return BARE_SUBJECT_PATTERN.test(template);
-}
-
 export function namesPresentTime(text: string): boolean {
   return /\b(?:today|now)\b/i.test(text);
-}
-
-/** True for a change to the user's own facts: "actually I need it in a year", "what if I add 5k". */
-export function isPersonalCorrection(template: string): boolean {
-  return /^(?:(?:ok|so|and|but)\W+)?(?:actually|wait|no|what if)\W+(?:i|we)\b.*\{(?:amount|payment|duration|age)\}/.test(
-    template,
-  );
 }

@@ -3,12 +3,12 @@ import type { Intent } from '@keelson/core/coach/intents';
 import type { ParsedQuestion, RoutedQuestion } from './question';
 import type { Topic } from './topics';
 
-type IntentAndTopic = { intent: Intent; topic: Topic };
+export type IntentAndTopic = { intent: Intent; topic: Topic };
 
 const SECURITY_INTENTS: Intent[] = ['quote', 'news', 'valuation', 'comparison'];
 const SECURITY_TOPICS: Topic[] = ['buy_security', 'sell_security', 'position', 'holders'];
 
-const INTERRUPTING_TOPICS: Topic[] = ['rationale', 'assumptions', 'situation_update'];
+const INTERRUPTING_TOPICS: Topic[] = ['rationale', 'assumptions', 'situation_update', 'breakdown'];
 
 /** True for a route whose answer is about one or more named securities. */
 export function isSecurityRoute({ intent, topic }: IntentAndTopic): boolean {
@@ -22,6 +22,18 @@ export function isSmallTalk({ intent }: Pick<IntentAndTopic, 'intent'>): boolean
 
 export function isPlanningRoute({ intent }: Pick<IntentAndTopic, 'intent'>): boolean {
   return intent === 'suggestion' || intent === 'goal_projection';
+}
+
+/** True for a route whose answer is about the user's own plan, goals or holdings. */
+export function isPersonalRoute(route: Pick<IntentAndTopic, 'intent'>): boolean {
+  return isPlanningRoute(route) || route.intent === 'portfolio_analysis';
+}
+
+/** The request that "what about 10k?" would repeat. `history` is oldest first. */
+export function findOpenRequest(history: readonly IntentAndTopic[]): IntentAndTopic | undefined {
+  return history.findLast(
+    (turn) => !isSmallTalk(turn) && !INTERRUPTING_TOPICS.includes(turn.topic),
+  );
 }
 
 /** Looks past "why?" and stated facts, which interrupt a request without replacing it. */

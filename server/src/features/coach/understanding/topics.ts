@@ -113,3 +113,18 @@ export type Topic<SelectedIntent extends Intent = Intent> = (typeof TOPICS)[Sele
 
 /** An intent with one of its own topics. */
 export type Route = { [Name in Intent]: { intent: Name; topic: Topic<Name> } }[Intent];
+
+export const EXPLANATION_ROUTE = {
+  intent: 'lesson',
+  topic: 'explanation',
+} as const satisfies Route;
+
+/** Returns `intent topic`, the form that training data and the route model use. */
+export function formatRoute({ intent, topic }: { intent: Intent; topic: Topic }): string {
+  return `${intent} ${topic}`;
+}
+
+export function parseRoute(routeName: string): Route {
+  const [intent, topic] = routeName.split(' ');
+  return { intent, topic } as Route;
+}

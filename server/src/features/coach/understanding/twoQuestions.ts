@@ -38,11 +38,15 @@ export function routeAsTwoQuestions(
   const splits = listMessageSplits(message);
   if (splits.length === 0) return null;
   // A question that the app offers stays whole: "What is PMI and how do I get rid of it?"
-  if (context.classifyIntent(maskText(message, context.entityIndex).template).isListed) return null;
+  const { template } = maskText(message, context.entityIndex);
+  if (context.classifyIntent(template, { history }).isListed) return null;
 
   for (const [firstText, secondText] of splits) {
     const first = routeQuestion(firstText, history, context);
-    const second = routeQuestion(secondText, [...history, first], { ...context, focus: null });
+    const second = routeQuestion(secondText, [...history, first], {
+      ...context,
+      lessonSlug: undefined,
+    });
     if (areSeparateQuestions(first, second, context.lessons)) return [first, second];
   }
   return null;

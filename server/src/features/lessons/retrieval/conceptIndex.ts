@@ -3,7 +3,7 @@ import { createLessonRequest } from '@keelson/core/lessons/lessonRequest';
 import { splitWords, stemWord } from '../../../text/words';
 import type { LessonMatch, Passage, RetrievableLesson } from './lessonRetriever';
 import { isSubjectWord, listSubjectStems } from './lessonVocabulary';
-import { getSummaryPassage, getTermPassage } from './passageIndex';
+import { getSummaryPassage, getTermPassage, listQuestionPassages } from './passages';
 
 /** Something that a lesson is about: its title, one of its terms, or an alias. */
 export type Concept = {
@@ -18,7 +18,7 @@ export type ConceptMention = Concept & { startIndex: number; endIndex: number };
 
 export type ConceptIndex = {
   /** Matches a lesson's own question, word for word. */
-  findListedQuestions: (words: string[]) => LessonMatch[];
+  findListedQuestion: (words: string[]) => LessonMatch | undefined;
   /** Matches a question that only names a concept: "what is beta", "how do ETFs work". */
   findSoleConcept: (words: string[]) => Concept | undefined;
   /** Returns the longest non-overlapping concept names in `words`, in order. */
@@ -46,20 +46,13 @@ const NON_DEFINITION_WORDS = new Set([
 ]);
 
 export function createConceptIndex(lessons: readonly RetrievableLesson[]): ConceptIndex {
-  const matchesByQuestion = new Map<string, LessonMatch[]>();
+  const matchByQuestion = new Map<string, LessonMatch>();
   for (const lesson of lessons) {
-    const { slug, title, questions } = lesson;
-    matchesByQuestion.set(splitWords(createLessonRequest(title)).join(' '), [
-      { slug, passage: getSummaryPassage(lesson) },
-    ]);
-    for (const { question, answer } of questions) {
-      const key = splitWords(question).join(' ');
-      const match: LessonMatch = {
-        slug,
-        passage: { kind: 'question', heading: question, text: answer },
-      };
-      matchesByQuestion.set(key, [...(matchesByQuestion.get(key) ?? []), match]);
-    }
+    const addQuestion = (text: string, passage: Passage): void => {
+      matchByQuestion.set(splitWords(text).join(' '), { slug: lesson.slug, passage });
+    };
+    addQuestion(createLessonRequest(lesson.title), getSummaryPassage(lesson));
+    for (const passage of listQuestionPassages(lesson)) addQuestion(passage.heading, passage);
   }
   // A later concept replaces an earlier one of the same name.
   const conceptByName = new Map(
@@ -104,7 +97,7 @@ export function createConceptIndex(lessons: readonly RetrievableLesson[]): Conce
   }
 
   return {
-    findListedQuestions: (words) => matchesByQuestion.get(words.join(' ')) ?? [],
+    findListedQuestion: (words) => matchByQuestion.get(words.join(' ')),
     findSoleConcept,
     findConceptMentions,
   };

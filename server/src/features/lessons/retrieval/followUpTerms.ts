@@ -58,9 +58,9 @@ export function listContentTerms(terms: string[]): string[] {
   return terms.filter((term) => getTermWeight(term) === 1);
 }
 
-/** The content terms that could name a subject. "Fees" and "taxes" are properties of one. */
-export function listNamingTerms(terms: string[]): string[] {
-  return listContentTerms(terms).filter((term) => !term.startsWith(MARKS.synonym));
+/** The synonym groups that `words` use: "catch" and "drawback" both give the same one. */
+export function listSynonymGroups(words: string[]): string[] {
+  return extractTerms(words).filter((term) => term.startsWith(MARKS.synonym));
 }
 
 /** Matches the longest phrase at the start of `words`. */

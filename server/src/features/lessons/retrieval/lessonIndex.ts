@@ -7,20 +7,17 @@ import {
   PAIR_SEPARATOR,
   splitWords,
 } from '../../../text/words';
-import { listSubjectStems } from './lessonVocabulary';
-
-type SubjectDocument = {
-  id: string;
-  keywords: string[];
-  questions: string[];
-  bodyTexts: string[];
-};
-
-export type ScoredDocument = { id: string; score: number };
+import type { RetrievableLesson } from './lessonRetriever';
+import {
+  listBodyTexts,
+  listKeywords,
+  listQuestionTexts,
+  listSubjectStems,
+} from './lessonVocabulary';
 
 export type LessonIndex = {
-  /** Returns the documents that share a term with `stems`, best first. */
-  scoreDocuments: (stems: string[]) => ScoredDocument[];
+  /** Returns the score, by slug, of each lesson that shares a term with `stems`. */
+  scoreLessons: (stems: string[]) => Map<string, number>;
 };
 
 type TermStatistics = { documentCount: number; totalCount: number; countLogSum: number };
@@ -49,16 +46,16 @@ const GENERIC_STEM_WEIGHT = 0.25;
  * Indexes stems and pairs of adjacent stems. A score counts telling terms: one that is frequent in
  * the document and absent from all others adds about 1.
  */
-export function createLessonIndex(documents: SubjectDocument[]): LessonIndex {
+export function createLessonIndex(lessons: readonly RetrievableLesson[]): LessonIndex {
   const index = new MiniSearch({
     fields: ['terms'],
     tokenize: (text) => text.split(' '),
     processTerm: (term) => term,
   });
   const statisticsByTerm = new Map<string, TermStatistics>();
-  for (const document of documents) {
-    const terms = listWeightedTerms(document);
-    index.add({ id: document.id, terms: terms.join(' ') });
+  for (const lesson of lessons) {
+    const terms = listWeightedTerms(lesson);
+    index.add({ id: lesson.slug, terms: terms.join(' ') });
     for (const [term, count] of countOccurrences(terms)) {
       const statistics = statisticsByTerm.get(term);
       statisticsByTerm.set(term, {
@@ -76,9 +73,9 @@ export function createLessonIndex(documents: SubjectDocument[]): LessonIndex {
     if (!statistics) return 1;
     const { documentCount, totalCount, countLogSum } = statistics;
     const entropy = Math.log(totalCount) - countLogSum / totalCount;
-    const specificity = 1 - entropy / Math.log(documents.length + SMOOTHING_DOCUMENT_COUNT);
+    const specificity = 1 - entropy / Math.log(lessons.length + SMOOTHING_DOCUMENT_COUNT);
     const reliability = totalCount / (totalCount + RARE_TERM_COUNT);
-    const inverseDocumentFrequency = Math.log((documents.length + 1) / (documentCount + 0.5));
+    const inverseDocumentFrequency = Math.log((lessons.length + 1) / (documentCount + 0.5));
 
     return (
       (getBaseWeight(term) * specificity * reliability) /
@@ -87,17 +84,14 @@ export function createLessonIndex(documents: SubjectDocument[]): LessonIndex {
     );
   }
 
-  return {
-    scoreDocuments: (stems) =>
-      index
-        .search(uniq([...stems, ...listAdjacentPairs(stems)]).join(' '), {
-          bm25: BM25_PARAMETERS,
-          boostTerm: getTermBoost,
-        })
-        // MiniSearch multiplies by the number of matched terms, which favours incidental words.
-        .map(({ id, score, queryTerms }) => ({ id, score: score / queryTerms.length }))
-        .sort((first, second) => second.score - first.score),
-  };
+  function scoreLessons(stems: string[]): Map<string, number> {
+    const query = uniq([...stems, ...listAdjacentPairs(stems)]).join(' ');
+    const results = index.search(query, { bm25: BM25_PARAMETERS, boostTerm: getTermBoost });
+    // MiniSearch multiplies by the number of matched terms, which favours incidental words.
+    return new Map(results.map(({ id, score, queryTerms }) => [id, score / queryTerms.length]));
+  }
+
+  return { scoreLessons };
 }
 
 function getBaseWeight(term: string): number {
@@ -105,12 +99,16 @@ function getBaseWeight(term: string): number {
   return term.includes(PAIR_SEPARATOR) ? PAIR_WEIGHT : 1;
 }
 
-function listWeightedTerms({ keywords, questions, bodyTexts }: SubjectDocument): string[] {
+function listWeightedTerms(lesson: RetrievableLesson): string[] {
+  const keywords = listKeywords(lesson);
   return [
     ...keywords.flatMap(listWholeKeywordTerms),
     ...repeatTerms(keywords.flatMap(listSubjectStems), OCCURRENCE_WEIGHTS.keyword),
-    ...repeatTerms(questions.flatMap(listSubjectStems), OCCURRENCE_WEIGHTS.question),
-    ...bodyTexts.flatMap(listSubjectStems),
+    ...repeatTerms(
+      listQuestionTexts(lesson).flatMap(listSubjectStems),
+      OCCURRENCE_WEIGHTS.question,
+    ),
+    ...listBodyTexts(lesson).flatMap(listSubjectStems),
   ];
 }
 

@@ -1,116 +1,103 @@
-import { sortBy } from 'es-toolkit';
+import { groupBy, sortBy, sumBy } from 'es-toolkit';
 
+import { getProbability } from '../../../text/classifier/textClassifier';
 import { stemWord } from '../../../text/words';
-import { type Concept, type ConceptIndex, createConceptIndex } from './conceptIndex';
-import { createExpectedStemIndex, type ExpectedStemIndex } from './expectedStems';
-import { createFollowUpIndex, type FollowUpIndex } from './followUpIndex';
-import { type LessonClassifier, trainLessonClassifier } from './lessonClassifier';
+import { type ConceptIndex, createConceptIndex } from './conceptIndex';
 import { createLessonIndex, type LessonIndex } from './lessonIndex';
-import type { LessonMatch, Passage, RetrievableLesson } from './lessonRetriever';
 import {
-  isSubjectWord,
-  listBodyTexts,
-  listKeywords,
-  listQuestionTexts,
-  listSubjectStems,
-} from './lessonVocabulary';
-import { createPassageIndex, type PassageIndex } from './passageIndex';
+  extractLessonFeatures,
+  loadLessonModel,
+  type SalienceBySlug,
+  UNCOVERED_LABEL,
+} from './lessonModel';
+import type { LessonMatch, RetrievableLesson } from './lessonRetriever';
+import { isSubjectWord } from './lessonVocabulary';
+import { indexPassages } from './passages';
+
+/** `labelIndex` is the passage's index in the `passage` output of the lesson model. */
+type ModelPassage = LessonMatch & { labelIndex: number };
 
 export type RetrievalIndexes = LessonIndex &
-  PassageIndex &
-  ConceptIndex &
-  ExpectedStemIndex &
-  FollowUpIndex &
-  LessonClassifier;
+  ConceptIndex & { passagesBySlug: Record<string, ModelPassage[]> };
 
-export type LessonRanking = {
-  /** Best first. `score` is the evidence for a lesson, before the adjustments that order them. */
-  matches: (LessonMatch & { score: number })[];
-  /** The score that the subjects which no lesson teaches would have as a lesson. */
-  uncoveredScore: number;
+export type RankedPassage = LessonMatch & { probability: number };
+
+export type RankedLesson = {
+  slug: string;
+  probability: number;
+  /** Most likely first. Their probabilities add up to the lesson's. */
+  passages: RankedPassage[];
 };
 
-const UNCOVERED_ID = 'uncovered-subjects';
-const RERANKED_LESSON_COUNT = 8;
-const SOLE_CONCEPT_BONUS = 2;
-const SIMILARITY_WEIGHT = 0.8;
-const SIMILARITY_EXPONENT = 1.7;
-const MISSING_STEM_WEIGHT = 0.29;
-const LOGIT_WEIGHT = 0.12;
+export type LessonRanking = {
+  /** Most likely first, given that some lesson answers the question. */
+  lessons: RankedLesson[];
+  /** The probability that no lesson does. */
+  uncoveredProbability: number;
+  /** The best BM25 score; 0 when no lesson has any of the question's subject words. */
+  keywordScore: number;
+};
 
-/** In "dividends in a brokerage account", the first concept is the subject and the second its setting. */
-const FIRST_CONCEPT_BONUS = 0.2;
+const RANKED_LESSON_COUNT = 12;
 
-export function createRetrievalIndexes(
-  lessons: readonly RetrievableLesson[],
-  uncoveredSubjects: string[],
-): RetrievalIndexes {
-  const documents = lessons.map((lesson) => ({
-    id: lesson.slug,
-    keywords: listKeywords(lesson),
-    questions: listQuestionTexts(lesson),
-    bodyTexts: listBodyTexts(lesson),
-  }));
-  const uncovered = { id: UNCOVERED_ID, keywords: uncoveredSubjects, questions: [], bodyTexts: [] };
+/** The log odds that a lesson gains for each point of BM25 score, and for defining the sole concept. */
+const LOG_ODDS = { keywordScore: 2.5, soleConcept: 3 };
+
+export function createRetrievalIndexes(lessons: readonly RetrievableLesson[]): RetrievalIndexes {
+  const matchByLabel = indexPassages(lessons);
+  const passages = loadLessonModel()
+    .listLabels('passage')
+    .flatMap((label, labelIndex) => {
+      const match = matchByLabel.get(label);
+      return match ? { ...match, labelIndex } : [];
+    });
   return {
-    ...createLessonIndex([...documents, uncovered]),
-    ...createPassageIndex(lessons),
+    ...createLessonIndex(lessons),
     ...createConceptIndex(lessons),
-    ...createExpectedStemIndex(lessons),
-    ...createFollowUpIndex(lessons),
-    ...trainLessonClassifier(lessons),
+    passagesBySlug: groupBy(passages, ({ slug }) => slug),
   };
 }
 
-/** Finds lessons by their vocabulary, then favours those that list a similar question. */
+/** Combines the model's two outputs with BM25, which also knows the rare words of a lesson's body. */
 export function rankLessons(
   words: string[],
-  bonusBySlug: ReadonlyMap<string, number>,
+  salienceBySlug: SalienceBySlug,
   indexes: RetrievalIndexes,
 ): LessonRanking {
-  const stems = words.filter(isSubjectWord).map(stemWord);
-  const documents = indexes.scoreDocuments(stems);
+  const outputs = loadLessonModel().classifyFeatures(extractLessonFeatures(words, salienceBySlug));
+  const keywordScoreBySlug = indexes.scoreLessons(words.filter(isSubjectWord).map(stemWord));
   const soleConcept = indexes.findSoleConcept(words);
-  const [firstConcept] = indexes.findConceptMentions(words);
-  const candidates = documents
-    .filter(({ id }) => id !== UNCOVERED_ID)
-    .map(({ id: slug, score }) => ({
-      slug,
-      score:
-        score +
-        (bonusBySlug.get(slug) ?? 0) +
-        (slug === soleConcept?.slug ? SOLE_CONCEPT_BONUS : 0),
-    }));
-  const matches = sortBy(candidates, [({ score }) => -score])
-    .slice(0, RERANKED_LESSON_COUNT)
-    .map(({ slug, score }) => {
-      const { passage, similarity } = indexes.findBestPassage(slug, words);
-      return {
+  const getPassageProbability = ({ labelIndex }: ModelPassage): number =>
+    outputs.passage.probabilities[labelIndex] ?? 0;
+
+  const candidates = Object.entries(indexes.passagesBySlug).map(([slug, passages]) => {
+    const passageTotal = sumBy(passages, getPassageProbability);
+    const logOdds =
+      LOG_ODDS.keywordScore * (keywordScoreBySlug.get(slug) ?? 0) +
+      (soleConcept?.definition && slug === soleConcept.slug ? LOG_ODDS.soleConcept : 0);
+    const odds = Math.sqrt(passageTotal * getProbability(outputs.lesson, slug)) * Math.exp(logOdds);
+    return { slug, passages, passageTotal, odds };
+  });
+  const totalOdds = sumBy(candidates, ({ odds }) => odds);
+  const lessons = sortBy(candidates, [({ odds }) => -odds])
+    .slice(0, RANKED_LESSON_COUNT)
+    .map(({ slug, passages, passageTotal, odds }) => {
+      const probability = odds / totalOdds;
+      const rankedPassages = passages.map((match) => ({
         slug,
-        passage: slug === soleConcept?.slug ? selectDefinition(soleConcept, passage) : passage,
-        score: score + SIMILARITY_WEIGHT * similarity ** SIMILARITY_EXPONENT,
-      };
+        passage: match.passage,
+        probability: (probability * getPassageProbability(match)) / passageTotal,
+      }));
+      return { slug, probability, passages: sortByProbability(rankedPassages) };
     });
-  const logitBySlug = indexes.computeLogits(stems);
-  const getAdjustment = (slug: string): number =>
-    LOGIT_WEIGHT * (logitBySlug.get(slug) ?? 0) +
-    (slug === firstConcept?.slug ? FIRST_CONCEPT_BONUS : 0) -
-    MISSING_STEM_WEIGHT * indexes.sumMissingFrequencies(slug, stems);
 
   return {
-    matches: sortBy(matches, [({ slug, score }) => -(score + getAdjustment(slug))]),
-    uncoveredScore: documents.find(({ id }) => id === UNCOVERED_ID)?.score ?? 0,
+    lessons,
+    uncoveredProbability: getProbability(outputs.lesson, UNCOVERED_LABEL),
+    keywordScore: Math.max(0, ...keywordScoreBySlug.values()),
   };
 }
 
-/** The answer to a listed "What is X?" or "How does X work?" is fuller than a definition. */
-function selectDefinition({ stems, definition }: Concept, bestPassage: Passage): Passage {
-  const headingStems = listSubjectStems(bestPassage.heading ?? '').filter(
-    (stem) => stem !== 'work',
-  );
-  const isListed =
-    bestPassage.kind === 'question' &&
-    headingStems.join() === stems.join() &&
-    /^(?:What|How)/.test(bestPassage.heading ?? '');
-  return isListed ? bestPassage : (definition ?? bestPassage);
+export function sortByProbability(passages: RankedPassage[]): RankedPassage[] {
+  return passages.toSorted((first, second) => second.probability - first.probability);
 }

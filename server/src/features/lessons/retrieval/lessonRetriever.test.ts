@@ -45,9 +45,9 @@ it("answers a request to define a lesson's subject with its summary", () => {
 });
 
 it("answers each of a lesson's own questions with its own answer", () => {
-  const misses = lessons.flatMap(({ slug, questions }) =>
+  const misses = lessons.flatMap(({ questions }) =>
     questions.filter(
-      ({ question, answer }) => retrieveLessons(question, slug).matches[0].passage.text !== answer,
+      ({ question, answer }) => retrieveLessons(question).matches[0].passage.text !== answer,
     ),
   );
   expect(misses).toEqual([]);
@@ -67,13 +67,13 @@ it('prefers a passage that makes the comparison itself', () => {
 });
 
 it('reads a pronoun as the subject of the previous lesson', () => {
-  expect(retrieveLessons('how are they taxed?', 'dividends').matches[0].slug).toBe(
+  expect(retrieveLessons('how are they taxed?', { dividends: 1 }).matches[0].slug).toBe(
     'dividend-and-interest-tax',
   );
 });
 
 it('leaves the previous lesson when a question has its own subject', () => {
-  expect(retrieveLessons('how do credit scores work', 'dividends').matches[0].slug).toBe(
+  expect(retrieveLessons('how do credit scores work', { dividends: 1 }).matches[0].slug).toBe(
     'credit-scores',
   );
 });

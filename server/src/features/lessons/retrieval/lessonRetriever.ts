@@ -1,24 +1,19 @@
-import { isSubset, memoize, uniqBy } from 'es-toolkit';
+import { isEmptyObject, memoize, uniqBy } from 'es-toolkit';
 
-import { createSpellingCorrector } from '../../../text/spellingCorrector';
-import { countOccurrences, splitWords, stemWord } from '../../../text/words';
-import { findComparedConcepts } from './comparedConcepts';
+import { splitWords } from '../../../text/words';
+import { findComparison } from './comparisons';
 import type { Concept } from './conceptIndex';
-import { rankFollowUp } from './followUpRanking';
+import { listSynonymGroups } from './followUpTerms';
+import { loadLessonModel, type SalienceBySlug } from './lessonModel';
 import {
-  type FollowUpMatch,
-  type LessonThread,
-  listSubjectMentions,
-  retrieveFollowUp,
-} from './followUpRetrieval';
-import { createRetrievalIndexes, rankLessons, type RetrievalIndexes } from './lessonRanking';
+  createRetrievalIndexes,
+  type RankedPassage,
+  rankLessons,
+  type RetrievalIndexes,
+  sortByProbability,
+} from './lessonRanking';
 import { createLessonSearch } from './lessonSearch';
-import {
-  countLessonWords,
-  isSubjectWord,
-  listSubjectStems,
-  loadUncoveredSubjects,
-} from './lessonVocabulary';
+import { listSubjectStems } from './lessonVocabulary';
 
 /** The fields of a lesson that retrieval reads. */
 export type RetrievableLesson = {
@@ -26,19 +21,16 @@ export type RetrievableLesson = {
   title: string;
   summary: string;
   aliases: readonly string[];
-  questions: readonly { question: string; phrasings: readonly string[]; answer: string }[];
+  questions: readonly { question: string; answer: string }[];
   terms: readonly { term: string; aliases: readonly string[]; definition: string }[];
-  /** Markdown; blank lines separate its paragraphs. */
   explanation: string;
-  example: string;
   common_mistake: string;
-  related: readonly string[];
 };
 
 export type Passage = {
-  kind: 'question' | 'term' | 'summary' | 'paragraph';
-  /** The question, the term or the lesson title; null for a paragraph. */
-  heading: string | null;
+  kind: 'question' | 'term' | 'summary';
+  /** The question, the term or the lesson title. */
+  heading: string;
   text: string;
 };
 
@@ -47,6 +39,8 @@ export type LessonMatch = { slug: string; passage: Passage };
 export type LessonRetrieval = {
   /** Up to five lessons, best first, each with its passage that best answers the question. */
   matches: LessonMatch[];
+  /** The likeliest passages of any lesson; none when the wording leaves no doubt about `matches`. */
+  candidates: RankedPassage[];
   /** False when no lesson answers the question, so that `matches` are only the nearest ones. */
   isCovered: boolean;
   /** Both sides of "X vs Y"; null for other questions, and when one passage already compares them. */
@@ -54,10 +48,8 @@ export type LessonRetrieval = {
 };
 
 export type LessonRetriever = {
-  /** `previousSlug` is the lesson that a follow-up ("how are they taxed?") continues. */
-  retrieveLessons: (question: string, previousSlug?: string) => LessonRetrieval;
-  /** The likeliest lesson questions in `thread`, best first; null when `message` is complete by itself. */
-  retrieveFollowUp: (message: string, thread: LessonThread) => FollowUpMatch[] | null;
+  /** `salienceBySlug` holds the lessons that a follow-up ("how are they taxed?") may continue. */
+  retrieveLessons: (question: string, salienceBySlug?: SalienceBySlug) => LessonRetrieval;
   /** The words of the first concept in `message` that a lesson teaches. */
   findSubject: (message: string) => string | null;
   /** Slugs for a search field, best first. The last word of `query` may be incomplete. */
@@ -66,35 +58,20 @@ export type LessonRetriever = {
 
 const MATCH_COUNT = 5;
 
-/** For a question of one word. Chance matches add up in a longer one, so it must score more. */
-const MIN_COVERED_SCORE = 0.26;
+const MAX_UNCOVERED_PROBABILITY = 0.5;
 
-/** The list of uncovered subjects has no body text to match, so its score is scaled up. */
-const UNCOVERED_SCORE_WEIGHT = 1.7;
+/** The model must choose a lesson, even for words that no lesson has. */
+const MIN_KEYWORD_SCORE = 0.05;
 
 /** Every server in a process shares the indexes of one `lessons` array. */
 export const createLessonRetriever = memoize(
   (lessons: readonly RetrievableLesson[]): LessonRetriever => {
-    const uncoveredSubjects = loadUncoveredSubjects();
-    const indexes = createRetrievalIndexes(lessons, uncoveredSubjects);
-    const correctSpelling = createSpellingCorrector([
-      ...countOccurrences(uncoveredSubjects.flatMap(splitWords)),
-      ...countLessonWords(lessons),
-    ]);
-
+    const indexes = createRetrievalIndexes(lessons);
+    const { correctSpelling } = loadLessonModel();
     return {
-      retrieveLessons(question, previousSlug) {
-        const words = splitWords(question).map(correctSpelling);
-        const previousLesson = lessons.find(({ slug }) => slug === previousSlug);
-        return retrieveLessons(words, previousLesson, indexes);
-      },
-      findSubject(message) {
-        const words = splitWords(message);
-        const [mention] = listSubjectMentions(words, indexes);
-        return mention ? words.slice(mention.startIndex, mention.endIndex).join(' ') : null;
-      },
-      retrieveFollowUp: (message, thread) =>
-        retrieveFollowUp(splitWords(message).map(correctSpelling), thread, indexes),
+      retrieveLessons: (question, salienceBySlug = {}) =>
+        retrieveLessons(splitWords(question).map(correctSpelling), salienceBySlug, indexes),
+      findSubject: (message) => findSubject(splitWords(message), indexes),
       searchLessons: createLessonSearch(lessons, indexes, correctSpelling),
     };
   },
@@ -102,72 +79,59 @@ export const createLessonRetriever = memoize(
 
 function retrieveLessons(
   words: string[],
-  previousLesson: RetrievableLesson | undefined,
+  salienceBySlug: SalienceBySlug,
   indexes: RetrievalIndexes,
 ): LessonRetrieval {
-  const { matches, uncoveredScore } = previousLesson
-    ? rankFollowUp(words, previousLesson, indexes)
-    : rankLessons(words, new Map(), indexes);
-  const listedMatches = indexes.findListedQuestions(words);
-  const listed =
-    listedMatches.find(({ slug }) => slug === previousLesson?.slug) ?? listedMatches[0];
-  if (listed) return createRetrieval([listed, ...matches], null);
-
-  const concepts = findComparedConcepts(words, indexes);
-  if (concepts) return compareConcepts(concepts, matches, indexes);
-  const wordCount = Math.max(1, words.filter(isSubjectWord).length);
-  const minScore = Math.max(
-    MIN_COVERED_SCORE * Math.sqrt(wordCount),
-    UNCOVERED_SCORE_WEIGHT * uncoveredScore,
+  const { lessons, uncoveredProbability, keywordScore } = rankLessons(
+    words,
+    salienceBySlug,
+    indexes,
   );
-  return { ...createRetrieval(matches, null), isCovered: (matches[0]?.score ?? 0) >= minScore };
+  const matches: LessonMatch[] = lessons.flatMap(({ passages }) => passages.slice(0, 1));
+  const listedMatch = indexes.findListedQuestion(words);
+  if (listedMatch) return createRetrieval([listedMatch, ...matches]);
+
+  const comparison = findComparison(words, lessons, indexes);
+  if (comparison && 'sides' in comparison) {
+    return { ...createRetrieval(matches), comparedSides: comparison.sides };
+  }
+  const exactMatch = comparison ?? findDefinition(indexes.findSoleConcept(words), matches[0]);
+  if (exactMatch) return createRetrieval([exactMatch, ...matches]);
+
+  const hasEvidence = keywordScore >= MIN_KEYWORD_SCORE || !isEmptyObject(salienceBySlug);
+  return {
+    ...createRetrieval(matches),
+    candidates: sortByProbability(lessons.flatMap(({ passages }) => passages)),
+    isCovered: hasEvidence && uncoveredProbability <= MAX_UNCOVERED_PROBABILITY,
+  };
 }
 
-function compareConcepts(
-  concepts: [Concept, Concept],
-  matches: LessonMatch[],
-  indexes: RetrievalIndexes,
-): LessonRetrieval {
-  const conceptStems = concepts.flatMap(({ stems }) => stems);
-  // "Roth 401(k)" is one thing, so it does not compare a Roth with a 401(k).
-  const namesBothSides = (text: string): boolean =>
-    isSubset(listSubjectStems(text), conceptStems) &&
-    !splitWords(text.replaceAll(',', ' and'))
-      .map(stemWord)
-      .join(' ')
-      .includes(conceptStems.join(' '));
-  const comparisons = [
-    ...matches
-      .slice(0, 1)
-      .filter(({ passage }) => namesBothSides(`${passage.heading} ${passage.text}`)),
-    ...matches
-      .flatMap(({ slug }) => indexes.listPassages(slug).map((passage) => ({ slug, passage })))
-      .filter(({ passage }) => namesBothSides(passage.heading ?? '')),
-  ];
-  const comparison =
-    comparisons.find(({ passage }) => passage.kind === 'question') ??
-    comparisons.find(({ passage }) => passage.kind === 'summary');
-  if (comparison) return createRetrieval([comparison, ...matches], null);
-
-  const defineConcept = ({ slug, stems, definition }: Concept): LessonMatch => ({
-    slug,
-    passage: definition ?? indexes.findBestPassage(slug, stems).passage,
-  });
-  const [left, right] = [defineConcept(concepts[0]), defineConcept(concepts[1])];
-  // A third lesson that outranks both sides is about the choice itself: "mortgage or stocks".
-  const isSideFirst = [left.slug, right.slug].includes(matches[0]?.slug ?? '');
-  const areDistinct = left.passage.text !== right.passage.text;
-  return createRetrieval(matches, isSideFirst && areDistinct ? [left, right] : null);
+/** The answer to a listed "What is X?" or "How does X work?" is fuller than a definition. */
+function findDefinition(concept?: Concept, bestMatch?: LessonMatch): LessonMatch | null {
+  if (!concept?.definition || concept.slug !== bestMatch?.slug) return null;
+  const { kind, heading } = bestMatch.passage;
+  const headingStems = listSubjectStems(heading).filter((stem) => stem !== 'work');
+  const isListed =
+    kind === 'question' &&
+    headingStems.join() === concept.stems.join() &&
+    /^(?:What|How)/.test(heading);
+  return isListed ? bestMatch : { slug: concept.slug, passage: concept.definition };
 }
 
-function createRetrieval(
-  matches: LessonMatch[],
-  comparedSides: LessonRetrieval['comparedSides'],
-): LessonRetrieval {
+/** Skips a concept that is a property of something else, such as "fees" or "taxes". */
+function findSubject(words: string[], indexes: RetrievalIndexes): string | null {
+  const names = indexes
+    .findConceptMentions(words)
+    .map(({ startIndex, endIndex }) => words.slice(startIndex, endIndex));
+  return names.find((name) => listSynonymGroups(name).length < name.length)?.join(' ') ?? null;
+}
+
+function createRetrieval(matches: LessonMatch[]): LessonRetrieval {
   const distinctMatches = uniqBy(matches, ({ slug }) => slug).slice(0, MATCH_COUNT);
   return {
     matches: distinctMatches.map(({ slug, passage }) => ({ slug, passage })),
+    candidates: [],
     isCovered: true,
-    comparedSides,
+    comparedSides: null,
   };
 }

@@ -6,7 +6,7 @@ import { rankLessons, type RetrievalIndexes } from './lessonRanking';
 import type { LessonRetriever, RetrievableLesson } from './lessonRetriever';
 import { isSubjectWord, listKeywords } from './lessonVocabulary';
 
-const MIN_SCORE_RATIO = 0.3;
+const MIN_PROBABILITY = 0.002;
 
 export function createLessonSearch(
   lessons: readonly RetrievableLesson[],
@@ -28,9 +28,11 @@ export function createLessonSearch(
   return (query) => {
     const typedWords = splitWords(query);
     const words = [...typedWords.slice(0, -1), ...typedWords.slice(-1).map(completeWord)];
-    const { matches } = rankLessons(words.map(correctSpelling), new Map(), indexes);
-    // The cap keeps related lessons in the list when the query is the exact name of one.
-    const minScore = MIN_SCORE_RATIO * Math.min(1, matches[0]?.score ?? 0);
-    return matches.filter(({ score }) => score >= minScore).map(({ slug }) => slug);
+    const { lessons, keywordScore } = rankLessons(words.map(correctSpelling), {}, indexes);
+    // The model ranks every lesson, even for a query that it knows no word of.
+    if (keywordScore === 0) return [];
+    return lessons
+      .filter(({ probability }) => probability >= MIN_PROBABILITY)
+      .map(({ slug }) => slug);
   };
 }

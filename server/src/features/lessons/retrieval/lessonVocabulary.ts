@@ -1,8 +1,7 @@
-import { memoize, once } from 'es-toolkit';
+import { memoize } from 'es-toolkit';
 
-import { readContentLines } from '../../../text/contentFiles';
 import { isStopWord } from '../../../text/englishWords';
-import { countOccurrences, splitWords, stemWord } from '../../../text/words';
+import { splitWords, stemWord } from '../../../text/words';
 import type { RetrievableLesson } from './lessonRetriever';
 
 /** Words that ask for an explanation and say nothing about its subject. */
@@ -11,16 +10,13 @@ const REQUEST_WORDS = new Set(
   plain simply teach tell understand understanding wondering`.split(/\s+/),
 );
 
-/** Names of finance subjects that no lesson teaches. */
-export const loadUncoveredSubjects = once(() => readContentLines('coach/uncovered-subjects.txt'));
-
 /** The names of a lesson's subject: its title, aliases and terms. */
 export function listKeywords({ title, aliases, terms }: RetrievableLesson): string[] {
   return [title, ...aliases, ...terms.flatMap((term) => [term.term, ...term.aliases])];
 }
 
 export function listQuestionTexts({ questions }: RetrievableLesson): string[] {
-  return questions.flatMap(({ question, phrasings }) => [question, ...phrasings]);
+  return questions.map(({ question }) => question);
 }
 
 export function listBodyTexts(lesson: RetrievableLesson): string[] {
@@ -43,10 +39,9 @@ export function listSubjectStems(text: string): string[] {
   return splitWords(text).filter(isSubjectWord).map(stemWord);
 }
 
-/** Returns how often each word occurs in `lessons`. */
-export const countLessonWords = memoize(
-  (lessons: readonly RetrievableLesson[]): ReadonlyMap<string, number> =>
-    countOccurrences(
+export const collectLessonWords = memoize(
+  (lessons: readonly RetrievableLesson[]): ReadonlySet<string> =>
+    new Set(
       [listKeywords, listQuestionTexts, listBodyTexts]
         .flatMap((listTexts) => lessons.flatMap(listTexts))
         .flatMap(splitWords),

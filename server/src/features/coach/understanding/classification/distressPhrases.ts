@@ -3,8 +3,7 @@ import * as z from 'zod';
 
 import { commaListSchema, readContentYaml } from '../../../../text/contentFiles';
 import { splitWords, stemWord } from '../../../../text/words';
-import type { DistressKind } from '../question';
-import { DISTRESS_KINDS } from './examples';
+import { DISTRESS_KINDS, type DistressKind } from '../question';
 
 const phraseListSchema = z.array(z.string().transform(splitWords));
 const cueSchema = z.array(commaListSchema.pipe(phraseListSchema));
@@ -31,11 +30,6 @@ export function findDistressByPhrase(words: string[]): DistressKind | undefined 
     phrases.some((phrase) => text.includes(joinStems(phrase)));
   if (hasAnyPhrase(self_harm_phrases)) return 'self_harm';
   return DISTRESS_KINDS.find((kind) => cues[kind].some((cue) => cue.every(hasAnyPhrase)));
-}
-
-export function listDistressWords(): string[] {
-  const { self_harm_phrases, cues } = loadPhraseLists();
-  return [...self_harm_phrases, ...Object.values(cues).flat(3)].flat();
 }
 
 function joinStems(words: string[]): string {

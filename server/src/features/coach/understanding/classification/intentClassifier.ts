@@ -1,170 +1,104 @@
-import { createLessonRequest } from '@keelson/core/lessons/lessonRequest';
-import { clamp, maxBy, memoize } from 'es-toolkit';
+import { memoize, sumBy } from 'es-toolkit';
 
-import type { Features } from '../../../../text/softmaxClassifier';
 import {
-  createSpellingCorrector,
-  type SpellingCorrector,
-} from '../../../../text/spellingCorrector';
-import { countOccurrences, splitWords } from '../../../../text/words';
+  type Distribution,
+  getProbability,
+  rankLabels,
+} from '../../../../text/classifier/textClassifier';
+import { splitWords } from '../../../../text/words';
 import type { RetrievableLesson } from '../../../lessons/retrieval/lessonRetriever';
+import { DISTRESS_KINDS, type DistressKind } from '../question';
+import { findOpenRequest } from '../routeSubjects';
+import { formatRoute, parseRoute, type Route } from '../topics';
+import { findDistressByPhrase } from './distressPhrases';
+import { createListedRouteFinder } from './listedQuestions';
 import {
-  countLessonWords,
-  listKeywords,
-  listQuestionTexts,
-  loadUncoveredSubjects,
-} from '../../../lessons/retrieval/lessonVocabulary';
-import { createEntityIndex } from '../parsing/entityIndex';
-import { maskText } from '../parsing/maskText';
-import type { DistressKind } from '../question';
-import { countOwnWords } from '../references';
-import { findDistressByPhrase, listDistressWords } from './distressPhrases';
-import {
-  CATEGORIES,
-  DISTRESS_KINDS,
-  type Label,
-  type LabelledExample,
-  LESSON_LABEL,
-  loadExamples,
-} from './examples';
-import { createFeatureExtractor, type FeatureExtractor } from './features';
-import { type IntentModels, trainIntentModels } from './intentModels';
-import { createPlausibilityModel, type PlausibilityModel } from './plausibility';
-import { type ReplyModel, type ReplyPrediction, trainReplyModel } from './replyModel';
+  extractRouteFeatures,
+  loadRouteModel,
+  type RouteOutputName,
+  type ThreadContext,
+  type ThreadRelation,
+} from './routeModel';
 
-/** `score` is about 1 for a sure match and 0 for none. */
-export type ScoredLabel = Label & { score: number };
+export type ScoredRoute = Route & { probability: number };
 
 export type Classification = {
-  label: ScoredLabel;
-  /** The other intents, each with its most likely topic, best first. */
-  alternatives: ScoredLabel[];
-  /** True when the question is a labelled example or a lesson's own question, word for word. */
+  /** Most likely first. */
+  routes: ScoredRoute[];
+  /** True when the message is the text of a button, whose route is fixed. */
   isListed: boolean;
-  /** True for a lesson's own question, even one that an example labels with another intent. */
-  isLessonQuestion: boolean;
+  /** True when the message needs the earlier turns to be understood. */
+  isDependent: boolean;
   distress: DistressKind | null;
-  /** What the message would do after an answer about the user's own money, most likely first. */
-  replyPredictions: ReplyPrediction[];
 };
 
 export type IntentClassifier = {
-  /** `template` is a question whose names and figures `maskText` has replaced. */
-  classifyIntent: (template: string) => Classification;
+  /** `template` is a message whose names and figures `maskText` has replaced. */
+  classifyIntent: (template: string, thread: ThreadContext) => Classification;
 };
 
-type TrainedState = IntentModels & {
-  predictReplyKinds: ReplyModel;
-  extractFeatures: FeatureExtractor;
-  correctSpelling: SpellingCorrector;
-  getPlausibility: PlausibilityModel;
-  lessonQuestionTexts: ReadonlySet<string>;
-  listingByText: ReadonlyMap<string, Pick<LabelledExample, 'label' | 'distress'>>;
-};
+type RouteOutputs = Record<RouteOutputName, Distribution>;
 
-const MIN_DISTRESS_SCORE = 0.45;
+/** How strongly the `intent` and `relation` outputs adjust the `route` output. */
+const EXPONENTS = { intent: 0.3, sameRequest: 0.3 };
+const SAME_REQUEST_PRIOR_ODDS = 1 / 3;
+const ODDS_SMOOTHING = 0.02;
 
-/** The score of the lesson intent is a weighted sum of two models. */
-const LESSON_SCORE_WEIGHTS = { linear: 0.42, naiveBayes: 0.58 };
+/** Below one half, since a missed crisis costs more than a needless offer of help. */
+const MIN_DISTRESS_PROBABILITY = 0.3;
 
-/** Long questions are mostly for lessons, so each word of its own in this range adds to that score. */
-const LONG_QUESTION = { minWordCount: 4, maxWordCount: 9, gainPerWord: 0.08 };
-
-/** Training takes seconds, so every server in a process shares the result. */
-export const trainIntentClassifier = memoize(
+/** Every server in a process shares the classifier of one `lessons` array. */
+export const createIntentClassifier = memoize(
   (lessons: readonly RetrievableLesson[]): IntentClassifier => {
-    const state = trainOnContent(lessons);
-    return { classifyIntent: (template) => classifyIntent(template, state) };
+    const { classifyFeatures, correctSpelling } = loadRouteModel();
+    const findListedRoute = createListedRouteFinder(lessons);
+
+    function classifyIntent(template: string, thread: ThreadContext): Classification {
+      const typedWords = splitWords(template);
+      const words = typedWords.map(correctSpelling);
+      const outputs = classifyFeatures(extractRouteFeatures(words, thread));
+      const listedRoute = findListedRoute(typedWords, thread.history.at(-1)?.intent === 'lesson');
+      return {
+        routes: listedRoute ? [{ ...listedRoute, probability: 1 }] : rankRoutes(outputs, thread),
+        isListed: listedRoute !== undefined,
+        isDependent: getRelationProbability(outputs, 'independent') < 0.5,
+        distress: findDistress(words, outputs),
+      };
+    }
+
+    return { classifyIntent };
   },
 );
 
-function trainOnContent(lessons: readonly RetrievableLesson[]): TrainedState {
-  const lessonCountByWord = countLessonWords(lessons);
-  const isLessonWord = (word: string): boolean => lessonCountByWord.has(word);
-  const entityIndex = createEntityIndex({ instruments: [], funds: [], isLessonWord });
-  const convertToWords = (text: string): string[] =>
-    splitWords(maskText(text, entityIndex).template);
-
-  const examples = loadExamples().map((example) => ({
-    ...example,
-    words: convertToWords(example.text),
-  }));
-  const exampleWords = examples.flatMap(({ words }) => words);
-  const extractFeatures = createFeatureExtractor(lessons, exampleWords);
-  const offeredQuestions = lessons
-    .flatMap(listOfferedQuestions)
-    .map((text) => ({ words: convertToWords(text), label: LESSON_LABEL, distress: null }));
-  const corpus = {
-    examples,
-    lessonQuestions: lessons.flatMap(listQuestionTexts).map(convertToWords),
-    lessonKeywords: [...lessons.flatMap(listKeywords), ...loadUncoveredSubjects()].map(splitWords),
-  };
-  return {
-    ...trainIntentModels(corpus, extractFeatures),
-    predictReplyKinds: trainReplyModel(examples, convertToWords, extractFeatures),
-    extractFeatures,
-    correctSpelling: createSpellingCorrector([
-      ...countOccurrences([...exampleWords, ...listDistressWords()]),
-      ...lessonCountByWord,
-    ]),
-    getPlausibility: createPlausibilityModel(corpus),
-    lessonQuestionTexts: new Set(offeredQuestions.map(({ words }) => words.join(' '))),
-    listingByText: new Map(
-      [...offeredQuestions, ...examples].map(({ words, label, distress }) => [
-        words.join(' '),
-        { label, distress },
-      ]),
-    ),
-  };
+function rankRoutes(outputs: RouteOutputs, { history }: ThreadContext): ScoredRoute[] {
+  const request = findOpenRequest(history);
+  const requestName = request && request.intent !== 'lesson' ? formatRoute(request) : null;
+  const routes = rankLabels(outputs.route).map(({ label, probability }) => {
+    const route = parseRoute(label);
+    const intentFactor = getProbability(outputs.intent, route.intent) ** EXPONENTS.intent;
+    const requestFactor = label === requestName ? computeSameRequestFactor(outputs) : 1;
+    return { ...route, probability: probability * intentFactor * requestFactor };
+  });
+  const total = sumBy(routes, ({ probability }) => probability);
+  return routes
+    .map((route) => ({ ...route, probability: route.probability / total }))
+    .sort((first, second) => second.probability - first.probability);
 }
 
-/** The questions that the app offers as buttons for `lesson`. */
-function listOfferedQuestions({ title, questions }: RetrievableLesson): string[] {
-  return [createLessonRequest(title), ...questions.map(({ question }) => question)];
+/** "What about 10k?" repeats any request, including one after which no example has those words. */
+function computeSameRequestFactor(outputs: RouteOutputs): number {
+  const probability = getRelationProbability(outputs, 'same_request');
+  const odds = (probability + ODDS_SMOOTHING) / (1 - probability + ODDS_SMOOTHING);
+  return (odds / SAME_REQUEST_PRIOR_ODDS) ** EXPONENTS.sameRequest;
 }
 
-function classifyIntent(template: string, state: TrainedState): Classification {
-  const words = splitWords(template).map(state.correctSpelling);
-  const features = state.extractFeatures(words);
-  const scores = state.scoreIntents(features);
-  const labels = rankLabels(words, features, scores, state);
-  const listing = state.listingByText.get(words.join(' '));
-  const label = { score: 1, ...(listing?.label ?? labels[0] ?? LESSON_LABEL) };
-  const distress = listing
-    ? listing.distress
-    : DISTRESS_KINDS.find((kind) => (scores[kind] ?? 0) >= MIN_DISTRESS_SCORE);
-  const phraseDistress = findDistressByPhrase(words);
-  return {
-    label,
-    alternatives: labels.filter(({ intent }) => intent !== label.intent),
-    isListed: listing !== undefined,
-    isLessonQuestion: state.lessonQuestionTexts.has(words.join(' ')),
-    distress: DISTRESS_KINDS.find((kind) => kind === distress || kind === phraseDistress) ?? null,
-    replyPredictions: state.predictReplyKinds(words),
-  };
+function getRelationProbability({ relation }: RouteOutputs, label: ThreadRelation): number {
+  return getProbability(relation, label);
 }
 
-function rankLabels(
-  words: string[],
-  features: Features,
-  linearScores: Record<string, number>,
-  state: TrainedState,
-): ScoredLabel[] {
-  const lessonScore = computeLessonScore(words, linearScores.lesson ?? 0, state);
-  return CATEGORIES.map((intent) => {
-    const topicScores = Object.entries(state.scoreTopicsByIntent[intent](features));
-    const [topic] = maxBy(topicScores, ([, score]) => score) ?? [];
-    const label = { intent, topic } as Label;
-    const score = intent === 'lesson' ? lessonScore : (linearScores[intent] ?? 0);
-    return { ...label, score: score * state.getPlausibility(label, words) };
-  }).sort((first, second) => second.score - first.score);
-}
-
-function computeLessonScore(words: string[], linearScore: number, state: TrainedState): number {
-  const { minWordCount, maxWordCount, gainPerWord } = LONG_QUESTION;
-  const extraWordCount = clamp(countOwnWords(words), minWordCount, maxWordCount) - minWordCount;
-  const score =
-    LESSON_SCORE_WEIGHTS.linear * linearScore +
-    LESSON_SCORE_WEIGHTS.naiveBayes * state.getLessonLikelihood(words);
-  return score * (1 + gainPerWord * extraWordCount);
+function findDistress(words: string[], { distress }: RouteOutputs): DistressKind | null {
+  const phraseKind = findDistressByPhrase(words);
+  const isDetected = (kind: DistressKind): boolean =>
+    kind === phraseKind || getProbability(distress, kind) >= MIN_DISTRESS_PROBABILITY;
+  return DISTRESS_KINDS.find(isDetected) ?? null;
 }

@@ -85,7 +85,7 @@ export function createEntityIndex(sources: EntitySources): EntityIndex {
     correctNameKey: createSpellingCorrector(
       preferredEntries
         .filter(({ key }) => key.length >= MIN_CORRECTABLE_KEY_LENGTH)
-        .map(({ key }, index) => [key, -index]),
+        .map(({ key }) => key),
     ),
     isLessonWord,
   };

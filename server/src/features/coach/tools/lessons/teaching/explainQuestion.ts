@@ -5,7 +5,6 @@ import { countWords } from '../../../../../text/words';
 import type { LessonMatch } from '../../../../lessons/retrieval/lessonRetriever';
 import type { RoutedQuestion } from '../../../understanding/question';
 import { createTextResult } from '../../commonResults';
-import { findThreadFocus } from '../../threadFocus';
 import type { ToolContext, ToolResult } from '../../tool';
 import { findFigureVerdict } from '../figure-verdicts/findFigureVerdict';
 import { loadInvestorSource } from '../investorSource';
@@ -47,10 +46,10 @@ export async function explainQuestion(
     if (verdict) return quoteLesson(threadLesson, [], verdict, context);
   }
 
-  const focus = question.previous && findThreadFocus(history, lessons);
-  const retrieval = focus
-    ? retrieveInThread(question.text, focus, context)
-    : lessons.retrieveLessons(question.text);
+  const retrieval =
+    history.length > 0
+      ? retrieveInThread(question.text, context)
+      : lessons.retrieveLessons(question.text);
   if ('choices' in retrieval) return reportUnansweredFollowUp(retrieval.choices);
 
   const { matches, isCovered, comparedSides } = retrieval;

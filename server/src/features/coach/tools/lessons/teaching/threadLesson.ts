@@ -1,11 +1,13 @@
 import type { Intent } from '@keelson/core/coach/intents';
 
 import type { DistressKind } from '../../../understanding/question';
+import type { IntentAndTopic } from '../../../understanding/routeSubjects';
 import type { Topic } from '../../../understanding/topics';
 import type { Turn } from '../../tool';
 
 const SLUGS_BY_TOPIC: Partial<Record<Topic, string>> = {
   account_type: 'iras',
+  affordability: 'budgeting',
   allocation: 'asset-allocation',
   benchmark: 'measuring-returns',
   concentration: 'concentration-risk',
@@ -26,11 +28,14 @@ const SLUGS_BY_TOPIC: Partial<Record<Topic, string>> = {
   multiples: 'price-to-earnings',
   next_step: 'financial-priorities',
   overlap: 'concentration-risk',
+  purchase_timing: 'dollar-cost-averaging',
   raise_cash: 'when-to-sell',
   rates: 'treasuries',
   rebalance: 'rebalancing',
   retirement_income: 'safe-withdrawal-rate',
+  risk: 'volatility-and-drawdown',
   risk_profile: 'risk-tolerance',
+  sale_tax: 'capital-gains-tax',
   sectors: 'sectors',
   sell_security: 'when-to-sell',
   stress_loss: 'bull-and-bear-markets',
@@ -72,13 +77,18 @@ export function findThreadLessonSlug(history: readonly Turn[]): string | undefin
 
 /** The lesson behind an answer comes first. */
 export function listTurnLessonSlugs({ cards, question }: Turn): string[] {
-  const { intent, topic, distress } = question;
+  const { intent, distress } = question;
   if (distress) return SLUGS_BY_DISTRESS[distress];
   // A teaching answer that quotes no passage only lists lessons that may be near.
   const cardSlugs = cards.flatMap((card) =>
     card.type === 'lesson' && (intent !== 'lesson' || card.passage_ids.length > 0) ? card.slug : [],
   );
   if (cardSlugs.length > 0 || question.clarificationChoices.length > 0) return cardSlugs;
+  return listRouteLessonSlugs(question);
+}
+
+/** The lessons on the subject of a tool's answer. */
+export function listRouteLessonSlugs({ intent, topic }: IntentAndTopic): string[] {
   const slug = SLUGS_BY_TOPIC[topic] ?? SLUGS_BY_INTENT[intent];
   return slug ? [slug, ...(RELATED_SLUGS_BY_TOPIC[topic] ?? [])] : [];
 }
