@@ -29,6 +29,8 @@ test.each([
   [CAR_LOAN, 'what if i get 5.9', '$28,000 at 5.9%'],
   [CAR_LOAN, 'for 72', 'in 6 years'],
   [CARD, 'if i throw my 2k refund at it', 'An extra $2,000 now saves'],
+  [CARD, 'what if i doubled that', '$800 a month clears'],
+  ['compound_growth | 100k at 5% for 10 years', 'if it drops 20% first', '$80,000 at 5%'],
   [GOAL, 'we have 6', '$889 a month'],
   [GOAL, 'per week?', '$282 a week'],
 ])('after "%s", "%s" changes one input', async (firstTurn, followUp, expectedText) => {
@@ -65,6 +67,37 @@ test.each([
   const answer = await calculateInThread(GROWTH, `breakdown | ${question}`);
 
   expect(getDirectAnswer(answer)).toContain(expectedText);
+});
+
+test.each([
+  [
+    'compound_growth | im 24, 150 every two weeks at 8% until 60',
+    '$150 every two weeks at 8% becomes $811,435 in 36 years.',
+  ],
+  ['compound_growth | i make 60k, contribute 6% and they match 3%, for 30 years', '$450 a month'],
+  ['loan_payment | car is 31,500 with 4000 down and a trade worth 6500 at 6.9%', '$21,000 at 6.9%'],
+  ['percentage_gain | how much is $20 an hour a year', '$41,600 a year'],
+])('"%s" is answered with %s', async (turn, expectedText) => {
+  expect(getDirectAnswer(await calculateInThread(turn))).toContain(expectedText);
+});
+
+test('a purchase of a named stock is valued at its latest price', async () => {
+  server.marketData.setQuote('TSLA', { price: 300 });
+
+  const answer = await calculateInThread(
+    'percentage_gain | i bought 15 shares of TSLA at 250, whats my profit',
+  );
+
+  expect(getDirectAnswer(answer)).toBe('$250 to $300 is a gain of 20%, or $750 on 15 shares.');
+});
+
+test('a tax rate is reported as unused instead of replacing the yield', async () => {
+  const answer = await calculateInThread(
+    'dividend_income | 65k at a 5% yield',
+    'dividend_income | after 15% tax',
+  );
+
+  expect(getDirectAnswer(answer)).toBe("I'm not sure where to put your 15%.");
 });
 
 test('a bare figure stays in its calculation although it is routed to another topic', async () => {

@@ -4,18 +4,24 @@ import { round } from 'es-toolkit';
 
 import { getNewYorkDate } from '../../../../../calendar/newYorkTime';
 import type { RoutedQuestion } from '../../../understanding/question';
-import { createMarketSource, FUND_FEE_SOURCE, loadHoldingsSource } from '../../sources';
+import {
+  createMarketSource,
+  createPriceSource,
+  FUND_FEE_SOURCE,
+  loadHoldingsSource,
+} from '../../sources';
 import type { Source, ToolContext } from '../../tool';
 import type { Solver } from './calculation';
 import type { Inputs } from './reading/inputs';
 import { dividendIncomeSolver } from './solvers/dividendIncomeSolver';
 import { feeDragSolver } from './solvers/feeDragSolver';
-import { breakEvenSolver } from './solvers/returnSolvers';
+import { breakEvenSolver, percentageGainSolver } from './solvers/returnSolvers';
 
 /** Current market figures that a calculation uses. `description` completes "I assumed …". */
 export type MarketInputs = { inputs: Inputs; description: string; source: Source };
 
 const TREASURY_BILL_PATTERN = /\bt[ -]?bills?\b|\btreasur/i;
+const PURCHASE_PATTERN = /\b(?:bought|got in)\b.* at \$?\d/i;
 const CURRENT_INFLATION_PATTERN = /\b(?:today['’]?s|current|latest) (?:rate of )?inflation/i;
 
 /** Loads the rate that `question` names instead of typing it; null when it names none or none is available. */
@@ -26,12 +32,19 @@ export async function loadMarketInputs(
 ): Promise<MarketInputs | null> {
   if (CURRENT_INFLATION_PATTERN.test(question.text)) return loadInflationRate(context);
   if (question.rates.length > 0) return null;
-  if (TREASURY_BILL_PATTERN.test(question.text)) return loadTreasuryBillYield(context);
+  const takesReturn = solver.slots.some(({ name }) => name === 'returnPct');
+  if (takesReturn && TREASURY_BILL_PATTERN.test(question.text))
+    return loadTreasuryBillYield(context);
 
   const symbols =
     question.symbols.length > 0 ? question.symbols : (question.previous?.symbols ?? []);
   if (solver === breakEvenSolver && /^\D*\b(?:i|me|my|even)\b\D*$/i.test(question.text))
     return loadHoldingValues(symbols, context);
+  const isAboutPurchase =
+    [percentageGainSolver, breakEvenSolver].includes(solver) &&
+    PURCHASE_PATTERN.test(question.text);
+  if (isAboutPurchase && question.amounts.length === 1 && symbols[0])
+    return loadPrice(symbols[0], context);
   if (solver === feeDragSolver) return readFundFees(symbols);
   return solver === dividendIncomeSolver && symbols[0]
     ? loadDividendYield(symbols[0], context)
@@ -51,6 +64,17 @@ async function loadHoldingValues(
     inputs: { startValue: endValue - Number(holding.gain), endValue },
     description: `the cost and value of your ${holding.symbol}`,
     source: await loadHoldingsSource(context),
+  };
+}
+
+async function loadPrice(symbol: string, { market }: ToolContext): Promise<MarketInputs | null> {
+  const [quotes, status] = await Promise.all([market.getQuotes([symbol]), market.getStatus()]);
+  const quote = quotes.get(symbol);
+  if (!quote) return null;
+  return {
+    inputs: { endValue: Number(quote.price) },
+    description: `the latest price I have for ${symbol}`,
+    source: createPriceSource(quote, status),
   };
 }
 

@@ -1,7 +1,9 @@
 import type { CalculationTopic, Solver } from './calculation';
+import { isScalingRequest } from './reading/scaledInput';
 import {
   averageCostSolver,
   employerMatchSolver,
+  hourlyPaySolver,
   percentageSolver,
   priceToEarningsSolver,
 } from './solvers/arithmeticSolvers';
@@ -36,6 +38,7 @@ export const SOLVERS_BY_TOPIC: Record<CalculationTopic, Solver> = {
 const SOLVERS_WITHOUT_TOPIC = [
   averageCostSolver,
   employerMatchSolver,
+  hourlyPaySolver,
   priceToEarningsSolver,
   refinanceSolver,
   percentageSolver,
@@ -48,6 +51,26 @@ const SAVING_TOPICS: CalculationTopic[] = ['compound_growth', 'savings_target', 
 const OVERRIDES: { topics: CalculationTopic[]; pattern: RegExp; solver: Solver }[] = [
   { topics: ['safe_withdrawal'], pattern: /(?:%|percent) of/, solver: withdrawalSolver },
   { topics: ['fee_drag'], pattern: /(?:%|percent) of/, solver: feeDragSolver },
+  {
+    topics: SAVING_TOPICS,
+    pattern: /\b(?:tak(?:e|ing) out|withdraw\w*) \$?\d/,
+    solver: withdrawalSolver,
+  },
+  {
+    topics: ['compound_growth'],
+    pattern: /\b(?:rent|prices?|tuition)\b.*\b(?:go(?:es)? up|rises?)\b/,
+    solver: inflationSolver,
+  },
+  {
+    topics: ['dividend_income'],
+    pattern: /\b(?:t[ -]?bills?|treasur\w+|hysa|cds?|savings account)\b/,
+    solver: growthSolver,
+  },
+  {
+    topics: ['percentage_gain'],
+    pattern: /\b(?:contribut\w+|save|invest) \d+ ?%.*\byears\b/,
+    solver: growthSolver,
+  },
   { topics: ['percentage_gain'], pattern: /\b(?:doubl|tripl)ed\b/, solver: doublingTimeSolver },
   {
     topics: ['break_even'],
@@ -96,7 +119,8 @@ export function selectSolver(
   text: string,
   previousSolver?: Solver,
 ): Solver {
-  if (previousSolver?.absorbedTopics?.includes(topic)) return previousSolver;
+  if (previousSolver && (previousSolver.absorbedTopics?.includes(topic) || isScalingRequest(text)))
+    return previousSolver;
   const override = OVERRIDES.find(
     ({ topics, pattern }) => topics.includes(topic) && pattern.test(text),
   );

@@ -8,6 +8,7 @@ import { type Calculation, InvalidInputError, type Solver } from './calculation'
 import { splitAlternatives } from './reading/alternatives';
 import { assignNumbers } from './reading/assignNumbers';
 import type { InputCadences, Inputs } from './reading/inputs';
+import { readScaledInput } from './reading/scaledInput';
 import { resolveYears } from './reading/timeInputs';
 import { readTypedNumbers, type TypedNumber } from './reading/typedNumbers';
 import { feeDragSolver } from './solvers/feeDragSolver';
@@ -64,8 +65,10 @@ export function solveMessage(
       : number.value >= 100;
     if (!isAmountOrRate || solver.slots.length === 0) return false;
     const changed = solveWith(numbers.with(index, { ...number, value: number.value * 1.5 + 1 }));
-    // A salary is often given as background.
-    const isSalary = changed.state.inputs.monthlySalary !== solution.state.inputs.monthlySalary;
+    // Beside another amount, a salary is often background.
+    const isSalary =
+      numbers.some((other) => other !== number && other.value >= 100) &&
+      changed.state.inputs.monthlySalary !== solution.state.inputs.monthlySalary;
     return (
       !isSalary && isEqual({ ...changed.result, facts: null }, { ...solution.result, facts: null })
     );
@@ -90,7 +93,10 @@ function solveNumbers(
   const { solver } = earlier;
   const currentYear = now.getUTCFullYear();
   const birthYear = investor?.situation.birth_year;
-  const wordedInputs = solver.readWording?.(text, earlier.inputs);
+  const wordedInputs = {
+    ...readScaledInput(text, earlier.inputs, earlier.facts),
+    ...solver.readWording?.(text, earlier.inputs),
+  };
   const typed = assignNumbers(numbers, solver.slots, {
     inputs: { ...earlier.facts, ...wordedInputs },
     cadences: earlier.cadences,

@@ -24,9 +24,13 @@ const DEFAULT_RANGES: Record<Unit, readonly [number, number]> = {
   years: [1, 60],
   months: [1, 24],
   age: [14, 100],
-  shares: [1, 1e6],
+  count: [1, 1e6],
 };
 const DEFAULT_MONTHLY_RANGE = [20, 40_000] as const;
+
+/** A rate of this kind never replaces a return or a yield. */
+const OTHER_RATE_PATTERN =
+  /# (?:tax(?:es)?|raises?)\b|\b(?:cut|down|up|raised?|increas\w+)(?: it)? by #/;
 
 /** A candidate's score is the sum of the weights that apply to it. */
 const WEIGHTS = {
@@ -92,7 +96,7 @@ function listCandidates(number: TypedNumber, slot: InputSlot, earlier: TypedInpu
 /** In a follow-up, "we have 6" can mean $6,000. "For 72" can mean 72 months. */
 function listShorthandCandidates(candidate: Candidate, earlierInputs: Inputs): Candidate[] {
   const { number, slot, value } = candidate;
-  if (number.isUnitStated) return [];
+  if (number.isUnitStated || number.unit === 'pct') return [];
   if (slot.unit === 'usd' && value < 1_000 && Object.keys(earlierInputs).length > 0)
     return [{ ...candidate, value: value * 1_000, isRescaled: true }];
   if (slot.unit === 'years' && value >= 2 * MONTHS_PER_YEAR && value % MONTHS_PER_YEAR === 0)
@@ -120,6 +124,7 @@ function listMonthlyCandidates(
 function isAdmissible(candidate: Candidate, earlierInputs: Inputs): boolean {
   const { number, slot, isRescaled } = candidate;
   const hasEvidence = isCued(candidate) || scoreProximity(candidate, earlierInputs) > 0;
+  if (OTHER_RATE_PATTERN.test(number.phrase) && number.unit === 'pct') return isCued(candidate);
   const needsEvidence = slot.isCueRequired || (isRescaled && number.unit !== 'years');
   if (needsEvidence && !hasEvidence) return false;
   return number.isUnitStated || isInRange(candidate) || (slot.unit === 'usd' && isCued(candidate));

@@ -21,6 +21,8 @@ export type InputName =
   | 'endAge'
   // Pay and spending
   | 'monthlySalary'
+  | 'hourlyPay'
+  | 'weeklyHours'
   | 'contributionPct'
   | 'matchPct'
   | 'matchLimitPct'
@@ -61,7 +63,7 @@ export type Inputs = Partial<Record<InputName, number>>;
 /** The cadence in which each monthly input was typed. */
 export type InputCadences = Partial<Record<InputName, RecurringCadence>>;
 
-export type Unit = 'usd' | 'pct' | 'years' | 'months' | 'age' | 'shares';
+export type Unit = 'usd' | 'pct' | 'years' | 'months' | 'age' | 'count';
 
 /** An input of a solver, to which a typed number can be assigned. */
 export type InputSlot = {

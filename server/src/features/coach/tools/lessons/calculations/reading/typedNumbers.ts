@@ -31,7 +31,7 @@ type Reading = {
 const NON_FIGURE_PATTERN =
   /\bs ?(?:&|and|n)? ?p ?500|\b(?:nasdaq|russell)[ -]?\d{3,4}\b|\b12b-1|\b72 (?:divided by|over)|\b\d (?:of us|cards|kids|adults|people|funds|loans|thirds?)\b/g;
 /** The numbers below 10 that `findFigures` omits for lack of a unit. */
-const SMALL_NUMBER_PATTERN = /(?<![\w.$/-])(?:\d(?:\.\d+)?|\.\d+)(?![\w/]|\.\d)/g;
+const SMALL_NUMBER_PATTERN = /(?<![\w.$/-]|every )(?:\d(?:\.\d+)?|\.\d+)(?![\w/]|\.\d)/g;
 const MONTH_NAMES = 'jan feb mar apr may jun jul aug sep oct nov dec'.split(' ');
 const DEADLINE_PATTERN = new RegExp(
   `\\b(?:by|until|till|before) (?:next )?(${MONTH_NAMES.join('|')}|christmas|(?:the )?end of (?:the )?year)[a-z]*\\b(?! \\d{4})`,
@@ -101,7 +101,7 @@ function readFigure(
     case 'age':
       return { ...stated, unit: 'age', isUnitStated: /^[ -]?(?:years?|yrs?)/.test(followingText) };
     case 'shares':
-      return { ...stated, unit: 'shares' };
+      return { ...stated, unit: 'count' };
     case 'duration':
       return { ...stated, unit: 'years', value: value / MONTHS_PER_YEAR };
     case 'year':

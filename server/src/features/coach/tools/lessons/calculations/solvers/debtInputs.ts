@@ -77,7 +77,7 @@ const PROFILES_BY_PATTERN: [RegExp, DebtProfile][] = [
 const MIN_MORTGAGE_AMOUNT = 120_000;
 
 const DOWN_PAYMENT_CUE =
-  /# (?:down|deposit|trade[ -]?in)|\b(?:down ?payment(?: of| is)?|put(?:ting)? down|trade[ -]?in(?: of| is)?(?: worth)?) #/;
+  /# (?:down|deposit|trade[ -]?in)|\b(?:down ?payment(?: of| is)?|put(?:ting)? down|trade(?:[ -]?in)?(?: of| is)?(?: worth)?) #/;
 
 /** The usual guide is 28% of gross income for housing; this is the part left after tax and insurance. */
 const MORTGAGE_SHARE_OF_INCOME_PCT = 22;
@@ -114,6 +114,7 @@ export const DEBT_SLOTS: readonly InputSlot[] = [
     unit: 'usd',
     range: [300, 1e9],
     cue: DOWN_PAYMENT_CUE,
+    isSummed: true,
     isCueRequired: true,
   },
   {

@@ -41,7 +41,10 @@ export const debtSolver: Solver = {
   slots: DEBT_SLOTS,
   cue: /\bpay|\bowe|debt|loan|card|mortgage|financ|borrow|clear/,
   rewriteNumbers: combineDebts,
-  readWording: (text) => (/\b(?:no|zero) interest|interest.free/.test(text) ? { aprPct: 0 } : {}),
+  readWording: (text) => ({
+    ...(/\b(?:no|zero) interest|interest.free/.test(text) && { aprPct: 0 }),
+    ...(/^(?:and |what about )?a year\W*$/.test(text) && { years: 1 }),
+  }),
   // "What if I finance it instead?" borrows the earlier goal.
   carryFacts: ({ debtAmount, targetAmount, aprPct }) => ({
     debtAmount: debtAmount ?? targetAmount,

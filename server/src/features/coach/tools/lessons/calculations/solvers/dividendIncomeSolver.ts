@@ -39,7 +39,7 @@ export const dividendIncomeSolver: Solver = {
       cue: /\b(?:make|earn|get|generate|want|live on|cover(?: that)?) #|# (?:\w+ )?(?:dividends|income|bill)\b/,
     },
     { name: 'yieldPct', unit: 'pct', cue: /# yield|\byield\w*(?: is| of)? #/ },
-    { name: 'shareCount', unit: 'shares', cue: /# shares/, isCueRequired: true },
+    { name: 'shareCount', unit: 'count', cue: /# shares/, isCueRequired: true },
     {
       name: 'dividendPerShare',
       unit: 'usd',
@@ -114,17 +114,13 @@ function findMonthlyDividend(
       );
 }
 
-function solveIncome(
-  amount: number,
-  yieldPct: number,
-  { latestText }: CalculationRequest,
-): Solution {
+function solveIncome(amount: number, yieldPct: number, { texts }: CalculationRequest): Solution {
   const monthlyIncome = calculatePercentageOf(yieldPct, amount) / MONTHS_PER_YEAR;
-  const cadence = findNamedCadence(latestText) ?? 'yearly';
+  const cadence = findNamedCadence(...texts) ?? 'yearly';
   const rate = formatExactPct(yieldPct, 2);
   return {
     monthlyIncome,
-    answer: `${formatAmount(amount)} at a ${rate} yield pays ${formatInCadence(monthlyIncome, cadence)}.`,
+    answer: `${formatAmount(amount)} at a yield of ${rate} pays ${formatInCadence(monthlyIncome, cadence)}.`,
     reason: `It comes to ${formatInCadence(monthlyIncome, cadence === 'yearly' ? 'monthly' : 'yearly')}.`,
     working: `**${rate} of ${formatAmount(amount)} is ${formatInCadence(monthlyIncome, 'yearly')}.** A yield is a year of dividends divided by the price, so it leaves out any change in the price itself.`,
     variations: [createRateVariation(Math.floor(yieldPct), 1)],
@@ -142,7 +138,7 @@ function solveBalance(
   const { inputs, cadences, latestText } = request;
   const balance = calculateRequiredBalance(monthlyIncome * MONTHS_PER_YEAR, yieldPct);
   const rate = formatExactPct(yieldPct, 2);
-  const investment = `${formatAmount(balance)} at a ${rate} yield`;
+  const investment = `${formatAmount(balance)} at a yield of ${rate}`;
   const shares =
     inputs.sharePrice &&
     `about ${formatCountWithNoun(Math.ceil(balance / inputs.sharePrice), 'share')}`;

@@ -25,7 +25,7 @@ import {
 } from '../calculation';
 import { formatInCadence } from '../reading/cadences';
 
-const COVERAGE_PATTERN = /\b(?:last|cover(?:s|ed)?|carry|how many months|enough)\b/;
+const COVERAGE_PATTERN = /\b(?:last|cover(?:s|ed)?|carry|how (?:long|many months)|enough)\b/;
 
 export const emergencyFundSolver: Solver = {
   slots: [

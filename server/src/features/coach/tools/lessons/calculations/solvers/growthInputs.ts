@@ -30,7 +30,7 @@ export const CONTRIBUTION_SLOT: InputSlot = {
   unit: 'usd',
   isMonthly: true,
   isSummed: true,
-  cue: /\b(?:adds?|adding|put(?: in)?|contribut\w+|putting (?:by|away|aside)|saving|can (?:do|manage)|monthly(?: (?!for|to|on)\w+){0,2}) #|# (?:match|difference|(?:\w+ )?payment)/,
+  cue: /\b(?:adds?|adding|put(?: in)?|contribut\w+|putting (?:by|away|aside)|saving|long to \S+ at|can (?:do|manage)|monthly(?: (?!for|to|on)\w+){0,2}) #|# (?:match|difference|(?:\w+ )?payment)/,
 };
 
 export const INFLATION_SLOT: InputSlot = {
@@ -67,7 +67,8 @@ export const SAVING_SLOTS: readonly InputSlot[] = [
     unit: 'pct',
     // Only a stated percentage: "put 50 in" is an amount.
     range: [0, 0],
-    cue: /\b(?:sav(?:e|ing)|invest(?:ing)?|contribut\w+|put(?:ting)?(?: in| away)?) #|# of\b/,
+    cue: /\b(?:sav(?:e|ing)|invest(?:ing)?|contribut\w+|put(?:ting)?(?: in| away)?|match\w*) #|# (?:of|match)\b/,
+    isSummed: true,
     isCueRequired: true,
   },
   ...TIME_SLOTS,

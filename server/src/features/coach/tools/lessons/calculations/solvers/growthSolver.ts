@@ -9,7 +9,7 @@ import { calculateGrowth, convertYearsToMonths } from '@keelson/core/calculators
 import { calculateInflation } from '@keelson/core/calculators/inflation';
 import { formatExactPct } from '@keelson/core/formatting/numbers';
 import { joinSentences } from '@keelson/core/formatting/text';
-import { calculatePercentageOf } from '@keelson/core/math/percent';
+import { applyChangePct, calculatePercentageOf } from '@keelson/core/math/percent';
 import { pick } from 'es-toolkit';
 
 import { createBarsCard, createCalculatorCard } from '../../lessonReferences';
@@ -48,6 +48,13 @@ export const growthSolver: Solver = {
   slots: [
     { ...TARGET_SLOT, isCueRequired: true },
     ...SAVING_SLOTS,
+    {
+      name: 'lossPct',
+      unit: 'pct',
+      range: [0, 99],
+      cue: /\b(?:drops?|falls?|crash\w*)(?: by| of)? #|# (?:drop|fall|crash)/,
+      isCueRequired: true,
+    },
     {
       name: 'contributionYears',
       unit: 'years',
@@ -101,11 +108,17 @@ function solveGrowth(request: CalculationRequest): Calculation {
 }
 
 function resolveInputs(request: CalculationRequest): CalculatorInputs {
-  const { amount, returnPct, feePct = 0, inflationPct } = request.inputs;
+  const { amount, returnPct, feePct = 0, inflationPct, lossPct } = request.inputs;
   const monthlyAmount = findMonthlyContribution(request);
   const defaultYears = DEFAULT_YEARS[request.isAboutCash ? 'cash' : 'investing'];
+  const startAmount = amount || (monthlyAmount ? 0 : assumeInvestedAmount(request));
   return validateInputs('compound_growth', {
-    amount: amount || (monthlyAmount ? 0 : assumeInvestedAmount(request)),
+    amount: lossPct
+      ? request.assumeValue(
+          applyChangePct(startAmount, -lossPct),
+          `that the ${formatExactPct(lossPct)} fall comes first`,
+        )
+      : startAmount,
     monthly_amount: monthlyAmount,
     return_pct: (returnPct ?? assumeReturnPct(request)) - feePct,
     years: findSavingYears(request) ?? request.assumeValue(defaultYears, formatYears(defaultYears)),

@@ -40,7 +40,11 @@ export const inflationSolver: Solver = {
       range: [20, 10_000],
     },
     { name: 'amount', unit: 'usd', ignoresCadence: true },
-    { ...INFLATION_SLOT, isCueRequired: false },
+    {
+      ...INFLATION_SLOT,
+      cue: new RegExp(`${INFLATION_SLOT.cue?.source}|\\b(?:up|increas\\w+) by #`),
+      isCueRequired: false,
+    },
     {
       ...RETURN_SLOT,
       cue: /# (?:returns?|growth|interest|apy|raise|cd)\b|\b(?:returns?|earn\w*|make|raise|invested)(?: [a-z]+)? #/,

@@ -38,7 +38,7 @@ const CHANGE_SLOTS: readonly InputSlot[] = [
     unit: 'usd',
     range: [0, 1e9],
     ignoresCadence: true,
-    cue: /\b(?:from|paid|cost|invested|put in|was|on|(?:bought|buy|got in|started)(?: \S+){0,3}? at|bought(?: [a-z]+){0,3}) #/,
+    cue: /\b(?:from|paid|cost|invested|put in|was|on|(?:bought|buy|got in|started)(?: \S+){0,5}? at|bought(?: [a-z]+){0,3}) #/,
   },
   {
     name: 'endValue',
@@ -47,7 +47,7 @@ const CHANGE_SLOTS: readonly InputSlot[] = [
     ignoresCadence: true,
     cue: /\b(?:(?:in)?to|worth|became|it'?s(?: at)?|out at|stock (?:is )?at|(?:sold|sell|now)(?: [a-z']+){0,2}) #|# (?:now|today)$/,
   },
-  { name: 'shareCount', unit: 'shares', cue: /# shares/, isCueRequired: true },
+  { name: 'shareCount', unit: 'count', cue: /# shares/, isCueRequired: true },
   { name: 'years', unit: 'years', range: [0, 0] },
 ];
 
@@ -70,7 +70,12 @@ export const percentageGainSolver: Solver = {
   slots: [
     ...CHANGE_SLOTS,
     { ...LOSS_SLOT, isCueRequired: true },
-    { name: 'gainPct', unit: 'pct', range: [0, 0] },
+    {
+      name: 'gainPct',
+      unit: 'pct',
+      range: [0, 0],
+      cue: /# raise|\b(?:up|raised?|increas\w+) by #/,
+    },
     { name: 'amount', unit: 'usd', cue: /# in it\b/, isCueRequired: true },
     {
       name: 'dividendPerShare',
@@ -238,8 +243,9 @@ function describeRecoveryTime(
   multiple: number,
   { latestInputs }: CalculationRequest,
 ): string | null {
-  const { returnPct = 0, years } = latestInputs;
-  if (years) {
+  const { returnPct = 0, years, lossPct } = latestInputs;
+  // In "down 8% in a week", the time is that of the fall.
+  if (years && lossPct === undefined) {
     return `Getting back in ${formatYears(years)} takes ${formatExactPct(calculateAnnualizedReturnPct(1, multiple, years), 1)} a year.`;
   }
   const recoveryYears = calculateYearsToMultiply(multiple, returnPct);

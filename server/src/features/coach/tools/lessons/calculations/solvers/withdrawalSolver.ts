@@ -73,7 +73,7 @@ export const withdrawalSolver: Solver = {
   cue: /income|withdraw|draw|spend|\blast|run out|live on|paycheck|nest egg|retire|rule|\bpay\b|swr|fire/,
   readWording: (text) => ({
     ...(/\b(?:earning nothing|no (?:growth|interest))/.test(text) && { returnPct: 0 }),
-    ...(/\bwhat(?:'?s| is) safe|\b(?:what|how much) (?:can|could) \w+ (?:safely )?(?:spend|take|draw|withdraw)/.test(
+    ...(/\bwhat(?:'?s| is) safe|\bthe most\b|\b(?:what|how much) (?:can|could) \w+ (?:safely )?(?:spend|take|draw|withdraw)/.test(
       text,
     ) && { monthlyIncome: undefined }),
   }),
