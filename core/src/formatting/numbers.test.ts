@@ -54,14 +54,14 @@ test.each([
   expect(formatWeightPct(weightPct, fractionDigits)).toBe(expected);
 });
 
-it.each([
+test.each([
   ['1200', '$1,200'],
   ['1200.5', '$1,200.50'],
 ])('formatExactUsd(%s) is %s', (value, expected) => {
   expect(formatExactUsd(value)).toBe(expected);
 });
 
-it.each([
+test.each([
   ['26351', '$26,400'],
   ['4.804', '$4.80'],
 ])('formatApproximateUsd(%s) is %s', (value, expected) => {

@@ -138,7 +138,7 @@ export function planWithdrawal(investor: Investor, amount: Decimal): Sale[] {
   return planSales(investor, fillShortfalls(excessValues, saleAmount));
 }
 
-function sumPurchasesByClass(purchases: readonly Purchase[]): ClassValues {
+export function sumPurchasesByClass(purchases: readonly Purchase[]): ClassValues {
   return mapClasses((assetClass) =>
     sumAmounts(purchases.filter(({ fund }) => fund.assetClass === assetClass)),
   );

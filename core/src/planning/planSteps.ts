@@ -113,12 +113,10 @@ function buildSaleStep({ holding, amount, estimatedGain }: Sale): PlanStep {
   };
 }
 
-/** Two decimals, or two significant digits below one share. */
-function estimateShareCount(amount: Decimal, price: string | null): string | null {
+/** Three significant digits, but never coarser than whole shares. */
+export function estimateShareCount(amount: Decimal, price: string | null): string | null {
   if (price === null || Number(price) <= 0) return null;
   const shareCount = amount.div(price);
-  const rounded = shareCount.lt(1)
-    ? shareCount.toSignificantDigits(2)
-    : shareCount.toDecimalPlaces(2);
+  const rounded = shareCount.lt(100) ? shareCount.toSignificantDigits(3) : shareCount.round();
   return rounded.toDecimalPlaces(6).toFixed();
 }

@@ -1,4 +1,4 @@
-import { Decimal } from '../math/decimal';
+import { Decimal, sumDecimals } from '../math/decimal';
 import {
   ALLOCATION_CLASSES,
   type AllocationClass,
@@ -28,6 +28,12 @@ export function createSale(holding: InvestorHolding, requestedAmount: Decimal): 
   const isGainKnown = holding.gain !== null && value.gt(0);
   const estimatedGain = isGainKnown ? amount.times(holding.gain ?? 0).div(value) : null;
   return { holding, amount, estimatedGain };
+}
+
+/** Null when the cost of any holding in `sales` is unknown. */
+export function sumEstimatedGains(sales: readonly Sale[]): Decimal | null {
+  const gains = sales.flatMap((sale) => sale.estimatedGain ?? []);
+  return gains.length === sales.length ? sumDecimals(gains) : null;
 }
 
 /** The sales that remove `excessValues` from their classes, largest first. */

@@ -26,6 +26,9 @@ export const ASSUMED_APR_PCT: Record<DebtType, number> = {
 export const STARTER_FUND_MONTHS = 1;
 export const EMERGENCY_FUND_MONTHS = { steadyIncome: 3, variableIncome: 6 };
 
+/** Of take-home pay. Our conversion of the lenders' guide of 28% of gross income. */
+export const MAX_HOUSING_SHARE_OF_INCOME_PCT = 35;
+
 // Vanguard, Best Practices for Portfolio Rebalancing (2010); second-hand.
 export const DRIFT_THRESHOLD_PCT = 5;
 

@@ -46,6 +46,8 @@ export function assessStressLoss(
       : `Your mix would not have lost money in ${stress.year}.`,
     explanation: joinSentences(
       `Your target mix as ${describeRiskBand(investor.profile.risk_band)} would lose ${targetOutcome}.`,
+      stress.year === 2022 &&
+        'Bonds fell with stocks that year, which is rare, so they were no cushion.',
       holdings.some(({ asset_type }) => asset_type === 'stock') &&
         'Single stocks can fall much further than the market did.',
       describeUnclassified(unclassifiedSymbols),

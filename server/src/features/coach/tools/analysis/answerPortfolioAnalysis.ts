@@ -1,8 +1,4 @@
 import { listUnpricedSymbols } from '@keelson/core/analysis/analysisInput';
-import { assessCorrelation } from '@keelson/core/analysis/rules/correlation';
-import { assessDividends } from '@keelson/core/analysis/rules/dividends';
-import { assessDrawdown } from '@keelson/core/analysis/rules/drawdown';
-import { assessFees } from '@keelson/core/analysis/rules/fees';
 import { assessOverlap } from '@keelson/core/analysis/rules/overlap';
 import { describeExclusion } from '@keelson/core/analysis/wording';
 import type { MetricFormat } from '@keelson/core/api/analysis';
@@ -10,17 +6,16 @@ import { formatEasternInstant } from '@keelson/core/formatting/dates';
 import { joinSentences } from '@keelson/core/formatting/text';
 import type { Investor } from '@keelson/core/planning/investor';
 import { describeAllocation } from '@keelson/core/planning/labels';
+import { STRESS_YEAR_SOURCE } from '@keelson/core/planning/stressYears';
 import { calculateTargetAllocation } from '@keelson/core/planning/targetAllocation';
 import { describeInvestor } from '@keelson/core/profile/labels';
 
 import type { RoutedQuestion, SuggestedQuestion } from '../../understanding/question';
 import type { Topic } from '../../understanding/topics';
-import { reportUnknownSymbols, requestPortfolioAccess } from '../commonResults';
-import {
-  compareAllocations,
-  describePortfolioRisk,
-} from '../planning/allocation/suggestAllocation';
-import { isRepeatedAnswer, refocusAnswer } from '../planning/refocusAnswer';
+import { createTextResult, reportUnknownSymbols, requestPortfolioAccess } from '../commonResults';
+import { describePortfolioRisk } from '../planning/allocation/allocationComparison';
+import { continuesTopic, listQuestionChain } from '../planning/planningContext';
+import { findAskedDetail } from '../planning/wording/askedDetails';
 import { loadHoldingsSource, PROFILE_SOURCE } from '../sources';
 import type { Figure, ToolContext, ToolResult } from '../tool';
 import {
@@ -29,19 +24,20 @@ import {
   asksForJudgment,
   presentAssessment,
 } from './analysisAnswer';
-import {
-  answerAllocation,
-  answerForMentionedHoldings,
-  answerRiskiestHolding,
-  answerSectors,
-  answerStressLoss,
-  answerVolatility,
-} from './exposureAnswers';
+import { answerAllocation, answerSectors } from './exposureAnswers';
 import { listFollowUps, STARTING_QUESTIONS } from './followUps';
 import { answerConcentration, answerPosition } from './holdingAnswers';
+import { answerDividends, answerFees } from './incomeAnswers';
 import { answerCostBasis, answerHoldings } from './inventoryAnswers';
 import { answerBenchmark, answerPerformance, answerPerformer } from './performanceAnswers';
+import {
+  answerCorrelation,
+  answerDrawdown,
+  answerRiskiestHolding,
+  answerVolatility,
+} from './riskAnswers';
 import { answerSituation } from './situationAnswer';
+import { answerStressLoss, describeSuggestedRisk } from './stressLossAnswer';
 import {
   answerDiversification,
   answerOverview,
@@ -59,14 +55,13 @@ const ANSWERERS: Record<Topic<'portfolio_analysis'>, TopicAnswerer> = {
   allocation: answerAllocation,
   overlap: ({ input }) => presentAssessment('overlap', assessOverlap(input)),
   volatility: answerVolatility,
-  drawdown: ({ input }) => presentAssessment('drawdown', assessDrawdown(input)),
-  correlation: ({ input, question }) =>
-    presentAssessment('correlation', assessCorrelation(input, question.symbols)),
+  drawdown: answerDrawdown,
+  correlation: answerCorrelation,
   benchmark: answerBenchmark,
   best_performer: (request) => answerPerformer(request, 'best'),
   worst_performer: (request) => answerPerformer(request, 'worst'),
-  dividends: (request) => answerForMentionedHoldings(request, 'dividends', assessDividends),
-  fees: (request) => answerForMentionedHoldings(request, 'fees', assessFees),
+  dividends: answerDividends,
+  fees: answerFees,
   stress_loss: answerStressLoss,
   total_value: answerTotalValue,
   performance: answerPerformance,
@@ -99,6 +94,15 @@ export async function answerPortfolioAnalysis(
       'Turn it on and I’ll check how your money is spread, how far it could fall and what it costs you.';
     return requestPortfolioAccess(question, offer, STARTING_QUESTIONS);
   }
+  const suggestedRisk =
+    question.topic === 'stress_loss' && describeSuggestedRisk(question, context.history);
+  if (suggestedRisk) {
+    const text = `**${suggestedRisk}** That is the worse of 2008 and 2022. Broad funds have recovered from falls so far, but it can take years.`;
+    return {
+      ...createTextResult(text, listFollowUps(question.topic, context.history)),
+      sources: [STRESS_YEAR_SOURCE],
+    };
+  }
   const input = await context.analysis.loadAnalysisInput(investor);
   if (!input) return createResult(answerWithoutHoldings(question, investor), STARTING_QUESTIONS);
 
@@ -106,40 +110,45 @@ export async function answerPortfolioAnalysis(
   if (question.symbols.length === 0 && question.unknownSymbols.length > 0)
     return reportUnknownSymbols(question, followUps);
   const answerTopic = ANSWERERS[resolveTopic(question)];
-  const {
-    text,
-    verdict,
-    card,
-    sources = [],
-  } = await answerTopic({ question: resolvePronoun(question), input, context });
-  const result = createResult(
+  const answer = await answerTopic({ question: resolvePronoun(question), input, context });
+  return createResult(
     {
-      text: joinSentences(text, describeDataGaps(investor)),
-      card,
-      sources: [await loadHoldingsSource(context), ...sources],
+      text: joinSentences(selectText(answer, question), describeDataGaps(investor)),
+      card: answer.card,
+      sources: [await loadHoldingsSource(context), ...(answer.sources ?? [])],
     },
     followUps,
   );
-  const asksForVerdict =
-    asksForJudgment(question) && isRepeatedAnswer(result, question, context.history);
-  return verdict && asksForVerdict
-    ? { ...result, text: verdict }
-    : refocusAnswer(result, question, context.history);
+}
+
+/** A follow-up gets the detail or the verdict that it asks for, without the rest again. */
+function selectText(
+  { text, verdict, details = [] }: AnalysisAnswer,
+  question: RoutedQuestion,
+): string {
+  const isContinued = continuesTopic(question);
+  if (verdict && isContinued && asksForJudgment(question)) return verdict;
+  const [, headline, reason] = findAskedDetail(question.text, details) ?? [];
+  if (!headline) return text;
+  return joinSentences(`**${headline}**`, reason || (!isContinued && text.split('**')[1]));
 }
 
 /** "What if it halves?" is about the last security, whereas "what if stocks halve?" is not. */
 function resolvePronoun(question: AnalysisRequest['question']): AnalysisRequest['question'] {
-  const { topic, symbols, previous, text } = question;
+  const { topic, symbols, text } = question;
   const isAboutLastSecurity =
-    topic === 'stress_loss' && symbols.length === 0 && /\bif (?:it|that)\b(?! all)/i.test(text);
-  return isAboutLastSecurity && previous ? { ...question, symbols: previous.symbols } : question;
+    topic === 'stress_loss' &&
+    symbols.length === 0 &&
+    /\b(?:if|say) (?:it|that)\b(?! all)|\b(?:in|for) it\b|\bit (?:drops|falls)\b/i.test(text);
+  const lastSymbols = listQuestionChain(question).find((link) => link.symbols.length > 0)?.symbols;
+  return isAboutLastSecurity && lastSymbols ? { ...question, symbols: lastSymbols } : question;
 }
 
 function resolveTopic(question: AnalysisRequest['question']): Topic<'portfolio_analysis'> {
   const { topic, symbols } = question;
   if (symbols.length > 0 && WHOLE_PORTFOLIO_TOPICS.includes(topic)) return 'position';
   if (topic === 'position' && /\b(?:income|dividends?)\b/i.test(question.text)) return 'dividends';
-  if (topic === 'holdings' && /\bsmallest\b/i.test(question.text)) return 'concentration';
+  if (topic === 'holdings' && /(?<!to )\bsmallest\b/i.test(question.text)) return 'concentration';
   // A return is good or bad only beside the market's.
   return topic === 'performance' && asksForJudgment(question) ? 'benchmark' : topic;
 }
@@ -161,7 +170,7 @@ function answerWithoutHoldings(
     text: joinSentences(
       reason,
       `For ${describeInvestor(investor.profile)}, a good target is ${describeAllocation(targetAllocation)}.`,
-      topic === 'stress_loss' && describePortfolioRisk(compareAllocations(investor)),
+      topic === 'stress_loss' && describePortfolioRisk(investor),
     ),
   };
 }

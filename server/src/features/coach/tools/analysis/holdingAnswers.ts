@@ -9,8 +9,19 @@ import { SINGLE_STOCK_LIMIT_PCT } from '@keelson/core/planning/thresholds';
 import { describeRiskBand } from '@keelson/core/profile/labels';
 import { sumBy, union } from 'es-toolkit';
 
-import { leadWithAskedFact } from '../planning/answerParts';
-import { type AnalysisAnswer, type AnalysisRequest, presentAssessment } from './analysisAnswer';
+import { continuesTopic } from '../planning/planningContext';
+import { leadWithAskedFact } from '../planning/wording/askedDetails';
+import {
+  type AnalysisAnswer,
+  type AnalysisRequest,
+  presentAssessment,
+  RUNNER_UP_PATTERN,
+} from './analysisAnswer';
+
+/** "My top two" and so on, from a group of two upward. */
+const GROUP_SIZES = ['two|2', 'three|3', 'four|4', 'five|5'].map(
+  (count) => new RegExp(`\\btop (?:${count})\\b|\\b(?:${count}) (?:largest|biggest)`, 'i'),
+);
 
 export function listMentionedHoldings({ question, input }: AnalysisRequest): WeightedHolding[] {
   return input.holdings.filter(({ symbol }) => question.symbols.includes(symbol));
@@ -18,6 +29,10 @@ export function listMentionedHoldings({ question, input }: AnalysisRequest): Wei
 
 export function answerConcentration(request: AnalysisRequest): AnalysisAnswer {
   const { question, input } = request;
+  const groupSize = GROUP_SIZES.findIndex((pattern) => pattern.test(question.text)) + 2;
+  if (groupSize > 1) return answerForHoldings(request, input.holdings.slice(0, groupSize));
+  if (RUNNER_UP_PATTERN.test(question.text) && input.holdings.length > 1)
+    return answerForHoldings(request, input.holdings.slice(1, 2));
   if (question.symbols.length > 0) return answerPosition(request);
   const assessment = assessConcentration(input);
   const sizeRank = /\b(smallest|biggest|largest|top|most of)\b/i
@@ -59,18 +74,31 @@ export function answerPosition(request: AnalysisRequest): AnalysisAnswer {
     };
   }
   if (holdings.length === 1) {
-    const facts = leadWithAskedFact(question.text, listPositionFacts(holding));
-    return { text: joinSentences(facts, describeSizeLimitStatus(request, holding), absence), card };
+    const facts = listPositionFacts(holding);
+    return {
+      text: joinSentences(
+        leadWithAskedFact(question.text, facts),
+        describeSizeLimitStatus(request, holding),
+        absence,
+      ),
+      details: continuesTopic(question) ? facts : [],
+      card,
+    };
   }
   const weight = formatMetric(sumWeights(holdings), 'pct');
   return {
     text: joinSentences(
       `**${joinList(holdings.map(({ symbol }) => symbol))} together are ${weight} of your money.**`,
-      ...holdings.slice(0, 2).map(describePosition),
+      `That is ${joinList(holdings.map(({ symbol, value }) => `${formatUsd(value, 0)} of ${symbol}`))}.`,
       absence,
     ),
     card,
   };
+}
+
+function answerForHoldings(request: AnalysisRequest, holdings: WeightedHolding[]): AnalysisAnswer {
+  const symbols = holdings.map(({ symbol }) => symbol);
+  return answerPosition({ ...request, question: { ...request.question, symbols } });
 }
 
 function listPositionFacts(holding: WeightedHolding): [RegExp, string][] {

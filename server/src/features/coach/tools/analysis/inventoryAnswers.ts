@@ -6,7 +6,8 @@ import { sumDecimals } from '@keelson/core/math/decimal';
 import { describeSaleGain } from '@keelson/core/planning/planSteps';
 import { partition } from 'es-toolkit';
 
-import type { AnalysisAnswer, AnalysisRequest } from './analysisAnswer';
+import { continuesTopic } from '../planning/planningContext';
+import { type AnalysisAnswer, type AnalysisRequest, describeSymbols } from './analysisAnswer';
 import { describeTotalGain } from './performanceAnswers';
 import { createValueCard } from './summaryAnswers';
 
@@ -27,6 +28,13 @@ export function answerHoldings(request: AnalysisRequest): AnalysisAnswer {
   const summary = `Your ${formatMetric(Number(investor.portfolio.total_value), 'usd')} is in ${joinList(groups)}.`;
   return {
     text: Number.isFinite(typedCount) ? `**${list}** ${summary}` : `**${summary}** ${list}`,
+    details: continuesTopic(request.question)
+      ? [
+          [/\b(?:funds?|etfs?)\b/i, describeMembers(funds, 'funds')],
+          [/\b(?:stocks?|companies)\b/i, describeMembers(stocks, 'single stocks')],
+          [/\b(?:name|list|which|size|biggest)\b/i, list],
+        ]
+      : [],
     card: createValueCard(request),
   };
 }
@@ -54,7 +62,22 @@ export function answerCostBasis(request: AnalysisRequest): AnalysisAnswer {
           "In the US, gains on shares held over a year are taxed at 0%, 15% or 20%, depending on income. Sales inside an IRA or 401(k) aren't taxed.",
       ]
     : [`**${payment}**`, describeTotalGain(request)];
-  return { text: joinSentences(...sentences, describeUnknownCosts(holdings)), card };
+  return {
+    text: joinSentences(...sentences, describeUnknownCosts(holdings)),
+    details: [
+      [
+        /^(?!.*\btax).*\b(?:profit|gains?|grow\w+|up|unrealized|difference|earnings)\b/i,
+        describeTotalGain(request),
+      ],
+    ],
+    card,
+  };
+}
+
+function describeMembers(holdings: WeightedHolding[], noun: string): string {
+  return holdings.length > 0
+    ? `Your ${noun}: ${describeSymbols(holdings.map(({ symbol }) => symbol))}.`
+    : `You hold no ${noun}.`;
 }
 
 function describeGroup(holdings: WeightedHolding[], noun: string): string {

@@ -1,4 +1,5 @@
 import { formatMetric } from '@keelson/core/analysis/formatMetric';
+import { MAX_BAR_COUNT } from '@keelson/core/analysis/rules/assessment';
 import { assessBenchmark, createReturnsChart } from '@keelson/core/analysis/rules/benchmark';
 import {
   createResultsChart,
@@ -11,13 +12,18 @@ import { sliceReturnPoints } from '@keelson/core/analysis/sliceReturnPoints';
 import { describeExclusion } from '@keelson/core/analysis/wording';
 import type { ValueHistory } from '@keelson/core/api/portfolio';
 import { formatPct, formatSignedPct } from '@keelson/core/formatting/numbers';
-import { capitalizeFirst, joinSentences } from '@keelson/core/formatting/text';
+import { capitalizeFirst, joinList, joinSentences } from '@keelson/core/formatting/text';
 import { describeTradingDate } from '@keelson/core/market/freshness';
 import { measurePerformance } from '@keelson/core/market/performance';
 import { difference, maxBy, sumBy } from 'es-toolkit';
 
 import type { LookbackPeriod } from '../../understanding/question';
-import { type AnalysisAnswer, type AnalysisRequest, presentAssessment } from './analysisAnswer';
+import {
+  type AnalysisAnswer,
+  type AnalysisRequest,
+  presentAssessment,
+  RUNNER_UP_PATTERN,
+} from './analysisAnswer';
 
 /** `label` completes "It is up 4% …". `results` are ranked, best first. */
 type PeriodResults = { label: string; results: HoldingResult[]; exclusion: string };
@@ -27,7 +33,11 @@ export async function answerPerformer(
   rank: 'best' | 'worst',
 ): Promise<AnalysisAnswer> {
   const { label, results, exclusion } = await loadPeriodResults(request);
-  const [first, second] = rank === 'best' ? results : results.toReversed();
+  const sign = rank === 'best' ? 1 : -1;
+  const rankedResults = rank === 'best' ? results : results.toReversed();
+  const [first, second] = rankedResults;
+  const matchingResults = rankedResults.filter(({ amount }) => sign * amount > 0);
+  const largestInDollars = maxBy(results, ({ amount }) => sign * amount);
   const card = {
     title: capitalizeFirst(label),
     metrics: [],
@@ -39,9 +49,21 @@ export async function answerPerformer(
       `**${first.symbol} is your ${rank} performer ${label}, at ${formatSignedPct(first.changePct)}.**`,
       `That is a ${first.amount < 0 ? 'loss' : 'gain'} of ${formatMetric(Math.abs(first.amount), 'usd')} on your shares.`,
       rank === 'worst' && first.changePct >= 0 && 'So none of them is down.',
-      second && `Next is ${second.symbol}, at ${formatSignedPct(second.changePct)}.`,
       exclusion,
     ),
+    details: [
+      [RUNNER_UP_PATTERN, second && `Next is ${describeResult(second)}.`],
+      [
+        /\b(?:dollars|money)\b/i,
+        largestInDollars &&
+          `In dollars it is ${largestInDollars.symbol}, at ${formatMetric(largestInDollars.amount, 'signed_usd')} ${label}.`,
+      ],
+      [
+        /\b(?:any\w*|others?|else|3|three|winners|losers|losses|which are)\b/i,
+        matchingResults.length > 0 &&
+          `You are ${rank === 'best' ? 'up most' : 'down'} on ${joinList(matchingResults.slice(0, MAX_BAR_COUNT).map(describeResult))}.`,
+      ],
+    ],
     card,
   };
 }
@@ -110,6 +132,10 @@ export function describeTotalGain({ input }: AnalysisRequest): string | null {
   return total_gain_pct === null
     ? null
     : `Overall you are ${describeChange(Number(total_gain), total_gain_pct, 1)} on what you paid.`;
+}
+
+function describeResult({ symbol, changePct }: HoldingResult): string {
+  return `${symbol} (${formatSignedPct(changePct)})`;
 }
 
 function describeChange(amount: number, changePct: number, fractionDigits = 2): string {

@@ -7,13 +7,15 @@ import { assessOverlap } from '@keelson/core/analysis/rules/overlap';
 import { assessSectors } from '@keelson/core/analysis/rules/sectors';
 import { formatUsd } from '@keelson/core/formatting/numbers';
 import { formatCountWithNoun, joinList, joinSentences } from '@keelson/core/formatting/text';
-import { listDatedGoals } from '@keelson/core/planning/goals';
+import { listDatedGoals, listUndatedGoals } from '@keelson/core/planning/goals';
 import { describeAllocation, describeDatedGoal } from '@keelson/core/planning/labels';
 import { listOversizedHoldings } from '@keelson/core/planning/positionLimits';
 import { SINGLE_STOCK_LIMIT_PCT } from '@keelson/core/planning/thresholds';
-import { describeInvestor, describeRiskBand } from '@keelson/core/profile/labels';
+import { describeInvestor, describeRiskBand, GOAL_PHRASES } from '@keelson/core/profile/labels';
 import { sumBy } from 'es-toolkit';
 
+import { continuesTopic } from '../planning/planningContext';
+import { joinParagraphs } from '../planning/wording/composeSuggestion';
 import type { AnalysisAnswer, AnalysisRequest } from './analysisAnswer';
 import { describeDayChange, describeTotalGain } from './performanceAnswers';
 
@@ -24,31 +26,50 @@ const CONCENTRATED_WEIGHT_PCT = 25;
 
 export function answerOverview(request: AnalysisRequest): AnalysisAnswer {
   const { investor } = request.input;
-  const reviewFindings = listFindings(request.input, null).filter(
-    ({ status }) => status === 'review',
+  const findings = listFindings(request.input, null);
+  const reviewFindings = findings.filter(({ status }) => status === 'review');
+  const goodFindings = findings.filter(
+    ({ status, id }) => status === 'good' && id !== 'correlation',
   );
+  const unlistedFindings = reviewFindings.slice(MAX_LISTED_FINDING_COUNT);
+  const [firstFinding] = reviewFindings;
   const verdict =
     reviewFindings.length === 0
       ? `Your portfolio is in good shape for ${describeInvestor(investor.profile)}.`
       : `I found ${formatCountWithNoun(reviewFindings.length, 'thing')} to review for ${describeInvestor(investor.profile)}.`;
   const size = `You have ${formatUsd(investor.portfolio.total_value, 0)} in ${formatCountWithNoun(request.input.holdings.length, 'holding')}.`;
-  const bullets = reviewFindings
-    .slice(0, MAX_LISTED_FINDING_COUNT)
-    .map(({ headline }) => `- ${headline}`);
-  const closing = joinSentences(
-    reviewFindings[0]?.action.text,
-    'The [check-up](/portfolio-analysis) has the full picture.',
-  );
   return {
-    text: [
-      `**${verdict}** ${size} ${describeLargestHoldings(request)}`,
-      bullets.join('\n'),
-      closing,
-    ]
-      .filter(Boolean)
-      .join('\n\n'),
+    text: joinParagraphs(
+      [`**${verdict}**`, size],
+      [formatFindingList(reviewFindings.slice(0, MAX_LISTED_FINDING_COUNT))],
+      [firstFinding?.action.text, 'The [check-up](/portfolio-analysis) has the full picture.'],
+    ),
+    details: request.question.previous
+      ? [
+          [
+            /\b(?:good about|right|well|green|strengths?)\b/i,
+            goodFindings.length > 0 && 'Here is what is in good shape.',
+            `\n\n${formatFindingList(goodFindings)}`,
+          ],
+          [
+            /\b(?:worst|most|biggest|top|bad|serious)\b/i,
+            firstFinding && `The one that matters most: ${firstFinding.headline}`,
+            firstFinding?.explanation,
+          ],
+          [
+            /\b(?:else|other|another|more|rest|all|go on|keep going)\b/i,
+            continuesTopic(request.question) &&
+              (unlistedFindings.length > 0 ? 'Here is the rest.' : 'That is everything I found.'),
+            unlistedFindings.length > 0 && `\n\n${formatFindingList(unlistedFindings)}`,
+          ],
+        ]
+      : [],
     card: createValueCard(request),
   };
+}
+
+function formatFindingList(findings: readonly { headline: string }[]): string {
+  return findings.map(({ headline }) => `- ${headline}`).join('\n');
 }
 
 export function answerDiversification(request: AnalysisRequest): AnalysisAnswer {
@@ -78,6 +99,14 @@ export function answerDiversification(request: AnalysisRequest): AnalysisAnswer 
   const advice = (largest ? concentration : otherWeakness)?.action.text ?? '';
   return {
     text: `${summary}\n\n${advice}`.trim(),
+    details: [
+      [
+        /\b(?:missing|gaps?|better|improve)\b/i,
+        allocation.status === 'review' && allocation.headline,
+        allocation.action.text,
+      ],
+      [/\b(?:why|effective|how many|but)\b/i, concentration.headline, concentration.explanation],
+    ],
     card: {
       title: 'How your money is spread',
       metrics: concentration.metrics,
@@ -93,8 +122,14 @@ export function answerTotalValue(request: AnalysisRequest): AnalysisAnswer {
       `**Your portfolio is worth ${total}.**`,
       describeDayChange(request),
       describeTotalGain(request),
-      describeLargestHoldings(request),
     ),
+    details: [
+      [
+        /\b(?:includ\w+|savings|outside)\b/i,
+        'That is only the holdings that you have added here.',
+        'Ask for your net worth to count savings, other accounts and debts.',
+      ],
+    ],
     card: createValueCard(request),
   };
 }
@@ -111,6 +146,13 @@ export function answerRiskProfile({
       `With ${joinList(listDatedGoals(investor).slice(0, 2).map(describeDatedGoal))}, that points to ${describeAllocation(targetAllocation)}, with at most ${SINGLE_STOCK_LIMIT_PCT[profile.risk_band]}% in one stock.`,
       'You can change your answers in [Settings](/settings).',
     ),
+    details: [
+      [/\b(?:scored?|out of)\b/i, `Your five answers scored ${profile.risk_score} out of 25.`],
+      [
+        /\b(?:goals?|horizon|time frame|years|how long|date)\b/i,
+        `You are saving for ${joinList([...listDatedGoals(investor).map(describeDatedGoal), ...listUndatedGoals(investor).map((goal) => GOAL_PHRASES[goal])])}.`,
+      ],
+    ],
     card: {
       title: 'The mix that fits you',
       metrics: [],

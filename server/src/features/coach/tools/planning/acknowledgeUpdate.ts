@@ -4,8 +4,10 @@ import { isEqual } from 'es-toolkit';
 
 import type { RoutedQuestion } from '../../understanding/question';
 import type { ToolResult } from '../tool';
-import { citeProfile, joinParagraphs, type PlanningContext } from './answerParts';
 import { extractFacts } from './mentions/threadFacts';
+import type { PlanningContext } from './planningContext';
+import { findExplainedTurn } from './rationale/rationaleSubject';
+import { citeProfile, joinParagraphs } from './wording/composeSuggestion';
 
 const DIRECT_ANSWER_PATTERN = /^\*\*(.+?)\*\*/;
 
@@ -13,22 +15,25 @@ const DIRECT_ANSWER_PATTERN = /^\*\*(.+?)\*\*/;
 export function acknowledgeUpdate(
   { text, cards }: ToolResult,
   question: RoutedQuestion,
-  { investor, history }: PlanningContext,
+  context: PlanningContext,
 ): string {
+  const { investor, history } = context;
   const hasFacts = describeFacts(extractFacts(question, investor)).length > 0;
-  const lastCard = history.findLast((turn) => turn.question.intent === 'suggestion')?.cards[0];
+  const lastCard = findExplainedTurn(history)?.cards[0];
   const advice = getAdvice(cards[0]);
   if (!advice || !isEqual(advice, getAdvice(lastCard))) {
     return hasFacts
       ? text.replace('**', '**Got it. ')
       : `${text} If that changes your figures, update [your situation](/situation).`;
   }
+  const closing = text.split('\n\n').at(-1);
+  const citation = citeProfile(context);
   return joinParagraphs(
     [
       `**Got it. My advice stays the same.** ${DIRECT_ANSWER_PATTERN.exec(text)?.[1] ?? ''}`,
-      `That still suits ${citeProfile(investor)}.`,
+      !closing?.includes(citation) && `That still suits ${citation}.`,
     ],
-    [text.split('\n\n').at(-1)],
+    [closing],
   );
 }
 

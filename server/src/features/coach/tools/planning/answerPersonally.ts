@@ -6,10 +6,11 @@ import { describeFacts } from '@keelson/core/planning/typedFacts';
 
 import type { RoutedQuestion } from '../../understanding/question';
 import type { ToolResult } from '../tool';
-import { loadInvestorSources, type PlanningContext } from './answerParts';
 import { listDebtRatesPct } from './mentions/debtMentions';
 import { convertThreadToUsd } from './mentions/foreignAmounts';
 import { extractFacts, isHypothetical } from './mentions/threadFacts';
+import type { PlanningContext } from './planningContext';
+import { loadInvestorSources } from './planningSources';
 
 /** Runs `answer` in US dollars, then adds the personal sources and any offer to save facts. */
 export async function answerPersonally<Question extends RoutedQuestion>(

@@ -5,12 +5,11 @@ import type { Topic } from '../../understanding/topics';
 import type { ToolContext, ToolResult } from '../tool';
 import { acknowledgeUpdate } from './acknowledgeUpdate';
 import { assessRequestedAllocation } from './allocation/assessRequestedAllocation';
-import { suggestTargetAllocation } from './allocation/suggestAllocation';
 import { suggestFunds } from './allocation/suggestFunds';
 import { suggestMarketResponse } from './allocation/suggestMarketResponse';
 import { suggestRebalancing } from './allocation/suggestRebalancing';
 import { suggestRiskChange } from './allocation/suggestRiskChange';
-import type { PlanningContext } from './answerParts';
+import { suggestTargetAllocation } from './allocation/suggestTargetAllocation';
 import { answerPersonally } from './answerPersonally';
 import { answerInGeneral } from './generalAnswers';
 import { classifyAmounts } from './mentions/amountRoles';
@@ -18,14 +17,19 @@ import { extractRepaidDebts } from './mentions/debtMentions';
 import { findHorizon, findNamedGoal } from './mentions/goalMentions';
 import { listRequestedAllocations } from './mentions/requestedAllocation';
 import { suggestAccountType } from './money/suggestAccountType';
+import { suggestAffordability } from './money/suggestAffordability';
 import { suggestDebtOrInvest } from './money/suggestDebtOrInvest';
 import { isOutOfWork, suggestEmergencyFund } from './money/suggestEmergencyFund';
 import { suggestIncome } from './money/suggestIncome';
 import { suggestLaterSteps } from './money/suggestLaterSteps';
-import { suggestMoneyPlan, suggestStarterPortfolio } from './money/suggestMoneyPlan';
+import { suggestMoneyPlan } from './money/suggestMoneyPlan';
+import { suggestPurchaseTiming } from './money/suggestPurchaseTiming';
+import { suggestStarterPortfolio } from './money/suggestStarterPortfolio';
+import type { PlanningContext } from './planningContext';
 import { projectQuestion } from './projection/answerGoalProjection';
 import { explainRationale } from './rationale/explainRationale';
 import { suggestProceedsUse } from './trades/suggestProceedsUse';
+import { suggestSaleTax } from './trades/suggestSaleTax';
 import { suggestSecurityTrade } from './trades/suggestSecurityTrade';
 import { suggestStockIdeas } from './trades/suggestStockIdeas';
 import { suggestWithdrawal } from './trades/suggestWithdrawal';
@@ -55,9 +59,9 @@ const HANDLERS: Record<Topic<'suggestion'>, TopicHandler> = {
   raise_cash: suggestWithdrawal,
   fund_choice: suggestFunds,
   later_steps: suggestLaterSteps,
-  purchase_timing: suggestMoneyPlan,
-  sale_tax: suggestSale,
-  affordability: suggestWithdrawal,
+  purchase_timing: suggestPurchaseTiming,
+  sale_tax: suggestSaleTax,
+  affordability: suggestAffordability,
   rationale: explainRationale,
   situation_update: answerSituationUpdate,
 };
@@ -66,7 +70,6 @@ const HANDLERS: Record<Topic<'suggestion'>, TopicHandler> = {
 const TOPICS_OVERRULED_BY_AMOUNT: readonly Topic[] = [
   'target_allocation',
   'fund_choice',
-  'market_fall',
   'situation_update',
 ];
 
@@ -127,6 +130,7 @@ function resolveTopic(question: RoutedQuestion<'suggestion'>): Topic<'suggestion
   const { topic, symbols } = question;
   if (topic === 'invest_amount' && /\bwhat (?:should|do|can) (?:i|we) sell\b/i.test(question.text))
     return 'raise_cash';
+  if (topic === 'sell_security' && /\btax/i.test(question.text)) return 'sale_tax';
   if (
     topic === 'debt_or_invest' &&
     extractRepaidDebts(question.text) &&

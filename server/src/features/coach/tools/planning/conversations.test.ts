@@ -1,41 +1,16 @@
 import { describe, expect, it } from 'vitest';
 
-import { askCoach, createThread } from '../../../../../../test/support/coachClient';
+import {
+  NEAR_RETIREMENT,
+  setUpPlanningConversation,
+  WITH_CARD,
+  WITH_STOCK,
+} from '../../../../../../test/support/planningConversation';
 import { setUpTestServer } from '../../../../../../test/support/setUpTestServer';
 
 const server = await setUpTestServer();
+const askInTurn = setUpPlanningConversation(server);
 const YEAR = server.clock.now().getUTCFullYear();
-
-const FUNDED = { monthly_expenses: '2000', emergency_savings: '6000', debts: [] };
-const WITH_CARD = { situation: { debts: [{ type: 'credit_card', balance: '1100', apr_pct: 22 }] } };
-const WITH_STOCK = { holdings: { AAPL: 50_000, VTI: 50_000 } };
-const NEAR_RETIREMENT = {
-  profile: { goals: ['retirement', 'income'], horizon_years: 4 },
-  situation: {
-    monthly_income: '5000',
-    monthly_contribution: '2000',
-    external_investment_value: '600000',
-    goal_targets: { retirement: { target_amount: '650000' } },
-  },
-};
-
-server.marketData.setUsdRate('EUR', 1.2);
-for (const symbol of ['AAPL', 'VTI'])
-  server.marketData.setQuote(symbol, { price: 100, prev_close: 100 });
-
-/** Asks `questions` in one thread and returns the last answer. Shares are worth $100 and cost $80. */
-async function askInTurn(questions: string[], { profile, situation, holdings = {} } = {}) {
-  const user = await server.createUser(profile);
-  await user.put('/profile/situation', { ...FUNDED, ...situation });
-  for (const [symbol, value] of Object.entries(holdings)) {
-    await user.post('/holdings', { symbol, quantity: value / 100, avg_cost: 80 });
-  }
-  const threadId = await createThread(user);
-  const answers = [];
-  for (const question of questions) answers.push(await askCoach(user, question, { threadId }));
-  const { text, message } = answers.at(-1);
-  return { text, headline: text.split('**')[1], cards: message.cards };
-}
 
 describe('amounts', () => {
   it('converts another currency to dollars', async () => {
@@ -74,10 +49,10 @@ describe('amounts', () => {
   });
 
   it.each([
-    ['should i sell half my AAPL', '$25,000 you have in mind would mean about $5,000'],
-    ['should i sell 20 shares of AAPL', '$2,000 you have in mind would mean about $400'],
+    ['should i sell half my AAPL', /\$25,000 of AAPL.*\$5,000 of taxable gain/],
+    ['should i sell 20 shares of AAPL', /\$2,000 of AAPL.*\$400 of taxable gain/],
   ])('sizes the sale in "%s"', async (question, expected) => {
-    expect((await askInTurn([question], WITH_STOCK)).text).toContain(expected);
+    expect((await askInTurn([question], WITH_STOCK)).text).toMatch(expected);
   });
 });
 
@@ -100,7 +75,7 @@ describe('the direct answer', () => {
     [['am i ready to invest'], WITH_CARD, 'Not quite yet'],
     [['should i use my savings to pay off my card'], WITH_CARD, 'put $1,100 of your savings'],
     [['How do I rebalance?', 'i dont want to sell anything'], WITH_STOCK, 'don’t have to sell'],
-    [['Should I sell AAPL?', 'what about taxes'], WITH_STOCK, '$9,000 of taxable gain'],
+    [['Should I sell AAPL?', 'what about taxes'], WITH_STOCK, '$1,350 of federal tax'],
     [
       ['What should I do with $500?', 'are you sure? stocks are going up so much'],
       WITH_CARD,
@@ -230,7 +205,7 @@ describe('projections', () => {
 describe('a requested split', () => {
   it('is compared with the target', async () => {
     const { headline } = await askInTurn(['Is 60/40 right for me?']);
-    expect(headline).toBe('A mix of 60% stocks and 40% bonds is more careful than you need to be.');
+    expect(headline).toBe('Holding 60% stocks and 40% bonds is more careful than you need to be.');
   });
 
   it('divides the amount under discussion', async () => {
@@ -250,12 +225,12 @@ describe('the rest of a plan', () => {
   it("returns from one plan's money to the whole goal", async () => {
     const questions = ['I have $5,000', 'how much would that grow to', 'and am I on track?'];
     const { text } = await askInTurn(questions, WITH_STOCK);
-    expect(text).toContain('With $100,000 now');
+    expect(text).toContain('$100,000 now');
   });
 
-  it('lists the later steps in order', async () => {
+  it('lists the steps that remain after the amount under discussion', async () => {
     const { headline } = await askInTurn(['I have $500', 'and after that?'], WITH_CARD);
-    expect(headline).toMatch(/^In order: clear the \$1,100 on your card, then invest/);
+    expect(headline).toMatch(/^In order: clear the \$600 on your card, then invest/);
   });
 
   it('plans the proceeds of a suggested sale', async () => {

@@ -77,6 +77,18 @@ const PRINCIPLES: Partial<Record<Topic, Principle>> = {
     text: '**Sure gains come before uncertain ones.** Cash keeps a surprise bill from becoming debt, a match is extra pay, and repaying costly debt saves more than stocks are likely to earn. After that, spreading widely means no one company can sink your plan.',
     lessonSlug: 'financial-priorities',
   },
+  purchase_timing: {
+    text: '**Invest when you have the money.** All at once usually ends ahead, because markets rise more often than they fall. If a drop right after would shake you, use a few equal monthly steps.',
+    lessonSlug: 'dollar-cost-averaging',
+  },
+  sale_tax: {
+    text: '**You pay tax only on the gain.** In the US that is usually 15% on shares held over a year, and your income tax rate on the rest. Sales inside an IRA or 401(k) aren’t taxed.',
+    lessonSlug: 'capital-gains-tax',
+  },
+  affordability: {
+    text: '**A purchase fits when it needs no costly debt and leaves your emergency fund whole.** A new monthly payment should fit in what is left after your spending and saving.',
+    lessonSlug: 'budgeting',
+  },
   fund_choice: BROAD_FUND,
   target_allocation: ALLOCATION,
   reduce_risk: ALLOCATION,

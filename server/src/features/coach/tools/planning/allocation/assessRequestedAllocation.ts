@@ -1,31 +1,20 @@
-import { formatPct } from '@keelson/core/formatting/numbers';
-import { joinList } from '@keelson/core/formatting/text';
 import { type Allocation, getStockPct } from '@keelson/core/planning/allocation';
-import type { Investor } from '@keelson/core/planning/investor';
 import { describeAllocation } from '@keelson/core/planning/labels';
 import { planMoney } from '@keelson/core/planning/moneyPlan';
-import { listTargetFunds } from '@keelson/core/planning/purchases';
 import { DRIFT_THRESHOLD_PCT } from '@keelson/core/planning/thresholds';
 import { lowerFirst, minBy } from 'es-toolkit';
 
 import type { RoutedQuestion } from '../../../understanding/question';
 import type { ToolResult } from '../../tool';
-import {
-  citeProfile,
-  describeAssumptions,
-  joinParagraphs,
-  type PlanningContext,
-} from '../answerParts';
 import { parseMoneyRequest } from '../mentions/moneyRequest';
 import { listRequestedAllocations } from '../mentions/requestedAllocation';
 import { buildPlanResult, formatRequestAmount } from '../money/planResult';
-import { describePlanHeadline, describePlanRisk } from '../money/planSentences';
-import {
-  buildAllocationResult,
-  compareAllocations,
-  describeAllocationRisk,
-  describePrerequisite,
-} from './suggestAllocation';
+import { describePlanHeadline, describeTargetAllocation } from '../money/planSentences';
+import type { PlanningContext } from '../planningContext';
+import { composeSuggestion } from '../wording/composeSuggestion';
+import { describePrerequisite } from '../wording/situationSentences';
+import { compareAllocations, describeAllocationRisk } from './allocationComparison';
+import { buildAllocationResult } from './allocationResult';
 
 /** Compares a split such as "60/40" with the target, and applies it to any amount under discussion. */
 export function assessRequestedAllocation(
@@ -43,27 +32,25 @@ export function assessRequestedAllocation(
       Math.abs(getStockPct(candidate) - getStockPct(target)),
     ) ?? target;
   const [headline, tradeOff] = describeFit(allocation, target);
-  const verdict = [
-    `**${headline}**`,
-    `For ${citeProfile(investor)}, I aim for ${describeAllocation(target)}.`,
-    tradeOff,
-  ];
+  const reasons = [describeTargetAllocation(target, context)];
 
   if (hasAmount && target.cash < 100) {
     const plan = planMoney(investor, { ...request, allocation });
     const steps = describePlanHeadline(plan, `the ${formatRequestAmount(request)}`);
-    const text = joinParagraphs(
-      [
-        ...verdict,
-        `${plan.purchases.length > 0 ? 'With your split' : 'For now'}, ${lowerFirst(steps)}`,
-      ],
-      [describePlanRisk(plan), describeAssumptions(investor)],
-    );
-    return buildPlanResult({ plan, text, showsLaterFunds: true }, question, context);
+    const opening = plan.purchases.length > 0 ? 'With your split' : 'For now';
+    const wording = { headline, reasons: [...reasons, `${opening}, ${lowerFirst(steps)}`] };
+    return buildPlanResult({ plan, wording, showsLaterFunds: true }, question, context);
   }
-  const text = joinParagraphs(
-    [...verdict, target.cash < 100 && describeFunds(allocation, investor)],
-    [describeAllocationRisk('your split', allocation, comparison), describePrerequisite(investor)],
+  const text = composeSuggestion(
+    {
+      headline,
+      reasons,
+      background: [tradeOff],
+      risk: describeAllocationRisk(allocation, comparison),
+      notes: [describePrerequisite(context)],
+    },
+    question,
+    context,
   );
   return buildAllocationResult({ text, alternative: { label: 'Asked', allocation } }, context);
 }
@@ -72,7 +59,7 @@ function describeFit(
   allocation: Allocation,
   target: Allocation,
 ): [headline: string, tradeOff: string] {
-  const subject = `A mix of ${describeAllocation(allocation)}`;
+  const subject = `Holding ${describeAllocation(allocation)}`;
   const extraStockPct = getStockPct(allocation) - Math.round(getStockPct(target));
   if (target.cash === 100) {
     return [
@@ -95,9 +82,4 @@ function describeFit(
         `${subject} is more careful than you need to be.`,
         'Expect smaller falls, and probably slower growth.',
       ];
-}
-
-function describeFunds(allocation: Allocation, { portfolio, profile }: Investor): string {
-  const funds = listTargetFunds(allocation, portfolio.holdings, profile.goals.includes('income'));
-  return `You could build yours with ${joinList(funds.map(({ symbol, weight_pct }) => `${formatPct(weight_pct, 0)} ${symbol}`))}.`;
 }

@@ -8,52 +8,48 @@ import { DRIFT_THRESHOLD_PCT } from '@keelson/core/planning/thresholds';
 import { getNewYorkDate } from '../../../../../calendar/newYorkTime';
 import type { RoutedQuestion } from '../../../understanding/question';
 import type { ToolResult } from '../../tool';
-import {
-  citeProfile,
-  joinParagraphs,
-  listPriceSources,
-  type PlanningContext,
-} from '../answerParts';
 import { FOLLOW_UPS } from '../followUps';
-import {
-  type AllocationComparison,
-  buildAllocationResult,
-  compareAllocations,
-  describePortfolioRisk,
-  describePrerequisite,
-} from './suggestAllocation';
+import { SHORT_HORIZON_REASON } from '../money/planSentences';
+import { hasAnsweredTopic, type PlanningContext } from '../planningContext';
+import { listPriceSources } from '../planningSources';
+import { citeProfile, composeSuggestion } from '../wording/composeSuggestion';
+import { compareAllocations, describePortfolioRisk } from './allocationComparison';
+import { buildAllocationResult } from './allocationResult';
 
-const SELLING_PATTERN = /\b(?:sell|get out|pull|cash out|withdraw|stop|pause|move)/i;
-const ANXIETY_PATTERN = /\b(?:scared|afraid|worr|panic|nervous|anxious|freak)/i;
-const BUYING_PATTERN = /\b(?:buy|invest|wait|get in|good time)/i;
+const ANXIETY_PATTERN =
+  /\b(?:scar(?:ed|y)|afraid|worr|panic|nervous|anxious|freak|sick|stomach|sleep|stress|can.?t (?:take|watch))/i;
 
-/** Answers "the market is falling, should I sell?" and "is now a good time to buy?". */
+/** Answers "the market is falling, should I sell?". */
 export async function suggestMarketResponse(
   question: RoutedQuestion,
   context: PlanningContext,
 ): Promise<ToolResult> {
   const { investor } = context;
-  const comparison = compareAllocations(investor);
-  const { current, target } = comparison;
-  const isBuying = BUYING_PATTERN.test(question.text) && !SELLING_PATTERN.test(question.text);
-  const isOverexposed = comparison.stockDriftPct >= DRIFT_THRESHOLD_PCT;
+  const { current, target, stockDriftPct } = compareAllocations(investor);
+  const isOverexposed = stockDriftPct >= DRIFT_THRESHOLD_PCT;
   const quotes = await context.market.getQuotes([MARKET_SYMBOL]);
+  const [headline, reason] =
+    target.cash === 100
+      ? [
+          'Keep money you need this soon out of stocks, whatever the market does.',
+          SHORT_HORIZON_REASON,
+        ]
+      : describeVerdict(question, context);
 
-  const text = joinParagraphs(
-    [
-      `**${describeVerdict(comparison, isBuying, question)}**`,
-      ANXIETY_PATTERN.test(question.text) && 'It is natural to feel uneasy.',
-      context.history.at(-1)?.question.topic === 'market_fall'
-        ? 'The strongest days often follow the worst ones, and missing them is costly.'
-        : describeMarketMove(quotes.get(MARKET_SYMBOL), context.now),
-      target.cash === 100
-        ? `You are ${citeProfile(investor)}, which leaves no time to recover from a fall.`
-        : `Nobody can time the next move, and the plan for ${citeProfile(investor)} already allows for falls.`,
-      current &&
-        isOverexposed &&
-        `You do hold ${formatPct(getStockPct(current), 0)} in stocks against a ${formatPct(getStockPct(target), 0)} target, which is worth fixing in any market.`,
-    ],
-    [describePortfolioRisk(comparison), describePrerequisite(investor)],
+  const text = composeSuggestion(
+    {
+      headline,
+      reasons: [ANXIETY_PATTERN.test(question.text) && 'It is natural to feel uneasy.', reason],
+      background: [
+        describeMarketMove(quotes.get(MARKET_SYMBOL), context.now),
+        current &&
+          isOverexposed &&
+          `You do hold ${formatPct(getStockPct(current), 0)} in stocks, and in any market ${formatPct(getStockPct(target), 0)} suits ${citeProfile(context)}.`,
+      ],
+      risk: describePortfolioRisk(investor),
+    },
+    question,
+    context,
   );
   const followUps = [
     isOverexposed ? FOLLOW_UPS.rebalance : FOLLOW_UPS.onTrack,
@@ -67,18 +63,31 @@ export async function suggestMarketResponse(
 }
 
 function describeVerdict(
-  { current, target }: AllocationComparison,
-  isBuying: boolean,
-  { text }: RoutedQuestion,
-): string {
-  if (target.cash === 100)
-    return 'Keep money you need this soon out of stocks, whatever the market does.';
-  if (isBuying) return 'Invest on a schedule instead of waiting for the right moment.';
-  if (/\b(?:cash|cds)\b/i.test(text))
-    return 'No, I wouldn’t move to cash: you would also have to guess when to get back in.';
-  return current
-    ? 'A fall, or the fear of one, is no reason to sell.'
-    : 'A fall is no reason to change your plan.';
+  question: RoutedQuestion,
+  context: PlanningContext,
+): [headline: string, reason: string] {
+  const { text } = question;
+  if (/\b(?:hedge|puts|short|stop loss)\b/i.test(text)) {
+    return [
+      'I wouldn’t bet against the market or buy protection.',
+      'It costs money every time the fall doesn’t come. Holding some bonds is the cheaper cushion.',
+    ];
+  }
+  if (/\b(?:stop|pause|keep)\b.*\b(?:invest|buy|contribut|deposit)/i.test(text)) {
+    return ['Keep investing on schedule.', 'When prices fall, the same money buys more shares.'];
+  }
+  if (/\b(?:cash|cds|money market|stable value|until|back (?:in|lower)|sit\w* out)\b/i.test(text)) {
+    return [
+      'No, I wouldn’t step out: you would also have to guess when to get back in.',
+      'Markets usually turn before the news does.',
+    ];
+  }
+  return hasAnsweredTopic(question, context)
+    ? [
+        'I would still sit tight.',
+        'The strongest days often follow the worst ones. If you can’t sleep, move to a calmer mix for good instead of selling out.',
+      ]
+    : ['A fall, or the fear of one, is no reason to sell.', 'Nobody can time the next move.'];
 }
 
 function describeMarketMove(quote: Quote | undefined, now: Date): string {

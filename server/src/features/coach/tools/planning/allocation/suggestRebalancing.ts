@@ -1,38 +1,41 @@
 import { formatApproximateUsd, formatPct } from '@keelson/core/formatting/numbers';
-import { joinList, type OptionalSentence } from '@keelson/core/formatting/text';
-import { Decimal, sumDecimals } from '@keelson/core/math/decimal';
+import {
+  formatCountWithNoun,
+  joinList,
+  type OptionalSentence,
+} from '@keelson/core/formatting/text';
+import { Decimal } from '@keelson/core/math/decimal';
 import { calculateCurrentAllocation, calculateDrift } from '@keelson/core/planning/allocation';
 import { describeExclusions } from '@keelson/core/planning/financialPlan';
-import { sumAmounts } from '@keelson/core/planning/fundingNeeds';
+import { listFundingNeeds, sumAmounts } from '@keelson/core/planning/fundingNeeds';
 import type { Investor } from '@keelson/core/planning/investor';
-import { describeAllocation, FUND_ROLE_PHRASES } from '@keelson/core/planning/labels';
-import { type MoneyPlan, planMoney, planRebalancing } from '@keelson/core/planning/moneyPlan';
-import { describeSaleGain } from '@keelson/core/planning/planSteps';
+import { FUND_ROLE_PHRASES } from '@keelson/core/planning/labels';
+import {
+  type MoneyPlan,
+  NO_NEW_MONEY,
+  planMoney,
+  planRebalancing,
+} from '@keelson/core/planning/moneyPlan';
 import { listOversizedHoldings } from '@keelson/core/planning/positionLimits';
-import type { Sale } from '@keelson/core/planning/sales';
-import { calculateStressLoss, calculateWorstStressLoss } from '@keelson/core/planning/stressYears';
 import { calculateTargetAllocation } from '@keelson/core/planning/targetAllocation';
 import { DRIFT_THRESHOLD_PCT } from '@keelson/core/planning/thresholds';
 
 import type { RoutedQuestion } from '../../../understanding/question';
 import type { ToolResult } from '../../tool';
-import {
-  asksAboutTax,
-  citeProfile,
-  describeAssumptions,
-  joinParagraphs,
-  type PlanningContext,
-} from '../answerParts';
 import { FOLLOW_UPS } from '../followUps';
-import { findTypedRequest, parseMoneyRequest } from '../mentions/moneyRequest';
-import { buildPlanResult, formatRequestAmount } from '../money/planResult';
-import { describeNeeds, describePlanRisk, listCashPayments } from '../money/planSentences';
-import { describeCaveats } from '../money/suggestMoneyPlan';
+import { findTypedRequest, getDefaultRequest, parseMoneyRequest } from '../mentions/moneyRequest';
+import { buildPlanResult, formatRequestAmount, type PlanWording } from '../money/planResult';
+import { describeTargetAllocation, listCashPayments } from '../money/planSentences';
+import type { PlanningContext } from '../planningContext';
+import { describeSales, describeTaxableGain, SHELTERED_SALE_DETAIL } from '../trades/saleSentences';
 import { formatSizeLimit } from '../trades/verdictSentences';
-import { compareAllocations, describePrerequisite } from './suggestAllocation';
+import { type Detail, DURATION_QUESTION_PATTERN, findAskedDetail } from '../wording/askedDetails';
+import { citeProfile } from '../wording/composeSuggestion';
+import { describeNeeds, describePrerequisite } from '../wording/situationSentences';
+import { compareAllocations, describePortfolioRisk } from './allocationComparison';
 
 const NO_SALE_PATTERN =
-  /\b(?:do(?:es)?n.?t|do not|not|without|never|no|avoid|won.?t|can.?t)\b.{0,16}\b(?:sell|tax)|\b(?:lot of|much) tax|\b(?:stop buying|avoid (?:that|it)|slowly|gradually|over time|new money)/i;
+  /\b(?:do(?:es)?n.?t|do not|not|without|never|no|zero|avoid|won.?t|can.?t|refuse)\b.{0,16}\b(?:sell|tax|gain)|\b(?:stop (?:buying|adding)|avoid (?:that|it)|slow(?:ly)?|gradually|over time|tax[- ]free|dilute|(?:new|fresh|monthly) (?:money|cash)|deposits|contributions)\b/i;
 const MAX_NAMED_SYMBOL_COUNT = 3;
 
 export function suggestRebalancing(
@@ -48,42 +51,65 @@ export function suggestRebalancing(
   const target = calculateTargetAllocation(investor);
   const { needsRebalancing, overweightClass } = calculateDrift(allocation, target);
   if (needsRebalancing && NO_SALE_PATTERN.test(question.text))
-    return answerWithoutSales(question, context);
+    return suggestRebalancingWithoutSales(question, context);
   const plan = selectPlan(question, investor, needsRebalancing);
+  const hasSales = plan.sales.length > 0;
+  const details = hasSales ? listSaleDetails(plan) : [];
   const drift = needsRebalancing
-    ? `You hold ${formatPct(allocation[overweightClass], 0)} in ${FUND_ROLE_PHRASES[overweightClass]}, against a target of ${formatPct(target[overweightClass], 0)}`
-    : `Every part of your mix is within ${DRIFT_THRESHOLD_PCT} points of the target`;
-  const verdict = needsRebalancing
-    ? describeCorrection(plan)
-    : 'You don’t need to rebalance right now.';
-  const tax = describeTax(plan.sales);
-  const leadsWithTax = tax && asksAboutTax(question.text);
-  const text = joinParagraphs(
-    [
-      leadsWithTax ? `**${tax}** ${verdict}` : `**${verdict}**`,
-      `${drift} for ${citeProfile(investor)}.`,
-      describeRemainingConcentration(plan, investor) ||
-        (needsRebalancing
-          ? describeContributions(plan, investor)
-          : 'Check again once or twice a year.'),
-    ],
-    [
-      !leadsWithTax && tax,
-      describeRiskChange(plan),
+    ? `You hold ${formatPct(allocation[overweightClass], 0)} in ${FUND_ROLE_PHRASES[overweightClass]}, and ${formatPct(target[overweightClass], 0)} suits`
+    : `Every part of your mix is within ${DRIFT_THRESHOLD_PCT} points of what suits`;
+  const wording: PlanWording = {
+    headline: needsRebalancing
+      ? describeCorrection(plan)
+      : 'You don’t need to rebalance right now.',
+    reasons: [`${drift} ${citeProfile(context)}.`, describeRemainingConcentration(plan, investor)],
+    details,
+    notes: [
+      !findAskedDetail(question.text, details) && describeTaxableGain(plan.sales),
       describeExclusions(unclassifiedSymbols),
-      describeAssumptions(investor),
     ],
-  );
+  };
   const title = plan.request.amount.gt(0)
     ? `Rebalancing with ${formatRequestAmount(plan.request)}`
     : 'Your rebalancing plan';
-  const firstFollowUp =
-    plan.sales.length > 0 ? FOLLOW_UPS.capitalGainsLesson : FOLLOW_UPS.diversification;
-  return buildPlanResult(
-    { plan, text, title, followUps: [firstFollowUp, FOLLOW_UPS.onTrack] },
-    question,
-    context,
-  );
+  const followUps = hasSales
+    ? [FOLLOW_UPS.saleTax, FOLLOW_UPS.rebalanceWithoutSales]
+    : [FOLLOW_UPS.diversification, FOLLOW_UPS.onTrack];
+  return buildPlanResult({ plan, wording, title, followUps }, question, context);
+}
+
+export function suggestRebalancingWithoutSales(
+  question: RoutedQuestion,
+  context: PlanningContext,
+): Promise<ToolResult> {
+  const { investor } = context;
+  const plan = planMoney(investor, parseMoneyRequest(question, investor));
+  const { current, target } = compareAllocations(investor);
+  const { underweightClass } = calculateDrift(current ?? target, target);
+  const pace = describeDilutionPace(investor);
+  const wording: PlanWording = {
+    headline: `You don’t have to sell: send new money and dividends to ${FUND_ROLE_PHRASES[underweightClass]}.`,
+    reasons: ['That costs no tax, but it is slower.', pace],
+    details: [[DURATION_QUESTION_PATTERN, pace]],
+    risk: describePortfolioRisk(investor),
+    notes: [describePrerequisite(context)],
+  };
+  return buildPlanResult({ plan, wording, showsLaterFunds: true }, question, context);
+}
+
+function answerWithoutHoldings(
+  question: RoutedQuestion,
+  context: PlanningContext,
+): Promise<ToolResult> {
+  const plan = planMoney(context.investor, parseMoneyRequest(question, context.investor));
+  const wording: PlanWording = {
+    headline: 'There is nothing to rebalance yet.',
+    reasons: [
+      'I see no priced stocks, bonds or cash funds in [your portfolio](/portfolio).',
+      describeTargetAllocation(plan.target, context),
+    ],
+  };
+  return buildPlanResult({ plan, wording }, question, context);
 }
 
 /** With no amount typed, the plan nets to $0 unless contributions alone correct the drift. */
@@ -93,7 +119,7 @@ function selectPlan(
   needsRebalancing: boolean,
 ): MoneyPlan {
   const typedRequest = findTypedRequest(question);
-  const request = typedRequest ?? { amount: new Decimal(0), cadence: 'once' };
+  const request = typedRequest ?? NO_NEW_MONEY;
   if (!needsRebalancing) return planMoney(investor, request);
   const plan = planRebalancing(investor, request);
   if (typedRequest || plan.sales.length > 0) return plan;
@@ -115,11 +141,42 @@ function describeCorrection(plan: MoneyPlan): string {
     : `${opening} and put it toward your ${needs}.`;
 }
 
-function describeContributions({ sales }: MoneyPlan, { situation }: Investor): string {
-  if (sales.length === 0) return 'That closes the gap within a year, with no tax to pay.';
-  return Number(situation.monthly_contribution) > 0
-    ? 'I only sell what a year of your contributions can’t fix.'
-    : 'Any new money you add first means less to sell.';
+function listSaleDetails({ sales }: MoneyPlan): Detail[] {
+  return [
+    SHELTERED_SALE_DETAIL,
+    [
+      /\b(?:smallest|minimum|most important|step one|first|one (?:move|purchase)|half|halve|halfway|years|stages)\b/i,
+      `Start with the sale that matters most: ${describeSales(sales.slice(0, 1))}.`,
+      'The rest can follow in stages, which also spreads the tax over several years.',
+    ],
+    [
+      /\b(?:urgent|ignore|necessary|emergency|worth)\b/i,
+      'It isn’t urgent, but I would start this year.',
+      'Until you do, you carry more risk than your goal needs.',
+    ],
+    [
+      /\b(?:keep|leave|skip)\b.*\b(?:alone|one|part|other)\b/i,
+      'You can skip any one sale, and the others still help.',
+      'New money can close what is left of the gap.',
+    ],
+  ];
+}
+
+/** How long contributions alone take to bring the most overweight class within the threshold. */
+function describeDilutionPace(investor: Investor): OptionalSentence {
+  const { current, target, stressedValue } = compareAllocations(investor);
+  const request = getDefaultRequest(investor);
+  if (!current || request.cadence !== 'monthly') return null;
+  const { needsRebalancing, overweightClass } = calculateDrift(current, target);
+  const growthFactor = current[overweightClass] / (target[overweightClass] + DRIFT_THRESHOLD_PCT);
+  const newMoney = stressedValue
+    .times(growthFactor - 1)
+    .plus(sumAmounts(listFundingNeeds(investor.situation)));
+  const yearCount = newMoney.div(request.amount.times(12)).ceil().toNumber();
+  return (
+    needsRebalancing &&
+    `With ${formatRequestAmount(request)} alone, it takes up to ${formatCountWithNoun(Math.max(yearCount, 1), 'year')} to get near your target.`
+  );
 }
 
 /** A mix that is on target can still rest on a few stocks. */
@@ -135,65 +192,4 @@ function describeRemainingConcentration(
     symbols.length > 0 &&
     `${joinList(symbols)} would still be over your ${formatSizeLimit(investor)} limit for one holding.`
   );
-}
-
-export function describeTax(sales: readonly Sale[]): OptionalSentence {
-  if (sales.length === 0) return null;
-  const gains = sales.flatMap((sale) => sale.estimatedGain ?? []);
-  const outcome =
-    gains.length < sales.length
-      ? 'I can’t total the taxable gain, since a cost is missing'
-      : `Selling means ${describeSaleGain(sumDecimals(gains))}`;
-  return `${outcome}; sales inside an IRA or 401(k) aren’t taxed.`;
-}
-
-/** Compares the same stress year before and after, and names the other one if it is then worse. */
-function describeRiskChange(plan: MoneyPlan): string {
-  if (plan.sales.length === 0) return describePlanRisk(plan);
-  const [before, after] = [plan.currentValues, plan.resultingValues].map((classValues) =>
-    formatApproximateUsd(Decimal.max(calculateStressLoss(classValues, 2008).loss, 0)),
-  );
-  const worst = calculateWorstStressLoss(plan.resultingValues);
-  const ending =
-    worst.year === 2008 || worst.loss.lte(0)
-      ? ''
-      : `; one like ${worst.year}, when bonds fell too, would cost ${formatApproximateUsd(worst.loss)}`;
-  return `Your loss in a bad year like 2008 would go from about ${before} to ${after}${ending}.`;
-}
-
-function answerWithoutSales(
-  question: RoutedQuestion,
-  context: PlanningContext,
-): Promise<ToolResult> {
-  const { investor } = context;
-  const request = parseMoneyRequest(question, investor);
-  const plan = planMoney(investor, request);
-  const { current, target } = compareAllocations(investor);
-  const { overweightClass, underweightClass } = calculateDrift(current ?? target, target);
-  const text = joinParagraphs(
-    [
-      `**You don’t have to sell: send new money and dividends to ${FUND_ROLE_PHRASES[underweightClass]}.**`,
-      `That costs no tax, but it is slower, and meanwhile you hold more in ${FUND_ROLE_PHRASES[overweightClass]} than suits ${citeProfile(investor)}.`,
-    ],
-    [describePlanRisk(plan), describePrerequisite(investor)],
-  );
-  return buildPlanResult({ plan, text, showsLaterFunds: true }, question, context);
-}
-
-function answerWithoutHoldings(
-  question: RoutedQuestion,
-  context: PlanningContext,
-): Promise<ToolResult> {
-  const { investor } = context;
-  const request = parseMoneyRequest(question, investor);
-  const plan = planMoney(investor, request);
-  const text = joinParagraphs(
-    [
-      '**There is nothing to rebalance yet.**',
-      'I see no priced stocks, bonds or cash funds in [your portfolio](/portfolio).',
-      `For ${citeProfile(investor)}, the mix to build toward is ${describeAllocation(plan.target)}.`,
-    ],
-    [describePlanRisk(plan), ...describeCaveats(request, question, investor)],
-  );
-  return buildPlanResult({ plan, text }, question, context);
 }

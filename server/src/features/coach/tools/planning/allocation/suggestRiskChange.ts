@@ -9,28 +9,24 @@ import { DRIFT_THRESHOLD_PCT } from '@keelson/core/planning/thresholds';
 
 import type { RoutedQuestion } from '../../../understanding/question';
 import type { ToolResult } from '../../tool';
-import {
-  citeProfile,
-  describeAssumptions,
-  joinParagraphs,
-  type PlanningContext,
-} from '../answerParts';
 import { parseMoneyRequest } from '../mentions/moneyRequest';
-import { buildPlanResult, formatRequestAmount } from '../money/planResult';
-import { describePlanHeadline, describePlanRisk } from '../money/planSentences';
+import { buildPlanResult, formatRequestAmount, type PlanWording } from '../money/planResult';
+import { describeBreakdown, describeTargetAllocation } from '../money/planSentences';
+import type { PlanningContext } from '../planningContext';
+import { citeProfile, composeSuggestion } from '../wording/composeSuggestion';
 import {
-  buildAllocationResult,
   compareAllocations,
   describeAllocationRisk,
-  describePrerequisite,
-} from './suggestAllocation';
+  describeExampleRisk,
+} from './allocationComparison';
+import { buildAllocationResult } from './allocationResult';
 import { suggestRebalancing } from './suggestRebalancing';
 
 const DIRECTIONS = {
   less: {
     bandOffset: -1,
     label: 'Safer',
-    action: 'Step down',
+    action: 'One step safer is',
     tradeOff: 'Fewer stocks mean smaller falls, and probably slower growth.',
     refusal: 'Your target is already as careful as I would go.',
     refusalReason:
@@ -39,7 +35,7 @@ const DIRECTIONS = {
   more: {
     bandOffset: 1,
     label: 'Bolder',
-    action: 'Step up',
+    action: 'The most I would suggest is',
     tradeOff: 'More stocks may grow faster, but only if you can hold on through deeper falls.',
     refusal: 'I wouldn’t add risk.',
     refusalReason:
@@ -49,7 +45,7 @@ const DIRECTIONS = {
 
 type Direction = (typeof DIRECTIONS)[keyof typeof DIRECTIONS];
 
-const SETTINGS_HINT = 'If that fits you better, update your risk answers in [Settings](/settings).';
+const SETTINGS_HINT = 'To keep it, update your risk answers in [Settings](/settings).';
 
 /** Shows the neighbouring risk band, for the amount under discussion or else for the portfolio. */
 export function suggestRiskChange(
@@ -67,30 +63,35 @@ export function suggestRiskChange(
   }
 
   const allocation = calculateTargetAllocation(shiftRiskBand(investor, direction));
-  const currentTarget = `As ${citeProfile(investor)}, your target is ${describeAllocation(comparison.target)}.`;
+  const currentTarget = describeTargetAllocation(comparison.target, context);
   if (getStockPct(allocation) === getStockPct(comparison.target)) {
-    const text = joinParagraphs(
-      [`**${direction.refusal}**`, currentTarget, direction.refusalReason],
-      [
-        describeAllocationRisk('your target mix', comparison.target, comparison),
-        describePrerequisite(investor),
-      ],
+    const text = composeSuggestion(
+      {
+        headline: direction.refusal,
+        reasons: [currentTarget, direction.refusalReason],
+        risk: describeExampleRisk(comparison.target, 'in that mix'),
+      },
+      question,
+      context,
     );
     return buildAllocationResult({ text }, context);
   }
   if (hasAmount) return suggestShiftedPlan(direction, question, context);
+  const heldStockPct = getStockPct(comparison.current ?? comparison.target);
+  const isAlreadyThere = direction.bandOffset * (heldStockPct - getStockPct(allocation)) >= 0;
 
-  const text = joinParagraphs(
-    [
-      `**${direction.action} to ${formatPct(getStockPct(allocation), 0)} stocks, in broad funds.**`,
-      currentTarget,
-      direction.tradeOff,
-    ],
-    [
-      describeAllocationRisk('the new mix', allocation, comparison),
-      describePrerequisite(investor),
-      SETTINGS_HINT,
-    ],
+  const text = composeSuggestion(
+    {
+      headline: `${direction.action} ${formatPct(getStockPct(allocation), 0)} stocks, ${isAlreadyThere ? `and you already hold ${formatPct(heldStockPct, 0)}` : 'in broad funds'}.`,
+      reasons: [
+        direction.tradeOff,
+        `The usual share for ${citeProfile(context)} is ${formatPct(getStockPct(comparison.target), 0)}.`,
+      ],
+      risk: describeAllocationRisk(allocation, comparison),
+      notes: [SETTINGS_HINT],
+    },
+    question,
+    context,
   );
   return buildAllocationResult(
     { text, alternative: { label: direction.label, allocation } },
@@ -106,20 +107,16 @@ function suggestShiftedPlan(
   const { investor } = context;
   const shiftedInvestor = shiftRiskBand(investor, direction);
   const plan = planMoney(shiftedInvestor, parseMoneyRequest(question, investor));
-  const text = joinParagraphs(
-    [
-      `**${direction.label}: aim for ${describeAllocation(plan.target)}.**`,
-      describePlanHeadline(plan, 'it'),
-      `That is one step from the usual mix for ${citeProfile(investor)}.`,
-      direction.tradeOff,
+  const wording: PlanWording = {
+    headline: `${direction.label}: aim for ${describeAllocation(plan.target)}.`,
+    reasons: [
+      describeBreakdown(plan),
+      `That is one step from the usual mix for ${citeProfile(context)}.`,
     ],
-    [describePlanRisk(plan), describeAssumptions(investor), SETTINGS_HINT],
-  );
+    notes: [SETTINGS_HINT],
+  };
   const title = `${direction.label} plan for ${formatRequestAmount(plan.request)}`;
-  return buildPlanResult({ plan, text, title }, question, {
-    ...context,
-    investor: shiftedInvestor,
-  });
+  return buildPlanResult({ plan, wording, title }, question, context);
 }
 
 function shiftRiskBand(investor: Investor, { bandOffset }: Direction): Investor {

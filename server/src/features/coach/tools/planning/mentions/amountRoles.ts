@@ -5,6 +5,8 @@ import type {
   MentionContext,
   RoutedQuestion,
 } from '../../../understanding/question';
+import type { Topic } from '../../../understanding/topics';
+import { listQuestionChain } from '../planningContext';
 import { predictAmountRole, type PredictedRole } from './amountRoleModel';
 
 /** What a dollar amount in a message measures. `subject` is the amount that is asked about. */
@@ -14,6 +16,20 @@ export type ClassifiedAmount = AmountMention & { role: AmountRole };
 
 /** In "I spend 48k", an amount this large with no stated period is yearly rather than monthly. */
 export const MIN_IMPLIED_YEARLY_AMOUNT = 20_000;
+
+const PRICE_ROLES: readonly AmountRole[] = ['goal_target', 'irrelevant'];
+
+const AMOUNT_TOPICS: readonly Topic[] = [
+  'invest_amount',
+  'starter_portfolio',
+  'buy_security',
+  'raise_cash',
+  'affordability',
+];
+const CURRENCY_PATTERN = /[$€£]|\b(?:dollars?|bucks|usd|euros?|pounds)\b/i;
+const MAX_BARE_NUMBER = 100;
+const MAX_BARE_RATE_PCT = 40;
+const MIN_ABBREVIATED_AMOUNT = 5000;
 
 const ADULT_AGES = { min: 18, max: 90 };
 
@@ -41,6 +57,7 @@ const ROLE_PATTERNS: [AmountRole, RegExp][] = [
     'irrelevant',
     /\b(?:rent(?: is)?|bought(?: \w+){0,2} at|(?<!put )down|lost|payment is) #|# (?:in )?rent\b/,
   ],
+  ['irrelevant', /# (?:figures|minutes|kids|cards|funds|etfs|tickers|holdings|ideas|points)\b/],
   ['subject', /# (?:more|extra|less|spare|bonus|to (?:invest|spare|put|use|play))\b/],
   [
     'contribution',
@@ -81,11 +98,38 @@ const ROLE_PATTERNS: [AmountRole, RegExp][] = [
   ],
 ];
 
+const ROLES_BY_SUBJECT: [AmountRole, RegExp][] = [
+  ['pension', /\b(?:social security|pension)\b/i],
+  ['investments', /\b(?:count|include|know about)\b.*\b(?:401|403|ira|work plan|accounts)/i],
+  ['income', /\b(?:my income|salary|i earn)\b/i],
+  ['expenses', /\b(?:spend(?:ing)?|expenses)\b/i],
+  ['contribution', /\bam i (?:saving|investing|adding)\b/i],
+  ['emergency_savings', /\b(?:savings|emergency|cushion)\b/i],
+  ['debt', /\b(?:owe|debts?|cards?|loans?|mortgage)\b/i],
+];
+
 export function classifyAmounts(question: RoutedQuestion): ClassifiedAmount[] {
-  return question.amounts.map((amount) => ({
-    ...amount,
-    role: findRole(amount) ?? guessRole(amount, question),
-  }));
+  return question.amounts.map((amount) => {
+    const role = findRole(amount) ?? guessRole(amount, question);
+    // In "can I spend $6,000 on a trip?", the amount is a price rather than a fact about the user.
+    const isPrice =
+      isAboutSpending(question) &&
+      ((question.amounts.length === 1 && role !== 'income') || PRICE_ROLES.includes(role));
+    return readBareNumber({ ...amount, role: isPrice ? 'subject' : role }, question);
+  });
+}
+
+export function isAboutSpending({ topic }: RoutedQuestion): boolean {
+  return topic === 'affordability' || topic === 'raise_cash';
+}
+
+/** "A 9k card at 24" gives a rate without its percent sign. */
+export function isBareRate({ value, cadence, precedingText }: AmountMention): boolean {
+  return (
+    cadence === 'once' &&
+    value < MAX_BARE_RATE_PCT &&
+    /\b(?:at|(?:apr|rate) (?:is|was|of))$/.test(precedingText)
+  );
 }
 
 /** The age in an opening such as "29M, …" or "34F here", where the letter gives the writer's sex. */
@@ -112,6 +156,29 @@ export function convertToMonthlyIncome(amount: AmountMention): Decimal {
   return convertToMonthlyAmount(isYearly ? { ...amount, cadence: 'yearly' } : amount);
 }
 
+/**
+ * A small number with no currency is money only where an amount is expected, so "20 minutes" is
+ * not $20. After "25k", "what about 15?" means thousands.
+ */
+function readBareNumber(amount: ClassifiedAmount, question: RoutedQuestion): ClassifiedAmount {
+  const { role, cadence, value } = amount;
+  const isBareNumber =
+    question.intent === 'suggestion' &&
+    role !== 'age' &&
+    cadence === 'once' &&
+    value < MAX_BARE_NUMBER &&
+    value > 0 &&
+    !CURRENCY_PATTERN.test(question.text);
+  if (!isBareNumber) return amount;
+  if (role !== 'subject' || isBareRate(amount) || !AMOUNT_TOPICS.includes(question.topic))
+    return { ...amount, role: 'irrelevant' };
+  const earlierAmount = listQuestionChain(question)
+    .flatMap(({ amounts }) => amounts)
+    .find((candidate) => candidate.value >= MAX_BARE_NUMBER);
+  const meansThousands = Number(earlierAmount?.value) >= MIN_ABBREVIATED_AMOUNT;
+  return meansThousands ? { ...amount, value: 1000 * value } : amount;
+}
+
 function findRole(amount: AmountMention): AmountRole | undefined {
   const phrase = getMentionPhrase(amount);
   const match = ROLE_PATTERNS.find(
@@ -121,16 +188,16 @@ function findRole(amount: AmountMention): AmountRole | undefined {
 }
 
 /** The role of an amount that no pattern matches, from the trained model or the rest of the message. */
-function guessRole(amount: AmountMention, { text, amounts, previous }: RoutedQuestion): AmountRole {
+function guessRole(amount: AmountMention, question: RoutedQuestion): AmountRole {
+  const { text, amounts } = question;
   const { value, cadence } = amount;
   const phrase = getMentionPhrase(amount);
   if (value === 1e6 * (findLeadingAge(text) ?? NaN) && amounts.length > 1) return 'irrelevant';
   const predictedRole = predictAmountRole(amount);
   if (predictedRole && predictedRole !== 'subject' && isPossibleRole(predictedRole, amount))
     return predictedRole;
-  // "Does that count Social Security?", then "We expect $3,400 from it."
-  if (phrase.endsWith('from it') && /social security|pension/i.test(previous?.text ?? ''))
-    return 'pension';
+  const correctedRole = findCorrectedRole(question);
+  if (correctedRole) return correctedRole;
   if (!predictedRole && cadence === 'yearly' && value >= MIN_IMPLIED_YEARLY_AMOUNT) return 'income';
   // "Three cards: 2k at 25%, 4k at 18%"
   if (/# at [\d.]+ ?%/.test(phrase) && /\b(?:owe|debts?|cards?|loans?)\b/i.test(text))
@@ -139,6 +206,18 @@ function guessRole(amount: AmountMention, { text, amounts, previous }: RoutedQue
   const isBareNumber = phrase === '#' && cadence === 'once' && !text.includes(`$${value}`);
   const isAdultAge = value >= ADULT_AGES.min && value <= ADULT_AGES.max;
   return isBareNumber && isAdultAge && amounts.length > 1 ? 'age' : 'subject';
+}
+
+/** "It's 6,100 now" corrects whichever figure the last question was about. */
+function findCorrectedRole({ topic, amounts, previous }: RoutedQuestion): AmountRole | undefined {
+  if (
+    topic !== 'situation_update' ||
+    amounts.length > 1 ||
+    !previous ||
+    previous.amounts.length > 0
+  )
+    return undefined;
+  return ROLES_BY_SUBJECT.find(([, pattern]) => pattern.test(previous.text))?.[0];
 }
 
 function isPossibleRole(role: AmountRole, { cadence }: AmountMention): boolean {

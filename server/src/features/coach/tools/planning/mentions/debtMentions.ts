@@ -4,10 +4,10 @@ import { ASSUMED_APR_PCT } from '@keelson/core/planning/thresholds';
 import { findMatchingDebt } from '@keelson/core/planning/typedFacts';
 
 import type { RoutedQuestion } from '../../../understanding/question';
-import { classifyAmounts, getMentionPhrase } from './amountRoles';
+import { classifyAmounts, getMentionPhrase, isBareRate } from './amountRoles';
 
 const DEBT_TYPE_PATTERNS: [DebtType, RegExp][] = [
-  ['credit_card', /\b(?:cards?|cc|amex|mastercard)\b/i],
+  ['credit_card', /\b(?:cards?|cc|visa|amex|mastercard)\b/i],
   ['student_loan', /\b(?:student|college|school) (?:loans?|debt)/i],
   ['car_loan', /\b(?:car|auto|truck)\b/i],
   ['mortgage', /\b(?:mortgage|home loan|(?:on|off) (?:my |the )?house)\b/i],
@@ -24,7 +24,8 @@ export function findDebtType(text: string): DebtType | undefined {
 }
 
 /** The rates of a message that may be a debt's APR, in order. */
-export function listDebtRatesPct({ rates }: RoutedQuestion): number[] {
+export function listDebtRatesPct({ rates, amounts }: RoutedQuestion): number[] {
+  if (rates.length === 0) return amounts.filter(isBareRate).map(({ value }) => value);
   return rates
     .filter((rate) => !NON_DEBT_RATE_PATTERN.test(getMentionPhrase(rate)))
     .map((rate) => rate.valuePct);
@@ -43,7 +44,10 @@ export function extractDebts(question: RoutedQuestion, situation: Situation): De
   return balances.map((balance, index) => {
     const phrase = getMentionPhrase(balance);
     const type =
-      findDebtType(phrase) ?? findSharedDebtType(question.text, balances.length) ?? 'other';
+      findDebtType(phrase) ??
+      findSharedDebtType(question.text, balances.length) ??
+      findDiscussedDebtType(question) ??
+      'other';
     const typedRatePct =
       ratesPct.length >= balances.length
         ? ratesPct[index]
@@ -55,6 +59,13 @@ export function extractDebts(question: RoutedQuestion, situation: Situation): De
       apr_pct: typedRatePct ?? storedRatePct ?? ASSUMED_APR_PCT[type],
     };
   });
+}
+
+/** In "should I overpay my mortgage?", then "it's at 5.75%", the figures are the mortgage's. */
+function findDiscussedDebtType({ topic, text, previous }: RoutedQuestion): DebtType | undefined {
+  const isAboutSameDebt =
+    topic === 'situation_update' && !/\b(?:also|too|another|owe|loan|bill)\b/i.test(text);
+  return isAboutSameDebt ? findDebtType(previous?.text ?? '') : undefined;
 }
 
 /** A type named away from the amounts applies to a sole balance, or as a plural to all of them. */
@@ -73,7 +84,7 @@ export function extractRepaidDebts(text: string): Debt[] | undefined {
 /** "It's actually 6%" corrects the debt that it names, or else the one that was added last. */
 function extractCorrectedRate(question: RoutedQuestion, { debts }: Situation): Debt[] | undefined {
   const [ratePct] = listDebtRatesPct(question);
-  const namedType = findDebtType(question.text);
+  const namedType = findDebtType(question.text) ?? findDiscussedDebtType(question);
   const debt = debts?.findLast(({ type }) => type === (namedType ?? type));
   const isCorrection = question.topic === 'situation_update' && ratePct !== undefined;
   return isCorrection && debt ? [{ ...debt, apr_pct: ratePct }] : undefined;

@@ -4,7 +4,7 @@ import { Decimal } from '@keelson/core/math/decimal';
 import { uniq } from 'es-toolkit';
 
 import type { RoutedQuestion } from '../../../understanding/question';
-import type { PlanningContext } from '../answerParts';
+import type { PlanningContext } from '../planningContext';
 import { applyThreadFacts } from './threadFacts';
 
 const CURRENCY_PATTERNS = {

@@ -1,4 +1,6 @@
 import { type Goal, MAX_HORIZON_YEARS } from '@keelson/core/api/profile';
+import { listDatedGoals } from '@keelson/core/planning/goals';
+import type { Investor } from '@keelson/core/planning/investor';
 import { clamp } from 'es-toolkit';
 
 import type { DurationMention, RoutedQuestion } from '../../../understanding/question';
@@ -23,6 +25,16 @@ const NON_HORIZON_PATTERN = /# '?(?:of|worth|saved|ago|expenses|emergency)|\bbee
 
 export function findNamedGoal({ text }: RoutedQuestion): Goal | undefined {
   return GOAL_PATTERNS.find(([, pattern]) => pattern.test(text))?.[0];
+}
+
+/** A goal that the question names, but that gets no money because it has no year. */
+export function findUndatedNamedGoal(
+  question: RoutedQuestion,
+  investor: Investor,
+): Goal | undefined {
+  const goal = findNamedGoal(question);
+  const isDated = listDatedGoals(investor).some((datedGoal) => datedGoal.goal === goal);
+  return isDated || goal === 'income' || goal === 'growth' ? undefined : goal;
 }
 
 /** The duration that says when money is needed. In a follow-up, a bare "8 years" does. */

@@ -1,11 +1,18 @@
 import { Decimal } from '@keelson/core/math/decimal';
+import { calculateMonthlySurplus } from '@keelson/core/planning/affordability';
 import { listDatedGoals } from '@keelson/core/planning/goals';
 import type { Investor } from '@keelson/core/planning/investor';
 import type { MoneyRequest } from '@keelson/core/planning/moneyPlan';
+import { takeWhile } from 'es-toolkit';
 
 import type { AmountMention, RoutedQuestion } from '../../../understanding/question';
-import { listQuestionChain } from '../answerParts';
-import { type AmountRole, classifyAmounts, convertToMonthlyAmount } from './amountRoles';
+import { listQuestionChain } from '../planningContext';
+import {
+  type AmountRole,
+  classifyAmounts,
+  convertToMonthlyAmount,
+  isAboutSpending,
+} from './amountRoles';
 import { findHorizonYears, findNamedGoal } from './goalMentions';
 import { asksAboutSavings } from './threadFacts';
 
@@ -23,7 +30,7 @@ export function parseMoneyRequest(
   question: RoutedQuestion,
   investor: Investor,
 ): ParsedMoneyRequest {
-  const chain = listQuestionChain(question).filter(({ intent }) => intent === 'suggestion');
+  const chain = listMoneyQuestions(question);
   const typedRequest = chain.reduceRight<MoneyRequest | undefined>(
     (earlier, link) => findTypedRequest(link) ?? (earlier && scaleRequest(earlier, link.text)),
     undefined,
@@ -33,6 +40,29 @@ export function parseMoneyRequest(
     earmark: chain.map((link) => findEarmark(link, investor)).find(Boolean),
     preferredSymbol: [...question.symbols, ...question.proxySymbols][0],
   };
+}
+
+/** The suggestions in the chain of `question` that are about the same money, newest first. */
+function listMoneyQuestions(question: RoutedQuestion): RoutedQuestion[] {
+  // Only "where do I keep it until then?" plans money that is meant to be spent.
+  const keepsExpense =
+    question.topic === 'invest_amount' &&
+    !findTypedRequest(question) &&
+    !/\binvest/i.test(question.text);
+  return takeWhile(
+    listQuestionChain(question).filter(({ intent }) => intent === 'suggestion'),
+    (link) =>
+      link === question || (isAboutSpending(link) ? keepsExpense : link.topic !== 'sell_security'),
+  ).filter((link) => link === question || !isInstallmentQuestion(link));
+}
+
+/** "$2,000 a month, then?" names an installment of the money under discussion, not a new amount. */
+function isInstallmentQuestion({ topic, previous }: RoutedQuestion): boolean {
+  return (
+    topic === 'purchase_timing' &&
+    previous !== null &&
+    listQuestionChain(previous).some(findTypedRequest)
+  );
 }
 
 /** The amount that this message alone asks about. */
@@ -80,6 +110,7 @@ function convertToRequest(amount: AmountMention): MoneyRequest {
 
 /** Money for the sole goal needs no earmark, since the holdings serve that goal too. */
 function findEarmark(question: RoutedQuestion, investor: Investor): MoneyRequest['earmark'] {
+  if (isAboutSpending(question)) return { goal: 'other', horizonYears: 1 };
   const datedGoals = listDatedGoals(investor);
   const namedGoal = findNamedGoal(question);
   const matchingGoal = datedGoals.find(({ goal }) => goal === namedGoal);
@@ -99,15 +130,15 @@ function scaleRequest(request: MoneyRequest, text: string): MoneyRequest {
     : request;
 }
 
+export function isExampleRequest(request: MoneyRequest): boolean {
+  return 'origin' in request && request.origin === 'example';
+}
+
 export function getDefaultRequest({ situation }: Investor): ParsedMoneyRequest {
-  const { monthly_contribution, monthly_income, monthly_expenses } = situation;
-  const contribution = new Decimal(monthly_contribution ?? 0);
+  const contribution = new Decimal(situation.monthly_contribution ?? 0);
   if (contribution.gt(0))
     return { amount: contribution, cadence: 'monthly', origin: 'contribution' };
-  const surplus =
-    monthly_income && monthly_expenses
-      ? new Decimal(monthly_income).minus(monthly_expenses).floor()
-      : null;
+  const surplus = calculateMonthlySurplus(situation)?.floor();
   return surplus?.gt(0)
     ? { amount: surplus, cadence: 'monthly', origin: 'surplus' }
     : { amount: new Decimal(EXAMPLE_AMOUNT), cadence: 'once', origin: 'example' };

@@ -9,7 +9,7 @@ const BONDS_FIRST_PATTERN = /\d (?:in )?bonds?(?: ?\/ ?| to | and )stock/i;
 
 /** "I'm 100% stocks" states what the user holds, not what they ask for. */
 const CURRENT_SPLIT_PATTERN =
-  /(?<!if )\b(?:i['’]?m|i am|we['’]?re|we are|currently)(?: at| in)? (?:[\d/]+|all)/gi;
+  /(?<!if )\b(?:i['’]?m|i am|we['’]?re|we are|currently|(?:401k|ira|account|portfolio|fund) is)(?: at| in)? (?:[\d/]+|all)/gi;
 
 /** A ratio beside these words divides something other than stocks and bonds. */
 const OTHER_RATIO_PATTERN = /\b(?:international|foreign|roth|debts?|cards?|loans?|savings)\b/i;

@@ -11,19 +11,25 @@ import { isUndefined, omitBy } from 'es-toolkit';
 
 import type { RoutedQuestion } from '../../../understanding/question';
 import type { Topic } from '../../../understanding/topics';
-import { listQuestionChain } from '../answerParts';
+import { listQuestionChain } from '../planningContext';
 import {
   type AmountRole,
   classifyAmounts,
   convertToMonthlyAmount,
   convertToMonthlyIncome,
   getMentionPhrase,
+  isAboutSpending,
 } from './amountRoles';
 import { extractDebts } from './debtMentions';
 import { findHorizonYears, findNamedGoal, findOwnAge, findTargetAge } from './goalMentions';
 
 /** In these topics, typed savings are a fact rather than the money to plan. */
-const SAVINGS_FACT_TOPICS: readonly Topic[] = ['situation_update', 'emergency_fund', 'raise_cash'];
+const SAVINGS_FACT_TOPICS: readonly Topic[] = [
+  'situation_update',
+  'emergency_fund',
+  'raise_cash',
+  'affordability',
+];
 
 const PLANNING_INTENTS: readonly Intent[] = ['suggestion', 'goal_projection'];
 const FIRST_PERSON_STATEMENT =
@@ -78,6 +84,7 @@ function inferContribution(question: RoutedQuestion, { situation }: Investor): S
   if (
     question.intent !== 'suggestion' ||
     question.topic === 'income' ||
+    isAboutSpending(question) ||
     situation.monthly_contribution !== null
   )
     return {};
@@ -191,7 +198,7 @@ function extractGoalTargets(
   if (ALREADY_RETIRED.test(question.text))
     return { retirement: { target_year: investor.currentYear } };
   const goal = findNamedGoal(question) ?? findGoalAwaitingYear(question, investor);
-  if (!goal || question.intent !== 'suggestion') return undefined;
+  if (!goal || question.intent !== 'suggestion' || isAboutSpending(question)) return undefined;
   const age = findOwnAge(question) ?? getAge(investor);
   const targetAge = findTargetAge(question);
   const horizonYears =

@@ -1,29 +1,36 @@
 import type { MissingFact, PlanCard } from '@keelson/core/api/coach-cards/planningCards';
-import type { Goal } from '@keelson/core/api/profile';
 import { formatExactUsd } from '@keelson/core/formatting/numbers';
+import type { OptionalSentence } from '@keelson/core/formatting/text';
 import { describeAccountType } from '@keelson/core/planning/accountTypes';
 import { convertToAllocation } from '@keelson/core/planning/allocation';
 import { ALLOCATION_SOURCE } from '@keelson/core/planning/allocationTables';
-import { listDatedGoals } from '@keelson/core/planning/goals';
-import type { Investor } from '@keelson/core/planning/investor';
+import { listUndatedGoals } from '@keelson/core/planning/goals';
 import type { MoneyPlan, MoneyRequest } from '@keelson/core/planning/moneyPlan';
 import { findMissingFact, listPlanBasis } from '@keelson/core/planning/planBasis';
 import { listPlanSteps } from '@keelson/core/planning/planSteps';
 import { listTargetFunds } from '@keelson/core/planning/purchases';
 import { STRESS_YEAR_SOURCE } from '@keelson/core/planning/stressYears';
 import { FUNDING_ORDER_SOURCE } from '@keelson/core/planning/thresholds';
+import { GOAL_PHRASES } from '@keelson/core/profile/labels';
 import { isEqual } from 'es-toolkit';
 
 import type { RoutedQuestion, SuggestedQuestion } from '../../../understanding/question';
 import { FUND_FEE_SOURCE } from '../../sources';
 import type { Figure, ToolResult } from '../../tool';
-import { createPromptCards, listPriceSources, type PlanningContext } from '../answerParts';
 import { FOLLOW_UPS } from '../followUps';
-import { findNamedGoal } from '../mentions/goalMentions';
+import { findUndatedNamedGoal } from '../mentions/goalMentions';
+import { isExampleRequest } from '../mentions/moneyRequest';
+import { createPromptCards, hasEarlierSuggestion, type PlanningContext } from '../planningContext';
+import { listPriceSources } from '../planningSources';
+import { composeSuggestion, type SuggestionParts } from '../wording/composeSuggestion';
+import { describePlanRisk } from '../wording/riskSentences';
+
+/** The risk defaults to that of the plan's own money. */
+export type PlanWording = Omit<SuggestionParts, 'risk'> & { risk?: string };
 
 type PlanAnswer = {
   plan: MoneyPlan;
-  text: string;
+  wording: PlanWording;
   title?: string;
   /** Whether to list the target's funds when the plan leaves nothing to invest. */
   showsLaterFunds?: boolean;
@@ -31,7 +38,7 @@ type PlanAnswer = {
 };
 
 export async function buildPlanResult(
-  { plan, text, title, showsLaterFunds, followUps }: PlanAnswer,
+  { plan, wording, title, showsLaterFunds, followUps }: PlanAnswer,
   question: RoutedQuestion,
   context: PlanningContext,
 ): Promise<ToolResult> {
@@ -57,8 +64,9 @@ export async function buildPlanResult(
     account_note: hasPurchases ? describeAccountType(investor, plan.goals) : null,
     basis: listPlanBasis(investor),
   };
+  const notes = [...(wording.notes ?? []), ...listCaveats(plan, question, context)];
   return {
-    text,
+    text: composeSuggestion({ risk: describePlanRisk(plan), ...wording, notes }, question, context),
     figures: listPlanFigures(card),
     cards: [card, ...createPromptCards(findFactToAsk(question, context), question)],
     sources: [
@@ -76,14 +84,22 @@ export function formatRequestAmount({ amount, cadence }: MoneyRequest): string {
   return `${formatExactUsd(amount)}${cadence === 'monthly' ? ' a month' : ''}`;
 }
 
-/** A goal that the question names, but that gets no money because it has no year. */
-export function findUndatedNamedGoal(
+function listCaveats(
+  { request }: MoneyPlan,
   question: RoutedQuestion,
-  investor: Investor,
-): Goal | undefined {
-  const goal = findNamedGoal(question);
-  const isDated = listDatedGoals(investor).some((datedGoal) => datedGoal.goal === goal);
-  return isDated || goal === 'income' || goal === 'growth' ? undefined : goal;
+  context: PlanningContext,
+): OptionalSentence[] {
+  const { investor } = context;
+  const undatedGoal =
+    findUndatedNamedGoal(question, investor) ??
+    (!hasEarlierSuggestion(context) && listUndatedGoals(investor)[0]);
+  return [
+    isExampleRequest(request) && `The ${formatRequestAmount(request)} is only an example.`,
+    request.amount.gt(0) &&
+      !request.earmark &&
+      undatedGoal &&
+      `To include ${GOAL_PHRASES[undatedGoal]}, tell me its year.`,
+  ];
 }
 
 /** A fact that this thread has already asked for is not asked for again. */

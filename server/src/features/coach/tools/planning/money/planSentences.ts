@@ -1,4 +1,3 @@
-import { formatMonthCount } from '@keelson/core/calculators/calculatorFormatting';
 import { formatApproximateUsd, formatExactUsd } from '@keelson/core/formatting/numbers';
 import {
   capitalizeFirst,
@@ -6,22 +5,29 @@ import {
   joinList,
   type OptionalSentence,
 } from '@keelson/core/formatting/text';
-import { applyAllocation, convertToAllocation } from '@keelson/core/planning/allocation';
-import { ALL_STOCKS } from '@keelson/core/planning/allocationTables';
+import { type Allocation, convertToAllocation } from '@keelson/core/planning/allocation';
 import {
   calculateYearlyInterest,
-  countFundingMonths,
-  type FundingNeed,
   type FundingPayment,
-  listFundingNeeds,
   sumAmounts,
 } from '@keelson/core/planning/fundingNeeds';
 import type { Investor } from '@keelson/core/planning/investor';
 import { DEBT_PHRASES, describeAllocation, FUND_ROLE_PHRASES } from '@keelson/core/planning/labels';
 import type { MoneyPlan } from '@keelson/core/planning/moneyPlan';
-import { uniq } from 'es-toolkit';
+import { compact, partition, uniq } from 'es-toolkit';
 
-import { citeProfile, describeStressLoss } from '../answerParts';
+import type { PlanningContext } from '../planningContext';
+import { citeProfile } from '../wording/composeSuggestion';
+import {
+  describeFundingTime,
+  describeNeeds,
+  describeNeedSubject,
+  listCashNeeds,
+} from '../wording/situationSentences';
+import { formatRequestAmount } from './planResult';
+
+export const SHORT_HORIZON_REASON =
+  'Money you need within three years has no time to recover from a fall.';
 
 /** The direct answer: where the money goes, in order. `subject` names the money, such as "it". */
 export function describePlanHeadline(plan: MoneyPlan, subject: string): string {
@@ -64,7 +70,7 @@ export function describeFirstPayment(plan: MoneyPlan): OptionalSentence {
   const action = payment.amount.gte(balance)
     ? 'clearing it'
     : `${formatExactUsd(payment.amount)} off`;
-  return `The ${DEBT_PHRASES[type]} costs you about ${monthlyCost} a month, and ${action} saves about ${yearlySaving} a year, more than you can expect from investing.`;
+  return `The ${DEBT_PHRASES[type]} costs you about ${monthlyCost} a month, and ${action} saves about ${yearlySaving} a year.`;
 }
 
 export function describeEmployerMatch({ payments }: MoneyPlan): OptionalSentence {
@@ -74,37 +80,49 @@ export function describeEmployerMatch({ payments }: MoneyPlan): OptionalSentence
   );
 }
 
-/** Cites the risk band and the goals, with what they mean for the purchases. */
-export function describePlanFit(plan: MoneyPlan, investor: Investor): string {
-  const profile = citeProfile(investor);
+/** Why the purchases of `plan` fit the investor. */
+export function describePlanFit(plan: MoneyPlan, context: PlanningContext): string {
   const { purchases, target, request } = plan;
-  if (purchases.length === 0) return `That suits ${profile}.`;
-  if (target.cash === 100) {
-    return `You are ${profile}, but money you need within three years has no time to recover from a fall.`;
-  }
+  if (target.cash === 100) return SHORT_HORIZON_REASON;
   if (request.earmark) {
     const horizon = formatCountWithNoun(request.earmark.horizonYears, 'year');
-    return `You are ${profile}. For money you need in ${horizon}, I aim for ${describeAllocation(target)}.`;
+    return `For money you need in ${horizon}, I aim for ${describeAllocation(target)}.`;
   }
-  if (!convertToAllocation(plan.currentValues)) {
-    return `You are ${profile}, so I aim for ${describeAllocation(target)}, in low-cost funds.`;
-  }
+  if (!convertToAllocation(plan.currentValues)) return describeTargetAllocation(target, context);
   const gaps = joinList(purchases.slice(0, 2).map(({ role }) => FUND_ROLE_PHRASES[role]));
-  return `You are ${profile}, and new money helps most in ${gaps}.`;
+  return `You are light on ${gaps} for ${citeProfile(context)}.`;
+}
+
+export function describeTargetAllocation(target: Allocation, context: PlanningContext): string {
+  return `A mix of ${describeAllocation(target)} suits ${citeProfile(context)}.`;
+}
+
+/** `Of $5,000, put $1,200 on your card, $800 in savings and $3,000 in VXUS.` */
+export function describeBreakdown(plan: MoneyPlan): string {
+  const [repayments, deposits] = partition(listCashPayments(plan), ({ need }) => 'debt' in need);
+  const parts = compact([
+    repayments.length > 0 && {
+      items: repayments,
+      destination: `on your ${describeNeeds(repayments.map(({ need }) => need))}`,
+    },
+    deposits.length > 0 && { items: deposits, destination: 'in savings' },
+    ...plan.purchases.map((purchase) => ({
+      items: [purchase],
+      destination: `in ${purchase.fund.symbol}`,
+    })),
+  ]);
+  const total = formatRequestAmount(plan.request);
+  if (parts.length === 1) return `Put all ${total} ${parts[0]?.destination}.`;
+  return `Of ${total}, put ${joinList(parts.map(({ items, destination }) => `${formatExactUsd(sumAmounts(items))} ${destination}`))}.`;
 }
 
 /** What comes after this plan's money has been used. */
 export function describeOutlook(plan: MoneyPlan, { situation }: Investor): OptionalSentence {
   const lastPayment = listCashPayments(plan).at(-1);
   if (!lastPayment) return null;
-  const needs = listFundingNeeds(situation).filter(({ amount }) => amount.gt(0));
-  if (plan.request.cadence === 'monthly') {
-    const monthCount = countFundingMonths(needs, plan.request.amount);
-    if (monthCount === null) return 'At this pace it would take decades, so add more when you can.';
-    if (monthCount <= 1) return 'From next month, all of it can be invested.';
-    const subjects = describeNeeds(needs);
-    return `At ${formatExactUsd(plan.request.amount)} a month you finish your ${subjects} in about ${formatMonthCount(monthCount)}, then invest.`;
-  }
+  if (plan.request.cadence === 'monthly')
+    return describeFundingTime(situation, plan.request.amount);
+  const needs = listCashNeeds(situation);
   const nextNeed = needs[listCashPayments(plan).length];
   const opening =
     lastPayment.need.kind === 'high_interest_debt' ? 'Once it is clear' : 'After that';
@@ -117,43 +135,8 @@ export function describeOutlook(plan: MoneyPlan, { situation }: Investor): Optio
   return plan.purchases.length === 0 && 'Once that is done, you are ready to invest.';
 }
 
-/** The loss in a bad year: of what is invested, or else of what this money would have risked. */
-export function describePlanRisk(plan: MoneyPlan): string {
-  const { request, target, purchases, currentValues, resultingValues } = plan;
-  if (convertToAllocation(currentValues)) {
-    return convertToAllocation(resultingValues)
-      ? describeStressLoss('your whole portfolio', resultingValues)
-      : describeStressLoss('what you hold now', currentValues);
-  }
-  if (target.cash === 100 || purchases.length === 0) {
-    const subject = `${formatApproximateUsd(request.amount)} in stocks`;
-    return describeStressLoss(subject, applyAllocation(ALL_STOCKS, request.amount));
-  }
-  return describeStressLoss(
-    `${formatExactUsd(sumAmounts(purchases))} invested this way`,
-    resultingValues,
-  );
-}
-
 export function listCashPayments({ payments }: MoneyPlan): FundingPayment[] {
   return payments.filter(({ amount }) => amount.gt(0));
-}
-
-/** Completes "your …". */
-export function describeNeedSubject(need: FundingNeed): string {
-  return need.kind === 'high_interest_debt' ? DEBT_PHRASES[need.debt.type] : 'emergency fund';
-}
-
-/** Completes "your …". Several debts are named together. */
-export function describeNeeds(needs: readonly FundingNeed[]): string {
-  const hasSeveralDebts = needs.filter((need) => 'debt' in need).length > 1;
-  return joinList(
-    uniq(
-      needs.map((need) =>
-        hasSeveralDebts && 'debt' in need ? 'costly debts' : describeNeedSubject(need),
-      ),
-    ),
-  );
 }
 
 function describePayment({ need }: FundingPayment, debtPayments: FundingPayment[]): string {

@@ -4,6 +4,7 @@ import {
   formatExactPct,
   formatExactUsd,
 } from '@keelson/core/formatting/numbers';
+import type { OptionalSentence } from '@keelson/core/formatting/text';
 import { calculateYearlyInterest, listOpenDebts } from '@keelson/core/planning/fundingNeeds';
 import type { Investor } from '@keelson/core/planning/investor';
 import { DEBT_PHRASES } from '@keelson/core/planning/labels';
@@ -17,24 +18,19 @@ import {
 
 import type { RoutedQuestion } from '../../../understanding/question';
 import type { ToolResult } from '../../tool';
-import { describeAssumptions, joinParagraphs, type PlanningContext } from '../answerParts';
 import { FOLLOW_UPS } from '../followUps';
 import { findDebtType, listDebtRatesPct } from '../mentions/debtMentions';
 import { parseMoneyRequest } from '../mentions/moneyRequest';
-import { buildPlanResult } from './planResult';
-import {
-  describeEmployerMatch,
-  describeNeedSubject,
-  describeOutlook,
-  describePlanFit,
-  describePlanRisk,
-  listCashPayments,
-} from './planSentences';
+import type { PlanningContext } from '../planningContext';
+import { describeNeedSubject } from '../wording/situationSentences';
+import { buildPlanResult, type PlanWording } from './planResult';
+import { describeEmployerMatch, listCashPayments } from './planSentences';
 import { suggestDebtPayoff } from './suggestDebtPayoff';
-import { describeCaveats } from './suggestMoneyPlan';
 
 /** Stands in for a balance that the user has not given, so that no amount clears it. */
 const UNKNOWN_BALANCE = String(MAX_AMOUNT);
+
+const MAX_NAMED_DEBT_COUNT = 4;
 
 export function suggestDebtOrInvest(
   question: RoutedQuestion,
@@ -49,27 +45,38 @@ export function suggestDebtOrInvest(
   const plan = payoff?.plan ?? planMoney(investor, request);
   const isRateAssumed = isBalanceUnknown && listDebtRatesPct(question).length === 0;
 
-  const text = joinParagraphs(
-    [
-      `**${payoff?.headline ?? describeVerdict(debt, plan)}**`,
+  const wording: PlanWording = {
+    headline: payoff?.headline ?? describeVerdict(debt, plan),
+    reasons: [
       debt
         ? compareWithInvesting(debt)
         : `Only debt at ${HIGH_INTEREST_APR_PCT}% or more would come first.`,
-      describePlanFit(plan, investor),
-      !isBalanceUnknown && describeOutlook(plan, investor),
-      describeEmployerMatch(plan),
     ],
-    [
-      describePlanRisk(plan),
+    background: [describeEmployerMatch(plan)],
+    details: [
+      [
+        /\b(?:match|401 ?k contributions)\b/i,
+        'Keep enough going into your 401(k) to get any match.',
+        'A match beats even card interest. Anything above it does more on costly debt.',
+      ],
+      [
+        /\b(?:cutoff|what rate|tips it)\b/i,
+        `My line is ${HIGH_INTEREST_APR_PCT}%: repay anything at or above it first.`,
+        `Under ${LOW_INTEREST_APR_PCT}% investing usually wins, and in between either is reasonable.`,
+      ],
+      [
+        /\b(?:which|order|avalanche)\b/i,
+        describeRepaymentOrder(investor),
+        'Pay the minimum on the others meanwhile.',
+      ],
+    ],
+    notes: [
       isRateAssumed &&
         `I guessed that rate; any debt at ${HIGH_INTEREST_APR_PCT}% or more comes first.`,
-      ...(payoff?.plan
-        ? [describeAssumptions(investor)]
-        : describeCaveats(request, question, investor)),
     ],
-  );
-  const followUps = [FOLLOW_UPS.onTrack, FOLLOW_UPS.targetAllocation];
-  return buildPlanResult({ plan, text, followUps }, question, context);
+  };
+  const followUps = [FOLLOW_UPS.laterSteps, FOLLOW_UPS.onTrack];
+  return buildPlanResult({ plan, wording, followUps }, question, context);
 }
 
 /** The known debt that the question means, or else one built from the type and rate it names. */
@@ -85,6 +92,13 @@ function findDebtInQuestion(question: RoutedQuestion, { situation }: Investor): 
   if (situation.debts !== null && !namedType && typedRatePct === undefined) return null;
   const type = namedType ?? 'other';
   return { type, balance: UNKNOWN_BALANCE, apr_pct: typedRatePct ?? ASSUMED_APR_PCT[type] };
+}
+
+function describeRepaymentOrder({ situation }: Investor): OptionalSentence {
+  const debts = listOpenDebts(situation)
+    .slice(0, MAX_NAMED_DEBT_COUNT)
+    .map(({ type, apr_pct }) => `the ${formatExactPct(apr_pct)} ${DEBT_PHRASES[type]}`);
+  return debts.length > 1 && `Highest rate first: ${debts.join(', then ')}.`;
 }
 
 function addDebt(investor: Investor, debt: Debt): Investor {

@@ -7,13 +7,13 @@ import { DEBT_PHRASES } from '@keelson/core/planning/labels';
 import { type MoneyPlan, planMoney, planWithdrawal } from '@keelson/core/planning/moneyPlan';
 import { STARTER_FUND_MONTHS } from '@keelson/core/planning/thresholds';
 
-import { describeSales } from '../trades/suggestWithdrawal';
+import { describeSales } from '../trades/saleSentences';
 
 const RETIREMENT_SOURCE_PATTERN =
   /\b(?:use|from|out|raid|tap|into)\b.{0,12}\b(?:40[13] ?\(?[kb]|ira|retirement).* to (?:pay|clear)/i;
 const SAVINGS_SOURCE_PATTERN =
-  /\b(?:use|using|from|with|dip into|drain|empty)\b.{0,12}\b(?:savings|emergency fund)/i;
-const SPLIT_PATTERN = /\b(?:split|half and half|do both|50.50)\b/i;
+  /\b(?:use|using|from|with|dip into|drain|empty|raid|throw)\b.{0,12}\b(?:savings|emergency fund)/i;
+const SPLIT_PATTERN = /\b(?:split\w*|half|do both|of (?:both|each)|50.50)\b/i;
 const SALE_SOURCE_PATTERN = /\b(?:sell|cash out|liquidate)/i;
 
 /** Without `plan`, the debt is repaid from the monthly amount. */

@@ -1,6 +1,4 @@
 import { formatApproximateUsd, formatExactUsd } from '@keelson/core/formatting/numbers';
-import { applyAllocation } from '@keelson/core/planning/allocation';
-import { ALL_STOCKS } from '@keelson/core/planning/allocationTables';
 import {
   type EmergencyFund,
   estimateMonthlyExpenses,
@@ -9,23 +7,26 @@ import {
 } from '@keelson/core/planning/fundingNeeds';
 import { describeMonthsCovered } from '@keelson/core/planning/labels';
 import { isFactKnown } from '@keelson/core/planning/situation';
-import { STRESS_YEAR_SOURCE } from '@keelson/core/planning/stressYears';
 import { FUNDING_ORDER_SOURCE } from '@keelson/core/planning/thresholds';
 
 import type { RoutedQuestion } from '../../../understanding/question';
-import { createLessonCard } from '../../lessons/lessonReferences';
 import type { ToolResult, Turn } from '../../tool';
-import {
-  citeProfile,
-  createPromptCards,
-  describeStressLoss,
-  joinParagraphs,
-  type PlanningContext,
-} from '../answerParts';
-import { FOLLOW_UPS } from '../followUps';
+import { buildLessonResult } from '../lessonResult';
+import { parseMoneyRequest } from '../mentions/moneyRequest';
+import { createPromptCards, type PlanningContext } from '../planningContext';
+import { DURATION_QUESTION_PATTERN } from '../wording/askedDetails';
+import { composeSuggestion } from '../wording/composeSuggestion';
+import { describeAvoidedLoss } from '../wording/riskSentences';
+import { describeFundingTime } from '../wording/situationSentences';
+import type { PlanWording } from './planResult';
 
 const PLACEMENT_PATTERN =
   /\bwhere\b(?! it should)|\b(?:put|invest|park|move|do with) (?:my|our|the|an|it)\b/i;
+const SUBSTITUTE_PATTERN =
+  /\b(?:count\w*|cds?|roth|credit card|in stocks|have to be cash|double as)\b/i;
+const COVERAGE_PATTERN =
+  /\b(?:last|survive|hold out|runway|cover(?:ed)?|manage|scrape|carry|go with no)\b/i;
+const SIZE_PATTERN = /\bhow (?:big|much (?!more))|\b(?:target|number|size|amount)\b/i;
 const JOB_LOSS_PATTERN =
   /(?<!if i )\blost my job|(?<!if i )\b(?:got|was|been) (?:laid off|fired)\b|\b(?:i['’]?m|i am) unemployed\b/i;
 const NEW_JOB_PATTERN =
@@ -50,27 +51,54 @@ export function suggestEmergencyFund(
   const monthlyExpenses = estimateMonthlyExpenses(situation);
   const monthCount = getEmergencyFundMonthCount(situation);
   const targetAmount = monthlyExpenses.times(monthCount);
-  const hasNoPay = isOutOfWork(question, context.history);
-  const text = joinParagraphs(
-    [
-      hasNoPay
-        ? '**While you are out of work, protect your cash: pause investing and pay only the minimum on any debt.**'
-        : `**${describeVerdict(question, fund)}**`,
-      fund &&
-        monthlyExpenses.gt(0) &&
-        `Your ${formatExactUsd(fund.savings)} in savings covers ${describeMonthsCovered(fund.savings, monthlyExpenses)}.`,
-      hasNoPay
-        ? `I know it is a hard time. Claim any unemployment benefit, keep health insurance, and leave retirement accounts for last. The plan for ${citeProfile(investor)} can wait.`
-        : `I aim for ${monthCount} months, about ${formatApproximateUsd(targetAmount)}. Only what is above that belongs in the plan for ${citeProfile(investor)}.`,
-    ],
-    [
-      describeStressLoss(
-        `${formatApproximateUsd(targetAmount)} kept in stocks instead`,
-        applyAllocation(ALL_STOCKS, targetAmount),
-      ),
+  const coverage =
+    fund &&
+    monthlyExpenses.gt(0) &&
+    `Your ${formatExactUsd(fund.savings)} covers ${describeMonthsCovered(fund.savings, monthlyExpenses)}.`;
+  const goal = `Aim for ${monthCount} months, about ${formatApproximateUsd(targetAmount)}.`;
+  const request = parseMoneyRequest(question, investor);
+  const fundingTime =
+    request.cadence === 'monthly' && describeFundingTime(situation, request.amount);
+  const wording: PlanWording = isOutOfWork(question, context.history)
+    ? {
+        headline:
+          'While you are out of work, protect your cash: pause investing and pay only the minimum on any debt.',
+        reasons: [coverage],
+        background: [
+          'I know it is a hard time. Claim any unemployment benefit, keep health insurance, and leave retirement accounts for last.',
+        ],
+        details: [[COVERAGE_PATTERN, coverage]],
+      }
+    : {
+        headline: describeVerdict(fund),
+        reasons: [coverage, goal],
+        details: [
+          [
+            PLACEMENT_PATTERN,
+            'Keep it in an insured, high-yield savings account, not in investments.',
+          ],
+          [
+            SUBSTITUTE_PATTERN,
+            'Count only what is safe and within reach in days: savings, a money market fund or Treasury bills.',
+            'Investments and credit can fail you just when you need them.',
+          ],
+          [COVERAGE_PATTERN, coverage],
+          [DURATION_QUESTION_PATTERN, fundingTime],
+          [
+            SIZE_PATTERN,
+            `Keep ${monthCount} months of spending in cash, about ${formatApproximateUsd(targetAmount)}.`,
+          ],
+        ],
+      };
+  const notes = [
+    !fund &&
       situation.monthly_expenses === null &&
-        `I assumed you spend about ${formatExactUsd(monthlyExpenses)} a month.`,
-    ],
+      `I guessed that you spend ${formatExactUsd(monthlyExpenses)} a month.`,
+  ];
+  const text = composeSuggestion(
+    { ...wording, risk: describeAvoidedLoss(targetAmount), notes },
+    question,
+    context,
   );
   return buildEmergencyFundResult(text, question, context);
 }
@@ -78,25 +106,20 @@ export function suggestEmergencyFund(
 export function buildEmergencyFundResult(
   text: string,
   question: RoutedQuestion,
-  { investor, lessons }: PlanningContext,
+  context: PlanningContext,
 ): ToolResult {
   const fact = { kind: 'savings' } as const;
+  const result = buildLessonResult({ text, lessonSlug: 'emergency-fund' }, context);
+  const isKnown = isFactKnown(fact, context.investor.situation);
   return {
-    text,
-    figures: [],
-    cards: [
-      createLessonCard(lessons.getLesson('emergency-fund')),
-      ...createPromptCards(isFactKnown(fact, investor.situation) ? null : fact, question),
-    ],
-    sources: [FUNDING_ORDER_SOURCE, STRESS_YEAR_SOURCE],
-    followUps: [FOLLOW_UPS.nextStep, FOLLOW_UPS.onTrack],
+    ...result,
+    cards: [...result.cards, ...createPromptCards(isKnown ? null : fact, question)],
+    sources: [FUNDING_ORDER_SOURCE, ...result.sources],
   };
 }
 
-function describeVerdict(question: RoutedQuestion, fund: EmergencyFund | null): string {
-  if (PLACEMENT_PATTERN.test(question.text))
-    return 'Keep it in an insured, high-yield savings account, not in investments.';
-  if (!fund) return 'Before you invest, keep a few months of spending in high-yield savings.';
+function describeVerdict(fund: EmergencyFund | null): string {
+  if (!fund) return 'Build an emergency fund before you invest.';
   const shortfall = fund.monthlyExpenses.times(fund.targetMonthCount).minus(fund.savings);
   return shortfall.gt(0)
     ? `Your emergency fund is ${formatExactUsd(shortfall)} short.`

@@ -4,28 +4,24 @@ import { formatApproximateUsd, formatExactUsd, formatPct } from '@keelson/core/f
 import { calculatePercentageOf } from '@keelson/core/math/percent';
 import { sumAmounts } from '@keelson/core/planning/fundingNeeds';
 import { listDatedGoals } from '@keelson/core/planning/goals';
-import { describeAllocation } from '@keelson/core/planning/labels';
 import { type MoneyPlan, planMoney } from '@keelson/core/planning/moneyPlan';
 import { listTargetFunds } from '@keelson/core/planning/purchases';
 import { sumBy } from 'es-toolkit';
 
 import type { AmountMention, RoutedQuestion } from '../../../understanding/question';
 import type { ToolResult } from '../../tool';
-import { citeProfile, joinParagraphs, type PlanningContext } from '../answerParts';
 import { FOLLOW_UPS } from '../followUps';
 import { convertToMonthlyAmount, getMentionPhrase } from '../mentions/amountRoles';
 import { parseMoneyRequest } from '../mentions/moneyRequest';
+import { hasAnsweredTopic, type PlanningContext } from '../planningContext';
 import { loadYieldsPct } from '../trades/securityEvidence';
-import { buildPlanResult, formatRequestAmount } from './planResult';
-import {
-  describeEmployerMatch,
-  describeNeedSubject,
-  describePlanRisk,
-  listCashPayments,
-} from './planSentences';
-import { describeCaveats, suggestMoneyPlan } from './suggestMoneyPlan';
+import { describeNeedSubject } from '../wording/situationSentences';
+import { buildPlanResult, formatRequestAmount, type PlanWording } from './planResult';
+import { describeEmployerMatch, listCashPayments } from './planSentences';
+import { suggestMoneyPlan } from './suggestMoneyPlan';
 
 const EXAMPLE_BALANCE = 10_000;
+const PAYOUT_QUESTION_PATTERN = /\bhow (?:much|big|short)\b|\b(?:that yield|payout|percent)\b|\d/i;
 const DESIRED_INCOME_PATTERN =
   /\b(?:want|need|get|make|earn|generate|pays?(?: me)?) #|# (?:(?:in|of|from) )?(?:passive |dividend )?(?:income|dividends)/;
 
@@ -58,25 +54,25 @@ export async function suggestIncome(
   const funds = listTargetFunds(plan.target, investor.portfolio.holdings, true);
   const yieldPct = await loadBlendedYieldPct(funds, context);
   const [firstPayment] = listCashPayments(plan);
-  const text = joinParagraphs(
-    [
-      firstPayment
-        ? `**Take care of your ${describeNeedSubject(firstPayment.need)} first, then pair bonds with a dividend fund.**`
-        : '**Pair bonds with a dividend fund.**',
-      `For ${citeProfile(investor)}, I would hold income money as ${describeAllocation(plan.target)}.`,
-      describeYield(yieldPct, plan, Number(investor.portfolio.total_value), desiredIncome),
-      describeEmployerMatch(plan),
-    ],
-    [
-      'Payouts can be cut.',
-      describePlanRisk(plan),
-      ...describeCaveats(request, question, investor),
-    ],
+  const payout = describeYield(
+    yieldPct,
+    plan,
+    Number(investor.portfolio.total_value),
+    desiredIncome,
   );
+  const wording: PlanWording = {
+    headline: firstPayment
+      ? `Take care of your ${describeNeedSubject(firstPayment.need)} first, then pair bonds with a dividend fund.`
+      : 'Pair bonds with a dividend fund.',
+    reasons: [payout],
+    background: [describeEmployerMatch(plan)],
+    details: [[PAYOUT_QUESTION_PATTERN, payout]],
+    notes: [!hasAnsweredTopic(question, context) && 'Payouts can be cut.'],
+  };
   const title = `Income plan for ${formatRequestAmount(request)}`;
   const followUps = [FOLLOW_UPS.dividendLesson, FOLLOW_UPS.accountType, FOLLOW_UPS.onTrack];
   return buildPlanResult(
-    { plan, text, title, followUps, showsLaterFunds: true },
+    { plan, wording, title, followUps, showsLaterFunds: true },
     question,
     context,
   );
@@ -100,16 +96,16 @@ function describeYield(
   desiredIncome?: AmountMention,
 ): string {
   if (!yieldPct) return 'I can’t load these funds’ payouts right now.';
-  const opening = `That mix paid about ${formatPct(yieldPct)} over the past year`;
+  const basis = `at the ${formatPct(yieldPct)} these funds paid over the past year`;
   if (desiredIncome) {
     const monthlyIncome = convertToMonthlyAmount(desiredIncome);
     const balance = calculateRequiredBalance(12 * monthlyIncome.toNumber(), yieldPct);
-    return `${opening}, so ${formatExactUsd(monthlyIncome)} a month would take about ${formatApproximateUsd(balance)} invested; you hold ${formatApproximateUsd(portfolioValue)}.`;
+    return `${formatExactUsd(monthlyIncome)} a month takes about ${formatApproximateUsd(balance)} invested, ${basis}; you hold ${formatApproximateUsd(portfolioValue)}.`;
   }
   const isLumpSum = plan.request.cadence === 'once' && plan.purchases.length > 0;
   const balance = isLumpSum
     ? sumAmounts(plan.purchases).toNumber()
     : Math.max(portfolioValue, EXAMPLE_BALANCE);
   const yearlyIncome = calculatePercentageOf(yieldPct, balance);
-  return `${opening}, or ${formatApproximateUsd(yearlyIncome)} a year on ${formatApproximateUsd(balance)} (${formatApproximateUsd(yearlyIncome / 12)} a month).`;
+  return `${formatApproximateUsd(balance)} would pay about ${formatApproximateUsd(yearlyIncome / 12)} a month, or ${formatApproximateUsd(yearlyIncome)} a year, ${basis}.`;
 }

@@ -49,6 +49,10 @@ it.each([
     { target_year: 2047, scenario: { monthly_contribution: '1200' } },
   ],
   [['what if i add a 50k inheritance'], { assigned_assets: '250000' }],
+  [['what if i got a 50k inheritance'], { assigned_assets: '250000' }],
+  [['what will my portfolio be worth in 10 years', 'and in 30?'], { target_year: 2057 }],
+  [['how long until my portfolio reaches 500k', 'what about 750'], { target_amount: '750000' }],
+  [['when will i have seven figures'], { target_amount: '1000000' }],
   // 5,000 × 12 ÷ 4%
   [['can i retire on 5000 a month'], { target_amount: '1500000' }],
   [['when will i be a millionaire'], { target_amount: '1000000' }],
@@ -91,7 +95,7 @@ it('returns valid cards and no missing figure for generated users', async () => 
       (options, topic) => {
         const { text, cards } = projectQuestion(
           { ...question, topic },
-          { investor: createTestInvestor(options) },
+          { investor: createTestInvestor(options), history: [] },
         );
         expect(coachCardSchema.array().safeParse(cards).error).toBeUndefined();
         expect(text).not.toMatch(/NaN|undefined|null|false|—/);

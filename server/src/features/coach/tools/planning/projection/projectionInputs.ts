@@ -147,7 +147,10 @@ function applyFundingOverrides(goal: FundedGoal, overrides: ProjectionOverrides)
     .plus(overrides.contributionChange ?? 0);
   return {
     ...goal,
-    assets: new Decimal(overrides.assets ?? goal.assets).plus(overrides.lumpSum ?? 0),
+    assets: Decimal.max(
+      new Decimal(overrides.assets ?? goal.assets).plus(overrides.lumpSum ?? 0),
+      0,
+    ),
     monthlyContribution: Decimal.max(monthlyContribution, 0),
   };
 }

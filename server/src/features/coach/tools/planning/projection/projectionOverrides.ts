@@ -1,5 +1,4 @@
 import type { Goal } from '@keelson/core/api/profile';
-import { MAX_AMOUNT } from '@keelson/core/api/situation';
 import { sumAmounts } from '@keelson/core/planning/fundingNeeds';
 import type { Investor } from '@keelson/core/planning/investor';
 import { planMoney } from '@keelson/core/planning/moneyPlan';
@@ -7,38 +6,21 @@ import { pick, sumBy, takeWhile } from 'es-toolkit';
 
 import type { RoutedQuestion } from '../../../understanding/question';
 import type { Topic } from '../../../understanding/topics';
-import { listQuestionChain } from '../answerParts';
-import {
-  type ClassifiedAmount,
-  classifyAmounts,
-  convertToMonthlyAmount,
-  convertToMonthlyIncome,
-  getMentionPhrase,
-} from '../mentions/amountRoles';
+import { classifyAmounts, convertToMonthlyIncome, getMentionPhrase } from '../mentions/amountRoles';
 import { findHorizonYears, findNamedGoal, findTargetAge } from '../mentions/goalMentions';
 import { parseMoneyRequest } from '../mentions/moneyRequest';
+import { listQuestionChain } from '../planningContext';
+import { parseAmountOverride, replaceContribution } from './amountOverrides';
 
-/** Up to this, "what if I save $200 more?" means a month. Above it, the amount is a single one. */
-const MAX_IMPLIED_MONTHLY_AMOUNT = 4999;
-const MAX_TARGET_AGE = 100;
 /** What "retire early" means when it names no date. */
 const EARLY_RETIREMENT_YEARS = 5;
 
 const PLANNED_MONEY_TOPICS: Topic[] = ['future_value', 'assumptions', 'contribution_change'];
 
-const INCREASE_PATTERN =
-  /# (?:more|extra)|\b(?:extra|another|additional|add|added|(?:increas|rais|bump|boost|up).* by) #/;
-const DECREASE_PATTERN = /# less|\b(?:cut|reduce|lower|drop)\b.* by #/;
-const SAVING_PATTERN = /\b(?:sav\w+|invest\w*|contribut\w+|put\w*(?: in| away)?) #/;
-const LUMP_SUM_PATTERN =
-  /# (?:now|today|bonus|lump|once|inheritance)|\b(?:inherit\w*|lump sum(?: of)?|one[- ]time) #/;
-const SPENDING_PATTERN =
-  /\b(?:on|want|need|withdraw|draw|take(?: out)?) #|# (?:in retirement|(?:of |in )?income)/;
+const EXTRA_MONEY_PATTERN = /\b(?:extra|more|another|free[sd]?|raise|spare|no longer)\b/i;
 const ONE_YEAR_DELAY_PATTERN =
   /\b(?:(?:delay\b.* by|back|wait) a year|(?:another|an extra) year|a year (?:later|longer))\b/i;
 export const PAUSE_PATTERN = /\b(?:stop(?:ped)?|paused?) (?:saving|contributing|investing) for\b/i;
-const BALANCE_PATTERN =
-  /(?<!\b(?:will|can|could|would|to|till|until|before) )\b(?:i|we) (?:have|got) #/;
 
 /** What a question changes about the stored plan. Amounts are dollars; contributions are monthly. */
 export type ProjectionOverrides = {
@@ -64,7 +46,7 @@ export function parseProjectionOverrides(
 ): ProjectionOverrides {
   const chain = listRelevantQuestions(question);
   return chain
-    .filter(({ intent }) => intent === 'goal_projection')
+    .filter(({ intent, topic }) => intent === 'goal_projection' && topic !== 'assumptions')
     .reduceRight<ProjectionOverrides>(
       (earlier, link) => {
         const goal = findProjectedGoal(link);
@@ -73,10 +55,10 @@ export function parseProjectionOverrides(
           { ...(isSameGoal && earlier), ...(goal && { goal }) },
           parseDate(link, investor.currentYear),
           parseKeywords(link.text),
-          ...classifyAmounts(link).map((amount) => parseAmount(amount, link, earlier)),
+          ...classifyAmounts(link).map((amount) => parseAmountOverride(amount, link, earlier)),
         );
       },
-      inheritPlannedMoney(chain, investor),
+      { ...inheritPlannedMoney(chain, investor), ...addPlannedMoney(question, investor) },
     );
 }
 
@@ -113,6 +95,28 @@ function inheritPlannedMoney(chain: RoutedQuestion[], investor: Investor): Proje
   return assets > 0 ? { ...earmark, assets, contribution: 0 } : {};
 }
 
+/** "What does that do to my odds?" directly after a plan. */
+export function asksAboutPlanEffect({ topic, text, previous, amounts }: RoutedQuestion): boolean {
+  const refersToPlan =
+    topic === 'contribution_change' ||
+    (topic !== 'future_value' && /\b(?:it|that|this)\b/i.test(text));
+  return refersToPlan && previous?.intent === 'suggestion' && amounts.length === 0;
+}
+
+/** Adds the money of the plan just given to the goal's own. */
+function addPlannedMoney(question: RoutedQuestion, investor: Investor): ProjectionOverrides {
+  const request = parseMoneyRequest(question, investor);
+  if (!asksAboutPlanEffect(question) || request.origin !== 'question') return {};
+  if (request.cadence === 'once') {
+    const lumpSum = sumAmounts(planMoney(investor, request).purchases).toNumber();
+    return lumpSum > 0 ? { lumpSum } : {};
+  }
+  const isCounted = request.amount.eq(investor.situation.monthly_contribution ?? 0);
+  const isExtra =
+    !isCounted && listQuestionChain(question).some(({ text }) => EXTRA_MONEY_PATTERN.test(text));
+  return { [isExtra ? 'contributionChange' : 'contribution']: request.amount.toNumber() };
+}
+
 /** A reply can inherit a retirement topic and still name another goal: "and the house?". */
 function findProjectedGoal(question: RoutedQuestion): Goal | undefined {
   const { topic, previous, text } = question;
@@ -141,10 +145,13 @@ function parseDate(question: RoutedQuestion, currentYear: number): ProjectionOve
 }
 
 function parseKeywords(text: string): ProjectionOverrides {
-  if (/\bmillionaire\b/i.test(text)) return { targetAmount: 1_000_000 };
+  if (/\b(?:six|6) figures\b/i.test(text)) return { targetAmount: 100_000 };
+  if (/\b(?:millionaire|(?:seven|7) figures)\b/i.test(text)) return { targetAmount: 1_000_000 };
   if (/\bdouble my (?:money|portfolio)\b/i.test(text)) return { targetFactor: 2 };
   if (
-    /\b(?:stop(?:ped)?|paused?|quit) (?:saving|contributing|investing|adding)|\bcoast\b/i.test(text)
+    /\b(?:stop(?:ped)?|paused?|quit) (?:saving|contributing|investing|adding)|\bcoast\b|\b(?:add nothing|never add|no new money|without any more)\b/i.test(
+      text,
+    )
   ) {
     return replaceContribution({ contributionFactor: 0 });
   }
@@ -154,56 +161,4 @@ function parseKeywords(text: string): ProjectionOverrides {
   return /\b(?:retire|quit|stop)(?: working)? (?:now|today|right now|this year)/i.test(text)
     ? { horizonYears: 1, targetAge: undefined }
     : {};
-}
-
-function parseAmount(
-  amount: ClassifiedAmount,
-  { topic, text, previous }: RoutedQuestion,
-  earlier: ProjectionOverrides,
-): ProjectionOverrides {
-  const isOverride = ['subject', 'contribution', 'goal_target'].includes(amount.role);
-  if (!isOverride || amount.value > MAX_AMOUNT) return {};
-  const phrase = getMentionPhrase(amount);
-  const value = convertToMonthlyAmount(amount).toNumber();
-  const isChange = INCREASE_PATTERN.test(phrase) || DECREASE_PATTERN.test(phrase);
-
-  if (amount.cadence === 'once') {
-    // In "what about 62?" after "can I retire at 60?", the bare number is another age.
-    if (
-      (earlier.targetAge || topic === 'retirement_age') &&
-      value < MAX_TARGET_AGE &&
-      !text.includes('$')
-    )
-      return { targetAge: value };
-    if (BALANCE_PATTERN.test(phrase)) return { assets: value };
-    if (LUMP_SUM_PATTERN.test(phrase)) return { lumpSum: value };
-    // Nobody's goal is the $900 in "what if I do 900?".
-    const isSmallBareAmount =
-      previous !== null && amount.role === 'subject' && value <= MAX_IMPLIED_MONTHLY_AMOUNT;
-    if (!isChange && !isSmallBareAmount && topic !== 'contribution_change') {
-      if (topic === 'future_value' && SAVING_PATTERN.test(phrase)) return { lumpSum: value };
-      return value > 0 ? { targetAmount: value } : {};
-    }
-    if (value > MAX_IMPLIED_MONTHLY_AMOUNT) return { lumpSum: value };
-  } else if (SPENDING_PATTERN.test(phrase)) {
-    return { monthlySpending: value, targetAmount: undefined };
-  }
-
-  if (DECREASE_PATTERN.test(phrase)) return replaceContribution({ contributionChange: -value });
-  // "What about $300?" after "$200 more" is still an increase.
-  const continuesIncrease =
-    earlier.contributionChange !== undefined && !SAVING_PATTERN.test(phrase);
-  return replaceContribution(
-    isChange || continuesIncrease ? { contributionChange: value } : { contribution: value },
-  );
-}
-
-/** The three contribution overrides exclude one another. */
-function replaceContribution(override: ProjectionOverrides): ProjectionOverrides {
-  return {
-    contribution: undefined,
-    contributionChange: undefined,
-    contributionFactor: undefined,
-    ...override,
-  };
 }

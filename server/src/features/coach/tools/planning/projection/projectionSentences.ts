@@ -20,10 +20,17 @@ import {
   TARGET_PROBABILITY_PCT,
 } from '@keelson/core/planning/successProbability';
 import { GOAL_PHRASES } from '@keelson/core/profile/labels';
+import { compact } from 'es-toolkit';
 
+import { findAskedDetail } from '../wording/askedDetails';
 import type { ProjectionInputs } from './projectionInputs';
 
 const NOTABLE_DELAY_MONTHS = 4;
+
+const PAY_PERIODS: [pattern: RegExp, period: string, paymentsPerYear: number][] = [
+  [/\b(?:paycheck|two weeks|biweekly)\b/i, 'every two weeks', 26],
+  [/\bweek/i, 'a week', 52],
+];
 
 const TRACKING_VERDICTS: Record<GoalStatus, string> = {
   on_track: 'You are on track',
@@ -58,11 +65,7 @@ export function describeExample({ scenario, target_year }: GoalProjection): stri
 }
 
 export function describeChange(projection: GoalProjection, baseline: GoalProjection): string {
-  const [before = '', after = ''] = [baseline, projection].map(({ scenario }) =>
-    scenario.success_probability_pct === null
-      ? ''
-      : formatProbability(scenario.success_probability_pct),
-  );
+  const [before, after] = [baseline.scenario, projection.scenario].map(formatSuccessProbability);
   if (before !== after)
     return `Your chance of ${describeTarget(projection)} goes from ${before} to ${after}.`;
   const [medianBefore, medianAfter] = [baseline, projection].map(({ scenario }) =>
@@ -77,12 +80,83 @@ export function describeRequiredContribution(projection: GoalProjection): string
     : `What you have already gives you a good chance of ${describeTarget(projection)}.`;
 }
 
-export function describeRange(projection: GoalProjection, { profile }: Investor): string {
-  const { scenario, assigned_assets } = projection;
-  const [percentile10, median] = [scenario.percentile10, scenario.median].map((series) =>
-    formatApproximateUsd(getFinalValue(series)),
-  );
-  return `With ${formatApproximateUsd(assigned_assets)} now and ${formatExactUsd(scenario.monthly_contribution)} a month in your ${profile.risk_band} mix for ${GOAL_PHRASES[projection.goal]}, a typical run of markets ends near ${median} and a poor one near ${percentile10}, in today’s dollars.`;
+/** Compares the required contribution with today's, in the period that `questionText` asks for. */
+export function describeContributionGap(
+  { required_contribution, scenario }: GoalProjection,
+  questionText: string,
+): OptionalSentence {
+  const required = Number(required_contribution);
+  if (required === 0) return null;
+  const [, period, paymentsPerYear] =
+    PAY_PERIODS.find(([pattern]) => pattern.test(questionText)) ?? [];
+  if (paymentsPerYear)
+    return `That is about ${formatApproximateUsd((12 * required) / paymentsPerYear)} ${period}.`;
+  const gap = required - Number(scenario.monthly_contribution);
+  return gap === 0
+    ? 'That is what goes to it now.'
+    : `That is ${formatExactUsd(Math.abs(gap))} ${gap > 0 ? 'more' : 'less'} than your ${formatExactUsd(scenario.monthly_contribution)}.`;
+}
+
+export function describeFunding(
+  { goal, isAboutAllMoney }: ProjectionInputs,
+  { profile }: Investor,
+): string {
+  const { assets, monthlyContribution, otherContributions } = goal;
+  const total = otherContributions.gt(0)
+    ? ` of your ${formatExactUsd(monthlyContribution.plus(otherContributions))}`
+    : '';
+  const amounts = compact([
+    assets.gt(0) && `${formatApproximateUsd(assets)} now`,
+    monthlyContribution.gt(0) && `${formatExactUsd(monthlyContribution)}${total} a month`,
+  ]);
+  const purpose = isAboutAllMoney ? '' : ` for ${GOAL_PHRASES[goal.goal]}`;
+  return `I counted ${joinList(amounts) || 'no money yet'} in your ${profile.risk_band} mix${purpose}.`;
+}
+
+/** The outcome that "worst case?" or "best case?" asks for. */
+export function describeAskedOutcome(
+  { scenario, target_year }: GoalProjection,
+  questionText: string,
+): OptionalSentence {
+  const describeOutcome = (label: string, series: number[]): string =>
+    `A ${label} run of markets, about one in ten, ends near ${formatApproximateUsd(getFinalValue(series))} in ${target_year}.`;
+  return findAskedDetail(questionText, [
+    [
+      /^(?!.*\bbest\b).*\b(?:worst|low end|bad\w*|poor|lousy|pessimistic|unlucky)\b/i,
+      describeOutcome('poor', scenario.percentile10),
+    ],
+    [
+      /^(?!.*\bworst\b).*\b(?:best|high end|optimistic|upside)\b/i,
+      describeOutcome('strong', scenario.percentile90),
+    ],
+  ])?.[1];
+}
+
+/** Without a target, the direct answer already gives the median. */
+export function describeRange({ scenario, target_amount }: GoalProjection): string {
+  const [percentile10, median, percentile90] = [
+    scenario.percentile10,
+    scenario.median,
+    scenario.percentile90,
+  ].map((series) => formatApproximateUsd(getFinalValue(series)));
+  return target_amount === null
+    ? `A poor run of markets ends near ${percentile10} and a strong one near ${percentile90}, in today’s dollars.`
+    : `A typical run of markets ends near ${median}, in today’s dollars.`;
+}
+
+/** The effect on the median; null when `describeChange` already gives it. */
+export function describeChangedOutcome(
+  { scenario }: GoalProjection,
+  baseline: GoalProjection,
+): OptionalSentence {
+  if (formatSuccessProbability(scenario) === formatSuccessProbability(baseline.scenario))
+    return null;
+  const change = getFinalValue(scenario.median) - getFinalValue(baseline.scenario.median);
+  const subject =
+    scenario.monthly_contribution === baseline.scenario.monthly_contribution
+      ? 'You'
+      : `At ${formatExactUsd(scenario.monthly_contribution)} a month, you`;
+  return `${subject} would typically end with about ${formatApproximateUsd(Math.abs(change))} ${change < 0 ? 'less' : 'more'}.`;
 }
 
 export function describeDelay({ scenario: { delay_months } }: GoalProjection): OptionalSentence {
@@ -146,8 +220,7 @@ export function describeProjectionCaveats(
     isDateAssumed &&
       `I don’t know ${missingFact?.kind === 'birth_year' ? 'your age' : 'the year for this goal'}, so I used your ${goal.horizonYears}-year horizon.`,
     isContributionAssumed && 'I assumed you add nothing each month.',
-    goal.otherContributions.gt(0) &&
-      `Another ${formatExactUsd(goal.otherContributions)} a month goes to your other goals.`,
+
     !(goal.targetAmount ?? investor.situation.goal_targets[goal.goal]?.target_amount) &&
       !inputs.isAboutAllMoney &&
       requestTarget(goal.goal),
@@ -159,6 +232,12 @@ function requestTarget(goal: GoalProjection['goal']): string {
   return goal === 'retirement'
     ? `${request}; about 25 times a year’s spending is a common guide.`
     : `${request}.`;
+}
+
+function formatSuccessProbability({
+  success_probability_pct,
+}: GoalProjection['scenario']): string | null {
+  return success_probability_pct === null ? null : formatProbability(success_probability_pct);
 }
 
 function describeTarget({ target_amount, target_year }: GoalProjection): string {

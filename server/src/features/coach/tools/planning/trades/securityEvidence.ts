@@ -12,7 +12,7 @@ import {
 import { getNewYorkDate } from '../../../../../calendar/newYorkTime';
 import { createCoverageSource } from '../../filings/fundWording';
 import type { Source, ToolContext } from '../../tool';
-import { listPriceSources } from '../answerParts';
+import { listPriceSources } from '../planningSources';
 
 type LoadedEvidence = { evidence: SecurityEvidence[]; sources: Source[] };
 

@@ -16,16 +16,13 @@ import { difference, groupBy, uniq } from 'es-toolkit';
 
 import type { RoutedQuestion } from '../../../understanding/question';
 import type { ToolResult } from '../../tool';
-import { describePrerequisite } from '../allocation/suggestAllocation';
 import { suggestFunds } from '../allocation/suggestFunds';
-import {
-  citeProfile,
-  describeStressLoss,
-  joinParagraphs,
-  type PlanningContext,
-} from '../answerParts';
 import { createSuggestionFollowUp, FOLLOW_UPS } from '../followUps';
 import { suggestMoneyPlan } from '../money/suggestMoneyPlan';
+import { hasAnsweredTopic, type PlanningContext } from '../planningContext';
+import { citeProfile, composeSuggestion } from '../wording/composeSuggestion';
+import { describeStressLoss } from '../wording/riskSentences';
+import { describePrerequisite } from '../wording/situationSentences';
 import { loadSecurityEvidence } from './securityEvidence';
 import { formatSizeLimit } from './verdictSentences';
 
@@ -60,19 +57,21 @@ export async function suggestStockIdeas(
 
   const sizeLimit = calculateSizeLimit(investor);
   const positionValue = sizeLimit.gte(1) ? sizeLimit : new Decimal(100);
-  const text = joinParagraphs(
-    [
-      `**${joinList(ideas.map(({ name }) => escapeMarkdown(name)))} may be worth researching.**`,
-      `I looked outside what you already own, for price swings that suit ${citeProfile(investor)}.`,
-      `These are starting points, not tips: keep each under ${formatSizeLimit(investor)} of your money, and most of the rest in broad funds.`,
-    ],
-    [
-      describeStressLoss(
-        `${formatApproximateUsd(positionValue)} in one of them`,
+  const text = composeSuggestion(
+    {
+      headline: `${joinList(ideas.map(({ name }) => escapeMarkdown(name)))} may be worth researching.`,
+      reasons: [hasAnsweredTopic(question, context) && 'The points for and against are below.'],
+      background: [
+        `These are starting points, not tips. Keep each under ${formatSizeLimit(investor)} of your money, my limit for ${citeProfile(context)}.`,
+      ],
+      risk: describeStressLoss(
+        `${formatApproximateUsd(positionValue)}  in one stock`,
         applyAllocation(ALL_STOCKS, positionValue),
       ),
-      describePrerequisite(investor),
-    ],
+      notes: [describePrerequisite(context)],
+    },
+    question,
+    context,
   );
   const limitPct = SINGLE_STOCK_LIMIT_PCT[investor.profile.risk_band];
   return {

@@ -1,38 +1,50 @@
-import { formatApproximateUsd, formatExactPct, formatPct } from '@keelson/core/formatting/numbers';
+import {
+  formatApproximateUsd,
+  formatExactPct,
+  formatPct,
+  formatQuantity,
+} from '@keelson/core/formatting/numbers';
+import { formatShareCount } from '@keelson/core/formatting/text';
 import { formatProportion } from '@keelson/core/funds/labels';
+import { findCatalogEtf } from '@keelson/core/market/etfCatalog';
 import type { Decimal } from '@keelson/core/math/decimal';
 import { ALLOCATION_CLASSES, getClassWeights } from '@keelson/core/planning/allocation';
 import type { Investor, InvestorHolding } from '@keelson/core/planning/investor';
 import { FUND_ROLE_PHRASES } from '@keelson/core/planning/labels';
-import { describeSaleGain } from '@keelson/core/planning/planSteps';
+import { estimateShareCount } from '@keelson/core/planning/planSteps';
 import { hasSizeLimit } from '@keelson/core/planning/positionLimits';
+import type { Sale } from '@keelson/core/planning/sales';
 import type { PurchaseSuitability, SaleSuitability } from '@keelson/core/planning/suitability';
 import { DRIFT_THRESHOLD_PCT, SINGLE_STOCK_LIMIT_PCT } from '@keelson/core/planning/thresholds';
 import { maxBy } from 'es-toolkit';
 
-import { citeProfile } from '../answerParts';
-import { describeNeedSubject } from '../money/planSentences';
+import type { PlanningContext } from '../planningContext';
+import { citeProfile } from '../wording/composeSuggestion';
+import { describeNeedSize, describeNeedSubject } from '../wording/situationSentences';
 
 const LATER_GOAL_CONDITION = 'Your goal moves to three or more years away';
 const BUSINESS_CONDITION = 'Your reason for owning it stops being true';
 
-/** `tax` is set for a suggested sale. */
 export type VerdictWording = {
   headline: string;
   reason: string;
-  tax?: string;
+  /** The answer to "how much?" or "how many shares?". */
+  size?: string;
+  /** The sale that the verdict suggests. */
+  sale?: Sale;
   conditions: string[];
 };
 
 /** `amount` is 0 when the question names none. */
-type PurchaseSubject = { symbol: string; weightPct: number; amount: Decimal };
+type PurchaseSubject = { symbol: string; weightPct: number; amount: Decimal; price: string | null };
 
 export function describePurchaseVerdict(
   suitability: PurchaseSuitability,
-  { symbol, weightPct, amount }: PurchaseSubject,
-  investor: Investor,
+  { symbol, weightPct, amount, price }: PurchaseSubject,
+  context: PlanningContext,
 ): VerdictWording {
-  const profile = citeProfile(investor);
+  const { investor } = context;
+  const profile = citeProfile(context);
   const limit = formatSizeLimit(investor);
   switch (suitability.reason) {
     case 'leverage':
@@ -45,6 +57,7 @@ export function describePurchaseVerdict(
       return {
         headline: 'Not now.',
         reason: `${symbol} is already ${formatProportion(weightPct)} of your money, and my limit for one holding is ${limit} for ${profile}.`,
+        size: `None for now: ${symbol} is already over your ${limit} limit.`,
         conditions: [`It falls below ${limit} of your portfolio as you add to other holdings`],
       };
     case 'funding_need': {
@@ -53,10 +66,11 @@ export function describePurchaseVerdict(
       const argument =
         need.kind === 'high_interest_debt'
           ? `Repaying it saves a sure ${formatExactPct(need.debt.apr_pct)} a year, which ${symbol} can’t promise.`
-          : `It is ${formatApproximateUsd(need.amount)} short${need.kind === 'starter_fund' ? ' of one month' : ''}, and a surprise bill could force you to sell ${symbol} at a bad time.`;
+          : `It is ${describeNeedSize(need)}, and a surprise bill could force you to sell ${symbol} at a bad time.`;
       return {
         headline: `Not yet: your ${subject} comes first.`,
-        reason: `${argument} That order suits ${profile}.`,
+        reason: argument,
+        size: `None until your ${subject} is taken care of.${findCatalogEtf(symbol)?.isBroad ? '' : ` After that, up to ${limit} of your money.`}`,
         conditions: [
           `Your ${subject} is ${need.kind === 'high_interest_debt' ? 'paid off' : 'complete'}`,
         ],
@@ -65,7 +79,7 @@ export function describePurchaseVerdict(
     case 'short_horizon':
       return {
         headline: 'Not with money you need this soon.',
-        reason: `You are ${profile}, which leaves ${symbol} no time to recover from a fall.`,
+        reason: `${symbol} would have no time to recover from a fall.`,
         conditions: [LATER_GOAL_CONDITION],
       };
     case 'overweight_class': {
@@ -91,6 +105,7 @@ export function describePurchaseVerdict(
             ? `That much ${symbol} fits, as a small part of your money.`
             : `Only a little: up to ${size}${weightPct > 0 ? ' more' : ''} in ${symbol}.`,
         reason: `A single bet can fall much further than the market, so I cap it at ${limit} of the portfolio for ${profile}.`,
+        size: maxAmount.gt(0) ? `At most ${describeTradeSize(maxAmount, price)}.` : undefined,
         conditions: [`It grows past ${limit} of your portfolio`, BUSINESS_CONDITION],
       };
     }
@@ -110,11 +125,11 @@ export function describePurchaseVerdict(
 export function describeSaleVerdict(
   suitability: SaleSuitability,
   holding: InvestorHolding,
-  investor: Investor,
+  context: PlanningContext,
 ): VerdictWording {
   const { symbol } = holding;
-  const profile = citeProfile(investor);
-  const limit = formatSizeLimit(investor);
+  const profile = citeProfile(context);
+  const limit = formatSizeLimit(context.investor);
   const weight = formatProportion(holding.weight_pct ?? 0);
   if (suitability.verdict === 'hold') {
     return {
@@ -129,35 +144,42 @@ export function describeSaleVerdict(
     };
   }
 
-  const { amount, estimatedGain } = suitability.sale;
+  const { sale } = suitability;
+  const { amount } = sale;
   const headline = `Consider selling about ${formatApproximateUsd(amount)} of ${symbol}.`;
-  const tax = estimatedGain
-    ? `That sale means ${describeSaleGain(estimatedGain)}.`
-    : 'I can’t estimate the taxable gain without your cost.';
-  const alternative = 'To soften the tax, sell in stages or send new money elsewhere.';
+  const size = `Sell ${describeTradeSize(amount, holding.price)} of your ${formatQuantity(holding.quantity)}.`;
   switch (suitability.reason) {
     case 'short_horizon':
       return {
         headline,
-        reason: `You are ${profile}, and money needed that soon belongs in cash or Treasury bills.`,
-        tax,
+        reason: 'Money you need within three years belongs in cash or Treasury bills.',
+        size,
+        sale,
         conditions: [LATER_GOAL_CONDITION],
       };
     case 'over_limit':
       return {
         headline,
         reason: `It is ${weight} of your money, and my limit for one holding is ${limit} for ${profile}.`,
-        tax: estimatedGain?.gt(0) ? `${tax} ${alternative}` : tax,
+        size,
+        sale,
         conditions: [`New money elsewhere brings it under ${limit} of your portfolio`],
       };
     case 'overweight_class':
       return {
         headline,
         reason: `That is about your mix, not a verdict on ${symbol}: you hold more in ${describeMainClass(holding)} than suits ${profile}.`,
-        tax,
+        size,
+        sale,
         conditions: [`Your mix comes within ${DRIFT_THRESHOLD_PCT} points of its target`],
       };
   }
+}
+
+/** `about $16,000, which is 86 shares` */
+function describeTradeSize(amount: Decimal, price: string | null): string {
+  const shareCount = estimateShareCount(amount, price);
+  return `about ${formatApproximateUsd(amount)}${shareCount ? `, which is ${formatShareCount(shareCount)}` : ''}`;
 }
 
 function describeMainClass(holding: InvestorHolding): string {

@@ -1,0 +1,108 @@
+import { Decimal } from '@keelson/core/math/decimal';
+import type { Investor, InvestorHolding } from '@keelson/core/planning/investor';
+import type { MoneyRequest } from '@keelson/core/planning/moneyPlan';
+import { createSale, type Sale } from '@keelson/core/planning/sales';
+import { assessSale } from '@keelson/core/planning/suitability';
+import { isEqual } from 'es-toolkit';
+
+import type { RoutedQuestion } from '../../../understanding/question';
+import { findLastRequest } from '../../../understanding/routeSubjects';
+import type { Topic } from '../../../understanding/topics';
+import type { Turn } from '../../tool';
+import { findTypedRequest } from '../mentions/moneyRequest';
+import type { PlanningContext } from '../planningContext';
+
+const SALE_TOPICS: readonly Topic[] = [
+  'sell_security',
+  'sale_tax',
+  'rebalance',
+  'reduce_risk',
+  'raise_cash',
+];
+
+const SALE_FRACTIONS: [RegExp, number][] = [
+  [/\bhalf\b/i, 1 / 2],
+  [/\ba third\b/i, 1 / 3],
+  [/(?<!keep )\ba quarter\b/i, 1 / 4],
+  [/\ba tenth\b/i, 1 / 10],
+  [/\b(?:all(?! (?:in one|at once|that))|entire|whole|the lot)\b/i, 1],
+];
+
+/** The sales that `question` names, or else those of the latest turn that was about a sale. */
+export function listDiscussedSales(question: RoutedQuestion, context: PlanningContext): Sale[] {
+  const { investor, history } = context;
+  const holdings = listHoldings(question.symbols, investor);
+  const lastSales = history
+    .map((turn) => listTurnSales(turn, investor))
+    .findLast((turnSales) => turnSales.length > 0);
+  const keepsSubject =
+    holdings.length === 0 || isEqual(question.symbols, question.previous?.symbols);
+  const coversHoldings = holdings.every((holding) =>
+    lastSales?.some((sale) => sale.holding === holding),
+  );
+  const sales =
+    lastSales && keepsSubject && coversHoldings
+      ? lastSales
+      : holdings.map((holding) => createSale(holding, new Decimal(holding.value ?? 0)));
+  const [soleSale] = sales.length === 1 ? sales : [];
+  return soleSale ? [findTypedSale(soleSale.holding, question) ?? soleSale] : sales;
+}
+
+/** The discussed sales, if `question` directly follows a question about selling. */
+export function listSalesInProgress(question: RoutedQuestion, context: PlanningContext): Sale[] {
+  const request = question.previous && findLastRequest(question.previous);
+  const followsSale =
+    request && SALE_TOPICS.includes(request.topic) && question.amounts.length === 0;
+  return followsSale ? listDiscussedSales({ ...question, text: '' }, context) : [];
+}
+
+/** The sale of `holding` whose size `question` gives in dollars, in shares or as a fraction. */
+export function findTypedSale(
+  holding: InvestorHolding,
+  question: RoutedQuestion,
+): Sale | undefined {
+  const [, fraction] = SALE_FRACTIONS.find(([pattern]) => pattern.test(question.text)) ?? [];
+  const amount =
+    findTradeRequest(question, holding.price)?.amount ??
+    (fraction && new Decimal(holding.value ?? 0).times(fraction));
+  return amount && holding.value ? createSale(holding, amount) : undefined;
+}
+
+/** The size of the trade, typed in dollars or in shares. */
+export function findTradeRequest(
+  question: RoutedQuestion,
+  price?: string | null,
+): MoneyRequest | undefined {
+  const [shareCount] = question.shareCounts;
+  return shareCount && price
+    ? { amount: new Decimal(price).times(shareCount).toDecimalPlaces(2), cadence: 'once' }
+    : findTypedRequest(question);
+}
+
+/** A holding that the plan gives no reason to sell is taken to be sold whole. */
+function listTurnSales({ question, cards: [card] }: Turn, investor: Investor): Sale[] {
+  if (card?.type === 'plan') {
+    return card.steps
+      .filter(({ action }) => action === 'sell')
+      .flatMap(({ symbol = '', amount }) =>
+        listHoldings([symbol], investor).map((holding) =>
+          createSale(holding, new Decimal(amount ?? 0)),
+        ),
+      );
+  }
+  if (card?.type !== 'suitability' || question.topic !== 'sell_security') return [];
+  return listHoldings([card.symbol], investor).map((holding) => {
+    const suitability = assessSale(investor, holding);
+    return (
+      findTypedSale(holding, question) ??
+      (suitability.verdict === 'reduce'
+        ? suitability.sale
+        : createSale(holding, new Decimal(holding.value ?? 0)))
+    );
+  });
+}
+
+/** The priced holdings among `symbols`. */
+function listHoldings(symbols: readonly string[], { portfolio }: Investor): InvestorHolding[] {
+  return portfolio.holdings.filter(({ symbol, value }) => value && symbols.includes(symbol));
+}
