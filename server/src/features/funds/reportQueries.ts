@@ -153,14 +153,18 @@ export function listSymbolActivity(
     .orderBy(desc(sql`sum(${weight_pct})`), symbol);
 }
 
-// As a join, the planner would read every position of a large fund instead of one for each holding.
+/**
+ * Makes one lookup in the symbol index for each holding, where a join would read the whole report.
+ * With `=` on `fund_id`, the planner would use the primary key until a new import is analyzed.
+ */
 const prepareCommonSymbols = memoizeWeakly((executor: Executor) => {
   const position = executor
     .select({ rank })
     .from(fundPositions)
     .where(
       and(
-        matchReport(KEY_PLACEHOLDERS),
+        sql`${fund_id} is not distinct from ${KEY_PLACEHOLDERS.fund_id}`,
+        eq(period, KEY_PLACEHOLDERS.period),
         eq(fundPositions.symbol, holdings.symbol),
         gt(fundPositions.shares, 0),
       ),
