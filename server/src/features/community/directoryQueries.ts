@@ -1,5 +1,5 @@
 import type { FollowPageQuery, Investor, Page } from '@keelson/core/api/community';
-import { and, count, eq, gt, type SQL, sql } from 'drizzle-orm';
+import { and, count, eq, gt, type SQL, sql, type SQLWrapper } from 'drizzle-orm';
 
 import type { Executor } from '../../database/database';
 import { getSingleRow } from '../../database/rows';
@@ -60,7 +60,7 @@ export async function getFollowPage(
     .select({ id: listedColumn })
     .from(follows)
     .where(and(eq(ownColumn, userId), eq(follows.status, status)));
-  const isListed = matchIds(rows);
+  const isListed = matchIds(investorDirectory.id, rows);
 
   const totals = await executor.select({ count: count() }).from(investorDirectory).where(isListed);
   const investors = await executor
@@ -78,6 +78,6 @@ export async function getFollowPage(
 }
 
 /** An array parameter is pushed through a security barrier. A join or a subquery is not. */
-export function matchIds(rows: { id: string }[]): SQL {
-  return sql`${investorDirectory.id} = any(${sql.param(rows.map(({ id }) => id))})`;
+export function matchIds(idColumn: SQLWrapper, rows: { id: string }[]): SQL {
+  return sql`${idColumn} = any(${sql.param(rows.map(({ id }) => id))})`;
 }

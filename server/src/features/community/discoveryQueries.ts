@@ -41,7 +41,12 @@ export function listDiscoverableInvestors(
   return executor
     .select(INVESTOR_COLUMNS)
     .from(investorDirectory)
-    .where(and(eq(investorDirectory.is_discoverable, true), candidates && matchIds(candidates)))
+    .where(
+      and(
+        eq(investorDirectory.is_discoverable, true),
+        candidates && matchIds(investorDirectory.id, candidates),
+      ),
+    )
     .orderBy(desc(investorDirectory.follower_count), investorDirectory.handle)
     .limit(DISCOVERY_RESULT_COUNT);
 }

@@ -117,17 +117,22 @@ describe.each([
   test('without a user, even a public portfolio is invisible', async () => {
     await startSharingScenario(server, 'public');
 
-    expect(await queryAsUser(server, '', 'select * from shared_holdings')).toEqual([]);
+    expect(await queryAsUser(server, '', 'select * from shared_portfolios')).toEqual([]);
   });
 
   test('the restricted view has only the rounded figures and their market data', async () => {
     const { viewer } = await startSharingScenario(server, 'public');
 
-    const [row] = await queryAsUser(server, viewer.id, 'select * from shared_holdings');
-
-    expect(Object.keys(row).join(' ')).toBe(
-      'portfolio_id symbol weight_pct gain_pct total_gain_pct price currency usd_rate split_count',
+    const [{ holdings, ...portfolio }] = await queryAsUser(
+      server,
+      viewer.id,
+      'select * from shared_portfolios where json_array_length(holdings) > 0',
     );
+
+    expect([portfolio, holdings[0]].map((row) => Object.keys(row).join(' '))).toEqual([
+      'id handle visibility follow_status is_self can_view follower_count total_gain_pct',
+      'symbol weight_pct gain_pct price currency usd_rate split_count',
+    ]);
   });
 
   test('every view is a read-only security barrier', async () => {

@@ -2,36 +2,17 @@ import type { Investor } from '@keelson/core/api/community';
 import { eq, sql } from 'drizzle-orm';
 
 import type { Executor } from '../../database/database';
-import { investorDirectory, type sharedHoldings } from '../../database/schema/communityViews';
+import { sharedPortfolios } from '../../database/schema/communityViews';
 import { memoizeWeakly } from '../../memoizeWeakly';
-import { INVESTOR_COLUMNS, matchIds } from './directoryQueries';
+import { matchIds } from './directoryQueries';
 
-export type SharedHoldingRow = Omit<typeof sharedHoldings.$inferSelect, 'portfolio_id'>;
-
-export type SharedPortfolioRow = Investor & {
-  can_view: boolean;
-  follower_count: number;
-  holdings: SharedHoldingRow[];
-};
-
-const PORTFOLIO_COLUMNS = {
-  ...INVESTOR_COLUMNS,
-  can_view: investorDirectory.can_view,
-  follower_count: investorDirectory.follower_count,
-  // Equal weights are ordered by symbol, so that the order reveals nothing that rounding hides.
-  holdings: sql<SharedHoldingRow[]>`(
-    select coalesce(json_agg(holding), '[]') from (
-      select symbol, weight_pct, gain_pct, total_gain_pct, price, currency, usd_rate, split_count
-      from shared_holdings where portfolio_id = investor_directory.portfolio_id
-      order by weight_pct desc nulls last, symbol
-    ) holding)`,
-};
+export type SharedPortfolioRow = typeof sharedPortfolios.$inferSelect;
 
 const prepareHandleLookup = memoizeWeakly((executor: Executor) =>
   executor
-    .select(PORTFOLIO_COLUMNS)
-    .from(investorDirectory)
-    .where(eq(investorDirectory.handle, sql.placeholder('handle')))
+    .select()
+    .from(sharedPortfolios)
+    .where(eq(sharedPortfolios.handle, sql.placeholder('handle')))
     .prepare('list_portfolios_by_handle'),
 );
 
@@ -49,8 +30,8 @@ export async function listPortfoliosByOwners(
   owners: Investor[],
 ): Promise<SharedPortfolioRow[]> {
   const rows = await executor
-    .select(PORTFOLIO_COLUMNS)
-    .from(investorDirectory)
-    .where(matchIds(owners));
+    .select()
+    .from(sharedPortfolios)
+    .where(matchIds(sharedPortfolios.id, owners));
   return owners.flatMap((owner) => rows.filter(({ id }) => id === owner.id));
 }

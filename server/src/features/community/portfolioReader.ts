@@ -4,13 +4,14 @@ import { getFreshness, type Pricing } from '@keelson/core/portfolio/portfolioFig
 import { uniq } from 'es-toolkit';
 
 import type { Executor } from '../../database/database';
+import type { SharedHoldingRow } from '../../database/schema/communityViews';
 import type { MarketReader, Prices } from '../market/marketReader';
 import {
   listCurrencies,
   listSymbols,
   type PortfolioDependencies,
 } from '../portfolio/portfolioStore';
-import type { SharedHoldingRow, SharedPortfolioRow } from './portfolioQueries';
+import type { SharedPortfolioRow } from './portfolioQueries';
 
 type MarketData = Pricing & Prices;
 
@@ -63,7 +64,7 @@ function isSameAmount(stored: number | null, current: string | undefined): boole
 }
 
 function buildPortfolio(
-  { can_view, follower_count, holdings, ...investor }: SharedPortfolioRow,
+  { can_view, follower_count, total_gain_pct, holdings, ...investor }: SharedPortfolioRow,
   pricing: Pricing,
 ): SharedPortfolio {
   if (!can_view) {
@@ -79,7 +80,7 @@ function buildPortfolio(
   return {
     ...investor,
     follower_count,
-    total_gain_pct: holdings[0]?.total_gain_pct ?? null,
+    total_gain_pct,
     freshness: getFreshness(quotes, pricing),
     holdings: holdings.map((holding) => buildHolding(holding, pricing)),
   };

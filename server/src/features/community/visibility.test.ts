@@ -87,11 +87,14 @@ describe.each([
       test(`the views answer ${access}`, async () => {
         const [rowCounts] = await queryAsViewer(`select
         (select count(*)::int from investor_directory where id = '${owner.id}') as investors,
-        (select count(*)::int from shared_holdings where portfolio_id = '${portfolio.id}') as holdings`);
+        (select count(*)::int from shared_portfolios, json_array_elements(holdings)
+          where id = '${owner.id}') as holdings,
+        (select count(total_gain_pct)::int from shared_portfolios where id = '${owner.id}') as gains`);
 
         expect(rowCounts).toEqual({
           investors: access === 'hidden' ? 0 : 1,
           holdings: access === 'open' ? 1 : 0,
+          gains: access === 'open' ? 1 : 0,
         });
       });
 
