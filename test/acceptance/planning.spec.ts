@@ -27,7 +27,7 @@ test('answering the inline prompt changes the suggestion', async ({ app, page })
   await page.getByLabel('Credit card balance').fill('400');
   await page.getByLabel('Credit card APR').fill('22');
   await getButton(page, 'Save and ask again').tap();
-  await expect(page.getByText('Clear your card first, then invest the rest.')).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Pay off your card $400' })).toBeVisible();
 });
 
 test('a suggested purchase opens the holding editor prefilled', async ({ app, page, server }) => {
