@@ -2,13 +2,13 @@ import { findCatalogEtf } from '../market/etfCatalog';
 import { type Sector, SECTORS } from '../market/sectors';
 import { sumWeights, type WeightedHolding } from './analysisInput';
 
-/** Rounded S&P 500 weights for the end of 2025. They are unconfirmed, so the app says "about". */
+/** S&P 500 weights from IVV's stock holdings in December 2026. Rounded, they sum to 99. */
 const MARKET_WEIGHT_PCT: Record<Sector, number> = {
-  technology: 34,
-  financials: 13,
-  communication_services: 11,
-  consumer_discretionary: 10,
+  technology: 36,
+  financials: 12,
   health_care: 10,
+  consumer_discretionary: 10,
+  communication_services: 9,
   industrials: 8,
   consumer_staples: 5,
   energy: 3,

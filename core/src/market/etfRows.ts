@@ -1,8 +1,11 @@
 import type { AssetClass, EtfCategory } from './etfCategories';
 import type { Sector } from './sectors';
 
-/** The fees are approximate as of this month. They were not read from current prospectuses. */
-export const ETF_CATALOG_DATE = '2026-02-01';
+/**
+ * The month of the net expense ratios, which were compared with third-party copies of the issuers'
+ * fund lists. The ratios of AVUV and USO are unconfirmed for that month.
+ */
+export const ETF_CATALOG_DATE = '2026-12-01';
 
 export type AssetClassWeights = Partial<Record<AssetClass, number>>;
 
@@ -14,7 +17,8 @@ type EtfRow = [
   details?: { group?: string; sector?: Sector; weights?: AssetClassWeights },
 ];
 
-const WORLD_WEIGHTS = { us_stocks: 0.62, international_stocks: 0.38 };
+const VT_WEIGHTS = { us_stocks: 0.62, international_stocks: 0.38 };
+const ACWI_WEIGHTS = { us_stocks: 0.65, international_stocks: 0.35 };
 
 export const ETF_ROWS: Record<EtfCategory, EtfRow[]> = {
   us_total_market: [
@@ -28,7 +32,7 @@ export const ETF_ROWS: Record<EtfCategory, EtfRow[]> = {
     ['IVV', 'iShares', 'Core S&P 500 ETF', 0.03, { group: 'us_large' }],
     ['SPYM', 'State Street', 'SPDR Portfolio S&P 500 ETF', 0.02, { group: 'us_large' }],
     ['SCHX', 'Schwab', 'US Large-Cap ETF', 0.03, { group: 'us_large' }],
-    ['ILCB', 'iShares', 'Morningstar US Equity ETF', 0.03, { group: 'us_large' }],
+    ['MLRG', 'iShares', 'MSCI USA ETF', 0.03, { group: 'us_large' }],
     ['RSP', 'Invesco', 'S&P 500 Equal Weight ETF', 0.2],
     ['DIA', 'State Street', 'SPDR Dow Jones Industrial Average ETF', 0.16],
   ],
@@ -49,8 +53,8 @@ export const ETF_ROWS: Record<EtfCategory, EtfRow[]> = {
   ],
   us_small: [
     ['VB', 'Vanguard', 'Small-Cap ETF', 0.03, { group: 'us_small' }],
-    ['ISCB', 'iShares', 'Morningstar Small-Cap ETF', 0.04, { group: 'us_small' }],
-    ['SCHA', 'Schwab', 'US Small-Cap ETF', 0.04, { group: 'us_small' }],
+    ['MSML', 'iShares', 'MSCI USA Small-Cap ETF', 0.04, { group: 'us_small' }],
+    ['SCHA', 'Schwab', 'US Small-Cap ETF', 0.03, { group: 'us_small' }],
     ['IJR', 'iShares', 'Core S&P Small-Cap ETF', 0.06, { group: 'us_small' }],
     ['IWM', 'iShares', 'Russell 2000 ETF', 0.19, { group: 'us_small' }],
     ['AVUV', 'Avantis', 'US Small Cap Value ETF', 0.25],
@@ -63,8 +67,8 @@ export const ETF_ROWS: Record<EtfCategory, EtfRow[]> = {
     ['DGRO', 'iShares', 'Core Dividend Growth ETF', 0.08, { group: 'dividend_growth' }],
   ],
   world: [
-    ['VT', 'Vanguard', 'Total World Stock ETF', 0.06, { group: 'world', weights: WORLD_WEIGHTS }],
-    ['ACWI', 'iShares', 'MSCI ACWI ETF', 0.32, { group: 'world', weights: WORLD_WEIGHTS }],
+    ['VT', 'Vanguard', 'Total World Stock ETF', 0.06, { group: 'world', weights: VT_WEIGHTS }],
+    ['ACWI', 'iShares', 'MSCI ACWI ETF', 0.3, { group: 'world', weights: ACWI_WEIGHTS }],
   ],
   balanced: [
     [
@@ -95,8 +99,8 @@ export const ETF_ROWS: Record<EtfCategory, EtfRow[]> = {
   ],
   developed_markets: [
     ['VEA', 'Vanguard', 'FTSE Developed Markets ETF', 0.03, { group: 'developed' }],
-    ['IEFA', 'iShares', 'Core MSCI EAFE ETF', 0.07, { group: 'developed' }],
-    ['EFA', 'iShares', 'MSCI EAFE ETF', 0.32, { group: 'developed' }],
+    ['IEFA', 'iShares', 'Core MSCI EAFE ETF', 0.08, { group: 'developed' }],
+    ['EFA', 'iShares', 'MSCI EAFE ETF', 0.31, { group: 'developed' }],
     ['SCHF', 'Schwab', 'International Equity ETF', 0.03, { group: 'developed' }],
   ],
   emerging_markets: [
@@ -162,7 +166,7 @@ export const ETF_ROWS: Record<EtfCategory, EtfRow[]> = {
       { sector: 'technology', group: 'technology' },
     ],
     ['SMH', 'VanEck', 'Semiconductor ETF', 0.35, { sector: 'technology', group: 'chips' }],
-    ['SOXX', 'iShares', 'Semiconductor ETF', 0.34, { sector: 'technology', group: 'chips' }],
+    ['SOXX', 'iShares', 'Semiconductor ETF', 0.33, { sector: 'technology', group: 'chips' }],
     [
       'XLC',
       'State Street',
@@ -205,7 +209,7 @@ export const ETF_ROWS: Record<EtfCategory, EtfRow[]> = {
     ['JEPI', 'JPMorgan', 'Equity Premium Income ETF', 0.35],
     ['JEPQ', 'JPMorgan', 'Nasdaq Equity Premium Income ETF', 0.35],
   ],
-  leveraged: [['TQQQ', 'ProShares', 'UltraPro QQQ', 0.82]],
+  leveraged: [['TQQQ', 'ProShares', 'UltraPro QQQ', 0.78]],
   single_country: [
     ['EWJ', 'iShares', 'MSCI Japan ETF', 0.49],
     ['INDA', 'iShares', 'MSCI India ETF', 0.61],
