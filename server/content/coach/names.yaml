@@ -69,7 +69,7 @@ nicknames:
   PYPL: [paypal]
   QQQ: [qqqs, triple q, invesco qqq]
   RTX: [raytheon]
-  SBUX: [starbucks]
+  SBUX: [starbucks, starbux]
   SCHD: [schwab dividend etf]
   SCHW: [schwab, charles schwab]
   SFM: [sprouts]

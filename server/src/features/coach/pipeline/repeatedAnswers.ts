@@ -89,7 +89,7 @@ function rewordForFollowUp({ text, intent }: RoutedQuestion, result: ToolResult)
   if (sentence) return { ...result, text: `**${sentence}** ${REPHRASING_REQUEST}` };
   if (intent === 'lesson')
     return { ...result, text: `**The closest I have is what I just said.** ${answer}` };
-  if (RESEARCH_INTENTS.includes(intent))
+  if (RESEARCH_INTENTS.includes(intent) || intent === 'calculation')
     return {
       ...result,
       cards: [],

@@ -1,7 +1,8 @@
 import type { Intent } from '@keelson/core/coach/intents';
 import { pick, uniq } from 'es-toolkit';
 
-import type { ParsedQuestion, RoutedQuestion } from './question';
+import { getPrecedingYear } from './parsing/lookback';
+import type { LookbackPeriod, ParsedQuestion, RoutedQuestion } from './question';
 import { namesPresentTime } from './references';
 import { countFunds, countSecurities, isSecurityRoute } from './routeSubjects';
 import type { Route } from './topics';
@@ -42,8 +43,15 @@ export function inheritSubjects(
     ...inheritSecurities(question, route, previous),
     ...(inheritsFunds && pick(previous, ['fundIds', 'untrackedFundNames'])),
     ...readBareAge(question, route),
-    lookback: question.lookback ?? (inheritsPeriod ? previous.lookback : null),
+    lookback:
+      question.lookback ?? (inheritsPeriod ? inheritLookback(question.text, previous) : null),
   };
+}
+
+function inheritLookback(text: string, { lookback }: RoutedQuestion): LookbackPeriod | null {
+  if (!lookback || /\b(?:longer|long (?:term|run)|zoom out|further back)\b/i.test(text))
+    return null;
+  return /\b(?:year before|previous year)\b/i.test(text) ? getPrecedingYear(lookback) : lookback;
 }
 
 function inheritSecurities(
@@ -68,10 +76,11 @@ function inheritSecurities(
     // "What is it at today?" after a lesson on gold.
     (route.topic === 'summary' && previous.intent === 'lesson') ||
     ['rationale', 'dividend_income', 'concentration'].includes(route.topic);
-  if (!takesSubject || hasOwnSubject) return {};
+  // The symbol of an earlier movers question is only the stock that led its answer.
+  if (!takesSubject || hasOwnSubject || route.topic === 'movers') return {};
   return {
     ...pick(previous, ['unknownSymbols', 'proxySymbols']),
-    symbols: selectByOrdinal(question.text, previous.symbols),
+    symbols: selectByOrdinal(question.text, listReferredSymbols(question.text, previous)),
   };
 }
 
@@ -88,8 +97,27 @@ function listRecentSymbols(
   );
 }
 
+/** After "how is Intel doing?" and "vs AMD?", "it" is still Intel, and "which" means both. */
+function listReferredSymbols(
+  text: string,
+  { intent, symbols, previous }: RoutedQuestion,
+): string[] {
+  const wasNarrowed = symbols.length === 1 && previous?.symbols.includes(symbols[0] ?? '');
+  if (wasNarrowed && previous && /\bwhich\b/i.test(text)) return previous.symbols;
+  const isSingular = /\bits?\b/i.test(text) && !/\b(?:which|both|either|them|they)\b/i.test(text);
+  const [subject, ...others] = previous?.symbols ?? [];
+  return isSingular &&
+    intent === 'comparison' &&
+    subject &&
+    others.length === 0 &&
+    symbols[0] === subject
+    ? [subject]
+    : symbols;
+}
+
 /** "The first one" narrows the last question's symbols to one. */
 function selectByOrdinal(text: string, symbols: string[]): string[] {
+  if (/\blast one\b/i.test(text)) return symbols.slice(-1);
   const index = ORDINAL_PATTERNS.findIndex((pattern) => pattern.test(text));
   return index === -1 || index >= symbols.length ? symbols : symbols.slice(index, index + 1);
 }

@@ -22,10 +22,11 @@ const FILING_CARD_TYPES = ['fund_positions', 'fund_holders', 'fund_trends'];
 
 const OTHER_HOLDERS_PATTERN = /\b(who|anyone|anybody) else\b/i;
 const FUND_LIST_PATTERN = /\b(you|we|app|i) (track|follow|cover)\b|whose portfolios/i;
+const RANKING_REQUEST_PATTERN = /\bwhat\b|which (?:stocks?|compan)|popular/i;
 const POLITICIAN_PATTERN = /politician|congress|senat|lawmaker|president|pelosi/i;
 /** Tells a question about funds in general from one about an investor whom we do not track. */
 const ALL_FUNDS_PATTERN =
-  /funds|investors|managers|billionaires|institution|gurus|whales|\bpros\b|(smart|big) money|big (guys|names|players)|\bmost\b|popular|13fs?\b/i;
+  /funds|investors|managers|billionaires|institution|gurus|whales|\bpros\b|(smart|big) money|big (names|players)|guys|famous|legends|\bmost\b|popular|13fs?\b/i;
 
 export async function answerFundActivity(
   routed: Question,
@@ -146,7 +147,7 @@ async function resolveSubjects(
 function listEarlierSymbols({ text, fundIds, previous }: Question): string[] {
   const refersBack =
     /\b(?:it|that|them|those|either)\b/i.test(text) ||
-    (fundIds.length === 0 && !ALL_FUNDS_PATTERN.test(text));
+    (fundIds.length === 0 && !RANKING_REQUEST_PATTERN.test(text));
   const earlier =
     previous && listContinuedQuestions(previous).findLast(({ symbols }) => symbols.length > 0);
   return refersBack && earlier ? earlier.symbols.slice(0, MAX_SUBJECT_COUNT) : [];

@@ -22,7 +22,7 @@ import { buildFinancialsCard, type CompanyAnswer } from './companyAnswer';
 
 const BALANCE_SHEET_PATTERN =
   /\b(debts?|owe|balance sheet|assets|liabilities|equity|roe|bankrupt|broke|cash(?! ?flow))\b/i;
-const CASH_FLOW_PATTERN = /cash ?flow|fcf|burn|generat\w+.*cash|cash.*generat/i;
+const CASH_FLOW_PATTERN = /cash ?flow|free cash|fcf|burn|generat\w+.*cash|cash.*generat/i;
 const PROFIT_PATTERN = /profit|earn|income|los[se]|losing|\bmoney\b|health|business ok|afford/i;
 
 export function describeFinancials(valuation: Valuation, question: RoutedQuestion): CompanyAnswer {

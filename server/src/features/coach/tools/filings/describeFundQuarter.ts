@@ -112,12 +112,12 @@ export function describeTrades(fund: FundQuarter, topic: Topic<'fund_activity'>)
     topic !== 'purchases' && { verb: 'sold', noun: 'sale', trades: sales },
   ]);
   const hasBothSides = sides.length > 1;
-  const actions = sides.map(({ verb, noun, trades }) => {
-    if (trades.length === 0) return `${verb} nothing`;
-    return hasBothSides
-      ? `made its largest ${noun} in ${joinNames(trades.slice(0, 1))}`
-      : `${verb} shares of ${joinNames(trades)}`;
-  });
+  // Naming one stock on each side keeps the lead of a full summary short.
+  const actions = sides.map(({ verb, trades }) =>
+    trades.length > 0
+      ? `${verb} shares of ${joinNames(trades.slice(0, hasBothSides ? 1 : undefined))}`
+      : `${verb} nothing`,
+  );
   return {
     facts: [
       {
@@ -146,7 +146,7 @@ export function describeTrades(fund: FundQuarter, topic: Topic<'fund_activity'>)
       },
       { text: `In ${quarter}, ${firm} ${actions.join(', and ')}.` },
       ...(hasBothSides ? [] : sides).map(({ noun, trades }) => ({
-        cue: /biggest|largest|how (?:much|big)|\bsize\b/,
+        cue: /biggest|largest|the most|how (?:much|big)|\bsize\b/,
         text: describeLargestTrade(noun, trades),
       })),
       { cue: /how many|turnover|busy|change much/, text: describeChangeCounts(counts) },

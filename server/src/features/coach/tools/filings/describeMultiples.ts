@@ -6,7 +6,7 @@ import type { RoutedQuestion } from '../../understanding/question';
 import { buildFinancialsCard, type CompanyAnswer } from './companyAnswer';
 
 const MARKET_CAP_PATTERN = /market ?(cap|value)|mkt cap|how (big|large)/i;
-const EARNINGS_PER_SHARE_PATTERN = /\beps\b|(earn\w*|profit) (per|a) share/i;
+const EARNINGS_PER_SHARE_PATTERN = /\beps\b|(earn\w*|profit|that) (per|a) share/i;
 const UNAVAILABLE_RATIO_PATTERN = /\b(forward|peg|ebitda|ev|book|p\/?b|enterprise value)\b/i;
 const OTHER_RATIO_PATTERN = /sales|revenue|\bp\/?s\b|cash ?flow|fcf/i;
 const RATING_PATTERN =

@@ -45,7 +45,8 @@ export async function answerCalculation(
   if (result instanceof InvalidInputError)
     return createTextResult(`**I can't work that one out.** ${result.message}.`, EXAMPLE_QUESTIONS);
 
-  const isUnchanged = result.answer === getCalculation(step.previous?.result)?.answer;
+  const isUnchanged =
+    result.answer === getCalculation(step.previous?.result)?.answer && question.rates.length === 0;
   const text =
     isSolvable(question) && !(isUnchanged && asksAboutResult(question.text))
       ? describeResult(result, step, question.symbols)

@@ -197,7 +197,7 @@ function findRateText({ text, previous }: RoutedQuestion): string {
 function getAskedMaturity(question: RoutedQuestion): number {
   const text = convertNumberWords(findRateText(question).toLowerCase());
   const [, count, unit] =
-    /(?<!past |last )\b(\d{1,2})[ -]?(m|y)(?:o|onth|r|ear)?\b/i.exec(text) ?? [];
+    /(?<!past |last )\b(\d{1,2})[ -]?(m|y)(?:o|onth|r|ear)?\b(?! ago)/i.exec(text) ?? [];
   if (count) return Number(count) * (unit?.toLowerCase() === 'y' ? 12 : 1);
   return /bills?\b/i.test(text) ? 3 : 120;
 }

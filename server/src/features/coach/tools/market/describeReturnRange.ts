@@ -126,7 +126,7 @@ function listDistributionFacts(
     formatUnsignedUsd(applyChangePct(amount?.value ?? 0, returnPct));
   const factsOnRequest: Fact[] = [
     {
-      cue: /analyst|wall street|street|target|estimates|\bbeat\b/,
+      cue: /analyst|wall street|street|target|estimates|forecasters|they beat/,
       text: 'I don’t have analysts’ ratings, estimates or price targets.',
     },
     {
@@ -143,7 +143,11 @@ function listDistributionFacts(
         `It would have to move ${formatSignedPct(calculateChangePct(Number(quote.price), amount.value))} from ${formatUsd(quote.price)} to reach ${formatUnsignedUsd(amount.value)}.`,
     },
     {
-      cue: /worst|how (?:much )?(?:low|bad)|bear case|downside/,
+      cue: /(?:chance|odds|likely).*\b(?:down|los[es]|falls?)\b/,
+      text: `It ended no higher in ${formatPct(100 - gain_frequency_pct, 0)} of all ${spans}.`,
+    },
+    {
+      cue: /worst|how (?:much )?(?:low|bad)|bear case|bad scenario|downside/,
       text: `Its worst result of all ${spans} was ${formatSignedPct(min_pct)}.`,
     },
     {

@@ -68,7 +68,7 @@ export async function describeRisk(request: MarketRequest, subject: Subject): Pr
       text: describeRecovery(performance),
     },
     {
-      cue: /\b(?:day|daily)\b|this much/,
+      cue: /\b(?:day|daily)\b|this much|\b(?:unusual|typical|normal)\b(?! stock)/,
       isCueRequired: true,
       text:
         moveSize &&
@@ -80,6 +80,7 @@ export async function describeRisk(request: MarketRequest, subject: Subject): Pr
       text: `Its worst fall ${label} was ${formatPct(-max_drawdown_pct)}${marketRisk ? `, against ${formatPct(-marketRisk.max_drawdown_pct)} for the S&P 500` : ''}.`,
     },
     {
+      cue: /volatility|deviation/,
       text: `Its volatility, roughly how far a normal year strays from the average, was ${formatPct(volatility_pct)}.`,
     },
   ];

@@ -1,4 +1,4 @@
-import { formatPct, formatUsd } from '@keelson/core/formatting/numbers';
+import { formatPct } from '@keelson/core/formatting/numbers';
 import { MARKET_SYMBOL } from '@keelson/core/market/benchmarks';
 import {
   calculateTrailingYieldPct,
@@ -84,7 +84,7 @@ export async function loadPayoutFact(
     ...fact,
     text: annualDividend.lte(earnings)
       ? `It pays out ${formatPct(annualDividend.div(earnings).times(100), 0)} of its latest yearly profit, so profit covers the dividend for now.`
-      : `It pays ${formatUsd(annualDividend)} a share, more than its latest yearly profit, which can’t go on for long.`,
+      : 'It pays out more than its latest yearly profit, which puts the dividend at risk unless profit rises.',
     sources: listValuationSources(company, status.is_sample_data).slice(0, 1),
   };
 }

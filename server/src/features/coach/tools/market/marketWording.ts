@@ -11,7 +11,7 @@ import { getNewYorkDate } from '../../../../calendar/newYorkTime';
 const FALL_PATTERN =
   /\b(down|red|drop\w*|fall\w*|fell|tank\w*|crash\w*|s[aiu]nk\w*|plung\w*|dump\w*|dip\w*|slump\w*|sell[ -]?off|badly|los(?:ing|ers?|t)|worst|lag\w*|weak\w*|hardest|drag\w*|crushed|hammered|hurt\w*|declin\w*|slid\w*|bottom|flop\w*|brunt|sold off|destroyed|bloodbath)\b/i;
 const RISE_PATTERN =
-  /\b((?<!what'?s )up|green|ris(?:e|ing)|rose|jump\w*|rall\w*|soar\w*|surg\w*|spik\w*|pop\w*|moon\w*|gain\w*|winners?|best|lead\w*|strong\w*)\b/i;
+  /\b((?<!what'?s |woke |holding )up|green|ris(?:e|ing)|rose|jump\w*|rall\w*|soar\w*|surg\w*|spik\w*|pop\w*|moon\w*|gain\w*|winners?|best|lead\w*|strong\w*)\b/i;
 
 /** The answer's opening sentence. */
 export function formatLead(sentence: string): string {

@@ -8,7 +8,7 @@ const EACH = '(?:an? |per |each |every |/ ?)';
 const CADENCE_PHRASES: [Cadence, string][] = [
   [
     'biweekly',
-    `bi-?weekly|fortnightly|twice a month|every (?:2|other) weeks?|(?:${EACH}|from each )(?:paycheck|payday|fortnight)`,
+    `bi-?weekly|fortnightly|every (?:2|other) weeks?|(?:${EACH}|from each )(?:paycheck|payday|fortnight)`,
   ],
   ['daily', `daily|${EACH}day`],
   ['weekly', `weekly|${EACH}(?:week|wk|w)`],

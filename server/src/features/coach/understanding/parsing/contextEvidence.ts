@@ -14,6 +14,8 @@ const NAME_OPENER = createEndPattern(`^, [,.?!:;], is, was, has, did, does, will
   safer, riskier, cheaper, better, meant, compare, vs, versus, or, and, than, against, beat, quote, ticker, symbol, check, up, into,
   (?:what|how|why|where|who)'?s, (?:invest|investing|money|position|stake|it|\\d+k?) in,
   (?:price|shares?|value|valuation|yield|pe|p/e|ratio|cap|revenue|chart|think) (?:of|for|on),
+  (?:to sales|to book|earnings|eps|beta|range|forecast|outlook) (?:of|for|on),
+  (?:move|drop|jump|spike|rally|selloff) in,
   (?:news|latest|headlines?|thoughts|take|quote|dcf|dividend|safety|updates?) (?:on|for),
   (?:happened|compared?|it|that) to, (?:on|up|new|happening|wrong|compared?|it) with, between`);
 
@@ -35,15 +37,15 @@ const LIST_SEPARATOR = /^\s*(?:,|\/|,? ?(?:and|or)|vs\.?|versus|to|with|than|aga
 
 const PRODUCT_TERM = createStartPattern(`(?:credit |debit |gift |rewards |store )?cards?, accounts?,
   app, pay(?= (?:safe|work|to|or|and|for|on|at)\\b), prime, subscriptions?, memberships?, packages?,
-  order, delivery, driver, gig, host, rental, income, bill, balance, checking, savings, loan,
+  order, delivery, driver, gig, host, rental, income(?! statement), bill, balance(?! sheet), checking, savings, loan,
   mortgage, ira, roth, 401k, brokerage, finance, sheets, docs, maps, excel, watch, music, store, pie,
   juice, phone, laptop, trip, vacation, habit, coffee, latte, lease, truck, model [3sxy], status,
-  holder, application, hours, near, open(?! (?:at|higher|lower|up|down))`);
+  holder, application, hours, near (?:me|you|my|here), open(?! (?:at|higher|lower|up|down))`);
 
 const CUSTOMER_PHRASE =
   createEndPattern(`(?:work|works|working|worked|job|shop|shopping) (?:at|for),
   (?:drive|driving|deliver|delivering) for, (?:account|ira|roth|401k|bank|card) (?:at|with|from),
-  (?:spend|spent|spending)(?: \\S+){0,4} (?:at|on), (?:saw|read|guy|someone|people|post)(?: \\S+)? on,
+  (?:spend|spent|spending)(?: \\S+){0,4} (?:at|on), (?:saw|read|guy|someone|everyone|people|post|mentioned|trending)(?: \\S+)? on,
   cancel, cancell?ing, skip, skipping, quit, using, use, via, through, daily, h-?1b, f-?1, student, visitor, tourist, work,
   (?:buy|buying|bought|afford|lease|leasing|finance|for|on|get|want) an?(?: new| used)?`);
 
@@ -64,13 +66,24 @@ export function isListedWith(text: string, span: Span, other: Span): boolean {
   return span.start < other.start
     ? LIST_SEPARATOR.test(text.slice(span.end, other.start)) &&
         NAME_OPENER.test(text.slice(0, span.start))
-    : LIST_SEPARATOR.test(text.slice(other.end, span.start)) &&
-        NAME_CLOSER.test(text.slice(span.end));
+    : isNextInList(text.slice(other.end, span.start), text.slice(span.end));
+}
+
+/** The middle name of "walmart target or costco" has only a space before it. */
+function isNextInList(separator: string, followingText: string): boolean {
+  return separator === ' '
+    ? /^ (?:or|and|vs)\b/i.test(followingText)
+    : LIST_SEPARATOR.test(separator) && NAME_CLOSER.test(followingText);
 }
 
 /** True when a company is named as a product, shop or employer, as in "my visa card". */
 export function isBrandUsage(text: string, span: Span): boolean {
   const followingText = text.slice(span.end);
   if (SECURITY_TERM.test(followingText)) return false;
-  return PRODUCT_TERM.test(followingText) || CUSTOMER_PHRASE.test(text.slice(0, span.start));
+  const precedingText = text.slice(0, span.start);
+  const asksOpeningHours =
+    /\b(?:what time|when) does $/i.test(precedingText) && /^ (?:open|close)\b/i.test(followingText);
+  return (
+    asksOpeningHours || PRODUCT_TERM.test(followingText) || CUSTOMER_PHRASE.test(precedingText)
+  );
 }

@@ -81,11 +81,10 @@ function matchName(tokens: Token[], { entryByNameKey }: EntityIndex): Candidate 
 }
 
 function matchMisspelledName(token: Token, index: EntityIndex): Candidate | null {
-  if (index.isLessonWord(token.key)) return null;
   // A final "s" is often a possessive typed without its apostrophe.
-  const entry =
-    index.entryByNameKey.get(token.key.replace(/s$/, '')) ??
-    index.entryByNameKey.get(index.correctNameKey(token.key));
+  const owner = index.entryByNameKey.get(token.key.replace(/s$/, ''));
+  if (index.isLessonWord(token.key) && owner?.entity.kind !== 'fund') return null;
+  const entry = owner ?? index.entryByNameKey.get(index.correctNameKey(token.key));
   if (entry?.requiredEvidence !== 'none') return null;
   const { start, end, key } = token;
   const isDistinctive = key.length >= 6 && !isEnglishWord(key);

@@ -27,8 +27,11 @@ function readFigure(text: string, match: RegExpExecArray): Figure | null {
   const hasCurrencySign = currencySign !== undefined;
   const measure = readMeasure({ digits, suffix, value, hasCurrencySign, before, after });
   if (!measure) return null;
+  const isTwiceMonthly =
+    measure.kind === 'amount' && /^(?: dollars| bucks)? twice a month/.test(after);
   return {
     ...measure,
+    value: isTwiceMonthly ? 2 * measure.value : measure.value,
     start,
     end,
     cadence: measure.kind === 'amount' ? findCadence(before, after) : 'once',

@@ -19,7 +19,7 @@ const COUNT_AND_UNIT = '(\\d{1,3})[ -]?(d|w|m|y)(?:ays?|eeks?|ks?|onths?|os?|ear
 const PERIOD_RULES: PeriodRule[] = [
   {
     pattern:
-      /\b(?:ytd|year[ -]to[ -]date|this (?:year|yr)|(?:start|beginning) of the year|on the year)\b/,
+      /\b(?:ytd|year[ -]to[ -]date|this (?:year|yr)|(?:start|beginning) of the year|on the year|(?:the|of) year\b.* so far)\b/,
     createPeriod: (today) => createOpenPeriod(`${today.slice(0, 4)}-01-01`, 'this year'),
   },
   {
@@ -32,7 +32,9 @@ const PERIOD_RULES: PeriodRule[] = [
       createOpenPeriod(`${year}-01-01`, `since the start of ${year}`),
   },
   {
-    pattern: new RegExp(`\\b(?:(?<!put )in|during|about) ${YEAR}\\b`),
+    pattern: new RegExp(
+      `(?:\\b(?:(?<!put )in|during|about|good|bad) |^(?:and )?(?=\\d{4}\\W*$))${YEAR}\\b`,
+    ),
     createPeriod: (today, [year]) => createYearPeriod(today, Number(year)),
   },
   {
@@ -58,15 +60,23 @@ const PERIOD_RULES: PeriodRule[] = [
     createPeriod: (today, [unit = '']) => createTrailingPeriod(today, ['1', unit]),
   },
   {
+    pattern: /\b(?:since|(?:start|beginning) of) last year\b/,
+    createPeriod: (today) =>
+      createOpenPeriod(
+        addMonths(`${today.slice(0, 4)}-01-01`, -12),
+        'since the start of last year',
+      ),
+  },
+  {
     pattern: /\blast (?:year|yr)\b/,
     createPeriod: (today) => createYearPeriod(today, Number(today.slice(0, 4)) - 1),
   },
   {
-    pattern: /\b(?:this|last|past) quarter\b/,
+    pattern: /\b(?:this|last|past|for the) quarter\b/,
     createPeriod: (today) => createTrailingPeriod(today, ['3', 'm']),
   },
   {
-    pattern: /\b(?:this month|mtd|month[ -]to[ -]date)\b/,
+    pattern: /\b(?:(?:this|all) month|monthly (?:recap|summary)|mtd|month[ -]to[ -]date)\b/,
     createPeriod: (today) => createOpenPeriod(getMonthStart(today), 'this month'),
   },
   {
@@ -75,7 +85,7 @@ const PERIOD_RULES: PeriodRule[] = [
       createClosedPeriod(addMonths(getMonthStart(today), -1), getMonthStart(today), 'last month'),
   },
   {
-    pattern: /\bthis (?:week|wk)/,
+    pattern: /\b(?:(?:this|all) (?:week|wk)|weekly (?:recap|summary))/,
     createPeriod: (today) => createOpenPeriod(getMonday(today), 'this week'),
   },
   {
@@ -88,7 +98,7 @@ const PERIOD_RULES: PeriodRule[] = [
     createPeriod: (today) => createTrailingPeriod(today, ['1', 'm']),
   },
   {
-    pattern: /(?<!since )\byesterday\b/,
+    pattern: /(?<!since |than |from |to )\byesterday\b/,
     createPeriod: (today) => createClosedPeriod(addDays(today, -1), today, 'yesterday'),
   },
 ];
@@ -101,6 +111,14 @@ export function findLookback(text: string, today: string): LookbackPeriod | null
     if (period && period.baseDate < today) return period;
   }
   return null;
+}
+
+/** The calendar year before `period`; null unless `period` starts on 1 January. */
+export function getPrecedingYear({ baseDate }: LookbackPeriod): LookbackPeriod | null {
+  const year = Number(baseDate.slice(0, 4));
+  return baseDate.endsWith('-12-31')
+    ? createClosedPeriod(`${year}-01-01`, `${year + 1}-01-01`, `in ${year}`)
+    : null;
 }
 
 function createOpenPeriod(firstDate: string, label: string): LookbackPeriod {

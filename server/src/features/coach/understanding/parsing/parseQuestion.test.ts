@@ -37,6 +37,10 @@ describe('securities', () => {
     ['is NOW overvalued', ['NOW']],
     ['what does COST cost now', ['COST']],
     ['price of crocs', ['CROX']],
+    ['disney balance sheet', ['DIS']],
+    ['is microsoft near its high', ['MSFT']],
+    ['walmart target or costco', ['WMT', 'TGT', 'COST']],
+    ['whats behind the move in target', ['TGT']],
     ['should i buy berkshire', ['BRK.B']],
   ])('finds the symbols in "%s"', async (text, symbols) => {
     expect((await parseText(text)).symbols).toEqual(symbols);
@@ -54,6 +58,7 @@ describe('securities', () => {
     'is there a general rule for bonds',
     'i owe 3k on my visa card',
     'i work at google',
+    'what time does target close',
     'how is the S&P 500',
   ])('finds no symbol in "%s"', async (text) => {
     expect(await parseText(text)).toMatchObject({ symbols: [], unknownSymbols: [] });

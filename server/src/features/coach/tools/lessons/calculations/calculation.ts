@@ -57,7 +57,7 @@ export type Calculation = {
 
 export type Solver = {
   slots: readonly InputSlot[];
-  /** A follow-up leaves another solver for this one only when its text matches. */
+  /** A short follow-up leaves another solver for this one only when its text matches. */
   cue: RegExp;
   /** Follow-up topics that modify this calculation instead of starting another. */
   absorbedTopics?: readonly CalculationTopic[];

@@ -28,9 +28,11 @@ test.each([
   ['compound_growth | 50 a week for 20 years', 'make it 75', '$75 a week'],
   [CAR_LOAN, 'what if i get 5.9', '$28,000 at 5.9%'],
   [CAR_LOAN, 'for 72', 'in 6 years'],
+  [CAR_LOAN, 'what if rates drop by one percent', '$28,000 at 6.9%'],
   [CARD, 'if i throw my 2k refund at it', 'An extra $2,000 now saves'],
   [CARD, 'what if i doubled that', '$800 a month clears'],
   ['compound_growth | 100k at 5% for 10 years', 'if it drops 20% first', '$80,000 at 5%'],
+  [CARD, 'what if i only pay the minimum', 'Minimum payments take'],
   [GOAL, 'we have 6', '$889 a month'],
   [GOAL, 'per week?', '$282 a week'],
 ])('after "%s", "%s" changes one input', async (firstTurn, followUp, expectedText) => {
@@ -76,6 +78,10 @@ test.each([
   ],
   ['compound_growth | i make 60k, contribute 6% and they match 3%, for 30 years', '$450 a month'],
   ['loan_payment | car is 31,500 with 4000 down and a trade worth 6500 at 6.9%', '$21,000 at 6.9%'],
+  ['loan_payment | what would $23,000 cost per month at 6.5% for 5 years', '$450.02 a month'],
+  ['percentage_gain | if my 20k drops 30% what do i have left', '$14,000'],
+  ['compound_growth | 200 twice a month for 10 years', '$400 a month'],
+  ['percentage_gain | whats 6% of my $58,000 salary', '$3,480'],
   ['percentage_gain | how much is $20 an hour a year', '$41,600 a year'],
 ])('"%s" is answered with %s', async (turn, expectedText) => {
   expect(getDirectAnswer(await calculateInThread(turn))).toContain(expectedText);
@@ -115,6 +121,17 @@ test('a lesson between two turns keeps the figures', async () => {
   );
 
   expect(getDirectAnswer(answer)).toBe('$300 a month at 7% becomes $365,991 in 30 years.');
+});
+
+test("continues a calculation that a lesson's calculator began", async () => {
+  const answer = await answerRoutedThread(
+    server,
+    'lesson explanation | explain compound interest',
+    '+ calculation compound_growth | what if i save 150 a month',
+    '+ calculation compound_growth | for 40 years',
+  );
+
+  expect(getDirectAnswer(answer)).toMatch(/\$150 a month .* in 40 years/);
 });
 
 test('a thread longer than the stored history keeps its first figures', async () => {

@@ -9,7 +9,7 @@ import { loadMarketInputs, type MarketInputs } from './marketInputs';
 import { readQuotedInputs } from './quotedInputs';
 import type { Inputs } from './reading/inputs';
 import { readTypedNumbers, type TypedNumber } from './reading/typedNumbers';
-import { selectSolver } from './selectSolver';
+import { MAX_FRAGMENT_WORD_COUNT, selectSolver } from './selectSolver';
 import { type CalculationState, type SolvedMessage, solveMessage } from './solveMessage';
 import { debtSolver } from './solvers/debtSolver';
 import { doublingTimeSolver } from './solvers/doublingTimeSolver';
@@ -129,7 +129,9 @@ function continuesThread(
   if (numbers.length >= SELF_CONTAINED_NUMBER_COUNT) return false;
   return (
     previous !== null ||
-    (numbers.length <= 1 && !numbers.some(isAmount) && text.split(' ').length <= 5)
+    (numbers.length <= 1 &&
+      !numbers.some(isAmount) &&
+      text.split(' ').length <= MAX_FRAGMENT_WORD_COUNT)
   );
 }
 

@@ -17,11 +17,11 @@ const EXCLUSION_PATTERN =
 const ASSUMPTION_PATTERN =
   /assum|\bwhat (?:return|rate|inflation)|realistic|optimistic|did you (?:pick|use)|rule you/;
 const DIFFERENCE_PATTERN =
-  /differen|\bsav(?:e|ed|ings)\b|\b(?:more|less|extra|cut|cheaper|gap)\b|worth it/;
+  /differen|\bsav(?:e|ed|ings)\b|\b(?:more|less|extra|cut|cheaper|gap|avoid|faster|sooner|longer)\b|worth it/;
 const PARTS_PATTERN =
   /how much|what (?:share|part)|percent of|total|altogether|overall|interest|split|break|compound|deposits|contributions|gains|profit/;
 const DOUBT_PATTERN =
-  /\b(?:sure|right|wrong|really|serious(?:ly)?|no way|check|impossible|insane|true)\b/;
+  /\b(?:sure|right|correct|wrong|really|serious(?:ly)?|no way|check|impossible|insane|true)\b/;
 
 export function asksAboutResult(question: string): boolean {
   return [REASON_PATTERN, EXCLUSION_PATTERN, ASSUMPTION_PATTERN, PARTS_PATTERN, DOUBT_PATTERN].some(
@@ -46,7 +46,7 @@ export function describeBreakdown(
     const lead =
       assumptions.length > 0
         ? `I assumed ${joinList(assumptions)}.`
-        : 'I used only the figures you gave me.';
+        : 'I assumed nothing beyond the figures shown.';
     return emphasizeFirst(lead, caveat ?? reason);
   }
   if (caveat && EXCLUSION_PATTERN.test(text)) return emphasizeFirst(caveat, reason);

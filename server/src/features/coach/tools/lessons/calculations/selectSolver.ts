@@ -19,7 +19,7 @@ import { breakEvenSolver, percentageGainSolver } from './solvers/returnSolvers';
 import { savingsTargetSolver } from './solvers/savingsTargetSolver';
 import { withdrawalSolver } from './solvers/withdrawalSolver';
 
-export const SOLVERS_BY_TOPIC: Record<CalculationTopic, Solver> = {
+const SOLVERS_BY_TOPIC: Record<CalculationTopic, Solver> = {
   compound_growth: growthSolver,
   savings_target: savingsTargetSolver,
   debt_payoff: debtSolver,
@@ -46,6 +46,9 @@ const SOLVERS_WITHOUT_TOPIC = [
 
 /** These take an amount, a rate and a time like most others, so the router confuses them. */
 const SAVING_TOPICS: CalculationTopic[] = ['compound_growth', 'savings_target', 'doubling_time'];
+
+/** The topic of a follow-up this short, such as "what about 25k?", is not reliable. */
+export const MAX_FRAGMENT_WORD_COUNT = 5;
 
 /** Wording that overrules a routed topic among `topics`. The first match decides. */
 const OVERRIDES: { topics: CalculationTopic[]; pattern: RegExp; solver: Solver }[] = [
@@ -129,5 +132,7 @@ export function selectSolver(
   const solver = SOLVERS_WITHOUT_TOPIC.find(({ cue }) => cue.test(text)) ?? SOLVERS_BY_TOPIC[topic];
   // "Refinance at 6?" changes the rate of the debt under discussion.
   if (solver === refinanceSolver && previousSolver === debtSolver) return debtSolver;
-  return previousSolver && !solver.cue.test(text) ? previousSolver : solver;
+  if (!previousSolver || solver.cue.test(text)) return solver;
+  const isFragment = text.split(' ').length <= MAX_FRAGMENT_WORD_COUNT;
+  return isFragment || SOLVERS_WITHOUT_TOPIC.includes(previousSolver) ? previousSolver : solver;
 }

@@ -87,6 +87,10 @@ function listCandidates(number: TypedNumber, slot: InputSlot, earlier: TypedInpu
   if (number.isUnitStated && number.unit !== slot.unit) return [];
   if (number.cadence && !slot.isMonthly && !slot.ignoresCadence) return [];
 
+  const earlierValue = earlier.inputs[slot.name];
+  if (slot.isAdjustable && earlierValue && number.rateChangeSign)
+    return [{ ...candidate, value: earlierValue + number.rateChangeSign * number.value }];
+
   const candidates = [candidate, ...listShorthandCandidates(candidate, earlier.inputs)];
   return slot.isMonthly
     ? candidates.flatMap((entry) => listMonthlyCandidates(entry, earlier.cadences[slot.name]))
@@ -124,7 +128,8 @@ function listMonthlyCandidates(
 function isAdmissible(candidate: Candidate, earlierInputs: Inputs): boolean {
   const { number, slot, isRescaled } = candidate;
   const hasEvidence = isCued(candidate) || scoreProximity(candidate, earlierInputs) > 0;
-  if (OTHER_RATE_PATTERN.test(number.phrase) && number.unit === 'pct') return isCued(candidate);
+  if (OTHER_RATE_PATTERN.test(number.phrase) && number.unit === 'pct' && !number.rateChangeSign)
+    return isCued(candidate);
   const needsEvidence = slot.isCueRequired || (isRescaled && number.unit !== 'years');
   if (needsEvidence && !hasEvidence) return false;
   return number.isUnitStated || isInRange(candidate) || (slot.unit === 'usd' && isCued(candidate));

@@ -81,6 +81,8 @@ export type InputSlot = {
   isRequired?: boolean;
   /** Whether several numbers, and increments such as "plus 300", are added together. */
   isSummed?: boolean;
+  /** Whether "1% lower" changes the earlier rate by that much. */
+  isAdjustable?: boolean;
   /** Whether "$3,400 a month" is read as $3,400. */
   ignoresCadence?: boolean;
 };

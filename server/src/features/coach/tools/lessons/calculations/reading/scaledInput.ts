@@ -1,7 +1,7 @@
 import type { InputName, Inputs } from './inputs';
 
 const SCALING_PATTERN =
-  /^(?!.*\b(?:how long|when|to double)\b)\D*\b(doubled?|twice|half(?: of)?|halved?) (?:that|it|the|my|payments?)\b\D*$/;
+  /^(?:and |ok )?(?:(?:what )?if (?:i|we) (?:\w+ ){0,2}|(?:what|how) about )?(doubled?|twice|half(?: of)?|halved?) (?:that|it|the|my|payments?)\b(?: \w+){0,2}\W*$/;
 
 /** "That" is the first of these that the calculation has. */
 const SCALED_INPUTS: InputName[] = [

@@ -14,6 +14,8 @@ export type TypedNumber = Reading & {
   phrase: string;
   /** Whether it adds to an earlier figure, as in "plus 300". */
   isIncrement: boolean;
+  /** −1 for "drops by 1%" and 1 for "1% higher"; 0 when it does not change an earlier rate. */
+  rateChangeSign: number;
   /** Whether it is an alternative to the number before it, as the 30 of "15 vs 30 years" is. */
   isAlternative: boolean;
 };
@@ -42,9 +44,15 @@ const INCREMENT_PATTERN = /\b(?:plus|add|another|extra|additional|(?:it|up) by)(
 const ALTERNATIVE_PATTERN =
   /\b(?:vs|versus|or|instead of|compared (?:to|with))\.?(?: an?| at| for| over)? $/;
 
+/** A larger change is a share of the amount, as in "cut by 20%". */
+const MAX_RATE_CHANGE_PCT = 3;
+
 /** In "the interest on $5,000 a month", the cadence belongs to the result. */
 const BALANCE_PATTERN =
-  /\b(?:pay|pays|earn|interest|yield|dividends) on #|\b(?:pull|take|withdraw|draw|get|make|income|dividends)(?: out)? (?:from|off|out of) #|\b(?:would|will|does) #.* (?:generate|bring|yield|produce|support)/;
+  /\b(?:pay|pays|earn|interest|yield|dividends) on #|\b(?:pull|take|withdraw|draw|get|make|income|dividends)(?: out)? (?:from|off|out of) #/;
+/** So it does when a verb comes first, as in "what would $23,000 cost per month". */
+const RESULT_CADENCE_PATTERN =
+  /^(?: (?:of|in) \w+| loan| car| mortgage)? (?:cost|run|be|generate|bring|yield|produce|support)\b/;
 /** A larger amount is a balance, whatever cadence stands beside it. */
 const MAX_RECURRING_AMOUNT = { yearly: 400_000, other: 40_000 };
 
@@ -73,9 +81,13 @@ export function readTypedNumbers(message: string, now: Date): TypedNumber[] {
       value,
       unit: unit ?? inferUnit(value, phrase),
       isUnitStated,
-      cadence: BALANCE_PATTERN.test(phrase) ? undefined : cadence,
+      cadence:
+        BALANCE_PATTERN.test(phrase) || RESULT_CADENCE_PATTERN.test(followingText)
+          ? undefined
+          : cadence,
       phrase,
       isIncrement: INCREMENT_PATTERN.test(precedingText) || /# (?:more|extra|too)\b/.test(phrase),
+      rateChangeSign: value <= MAX_RATE_CHANGE_PCT ? findChangeSign(phrase) : 0,
       isAlternative: ALTERNATIVE_PATTERN.test(precedingText),
     };
   });
@@ -162,4 +174,9 @@ function inferUnit(value: number, phrase: string): Unit | null {
   if (value >= 100) return null;
   if (/\b(?:for|over|in|within) #/.test(phrase)) return 'years';
   return /(?:\bat|@) #/.test(phrase) || !Number.isInteger(value) ? 'pct' : null;
+}
+
+function findChangeSign(phrase: string): number {
+  if (/\b(?:drop\w*|falls?|fell|down|lower)(?: by)? #|# (?:lower|less)\b/.test(phrase)) return -1;
+  return /\b(?:rises?|rose|up|increas\w+)(?: by)? #|# (?:higher|more)\b/.test(phrase) ? 1 : 0;
 }

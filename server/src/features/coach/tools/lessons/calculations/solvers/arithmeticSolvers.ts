@@ -34,7 +34,9 @@ export const percentageSolver: Solver = {
     { name: 'sharePct', unit: 'pct', range: [0, 100], cue: /# (?:tax|raise)/ },
     { ...ANY_AMOUNT, name: 'part', cue: /(?<!of )# (?:is|out of)\b|\bis #/, isCueRequired: true },
   ],
-  cue: /(?:%|percent) (?:of|off) \$?\d(?!.*\b(?:years|yrs)\b)|\b(?:tax|tip|commission|load|transfer fee)\b.* on \$?\d|\bwhat percent(?:age)? of\b|\d out of \$?\d/,
+  cue: /(?:%|percent) (?:of|off) (?:my |our |an? |the )?\$?\d(?!.*\b(?:years|yrs)\b)|\b(?:tax|tip|commission|load|transfer fee)\b.* on (?:\$?\d|th(?:e|at) (?:profit|gain))|\bwhat percent(?:age)? of\b|\d out of \$?\d/,
+  carryFacts: ({ startValue, endValue, shareCount = 1 }) =>
+    startValue && endValue ? { whole: (endValue - startValue) * shareCount } : {},
   solve: solvePercentage,
 };
 

@@ -77,7 +77,7 @@ const PROFILES_BY_PATTERN: [RegExp, DebtProfile][] = [
 const MIN_MORTGAGE_AMOUNT = 120_000;
 
 const DOWN_PAYMENT_CUE =
-  /# (?:down|deposit|trade[ -]?in)|\b(?:down ?payment(?: of| is)?|put(?:ting)? down|trade(?:[ -]?in)?(?: of| is)?(?: worth)?) #/;
+  /# (?:(?:saved )?(?:for|as) )?(?:down|deposit|trade[ -]?in)|\b(?:down ?payment(?: of| is)?|put(?:ting)? down|trade(?:[ -]?in)?(?: of| is)?(?: worth)?) #/;
 
 /** The usual guide is 28% of gross income for housing; this is the part left after tax and insurance. */
 const MORTGAGE_SHARE_OF_INCOME_PCT = 22;
@@ -93,6 +93,7 @@ export const DEBT_AMOUNT_SLOT: InputSlot = {
 export const APR_SLOT: InputSlot = {
   name: 'aprPct',
   unit: 'pct',
+  isAdjustable: true,
   range: [0, 36],
   cue: /\b(?:at|(?:rate|apr|interest)(?: [a-z]+){0,2}) #|# (?:rate|apr|interest)/,
 };
@@ -127,7 +128,7 @@ export const DEBT_SLOTS: readonly InputSlot[] = [
   {
     name: 'lumpSumPayment',
     unit: 'usd',
-    cue: /\b(?:lump(?: sum)?(?: of)?|one time|refund(?: of)?|bonus(?: of)?) #|# (?:lump|refund|bonus|once|at it|toward)/,
+    cue: /\b(?:lump(?: sum)?(?: of)?|one time|refund(?: of)?|bonus(?: of)?) #|# (?:lump|refund|bonus|once|up ?front|right now|at it|toward)/,
     isCueRequired: true,
   },
   {

@@ -44,6 +44,7 @@ export const debtSolver: Solver = {
   readWording: (text) => ({
     ...(/\b(?:no|zero) interest|interest.free/.test(text) && { aprPct: 0 }),
     ...(/^(?:and |what about )?a year\W*$/.test(text) && { years: 1 }),
+    ...(/\bminimums?\b/.test(text) && { years: undefined, payment: undefined }),
   }),
   // "What if I finance it instead?" borrows the earlier goal.
   carryFacts: ({ debtAmount, targetAmount, aprPct }) => ({
@@ -203,7 +204,7 @@ function solvePayoffTime(inputs: CalculatorInputs, { latestText }: CalculationRe
     };
   }
   const time = `${formatInCadence(payment)} clears ${describeDebt(inputs)} in ${formatMonthCount(payoff.monthCount)}.`;
-  const interest = `You would pay ${formatAmount(payoff.totalInterest)} of interest in all, over ${formatCountWithNoun(payoff.monthCount, 'payment')}.`;
+  const interest = `You would pay ${formatAmount(payoff.totalInterest)} of interest, and ${formatAmount(amount + payoff.totalInterest)} in all over ${formatCountWithNoun(payoff.monthCount, 'payment')}.`;
   const [answer, reason] = INTEREST_PATTERN.test(latestText) ? [interest, time] : [time, interest];
   return {
     payment,

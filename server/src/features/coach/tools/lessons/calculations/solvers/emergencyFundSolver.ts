@@ -42,7 +42,7 @@ export const emergencyFundSolver: Solver = {
       unit: 'usd',
       isMonthly: true,
       range: [20, 999],
-      cue: /\b(?:save|saving|add|adding|put(?:ting)?(?: away| aside| in)?|set aside) #/,
+      cue: /\b(?:save|saving|add|adding|put(?:ting)?(?: away| aside| in)?|set aside|long at) #/,
     },
     {
       name: 'amount',

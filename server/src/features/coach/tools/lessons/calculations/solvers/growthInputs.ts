@@ -51,6 +51,7 @@ export const FEE_SLOT: InputSlot = {
 export const RETURN_SLOT: InputSlot = {
   name: 'returnPct',
   unit: 'pct',
+  isAdjustable: true,
   cue: /# (?:returns?|growth|interest|apy)\b|\b(?:returns?|growth|earn\w*)(?: [a-z]+)? #/,
 };
 

@@ -80,7 +80,8 @@ function carryGrowthFacts(facts: Inputs, text: string): Inputs {
     returnPct: facts.returnPct || facts.yieldPct,
   };
   // "If I invest that every year" repeats the earlier amount.
-  const cadence = /\b(?:that|it) (?:each|every)\b/.test(text) && findNamedCadence(text);
+  const cadence =
+    /\b(?:that|it) (?:each|every|weekly|monthly|yearly)\b/.test(text) && findNamedCadence(text);
   return cadence && facts.amount
     ? { ...inputs, amount: 0, monthlyAmount: convertToMonthly(facts.amount, cadence) }
     : inputs;
@@ -176,7 +177,6 @@ function describeInterest(
   return {
     answer: `${subject} earns ${periodicInterest}${formatAmount(growthAmount)} in ${formatYears(inputs.years)}.`,
     reason: `You would end with ${formatAmount(endingValue)}, ${describeCompounding(inputs.compounds_per_year)}.`,
-    outcomes: { interest: growthAmount },
   };
 }
 

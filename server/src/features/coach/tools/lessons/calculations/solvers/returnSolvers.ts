@@ -24,6 +24,7 @@ import {
   type Solver,
 } from '../calculation';
 import type { Inputs, InputSlot } from '../reading/inputs';
+import { assumeReturnPct } from './growthInputs';
 
 const CHANGE_SLOTS: readonly InputSlot[] = [
   {
@@ -170,6 +171,10 @@ function solvePercentageGain(request: CalculationRequest): Calculation {
       yearlyPct === undefined
         ? `That is the ${formatExactUsd(difference)} ${direction} divided by the ${formatExactUsd(startValue)} you started with.`
         : 'The yearly figure is the one steady rate that would give the same result, known as the CAGR.',
+    working:
+      yearlyPct === undefined
+        ? undefined
+        : `**Each year’s change builds on the last, so I solved for one steady rate.** At ${formatExactPct(yearlyPct, 1)}, ${formatExactUsd(startValue)} is ${formatExactUsd(applyChangePct(startValue, yearlyPct))} after one year and ${formatExactUsd(endValue)} at the end.`,
     caveat: `It leaves out ${dividendPerShare ? '' : 'dividends, '}fees and tax.`,
     card: createBarsCard(endValue < startValue ? 'Loss' : 'Gain', formatSignedPct(changePct), {
       Start: startValue,
@@ -239,11 +244,12 @@ function solveBreakEven(request: CalculationRequest): Calculation {
 }
 
 /** The time that a typed return needs to multiply a value by `multiple`, or the reverse. */
-function describeRecoveryTime(
-  multiple: number,
-  { latestInputs }: CalculationRequest,
-): string | null {
-  const { returnPct = 0, years, lossPct } = latestInputs;
+function describeRecoveryTime(multiple: number, request: CalculationRequest): string | null {
+  const { years, lossPct } = request.latestInputs;
+  const asksForTime = /\bhow (?:long|many years)\b/.test(request.latestText);
+  const returnPct =
+    request.latestInputs.returnPct ??
+    (asksForTime ? (request.inputs.returnPct ?? assumeReturnPct(request)) : 0);
   // In "down 8% in a week", the time is that of the fall.
   if (years && lossPct === undefined) {
     return `Getting back in ${formatYears(years)} takes ${formatExactPct(calculateAnnualizedReturnPct(1, multiple, years), 1)} a year.`;

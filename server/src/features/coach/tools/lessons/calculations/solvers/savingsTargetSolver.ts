@@ -241,7 +241,7 @@ function checkContribution(inputs: CalculatorInputs, request: CalculationRequest
   return {
     solved: inputs,
     answer: `${describeContributions(inputs, request)} becomes ${formatAmount(endingValue)} in ${formatYears(inputs.years)}, ${outcome} your ${formatAmount(inputs.target_amount)} goal.`,
-    reason: `At ${describeRate(inputs.return_pct, request)}, it takes ${formatInCadence(calculateRequiredContribution(inputs))} to land exactly on it.`,
+    reason: `${describeParts(inputs, request)} It takes ${formatInCadence(calculateRequiredContribution(inputs))} to land exactly on the goal.`,
   };
 }
 

@@ -20,7 +20,7 @@ import {
   type Solver,
   validateInputs,
 } from '../calculation';
-import { findNamedCadence, formatInCadence } from '../reading/cadences';
+import { convertToMonthly, findNamedCadence, formatInCadence } from '../reading/cadences';
 import type { Inputs } from '../reading/inputs';
 import type { TypedNumber } from '../reading/typedNumbers';
 import { createRateVariation } from './growthInputs';
@@ -72,7 +72,7 @@ export const withdrawalSolver: Solver = {
   ],
   cue: /income|withdraw|draw|spend|\blast|run out|live on|paycheck|nest egg|retire|rule|\bpay\b|swr|fire/,
   readWording: (text) => ({
-    ...(/\b(?:earning nothing|no (?:growth|interest))/.test(text) && { returnPct: 0 }),
+    ...(/\b(?:earn\w* nothing|no (?:growth|interest))/.test(text) && { returnPct: 0 }),
     ...(/\bwhat(?:'?s| is) safe|\bthe most\b|\b(?:what|how much) (?:can|could) \w+ (?:safely )?(?:spend|take|draw|withdraw)/.test(
       text,
     ) && { monthlyIncome: undefined }),
@@ -93,7 +93,13 @@ function markReturnRate(numbers: TypedNumber[]): TypedNumber[] {
 }
 
 /** The balance that an earlier calculation ended with, or else the income that it was about. */
-export function carryBalance({ endValue, amount, monthlyIncome, inflationPct }: Inputs): Inputs {
+export function carryBalance(
+  { endValue, amount, targetAmount, monthlyIncome, inflationPct }: Inputs,
+  text: string,
+): Inputs {
+  // "To withdraw that each year" makes the earlier result the income.
+  const cadence = /\b(?:withdraw|spend|take) that\b/.test(text) && findNamedCadence(text);
+  if (cadence && targetAmount) return { monthlyIncome: convertToMonthly(targetAmount, cadence) };
   const isAboutIncome =
     endValue === undefined && (amount === undefined || inflationPct !== undefined);
   return isAboutIncome && monthlyIncome ? { monthlyIncome } : { amount: endValue ?? amount };
