@@ -7,20 +7,18 @@ export const VALUATION_LABELS = ['undervalued', 'fair', 'overvalued', 'not_compu
 export const valuationLabelSchema = z.enum(VALUATION_LABELS);
 export type ValuationLabel = z.infer<typeof valuationLabelSchema>;
 
-const notComputableReasonSchema = z.enum([
-  'etf',
-  'not_common_stock',
-  'depositary_receipt',
-  'no_cik',
-  'too_few_years',
-  'non_usd_currency',
-  'cash_flow_missing',
-  'capex_missing',
-  'latest_fcf_not_positive',
-  'share_count_missing',
-  'price_missing',
-]);
-export type NotComputableReason = z.infer<typeof notComputableReasonSchema>;
+export type NotComputableReason =
+  | 'etf'
+  | 'not_common_stock'
+  | 'depositary_receipt'
+  | 'no_cik'
+  | 'too_few_years'
+  | 'non_usd_currency'
+  | 'cash_flow_missing'
+  | 'capex_missing'
+  | 'latest_fcf_not_positive'
+  | 'share_count_missing'
+  | 'price_missing';
 
 /** One fiscal year in the reporting currency. A figure that the filing lacks is null, never 0. */
 export const financialYearSchema = z.object({
