@@ -1,7 +1,10 @@
 import type { CoachCard } from '@keelson/core/api/coach-cards/coachCard';
+import { TOPICS } from '@keelson/server/features/coach/understanding/topics';
 
-import { askCoach, createThread } from './coachClient';
+import { answerRoutedThreadAs } from './routedThread';
 import type { TestServer } from './testServer';
+
+const PERSONAL_INTENTS = ['suggestion', 'goal_projection', 'portfolio_analysis'] as const;
 
 const FUNDED = { monthly_expenses: '2000', emergency_savings: '6000', debts: [] };
 export const WITH_CARD = {
@@ -25,9 +28,25 @@ type UserOptions = {
   holdings?: Record<string, number>;
 };
 
-type Answer = { text: string; headline: string; cards: CoachCard[] };
+type Answer = {
+  user: Awaited<ReturnType<TestServer['createUser']>>;
+  text: string;
+  headline: string;
+  cards: CoachCard[];
+};
 
-/** The returned function asks `questions` in one thread of a new user, and returns the last answer. */
+function convertToRoutedTurn(question: string, index: number): string {
+  const [topic] = question.split(' | ');
+  const intent = PERSONAL_INTENTS.find((candidate) =>
+    TOPICS[candidate].some((name) => name === topic),
+  );
+  return `${index > 0 ? '+ ' : ''}${intent} ${question}`;
+}
+
+/**
+ * The returned function asks `questions` in one thread of a new user, and returns the last answer.
+ * A question is `topic | text`, and follows up on the one before it.
+ */
 export function setUpPlanningConversation(
   server: TestServer,
 ): (questions: string[], options?: UserOptions) => Promise<Answer> {
@@ -41,9 +60,11 @@ export function setUpPlanningConversation(
     for (const [symbol, value] of Object.entries(holdings)) {
       await user.post('/holdings', { symbol, quantity: value / 100, avg_cost: 80 });
     }
-    const threadId = await createThread(user);
-    for (const question of questions.slice(0, -1)) await askCoach(user, question, { threadId });
-    const { text, message } = await askCoach(user, questions.at(-1) ?? '', { threadId });
-    return { text, headline: text.split('**')[1] ?? '', cards: message.cards };
+    const { text, cards } = await answerRoutedThreadAs(
+      server,
+      user,
+      questions.map(convertToRoutedTurn),
+    );
+    return { user, text, headline: text.split('**')[1] ?? '', cards };
   };
 }

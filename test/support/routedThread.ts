@@ -14,9 +14,17 @@ const STORED_TURN_COUNT = 8;
  * returns the last result. A turn is `intent topic | text`, with `+ ` before a follow-up.
  */
 export async function answerRoutedThread(server: TestServer, ...turns: string[]) {
+  return answerRoutedThreadAs(server, await server.createUser(), turns);
+}
+
+/** Like `answerRoutedThread`, for an existing `user`. */
+export async function answerRoutedThreadAs(
+  server: TestServer,
+  user: { id: string },
+  turns: string[],
+) {
   const dependencies = { ...server.dependencies, ...server.services };
   const { parseText } = createQuestionRouter(dependencies);
-  const user = await server.createUser();
   const history = { questions: [], turns: [], exchanges: [] };
   let result;
   for (const turn of turns) {
@@ -37,6 +45,7 @@ export async function answerRoutedThread(server: TestServer, ...turns: string[])
     const { answeredQuestions } = await prepareAnswer(dependencies, attempt, [question]);
     result = shortenRepeatedAnswer(answeredQuestions[0], history);
     history.turns = [...history.turns, { question, cards: result.cards }].slice(-STORED_TURN_COUNT);
+    history.questions.push(question);
     history.exchanges.push({ question: text, answer: result.text });
   }
   return result;

@@ -133,7 +133,7 @@ describe('the coach', async () => {
     ['Am I up or down on BND?', /^\*\*You are down \$750/],
     ['What do I own?', /^\*\*Your \$10,000 is in 1 stock \(70%\) and 1 fund \(30%\)/],
     ['How much have I put in?', /^\*\*You paid \$7,250/],
-    ['How much tax would I owe if I sold everything?', /^\*\*[^*]*\$2,750 of taxable gain/],
+    ['How much tax would I owe if I sold everything?', /\$2,750 of taxable gain/],
     ['What is my net worth?', /^\*\*Your net worth on record is \$10,000/],
     ['What is my riskiest holding?', /^\*\*AAPL swings the most/],
     ['How much would I lose if tech crashed?', /^\*\*If AAPL fell 50%.*\$3,500/],

@@ -95,9 +95,9 @@ export async function answerPortfolioAnalysis(
     return requestPortfolioAccess(question, offer, STARTING_QUESTIONS);
   }
   const suggestedRisk =
-    question.topic === 'stress_loss' && describeSuggestedRisk(question, context.history);
+    question.topic === 'stress_loss' && describeSuggestedRisk(question, { ...context, investor });
   if (suggestedRisk) {
-    const text = `**${suggestedRisk}** That is the worse of 2008 and 2022. Broad funds have recovered from falls so far, but it can take years.`;
+    const text = `**${suggestedRisk}** That goes by the worse of 2008 and 2022, and a future year could be worse.`;
     return {
       ...createTextResult(text, listFollowUps(question.topic, context.history)),
       sources: [STRESS_YEAR_SOURCE],
@@ -139,7 +139,7 @@ function resolvePronoun(question: AnalysisRequest['question']): AnalysisRequest[
   const isAboutLastSecurity =
     topic === 'stress_loss' &&
     symbols.length === 0 &&
-    /\b(?:if|say) (?:it|that)\b(?! all)|\b(?:in|for) it\b|\bit (?:drops|falls)\b/i.test(text);
+    /\b(?:if|say) (?:it|that)\b(?! all)|\b(?:in|for) it\b|\bit (?:drops|falls|do)\b/i.test(text);
   const lastSymbols = listQuestionChain(question).find((link) => link.symbols.length > 0)?.symbols;
   return isAboutLastSecurity && lastSymbols ? { ...question, symbols: lastSymbols } : question;
 }

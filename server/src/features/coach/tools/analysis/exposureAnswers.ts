@@ -18,7 +18,7 @@ import {
   applyAllocation,
   calculateDrift,
 } from '@keelson/core/planning/allocation';
-import { FUND_ROLE_PHRASES } from '@keelson/core/planning/labels';
+import { describeAllocation, FUND_ROLE_PHRASES } from '@keelson/core/planning/labels';
 import { DRIFT_THRESHOLD_PCT } from '@keelson/core/planning/thresholds';
 
 import { findNamedAssetClass } from '../planning/mentions/assetClassMentions';
@@ -65,6 +65,11 @@ export function answerAllocation({ question, input }: AnalysisRequest): Analysis
     [
       /\b(?:dollars|how far|short of|most off|drift\w*)\b/i,
       describeClassGap(assetClass ?? underweightClass, input),
+    ],
+    [
+      /\bstock (?:percentage|share)|\b(?:percent|portion|much)\b.*\bstock|\b(?:split|ratio)\b/i,
+      !assetClass && `You hold ${describeAllocation(allocation)}.`,
+      `Your target is ${describeAllocation(input.targetAllocation)}.`,
     ],
   ];
   if (!assetClass) return { ...presentAssessment('allocation', assessment), details };

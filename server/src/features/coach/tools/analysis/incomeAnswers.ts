@@ -47,10 +47,16 @@ export function answerFees(request: AnalysisRequest): AnalysisAnswer {
   const assessment = assessMentionedHoldings(request, assessFees);
   if (!assessment) return answerPosition(request);
   const rows = assessment.chart?.kind === 'bars' ? assessment.chart.rows : [];
+  const averageFee = assessment.metrics.find(({ label }) => label === 'Average fee');
   const fees = rows.map(({ label, value }) => `${label} ${formatMetric(value, 'precise_pct')}`);
   return {
     ...presentAssessment('fees', assessment),
     details: [
+      [
+        /\b(?:average|ratio)\b/i,
+        averageFee &&
+          `Your average fee is ${formatMetric(averageFee.value, averageFee.format)} a year.`,
+      ],
       [
         /\b(?:most|highest|priciest|worst|biggest)\b/i,
         findSentence(assessment, /charges the most/),

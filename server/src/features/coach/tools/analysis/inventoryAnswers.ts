@@ -28,13 +28,15 @@ export function answerHoldings(request: AnalysisRequest): AnalysisAnswer {
   const summary = `Your ${formatMetric(Number(investor.portfolio.total_value), 'usd')} is in ${joinList(groups)}.`;
   return {
     text: Number.isFinite(typedCount) ? `**${list}** ${summary}` : `**${summary}** ${list}`,
-    details: continuesTopic(request.question)
-      ? [
-          [/\b(?:funds?|etfs?)\b/i, describeMembers(funds, 'funds')],
-          [/\b(?:stocks?|companies)\b/i, describeMembers(stocks, 'single stocks')],
-          [/\b(?:name|list|which|size|biggest)\b/i, list],
-        ]
-      : [],
+    details:
+      continuesTopic(request.question) ||
+      /^(?:which|what) (?:funds|etfs)/i.test(request.question.text)
+        ? [
+            [/\b(?:funds?|etfs?)\b/i, describeMembers(funds, 'funds')],
+            [/\b(?:stocks?|companies)\b/i, describeMembers(stocks, 'single stocks')],
+            [/\b(?:name|list|which|size|biggest)\b/i, list],
+          ]
+        : [],
     card: createValueCard(request),
   };
 }

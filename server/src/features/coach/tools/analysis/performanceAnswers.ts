@@ -118,7 +118,8 @@ export async function answerBenchmark(request: AnalysisRequest): Promise<Analysi
   const { question, input, context } = request;
   const recordedPeriod =
     question.lookback && (await loadRecordedPeriod(request, question.lookback));
-  const recorded = recordedPeriod ?? (await context.loadValueHistory?.('1Y')) ?? null;
+  const range = /\b(?:since i|all.time|whole time|longer)\b/i.test(question.text) ? 'All' : '1Y';
+  const recorded = recordedPeriod ?? (await context.loadValueHistory?.(range)) ?? null;
   return presentAssessment('benchmark', assessBenchmark(input, recorded));
 }
 

@@ -6,7 +6,7 @@ import { assessVolatility } from '@keelson/core/analysis/rules/volatility';
 import { formatCalendarDate } from '@keelson/core/formatting/dates';
 import { joinSentences } from '@keelson/core/formatting/text';
 import { findDrawdownPeriod } from '@keelson/core/risk/drawdownPeriod';
-import { calculateVolatility } from '@keelson/core/risk/riskStatistics';
+import { calculateMaxDrawdown, calculateVolatility } from '@keelson/core/risk/riskStatistics';
 import { orderBy } from 'es-toolkit';
 
 import {
@@ -81,7 +81,7 @@ export function answerDrawdown({ input }: AnalysisRequest): AnalysisAnswer {
   const assessment = assessDrawdown(input);
   const answer = presentAssessment('drawdown', assessment);
   if (!input.returnWindow) return answer;
-  const { dates, portfolioReturns } = input.returnWindow;
+  const { dates, portfolioReturns, benchmarkReturns } = input.returnWindow;
   const { peakIndex, troughIndex, recoveryIndex } = findDrawdownPeriod(portfolioReturns);
   const formatDate = (index: number): string =>
     formatCalendarDate(dates[index] ?? '', 'monthDayYear');
@@ -90,9 +90,12 @@ export function answerDrawdown({ input }: AnalysisRequest): AnalysisAnswer {
     recoveryIndex === null
       ? 'Your mix has not regained that high yet.'
       : `Your mix was back at its high by ${formatDate(recoveryIndex)}.`;
+  const isMilderThanMarket =
+    calculateMaxDrawdown(portfolioReturns) >= calculateMaxDrawdown(benchmarkReturns);
   const method = 'That replays today’s holdings, not your own trades.';
   return {
     ...answer,
+    verdict: `**${isMilderThanMarket ? 'That is milder than the market’s.' : 'That is deeper than the market’s.'}** ${findSentence(assessment, /S&P/)} ${assessment.action.text}`,
     details: [
       [/\b(?:recover\w*|back|over|underwater)\b/i, recovery, method],
       [/\b(?:when|dates?|how long|month|period|weeks)\b/i, fall, method],

@@ -10,12 +10,12 @@ import { joinList, joinSentences } from '@keelson/core/formatting/text';
 import { Decimal, sumDecimals } from '@keelson/core/math/decimal';
 import { applyAllocation, calculateCurrentAllocation } from '@keelson/core/planning/allocation';
 import { STRESS_YEAR_SOURCE, STRESS_YEARS } from '@keelson/core/planning/stressYears';
+import { calculateTargetAllocation } from '@keelson/core/planning/targetAllocation';
 
 import type { RoutedQuestion } from '../../understanding/question';
-import { countFigures } from '../../understanding/routeSubjects';
+import type { PlanningContext } from '../planning/planningContext';
 import type { Detail } from '../planning/wording/askedDetails';
 import { describeStressLoss } from '../planning/wording/riskSentences';
-import type { Turn } from '../tool';
 import { type AnalysisAnswer, type AnalysisRequest, presentAssessment } from './analysisAnswer';
 import { findMentionedSector } from './exposureAnswers';
 import { answerPosition, listMentionedHoldings } from './holdingAnswers';
@@ -36,9 +36,10 @@ export function answerStressLoss(request: AnalysisRequest): AnalysisAnswer {
   const assessment = assessStressLoss(input, year);
   const answer = { ...presentAssessment('stress_loss', assessment), sources: [STRESS_YEAR_SOURCE] };
   const typedDeclinePct =
-    question.rates[0]?.valuePct ??
-    question.amounts.find(({ value }) => value < 100)?.value ??
-    WORDED_DECLINES.find(([pattern]) => pattern.test(question.text))?.[1];
+    findDeclinePct(question) ??
+    (question.previous && /\bleft\b/i.test(question.text)
+      ? findDeclinePct(question.previous)
+      : undefined);
   const sector = findMentionedSector(request)?.sector;
   const holdings = sector
     ? input.holdings.filter(({ group }) => group === sector)
@@ -61,7 +62,7 @@ export function answerStressLoss(request: AnalysisRequest): AnalysisAnswer {
   const loss = exposure.times(declinePct).div(100);
   const lossPct = formatMetric(loss.times(100).div(input.investor.portfolio.total_value), 'pct');
   const explanation = joinSentences(
-    `That is ${lossPct} of your portfolio, since you have ${formatMetric(exposure, 'usd')} in ${subject}. It assumes that the rest holds steady.`,
+    `That is ${lossPct} of your portfolio, since you have ${formatMetric(exposure, 'usd')} in ${subject}. If the rest held steady, you would have about ${formatApproximateUsd(loss.neg().plus(input.investor.portfolio.total_value))} left.`,
     isMarketDecline && describeUnclassified(unclassifiedSymbols),
   );
   return {
@@ -73,19 +74,30 @@ export function answerStressLoss(request: AnalysisRequest): AnalysisAnswer {
 /** The loss in a bad year of the purchases or the mix just suggested; null after any other answer. */
 export function describeSuggestedRisk(
   question: RoutedQuestion,
-  history: readonly Turn[],
+  { history, investor }: PlanningContext,
 ): string | null {
   const lastQuestion = history.at(-1)?.question;
+  const typedAmount = question.amounts.find(({ value }) => value >= 100)?.value;
   const namesScenario =
-    countFigures(question) + question.symbols.length > 0 ||
+    findDeclinePct(question) !== undefined ||
+    question.symbols.length > 0 ||
     OWN_HOLDINGS_PATTERN.test(question.text);
-  if (lastQuestion?.intent !== 'suggestion' || namesScenario) return null;
+  if (namesScenario || (lastQuestion?.intent !== 'suggestion' && !typedAmount)) return null;
   // A lesson or a list of accounts leaves the suggested investments as they were.
   const turn = history.findLast(
-    ({ question: { topic }, cards }) =>
-      topic !== 'rationale' && !['lesson', 'account_order', undefined].includes(cards[0]?.type),
+    ({ question: { intent, topic }, cards }) =>
+      intent === 'suggestion' &&
+      topic !== 'rationale' &&
+      !['lesson', 'account_order', undefined].includes(cards[0]?.type),
   );
   const card = turn?.cards[0];
+  if (typedAmount && !(card?.type === 'plan' && Number(card.amount) === typedAmount)) {
+    const classValues = applyAllocation(
+      calculateTargetAllocation(investor),
+      new Decimal(typedAmount),
+    );
+    return describeStressLoss(`${formatExactUsd(typedAmount)} in your target mix`, classValues);
+  }
   if (card?.type === 'allocation_options' && turn?.question.topic !== 'market_fall') {
     const { allocation } = card.options.at(-1) ?? {};
     const value = new Decimal(card.stressed_value);
@@ -105,6 +117,14 @@ export function describeSuggestedRisk(
   return classifiedValue.gt(0)
     ? describeStressLoss(`the ${formatExactUsd(classifiedValue)} you invest`, classValues)
     : null;
+}
+
+function findDeclinePct({ text, rates, amounts }: RoutedQuestion): number | undefined {
+  return (
+    rates[0]?.valuePct ??
+    amounts.find(({ value }) => value < 100)?.value ??
+    WORDED_DECLINES.find(([pattern]) => pattern.test(text))?.[1]
+  );
 }
 
 function describeHoldings(holdings: readonly { symbol: string }[]): string {

@@ -1,5 +1,3 @@
-import { listOversizedHoldings } from '@keelson/core/planning/positionLimits';
-
 import type { RoutedQuestion } from '../../understanding/question';
 import type { Topic } from '../../understanding/topics';
 import type { ToolContext, ToolResult } from '../tool';
@@ -14,7 +12,8 @@ import { answerPersonally } from './answerPersonally';
 import { answerInGeneral } from './generalAnswers';
 import { classifyAmounts } from './mentions/amountRoles';
 import { extractRepaidDebts } from './mentions/debtMentions';
-import { findHorizon, findNamedGoal } from './mentions/goalMentions';
+import { findHorizonYears, findNamedGoal } from './mentions/goalMentions';
+import { findTypedRequest } from './mentions/moneyRequest';
 import { listRequestedAllocations } from './mentions/requestedAllocation';
 import { suggestAccountType } from './money/suggestAccountType';
 import { suggestAffordability } from './money/suggestAffordability';
@@ -25,14 +24,14 @@ import { suggestLaterSteps } from './money/suggestLaterSteps';
 import { suggestMoneyPlan } from './money/suggestMoneyPlan';
 import { suggestPurchaseTiming } from './money/suggestPurchaseTiming';
 import { suggestStarterPortfolio } from './money/suggestStarterPortfolio';
-import type { PlanningContext } from './planningContext';
+import { listQuestionChain, type PlanningContext } from './planningContext';
 import { projectQuestion } from './projection/answerGoalProjection';
 import { explainRationale } from './rationale/explainRationale';
 import { suggestProceedsUse } from './trades/suggestProceedsUse';
 import { suggestSaleTax } from './trades/suggestSaleTax';
-import { suggestSecurityTrade } from './trades/suggestSecurityTrade';
 import { suggestStockIdeas } from './trades/suggestStockIdeas';
 import { suggestWithdrawal } from './trades/suggestWithdrawal';
+import { suggestPurchase, suggestSale } from './trades/tradeSubjects';
 
 type TopicHandler = (
   question: RoutedQuestion,
@@ -106,7 +105,7 @@ function answerTopic(
   question: RoutedQuestion<'suggestion'>,
   context: PlanningContext,
 ): ReturnType<TopicHandler> {
-  const topic = resolveTopic(question);
+  const topic = resolveTopic(question, context);
   const isOnHold = TOPICS_THAT_NEED_PAY.includes(topic) && isOutOfWork(question, context.history);
   if (isOnHold) return suggestEmergencyFund(question, context);
   // After a projection, "I could add $200 a month" asks what that money does for the goal.
@@ -126,10 +125,18 @@ function answerTopic(
 }
 
 /** The routed topic can be a neighbour of the right one, which the figures and symbols reveal. */
-function resolveTopic(question: RoutedQuestion<'suggestion'>): Topic<'suggestion'> {
+function resolveTopic(
+  question: RoutedQuestion<'suggestion'>,
+  { investor }: PlanningContext,
+): Topic<'suggestion'> {
   const { topic, symbols } = question;
   if (topic === 'invest_amount' && /\bwhat (?:should|do|can) (?:i|we) sell\b/i.test(question.text))
     return 'raise_cash';
+  const followsRebalancing = listQuestionChain(question).some(
+    (link) => link.topic === 'rebalance' || link.topic === 'reduce_risk',
+  );
+  if (topic === 'raise_cash' && followsRebalancing && question.amounts.length === 0)
+    return 'rebalance';
   if (topic === 'sell_security' && /\btax/i.test(question.text)) return 'sale_tax';
   if (
     topic === 'debt_or_invest' &&
@@ -141,30 +148,14 @@ function resolveTopic(question: RoutedQuestion<'suggestion'>): Topic<'suggestion
     return question.previous && question.previous.topic !== 'buy_security' ? topic : 'buy_security';
   }
   // "I might need it in 2 years" dates the money under discussion.
-  const datesAmount = question.previous && findHorizon(question) && !findNamedGoal(question);
+  const datesAmount =
+    question.previous &&
+    findHorizonYears(question, investor.currentYear) &&
+    listQuestionChain(question).some(findTypedRequest) &&
+    !findNamedGoal(question);
   if (topic === 'situation_update' && datesAmount) return 'invest_amount';
   const asksAboutAmount = classifyAmounts(question).some(({ role }) => role === 'subject');
   return asksAboutAmount && TOPICS_OVERRULED_BY_AMOUNT.includes(topic) ? 'invest_amount' : topic;
-}
-
-function suggestPurchase(question: RoutedQuestion, context: PlanningContext): Promise<ToolResult> {
-  const symbols = [...question.symbols, ...question.proxySymbols];
-  const hasSubject = symbols.length + question.unknownSymbols.length > 0;
-  return !hasSubject && /\b(?:what|which|anything|something|stocks|funds)\b/i.test(question.text)
-    ? suggestMoneyPlan(question, context)
-    : suggestSecurityTrade({ side: 'buy', symbols }, question, context);
-}
-
-/** "What should I sell?" is about the most oversized holding, or else about drift. */
-function suggestSale(question: RoutedQuestion, context: PlanningContext): Promise<ToolResult> {
-  const symbols = [...question.symbols, ...question.proxySymbols];
-  if (symbols.length + question.unknownSymbols.length > 0) {
-    return suggestSecurityTrade({ side: 'sell', symbols }, question, context);
-  }
-  const [oversizedHolding] = listOversizedHoldings(context.investor);
-  return oversizedHolding
-    ? suggestSecurityTrade({ side: 'sell', symbols: [oversizedHolding.symbol] }, question, context)
-    : suggestRebalancing(question, context);
 }
 
 /** Answers the thread's last planning question again with the new facts, or gives the next step. */
@@ -174,20 +165,26 @@ async function answerSituationUpdate(
 ): Promise<ToolResult> {
   const lastQuestion = extractRepaidDebts(question.text)?.length
     ? undefined
-    : context.history.map((turn) => turn.question).findLast(isPlanningRequest);
+    : context.history
+        .map((turn) => turn.question)
+        .findLast((earlier) => isPlanningRequest(earlier, context));
   const updatedQuestion = lastQuestion && {
     ...lastQuestion,
     text: `${lastQuestion.text} ${question.text}`,
+    amounts: [
+      ...lastQuestion.amounts,
+      ...classifyAmounts(question).filter(({ role }) => role === 'pension'),
+    ],
   };
   const result =
     (await answerAgain(updatedQuestion, context)) ?? (await suggestMoneyPlan(question, context));
   return { ...result, text: acknowledgeUpdate(result, question, context) };
 }
 
-function isPlanningRequest(question: RoutedQuestion): boolean {
+function isPlanningRequest(question: RoutedQuestion, context: PlanningContext): boolean {
   if (question.intent !== 'suggestion')
     return question.intent === 'goal_projection' && question.topic !== 'assumptions';
-  const topic = resolveTopic(question as RoutedQuestion<'suggestion'>);
+  const topic = resolveTopic(question as RoutedQuestion<'suggestion'>, context);
   return topic !== 'situation_update' && topic !== 'rationale';
 }
 

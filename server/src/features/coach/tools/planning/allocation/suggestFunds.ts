@@ -11,7 +11,7 @@ import { calculateTargetAllocation } from '@keelson/core/planning/targetAllocati
 import type { RoutedQuestion } from '../../../understanding/question';
 import type { ToolResult } from '../../tool';
 import { FOLLOW_UPS } from '../followUps';
-import { findNamedAssetClass } from '../mentions/assetClassMentions';
+import { findDiscussedAssetClass } from '../mentions/assetClassMentions';
 import { parseMoneyRequest } from '../mentions/moneyRequest';
 import type { PlanningContext } from '../planningContext';
 import { composeSuggestion } from '../wording/composeSuggestion';
@@ -64,7 +64,7 @@ function describeChoice(
 ): [headline: string, reason: string] {
   const { text } = question;
   const { portfolio, profile } = investor;
-  const role = /\bdividend/i.test(text) ? 'dividend_stocks' : findNamedAssetClass(text);
+  const role = /\bdividend/i.test(text) ? 'dividend_stocks' : findDiscussedAssetClass(question);
   if (role) {
     const { fund, alternative } = selectFund(role, portfolio.holdings);
     return [

@@ -35,7 +35,7 @@ import { describeNeeds, describePrerequisite } from '../wording/situationSentenc
 import { compareAllocations, describePortfolioRisk } from './allocationComparison';
 
 const NO_SALE_PATTERN =
-  /\b(?:do(?:es)?n.?t|do not|not|without|never|no|zero|avoid|won.?t|can.?t|refuse)\b.{0,16}\b(?:sell|tax|gain)|\b(?:stop (?:buying|adding)|avoid (?:that|it)|slow(?:ly)?|gradually|over time|tax[- ]free|dilute|(?:new|fresh|monthly) (?:money|cash)|deposits|contributions)\b/i;
+  /\b(?:do(?:es)?n.?t|do not|not|without|never|no|zero|avoid|won.?t|can.?t|refuse)\b.{0,16}\b(?:sell|tax|gain)|\b(?:stop (?:buying|adding)|slow(?:ly)?|gradually|over time|tax[- ]free|dilute|(?:new|fresh|monthly) (?:money|cash)|deposits|contributions)\b/i;
 const MAX_NAMED_SYMBOL_COUNT = 3;
 
 export function suggestRebalancing(
@@ -144,6 +144,11 @@ function describeCorrection(plan: MoneyPlan): string {
 function listSaleDetails({ sales }: MoneyPlan): Detail[] {
   return [
     SHELTERED_SALE_DETAIL,
+    [
+      /\bwhich\b|\bwhat (?:exactly|goes|gets|would i sell)|\blists?\b/i,
+      `I would sell ${joinList(sales.map(({ holding }) => holding.symbol))}.`,
+      'The amounts are below, largest first.',
+    ],
     [
       /\b(?:smallest|minimum|most important|step one|first|one (?:move|purchase)|half|halve|halfway|years|stages)\b/i,
       `Start with the sale that matters most: ${describeSales(sales.slice(0, 1))}.`,

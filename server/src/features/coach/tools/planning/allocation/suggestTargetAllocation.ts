@@ -11,7 +11,7 @@ import { GOAL_PHRASES } from '@keelson/core/profile/labels';
 
 import type { RoutedQuestion } from '../../../understanding/question';
 import type { ToolResult } from '../../tool';
-import { findNamedAssetClass } from '../mentions/assetClassMentions';
+import { findDiscussedAssetClass } from '../mentions/assetClassMentions';
 import { findUndatedNamedGoal } from '../mentions/goalMentions';
 import { parseMoneyRequest } from '../mentions/moneyRequest';
 import { SHORT_HORIZON_REASON } from '../money/planSentences';
@@ -37,7 +37,7 @@ export function suggestTargetAllocation(
   const comparison = compareAllocations(investor);
   const { current, target } = comparison;
   const undatedGoal = findUndatedNamedGoal(question, investor);
-  const assetClass = findNamedAssetClass(question.text);
+  const assetClass = findDiscussedAssetClass(question);
   const text = composeSuggestion(
     {
       headline: assetClass
@@ -50,7 +50,7 @@ export function suggestTargetAllocation(
       ],
       details: [
         [
-          /\b(?:change|evolve|older|as i age|over time|revisit|by then|dial\w* down|get safer|on the day)\b/i,
+          /\b(?:change|evolve|shift\w*|older|as i age|over time|revisit|by then|dial\w* down|get safer|on the day)\b/i,
           ...describeGlidePath(investor),
         ],
       ],

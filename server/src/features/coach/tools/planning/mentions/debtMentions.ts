@@ -1,10 +1,12 @@
 import type { Debt, DebtType, Situation } from '@keelson/core/api/situation';
 import { Decimal } from '@keelson/core/math/decimal';
+import { listOpenDebts } from '@keelson/core/planning/fundingNeeds';
 import { ASSUMED_APR_PCT } from '@keelson/core/planning/thresholds';
 import { findMatchingDebt } from '@keelson/core/planning/typedFacts';
 
 import type { RoutedQuestion } from '../../../understanding/question';
-import { classifyAmounts, getMentionPhrase, isBareRate } from './amountRoles';
+import { classifyAmounts, getMentionPhrase } from './amountRoles';
+import { isBareRate } from './bareNumbers';
 
 const DEBT_TYPE_PATTERNS: [DebtType, RegExp][] = [
   ['credit_card', /\b(?:cards?|cc|visa|amex|mastercard)\b/i],
@@ -17,6 +19,7 @@ const NON_DEBT_RATE_PATTERN =
   /\b(?:drop\w*|fell|falls?|down|earns?|get|returns?|match(?:es)?|pays|yields?)(?: of| up to)? #|# (?:returns?|match|raise|bonus|yield|apy|in stocks|savings)/;
 const NO_DEBT_PATTERN =
   /\b(?:no|zero|(?:don['’]?t|do not) have(?: any)?) debts?\b|\b(?:am|i?m|are) debt[- ]free\b/i;
+const FURTHER_DEBT_PATTERN = /\b(?:also|too|another|owe my|loan|bill)\b/i;
 const PAID_OFF_PATTERN = /\b(?:paid off|cleared) (?:my|the|our) ((?:\w+ ?){1,2})/i;
 
 export function findDebtType(text: string): DebtType | undefined {
@@ -47,6 +50,7 @@ export function extractDebts(question: RoutedQuestion, situation: Situation): De
       findDebtType(phrase) ??
       findSharedDebtType(question.text, balances.length) ??
       findDiscussedDebtType(question) ??
+      findCorrectedDebt(question, situation)?.type ??
       'other';
     const typedRatePct =
       ratesPct.length >= balances.length
@@ -63,9 +67,20 @@ export function extractDebts(question: RoutedQuestion, situation: Situation): De
 
 /** In "should I overpay my mortgage?", then "it's at 5.75%", the figures are the mortgage's. */
 function findDiscussedDebtType({ topic, text, previous }: RoutedQuestion): DebtType | undefined {
-  const isAboutSameDebt =
-    topic === 'situation_update' && !/\b(?:also|too|another|owe|loan|bill)\b/i.test(text);
+  const isAboutSameDebt = topic === 'situation_update' && !FURTHER_DEBT_PATTERN.test(text);
   return isAboutSameDebt ? findDebtType(previous?.text ?? '') : undefined;
+}
+
+/** "No, it's 4,500 now" corrects the costliest debt instead of adding one. */
+function findCorrectedDebt(
+  { topic, text }: RoutedQuestion,
+  situation: Situation,
+): Debt | undefined {
+  const isCorrection =
+    topic === 'situation_update' &&
+    /\b(?:now|down to|up to|only)\b/i.test(text) &&
+    !FURTHER_DEBT_PATTERN.test(text);
+  return isCorrection ? listOpenDebts(situation)[0] : undefined;
 }
 
 /** A type named away from the amounts applies to a sole balance, or as a plural to all of them. */

@@ -38,7 +38,7 @@ export function findUndatedNamedGoal(
 }
 
 /** The duration that says when money is needed. In a follow-up, a bare "8 years" does. */
-export function findHorizon({ durations, previous }: RoutedQuestion): DurationMention | undefined {
+function findHorizon({ durations, previous }: RoutedQuestion): DurationMention | undefined {
   return durations.find((mention) => {
     const phrase = getMentionPhrase(mention);
     return !NON_HORIZON_PATTERN.test(phrase) && (previous !== null || HORIZON_PATTERN.test(phrase));

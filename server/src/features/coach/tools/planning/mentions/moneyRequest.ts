@@ -1,11 +1,16 @@
 import { Decimal } from '@keelson/core/math/decimal';
 import { calculateMonthlySurplus } from '@keelson/core/planning/affordability';
+import {
+  calculateExcessSavings,
+  getEmergencyFundMonthCount,
+} from '@keelson/core/planning/fundingNeeds';
 import { listDatedGoals } from '@keelson/core/planning/goals';
 import type { Investor } from '@keelson/core/planning/investor';
 import type { MoneyRequest } from '@keelson/core/planning/moneyPlan';
 import { takeWhile } from 'es-toolkit';
 
 import type { AmountMention, RoutedQuestion } from '../../../understanding/question';
+import type { Topic } from '../../../understanding/topics';
 import { listQuestionChain } from '../planningContext';
 import {
   type AmountRole,
@@ -18,6 +23,8 @@ import { asksAboutSavings } from './threadFacts';
 
 const EXAMPLE_AMOUNT = 1000;
 const MIN_AMOUNT = 0.01;
+const TOPICS_WITHOUT_AMOUNT: readonly Topic[] = ['situation_update', 'next_step'];
+const REMAINDER_PATTERN = /\bthe (?:other|rest|remainder|extra|surplus|leftover)\b/i;
 const ALTERNATIVE_PATTERN =
   /\b(?:or|not|instead|between|of (?:it|that|my|the))\b|\dk?(?:-| to )\$?\d/i;
 
@@ -35,11 +42,34 @@ export function parseMoneyRequest(
     (earlier, link) => findTypedRequest(link) ?? (earlier && scaleRequest(earlier, link.text)),
     undefined,
   );
+  const request = typedRequest ?? findSpareSavingsRequest(question, investor);
+  // "The other $4,500" is not for the goal that the rest was for.
+  const remainderIndex = chain.findIndex(({ text }) => REMAINDER_PATTERN.test(text));
+  const sameMoneyChain = remainderIndex === -1 ? chain : chain.slice(0, remainderIndex + 1);
   return {
-    ...(typedRequest ? { ...typedRequest, origin: 'question' } : getDefaultRequest(investor)),
-    earmark: chain.map((link) => findEarmark(link, investor)).find(Boolean),
+    ...(request ? { ...request, origin: 'question' } : getDefaultRequest(investor)),
+    // "A baby is due in six months" dates no money.
+    earmark: sameMoneyChain
+      .filter((link) => typedRequest || !TOPICS_WITHOUT_AMOUNT.includes(link.topic))
+      .map((link) => findEarmark(link, investor))
+      .find(Boolean),
     preferredSymbol: [...question.symbols, ...question.proxySymbols][0],
   };
+}
+
+/** After a turn about savings, "what do I do with it?" means what exceeds the emergency fund. */
+function findSpareSavingsRequest(
+  { text, previous }: RoutedQuestion,
+  { situation }: Investor,
+): MoneyRequest | undefined {
+  const followsSavings =
+    previous &&
+    (previous.topic === 'emergency_fund' ||
+      classifyAmounts(previous).some(({ role }) => role === 'savings'));
+  const refersToSavings =
+    followsSavings && (REMAINDER_PATTERN.test(text) || /\bwith (?:it|that)\b/i.test(text));
+  const amount = calculateExcessSavings(situation, getEmergencyFundMonthCount(situation));
+  return refersToSavings && amount.gt(0) ? { amount, cadence: 'once' } : undefined;
 }
 
 /** The suggestions in the chain of `question` that are about the same money, newest first. */

@@ -113,7 +113,10 @@ function selectGoal(question: RoutedQuestion, investor: Investor): Goal {
   const defaultGoal = investor.profile.goals.includes('retirement')
     ? 'retirement'
     : listDatedGoals(investor)[0]?.goal;
-  return parseMoneyRequest(question, investor).earmark?.goal ?? defaultGoal ?? 'other';
+  const earlierGoal = question.previous ? findNamedGoal(question.previous) : undefined;
+  return (
+    parseMoneyRequest(question, investor).earmark?.goal ?? earlierGoal ?? defaultGoal ?? 'other'
+  );
 }
 
 function describeChoice(

@@ -1,5 +1,5 @@
 import { calculateLoan } from '@keelson/core/calculators/debt';
-import type { OptionalSentence } from '@keelson/core/formatting/text';
+import { joinList, type OptionalSentence } from '@keelson/core/formatting/text';
 import { Decimal } from '@keelson/core/math/decimal';
 import {
   calculateMonthlySurplus,
@@ -8,13 +8,14 @@ import {
 import { fundGoals, projectGoal } from '@keelson/core/planning/goalProjection';
 import type { Investor } from '@keelson/core/planning/investor';
 import type { MoneyRequest } from '@keelson/core/planning/moneyPlan';
+import { compact } from 'es-toolkit';
 
 import type { RoutedQuestion } from '../../../understanding/question';
 import type { ToolResult } from '../../tool';
 import { describePortfolioRisk } from '../allocation/allocationComparison';
 import { buildLessonResult } from '../lessonResult';
 import { findTypedRequest } from '../mentions/moneyRequest';
-import { listQuestionChain, type PlanningContext } from '../planningContext';
+import { continuesTopic, listQuestionChain, type PlanningContext } from '../planningContext';
 import { describeChange } from '../projection/projectionSentences';
 import { composeSuggestion } from '../wording/composeSuggestion';
 import { describeAvoidedLoss } from '../wording/riskSentences';
@@ -68,7 +69,16 @@ function findExpense(
   const asksForLimit = /\b(?:how much|the most|max\w*|range|budget|what can i)\b/i.test(
     question.text,
   );
-  return typedExpense ?? (asksForLimit ? undefined : earlierExpenses.find(Boolean));
+  const earlierExpense = earlierExpenses.find(Boolean);
+  if (!typedExpense) return asksForLimit ? undefined : earlierExpense;
+  // After "$550 a month?", "what about 400?" is monthly too.
+  const keepsCadence =
+    earlierExpense?.cadence === 'monthly' &&
+    continuesTopic(question) &&
+    question.amounts[0]?.followingText === '' &&
+    typedExpense.amount.lte(earlierExpense.amount.times(2));
+  const isRecurring = keepsCadence || /(?<!down )\b(?:payment|rent)\b/i.test(question.text);
+  return isRecurring ? { ...typedExpense, cadence: 'monthly' } : typedExpense;
 }
 
 /** What `reduction` does to the success probability of the nearest goal that has a target. */
@@ -89,6 +99,13 @@ function describeGoalEffect(
   return describeChange(projectGoal(reducedGoal, investor), projectGoal(goal, investor));
 }
 
+/** The latest message that says what is being bought, unlike "what about 1,800?". */
+function findPurchaseText(question: RoutedQuestion): string {
+  const namesPurchase = ({ text, topic }: RoutedQuestion): boolean =>
+    topic !== 'situation_update' && (HOUSING_PATTERN.test(text) || /\ban? (?!month)/i.test(text));
+  return listQuestionChain(question).find(namesPurchase)?.text ?? '';
+}
+
 function assessExpense(
   expense: MoneyRequest | undefined,
   question: RoutedQuestion,
@@ -99,20 +116,24 @@ function assessExpense(
   const isCoveredBySavings =
     expense?.cadence === 'once' && expense.amount.lte(calculateSpareSavings(situation));
   if (expense && isCoveredBySavings) return assessSingleExpense(expense.amount, investor);
+  const isHousing =
+    situation.monthly_income !== null && HOUSING_PATTERN.test(findPurchaseText(question));
+  if (isHousing && expense?.amount.gte(MIN_HOME_PRICE))
+    return assessHomePrice(expense.amount, situation);
+  const isPayment =
+    !expense || expense.cadence === 'monthly' || expense.amount.lt(situation.monthly_income ?? 0);
+  if (isHousing && isPayment) return assessHousingPayment(expense?.amount, situation);
   if (!surplus) {
+    const missingFacts = compact([
+      situation.monthly_income === null && 'bring home',
+      situation.monthly_expenses === null && 'spend',
+    ]);
     return {
-      headline: 'Tell me what you bring home and spend each month, and I can check.',
+      headline: `Tell me what you ${joinList(missingFacts)} each month, and I can check.`,
       reason: 'It fits if you can pay for it without card debt or your emergency fund.',
     };
   }
-  const isHousing = listQuestionChain(question)
-    .slice(0, 2)
-    .some(({ text }) => HOUSING_PATTERN.test(text));
-  if (isHousing && expense?.cadence !== 'once')
-    return assessHousingPayment(expense?.amount, situation);
   if (!expense) return describeSpendingRoom(situation);
-  if (isHousing && expense.amount.gte(MIN_HOME_PRICE))
-    return assessHomePrice(expense.amount, situation);
   return expense.cadence === 'once'
     ? assessSingleExpense(expense.amount, investor)
     : assessMonthlyExpense(expense.amount, surplus, situation);

@@ -14,7 +14,8 @@ const RETIREMENT_SOURCE_PATTERN =
 const SAVINGS_SOURCE_PATTERN =
   /\b(?:use|using|from|with|dip into|drain|empty|raid|throw)\b.{0,12}\b(?:savings|emergency fund)/i;
 const SPLIT_PATTERN = /\b(?:split\w*|half|do both|of (?:both|each)|50.50)\b/i;
-const SALE_SOURCE_PATTERN = /\b(?:sell|cash out|liquidate)/i;
+const SALE_SOURCE_PATTERN =
+  /\b(?:sell|cash out|liquidate|(?:use|from) (?:my |the )?(?:investments|brokerage|stocks|shares))/i;
 
 /** Without `plan`, the debt is repaid from the monthly amount. */
 type Payoff = { headline: string; plan?: MoneyPlan };

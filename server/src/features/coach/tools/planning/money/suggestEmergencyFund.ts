@@ -82,6 +82,11 @@ export function suggestEmergencyFund(
             'Count only what is safe and within reach in days: savings, a money market fund or Treasury bills.',
             'Investments and credit can fail you just when you need them.',
           ],
+          [
+            /\b(?:both|while still|enough to start)\b/i,
+            'Once you have one month saved and no costly debt, a little of both is fine.',
+            'I would still send most of it to savings until they are full.',
+          ],
           [COVERAGE_PATTERN, coverage],
           [DURATION_QUESTION_PATTERN, fundingTime],
           [

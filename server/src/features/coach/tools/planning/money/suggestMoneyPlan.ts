@@ -80,7 +80,7 @@ export async function suggestMoneyPlan(
       describeDeficit(investor),
       plan.purchases.length > 0
         ? describePlanFit(plan, context)
-        : !isFamiliar && describeFirstPayment(plan),
+        : !isFamiliar && request.cadence === 'once' && describeFirstPayment(plan),
       !secondPlan &&
         (!isFamiliar || request.cadence === 'monthly') &&
         describeOutlook(plan, investor),

@@ -23,7 +23,7 @@ const DEFAULT_INSTALLMENT_COUNT = 3;
 const MAX_INSTALLMENT_COUNT = 12;
 
 const PHASING_PATTERN =
-  /\b(?:lump|at once|one (?:go|day|shot)|same day|all (?:now|today|in)|whole|spread\w*|gradual\w*|dollar[- ]cost|dca|averag\w+|stagger|phase|drip|trickle|ease|tiptoe|slow\w*|split\w*|bit|half|thirds?|quarter|chunks?|parts|tranches|installments?|schedule|over|(?:per|a|each) month)\b/i;
+  /\b(?:lump|at once|one (?:go|day|shot)|same day|all (?:now|today|in)|whole|spread\w*|gradual\w*|dollar[- ]cost|dca|averag\w+|stagger|phase|drip|trickle|ease|tiptoe|slow\w*|split\w*|bit|half|thirds?|quarter|chunks?|parts|smaller|tranches|installments?|schedule|over|(?:per|a|each) month)\b/i;
 
 /** Answers "all at once or spread out?" and "should I wait for a dip?". */
 export function suggestPurchaseTiming(

@@ -26,7 +26,7 @@ const SAVING_PATTERN = /\b(?:sav\w+|invest\w*|contribut\w+|put\w*(?: in| away)?)
 const LUMP_SUM_PATTERN =
   /# (?:now|today|bonus|lump|once|inheritance)|\b(?:inherit\w*|lump sum(?: of)?|one[- ]time) #/;
 const SPENDING_PATTERN =
-  /\b(?:on|want|need|withdraw|draw|take(?: out)?) #|# (?:in retirement|(?:of |in )?income)/;
+  /\b(?:on|want|need|have|get|for|withdraw|draw|take(?: out)?) #|# (?:in retirement|(?:of |in )?income)/;
 const WITHDRAWAL_PATTERN = /\b(?:take|took|pull) out #|\bwithdraw #/;
 const BALANCE_PATTERN =
   /(?<!\b(?:will|can|could|would|to|till|until|before) )\b(?:i|we) (?:have|got) #/;

@@ -2,7 +2,7 @@ import { coachCardSchema } from '@keelson/core/api/coach-cards/coachCard';
 import fc from 'fast-check';
 import { expect, it } from 'vitest';
 
-import { askCoach, createThread } from '../../../../../../../test/support/coachClient';
+import { setUpPlanningConversation } from '../../../../../../../test/support/planningConversation';
 import { setUpTestServer } from '../../../../../../../test/support/setUpTestServer';
 import {
   createTestInvestor,
@@ -14,6 +14,9 @@ import { projectQuestion } from './answerGoalProjection';
 
 const server = await setUpTestServer();
 
+const askRouted = setUpPlanningConversation(server);
+
+const UNKNOWN_FACTS = { monthly_expenses: null, emergency_savings: null, debts: null };
 const SITUATION = {
   birth_year: 1987,
   monthly_expenses: '3500',
@@ -22,46 +25,52 @@ const SITUATION = {
   goal_targets: { retirement: { target_amount: '900000' } },
 };
 
-/** Asks `questions` in one thread and returns the last answer. */
 async function askInTurn(questions: string[], situation = SITUATION) {
-  const user = await server.createUser();
-  await user.put('/profile/situation', situation);
-  const threadId = await createThread(user);
-  const answers = [];
-  for (const question of questions) answers.push(await askCoach(user, question, { threadId }));
-  const { text, message } = answers.at(-1);
-  return { user, text, cards: message.cards, projection: message.cards[0].projection };
+  const answer = await askRouted(questions, { situation: { ...UNKNOWN_FACTS, ...situation } });
+  return { ...answer, projection: answer.cards[0].projection };
 }
 
 it('shows the same projection as My plan', async () => {
-  const { user, projection } = await askInTurn(['Am I on track?']);
+  const { user, projection } = await askInTurn(['on_track | Am I on track?']);
   expect((await user.get('/plan')).body.goals[0]).toMatchObject(projection);
 });
 
 it.each([
-  [['can I retire at 60?'], { target_year: 2047 }],
-  [['can I retire at 60?', 'what about 62'], { target_year: 2049, target_amount: '900000' }],
-  [['what if i retire 5 years later'], { target_year: 2057 }],
-  [['what if I save $200 more?'], { scenario: { monthly_contribution: '1200' } }],
-  [['what if i stop saving'], { scenario: { monthly_contribution: '0' } }],
+  [['retirement_age | can I retire at 60?'], { target_year: 2047 }],
   [
-    ['can I retire at 60?', 'What if I save $200 more?'],
+    ['retirement_age | can I retire at 60?', 'retirement_age | what about 62'],
+    { target_year: 2049, target_amount: '900000' },
+  ],
+  [['retirement_age | what if i retire 5 years later'], { target_year: 2057 }],
+  [
+    ['contribution_change | what if I save $200 more?'],
+    { scenario: { monthly_contribution: '1200' } },
+  ],
+  [['contribution_change | what if i stop saving'], { scenario: { monthly_contribution: '0' } }],
+  [
+    ['retirement_age | can I retire at 60?', 'contribution_change | What if I save $200 more?'],
     { target_year: 2047, scenario: { monthly_contribution: '1200' } },
   ],
-  [['what if i add a 50k inheritance'], { assigned_assets: '250000' }],
-  [['what if i got a 50k inheritance'], { assigned_assets: '250000' }],
-  [['what will my portfolio be worth in 10 years', 'and in 30?'], { target_year: 2057 }],
-  [['how long until my portfolio reaches 500k', 'what about 750'], { target_amount: '750000' }],
-  [['when will i have seven figures'], { target_amount: '1000000' }],
+  [['contribution_change | what if i add a 50k inheritance'], { assigned_assets: '250000' }],
+  [['contribution_change | what if i got a 50k inheritance'], { assigned_assets: '250000' }],
+  [
+    ['future_value | what will my portfolio be worth in 10 years', 'future_value | and in 30?'],
+    { target_year: 2057 },
+  ],
+  [
+    ['time_to_goal | how long until my portfolio reaches 500k', 'time_to_goal | what about 750'],
+    { target_amount: '750000' },
+  ],
+  [['time_to_goal | when will i have seven figures'], { target_amount: '1000000' }],
   // 5,000 × 12 ÷ 4%
-  [['can i retire on 5000 a month'], { target_amount: '1500000' }],
-  [['when will i be a millionaire'], { target_amount: '1000000' }],
+  [['retirement_age | can i retire on 5000 a month'], { target_amount: '1500000' }],
+  [['time_to_goal | when will i be a millionaire'], { target_amount: '1000000' }],
 ])('applies the changes in %j', async (questions, expected) => {
   expect((await askInTurn(questions)).projection).toMatchObject(expected);
 });
 
 it('estimates an early retirement target from spending at 3.5%', async () => {
-  const { projection } = await askInTurn(['can I retire at 60?'], {
+  const { projection } = await askInTurn(['retirement_age | can I retire at 60?'], {
     ...SITUATION,
     goal_targets: {},
   });
@@ -70,19 +79,23 @@ it('estimates an early retirement target from spending at 3.5%', async () => {
 });
 
 it('gives no success probability for a goal without a target', async () => {
-  const { projection } = await askInTurn(['Am I on track?'], { ...SITUATION, goal_targets: {} });
+  const { projection } = await askInTurn(['on_track | Am I on track?'], {
+    ...SITUATION,
+    goal_targets: {},
+  });
   expect(projection.scenario.success_probability_pct).toBeNull();
 });
 
 it('asks for the birth year when a retirement age needs it', async () => {
-  const { cards } = await askInTurn(['can I retire at 60?'], {});
+  const { cards } = await askInTurn(['retirement_age | can I retire at 60?'], {});
   expect(cards[1].fact).toEqual({ kind: 'birth_year' });
 });
 
 it('answers the question again once the missing fact is typed', async () => {
-  expect((await askInTurn(['can I retire at 60?', "I'm 30"], {})).projection.target_year).toBe(
-    2057,
-  );
+  expect(
+    (await askInTurn(['retirement_age | can I retire at 60?', "situation_update | I'm 30"], {}))
+      .projection.target_year,
+  ).toBe(2057);
 });
 
 it('returns valid cards and no missing figure for generated users', async () => {

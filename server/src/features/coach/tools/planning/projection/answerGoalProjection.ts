@@ -20,7 +20,7 @@ import { classifyAmounts } from '../mentions/amountRoles';
 import { createPromptCards, type PlanningContext } from '../planningContext';
 import { joinParagraphs } from '../wording/composeSuggestion';
 import { explainProjection } from './explainProjection';
-import { explainRetirementIncome } from './explainRetirementIncome';
+import { describeRetirementIncome, explainRetirementIncome } from './explainRetirementIncome';
 import { type ProjectionFinding, selectFinding } from './projectionFindings';
 import { type ProjectionInputs, resolveProjectionInputs } from './projectionInputs';
 import { PAUSE_PATTERN } from './projectionOverrides';
@@ -29,7 +29,6 @@ import {
   describeFunding,
   describeOtherGoals,
   describeProjectionCaveats,
-  describeRetirementIncome,
 } from './projectionSentences';
 
 export async function answerGoalProjection(

@@ -74,7 +74,7 @@ function listAssumptionDetails(projection: GoalProjection, { situation }: Invest
       'If your employer adds more, include that in your monthly amount in [your situation](/situation).',
     ],
     [
-      /\b(?:withdrawal|live|lifespan|what age|fails?|failure|[34](?:\.5)? percent|3\.5)\b/i,
+      /\b(?:withdrawal|live|lifespan|what age|fails?|failure|3\.5)\b|\bwhy 4\b/i,
       `I plan for ${rule.yearCount} years of retirement, drawing ${formatExactPct(rule.ratePct)} in the first.`,
       'Running out assumes you never cut back; spending a little less after bad years makes it much less likely.',
     ],

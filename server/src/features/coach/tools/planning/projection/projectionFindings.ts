@@ -61,8 +61,12 @@ export function selectFinding(
   const advice = describeImprovement(projection, investor) || describeRange(projection);
   const namesDate =
     (overrides.targetAge ?? overrides.horizonYears ?? overrides.horizonChangeYears) !== undefined;
+  // After "when do I get there?", a changed contribution is measured by its date too.
+  const request = listQuestionChain(question).find(
+    (link) => !['contribution_change', 'assumptions'].includes(link.topic),
+  );
   const asksForDate =
-    topic === 'time_to_goal' ||
+    request?.topic === 'time_to_goal' ||
     (topic === 'retirement_age' && !namesDate && question.amounts.length === 0) ||
     (!DATELESS_TOPICS.includes(topic) && WHEN_PATTERN.test(question.text));
   if (goal.targetAmount && asksForDate) {
@@ -161,6 +165,7 @@ function findEarliestDate(
       : `Plan on ${describeDate(likelyYears)}: by then your chance of having ${target} passes ${TARGET_PROBABILITY_PCT}%.`,
     advice:
       medianYears < likelyYears &&
+      goal.assets.lt(goal.targetAmount) &&
       `With typical markets you would get there in ${describeDate(medianYears)}.`,
     goal,
     projection: projectGoal(goal, investor),

@@ -1,18 +1,9 @@
 import type { GoalProjection } from '@keelson/core/api/planning';
 import { formatMonthCount } from '@keelson/core/calculators/calculatorFormatting';
-import {
-  formatApproximateUsd,
-  formatExactPct,
-  formatExactUsd,
-} from '@keelson/core/formatting/numbers';
+import { formatApproximateUsd, formatExactUsd } from '@keelson/core/formatting/numbers';
 import { joinList, type OptionalSentence } from '@keelson/core/formatting/text';
-import { calculatePercentageOf } from '@keelson/core/math/percent';
 import { fundGoals, projectGoal } from '@keelson/core/planning/goalProjection';
 import type { Investor } from '@keelson/core/planning/investor';
-import {
-  calculateRetirementDepletionPct,
-  getWithdrawalRule,
-} from '@keelson/core/planning/retirement';
 import {
   formatProbability,
   getGoalStatus,
@@ -188,23 +179,6 @@ export function describeOtherGoals({ goal }: GoalProjection, investor: Investor)
     probabilities.length > 0 &&
     `That is for ${GOAL_PHRASES[goal]}; it is ${joinList(probabilities)}.`
   );
-}
-
-/** What the target, or else the median outcome, pays; always with the probability that it runs out. */
-export function describeRetirementIncome(
-  { goal, target_amount, target_year, scenario }: GoalProjection,
-  { spendingBasis }: ProjectionInputs,
-  { profile, situation }: Investor,
-): OptionalSentence {
-  const savings = Number(target_amount ?? getFinalValue(scenario.median));
-  if (goal !== 'retirement' || savings === 0) return null;
-  const rule = getWithdrawalRule(situation.birth_year && target_year - situation.birth_year);
-  const monthlyIncome = calculatePercentageOf(rule.ratePct, savings) / 12;
-  const opening = spendingBasis
-    ? `I sized the target to pay ${formatExactUsd(spendingBasis)} a month`
-    : `${formatApproximateUsd(savings)} could pay about ${formatApproximateUsd(monthlyIncome)} a month`;
-  const depletion = formatProbability(calculateRetirementDepletionPct(profile.risk_band, rule));
-  return `${opening} before Social Security, drawing ${formatExactPct(rule.ratePct)} a year; the chance it runs out within ${rule.yearCount} years is about ${depletion}.`;
 }
 
 export function describeProjectionCaveats(

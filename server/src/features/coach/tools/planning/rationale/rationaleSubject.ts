@@ -10,6 +10,7 @@ import type { RoutedQuestion } from '../../../understanding/question';
 import { findLastRequest } from '../../../understanding/routeSubjects';
 import type { Topic } from '../../../understanding/topics';
 import type { Turn } from '../../tool';
+import { findDiscussedAssetClass } from '../mentions/assetClassMentions';
 
 /** The parts of a suggestion that a user can ask about or object to. */
 export type RationaleSubject =
@@ -41,6 +42,7 @@ const SPECIFIC_PATTERNS: SubjectPatterns = [
     'shortfall',
     /\b(?:not? (?:any |more )?|(?:nothing|none|isn.?t any)\b.{0,16})(?:bonds|international|us stocks)|\b(?:one fund|same one)\b/i,
   ],
+  ['holding', /\b(?:at a loss|break even|giving up|purchase price|makes it real)\b/i],
   ['employer_match', /\bmatch\b/i],
   [
     'funding_order',
@@ -55,7 +57,7 @@ const SPECIFIC_PATTERNS: SubjectPatterns = [
 
 /** These words do so only after a topic that has no subject of its own. */
 const GENERAL_PATTERNS: SubjectPatterns = [
-  ['cash', /\b(?:cash|bills|cds?)\b/i],
+  ['cash', /\b(?:cash|bills|cds?|need it)\b/i],
   ['size_limit', /\b(?:limit|cap|only \d+ ?%)/i],
   ['us_stocks', /\b(?:ones|those|funds?|etfs?|index|companies|single stocks)\b/i],
   ['allocation', /\b(?:mix|allocation|(?:all|just|more|only) stocks)\b/i],
@@ -109,6 +111,9 @@ export function findRationaleSubject(
   const hasCostlyDebt = listHighInterestDebts(investor.situation).length > 0;
   if (namedSubject === 'debt' && cardSubject === 'savings' && hasCostlyDebt) return 'funding_order';
   if (namedSubject) return namedSubject;
+  const assetClass =
+    turn?.question.topic.endsWith('allocation') && findDiscussedAssetClass(turn.question);
+  if (assetClass === 'bonds' || assetClass === 'international_stocks') return assetClass;
 
   const topicSubject =
     card?.type === 'suitability'
@@ -158,10 +163,11 @@ function findCardSubject(card: CoachCard | undefined, investor: Investor): Ratio
 
 /** The rule that decided a verdict on one security. */
 function findVerdictSubject(
-  { symbol, verdict, limit_pct }: SuitabilityCard,
+  { symbol, verdict, weight_pct, limit_pct }: SuitabilityCard,
   investor: Investor,
 ): RationaleSubject {
   if (verdict === 'hold') return 'holding';
+  if (verdict === 'reduce' && weight_pct <= (limit_pct ?? 100)) return 'sale_order';
   if (verdict === 'suitable') return 'us_stocks';
   const suitability = verdict === 'unsuitable' ? assessPurchase(investor, symbol) : null;
   if (suitability?.reason === 'funding_need')

@@ -3,7 +3,7 @@ import type { Investor, InvestorHolding } from '@keelson/core/planning/investor'
 import type { MoneyRequest } from '@keelson/core/planning/moneyPlan';
 import { createSale, type Sale } from '@keelson/core/planning/sales';
 import { assessSale } from '@keelson/core/planning/suitability';
-import { isEqual } from 'es-toolkit';
+import { isEqual, sortBy } from 'es-toolkit';
 
 import type { RoutedQuestion } from '../../../understanding/question';
 import { findLastRequest } from '../../../understanding/routeSubjects';
@@ -20,6 +20,9 @@ const SALE_TOPICS: readonly Topic[] = [
   'raise_cash',
 ];
 
+const LIQUIDATION_PATTERN =
+  /\b(?:everything(?! that)|whole (?:portfolio|account)|liquidate|cash(?:ed)? out)\b/i;
+
 const SALE_FRACTIONS: [RegExp, number][] = [
   [/\bhalf\b/i, 1 / 2],
   [/\ba third\b/i, 1 / 3],
@@ -31,8 +34,11 @@ const SALE_FRACTIONS: [RegExp, number][] = [
 /** The sales that `question` names, or else those of the latest turn that was about a sale. */
 export function listDiscussedSales(question: RoutedQuestion, context: PlanningContext): Sale[] {
   const { investor, history } = context;
+  if (question.symbols.length === 0 && LIQUIDATION_PATTERN.test(question.text))
+    return investor.portfolio.holdings.filter(({ value }) => value).map(createFullSale);
   const holdings = listHoldings(question.symbols, investor);
-  const lastSales = history
+  // A suggested sale outranks a holding that was only looked at since.
+  const lastSales = sortBy(history, [({ question: { intent } }) => Number(intent === 'suggestion')])
     .map((turn) => listTurnSales(turn, investor))
     .findLast((turnSales) => turnSales.length > 0);
   const keepsSubject =
@@ -41,9 +47,7 @@ export function listDiscussedSales(question: RoutedQuestion, context: PlanningCo
     lastSales?.some((sale) => sale.holding === holding),
   );
   const sales =
-    lastSales && keepsSubject && coversHoldings
-      ? lastSales
-      : holdings.map((holding) => createSale(holding, new Decimal(holding.value ?? 0)));
+    lastSales && keepsSubject && coversHoldings ? lastSales : holdings.map(createFullSale);
   const [soleSale] = sales.length === 1 ? sales : [];
   return soleSale ? [findTypedSale(soleSale.holding, question) ?? soleSale] : sales;
 }
@@ -90,16 +94,21 @@ function listTurnSales({ question, cards: [card] }: Turn, investor: Investor): S
         ),
       );
   }
-  if (card?.type !== 'suitability' || question.topic !== 'sell_security') return [];
+  if (card?.type !== 'suitability' || question.topic !== 'sell_security')
+    return question.intent === 'suggestion'
+      ? []
+      : listHoldings(question.symbols, investor).map(createFullSale);
   return listHoldings([card.symbol], investor).map((holding) => {
     const suitability = assessSale(investor, holding);
     return (
       findTypedSale(holding, question) ??
-      (suitability.verdict === 'reduce'
-        ? suitability.sale
-        : createSale(holding, new Decimal(holding.value ?? 0)))
+      (suitability.verdict === 'reduce' ? suitability.sale : createFullSale(holding))
     );
   });
+}
+
+function createFullSale(holding: InvestorHolding): Sale {
+  return createSale(holding, new Decimal(holding.value ?? 0));
 }
 
 /** The priced holdings among `symbols`. */

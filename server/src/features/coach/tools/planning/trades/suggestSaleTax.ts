@@ -32,11 +32,9 @@ export function suggestSaleTax(
   context: PlanningContext,
 ): ToolResult | Promise<ToolResult> {
   const { investor } = context;
-  const discussedSales = listDiscussedSales(question, context);
-  const sales =
-    discussedSales.length > 0 || question.symbols.length > 0
-      ? discussedSales
-      : planRebalancing(investor, NO_NEW_MONEY).sales;
+  const sales = /\brebalanc/i.test(question.text)
+    ? planRebalancing(investor, NO_NEW_MONEY).sales
+    : listDiscussedSales(question, context);
   const gain = sumEstimatedGains(sales);
   if (sales.length === 0 || !gain) return explainSaleTax(question, context);
 
@@ -94,7 +92,7 @@ function describeSaleTax(
         'Most states tax the gain too, like ordinary income.',
       ],
       [
-        /\b(?:when|due|1099|report)\b/i,
+        /\b(?:when (?:do|would|will|is)|due|1099|report)\b/i,
         'It goes on your tax return for the year of the sale.',
         'Nothing is withheld, so set it aside; a large gain can call for an estimated payment that quarter.',
       ],

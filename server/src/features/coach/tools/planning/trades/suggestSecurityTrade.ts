@@ -15,7 +15,7 @@ import { createSuggestionFollowUp, FOLLOW_UPS } from '../followUps';
 import { parseMoneyRequest } from '../mentions/moneyRequest';
 import { buildPlanResult, formatRequestAmount } from '../money/planResult';
 import { listCashPayments } from '../money/planSentences';
-import type { PlanningContext } from '../planningContext';
+import { hasAnsweredTopic, type PlanningContext } from '../planningContext';
 import { type Detail, findAskedDetail } from '../wording/askedDetails';
 import { citeProfile, composeSuggestion, type SuggestionParts } from '../wording/composeSuggestion';
 import { describeNeedSubject, describePrerequisite } from '../wording/situationSentences';
@@ -60,7 +60,7 @@ export async function suggestSecurityTrade(
   const isUnsuitable = first.card.verdict === 'unsuitable';
   const typedSaleVerdict = side === 'sell' ? describeTypedSale(first, question, investor) : null;
   const [headline, ...reasons] = typedSaleVerdict ?? describeVerdict(first, question);
-  const details = tradeRequest ? [] : listDetails(first);
+  const details = tradeRequest ? [] : listDetails(first, hasAnsweredTopic(question, context));
   const wording: SuggestionParts = {
     headline,
     reasons: [...reasons, ...others.map(describeFurtherVerdict)],
@@ -133,12 +133,12 @@ function describeFurtherVerdict({ card, headline }: TradeAssessment): string {
   return headline.includes(card.symbol) ? `**${headline}**` : `**${card.symbol}:** ${headline}`;
 }
 
-function listDetails({ card, size, sale }: TradeAssessment): Detail[] {
+function listDetails({ card, reason, size, sale }: TradeAssessment, isRepeat: boolean): Detail[] {
   const describePoints = (opening: string, points: string[]): OptionalSentence =>
     points.length > 0 && `${opening}: ${points.map(lowerFirst).join('; ')}.`;
   return [
     ...(sale ? [SHELTERED_SALE_DETAIL] : []),
-    [SIZE_QUESTION_PATTERN, size],
+    [SIZE_QUESTION_PATTERN, size, !isRepeat && reason],
     [/\b(?:pros|favor|upside)\b/i, describePoints('In its favor', card.points_for)],
     [/\b(?:cons|against|downsides?|catch)\b/i, describePoints('Against it', card.points_against)],
     [

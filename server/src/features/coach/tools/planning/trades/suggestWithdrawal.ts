@@ -1,8 +1,10 @@
+import type { Situation } from '@keelson/core/api/situation';
 import { formatApproximateUsd, formatExactUsd } from '@keelson/core/formatting/numbers';
 import { Decimal } from '@keelson/core/math/decimal';
 import {
   calculateExcessSavings,
   getEmergencyFundMonthCount,
+  listHighInterestDebts,
   sumAmounts,
 } from '@keelson/core/planning/fundingNeeds';
 import { planMoney, planWithdrawal } from '@keelson/core/planning/moneyPlan';
@@ -28,7 +30,7 @@ export function suggestWithdrawal(
 ): ToolResult | Promise<ToolResult> {
   const { investor } = context;
   const { situation, portfolio } = investor;
-  const typedAmount = listQuestionChain(question).map(findTypedRequest).find(Boolean)?.amount;
+  const typedAmount = findNeededAmount(question, situation);
   const amount = typedAmount ?? new Decimal(EXAMPLE_AMOUNT);
   const monthCount = getEmergencyFundMonthCount(situation);
   const cashAmount = Decimal.min(calculateExcessSavings(situation, monthCount), typedAmount ?? 0);
@@ -37,7 +39,7 @@ export function suggestWithdrawal(
 
   const wording: PlanWording = {
     headline: shortfall.gt(0)
-      ? `I see ${formatApproximateUsd(amount.minus(shortfall))} in spare savings and holdings, short of the ${formatExactUsd(amount)} you need.`
+      ? describeShortfall(amount, shortfall)
       : describeSources(cashAmount, sales),
     reasons: [
       shortfall.gt(0) && 'If it can’t wait, ask for a payment plan before you borrow.',
@@ -65,6 +67,25 @@ export function suggestWithdrawal(
   const title = `Raising ${formatExactUsd(amount)}`;
   const followUps = [FOLLOW_UPS.saleTax, FOLLOW_UPS.onTrack];
   return buildPlanResult({ plan, wording, title, followUps }, question, context);
+}
+
+/** The amount typed in the thread, or else the costly debt that it is about. */
+function findNeededAmount(question: RoutedQuestion, situation: Situation): Decimal | undefined {
+  const chain = listQuestionChain(question);
+  const [debt] = chain.some(({ topic }) => topic === 'debt_or_invest')
+    ? listHighInterestDebts(situation)
+    : [];
+  return (
+    chain.map(findTypedRequest).find((request) => request?.cadence === 'once')?.amount ??
+    (debt && new Decimal(debt.balance)) ??
+    findTypedRequest(question)?.amount
+  );
+}
+
+function describeShortfall(amount: Decimal, shortfall: Decimal): string {
+  return shortfall.eq(amount)
+    ? `I see no spare savings or holdings to take ${formatExactUsd(amount)} from, so add any that I’m missing.`
+    : `I see ${formatApproximateUsd(amount.minus(shortfall))} in spare savings and holdings, short of the ${formatExactUsd(amount)} you need.`;
 }
 
 function describeSources(cashAmount: Decimal, sales: readonly Sale[]): string {

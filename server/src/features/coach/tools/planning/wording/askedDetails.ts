@@ -4,7 +4,7 @@ import { joinSentences, type OptionalSentence } from '@keelson/core/formatting/t
 export type Detail = [pattern: RegExp, headline: OptionalSentence, reason?: OptionalSentence];
 
 export const DURATION_QUESTION_PATTERN =
-  /\bhow (?:long|soon|fast|far away|many (?:more )?(?:weeks|months|years|paychecks))\b|\bwhen\b|\b(?:timeline|eta|date|forever)\b/i;
+  /\bhow (?:long|soon|fast|far away|many (?:more )?(?:weeks|months|years|paychecks))\b|\bwhen(?:['’]?s| (?:will|would|do|does|can|could|is|am|then)\b|\W*$)|\b(?:timeline|eta|date|forever)\b/i;
 export const SHARE_COUNT_QUESTION_PATTERN =
   /\bhow many\b|\bin shares\b|\bshare counts?\b|^shares\b/i;
 

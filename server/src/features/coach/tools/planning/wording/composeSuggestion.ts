@@ -45,7 +45,7 @@ export function composeSuggestion(
   const isRepeat = hasAnsweredTopic(question, context);
   const [, detailHeadline, detailReason] = findAskedDetail(question.text, details) ?? [];
   const answer = detailHeadline
-    ? joinSentences(`**${detailHeadline}**`, detailReason, !isRepeat && headline)
+    ? joinSentences(`**${detailHeadline}**`, detailReason, !isRepeat && !detailReason && headline)
     : joinSentences(`**${headline}**`, ...reasons, ...(isRepeat ? [] : background));
   const citation = !answer.includes(citeProfile(context)) && citeProfile(context);
   if (!hasEarlierSuggestion(context)) {
