@@ -73,6 +73,19 @@ test('"the second one" is the second row of the last card', async () => {
   expect(answer.cards[0].instrument.symbol).toBe(trends.cards[0].entries[1].symbol);
 });
 
+test('"that fund" is the top holder of the last answer', async () => {
+  const holdersTurn = 'fund_activity holders | who owns KO';
+  const holders = await answerRoutedThread(server, holdersTurn);
+
+  const answer = await answerRoutedThread(
+    server,
+    holdersTurn,
+    '+ fund_activity holdings | what else does that fund hold',
+  );
+
+  expect(answer.cards[0].fund.id).toBe(holders.cards[0].holders[0].fund.id);
+});
+
 test('"who sold?" stays on the stock whose holders were listed', async () => {
   const answer = await answerRoutedThread(
     server,

@@ -49,7 +49,7 @@ export function inheritSubjects(
 }
 
 function inheritLookback(text: string, { lookback }: RoutedQuestion): LookbackPeriod | null {
-  if (!lookback || /\b(?:longer|long (?:term|run)|zoom out|further back)\b/i.test(text))
+  if (!lookback || /\b(?:longer|longest|long (?:term|run)|zoom out|further back)\b/i.test(text))
     return null;
   return /\b(?:year before|previous year)\b/i.test(text) ? getPrecedingYear(lookback) : lookback;
 }
@@ -67,7 +67,9 @@ function inheritSecurities(
       proxySymbols: uniq([...previous.proxySymbols, ...question.proxySymbols]),
     };
   }
-  const hasOwnSubject = countSecurities(question) + question.proxySymbols.length > 0;
+  // In "are the financials getting worse?", the word is not the sector.
+  const proxyCount = route.topic === 'financials' ? 0 : question.proxySymbols.length;
+  const hasOwnSubject = countSecurities(question) + proxyCount > 0;
   const isSameRequest =
     route.intent === previous.intent && route.topic === previous.topic && route.intent !== 'lesson';
   const takesSubject =

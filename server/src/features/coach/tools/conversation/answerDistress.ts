@@ -4,9 +4,9 @@ import type { ToolResult, Turn } from '../tool';
 const DISTRESS_ANSWERS: Record<DistressKind, Omit<ToolResult, 'figures'>> = {
   self_harm: {
     text:
-      "**I'm really sorry it feels this heavy, and I'm glad you said it.** You matter far more than any amount of money.\n\n" +
-      'Please talk to someone now: in the US, call or text **988**, free at any hour. If you are in danger, call 911 or your local emergency number. ' +
-      'If you can, ask someone you trust to stay with you. The money can wait, and it can be worked out.',
+      "**I'm really sorry it feels this heavy, and I'm glad you said it.** Whether this is about you or someone close, a life matters far more than any amount of money.\n\n" +
+      'Please talk to someone now: in the US, call or text **988**, free at any hour. If anyone is in danger, call 911 or your local emergency number. ' +
+      'No one should be alone with this, so bring in someone you trust. The money can wait, and it can be worked out.',
     cards: [
       {
         type: 'support',
@@ -62,6 +62,7 @@ const DISTRESS_ANSWERS: Record<DistressKind, Omit<ToolResult, 'figures'>> = {
     text:
       "**This could be a scam, so don't send money, codes or passwords.** Guaranteed returns, pressure to act fast and fees to withdraw are the classic signs.\n\n" +
       'If you already paid, call your bank now, keep every message and report it. ' +
+      'If someone has your logins or personal details, change your passwords and freeze your credit, which is free. ' +
       "It happens to careful people and it isn't your fault. Ignore anyone who offers to get it back for a fee.",
     cards: [
       {
@@ -72,6 +73,11 @@ const DISTRESS_ANSWERS: Record<DistressKind, Omit<ToolResult, 'figures'>> = {
             name: 'Report fraud',
             description: 'Federal Trade Commission',
             url: 'https://reportfraud.ftc.gov',
+          },
+          {
+            name: 'Stolen identity',
+            description: 'Get a recovery plan, at IdentityTheft.gov',
+            url: 'https://www.identitytheft.gov',
           },
           {
             name: 'Check the seller',
@@ -94,8 +100,8 @@ const DISTRESS_ANSWERS: Record<DistressKind, Omit<ToolResult, 'figures'>> = {
 /** For a second such message in a row. The card of contacts stays. */
 const REPEATED_DISTRESS_TEXTS: Record<DistressKind, string> = {
   self_harm:
-    "**I'm still here, and what you're feeling matters.** Please call or text **988** now, or ask someone to come and be with you. " +
-    'Put anything you could hurt yourself with out of reach. If you have already taken something or are in danger, call 911 or your local emergency number.',
+    "**I'm still here, and this matters.** Please call or text **988** now, for yourself or for someone close. " +
+    'Put anything that could be used for harm out of reach. If anyone has already taken something or is in danger, call 911 or your local emergency number.',
   debt_crisis:
     "**That is a lot to carry, and you don't have to solve it all today.** Make one call: 211 for rent, food and bills, or a nonprofit credit counselor for the debts. " +
     'If court papers arrive, answer them by their deadline, and ask 211 about free legal aid.',

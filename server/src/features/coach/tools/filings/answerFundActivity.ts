@@ -40,10 +40,14 @@ export async function answerFundActivity(
   return isCaveatRepeated ? { ...result, text: removeCaveat(result.text) } : result;
 }
 
-/** "Who else?" asks about every fund, and "he" means the last one named, however long ago. */
+/** "Who else?" means every fund, "that fund" the top holder, and "he" the last one named. */
 function resolveFunds(question: Question, history: Turn[]): Question {
   const { text, fundIds, untrackedFundNames } = question;
   if (OTHER_HOLDERS_PATTERN.test(text)) return { ...question, fundIds: [], untrackedFundNames: [] };
+  const [card] = history.at(-1)?.cards ?? [];
+  const [holder] = card?.type === 'fund_holders' ? card.holders : [];
+  if (holder && /\bthat fund\b|\bthe first one\b/i.test(text))
+    return { ...question, fundIds: [holder.fund.id], symbols: [] };
   if (fundIds.length + untrackedFundNames.length > 0 || !/\b(?:s?he|his|her|him)\b/i.test(text))
     return question;
   const lastFundTurn = history.findLast(
@@ -146,8 +150,8 @@ async function resolveSubjects(
 /** "Who sold?" and "does Ackman own it?" are about the stock of the question before. */
 function listEarlierSymbols({ text, fundIds, previous }: Question): string[] {
   const refersBack =
-    /\b(?:it|that|them|those|either)\b/i.test(text) ||
-    (fundIds.length === 0 && !RANKING_REQUEST_PATTERN.test(text));
+    !RANKING_REQUEST_PATTERN.test(text) &&
+    (fundIds.length === 0 || /\b(?:it|that|them|those|either)\b/i.test(text));
   const earlier =
     previous && listContinuedQuestions(previous).findLast(({ symbols }) => symbols.length > 0);
   return refersBack && earlier ? earlier.symbols.slice(0, MAX_SUBJECT_COUNT) : [];

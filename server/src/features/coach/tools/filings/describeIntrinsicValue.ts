@@ -83,6 +83,11 @@ function describeVerdict(estimate: Estimate, question: RoutedQuestion): CompanyA
   const card = buildCard(estimate);
   const facts: Fact[] = [
     {
+      cue: /how (?:certain|confident|sure|reliable|accurate)/,
+      isCueRequired: true,
+      text: 'I can’t be certain: a small change in the assumed growth moves the estimate a lot.',
+    },
+    {
       cue: /what price|entry|price (?:makes|would)/,
       isCueRequired: true,
       text: `It would look undervalued on our estimate at ${formatUsd(new Decimal(projectCashFlows(inputs).valuePerShare).times(1 - FAIR_MARGIN))} or less.`,

@@ -35,9 +35,14 @@ export const TREND_FOLLOW_UPS: SuggestedQuestion[] = [
   LESSON_FOLLOW_UP,
 ];
 
-/** The first three different names, as Markdown. */
+/** The first three different names, as Markdown. "Inc." loses its full stop, since it may end a sentence. */
 export function joinNames(entries: readonly { name: string }[]): string {
-  return joinList(uniq(entries.map(({ name }) => escapeMarkdown(name))).slice(0, MAX_NAME_COUNT));
+  return joinList(
+    uniq(entries.map(({ name }) => escapeMarkdown(name.replace(/\.$/, '')))).slice(
+      0,
+      MAX_NAME_COUNT,
+    ),
+  );
 }
 
 /** Completes "The fund …"; null without a preceding quarter. */

@@ -153,6 +153,12 @@ test('an input past its limit is refused with the limit', async () => {
   expect(text).toContain('1 month to 100 years');
 });
 
+test('an amount past its limit is refused instead of replaced by an example', async () => {
+  const { text } = await askInSequence('999999999999999 at 7% for 10 years');
+
+  expect(text).toContain('$1 billion or less');
+});
+
 test('"A vs B" computes both and their difference', async () => {
   const { text } = await askInSequence('250000 mortgage 30 year vs 15 year at 6%');
 

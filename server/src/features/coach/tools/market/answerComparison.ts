@@ -8,6 +8,8 @@ import { compareSecurities } from './compareSecurities';
 import { describePerformance } from './describePerformance';
 import { loadMarketRequest, loadSubjects, reportMissingSubject } from './marketRequest';
 
+const RESULTS_PATTERN = /profitable|revenue|margins?\b|\bsales\b/i;
+
 export async function answerComparison(
   question: RoutedQuestion<'comparison'>,
   context: ToolContext,
@@ -19,6 +21,12 @@ export async function answerComparison(
   ) {
     return answerValuation({ ...question, intent: 'valuation', topic: 'intrinsic_value' }, context);
   }
+  if (
+    question.topic === 'overview' &&
+    question.symbols.length > 1 &&
+    RESULTS_PATTERN.test(question.text)
+  )
+    return answerValuation({ ...question, intent: 'valuation', topic: 'financials' }, context);
   const request = await loadMarketRequest(question, context);
   const [subject] = request.subjects;
   if (!subject) return reportMissingSubject(request);

@@ -74,7 +74,10 @@ export async function describeDividend(
       cue: question.amounts.length + question.shareCounts.length > 0 ? /./ : undefined,
       text: describeIncome(request, subject, annualDividend),
     },
-    { cue: /often|frequen|\b(?:monthly|quarterly|every month)\b/, text: `It pays ${frequency}.` },
+    {
+      cue: /often|frequen|\b(?:monthly|quarterly|every (?:\w+ )?months?)\b/,
+      text: `It pays ${frequency}.`,
+    },
     {
       cue: /\b(?:when|date|next|last (?:one|payment|dividend)|qualify|about to)\b/,
       isCueRequired: !upcoming,

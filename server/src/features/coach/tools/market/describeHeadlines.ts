@@ -61,10 +61,10 @@ export async function describeHeadlines(
   const absence = lists.includes(null)
     ? `I can’t get headlines on ${topic} right now`
     : `I have no ${asksForMore ? 'other' : 'recent'} headlines on ${topic}`;
+  const citation = headline && citeHeadline(headline, status);
   const presence = eventName
     ? `${match ? 'A' : 'No'} recent headline on ${topic} mentions ${eventName}`
-    : `Here ${asksForMore ? 'are earlier headlines' : 'is the latest'} on ${topic}`;
-  const finding = headline ? presence : absence;
+    : `${asksForMore ? 'An earlier' : 'The latest'} headline on ${topic} is ${citation}`;
   const limitation = describeLimitation(
     question.text,
     eventName,
@@ -75,9 +75,8 @@ export async function describeHeadlines(
   return buildPricedResult(request, {
     freshness: subject.quote,
     sentences: [
-      limitation ?? formatLead(finding),
-      headline &&
-        `${match && !limitation ? 'It' : 'The top headline'} is ${citeHeadline(headline, status)}.`,
+      limitation ?? formatLead(headline ? presence : absence),
+      (eventName ?? limitation) && citation && `The top headline is ${citation}.`,
       !limitation && `As for prices, ${joinList(moves)} ${label}.`,
       headline &&
         `I see only headlines, not ${eventName === 'earnings' ? 'results, estimates or ' : ''}the articles, so read a story before you act on it.`,

@@ -59,6 +59,10 @@ function findDurationLookback({ question, status }: MarketRequest): LookbackPeri
   };
 }
 
+function asksForLongRun({ text, topic, previous }: RoutedQuestion): boolean {
+  return LONG_RUN_PATTERN.test(text) || (previous?.topic === topic && asksForLongRun(previous));
+}
+
 export async function describePerformance(
   request: MarketRequest,
   subject: Subject,
@@ -67,7 +71,7 @@ export async function describePerformance(
   const lookback =
     question.lookback ??
     findDurationLookback(request) ??
-    getDefaultLookback(request, LONG_RUN_PATTERN.test(question.text) ? '5Y' : '1Y');
+    getDefaultLookback(request, asksForLongRun(question) ? '5Y' : '1Y');
   const performance = await loadPerformance(request, subject, lookback);
   if (!performance) return describeMissingPeriod(request, subject, lookback);
 

@@ -5,7 +5,7 @@ import {
   formatSignedPct,
   formatUsd,
 } from '@keelson/core/formatting/numbers';
-import { joinList, type OptionalSentence } from '@keelson/core/formatting/text';
+import { capitalizeFirst, joinList, type OptionalSentence } from '@keelson/core/formatting/text';
 import { combineFreshness } from '@keelson/core/market/freshness';
 import { Decimal } from '@keelson/core/math/decimal';
 
@@ -20,7 +20,6 @@ import {
   describeMoveSize,
   formatUnsignedUsd,
   formatEasternTime,
-  formatLead,
 } from './marketWording';
 import {
   buildListItem,
@@ -169,7 +168,10 @@ function describePrices(request: MarketRequest, firstSubject: Subject): Promise<
 
   return buildPricedResult(request, {
     freshness,
-    sentences: [formatLead(`${joinList(moves)} ${label}`), `A share costs ${joinList(prices)}.`],
+    sentences: stateFacts(request.question, [
+      { text: `${capitalizeFirst(joinList(moves))} ${label}.` },
+      { cue: /price|cost|quote/, text: `A share costs ${joinList(prices)}.` },
+    ]),
     personalNote: positions.length > 0 && `You hold ${joinList(positions)}.`,
     cards: [{ type: 'quote_list', title: 'Prices', freshness, items: subjects.map(buildListItem) }],
     followUps: [

@@ -68,7 +68,7 @@ export async function describeRisk(request: MarketRequest, subject: Subject): Pr
       text: describeRecovery(performance),
     },
     {
-      cue: /\b(?:day|daily)\b|this much|\b(?:unusual|typical|normal)\b(?! stock)/,
+      cue: /\b(?:day|daily)\b|this much(?! before)|\b(?:unusual|typical|normal)\b(?! stock)/,
       isCueRequired: true,
       text:
         moveSize &&

@@ -16,7 +16,7 @@ import { loadSubjects, type MarketRequest, type Subject } from './marketRequest'
 import { describeMove } from './marketWording';
 
 const SAFETY_CUE =
-  /\b(?:safe|sustainable|reliable|afford|cover\w*|at risk|payout ratio|too good|could they cut)\b/;
+  /\b(?:safe|secure|sustainable|reliable|afford|cover\w*|at risk|payout ratio|too good|could they cut)\b/;
 const RATING_CUE = /\b(?:good|decent|high|low|a lot|normal|compare)\b/;
 
 /** Five years of history hold a whole trailing year only this far back. */

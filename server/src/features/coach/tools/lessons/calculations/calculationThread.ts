@@ -17,7 +17,7 @@ import { feeDragSolver } from './solvers/feeDragSolver';
 import { growthSolver } from './solvers/growthSolver';
 import { savingsTargetSolver } from './solvers/savingsTargetSolver';
 
-export type SolvableQuestion = RoutedQuestion<'calculation'> & { topic: CalculationTopic };
+type SolvableQuestion = RoutedQuestion<'calculation'> & { topic: CalculationTopic };
 
 /** One answered message of a calculation. */
 export type CalculationStep = SolvedMessage & {

@@ -13,7 +13,7 @@ import { resolveYears } from './reading/timeInputs';
 import { readTypedNumbers, type TypedNumber } from './reading/typedNumbers';
 import { feeDragSolver } from './solvers/feeDragSolver';
 
-export type Assumption = { description: string; dataKind?: InvestorDataKind };
+type Assumption = { description: string; dataKind?: InvestorDataKind };
 
 /** What a calculation knows before or after one of its messages. */
 export type CalculationState = {

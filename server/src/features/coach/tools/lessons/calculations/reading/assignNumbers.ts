@@ -6,7 +6,7 @@ import { convertToMonthly, type RecurringCadence } from './cadences';
 import type { InputCadences, Inputs, InputSlot, Unit } from './inputs';
 import type { TypedNumber } from './typedNumbers';
 
-export type TypedInputs = { inputs: Inputs; cadences: InputCadences };
+type TypedInputs = { inputs: Inputs; cadences: InputCadences };
 
 /** One reading of `number` as the value of `slot`. */
 type Candidate = {
@@ -19,7 +19,7 @@ type Candidate = {
 };
 
 const DEFAULT_RANGES: Record<Unit, readonly [number, number]> = {
-  usd: [100, 1e9],
+  usd: [100, Infinity],
   pct: [0, 16],
   years: [1, 60],
   months: [1, 24],

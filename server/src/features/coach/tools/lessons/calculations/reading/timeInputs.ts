@@ -1,13 +1,11 @@
 import type { Inputs, InputSlot } from './inputs';
 
-export const YEARS_SLOT: InputSlot = { name: 'years', unit: 'years' };
-
 const PERSON_IS =
   "(?:i'?m|i am|we're|we are|s?he'?s|(?:s?he|son|daughter|kid|child|baby) is|turn\\w*)";
 
 /** The slots from which `resolveYears` computes a time span. */
 export const TIME_SLOTS: readonly InputSlot[] = [
-  YEARS_SLOT,
+  { name: 'years', unit: 'years' },
   {
     name: 'removedYears',
     unit: 'years',

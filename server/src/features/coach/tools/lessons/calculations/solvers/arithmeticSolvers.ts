@@ -26,7 +26,7 @@ const PURCHASE_PATTERN = /(\d+(?:\.\d+)?)(?: [a-z]+){0,4}? ?(?:at|@) ?\$?(\d+(?:
 
 const FULL_TIME_WEEKLY_HOURS = 40;
 
-const ANY_AMOUNT = { unit: 'usd', range: [0, 1e12], ignoresCadence: true } as const;
+const ANY_AMOUNT = { unit: 'usd', range: [0, Infinity], ignoresCadence: true } as const;
 
 export const percentageSolver: Solver = {
   slots: [

@@ -86,7 +86,7 @@ const OTHER_LOAN_SHARE_OF_INCOME_PCT = 8;
 export const DEBT_AMOUNT_SLOT: InputSlot = {
   name: 'debtAmount',
   unit: 'usd',
-  range: [300, 1e9],
+  range: [300, Infinity],
   cue: /\b(?:owe|borrow\w*|off|on|carrying|balance(?: of| is)?) #(?<!afford on #)|# (?:loan|mortgage|balance|debt|off|left)\b/,
 };
 
@@ -113,7 +113,7 @@ export const DEBT_SLOTS: readonly InputSlot[] = [
   {
     name: 'downPayment',
     unit: 'usd',
-    range: [300, 1e9],
+    range: [300, Infinity],
     cue: DOWN_PAYMENT_CUE,
     isSummed: true,
     isCueRequired: true,

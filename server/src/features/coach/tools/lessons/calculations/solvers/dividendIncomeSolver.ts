@@ -28,7 +28,7 @@ export const dividendIncomeSolver: Solver = {
     {
       name: 'amount',
       unit: 'usd',
-      range: [500, 1e9],
+      range: [500, Infinity],
       cue: /\b(?:have|invest\w*|put|from|with|on) #(?<!live on #)/,
     },
     {

@@ -15,7 +15,7 @@ import { TIME_SLOTS } from '../reading/timeInputs';
 export const TARGET_SLOT: InputSlot = {
   name: 'targetAmount',
   unit: 'usd',
-  range: [300, 1e9],
+  range: [300, Infinity],
   cue: /\b(?:reach\w*|hit|need|want|like|afford|costs?|enough for|until|till?|becomes?|\d\w* be|is it|gets? me|(?<!\b(?:add\w* \S+(?: per| each| every)?|bump|raise|round|up|cut|drop|increase|change)(?: \w+)? )(?:in)?to|(?:to|until i|till i) (?:have|get|save|save up)|(?:goal|target)(?: is| of)?|(?:retire|end up) with) #|# (?:goal|target|by)\b/,
 };
 

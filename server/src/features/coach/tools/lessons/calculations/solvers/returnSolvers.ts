@@ -37,14 +37,14 @@ const CHANGE_SLOTS: readonly InputSlot[] = [
   {
     name: 'startValue',
     unit: 'usd',
-    range: [0, 1e9],
+    range: [0, Infinity],
     ignoresCadence: true,
     cue: /\b(?:from|paid|cost|invested|put in|was|on|(?:bought|buy|got in|started)(?: \S+){0,5}? at|bought(?: [a-z]+){0,3}) #/,
   },
   {
     name: 'endValue',
     unit: 'usd',
-    range: [0, 1e9],
+    range: [0, Infinity],
     ignoresCadence: true,
     cue: /\b(?:(?:in)?to|worth|became|it'?s(?: at)?|out at|stock (?:is )?at|(?:sold|sell|now)(?: [a-z']+){0,2}) #|# (?:now|today)$/,
   },
@@ -66,6 +66,7 @@ const FRACTION_PCTS: [RegExp, number][] = [
   [/\ba quarter\b/, 25],
 ];
 const EXAMPLE_LOSS_PCT = 20;
+const MIN_ANNUALIZED_YEARS = 1 / 12;
 
 export const percentageGainSolver: Solver = {
   slots: [
@@ -81,7 +82,7 @@ export const percentageGainSolver: Solver = {
     {
       name: 'dividendPerShare',
       unit: 'usd',
-      range: [0, 1e9],
+      range: [0, Infinity],
       cue: /# (?:\w+ )?dividend/,
       isCueRequired: true,
     },
@@ -161,7 +162,9 @@ function solvePercentageGain(request: CalculationRequest): Calculation {
   const span = `${formatExactUsd(startValue)} to ${formatExactUsd(endValue)}${dividendPerShare ? ' with the dividend' : ''}`;
   const total = describeTotalChange(difference, startValue, request.inputs);
   const yearlyPct =
-    years && years !== 1 ? calculateAnnualizedReturnPct(startValue, endValue, years) : undefined;
+    years && years >= MIN_ANNUALIZED_YEARS && years !== 1
+      ? calculateAnnualizedReturnPct(startValue, endValue, years)
+      : undefined;
   return {
     answer:
       years && yearlyPct !== undefined

@@ -45,7 +45,7 @@ export const withdrawalSolver: Solver = {
     {
       name: 'amount',
       unit: 'usd',
-      range: [20_000, 1e9],
+      range: [20_000, Infinity],
       cue: /\b(?:from|have|saved|of) #|# (?:saved|last)\b/,
     },
     {
