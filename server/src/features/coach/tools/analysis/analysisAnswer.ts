@@ -62,7 +62,7 @@ export function describeSymbols(symbols: readonly string[]): string {
 
 /** Whether `question` asks if a figure is good, rather than what it is. */
 export function asksForJudgment({ text }: RoutedQuestion): boolean {
-  return /\btoo \w+|\bis (?:that|this|it) (?:a )?(?:good|bad|ok|okay|normal|reasonable|fine|high|low|lot|problem|risky|serious|enough|deep)\b/i.test(
+  return /\btoo \w+|\bthan it should\b|\b(?:worry\w*|concerned)\b|\bis (?:that|this|it) (?:a )?(?:good|bad|ok|okay|normal|reasonable|fine|high|low|lot|problem|risky|serious|enough|deep)\b/i.test(
     text,
   );
 }

@@ -13,6 +13,7 @@ import { describeInvestor } from '@keelson/core/profile/labels';
 import type { RoutedQuestion, SuggestedQuestion } from '../../understanding/question';
 import type { Topic } from '../../understanding/topics';
 import { createTextResult, reportUnknownSymbols, requestPortfolioAccess } from '../commonResults';
+import { answerCalculation } from '../lessons/answerCalculation';
 import { describePortfolioRisk } from '../planning/allocation/allocationComparison';
 import { continuesTopic, listQuestionChain } from '../planning/planningContext';
 import { findAskedDetail } from '../planning/wording/askedDetails';
@@ -89,6 +90,16 @@ export async function answerPortfolioAnalysis(
   context: ToolContext,
 ): Promise<ToolResult> {
   const { investor } = context;
+  // "If my $20,000 drops 30%" needs no holdings.
+  if (
+    question.topic === 'stress_loss' &&
+    question.amounts.length === 1 &&
+    question.rates.length === 1
+  )
+    return answerCalculation(
+      { ...question, intent: 'calculation', topic: 'percentage_gain' },
+      context,
+    );
   if (!investor) {
     const offer =
       'Turn it on and I’ll check how your money is spread, how far it could fall and what it costs you.';
@@ -139,7 +150,9 @@ function resolvePronoun(question: AnalysisRequest['question']): AnalysisRequest[
   const isAboutLastSecurity =
     topic === 'stress_loss' &&
     symbols.length === 0 &&
-    /\b(?:if|say) (?:it|that)\b(?! all)|\b(?:in|for) it\b|\bit (?:drops|falls|do)\b/i.test(text);
+    /\b(?:if|say) (?:it|that)\b(?! all)|\b(?:in|for|keep) it\b|\bit (?:drops|falls|do)\b/i.test(
+      text,
+    );
   const lastSymbols = listQuestionChain(question).find((link) => link.symbols.length > 0)?.symbols;
   return isAboutLastSecurity && lastSymbols ? { ...question, symbols: lastSymbols } : question;
 }

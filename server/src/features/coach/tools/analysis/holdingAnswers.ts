@@ -81,6 +81,7 @@ export function answerPosition(request: AnalysisRequest): AnalysisAnswer {
         describeSizeLimitStatus(request, holding),
         absence,
       ),
+      verdict: `**${describeSizeLimitStatus(request, holding)}**`,
       details: continuesTopic(question) ? facts : [],
       card,
     };

@@ -28,6 +28,17 @@ const WORDED_DECLINES: [pattern: RegExp, declinePct: number][] = [
   [/\bhal(?:f|ve[sd])\b/i, 50],
   [/\ba third\b/i, 33],
 ];
+const WORSE_LOSS_DETAILS: Detail[] = [
+  [
+    /\blose (?:it all|all|everything)\b/i,
+    'A single stock can go to zero, but a broad fund only could if thousands of companies failed at once.',
+  ],
+  [
+    /\b(?:worse|deeper)\b|\bis that the worst\b/i,
+    'It could be worse.',
+    'That figure is one calendar year, and a fall can run for longer.',
+  ],
+];
 const OWN_HOLDINGS_PATTERN = /\b(?:portfolio|account|holdings|investments|today|now|overall)\b/i;
 
 export function answerStressLoss(request: AnalysisRequest): AnalysisAnswer {
@@ -45,11 +56,7 @@ export function answerStressLoss(request: AnalysisRequest): AnalysisAnswer {
     ? input.holdings.filter(({ group }) => group === sector)
     : listMentionedHoldings(request);
   if (typedDeclinePct === undefined && holdings.length === 0) {
-    const totalLoss: Detail = [
-      /\blose (?:it all|all|everything)\b/i,
-      'A single stock can go to zero, but a broad fund only could if thousands of companies failed at once.',
-    ];
-    return { ...answer, details: [totalLoss] };
+    return { ...answer, details: WORSE_LOSS_DETAILS };
   }
   if (question.symbols.length > 0 && holdings.length === 0) return answerPosition(request);
   const { classValues, unclassifiedSymbols } = input.currentAllocation;

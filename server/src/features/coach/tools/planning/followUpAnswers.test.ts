@@ -133,6 +133,7 @@ describe('the direct answer', () => {
       WITH_STOCK,
       'up $20,000',
     ],
+    [['stress_loss | if my 20k drops 30% what do i have left'], {}, '$14,000'],
     [['situation | how much debt do i have'], WITH_CARD, 'You owe $1,100 at 22% APR on your card.'],
   ])('to %j', async (questions, options, expected) => {
     expect((await askInTurn(questions, options)).headline).toMatch(expected);
@@ -204,6 +205,34 @@ describe('affordability', () => {
     );
     expect(cards.map(({ type }) => type)).not.toContain('typed_facts');
   });
+});
+
+it('keeps the retirement income when a withdrawal is tested', async () => {
+  const question = 'retirement_income | how much can i spend';
+  const [income] = /\$[\d,]+ a month/.exec((await askInTurn([question], NEAR_RETIREMENT)).headline);
+  const { text } = await askInTurn(
+    [question, 'retirement_income | what if i take 4000 a month'],
+    NEAR_RETIREMENT,
+  );
+  expect(text).toContain(income);
+});
+
+it('takes a withdrawal out of the projection that follows it', async () => {
+  const { cards } = await askInTurn(
+    ['raise_cash | i need 10k', 'on_track | am i on track after that'],
+    WITH_STOCK,
+  );
+  expect(cards[0].projection.assigned_assets).toBe('90000');
+});
+
+it('defends repaying a card whose rate is only assumed', async () => {
+  const questions = [
+    'debt_or_invest | pay off my card or invest?',
+    'rationale | but i want to start early',
+  ];
+  expect((await askInTurn(questions, { situation: { debts: null } })).headline).toContain(
+    'still repay first',
+  );
 });
 
 it('explains a projection with the figures that it showed', async () => {

@@ -21,12 +21,22 @@ import { describePrerequisite } from '../wording/situationSentences';
 
 const RETIREMENT_ACCOUNT_PATTERN = /\b(?:roth|ira|40[13] ?\(?[kb]|457|tsp|hsa|traditional)/i;
 const ROTH_COMPARISON_PATTERN =
-  /\b(?:trad(?:itional)?|pre[- ]?tax|regular (?:ira|401))\b|\broth.* or regular\b/i;
+  /\b(?:trad(?:itional)?|pre[- ]?tax|regular (?:ira|401))\b|\broth.* or regular\b|\bbe roth\b|\b(?:go with|open(?:ing)?|use|get) (?:the|a) roth\b/i;
 
 /** A Roth is favored up to the first federal bracket, and a traditional account from the second. */
 const ROTH_BRACKETS_PCT = { maxForRoth: 12, minForTraditional: 24 };
 
 const ACCOUNT_DETAILS: Detail[] = [
+  [
+    /\blow (?:tax |income )?(?:bracket|rate|year)/i,
+    'With a low tax rate now, choose Roth.',
+    'You pay that low rate today and none in retirement.',
+  ],
+  [
+    /\bhigh (?:tax )?(?:bracket|rate|earner)/i,
+    'With a high tax rate now, choose traditional.',
+    'You skip that rate today and probably pay a lower one in retirement.',
+  ],
   [
     /\bthe match\b/i,
     'Always put in enough to get the whole match.',

@@ -21,7 +21,7 @@ import type { ToolResult } from '../../tool';
 import { FOLLOW_UPS } from '../followUps';
 import { findDebtType, listDebtRatesPct } from '../mentions/debtMentions';
 import { parseMoneyRequest } from '../mentions/moneyRequest';
-import type { PlanningContext } from '../planningContext';
+import { listQuestionChain, type PlanningContext } from '../planningContext';
 import { describeNeedSubject } from '../wording/situationSentences';
 import { buildPlanResult, type PlanWording } from './planResult';
 import { describeEmployerMatch, listCashPayments } from './planSentences';
@@ -80,8 +80,10 @@ export function suggestDebtOrInvest(
 }
 
 /** The known debt that the question means, or else one built from the type and rate it names. */
-function findDebtInQuestion(question: RoutedQuestion, { situation }: Investor): Debt | null {
-  const namedType = findDebtType(question.text) ?? findDebtType(question.previous?.text ?? '');
+export function findDebtInQuestion(question: RoutedQuestion, { situation }: Investor): Debt | null {
+  const namedType = listQuestionChain(question)
+    .map(({ text }) => findDebtType(text))
+    .find(Boolean);
   const typedRatePct = listDebtRatesPct(question).find((ratePct) => ratePct <= MAX_APR_PCT);
   const knownDebt = listOpenDebts(situation).find((debt) =>
     typedRatePct === undefined

@@ -12,7 +12,7 @@ import type { AmountMention, RoutedQuestion } from '../../../understanding/quest
 import type { ToolResult } from '../../tool';
 import { FOLLOW_UPS } from '../followUps';
 import { convertToMonthlyAmount, getMentionPhrase } from '../mentions/amountRoles';
-import { parseMoneyRequest } from '../mentions/moneyRequest';
+import { getDefaultRequest, parseMoneyRequest } from '../mentions/moneyRequest';
 import { hasAnsweredTopic, type PlanningContext } from '../planningContext';
 import { loadYieldsPct } from '../trades/securityEvidence';
 import { describeNeedSubject } from '../wording/situationSentences';
@@ -41,7 +41,10 @@ export async function suggestIncome(
         ? { ...amount, cadence: 'once' }
         : amount,
     );
-  const request = parseMoneyRequest({ ...question, amounts }, investor);
+  const isAboutPortfolio = amounts.length === 0 && /\bportfolio\b/i.test(question.text);
+  const request = isAboutPortfolio
+    ? getDefaultRequest(investor)
+    : parseMoneyRequest({ ...question, amounts }, investor);
   // Money that is needed within three years stays in Treasury bills, which pay income too.
   if (planMoney(investor, request).target.cash === 100) {
     return suggestMoneyPlan({ ...question, amounts }, context);

@@ -39,8 +39,11 @@ export function parseAmountOverride(
 ): ProjectionOverrides {
   const isSoleContribution =
     question.topic === 'contribution_change' && question.amounts.length === 1;
+  const isWithdrawal = question.topic === 'retirement_income' && amount.role === 'expenses';
   const isOverride =
-    isSoleContribution || ['subject', 'contribution', 'goal_target'].includes(amount.role);
+    isSoleContribution ||
+    isWithdrawal ||
+    ['subject', 'contribution', 'goal_target'].includes(amount.role);
   if (!isOverride || amount.value > MAX_AMOUNT) return {};
   const phrase = getMentionPhrase(amount);
   const value = convertToMonthlyAmount(amount).toNumber();

@@ -110,6 +110,7 @@ function describeFinding(
   const lastProjection = findLastProjection(context);
   const isContinued =
     question.previous !== null &&
+    !(inputs.isDateAssumed && question.ages.length > 0) &&
     lastProjection?.goal === projection.goal &&
     lastProjection.assigned_assets === projection.assigned_assets;
   return joinParagraphs(

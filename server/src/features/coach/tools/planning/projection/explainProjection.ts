@@ -34,6 +34,12 @@ function listAssumptionDetails(projection: GoalProjection, { situation }: Invest
   const poorOutcome = formatApproximateUsd(getFinalValue(scenario.percentile10));
   return [
     [
+      /\b(?:i need|target come|what (?:target|number|spending))\b/i,
+      projection.target_amount &&
+        `I am aiming for ${formatExactUsd(projection.target_amount)}, in today’s dollars.`,
+      'You can set the amount in [your situation](/situation), or name another here.',
+    ],
+    [
       /\b(?:social security|pensions?)\b/i,
       'Social Security and pensions are left out.',
       'They would come on top. Tell me the monthly amount and I will add it.',
@@ -87,6 +93,11 @@ function listAssumptionDetails(projection: GoalProjection, { situation }: Invest
       /\b(?:sure|certain|guarantee\w*|promise|trust|reliable|accurate|realistic|confident|exact)\b/i,
       'It is a guide, not a promise.',
       `Nine in ten simulated markets end above ${poorOutcome}, so plan around that and check again each year.`,
+    ],
+    [
+      /\b(?:run|try|use|redo)\b.*\d/i,
+      'I can’t rerun this projection at another rate.',
+      'For a fixed rate, ask something like “what is $50,000 after 20 years at 8%?”',
     ],
     [
       /\b(?:returns?|rates?|growth|earn|average|assum\w+|inputs)\b|\b\d ?(?:%|percent)|\b10 ?%/i,

@@ -88,6 +88,10 @@ export function selectFinding(
       projection,
     };
   }
+  if (topic === 'required_contribution') {
+    const headline = 'Tell me the amount you want to reach, and I can work out the monthly figure.';
+    return { headline, advice: describeStatus(projection, false), goal, projection };
+  }
   const isFundingChanged =
     overrides.lumpSum !== undefined ||
     !goal.monthlyContribution.eq(inputs.baseline.monthlyContribution);

@@ -44,9 +44,14 @@ export function resolveProjectionInputs(
 
   const spendingBasis = findSpendingBasis(question, investor, goalName, overrides);
   const age = getAge(investor);
-  const typedTarget = spendingBasis
-    ? estimateRetirementTarget(spendingBasis, getWithdrawalRule(age && age + horizonYears))
-    : overrides.targetAmount;
+  // A withdrawal is tested against the plan as it is, so it must not move money between goals.
+  const keepsTarget =
+    question.topic === 'retirement_income' &&
+    investor.situation.goal_targets.retirement?.target_amount;
+  const typedTarget =
+    spendingBasis && !keepsTarget
+      ? estimateRetirementTarget(spendingBasis, getWithdrawalRule(age && age + horizonYears))
+      : overrides.targetAmount;
   const fundedGoal = fundGoal(investor, goalName, isAboutAllMoney, {
     target_year: investor.currentYear + horizonYears,
     ...(typedTarget && { target_amount: typedTarget.toFixed(2) }),

@@ -1,4 +1,8 @@
 import type { Goal } from '@keelson/core/api/profile';
+import {
+  calculateSpareSavings,
+  calculateUnassignedIncome,
+} from '@keelson/core/planning/affordability';
 import { sumAmounts } from '@keelson/core/planning/fundingNeeds';
 import type { Investor } from '@keelson/core/planning/investor';
 import { planMoney } from '@keelson/core/planning/moneyPlan';
@@ -6,9 +10,14 @@ import { pick, sumBy, takeWhile } from 'es-toolkit';
 
 import type { RoutedQuestion } from '../../../understanding/question';
 import type { Topic } from '../../../understanding/topics';
-import { classifyAmounts, convertToMonthlyIncome, getMentionPhrase } from '../mentions/amountRoles';
+import {
+  classifyAmounts,
+  convertToMonthlyIncome,
+  getMentionPhrase,
+  isAboutSpending,
+} from '../mentions/amountRoles';
 import { findHorizonYears, findNamedGoal, findTargetAge } from '../mentions/goalMentions';
-import { parseMoneyRequest } from '../mentions/moneyRequest';
+import { findTypedRequest, parseMoneyRequest } from '../mentions/moneyRequest';
 import { listQuestionChain } from '../planningContext';
 import { parseAmountOverride, replaceContribution } from './amountOverrides';
 
@@ -20,7 +29,8 @@ const PLANNED_MONEY_TOPICS: Topic[] = ['future_value', 'assumptions', 'contribut
 const EXTRA_MONEY_PATTERN = /\b(?:extra|more|another|free[sd]?|raise|spare|no longer)\b/i;
 const ONE_YEAR_DELAY_PATTERN =
   /\b(?:(?:delay\b.* by|back|wait) a year|(?:another|an extra) year|a year (?:later|longer))\b/i;
-export const PAUSE_PATTERN = /\b(?:stop(?:ped)?|paused?) (?:saving|contributing|investing) for\b/i;
+export const PAUSE_PATTERN =
+  /\b(?:stop(?:ped)?|paused?) (?:saving|contributing|investing) for\b|\b(?:year|months?) (?:off from saving|pause)\b/i;
 
 /** What a question changes about the stored plan. Amounts are dollars; contributions are monthly. */
 export type ProjectionOverrides = {
@@ -99,14 +109,15 @@ function inheritPlannedMoney(chain: RoutedQuestion[], investor: Investor): Proje
 export function asksAboutPlanEffect({ topic, text, previous, amounts }: RoutedQuestion): boolean {
   const refersToPlan =
     topic === 'contribution_change' ||
-    (topic !== 'future_value' && /\b(?:it|that|this)\b/i.test(text));
+    (topic !== 'future_value' && /\b(?:it|that|this|after)\b/i.test(text));
   return refersToPlan && previous?.intent === 'suggestion' && amounts.length === 0;
 }
 
 /** Adds the money of the plan just given to the goal's own. */
 function addPlannedMoney(question: RoutedQuestion, investor: Investor): ProjectionOverrides {
+  if (!asksAboutPlanEffect(question)) return {};
   const request = parseMoneyRequest(question, investor);
-  if (!asksAboutPlanEffect(question) || request.origin !== 'question') return {};
+  if (request.origin !== 'question') return subtractExpense(question, investor);
   if (request.cadence === 'once') {
     const lumpSum = sumAmounts(planMoney(investor, request).purchases).toNumber();
     return lumpSum > 0 ? { lumpSum } : {};
@@ -115,6 +126,21 @@ function addPlannedMoney(question: RoutedQuestion, investor: Investor): Projecti
   const isExtra =
     !isCounted && listQuestionChain(question).some(({ text }) => EXTRA_MONEY_PATTERN.test(text));
   return { [isExtra ? 'contributionChange' : 'contribution']: request.amount.toNumber() };
+}
+
+/** Takes from the goal the part of the expense under discussion that spare money does not cover. */
+function subtractExpense(question: RoutedQuestion, { situation }: Investor): ProjectionOverrides {
+  const expense = listQuestionChain(question)
+    .filter(isAboutSpending)
+    .map(findTypedRequest)
+    .find(Boolean);
+  if (!expense) return {};
+  const isSingle = expense.cadence === 'once';
+  const spareAmount = isSingle
+    ? calculateSpareSavings(situation)
+    : calculateUnassignedIncome(situation);
+  const change = spareAmount.minus(expense.amount).toNumber();
+  return change < 0 ? { [isSingle ? 'lumpSum' : 'contributionChange']: change } : {};
 }
 
 /** A reply can inherit a retirement topic and still name another goal: "and the house?". */
@@ -151,7 +177,8 @@ function parseKeywords(text: string): ProjectionOverrides {
   if (
     /\b(?:stop(?:ped)?|paused?|quit) (?:saving|contributing|investing|adding)|\bcoast\b|\b(?:add nothing|never add|no new money|without any more)\b/i.test(
       text,
-    )
+    ) ||
+    PAUSE_PATTERN.test(text)
   ) {
     return replaceContribution({ contributionFactor: 0 });
   }

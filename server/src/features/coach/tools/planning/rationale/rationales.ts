@@ -1,10 +1,8 @@
-import type { Situation } from '@keelson/core/api/situation';
 import { formatApproximateUsd, formatExactPct, formatPct } from '@keelson/core/formatting/numbers';
 import type { Allocation } from '@keelson/core/planning/allocation';
 import {
   estimateMonthlyExpenses,
   getEmergencyFundMonthCount,
-  listOpenDebts,
 } from '@keelson/core/planning/fundingNeeds';
 import type { Investor } from '@keelson/core/planning/investor';
 import { DEBT_PHRASES, describeAllocation } from '@keelson/core/planning/labels';
@@ -12,9 +10,7 @@ import { RETURN_ASSUMPTIONS } from '@keelson/core/planning/returnAssumptions';
 import { HIGH_INTEREST_APR_PCT } from '@keelson/core/planning/thresholds';
 
 import type { RoutedQuestion } from '../../../understanding/question';
-import { findDebtType } from '../mentions/debtMentions';
-import { compareWithInvesting } from '../money/suggestDebtOrInvest';
-import { listQuestionChain } from '../planningContext';
+import { compareWithInvesting, findDebtInQuestion } from '../money/suggestDebtOrInvest';
 import { formatSizeLimit } from '../trades/verdictSentences';
 import type { RationaleSubject } from './rationaleSubject';
 
@@ -34,7 +30,7 @@ export function listRationales(
   const fundSize = formatApproximateUsd(estimateMonthlyExpenses(situation).times(monthCount));
   const sizeLimit = formatSizeLimit(investor);
   return {
-    debt: createDebtRationale(question, situation),
+    debt: createDebtRationale(question, investor),
     employer_match: {
       explanation: [
         'A match is an instant return that no investment can promise.',
@@ -232,13 +228,10 @@ export function listRationales(
   };
 }
 
-function createDebtRationale(question: RoutedQuestion, situation: Situation): Rationale {
+function createDebtRationale(question: RoutedQuestion, investor: Investor): Rationale {
   const lessonSlug = 'pay-debt-or-invest';
-  const debts = listOpenDebts(situation);
-  const namedType = listQuestionChain(question)
-    .map(({ text }) => findDebtType(text))
-    .find(Boolean);
-  const debt = debts.find(({ type }) => type === namedType) ?? debts[0];
+  // A rate in an objection is usually a hoped-for return, so it does not identify the debt.
+  const debt = findDebtInQuestion({ ...question, rates: [], amounts: [] }, investor);
   if (!debt || debt.apr_pct < HIGH_INTEREST_APR_PCT) {
     return {
       explanation: [

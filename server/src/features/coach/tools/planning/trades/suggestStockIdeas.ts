@@ -65,7 +65,7 @@ export async function suggestStockIdeas(
         `These are starting points, not tips. Keep each under ${formatSizeLimit(investor)} of your money, my limit for ${citeProfile(context)}.`,
       ],
       risk: describeStressLoss(
-        `${formatApproximateUsd(positionValue)}  in one stock`,
+        `${formatApproximateUsd(positionValue)} in one stock`,
         applyAllocation(ALL_STOCKS, positionValue),
       ),
       notes: [describePrerequisite(context)],

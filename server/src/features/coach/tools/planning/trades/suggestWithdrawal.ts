@@ -16,7 +16,7 @@ import { FOLLOW_UPS } from '../followUps';
 import { findTypedRequest } from '../mentions/moneyRequest';
 import { buildPlanResult, type PlanWording } from '../money/planResult';
 import { buildEmergencyFundResult } from '../money/suggestEmergencyFund';
-import { listQuestionChain, type PlanningContext } from '../planningContext';
+import { continuesTopic, listQuestionChain, type PlanningContext } from '../planningContext';
 import { citeProfile, composeSuggestion } from '../wording/composeSuggestion';
 import { describeAvoidedLoss } from '../wording/riskSentences';
 import { describeSales, describeTaxableGain } from './saleSentences';
@@ -49,6 +49,16 @@ export function suggestWithdrawal(
       cashAmount.lt(amount) &&
         Number(situation.emergency_savings) > 0 &&
         'If this is an emergency, use your emergency fund first.',
+    ],
+    details: [
+      [
+        /\b(?:savings|emergency fund)\b/i,
+        continuesTopic(question) &&
+          question.amounts.length === 0 &&
+          sales.length > 0 &&
+          'For a real emergency, use your savings and refill them afterward.',
+        'For a planned cost I would sell instead, so that your emergency fund stays whole.',
+      ],
     ],
     notes: [
       describeTaxableGain(sales),

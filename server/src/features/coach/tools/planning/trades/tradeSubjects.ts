@@ -1,7 +1,7 @@
 import { listOversizedHoldings } from '@keelson/core/planning/positionLimits';
 
 import type { RoutedQuestion } from '../../../understanding/question';
-import type { ToolResult } from '../../tool';
+import type { ToolResult, Turn } from '../../tool';
 import { suggestFunds } from '../allocation/suggestFunds';
 import { suggestRebalancing } from '../allocation/suggestRebalancing';
 import { suggestMoneyPlan } from '../money/suggestMoneyPlan';
@@ -9,20 +9,22 @@ import { suggestPurchaseTiming } from '../money/suggestPurchaseTiming';
 import type { PlanningContext } from '../planningContext';
 import { suggestSecurityTrade } from './suggestSecurityTrade';
 
-/** With no security named, the question is about timing, funds or new money. */
+const REFERENCE_PATTERN = /\b(?:it|both|them|each|(?:this|that|the \w+) one)\b/i;
+
+/** With no security to refer to, the question is about timing, funds or new money. */
 export function suggestPurchase(
   question: RoutedQuestion,
   context: PlanningContext,
 ): ToolResult | Promise<ToolResult> {
-  const symbols = [...question.symbols, ...question.proxySymbols];
-  const hasSubject = symbols.length + question.unknownSymbols.length > 0;
-  if (!hasSubject && /\bnow\b/i.test(question.text) && !/\bwhat\b/i.test(question.text))
-    return suggestPurchaseTiming(question, context);
-  const followsPlan = context.history.at(-1)?.cards[0]?.type === 'plan';
-  if (!hasSubject && followsPlan) return suggestFunds(question, context);
-  return !hasSubject && /\b(?:what|which|anything|something|stocks|funds)\b/i.test(question.text)
-    ? suggestMoneyPlan(question, context)
-    : suggestSecurityTrade({ side: 'buy', symbols }, question, context);
+  const { text, unknownSymbols } = question;
+  const symbols = listTradeSymbols(question, context);
+  if (symbols.length + unknownSymbols.length === 0) {
+    if (context.history.at(-1)?.cards[0]?.type === 'plan') return suggestFunds(question, context);
+    if (/\b(?:what|which|anything|something|stocks|funds)\b/i.test(text))
+      return suggestMoneyPlan(question, context);
+    if (/\bnow\b/i.test(text)) return suggestPurchaseTiming(question, context);
+  }
+  return suggestSecurityTrade({ side: 'buy', symbols }, question, context);
 }
 
 /** "What should I sell?" is about the most oversized holding, or else about drift. */
@@ -30,15 +32,25 @@ export function suggestSale(
   question: RoutedQuestion,
   context: PlanningContext,
 ): Promise<ToolResult> {
-  const symbols = [...question.symbols, ...question.proxySymbols];
+  const symbols = listTradeSymbols(question, context);
   if (symbols.length + question.unknownSymbols.length > 0) {
     return suggestSecurityTrade({ side: 'sell', symbols }, question, context);
   }
-  const lastSymbol = /\b(?:it|(?:this|that) one)\b/i.test(question.text)
-    ? context.history.flatMap((turn) => turn.question.symbols).at(-1)
-    : undefined;
-  const symbol = lastSymbol ?? listOversizedHoldings(context.investor)[0]?.symbol;
-  return symbol
-    ? suggestSecurityTrade({ side: 'sell', symbols: [symbol] }, question, context)
+  const [oversizedHolding] = listOversizedHoldings(context.investor);
+  return oversizedHolding
+    ? suggestSecurityTrade({ side: 'sell', symbols: [oversizedHolding.symbol] }, question, context)
     : suggestRebalancing(question, context);
+}
+
+/** The securities that `question` names, or for a pronoun those last named or offered as ideas. */
+function listTradeSymbols(question: RoutedQuestion, { history }: PlanningContext): string[] {
+  const { symbols, proxySymbols, unknownSymbols, text } = question;
+  const namedSymbols = [...symbols, ...proxySymbols];
+  if (namedSymbols.length + unknownSymbols.length > 0 || !REFERENCE_PATTERN.test(text))
+    return namedSymbols;
+  return history.map(listTurnSymbols).findLast((turnSymbols) => turnSymbols.length > 0) ?? [];
+}
+
+function listTurnSymbols({ question, cards: [card] }: Turn): string[] {
+  return card?.type === 'stock_ideas' ? card.ideas.map(({ symbol }) => symbol) : question.symbols;
 }

@@ -51,7 +51,7 @@ export function composeSuggestion(
   if (!hasEarlierSuggestion(context)) {
     return joinParagraphs(
       [answer, citation && `You are ${citation}.`],
-      [risk, describeAssumptions(context), ...notes],
+      [risk, describeAssumptions(question, context), ...notes],
     );
   }
   const preposition = CITATION_PREPOSITIONS[context.history.length % CITATION_PREPOSITIONS.length];

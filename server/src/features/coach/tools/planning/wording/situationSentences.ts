@@ -12,12 +12,20 @@ import { DEBT_PHRASES, describeDebtTerms } from '@keelson/core/planning/labels';
 import { listFundingAssumptions } from '@keelson/core/planning/planBasis';
 import { uniq } from 'es-toolkit';
 
+import type { RoutedQuestion } from '../../../understanding/question';
 import { hasEarlierSuggestion, type PlanningContext } from '../planningContext';
 
 // The situation is cited with a thread's first suggestion. Later plan cards still list it.
 
-export function describeAssumptions(context: PlanningContext): OptionalSentence {
-  const assumptions = listFundingAssumptions(context.investor.situation);
+export function describeAssumptions(
+  { topic }: RoutedQuestion,
+  context: PlanningContext,
+): OptionalSentence {
+  const { situation } = context.investor;
+  // A question about a debt is answered for that debt, not on the assumption that there is none.
+  const assumptions = listFundingAssumptions(
+    topic === 'debt_or_invest' ? { ...situation, debts: [] } : situation,
+  );
   return (
     assumptions.length > 0 &&
     !hasEarlierSuggestion(context) &&
@@ -72,6 +80,6 @@ export function describeFundingTime(situation: Situation, monthlyAmount: Decimal
   if (needs.length === 0) return null;
   const monthCount = countFundingMonths(needs, monthlyAmount);
   if (monthCount === null) return 'At this pace it would take decades, so add more when you can.';
-  if (monthCount <= 1) return 'From next month, all of it can be invested.';
+  if (monthCount <= 1) return `You finish your ${describeNeeds(needs)} within a month.`;
   return `At ${formatExactUsd(monthlyAmount)} a month, you finish your ${describeNeeds(needs)} in about ${formatMonthCount(monthCount)}.`;
 }
