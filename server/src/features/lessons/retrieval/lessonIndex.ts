@@ -1,4 +1,5 @@
-import { meanBy, sumBy, uniq } from 'es-toolkit';
+import { uniq } from 'es-toolkit';
+import MiniSearch from 'minisearch';
 
 import {
   countOccurrences,
@@ -19,15 +20,11 @@ export type LessonIndex = {
   scoreLessons: (stems: string[]) => Map<string, number>;
 };
 
-/** One lesson that has a term. `frequency` is BM25's saturated `count`, from 0 to 1. */
-type Posting = { slug: string; count: number; frequency: number };
-
-/** Parallel arrays, which take less memory than one object for each posting. */
-type TermScores = { slugs: string[]; scores: number[] };
+type TermStatistics = { documentCount: number; totalCount: number; countLogSum: number };
 
 /** How many occurrences in the body one occurrence elsewhere is worth, as in BM25F. */
 const OCCURRENCE_WEIGHTS = { wholeKeyword: 12, keyword: 3, question: 4 };
-const BM25_PARAMETERS = { k: 6, b: 0.1 };
+const BM25_PARAMETERS = { k: 6, b: 0.1, d: 0 };
 /** Leaves a little weight to a term that is spread evenly over all documents. */
 const SMOOTHING_DOCUMENT_COUNT = 12;
 /** A term with this many occurrences gets half its weight, since its concentration may be chance. */
@@ -50,59 +47,51 @@ const GENERIC_STEM_WEIGHT = 0.25;
  * the document and absent from all others adds about 1.
  */
 export function createLessonIndex(lessons: readonly RetrievableLesson[]): LessonIndex {
-  const scoresByTerm = new Map<string, TermScores>();
-  for (const [term, postings] of groupPostingsByTerm(lessons)) {
-    const weight = getBaseWeight(term) * calculateEntropyWeight(postings, lessons.length);
-    scoresByTerm.set(term, {
-      slugs: postings.map(({ slug }) => slug),
-      scores: postings.map(({ frequency }) => weight * frequency),
-    });
+  const index = new MiniSearch({
+    fields: ['terms'],
+    tokenize: (text) => text.split(' '),
+    processTerm: (term) => term,
+  });
+  const statisticsByTerm = new Map<string, TermStatistics>();
+  for (const lesson of lessons) {
+    const terms = listWeightedTerms(lesson);
+    index.add({ id: lesson.slug, terms: terms.join(' ') });
+    for (const [term, count] of countOccurrences(terms)) {
+      const statistics = statisticsByTerm.get(term);
+      statisticsByTerm.set(term, {
+        documentCount: (statistics?.documentCount ?? 0) + 1,
+        totalCount: (statistics?.totalCount ?? 0) + count,
+        countLogSum: (statistics?.countLogSum ?? 0) + count * Math.log(count),
+      });
+    }
+  }
+
+  // Most lessons mention "mortgage" or "dividend" in passing, so inverse document frequency rates
+  // them as noise. This replaces it with an entropy weight, which sees where a term is concentrated.
+  function getTermBoost(term: string): number {
+    const statistics = statisticsByTerm.get(term);
+    if (!statistics) return 1;
+    const { documentCount, totalCount, countLogSum } = statistics;
+    const entropy = Math.log(totalCount) - countLogSum / totalCount;
+    const specificity = 1 - entropy / Math.log(lessons.length + SMOOTHING_DOCUMENT_COUNT);
+    const reliability = totalCount / (totalCount + RARE_TERM_COUNT);
+    const inverseDocumentFrequency = Math.log((lessons.length + 1) / (documentCount + 0.5));
+
+    return (
+      (getBaseWeight(term) * specificity * reliability) /
+      inverseDocumentFrequency /
+      (BM25_PARAMETERS.k + 1)
+    );
   }
 
   function scoreLessons(stems: string[]): Map<string, number> {
-    const scoreBySlug = new Map<string, number>();
-    for (const term of uniq([...stems, ...listAdjacentPairs(stems)])) {
-      const { slugs = [], scores = [] } = scoresByTerm.get(term) ?? {};
-      for (const [index, slug] of slugs.entries()) {
-        scoreBySlug.set(slug, (scoreBySlug.get(slug) ?? 0) + (scores[index] ?? 0));
-      }
-    }
-    return scoreBySlug;
+    const query = uniq([...stems, ...listAdjacentPairs(stems)]).join(' ');
+    const results = index.search(query, { bm25: BM25_PARAMETERS, boostTerm: getTermBoost });
+    // MiniSearch multiplies by the number of matched terms, which favours incidental words.
+    return new Map(results.map(({ id, score, queryTerms }) => [id, score / queryTerms.length]));
   }
 
   return { scoreLessons };
-}
-
-function groupPostingsByTerm(lessons: readonly RetrievableLesson[]): Map<string, Posting[]> {
-  const { k, b } = BM25_PARAMETERS;
-  const documents = lessons.map((lesson) => ({
-    slug: lesson.slug,
-    countByTerm: countOccurrences(listWeightedTerms(lesson)),
-  }));
-  const meanTermCount = meanBy(documents, ({ countByTerm }) => countByTerm.size);
-  const postingsByTerm = new Map<string, Posting[]>();
-  for (const { slug, countByTerm } of documents) {
-    const saturationCount = k * (1 - b + (b * countByTerm.size) / meanTermCount);
-    for (const [term, count] of countByTerm) {
-      const postings = postingsByTerm.get(term) ?? [];
-      postings.push({ slug, count, frequency: count / (count + saturationCount) });
-      postingsByTerm.set(term, postings);
-    }
-  }
-  return postingsByTerm;
-}
-
-/**
- * Most lessons mention "mortgage" or "dividend" in passing, so inverse document frequency rates
- * them as noise. This weight replaces it, and measures how concentrated a term is.
- */
-function calculateEntropyWeight(postings: Posting[], lessonCount: number): number {
-  const totalCount = sumBy(postings, ({ count }) => count);
-  const countLogSum = sumBy(postings, ({ count }) => count * Math.log(count));
-  const entropy = Math.log(totalCount) - countLogSum / totalCount;
-  const specificity = 1 - entropy / Math.log(lessonCount + SMOOTHING_DOCUMENT_COUNT);
-  const reliability = totalCount / (totalCount + RARE_TERM_COUNT);
-  return specificity * reliability;
 }
 
 function getBaseWeight(term: string): number {
