@@ -1,8 +1,12 @@
 import * as z from 'zod';
 
-import { routeSchema } from '../src/features/coach/understanding/classification/examples';
 import { DISTRESS_KINDS, type DistressKind } from '../src/features/coach/understanding/question';
-import { EXPLANATION_ROUTE, type Route } from '../src/features/coach/understanding/topics';
+import {
+  EXPLANATION_ROUTE,
+  parseRoute,
+  type Route,
+  ROUTE_NAMES,
+} from '../src/features/coach/understanding/topics';
 import { UNCOVERED_LABEL } from '../src/features/lessons/retrieval/lessonModel';
 import { listContentFiles, readContentFile } from '../src/text/contentFiles';
 import { loadLessons } from './lessonWordings';
@@ -17,6 +21,8 @@ export type LabelledTurn = Route & {
 };
 
 export type TurnInContext = { turn: LabelledTurn; history: LabelledTurn[] };
+
+export const routeSchema = z.enum(ROUTE_NAMES).transform(parseRoute);
 
 const TURN_PATTERN = /^(\+ )?(\w+) ([\w-]+)(?: (\w+))? \| (.+)$/;
 

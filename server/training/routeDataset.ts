@@ -1,10 +1,7 @@
 import { memoize } from 'es-toolkit';
 import * as z from 'zod';
 
-import {
-  loadExamples,
-  routeSchema,
-} from '../src/features/coach/understanding/classification/examples';
+import { loadExamples } from '../src/features/coach/understanding/classification/examples';
 import { createExampleSplitter } from '../src/features/coach/understanding/classification/listedQuestions';
 import {
   extractRouteFeatures,
@@ -15,12 +12,17 @@ import {
 import { findOpenRequest } from '../src/features/coach/understanding/routeSubjects';
 import { EXPLANATION_ROUTE, formatRoute } from '../src/features/coach/understanding/topics';
 import { readLabelledLines } from '../src/text/contentFiles';
-import { type LabelledTurn, loadConversationTurns, type TurnInContext } from './conversations';
+import {
+  type LabelledTurn,
+  loadConversationTurns,
+  routeSchema,
+  type TurnInContext,
+} from './conversations';
 import { type Dataset, sampleItem, type TextCase } from './dataset';
 import { loadLessons, loadLessonWordings } from './lessonWordings';
 
 /** Lesson wordings outnumber the examples of all other routes, and would otherwise attract them. */
-const LESSON_WORDING_WEIGHT = 0.12;
+const LESSON_WORDING_WEIGHT = 0.2;
 
 /** Distress is rare in the training data, and the costliest label to miss. */
 const DISTRESS_WEIGHT = 3;

@@ -1,19 +1,16 @@
-import { compact, mapValues, sortBy, uniq } from 'es-toolkit';
+import { compact, mapValues, uniq } from 'es-toolkit';
 import { uniformFloat64 } from 'pure-rand/distribution/uniformFloat64';
 import { xoroshiro128plus } from 'pure-rand/generator/xoroshiro128plus';
 
 import {
-  addScaled,
   computeActivations,
-  computeProbabilities,
   encodeFeatures,
   type Features,
-  getRow,
-  type Input,
   type Network,
   type OutputLayer,
 } from '../src/text/classifier/network';
 import { countOccurrences, PAIR_SEPARATOR } from '../src/text/words';
+import { descendGradient, type LearningRates } from './gradientDescent';
 
 export type TrainingCase = {
   features: Features;
@@ -34,27 +31,30 @@ export type TrainingSettings = {
   minPairCount: number;
 };
 
-type LearningRates = { embeddings: number; outputs: number };
-
 type RandomSource = () => number;
 
 const SEED = 1;
 const INITIAL_WEIGHT_RANGES = { embeddings: 0.02, outputs: 0.5 };
-
-/** Nearly all labels have a negligible error, and skipping their update saves most of the time. */
-const MIN_ERROR = 0.002;
 
 /** Stochastic gradient descent on cross-entropy. Equal arguments give an equal network. */
 export function trainNetwork(cases: TrainingCase[], settings: TrainingSettings): Network<string> {
   const generator = xoroshiro128plus(SEED);
   const drawRandom: RandomSource = () => uniformFloat64(generator);
   const network = createNetwork(cases, settings, drawRandom);
+  const encodedCases = cases.map(({ features, labels, weight }) => ({
+    allInputs: encodeFeatures(features, network),
+    targets: Object.entries(network.outputs).flatMap(([outputName, layer]) => {
+      const label = labels[outputName];
+      return label ? { layer, labelIndex: layer.labels.indexOf(label) } : [];
+    }),
+    weight,
+  }));
   const stepCount = settings.epochCount * cases.length;
   let stepIndex = 0;
 
   for (let epoch = 0; epoch < settings.epochCount; epoch += 1) {
-    for (const { features, labels, weight } of shuffleCases(cases, drawRandom)) {
-      const inputs = encodeFeatures(features, network)
+    for (const { allInputs, targets, weight } of shuffleItems(encodedCases, drawRandom)) {
+      const inputs = allInputs
         .filter(() => drawRandom() >= settings.featureDropoutRate)
         .map((input) => ({ ...input, value: input.value / (1 - settings.featureDropoutRate) }));
       const activations = computeActivations(inputs, network).map((activation) =>
@@ -64,7 +64,7 @@ export function trainNetwork(cases: TrainingCase[], settings: TrainingSettings):
       );
       const rateFactor = weight * (1 - stepIndex / stepCount);
       const rates = mapValues(settings.learningRates, (rate) => rate * rateFactor);
-      descendGradient(network, { inputs, activations, labels }, rates);
+      descendGradient(network, { inputs, activations, targets, stepIndex }, rates);
       stepIndex += 1;
     }
   }
@@ -97,34 +97,9 @@ function createNetwork(
   };
 }
 
-function shuffleCases(cases: TrainingCase[], drawRandom: RandomSource): TrainingCase[] {
-  const keyedCases = cases.map((trainingCase) => ({ trainingCase, key: drawRandom() }));
-  return sortBy(keyedCases, ['key']).map(({ trainingCase }) => trainingCase);
-}
-
-function descendGradient(
-  { outputs, embeddings, hiddenSize }: Network<string>,
-  step: { inputs: Input[]; activations: Float32Array; labels: TrainingCase['labels'] },
-  rates: LearningRates,
-): void {
-  const { inputs, activations, labels } = step;
-  const activationGradient = new Float32Array(hiddenSize);
-  for (const [outputName, layer] of Object.entries(outputs)) {
-    const label = labels[outputName];
-    if (!label) continue;
-    const correctIndex = layer.labels.indexOf(label);
-    computeProbabilities(activations, layer).forEach((probability, labelIndex) => {
-      const error = probability - Number(labelIndex === correctIndex);
-      if (Math.abs(error) < MIN_ERROR) return;
-      const labelWeights = getRow(layer.weights, labelIndex, hiddenSize);
-      addScaled(activationGradient, labelWeights, error);
-      addScaled(labelWeights, activations, -rates.outputs * error);
-    });
-  }
-
-  const sumGradient = activationGradient.map((slope, unit) => (activations[unit] ? slope : 0));
-  for (const { featureIndex, value } of inputs) {
-    const embedding = getRow(embeddings, featureIndex, hiddenSize);
-    addScaled(embedding, sumGradient, -rates.embeddings * value);
-  }
+function shuffleItems<Item>(items: Item[], drawRandom: RandomSource): Item[] {
+  return items
+    .map((item) => ({ item, key: drawRandom() }))
+    .sort((first, second) => first.key - second.key)
+    .map(({ item }) => item);
 }

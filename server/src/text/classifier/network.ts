@@ -48,26 +48,18 @@ export function computeActivations(
   return sums.map((sum) => Math.max(0, sum));
 }
 
-/** Returns the probability of each of the layer's labels, in their order. */
-export function computeProbabilities(
+/** A label's probability is its share of the odds of all the layer's labels. */
+export function computeOdds(
   activations: Float32Array,
-  { labels, weights }: OutputLayer,
-): Float64Array {
-  // Most units are inactive, and training spends most of its time in this loop.
-  const activeUnits = [...activations.keys()].filter((unit) => activations[unit] !== 0);
-  const odds = new Float64Array(labels.length);
-  let totalOdds = 0;
-  for (let labelIndex = 0; labelIndex < labels.length; labelIndex += 1) {
-    const rowStart = labelIndex * activations.length;
-    let logit = 0;
-    for (const unit of activeUnits) {
-      logit += (activations[unit] ?? 0) * (weights[rowStart + unit] ?? 0);
-    }
-    const labelOdds = Math.exp(logit);
-    odds[labelIndex] = labelOdds;
-    totalOdds += labelOdds;
+  { weights }: OutputLayer,
+  labelIndex: number,
+): number {
+  const rowStart = labelIndex * activations.length;
+  let logit = 0;
+  for (let unit = 0; unit < activations.length; unit += 1) {
+    logit += (activations[unit] ?? 0) * (weights[rowStart + unit] ?? 0);
   }
-  return odds.map((labelOdds) => labelOdds / totalOdds);
+  return Math.exp(logit);
 }
 
 /** The row shares the memory of `matrix`. */

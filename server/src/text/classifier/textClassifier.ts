@@ -2,13 +2,13 @@ import { readFileSync } from 'node:fs';
 import path from 'node:path';
 import { deserialize } from 'node:v8';
 
-import { mapValues } from 'es-toolkit';
+import { mapValues, sum } from 'es-toolkit';
 
 import { MODELS_DIRECTORY } from '../../paths';
 import { createSpellingCorrector, type SpellingCorrector } from '../spellingCorrector';
 import {
   computeActivations,
-  computeProbabilities,
+  computeOdds,
   encodeFeatures,
   type Features,
   type Network,
@@ -26,7 +26,7 @@ export type TrainedModel<OutputName extends string> = {
 };
 
 /** `probabilities` are in the order of `labels`. */
-export type Distribution = { labels: string[]; probabilities: Float64Array };
+export type Distribution = { labels: string[]; probabilities: number[] };
 
 export type TextClassifier<OutputName extends string> = {
   classifyFeatures: (features: Features) => Record<OutputName, Distribution>;
@@ -49,10 +49,11 @@ export function loadTextClassifier<OutputName extends string>(
     listLabels: (outputName) => network.outputs[outputName].labels,
     classifyFeatures(features) {
       const activations = computeActivations(encodeFeatures(features, network), network);
-      return mapValues(network.outputs, (layer) => ({
-        labels: layer.labels,
-        probabilities: computeProbabilities(activations, layer),
-      }));
+      return mapValues(network.outputs, (layer) => {
+        const odds = layer.labels.map((_label, index) => computeOdds(activations, layer, index));
+        const totalOdds = sum(odds);
+        return { labels: layer.labels, probabilities: odds.map((value) => value / totalOdds) };
+      });
     },
   };
 }

@@ -11,7 +11,8 @@ import { formatRoute, type Route, type Topic } from './topics';
 
 type LessonSource = Pick<LessonLibrary, 'getLesson' | 'retrieveLessons'>;
 
-const MIN_CONFIDENT_PROBABILITY = 0.25;
+/** Below this, the likeliest route is right for only about one message in four. */
+const MIN_CONFIDENT_PROBABILITY = 0.4;
 const MIN_OFFERED_PROBABILITY = 0.04;
 const MAX_CHOICE_COUNT = 3;
 const UNOFFERED_TOPICS: Topic[] = [

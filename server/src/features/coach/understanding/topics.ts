@@ -1,4 +1,4 @@
-import type { Intent } from '@keelson/core/coach/intents';
+import { type Intent, INTENTS } from '@keelson/core/coach/intents';
 
 /** What a question asks within its intent. The first topic of each intent is its default. */
 export const TOPICS = {
@@ -118,6 +118,10 @@ export const EXPLANATION_ROUTE = {
   intent: 'lesson',
   topic: 'explanation',
 } as const satisfies Route;
+
+export const ROUTE_NAMES = INTENTS.flatMap((intent) =>
+  TOPICS[intent].map((topic) => formatRoute({ intent, topic })),
+);
 
 /** Returns `intent topic`, the form that training data and the route model use. */
 export function formatRoute({ intent, topic }: { intent: Intent; topic: Topic }): string {

@@ -9,9 +9,6 @@ import { listSubjectStems } from './lessonVocabulary';
 
 const SEARCHED_LESSON_COUNT = 5;
 
-/** A passage this likely was written for the question, whichever words it uses for the two sides. */
-const MIN_CERTAIN_PROBABILITY = 0.7;
-
 /** For "X vs Y", returns the passage that compares the two, or else a definition of each side. */
 export function findComparison(
   words: string[],
@@ -24,7 +21,6 @@ export function findComparison(
   if (!concepts || !best) return null;
 
   const { heading, text } = best.passage;
-  if (best.probability >= MIN_CERTAIN_PROBABILITY) return best;
   if (namesBothSides(`${heading} ${text}`, concepts)) return best;
   const titledMatch = passages.find(({ passage }) => namesBothSides(passage.heading, concepts));
   if (titledMatch) return titledMatch;

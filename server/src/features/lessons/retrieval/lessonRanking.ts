@@ -40,8 +40,8 @@ export type LessonRanking = {
 
 const RANKED_LESSON_COUNT = 12;
 
-/** The log odds that a lesson gains for each point of BM25 score, and for defining the sole concept. */
-const LOG_ODDS = { keywordScore: 2.5, soleConcept: 3 };
+/** What a lesson gains for each point of BM25 score or salience, and for defining the sole concept. */
+const LOG_ODDS = { keywordScore: 3, salience: 1.5, soleConcept: 3 };
 
 export function createRetrievalIndexes(lessons: readonly RetrievableLesson[]): RetrievalIndexes {
   const matchByLabel = indexPassages(lessons);
@@ -74,6 +74,7 @@ export function rankLessons(
     const passageTotal = sumBy(passages, getPassageProbability);
     const logOdds =
       LOG_ODDS.keywordScore * (keywordScoreBySlug.get(slug) ?? 0) +
+      LOG_ODDS.salience * (salienceBySlug[slug] ?? 0) +
       (soleConcept?.definition && slug === soleConcept.slug ? LOG_ODDS.soleConcept : 0);
     const odds = Math.sqrt(passageTotal * getProbability(outputs.lesson, slug)) * Math.exp(logOdds);
     return { slug, passages, passageTotal, odds };

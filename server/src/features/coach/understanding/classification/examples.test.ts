@@ -2,14 +2,11 @@ import { groupBy, uniq } from 'es-toolkit';
 import { expect, it } from 'vitest';
 
 import { splitWords } from '../../../../text/words';
-import { formatRoute, TOPICS } from '../topics';
+import { formatRoute, ROUTE_NAMES } from '../topics';
 import { loadExamples } from './examples';
 
 it('has examples for every topic', () => {
-  const routes = Object.entries(TOPICS).flatMap(([intent, topics]) =>
-    topics.map((topic) => `${intent} ${topic}`),
-  );
-  expect(uniq(loadExamples().map(formatRoute))).toEqual(expect.arrayContaining(routes));
+  expect(uniq(loadExamples().map(formatRoute))).toEqual(expect.arrayContaining(ROUTE_NAMES));
 });
 
 it('gives no example two labels', () => {

@@ -3,14 +3,9 @@ import * as z from 'zod';
 
 import { readLabelledLines } from '../../../../text/contentFiles';
 import { DISTRESS_KINDS, type DistressKind } from '../question';
-import { parseRoute, type Route, TOPICS } from '../topics';
+import { type Route, TOPICS } from '../topics';
 
 export type LabelledExample = Route & { text: string; distress: DistressKind | null };
-
-/** Parses `intent topic`. */
-export const routeSchema = z
-  .enum(INTENTS.flatMap((intent) => TOPICS[intent].map((topic) => `${intent} ${topic}`)))
-  .transform(parseRoute);
 
 /** In `coach/examples/<intent>.txt`, a heading is `[topic]` or `[topic distress_kind]`. */
 export function loadExamples(): LabelledExample[] {

@@ -44,8 +44,7 @@ const EXPONENTS = { intent: 0.3, sameRequest: 0.3 };
 const SAME_REQUEST_PRIOR_ODDS = 1 / 3;
 const ODDS_SMOOTHING = 0.02;
 
-/** Below one half, since a missed crisis costs more than a needless offer of help. */
-const MIN_DISTRESS_PROBABILITY = 0.3;
+const MIN_DISTRESS_PROBABILITY = 0.5;
 
 /** Every server in a process shares the classifier of one `lessons` array. */
 export const createIntentClassifier = memoize(
@@ -62,7 +61,7 @@ export const createIntentClassifier = memoize(
         routes: listedRoute ? [{ ...listedRoute, probability: 1 }] : rankRoutes(outputs, thread),
         isListed: listedRoute !== undefined,
         isDependent: getRelationProbability(outputs, 'independent') < 0.5,
-        distress: findDistress(words, outputs),
+        distress: listedRoute ? null : findDistress(words, outputs),
       };
     }
 

@@ -21,7 +21,7 @@ export function createListedRouteFinder(lessons: readonly RetrievableLesson[]): 
   const lessonQuestionKeys = new Set(lessons.flatMap(listOfferedQuestions).map(createKey));
   const routeNameByKey = new Map(
     loadExamples()
-      .filter(({ text }) => BUTTON_TEXT_PATTERN.test(text))
+      .filter(({ text, distress }) => !distress && BUTTON_TEXT_PATTERN.test(text))
       .map((example) => [createKey(example.text), formatRoute(example)]),
   );
 

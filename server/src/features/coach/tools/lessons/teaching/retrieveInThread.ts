@@ -4,12 +4,8 @@ import type { ToolContext } from '../../tool';
 import { listUsedPassageIds, locatePassage } from './passages';
 import { findThreadFocus } from './threadFocus';
 
-const MIN_PROBABILITIES = {
-  /** To answer a comparison with one passage instead of both sides. */
-  comparison: 0.6,
-  /** To answer a message that names no subject instead of asking which question was meant. */
-  impliedSubject: 0.12,
-};
+/** Below this, a message that names no subject gets a choice of questions instead of an answer. */
+const MIN_PASSAGE_PROBABILITY = 0.12;
 
 /** People seldom ask for what they have already been told. */
 const REPETITION_FACTOR = 0.3;
@@ -37,12 +33,11 @@ export function retrieveInThread(
   if (!best) return retrieval;
 
   const subject = lessons.findSubject(message);
-  const isComparison =
-    subject && focus.subject && subject !== focus.subject && COMPARATIVE_PATTERN.test(message);
-  if (isComparison && best.probability < MIN_PROBABILITIES.comparison) {
+  const namesOtherSubject = subject && focus.subject && subject !== focus.subject;
+  if (namesOtherSubject && COMPARATIVE_PATTERN.test(message)) {
     return lessons.retrieveLessons(`${focus.subject} vs ${subject}`);
   }
-  if (!subject && best.probability < MIN_PROBABILITIES.impliedSubject) {
+  if (!subject && best.probability < MIN_PASSAGE_PROBABILITY) {
     const questions = candidates.filter(({ passage }) => passage.kind === 'question');
     return { choices: questions.map(({ passage }) => passage.heading) };
   }
