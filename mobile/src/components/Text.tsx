@@ -1,4 +1,12 @@
-import { Children, createContext, use, type ReactElement, type ReactNode } from 'react';
+import {
+  Children,
+  createContext,
+  Fragment,
+  isValidElement,
+  use,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
 import {
   StyleSheet,
   Text as NativeText,
@@ -76,9 +84,7 @@ export function Text({
           style,
         ]}
       >
-        {Children.map(children, (child) =>
-          typeof child === 'string' ? applySmartQuotes(child) : child,
-        )}
+        {applySmartQuotesToChildren(children)}
       </NativeText>
     </IsNestedContext>
   );
@@ -98,6 +104,14 @@ function getVariantStyle(variant: TextVariant, isShrinkable = false): TextStyle 
   const { lineHeight, ...fontStyle } = textVariants[variant];
   const paddingVertical = (lineHeight - fontStyle.fontSize * NATURAL_LINE_HEIGHT_RATIO) / 2;
   return { ...fontStyle, paddingVertical, includeFontPadding: false };
+}
+
+function applySmartQuotesToChildren(children: ReactNode): ReactNode {
+  return Children.map(children, (child) => {
+    if (typeof child === 'string') return applySmartQuotes(child);
+    const isFragment = isValidElement<{ children: ReactNode }>(child) && child.type === Fragment;
+    return isFragment ? applySmartQuotesToChildren(child.props.children) : child;
+  });
 }
 
 const variantStyles = StyleSheet.create(textVariants);

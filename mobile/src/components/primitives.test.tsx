@@ -142,6 +142,16 @@ test.each([
   expect(screen.getByText(expectedText)).toBeVisible();
 });
 
+test('Text curls an apostrophe inside a fragment', () => {
+  renderScreen(
+    <Text>
+      <>You hold {"Moody's"}</>
+    </Text>,
+  );
+
+  expect(screen.getByText('You hold Moody’s')).toBeVisible();
+});
+
 test('ChangeText moves the sign to the percentage when the amount rounds to zero', () => {
   renderScreen(<ChangeText amount="-0.000002" pct={-0.72} />);
   expect(screen.getByText('$0.00 (−0.72%)')).toBeVisible();
