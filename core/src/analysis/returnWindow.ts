@@ -35,6 +35,7 @@ export type ReturnWindow = {
   components: (WeightedReturns & { symbol: string })[];
   /** Holdings whose history does not span the window. */
   excludedSymbols: string[];
+  /** False when any history lacks its dividends, and then every return is a price change. */
   includesDividends: boolean;
 };
 
@@ -56,27 +57,30 @@ export function findReturnWindow(
     const coveredWeightPct = coveredHoldings.reduce((total, { weight }) => total + weight, 0);
     if (dates.length <= returnCount || coveredWeightPct < MIN_COVERED_WEIGHT_PCT) continue;
 
+    const includesDividends =
+      benchmark.dividends !== null &&
+      coveredHoldings.every(({ history }) => history.dividends !== null);
+    const calculateReturns = (history: PriceHistory): number[] =>
+      calculateAlignedReturns(includesDividends ? history : { ...history, dividends: null }, dates);
     const components = coveredHoldings.map(({ symbol, weight, history }) => ({
       symbol,
       weight,
       // Computed on each read: keeping them for 500 holdings costs more in garbage collection.
       get dailyReturns(): number[] {
-        return calculateAlignedReturns(history, dates);
+        return calculateReturns(history);
       },
     }));
     const coveredSymbols = new Set(components.map(({ symbol }) => symbol));
     return {
       label,
       dates,
-      benchmarkReturns: calculateAlignedReturns(benchmark, dates),
+      benchmarkReturns: calculateReturns(benchmark),
       portfolioReturns: calculatePortfolioReturns(components),
       components,
       excludedSymbols: holdings
         .map(({ symbol }) => symbol)
         .filter((symbol) => !coveredSymbols.has(symbol)),
-      includesDividends:
-        benchmark.dividends !== null &&
-        coveredHoldings.every(({ history }) => history.dividends !== null),
+      includesDividends,
     };
   }
   return null;

@@ -1,3 +1,4 @@
+import { addDays } from '@keelson/core/math/calendarDate';
 import { DAY_MS } from '@keelson/core/math/timeUnits';
 import { expect, onTestFinished, test } from 'vitest';
 
@@ -59,6 +60,42 @@ test('without a dividends endpoint, the return is labelled as a price change', a
   const history = await user.get(`/portfolios/${id}/history?range=1M`);
 
   expect(history.body.includes_dividends).toBe(false);
+});
+
+test.each([
+  { currency: 'USD', includesDividends: true },
+  { currency: 'CAD', includesDividends: false },
+])(
+  'without exchange rates, a $currency dividend sets includes_dividends to $includesDividends',
+  async ({ currency, includesDividends }) => {
+    const { upstream, server, user } = await startMinimalSetup();
+    const ex_dividend_date = addDays(DEFAULT_TEST_TIME.slice(0, 10), 3);
+    upstream.replies['/stocks/v1/dividends'] = {
+      results: [{ ticker: 'AAPL', ex_dividend_date, cash_amount: 2, currency }],
+    };
+    await user.post('/holdings', { symbol: 'AAPL', quantity: '10', avg_cost: '100' });
+    server.clock.advanceTime(3 * DAY_MS);
+    const [{ id }] = (await user.get('/portfolios')).body;
+
+    const history = await user.get(`/portfolios/${id}/history?range=1M`);
+
+    expect(history.body.includes_dividends).toBe(includesDividends);
+  },
+);
+
+test('a dividend without an exchange rate makes only its own symbol unknown', async () => {
+  const { upstream, server } = await startMinimalSetup();
+  upstream.replies['/stocks/v1/dividends'] = {
+    results: [
+      { ticker: 'RY', ex_dividend_date: '2026-07-27', cash_amount: 1.5, currency: 'USD' },
+      { ticker: 'RY', ex_dividend_date: '2026-10-26', cash_amount: 2, currency: 'CAD' },
+      { ticker: 'KO', ex_dividend_date: '2026-12-01', cash_amount: 0.5, currency: 'USD' },
+    ],
+  };
+
+  const dividends = await server.services.market.getDividends(['RY', 'KO']);
+
+  expect([...dividends.keys()]).toEqual(['KO']);
 });
 
 test.each([401, 429])(

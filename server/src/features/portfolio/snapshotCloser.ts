@@ -63,9 +63,8 @@ function hasClosingData(
 ): boolean {
   const lastTradingDate = getPreviousTradingDate(nextDate);
   return listSymbols(positions ?? []).every((symbol) => {
-    if (instruments.get(symbol)?.is_active === false) return true;
-    return (
-      findFinalClose(histories, symbol, lastTradingDate) !== undefined && dividends.has(symbol)
-    );
+    const isDelisted = instruments.get(symbol)?.is_active === false;
+    const hasClose = findFinalClose(histories, symbol, lastTradingDate) !== undefined;
+    return (hasClose || isDelisted) && dividends.has(symbol);
   });
 }

@@ -37,7 +37,7 @@ export function createHttpMarketData(settings: UpstreamSettings, clock: Clock): 
     ...historyEndpoints,
     ...quoteEndpoints,
 
-    /** Some US listings pay in another currency. Without its rate, a payment is left out. */
+    /** Some US listings pay in another currency. */
     async fetchDividends(symbols, startDate) {
       const rows = await fetchDividendRows(symbols, startDate);
       if (!rows) return null;
@@ -46,11 +46,11 @@ export function createHttpMarketData(settings: UpstreamSettings, clock: Clock): 
         if (currency !== 'USD')
           usdRates.set(currency, Number(await quoteEndpoints.fetchUsdRate(currency)));
       }
-      return rows.flatMap(({ currency, amount, unadjusted_amount, ...dividend }) => {
+      return rows.map(({ currency, amount, unadjusted_amount, ...dividend }) => {
         const rate = usdRates.get(currency);
         return rate
           ? { ...dividend, amount: amount * rate, unadjusted_amount: unadjusted_amount * rate }
-          : [];
+          : { ...dividend, amount: null, unadjusted_amount: null };
       });
     },
 

@@ -34,10 +34,12 @@ export type IntradayPrice = { timeMs: number; price: number };
 
 export type ProviderSplit = Split & { symbol: string };
 
-export type ProviderDividend = Dividend & {
+/** Both amounts are null for a payment in a currency that has no exchange rate. */
+export type ProviderDividend = Omit<Dividend, 'amount'> & {
   symbol: string;
+  amount: Dividend['amount'] | null;
   /** Per share as it was on the ex-dividend date. */
-  unadjusted_amount: number;
+  unadjusted_amount: number | null;
 };
 
 export type Logo = { content_type: string; base64: string };

@@ -101,7 +101,13 @@ export function parseSplits(body: unknown): ProviderSplit[] {
 }
 
 /** The amounts are in `currency`. */
-export function parseDividends(body: unknown): (ProviderDividend & { currency: string })[] {
+type DividendRow = ProviderDividend & {
+  amount: number;
+  unadjusted_amount: number;
+  currency: string;
+};
+
+export function parseDividends(body: unknown): DividendRow[] {
   const rows = parseRows(getField(body, 'results'), dividendSchema);
   const paidRows = rows.filter(({ cash_amount }) => cash_amount > 0);
   return paidRows.map((row) => ({

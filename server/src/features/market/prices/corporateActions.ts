@@ -22,6 +22,7 @@ export const HISTORY_LOOKBACK_MONTHS = 61;
 export const HISTORY_ENTRY_COUNT = 2200;
 
 type StoredDividend = Omit<ProviderDividend, 'symbol'>;
+type UsdDividend = Dividend & { unadjusted_amount: number };
 
 export type CorporateActions = {
   getSplits: (
@@ -67,7 +68,7 @@ export function createCorporateActions(
     },
   });
   const alignedDividends = new WeakMap<
-    StoredDividend[],
+    UsdDividend[],
     { splitCount: number; dividends: Dividend[] }
   >();
 
@@ -80,7 +81,7 @@ export function createCorporateActions(
     );
   };
 
-  function alignDividends(stored: StoredDividend[], splits: readonly Split[]): Dividend[] {
+  function alignDividends(stored: UsdDividend[], splits: readonly Split[]): Dividend[] {
     const aligned = alignedDividends.get(stored);
     if (aligned?.splitCount === splits.length) return aligned.dividends;
     const dividends = stored.map((dividend) => alignDividend(dividend, splits));
@@ -97,15 +98,20 @@ export function createCorporateActions(
         dividendCache.readEntries(symbols, { freshSinceMs: dayStartMs, missTimeoutMs }),
         getSplits(symbols, missTimeoutMs),
       ]);
+      // One unconverted payment makes the symbol's dividends unknown: the rest would understate them.
       return mapDefinedValues(hits, ({ value }, symbol) =>
-        value ? alignDividends(value, splits.get(symbol) ?? []) : undefined,
+        value?.every(hasUsdAmount) ? alignDividends(value, splits.get(symbol) ?? []) : undefined,
       );
     },
   };
 }
 
+function hasUsdAmount(dividend: StoredDividend): dividend is UsdDividend {
+  return dividend.amount !== null;
+}
+
 /** The upstream's own adjustment dates from the fetch, so a known split overrules it. */
-function alignDividend(dividend: StoredDividend, splits: readonly Split[]): Dividend {
+function alignDividend(dividend: UsdDividend, splits: readonly Split[]): Dividend {
   if (!splits.some(({ execution_date }) => execution_date > dividend.ex_dividend_date))
     return dividend;
   const factor = calculateSplitFactor(splits, dividend.ex_dividend_date);
