@@ -60,7 +60,7 @@ export function createHistoryService(
     return { ...stored, portfolio: { ...stored.portfolio, ...prices } };
   }
 
-  /** The last snapshot is today's. */
+  /** The last snapshot is today's, unless its pending shares still await their day's close. */
   async function readSnapshots(userId: string, startDate: string | null): Promise<PricedHistory> {
     const stored = await querySnapshots(userId, startDate);
     if (store.isUpToDate(stored.portfolio)) return stored;
@@ -124,7 +124,8 @@ export function createHistoryService(
 
   return {
     async getValueHistory(userId, range, expectedId) {
-      const startDate = getRangeStartDate(range, getNewYorkDate(clock.now()));
+      const currentDate = getNewYorkDate(clock.now());
+      const startDate = getRangeStartDate(range, currentDate);
       const { portfolio, snapshots } = await readSnapshots(userId, startDate);
       if (expectedId !== undefined && expectedId !== portfolio.id)
         throw new PortfolioNotFoundError();
@@ -141,7 +142,9 @@ export function createHistoryService(
       ]);
       const includesDividends = past.hasDividends && benchmark?.history.dividends !== null;
       const data = { range, estimatedPoints, columns: snapshots.columns, past, latest };
-      return getChart(portfolio, data, { startDate, benchmark, includesDividends });
+      // Today's quotes do not belong in an earlier day's snapshot.
+      const quotes = latest.date < currentDate ? new Map() : portfolio.quotes;
+      return getChart({ ...portfolio, quotes }, data, { startDate, benchmark, includesDividends });
     },
   };
 }

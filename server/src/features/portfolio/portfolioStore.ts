@@ -120,8 +120,8 @@ export function createPortfolioStore({
       const result = await edit(context);
       // An undo can restore a holding from before a split.
       applySplits(context, prices.splits);
-      await saveHoldings(context, storedHoldings);
-      await saveSnapshot(context, snapshotMarketData);
+      const changedRowCount = await saveHoldings(context, storedHoldings);
+      await saveSnapshot(context, snapshotMarketData, changedRowCount > 0);
       return result;
     });
   };
@@ -160,14 +160,16 @@ function applySplits({ holdings }: EditContext, splits: SplitsBySymbol): void {
   }
 }
 
+/** Resolves to the number of rows that it wrote or deleted. */
 async function saveHoldings(
   { executor, portfolioId, holdings, now }: EditContext,
   storedHoldings: StoredHolding[],
-): Promise<void> {
+): Promise<number> {
   if (holdings.size > MAX_HOLDING_COUNT) throw new HoldingLimitError();
   const unchanged = new Set(storedHoldings);
   const changed = [...holdings.values()].filter((holding) => !unchanged.has(holding));
   const deletedIds = storedHoldings.flatMap(({ id, symbol }) => (holdings.has(symbol) ? [] : id));
   await deleteHoldings(executor, deletedIds);
   await upsertHoldings(executor, portfolioId, changed, now);
+  return deletedIds.length + changed.length;
 }

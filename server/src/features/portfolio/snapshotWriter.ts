@@ -6,8 +6,12 @@ import type { EditContext } from './portfolioStore';
 import type { PortfolioState } from './queries';
 import { findLatestSnapshot, upsertSnapshots } from './snapshotQueries';
 
-/** `histories` is null unless an earlier day's snapshot has pending shares. */
-type SnapshotMarketData = SnapshotPrices & { histories: Histories | null };
+type SnapshotMarketData = SnapshotPrices & {
+  /** Null unless an earlier day's snapshot has pending shares. */
+  histories: Histories | null;
+  /** The symbols for which a later request may get closes that `histories` lacks. */
+  outdatedSymbols: ReadonlySet<string>;
+};
 
 /** Loads what `saveSnapshot` needs, which must happen before its transaction starts. */
 export async function loadSnapshotMarketData(
@@ -20,17 +24,28 @@ export async function loadSnapshotMarketData(
     markDelistedQuotesFresh(market, quotes),
     needsCloses ? market.getHistories([...quotes.keys()]) : null,
   ]);
-  return { quotes: finalQuotes, splits, histories };
+  const outdatedQuotes = [...quotes.values()].filter(({ symbol, trading_date }) => {
+    const lastCloseDate = histories?.get(symbol)?.dates.at(-1) ?? trading_date;
+    return finalQuotes.get(symbol)?.is_stale || lastCloseDate < trading_date;
+  });
+  const outdatedSymbols = new Set(outdatedQuotes.map(({ symbol }) => symbol));
+  return { quotes: finalQuotes, splits, histories, outdatedSymbols };
 }
 
 export async function saveSnapshot(
   { executor, portfolioId, holdings, currentDate }: EditContext,
-  { quotes, splits, histories }: SnapshotMarketData,
+  { quotes, splits, histories, outdatedSymbols }: SnapshotMarketData,
+  hasChangedHoldings: boolean,
 ): Promise<void> {
   let previous = await findLatestSnapshot(executor, portfolioId);
   if (histories && previous && previous.date < currentDate) {
     previous = pricePendingShares(previous, { histories, splits });
     await upsertSnapshots(executor, portfolioId, [previous]);
+    const isAwaitingClose = previous.positions?.some(
+      ({ symbol, pending_quantity }) => pending_quantity && outdatedSymbols.has(symbol),
+    );
+    // Today's snapshot would take the pending flow over, as if the edit had been made today.
+    if (isAwaitingClose && !hasChangedHoldings) return;
   }
   // Around midnight, another process's clock may already be on the next day.
   const date = previous && previous.date > currentDate ? previous.date : currentDate;

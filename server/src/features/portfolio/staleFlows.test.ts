@@ -1,3 +1,4 @@
+import { addDays } from '@keelson/core/math/calendarDate';
 import { expect, test } from 'vitest';
 
 import { startPortfolioScenario } from '../../../../test/support/portfolioScenario';
@@ -34,6 +35,7 @@ async function startOutageScenario() {
   const { addHolding, listStock, getDate } = scenario;
   const setCloses = (symbol, [monday, tuesday, wednesday]) =>
     marketData.setCloses(symbol, {
+      [addDays(getDate('monday'), -3)]: monday,
       [getDate('monday')]: monday,
       [getDate('tuesday')]: tuesday,
       [getDate('wednesday')]: wednesday,
@@ -42,12 +44,15 @@ async function startOutageScenario() {
   const flatHolding = await addHolding(listStock(100), 10, 100);
   setCloses(holding.symbol, [100, 150, 150]);
   setCloses(flatHolding.symbol, [100, 100, 100]);
+  // Caches the closes up to the previous Friday.
+  await scenario.getHistory();
   marketData.setQuote(holding.symbol, { price: 150 });
   marketData.fail();
   scenario.setTime('tuesday');
   return {
     ...scenario,
     holding,
+    setCloses,
     getLastPoint: async () => (await scenario.getHistory()).points.at(-1),
   };
 }
@@ -106,6 +111,39 @@ test("when the user returns days later, added shares count from that day's close
     { value: 4000, gain: 500, return_pct: 25 },
     { value: 4400, gain: 900, return_pct: 37.5 },
   ]);
+});
+
+test.each([
+  { name: 'all market data', failingMethods: [] },
+  { name: 'the closes', failingMethods: ['fetchDailyCloses'] as const },
+])(
+  'deleted shares earn nothing after their day, although a later read lacked $name',
+  async ({ failingMethods }) => {
+    const { user, holding, setTime, setCloses, getLastPoint } = await startOutageScenario();
+    await user.delete(`/holdings/${holding.id}`);
+    marketData.recover();
+    setCloses(holding.symbol, [100, 150, 190]);
+    marketData.setQuote(holding.symbol, { price: 190 });
+    marketData.fail(...failingMethods);
+    setTime('wednesday');
+    await getLastPoint();
+
+    marketData.recover();
+    setTime('thursday');
+
+    expect(await getLastPoint()).toMatchObject({ value: 1000, gain: 500, return_pct: 25 });
+  },
+);
+
+test("the chart ends at the day of a pending edit until that day's close is known", async () => {
+  const { user, holding, setTime, getDate, getLastPoint } = await startOutageScenario();
+  await user.delete(`/holdings/${holding.id}`);
+
+  marketData.recover();
+  marketData.fail('fetchDailyCloses');
+  setTime('wednesday');
+
+  expect(await getLastPoint()).toMatchObject({ date: getDate('tuesday'), value: 1000 });
 });
 
 test('a delisted holding that was deleted does not dilute later returns', async () => {
