@@ -97,6 +97,9 @@ for (const [name, login, question] of [
   ['starter', 'beginner', 'Build me a starter portfolio'],
   ['allocation', 'near-retiree', 'What mix should I have?'],
   ['accounts', 'near-retiree', 'Which account should I use?'],
+  ['sale-tax', 'mid-career', 'Will I owe tax if I sell my NVDA?'],
+  ['affordability', 'mid-career', 'Can I afford a $30,000 car?'],
+  ['timing', 'mid-career', 'Should I invest my $12,000 all at once or spread it out?'],
 ] as const) {
   test(`${name} card`, async ({ app, page, captureScreen }) => {
     await app.openAsTestLogin(login, getChatPath(question));

@@ -11,7 +11,7 @@ import {
   type SectorExposure,
 } from '@keelson/core/analysis/sectorExposure';
 import { formatApproximateUsd } from '@keelson/core/formatting/numbers';
-import { joinList } from '@keelson/core/formatting/text';
+import { joinList, joinSentences } from '@keelson/core/formatting/text';
 import { SECTOR_ETF_SYMBOLS, SECTOR_LABELS } from '@keelson/core/market/sectors';
 import {
   type AllocationClass,
@@ -23,12 +23,8 @@ import { DRIFT_THRESHOLD_PCT } from '@keelson/core/planning/thresholds';
 
 import { findNamedAssetClass } from '../planning/mentions/assetClassMentions';
 import type { Detail } from '../planning/wording/askedDetails';
-import {
-  type AnalysisAnswer,
-  type AnalysisRequest,
-  asksForJudgment,
-  presentAssessment,
-} from './analysisAnswer';
+import { joinParagraphs } from '../planning/wording/composeSuggestion';
+import { type AnalysisAnswer, type AnalysisRequest, presentAssessment } from './analysisAnswer';
 
 const MAX_NAMED_COUNT = 4;
 const GAP_PATTERN = /\b(?:missing|lack\w*|light|underweight)\b/i;
@@ -43,15 +39,16 @@ export function answerSectors(request: AnalysisRequest): AnalysisAnswer {
       ? { ...answer, text: `**${describeSectorGaps(input)}** ${assessment.headline}` }
       : answer;
   }
-  const verdict = exposure.isOverweight
-    ? "You are heavy in this sector, and its companies tend to fall together. I'd add elsewhere first."
-    : 'You are not too heavy in this sector.';
+  const advice =
+    exposure.isOverweight &&
+    "That is heavy: its companies tend to fall together, so I'd add elsewhere first.";
   const [weight, detail] = [describeSectorWeight(exposure), describeSectorExposure(exposure)];
+  const opening =
+    /\btoo (?:much|heavy|dependent)\b/i.test(question.text) &&
+    (exposure.isOverweight ? 'Yes.' : 'No.');
   return {
     ...answer,
-    text: asksForJudgment(question)
-      ? `**${verdict}** ${weight} ${detail}`
-      : `**${weight}** ${detail}\n\n${verdict}`,
+    text: joinParagraphs([`**${joinSentences(opening, weight)}**`, detail], [advice]),
   };
 }
 

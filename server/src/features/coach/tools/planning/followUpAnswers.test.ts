@@ -134,6 +134,15 @@ describe('the direct answer', () => {
       'up $20,000',
     ],
     [['stress_loss | if my 20k drops 30% what do i have left'], {}, '$14,000'],
+    [
+      [
+        'required_contribution | i want 40k for a down payment in 5 years',
+        'target_allocation | should that money be in stocks',
+      ],
+      {},
+      'in 5 years, aim for 40% stocks',
+    ],
+    [['sectors | am i too heavy in tech'], WITH_STOCK, /^Yes.*50%/],
     [['situation | how much debt do i have'], WITH_CARD, 'You owe $1,100 at 22% APR on your card.'],
   ])('to %j', async (questions, options, expected) => {
     expect((await askInTurn(questions, options)).headline).toMatch(expected);

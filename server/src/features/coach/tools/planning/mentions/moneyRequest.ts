@@ -49,12 +49,22 @@ export function parseMoneyRequest(
   return {
     ...(request ? { ...request, origin: 'question' } : getDefaultRequest(investor)),
     // "A baby is due in six months" dates no money.
-    earmark: sameMoneyChain
-      .filter((link) => typedRequest || !TOPICS_WITHOUT_AMOUNT.includes(link.topic))
-      .map((link) => findEarmark(link, investor))
-      .find(Boolean),
+    earmark:
+      sameMoneyChain
+        .filter((link) => typedRequest || !TOPICS_WITHOUT_AMOUNT.includes(link.topic))
+        .map((link) => findEarmark(link, investor))
+        .find(Boolean) ?? (remainderIndex === -1 ? findSavingsGoal(question, investor) : undefined),
     preferredSymbol: [...question.symbols, ...question.proxySymbols][0],
   };
+}
+
+/** The goal of the projection or calculation that `question` continues: "40k for a house in 5 years". */
+function findSavingsGoal(question: RoutedQuestion, investor: Investor): MoneyRequest['earmark'] {
+  const link = listQuestionChain(question).find(findNamedGoal);
+  const isSavingsGoal = link?.intent === 'goal_projection' || link?.topic === 'savings_target';
+  return isSavingsGoal && findNamedGoal(link) !== 'retirement'
+    ? findEarmark(link, investor)
+    : undefined;
 }
 
 /** After a turn about savings, "what do I do with it?" means what exceeds the emergency fund. */

@@ -95,7 +95,7 @@ function findLastProjection({ history }: PlanningContext): GoalProjection | unde
 }
 
 function describeFinding(
-  { headline, advice, projection, isHypothetical }: ProjectionFinding,
+  { headline, advice, projection, baseline, isHypothetical }: ProjectionFinding,
   question: RoutedQuestion,
   inputs: ProjectionInputs,
   context: PlanningContext,
@@ -116,7 +116,7 @@ function describeFinding(
   return joinParagraphs(
     [
       `**${joinSentences(headline, isAboutAllGoals && describeOtherGoals(projection, investor))}**`,
-      !isContinued && !isHypothetical && describeFunding(inputs, investor),
+      !isContinued && !isHypothetical && !(baseline && advice) && describeFunding(inputs, investor),
       advice,
     ],
     [

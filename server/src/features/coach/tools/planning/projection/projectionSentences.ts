@@ -17,6 +17,8 @@ import { findAskedDetail } from '../wording/askedDetails';
 import type { ProjectionInputs } from './projectionInputs';
 
 const NOTABLE_DELAY_MONTHS = 4;
+/** Within this factor of the required contribution, a few dollars can move the probability a lot. */
+const MARGINAL_CONTRIBUTION_FACTOR = 1.05;
 
 const PAY_PERIODS: [pattern: RegExp, period: string, paymentsPerYear: number][] = [
   [/\b(?:paycheck|two weeks|biweekly)\b/i, 'every two weeks', 26],
@@ -162,9 +164,13 @@ export function describeImprovement(
   { situation }: Investor,
 ): OptionalSentence {
   if (Math.round(scenario.success_probability_pct ?? 100) >= TARGET_PROBABILITY_PCT) return null;
+  const isMarginal =
+    Number(required_contribution) <=
+    MARGINAL_CONTRIBUTION_FACTOR * Number(scenario.monthly_contribution);
+  const opening = isMarginal ? 'You are right on the line, so saving just' : 'Saving';
   return Number(required_contribution) > Number(situation.monthly_income ?? Infinity)
     ? 'Closing the gap would take more than you earn, so try a later date or a smaller amount.'
-    : `Saving ${formatExactUsd(required_contribution ?? 0)} a month would lift your chance to ${TARGET_PROBABILITY_PCT}%.`;
+    : `${opening} ${formatExactUsd(required_contribution ?? 0)} a month would lift your chance to ${TARGET_PROBABILITY_PCT}%.`;
 }
 
 /** The success probability of each further goal that has a target amount. */
