@@ -1,6 +1,6 @@
-import { createRoutingHistory } from '@keelson/server/features/coach/pipeline/conversationFlow';
 import { prepareAnswer } from '@keelson/server/features/coach/pipeline/prepareAnswer';
 import { shortenRepeatedAnswer } from '@keelson/server/features/coach/pipeline/repeatedAnswers';
+import { createRoutingHistory } from '@keelson/server/features/coach/pipeline/routingHistory';
 import { inheritSubjects } from '@keelson/server/features/coach/understanding/inheritSubjects';
 import { createQuestionRouter } from '@keelson/server/features/coach/understanding/questionRouter';
 

@@ -6,11 +6,12 @@ import {
 import { findThreadLessonSlug } from '../tools/lessons/teaching/threadLesson';
 import type { ToolResult } from '../tools/tool';
 import { createQuestionRouter } from '../understanding/questionRouter';
+import { applyAnsweredRoute } from './answeredRoute';
 import type { AnswerDraft, AnswerPipeline } from './attempt';
-import { createRoutingHistory, applyAnsweredRoute } from './conversationFlow';
 import { hasFixedAnswer, type PipelineDependencies, prepareAnswer } from './prepareAnswer';
 import { createMissingCitation } from './profileCitation';
 import { shortenRepeatedAnswer } from './repeatedAnswers';
+import { createRoutingHistory } from './routingHistory';
 
 /** Routes a message, runs its tools, and has a model word the results. */
 export function createAnswerPipeline(dependencies: PipelineDependencies): AnswerPipeline {

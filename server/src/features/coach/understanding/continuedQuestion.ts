@@ -61,6 +61,6 @@ function isAside(turn: RoutedQuestion, route: Route): boolean {
   return isSecurityRoute(route) ? turn.previous !== null : isPersonalRoute(route);
 }
 
-function countSubjects(question: ParsedQuestion): number {
+export function countSubjects(question: ParsedQuestion): number {
   return countSecurities(question) + question.proxySymbols.length;
 }

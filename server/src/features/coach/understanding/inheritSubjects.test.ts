@@ -54,3 +54,34 @@ test('"the year before" moves the inherited year back', async () => {
     label: 'in 2023',
   });
 });
+
+test('"it" after a security was added to a comparison is that security', async () => {
+  const question = await resolveThread(
+    'comparison overview | VOO or VTI',
+    'comparison overview | what about QQQ',
+    'quote profile | what does it hold',
+  );
+
+  expect(question.symbols).toEqual(['QQQ']);
+});
+
+test('"the three" reaches back for three securities', async () => {
+  const question = await resolveThread(
+    'quote price | INTC price',
+    'quote price | and AMD',
+    'quote price | and NVDA',
+    'comparison risk | which of the three is safest',
+  );
+
+  expect(question.symbols).toEqual(['INTC', 'AMD', 'NVDA']);
+});
+
+test('an asset stays the subject across a teaching follow-up', async () => {
+  const question = await resolveThread(
+    'lesson explanation | what is bitcoin',
+    'lesson explanation | how much would be ok',
+    'quote performance | how has it done',
+  );
+
+  expect(question.proxySymbols).toEqual(['IBIT']);
+});

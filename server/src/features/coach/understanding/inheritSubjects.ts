@@ -1,6 +1,7 @@
 import type { Intent } from '@keelson/core/coach/intents';
-import { pick, uniq } from 'es-toolkit';
+import { difference, intersection, pick, uniq } from 'es-toolkit';
 
+import { countSubjects } from './continuedQuestion';
 import { getPrecedingYear } from './parsing/lookback';
 import type { LookbackPeriod, ParsedQuestion, RoutedQuestion } from './question';
 import { namesPresentTime } from './references';
@@ -80,10 +81,19 @@ function inheritSecurities(
     ['rationale', 'dividend_income', 'concentration'].includes(route.topic);
   // The symbol of an earlier movers question is only the stock that led its answer.
   if (!takesSubject || hasOwnSubject || route.topic === 'movers') return {};
+  const source = findSubjectQuestion(previous);
   return {
-    ...pick(previous, ['unknownSymbols', 'proxySymbols']),
-    symbols: selectByOrdinal(question.text, listReferredSymbols(question.text, previous)),
+    ...pick(source, ['unknownSymbols', 'proxySymbols']),
+    symbols: selectByOrdinal(question.text, listReferredSymbols(question.text, source)),
   };
+}
+
+/** A teaching follow-up inherits no security, so its subject is that of the lesson's first question. */
+function findSubjectQuestion(question: RoutedQuestion): RoutedQuestion {
+  const { intent, previous } = question;
+  return intent === 'lesson' && previous?.intent === 'lesson' && countSubjects(question) === 0
+    ? findSubjectQuestion(previous)
+    : question;
 }
 
 /** "Compare them" reaches back past "and AMD?" for the security before it. */
@@ -91,15 +101,19 @@ function listRecentSymbols(
   { symbols, previous }: RoutedQuestion,
   question: ParsedQuestion,
 ): string[] {
-  const subjectCount = symbols.length + countSecurities(question) + question.proxySymbols.length;
-  if (subjectCount >= 2 || !previous) return symbols;
+  const subjectCount = symbols.length + countSubjects(question);
+  const requiredCount = /\b(?:the|these|those|all) (?:three|3)\b/i.test(question.text) ? 3 : 2;
+  if (subjectCount >= requiredCount || !previous) return symbols;
   return listRecentSymbols(
     { ...previous, symbols: uniq([...previous.symbols, ...symbols]) },
     question,
   );
 }
 
-/** After "how is Intel doing?" and "vs AMD?", "it" is still Intel, and "which" means both. */
+/**
+ * After "how is Intel doing?" and "vs AMD?", "it" is still Intel, and "which" means both.
+ * After "VOO or VTI?" and "what about QQQ?", "it" is QQQ.
+ */
 function listReferredSymbols(
   text: string,
   { intent, symbols, previous }: RoutedQuestion,
@@ -107,14 +121,10 @@ function listReferredSymbols(
   const wasNarrowed = symbols.length === 1 && previous?.symbols.includes(symbols[0] ?? '');
   if (wasNarrowed && previous && /\bwhich\b/i.test(text)) return previous.symbols;
   const isSingular = /\bits?\b/i.test(text) && !/\b(?:which|both|either|them|they)\b/i.test(text);
-  const [subject, ...others] = previous?.symbols ?? [];
-  return isSingular &&
-    intent === 'comparison' &&
-    subject &&
-    others.length === 0 &&
-    symbols[0] === subject
-    ? [subject]
-    : symbols;
+  if (!isSingular || intent !== 'comparison' || !previous) return symbols;
+  const keptSymbols = intersection(symbols, previous.symbols);
+  const addedSymbols = difference(symbols, previous.symbols);
+  return [keptSymbols, addedSymbols].find(({ length }) => length === 1) ?? symbols;
 }
 
 /** "The first one" narrows the last question's symbols to one. */

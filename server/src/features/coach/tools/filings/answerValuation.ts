@@ -11,6 +11,7 @@ import type { RoutedQuestion, SuggestedQuestion } from '../../understanding/ques
 import { createTextResult, reportUnknownSymbols, requestPortfolioAccess } from '../commonResults';
 import type { ToolContext, ToolResult } from '../tool';
 import { listValuationFigures, listValuationSources } from './companyAnswer';
+import { compareFinancials } from './compareFinancials';
 import { describeFinancials } from './describeFinancials';
 import { describeIntrinsicValue, METHOD_PATTERN } from './describeIntrinsicValue';
 import { describeMultiples, mentionsMultiple } from './describeMultiples';
@@ -142,7 +143,8 @@ function describeCompanies(valuations: Valuation[], question: Question): Answer 
   const answers = valuations.map((valuation) =>
     TOPIC_DESCRIBERS[question.topic](valuation, question),
   );
-  const headlines = answers.map((answer) => answer.headline);
+  const ranking = question.topic === 'financials' && compareFinancials(valuations, question.text);
+  const headlines = ranking ? [ranking] : answers.map((answer) => answer.headline);
   return {
     text: `${joinSentences(`**${headlines.slice(0, MAX_CARD_COUNT).join(' ')}**`, ...headlines.slice(MAX_CARD_COUNT))}\n\nEach figure comes from that company’s latest annual report, and their years can end in different months.`,
     cards: compact(answers.map((answer) => answer.card)).slice(0, MAX_CARD_COUNT),

@@ -103,7 +103,7 @@ function describeResult(
       joinSentences(
         `I assumed ${joinList(newAssumptions)}.`,
         symbol && !step.marketInputs && `That is not a forecast for ${symbol}.`,
-        'You can tell me other figures.',
+        step.marketInputs?.warning ?? 'You can tell me other figures.',
       ),
   ]).join('\n\n');
 }

@@ -8,7 +8,7 @@ import { compareSecurities } from './compareSecurities';
 import { describePerformance } from './describePerformance';
 import { loadMarketRequest, loadSubjects, reportMissingSubject } from './marketRequest';
 
-const RESULTS_PATTERN = /profitable|revenue|margins?\b|\bsales\b/i;
+const FINANCIALS_PATTERN = /profitable|revenue|margins?\b|\bsales\b|growing/i;
 
 export async function answerComparison(
   question: RoutedQuestion<'comparison'>,
@@ -21,13 +21,17 @@ export async function answerComparison(
   ) {
     return answerValuation({ ...question, intent: 'valuation', topic: 'intrinsic_value' }, context);
   }
-  if (
-    question.topic === 'overview' &&
-    question.symbols.length > 1 &&
-    RESULTS_PATTERN.test(question.text)
-  )
-    return answerValuation({ ...question, intent: 'valuation', topic: 'financials' }, context);
   const request = await loadMarketRequest(question, context);
+  const stockCount = request.subjects.filter(
+    ({ instrument }) => instrument.type === 'stock',
+  ).length;
+  const financialsText = stockCount > 1 && findFinancialsText(question);
+  if (financialsText)
+    return answerValuation(
+      { ...question, text: financialsText, intent: 'valuation', topic: 'financials' },
+      context,
+    );
+
   const [subject] = request.subjects;
   if (!subject) return reportMissingSubject(request);
   if (request.subjects.length > 1) return compareSecurities(request, question.topic);
@@ -39,4 +43,11 @@ export async function answerComparison(
     subject.symbol === MARKET_SYMBOL ? [] : await loadSubjects(context, [MARKET_SYMBOL]);
   if (!marketIndex) return describePerformance(request, subject);
   return compareSecurities({ ...request, subjects: [subject, marketIndex] }, question.topic);
+}
+
+/** The text that asks about company results. "What about Amazon?" keeps that of the question before. */
+function findFinancialsText({ text, topic, symbols, previous }: RoutedQuestion): string | null {
+  if (topic !== 'overview') return null;
+  if (FINANCIALS_PATTERN.test(text)) return text;
+  return previous && symbols.length > previous.symbols.length ? findFinancialsText(previous) : null;
 }

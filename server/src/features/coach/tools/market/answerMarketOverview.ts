@@ -6,11 +6,13 @@ import type { RoutedQuestion } from '../../understanding/question';
 import type { ToolContext, ToolResult } from '../tool';
 import { describeSecurities } from './answerQuote';
 import { describeDistanceFromHigh } from './describeDistanceFromHigh';
-import { describeInflation, describeRates } from './describeEconomy';
 import { describeHours } from './describeHours';
-import { CAUSE_PATTERN, describeMarket, describeSectors } from './describeMarket';
+import { describeInflation } from './describeInflation';
+import { CAUSE_PATTERN, describeMarket } from './describeMarket';
 import { describeMovers } from './describeMovers';
+import { describeRates } from './describeRates';
 import { describeReturnRange } from './describeReturnRange';
+import { describeSectors } from './describeSectors';
 import { explainMove } from './explainMove';
 import {
   loadMarketRequest,
@@ -22,6 +24,8 @@ import {
 import { answerEachSubject, type SubjectAnswer } from './marketResult';
 
 const RANKING_PATTERN = /\b(which|best|worst|leading|lagging|strongest|weakest)\b/i;
+/** The parser does not read this word as a sector, since on other topics it means the user's bank. */
+const BANKS_PATTERN = /\bbanks\b/i;
 const RATES_PATTERN = /\b(rates?|fed|yields?)\b/i;
 
 export async function answerMarketOverview(
@@ -59,6 +63,10 @@ async function resolveSectors(
   { market }: ToolContext,
 ): Promise<RoutedQuestion> {
   const { text, previous, proxySymbols } = question;
+  if (BANKS_PATTERN.test(text)) {
+    const namedSymbols = difference(proxySymbols, previous?.proxySymbols ?? []);
+    return { ...question, proxySymbols: [SECTOR_ETF_SYMBOLS.financials, ...namedSymbols] };
+  }
   if (!previous) return question;
   if (RANKING_PATTERN.test(text))
     return { ...question, proxySymbols: difference(proxySymbols, previous.proxySymbols) };

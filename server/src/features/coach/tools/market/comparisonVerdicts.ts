@@ -17,10 +17,13 @@ import {
   rankSecurities,
   type Ranking,
 } from './comparisonFacts';
+import { describeOverlap } from './describeOverlap';
 import { formatUnsignedUsd, formatLead } from './marketWording';
 
 const DIFFERENCE_PATTERN =
   /differ|\bsame\b|\bholds?\b|what (?:is )?each|broader|apart|interchangeable/i;
+const OVERLAP_PATTERN =
+  /overlap|redundant|in common|doubl\w+ up|(?:own|hold|hav|need|buy)\w* both/i;
 const DRAWDOWN_PATTERN = /fell|fall|drop|crash|drawdown|los[es]|downturn|selloff/i;
 const SAFETY_PATTERN = /safe|stead|stable|calm|smooth|\bless\b|lower risk|sleep/i;
 
@@ -46,13 +49,15 @@ function describeOverall(facts: ComparisonFacts): OptionalSentence[] {
   if (groups.length === 1 && groups[0]) {
     return [
       formatLead(
-        `${joinList(securities.map(({ name }) => name))} hold nearly the same things, so one is enough`,
+        `${joinList(securities.map(({ name }) => name))} do nearly the same job, so one is enough`,
       ),
       describeExpenseRatios(facts),
       describeTotalReturns(facts, label),
-      'Owning more than one adds no diversification, so go with the lower fee or the one you already have.',
+      'Owning more than one adds little diversification, so go with the lower fee or the one you already have.',
     ];
   }
+  const overlap = OVERLAP_PATTERN.test(facts.questionText) && describeOverlap(facts);
+  if (overlap) return overlap;
   const returns = rankSecurities(facts, 'total_return_pct');
   const volatilities = rankSecurities(facts, 'volatility_pct');
   if (!returns || !volatilities) return describeReturns(facts);
@@ -181,13 +186,12 @@ function describeFees(facts: ComparisonFacts): OptionalSentence[] {
     ];
   }
   const isSameFee = ranking.lowest.value === ranking.highest.value;
+  const verdict = isSameFee
+    ? 'They cost the same'
+    : `${describeTiedLeaders(ranking, ranking.lowest.value, 'is', 'are')} ${selectComparisonForm(facts, 'cheaper', 'the cheapest')}`;
   return [
-    formatLead(
-      isSameFee
-        ? 'They cost the same to hold'
-        : `${describeTiedLeaders(ranking, ranking.lowest.value, 'is', 'are')} ${selectComparisonForm(facts, 'cheaper', 'the cheapest')} to hold`,
-    ),
-    describeExpenseRatios(facts),
+    formatLead(`${verdict} to hold, at about ${formatPct(ranking.lowest.value, 2)} a year`),
+    !isSameFee && describeExpenseRatios(facts),
     !isSameFee &&
       `The gap comes to ${formatUnsignedUsd((facts.amount * (ranking.highest.value - ranking.lowest.value)) / 100)} a year on ${formatUnsignedUsd(facts.amount)}.`,
     describeContents(facts),
@@ -197,8 +201,14 @@ function describeFees(facts: ComparisonFacts): OptionalSentence[] {
 function describeValuations(facts: ComparisonFacts): OptionalSentence[] {
   const ranking = rankSecurities(facts, 'price_to_earnings');
   if (!ranking && rankSecurities(facts, 'expense_ratio_pct')) return describeFees(facts);
-  const labels = facts.securities.flatMap(({ name, valuation_label: label }) =>
-    label && label !== 'not_computable' ? `${name} looks ${VALUATION_LABEL_PHRASES[label]}` : [],
+  const labels = uniq(facts.securities.map(({ valuation_label }) => valuation_label)).flatMap(
+    (label) => {
+      if (!label || label === 'not_computable') return [];
+      const names = facts.securities
+        .filter(({ valuation_label }) => valuation_label === label)
+        .map(({ name }) => name);
+      return `${joinList(names)} ${names.length > 1 ? 'look' : 'looks'} ${VALUATION_LABEL_PHRASES[label]}`;
+    },
   );
   return [
     formatLead(
@@ -210,7 +220,6 @@ function describeValuations(facts: ComparisonFacts): OptionalSentence[] {
       ? `The P/E ratio, price divided by yearly profit, is ${formatRankedValues(ranking.ascending, (value) => formatDecimal(value, 1))}.`
       : 'That needs at least two companies that report a profit in US dollars.',
     labels.length > 0 && `By our cash-flow estimate, ${joinList(labels)}.`,
-
     'A lower price often comes with slower expected growth.',
   ];
 }

@@ -1,29 +1,25 @@
-import type { MarketCardOf } from '@keelson/core/api/coach-cards/marketCards';
-import type { SectorChange } from '@keelson/core/api/marketOverview';
-import { formatPct, formatSignedPct } from '@keelson/core/formatting/numbers';
+import { formatPct } from '@keelson/core/formatting/numbers';
 import {
   capitalizeFirst,
-  joinList,
   joinSentences,
   type OptionalSentence,
 } from '@keelson/core/formatting/text';
-import { findBenchmark, MARKET_SYMBOL } from '@keelson/core/market/benchmarks';
+import { MARKET_SYMBOL } from '@keelson/core/market/benchmarks';
 import { summarizeMarket } from '@keelson/core/market/marketSummary';
-import { type Sector, SECTOR_ETF_SYMBOLS, SECTOR_LABELS } from '@keelson/core/market/sectors';
-import { sumBy } from 'es-toolkit';
 
-import { listFigures } from '../figures';
-import type { Figure, ToolResult } from '../tool';
+import type { ToolResult } from '../tool';
 import { describePerformance } from './describePerformance';
 import { MARKET_QUESTIONS } from './followUps';
 import { citeHeadline, listHeadlineSources } from './headlineParts';
 import {
-  type AnswerPeriod,
-  getAnswerPeriod,
-  type MarketRequest,
-  reportUnavailable,
-  type Subject,
-} from './marketRequest';
+  type BriefCard,
+  formatSector,
+  listCardFigures,
+  loadBriefCard,
+  type RankedSector,
+  rankSectors,
+} from './marketBrief';
+import { getAnswerPeriod, type MarketRequest, type Subject } from './marketRequest';
 import { buildPricedResult } from './marketResult';
 import {
   contradictsMove,
@@ -48,10 +44,6 @@ const MISSING_DATA_PATTERNS = {
   'exchange rates': /\bthe (?:dollar|euro|yen)\b/i,
   'other countries’ indexes': /europe|asia|japan|china|\b(?:ftse|dax|nikkei)\b/i,
 };
-const SECOND_INDEX_SYMBOL = 'QQQ';
-
-type BriefCard = MarketCardOf<'market_brief'>;
-type RankedSector = { sector: Sector; name: string; changePct: number };
 
 /** `index` is the S&P 500, unless the question named another. */
 export async function describeMarket(request: MarketRequest, index: Subject): Promise<ToolResult> {
@@ -116,104 +108,6 @@ export async function describeMarket(request: MarketRequest, index: Subject): Pr
   });
 }
 
-export async function describeSectors(
-  request: MarketRequest,
-  marketIndex: Subject,
-): Promise<ToolResult> {
-  const answerPeriod = getAnswerPeriod(request, marketIndex.quote);
-  const { label, isOver } = answerPeriod;
-  const card = await loadBriefCard(request, marketIndex, answerPeriod);
-  const ranked = rankSectors(card.sectors);
-  const [best, worst] = [ranked[0], ranked.at(-1)];
-  if (!best || !worst) return reportUnavailable('sector prices for that time');
-
-  const named = request.subjects.flatMap(({ symbol }) =>
-    ranked.filter(({ sector }) => SECTOR_ETF_SYMBOLS[sector] === symbol),
-  );
-  const asksWorst = findMentionedDirection(request.question.text) === 'down';
-  const focus = named[0] ?? (asksWorst ? worst : best);
-  const verb = isOver ? 'was' : 'is';
-  const runnersUp = asksWorst ? ranked.slice(-3, -1).reverse() : ranked.slice(1, 3);
-  const marketPct = card.indexes.find(({ symbol }) => symbol === MARKET_SYMBOL)?.change_pct;
-  const sentences =
-    named.length > 0
-      ? [
-          formatLead(
-            `${joinList(named.map(({ name, changePct }) => `the ${name} sector ${describeMove(changePct, isOver, 1)}`))} ${label}`,
-          ),
-          `That puts ${focus.name} at number ${ranked.indexOf(focus) + 1} of ${ranked.length}.`,
-          focus !== best && `The strongest ${verb} ${formatSector(best)}.`,
-          focus !== worst && `The weakest ${verb} ${formatSector(worst)}.`,
-        ]
-      : [
-          formatLead(
-            `The ${asksWorst ? 'weakest' : 'strongest'} sector ${label} ${verb} ${focus.name}, at ${formatSignedPct(focus.changePct)}`,
-          ),
-          runnersUp.length > 0 &&
-            `Next ${isOver ? 'came' : 'come'} ${joinList(runnersUp.map(formatSector))}.`,
-          `The ${asksWorst ? 'strongest' : 'weakest'} ${verb} ${formatSector(asksWorst ? best : worst)}.`,
-        ];
-
-  return buildPricedResult(request, {
-    freshness: marketIndex.quote,
-    sentences: [
-      ...sentences,
-      answerPeriod.note,
-      marketPct !== undefined && `The S&P 500 as a whole ${describeMove(marketPct, isOver, 1)}.`,
-      'Each figure is the price change of a fund that tracks it.',
-    ],
-    personalNote: describeExposure(request, focus),
-    figures: listCardFigures(card, label),
-    cards: [{ ...card, title: 'Sectors', indexes: [] }],
-    followUps: [
-      request.investor ? MARKET_QUESTIONS.ownSectors : MARKET_QUESTIONS.summary,
-      MARKET_QUESTIONS.movers,
-    ],
-  });
-}
-
-async function loadBriefCard(
-  { market }: MarketRequest,
-  index: Subject,
-  { period, label }: AnswerPeriod,
-): Promise<BriefCard> {
-  const symbols = [
-    MARKET_SYMBOL,
-    index.symbol === MARKET_SYMBOL ? SECOND_INDEX_SYMBOL : index.symbol,
-  ];
-  const [changePcts, sectors, yields] = await Promise.all([
-    market.getPriceChanges(symbols, period),
-    market.getSectorChanges(period),
-    period ? null : market.getTreasuryYields(),
-  ]);
-  return {
-    type: 'market_brief',
-    title: 'Market brief',
-    period_label: period && label,
-    freshness: index.quote,
-    indexes: [...changePcts].map(([symbol, change_pct]) => ({
-      symbol,
-      label: findBenchmark(symbol)?.label ?? symbol,
-      change_pct,
-    })),
-    ten_year_yield_pct: yields?.ten_year_pct ?? null,
-    sectors,
-    contributions: [],
-  };
-}
-
-function rankSectors(sectors: SectorChange[]): RankedSector[] {
-  return sectors.flatMap(({ sector, change_pct }) =>
-    change_pct === null
-      ? []
-      : { sector, name: SECTOR_LABELS[sector].toLowerCase(), changePct: change_pct },
-  );
-}
-
-function formatSector({ name, changePct }: RankedSector): string {
-  return `${name} (${formatSignedPct(changePct)})`;
-}
-
 /** Answers "why?" without repeating the summary that the previous answer gave. */
 function describeSectorSpread({ sectors }: BriefCard): OptionalSentence[] {
   const ranked = rankSectors(sectors);
@@ -229,33 +123,4 @@ function describeBreadth(ranked: RankedSector[], isOver: boolean): string | null
   if (ranked.length === 0) return null;
   const risingCount = ranked.filter(({ changePct }) => changePct > 0).length;
   return `Of the ${ranked.length} sectors, ${risingCount || 'none'} ${isOver ? 'rose' : `${risingCount > 1 ? 'are' : 'is'} up`}.`;
-}
-
-function describeExposure(
-  { investor }: MarketRequest,
-  { sector, name }: RankedSector,
-): string | null {
-  const holdings = investor?.portfolio.holdings.filter(({ group }) => group === sector) ?? [];
-  if (holdings.length === 0) return null;
-  const symbols = joinList(holdings.slice(0, 3).map(({ symbol }) => symbol));
-  const weight = formatPct(sumBy(holdings, ({ weight_pct }) => weight_pct ?? 0));
-  return `You have ${weight} of your portfolio directly in ${name}, ${holdings.length > 3 ? 'mostly ' : ''}through ${symbols}.`;
-}
-
-function listCardFigures(
-  { indexes, sectors, ten_year_yield_pct }: BriefCard,
-  periodLabel: string,
-): Figure[] {
-  return listFigures('market', 'pct', {
-    ...Object.fromEntries(
-      indexes.map(({ label, change_pct }) => [`${label} ${periodLabel}`, change_pct]),
-    ),
-    ...Object.fromEntries(
-      sectors.map(({ sector, change_pct }) => [
-        `${SECTOR_LABELS[sector]} ${periodLabel}`,
-        change_pct,
-      ]),
-    ),
-    '10-year Treasury yield': ten_year_yield_pct,
-  });
 }

@@ -63,15 +63,21 @@ function asksForLongRun({ text, topic, previous }: RoutedQuestion): boolean {
   return LONG_RUN_PATTERN.test(text) || (previous?.topic === topic && asksForLongRun(previous));
 }
 
+/** The period that an answer about past performance covers. */
+export function getPerformanceLookback(request: MarketRequest): LookbackPeriod {
+  return (
+    request.question.lookback ??
+    findDurationLookback(request) ??
+    getDefaultLookback(request, asksForLongRun(request.question) ? '5Y' : '1Y')
+  );
+}
+
 export async function describePerformance(
   request: MarketRequest,
   subject: Subject,
 ): Promise<ToolResult> {
   const { question } = request;
-  const lookback =
-    question.lookback ??
-    findDurationLookback(request) ??
-    getDefaultLookback(request, asksForLongRun(question) ? '5Y' : '1Y');
+  const lookback = getPerformanceLookback(request);
   const performance = await loadPerformance(request, subject, lookback);
   if (!performance) return describeMissingPeriod(request, subject, lookback);
 

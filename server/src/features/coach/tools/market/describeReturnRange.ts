@@ -1,6 +1,7 @@
 import type { ReturnDistribution } from '@keelson/core/api/coach-cards/marketCards';
 import { formatCalendarDate } from '@keelson/core/formatting/dates';
 import { formatPct, formatSignedPct, formatUsd } from '@keelson/core/formatting/numbers';
+import { capitalizeFirst } from '@keelson/core/formatting/text';
 import { findBenchmark, MARKET_SYMBOL } from '@keelson/core/market/benchmarks';
 import { measureReturnDistribution } from '@keelson/core/market/priceStatistics';
 import { Decimal } from '@keelson/core/math/decimal';
@@ -115,7 +116,7 @@ export async function describeReturnRange(
 /** `spans` names the periods of `distribution`: "12-month stretches since Jan 2022". */
 function listDistributionFacts(
   { question }: MarketRequest,
-  { quote, isProxy }: Subject,
+  { name, quote, isProxy }: Subject,
   distribution: ReturnDistribution,
   spans: string,
 ): Fact[] {
@@ -170,7 +171,7 @@ function listDistributionFacts(
     ...(askedFact ? [askedFact] : []),
     {
       cue: /odds|chance|how likely/,
-      text: `It gained in ${formatPct(gain_frequency_pct, 0)} of all ${spans}.`,
+      text: `${capitalizeFirst(name)} gained in ${formatPct(gain_frequency_pct, 0)} of all ${spans}.`,
     },
     {
       text: `Eight in ten ended between ${formatSignedPct(percentile10_pct)} and ${formatSignedPct(percentile90_pct)}, and the worst was ${formatSignedPct(min_pct)}.`,

@@ -12,6 +12,9 @@ import {
 import { getPreviousTradingDate } from '@keelson/core/market/tradingCalendar';
 
 import { getNewYorkDate } from '../../../../calendar/newYorkTime';
+import type { RoutedQuestion } from '../../understanding/question';
+import { namesPresentTime } from '../../understanding/references';
+import { listContinuedQuestions } from '../continuedQuestions';
 import type { ToolResult } from '../tool';
 import { describePerformance } from './describePerformance';
 import { listSecurityQuestions, MARKET_QUESTIONS } from './followUps';
@@ -19,6 +22,7 @@ import { CARD_HEADLINE_COUNT, citeHeadline, listHeadlineSources } from './headli
 import {
   type AnswerPeriod,
   getAnswerPeriod,
+  getDefaultLookback,
   type MarketRequest,
   type Subject,
 } from './marketRequest';
@@ -34,7 +38,32 @@ import {
 import { describePosition, describeShares, loadMoveSize, loadPerformance } from './securityParts';
 
 /** Sets the move beside its sector's and the market's. It names no cause: only a headline may. */
-export async function explainMove(request: MarketRequest, subject: Subject): Promise<ToolResult> {
+export function explainMove(request: MarketRequest, subject: Subject): Promise<ToolResult> {
+  const gainPct = subject.holding?.gain_pct;
+  if (typeof gainPct !== 'number' || !asksAboutOwnGain(request.question))
+    return compareMove(request, subject, null);
+  // A holding has no purchase date, so the past year stands in for the holding period.
+  const question = { ...request.question, lookback: getDefaultLookback(request, '1Y') };
+  const lead = `${subject.fullName} ${describeMove(gainPct, false, 1)} on what you paid, but prices alone don’t show why`;
+  return compareMove({ ...request, question }, subject, lead);
+}
+
+/** After "what is my worst holding?", "why is it down?" means since the purchase, not today. */
+function asksAboutOwnGain({ text, lookback, previous }: RoutedQuestion): boolean {
+  return (
+    previous?.intent === 'portfolio_analysis' &&
+    lookback === null &&
+    !listContinuedQuestions(previous).some((earlier) => namesPresentTime(earlier.text)) &&
+    !namesPresentTime(text)
+  );
+}
+
+/** The move itself leads the answer when `lead` is null. */
+async function compareMove(
+  request: MarketRequest,
+  subject: Subject,
+  lead: string | null,
+): Promise<ToolResult> {
   const { market, question, status } = request;
   const { symbol, fullName, quote, instrument } = subject;
   const answerPeriod = getAnswerPeriod(request, quote);
@@ -55,6 +84,7 @@ export async function explainMove(request: MarketRequest, subject: Subject): Pro
   const relation = peerMoves[0]
     ? `, ${describeRelation(ownMove.change_pct, peerMoves[0].change_pct)} ${peerMoves.length > 1 ? 'its sector' : getPeerName(peerMoves[0])}`
     : '';
+  const move = `${describeMove(ownMove.change_pct, isOver)} ${label}${relation}`;
   const followsOwnQuote =
     question.previous?.topic === 'price' && question.previous.symbols.includes(symbol) && !period;
   const peers = peerMoves.map(
@@ -65,15 +95,18 @@ export async function explainMove(request: MarketRequest, subject: Subject): Pro
     freshness: quote,
     sentences: [
       formatLead(
-        `${contradictsMove(question.text, ownMove.change_pct) ? 'In fact, ' : ''}${fullName} ${describeMove(ownMove.change_pct, isOver)} ${label}${relation}`,
+        lead ??
+          `${contradictsMove(question.text, ownMove.change_pct) ? 'In fact, ' : ''}${fullName} ${move}`,
       ),
+      lead && `It ${move}.`,
       answerPeriod.note,
       `${subject.isProxy ? `${symbol}, a fund that tracks it,` : 'It'} was at ${formatUsd(quote.price)} as of ${formatEasternTime(quote.as_of, status.current_date)}.`,
       peers.length > 0 && `${capitalizeFirst(joinList(peers))}.`,
       moveSize && `For ${subject.name}, this is ${describeMoveSize(moveSize)}.`,
     ],
     evidence: describeEvidence(headlines, request),
-    personalNote: !followsOwnQuote && (await describePositionGain(request, subject, answerPeriod)),
+    personalNote:
+      !lead && !followsOwnQuote && (await describePositionGain(request, subject, answerPeriod)),
     cards: [
       {
         type: 'news',

@@ -214,7 +214,7 @@ describe('a comparison', () => {
   });
 
   test('of near-identical funds says that one is enough', async () => {
-    expect((await askAsHolder('VOO vs SPY')).text).toContain('hold nearly the same things');
+    expect((await askAsHolder('VOO vs SPY')).text).toContain('do nearly the same job');
   });
 });
 

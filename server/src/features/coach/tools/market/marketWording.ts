@@ -79,3 +79,10 @@ export function describeFreshness(freshness: PriceFreshness, status: MarketStatu
     ? 'Prices are delayed by 15 minutes.'
     : null;
 }
+
+/** `up from 4.10%` */
+export function compareRates(ratePct: number, earlierPct: number, fractionDigits: number): string {
+  const earlierText = formatPct(earlierPct, fractionDigits);
+  if (formatPct(ratePct, fractionDigits) === earlierText) return 'the same as';
+  return `${ratePct > earlierPct ? 'up' : 'down'} from ${earlierText}`;
+}

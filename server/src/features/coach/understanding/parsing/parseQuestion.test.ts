@@ -105,6 +105,8 @@ describe('figures', () => {
     ['my monthly expenses are 3000', 3000, 'monthly'],
     ['$100 every two weeks', 100, 'biweekly'],
     ['i make 85k a year', 85_000, 'yearly'],
+    ['i make 28 an hour', 58_240, 'yearly'],
+    ['$20/hr', 41_600, 'yearly'],
   ])('reads the amount in "%s"', async (text, value, cadence) => {
     expect((await parseText(text)).amounts).toMatchObject([{ value, cadence }]);
   });

@@ -1,7 +1,7 @@
 import { MARKET_SYMBOL } from '@keelson/core/market/benchmarks';
 import { pick, uniq } from 'es-toolkit';
 
-import type { MentionContext, ParsedQuestion } from '../question';
+import type { AmountMention, MentionContext, ParsedQuestion } from '../question';
 import type { Entity } from './entityIndex';
 import type { Figure } from './figures';
 import { findLookback } from './lookback';
@@ -11,6 +11,9 @@ const COMPARISON_PATTERN = /\b(?:vs|versus|or|than|against|compared?|beat\w*|out
 
 /** As one side of a comparison, "the market" and "stocks" mean the S&P 500. */
 const MARKET_AS_SIDE_PATTERN = /\b(?:vs\.?|versus|against) (?:the market|stocks)\b/;
+
+const HOURLY_PATTERN = /^(?:dollars |bucks )?(?:hourly|(?:an? |per |\/ ?)(?:hour|hr))\b/;
+const FULL_TIME_HOURS_PER_YEAR = 2080;
 
 /** `maskedText` is the result of `maskText` for `text`, and `today` is the date in New York. */
 export function parseQuestion(text: string, maskedText: MaskedText, today: string): ParsedQuestion {
@@ -35,11 +38,7 @@ export function parseQuestion(text: string, maskedText: MaskedText, today: strin
     untrackedFundNames: uniq(
       entities.flatMap((entity) => (entity.kind === 'untracked_fund' ? entity.name : [])),
     ),
-    amounts: selectFigures('amount').map((figure) => ({
-      ...getContext(figure),
-      value: figure.value,
-      cadence: figure.cadence,
-    })),
+    amounts: selectFigures('amount').map(readAmount),
     rates: selectFigures('rate').map((figure) => ({
       ...getContext(figure),
       valuePct: figure.value,
@@ -53,6 +52,14 @@ export function parseQuestion(text: string, maskedText: MaskedText, today: strin
     shareCounts: selectFigures('shares').map(({ value }) => value),
     lookback: findLookback(textWithFigures, today),
   };
+}
+
+/** Hourly pay is converted to a year of full-time work. */
+function readAmount(figure: Figure): AmountMention {
+  const { value, cadence, followingText } = figure;
+  return HOURLY_PATTERN.test(followingText)
+    ? { ...getContext(figure), value: value * FULL_TIME_HOURS_PER_YEAR, cadence: 'yearly' }
+    : { ...getContext(figure), value, cadence };
 }
 
 function listSymbols(entities: Entity[], kinds: Entity['kind'][]): string[] {

@@ -32,6 +32,11 @@ test.each([
   [CARD, 'if i throw my 2k refund at it', 'An extra $2,000 now saves'],
   [CARD, 'what if i doubled that', '$800 a month clears'],
   ['compound_growth | 100k at 5% for 10 years', 'if it drops 20% first', '$80,000 at 5%'],
+  [
+    'safe_withdrawal | how long does 700k last if i take out 4000 a month',
+    'what if the market drops 30% first',
+    '$490,000 lasts',
+  ],
   [CARD, 'what if i only pay the minimum', 'Minimum payments take'],
   [GOAL, 'we have 6', '$889 a month'],
   [GOAL, 'per week?', '$282 a week'],

@@ -105,7 +105,7 @@ async function solveStep(
   if (referredTurn) state = applyReferredTurn(state, referredTurn, context);
   state = applyAccountType(state, text);
 
-  const marketInputs = await loadMarketInputs(question, solver, context);
+  const marketInputs = await loadMarketInputs(question, interruption?.question, solver, context);
   if (marketInputs && marketInputs.description !== previous?.marketInputs?.description)
     state = addInputs(state, marketInputs.inputs);
   return { ...solveMessage(text, state, context), previous, marketInputs };

@@ -12,21 +12,33 @@ import {
 } from '../../sources';
 import type { Source, ToolContext } from '../../tool';
 import type { Solver } from './calculation';
+import { loadPastReturn, refersToPastReturn } from './pastReturn';
 import type { Inputs } from './reading/inputs';
 import { dividendIncomeSolver } from './solvers/dividendIncomeSolver';
 import { feeDragSolver } from './solvers/feeDragSolver';
 import { breakEvenSolver, percentageGainSolver } from './solvers/returnSolvers';
 
-/** Current market figures that a calculation uses. `description` completes "I assumed …". */
-export type MarketInputs = { inputs: Inputs; description: string; source: Source };
+/** Current market figures that a calculation uses. */
+export type MarketInputs = {
+  inputs: Inputs;
+  /** Completes "I assumed …". */
+  description: string;
+  /** A sentence that follows the assumptions. */
+  warning?: string;
+  source: Source;
+};
 
 const TREASURY_BILL_PATTERN = /\bt[ -]?bills?\b|\btreasur/i;
 const PURCHASE_PATTERN = /\b(?:bought|got in)\b.* at \$?\d/i;
 const CURRENT_INFLATION_PATTERN = /\b(?:today['’]?s|current|latest) (?:rate of )?inflation/i;
 
-/** Loads the rate that `question` names instead of typing it; null when it names none or none is available. */
+/**
+ * Loads the rate that `question` names instead of typing it; null when it names none or none is available.
+ * `precedingQuestion` is that of the turn before, unless that turn is a calculation.
+ */
 export async function loadMarketInputs(
   question: RoutedQuestion,
+  precedingQuestion: RoutedQuestion | undefined,
   solver: Solver,
   context: ToolContext,
 ): Promise<MarketInputs | null> {
@@ -35,6 +47,8 @@ export async function loadMarketInputs(
   const takesReturn = solver.slots.some(({ name }) => name === 'returnPct');
   if (takesReturn && TREASURY_BILL_PATTERN.test(question.text))
     return loadTreasuryBillYield(context);
+  if (takesReturn && precedingQuestion && refersToPastReturn(question.text, precedingQuestion))
+    return loadPastReturn(precedingQuestion, context);
 
   const symbols =
     question.symbols.length > 0 ? question.symbols : (question.previous?.symbols ?? []);
@@ -43,8 +57,9 @@ export async function loadMarketInputs(
   const isAboutPurchase =
     [percentageGainSolver, breakEvenSolver].includes(solver) &&
     PURCHASE_PATTERN.test(question.text);
-  if (isAboutPurchase && question.amounts.length === 1 && symbols[0])
-    return loadPrice(symbols[0], context);
+  const purchasedSymbol = symbols[0] ?? precedingQuestion?.symbols[0];
+  if (isAboutPurchase && question.amounts.length === 1 && purchasedSymbol)
+    return loadPrice(purchasedSymbol, context);
   if (solver === feeDragSolver) return readFundFees(symbols);
   return solver === dividendIncomeSolver && symbols[0]
     ? loadDividendYield(symbols[0], context)

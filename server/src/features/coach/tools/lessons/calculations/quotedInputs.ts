@@ -2,7 +2,7 @@ import type { CalculatorCard } from '@keelson/core/api/coach-cards/lessonCards';
 import { listYieldPoints } from '@keelson/core/market/marketSummary';
 import { isUndefined, omitBy, round } from 'es-toolkit';
 
-import { selectYieldPoint } from '../../market/describeEconomy';
+import { selectYieldPoint } from '../../market/describeRates';
 import type { Turn } from '../../tool';
 import type { Inputs } from './reading/inputs';
 

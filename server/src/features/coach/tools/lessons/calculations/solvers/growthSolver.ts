@@ -9,7 +9,7 @@ import { calculateGrowth, convertYearsToMonths } from '@keelson/core/calculators
 import { calculateInflation } from '@keelson/core/calculators/inflation';
 import { formatExactPct } from '@keelson/core/formatting/numbers';
 import { joinSentences } from '@keelson/core/formatting/text';
-import { applyChangePct, calculatePercentageOf } from '@keelson/core/math/percent';
+import { calculatePercentageOf } from '@keelson/core/math/percent';
 import { pick } from 'es-toolkit';
 
 import { createBarsCard, createCalculatorCard } from '../../lessonReferences';
@@ -35,6 +35,7 @@ import {
   SAVING_SLOTS,
   TARGET_SLOT,
 } from './growthInputs';
+import { applyInitialLoss, INITIAL_LOSS_SLOT } from './initialLoss';
 import { savingsTargetSolver } from './savingsTargetSolver';
 
 type Solution = Pick<Calculation, 'answer' | 'reason'> & Partial<Calculation>;
@@ -48,13 +49,7 @@ export const growthSolver: Solver = {
   slots: [
     { ...TARGET_SLOT, isCueRequired: true },
     ...SAVING_SLOTS,
-    {
-      name: 'lossPct',
-      unit: 'pct',
-      range: [0, 99],
-      cue: /\b(?:drops?|falls?|crash\w*)(?: by| of)? #|# (?:drop|fall|crash)/,
-      isCueRequired: true,
-    },
+    INITIAL_LOSS_SLOT,
     {
       name: 'contributionYears',
       unit: 'years',
@@ -109,17 +104,12 @@ function solveGrowth(request: CalculationRequest): Calculation {
 }
 
 function resolveInputs(request: CalculationRequest): CalculatorInputs {
-  const { amount, returnPct, feePct = 0, inflationPct, lossPct } = request.inputs;
+  const { amount, returnPct, feePct = 0, inflationPct } = request.inputs;
   const monthlyAmount = findMonthlyContribution(request);
   const defaultYears = DEFAULT_YEARS[request.isAboutCash ? 'cash' : 'investing'];
   const startAmount = amount || (monthlyAmount ? 0 : assumeInvestedAmount(request));
   return validateInputs('compound_growth', {
-    amount: lossPct
-      ? request.assumeValue(
-          applyChangePct(startAmount, -lossPct),
-          `that the ${formatExactPct(lossPct)} fall comes first`,
-        )
-      : startAmount,
+    amount: applyInitialLoss(startAmount, request),
     monthly_amount: monthlyAmount,
     return_pct: (returnPct ?? assumeReturnPct(request)) - feePct,
     years: findSavingYears(request) ?? request.assumeValue(defaultYears, formatYears(defaultYears)),

@@ -24,6 +24,7 @@ import { convertToMonthly, findNamedCadence, formatInCadence } from '../reading/
 import type { Inputs } from '../reading/inputs';
 import type { TypedNumber } from '../reading/typedNumbers';
 import { createRateVariation } from './growthInputs';
+import { applyInitialLoss, INITIAL_LOSS_SLOT } from './initialLoss';
 
 const DEFAULT_INPUTS = resolveCalculatorInputs('safe_withdrawal');
 const STANDARD_RATE_PCT = WITHDRAWAL_RATE_PCT.standardRetirement;
@@ -62,6 +63,7 @@ export const withdrawalSolver: Solver = {
       cue: /# (?:\w+ )?(?:returns?|growth|interest)|\b(?:earn\w*|grow\w*|return\w*|invested|cds?)(?: at| of| are)? #/,
       isCueRequired: true,
     },
+    INITIAL_LOSS_SLOT,
     { name: 'years', unit: 'years', cue: /\b(?:for|over|last\w*(?: me)?) #/, isCueRequired: true },
     {
       name: 'currentAge',
@@ -88,7 +90,9 @@ function markReturnRate(numbers: TypedNumber[]): TypedNumber[] {
     ({ value, phrase }) => value >= 100 && !OTHER_INCOME_CUE.test(phrase),
   );
   return numbers.map((number) =>
-    amounts.length > 1 && number.unit === 'pct' ? { ...number, phrase: '# return' } : number,
+    amounts.length > 1 && number.unit === 'pct' && !INITIAL_LOSS_SLOT.cue?.test(number.phrase)
+      ? { ...number, phrase: '# return' }
+      : number,
   );
 }
 
@@ -113,8 +117,8 @@ function solveWithdrawal(request: CalculationRequest): Calculation {
     typed.amount && latestInputs.withdrawalPct && !latestInputs.monthlyIncome;
   const yearlyIncome = isSpendingReplaced ? 0 : calculateIncomeGap(request) * MONTHS_PER_YEAR;
   if (typed.amount && yearlyIncome > 0) {
-    const withdrawal_pct = (yearlyIncome * 100) / typed.amount;
-    return solveDuration({ amount: typed.amount, withdrawal_pct }, request);
+    const amount = applyInitialLoss(typed.amount, request);
+    return solveDuration({ amount, withdrawal_pct: (yearlyIncome * 100) / amount }, request);
   }
 
   const ratePct = typed.withdrawalPct ?? assumeWithdrawalPct(request);
@@ -123,7 +127,10 @@ function solveWithdrawal(request: CalculationRequest): Calculation {
     withdrawal_pct: ratePct,
     amount: isBalanceUnknown
       ? calculateRequiredBalance(yearlyIncome, ratePct)
-      : (typed.amount ?? assumeInvestedAmount(request, DEFAULT_INPUTS.amount)),
+      : applyInitialLoss(
+          typed.amount ?? assumeInvestedAmount(request, DEFAULT_INPUTS.amount),
+          request,
+        ),
     return_pct: typed.returnPct ?? DEFAULT_INPUTS.return_pct,
   });
   if (/\b(?:last|run out)\b/.test(latestText) && !/\bhow much\b/.test(latestText))

@@ -1,12 +1,8 @@
 import type { TreasuryYields } from '@keelson/core/api/market';
 import { formatCalendarDate } from '@keelson/core/formatting/dates';
-import { formatDecimal, formatPct } from '@keelson/core/formatting/numbers';
+import { formatPct } from '@keelson/core/formatting/numbers';
 import { capitalizeFirst, joinSentences } from '@keelson/core/formatting/text';
-import {
-  FED_INFLATION_TARGET_PCT,
-  listYieldPoints,
-  type YieldPoint,
-} from '@keelson/core/market/marketSummary';
+import { listYieldPoints, type YieldPoint } from '@keelson/core/market/marketSummary';
 import { addMonths } from '@keelson/core/math/calendarDate';
 import { maxBy, minBy } from 'es-toolkit';
 
@@ -18,7 +14,7 @@ import { createMarketSource } from '../sources';
 import type { ToolResult } from '../tool';
 import { MARKET_QUESTIONS } from './followUps';
 import { type MarketRequest, reportUnavailable } from './marketRequest';
-import { formatUnsignedUsd } from './marketWording';
+import { compareRates, formatUnsignedUsd } from './marketWording';
 
 const EXAMPLE_AMOUNT = 1000;
 const TREND_CUE =
@@ -107,70 +103,6 @@ export async function describeRates({
   };
 }
 
-export async function describeInflation({
-  market,
-  question,
-  status,
-}: MarketRequest): Promise<ToolResult> {
-  const [readings, yields] = await Promise.all([market.getInflation(), market.getTreasuryYields()]);
-  const latest = readings.at(-1);
-  if (!latest) return reportUnavailable('the inflation figures');
-
-  const compareWithEarlier = (monthCount: number): string | undefined => {
-    const earlier = readings.find(({ date }) => date === addMonths(latest.date, -monthCount));
-    return earlier && compareRates(latest.annual_pct, earlier.annual_pct, 1);
-  };
-  const [monthTrend, yearTrend] = [compareWithEarlier(1), compareWithEarlier(12)];
-  const fact = `US inflation was ${formatPct(latest.annual_pct)} in ${formatCalendarDate(latest.date, 'monthYear')}${monthTrend ? `, ${monthTrend} a month before` : ''}`;
-  const billPct = yields?.three_month_pct;
-  const gapPct = Number(latest.annual_pct.toFixed(1)) - FED_INFLATION_TARGET_PCT;
-  const position =
-    gapPct === 0
-      ? 'at'
-      : `${formatDecimal(Math.abs(gapPct), 1)} points ${gapPct > 0 ? 'above' : 'below'}`;
-  const isForecast = question.topic === 'forecast';
-  const facts: Fact[] = [
-    {
-      cue: /\b(?:core|food|grocer\w+|rent|gas|wages|feels)\b/,
-      isCueRequired: true,
-      text: 'I have only the overall rate, an average that your own costs can run well above or below.',
-    },
-    {
-      cue: /next (?:report|reading|release|cpi)/,
-      isCueRequired: true,
-      text: 'I don’t have release dates, but a new figure comes out once a month.',
-    },
-    {
-      cue: /year (?:ago|back|before|earlier)|last year/,
-      isCueRequired: true,
-      text:
-        yearTrend && `At ${formatPct(latest.annual_pct)}, inflation is ${yearTrend} a year before.`,
-    },
-    { text: isForecast ? `I can’t predict where it goes, but ${fact}.` : `${fact}.` },
-    {
-      cue: isForecast
-        ? undefined
-        : /\b(?:that'?s?|it) (?:high|low|good|bad|normal)\b|target|control|good or bad/,
-      text: `It is ${position} the Federal Reserve’s ${FED_INFLATION_TARGET_PCT}% target.`,
-    },
-    {
-      text:
-        typeof billPct === 'number' &&
-        `Three-month Treasury bills pay ${formatPct(billPct, 2)}, which ${billPct >= latest.annual_pct ? 'keeps up before tax' : 'does not keep up'}.`,
-    },
-  ];
-  return {
-    text: joinSentences(...stateFacts(question, facts, 'inflation')),
-    figures: [],
-    cards: [{ type: 'inflation_rate', readings: [...readings] }],
-    sources: [
-      createMarketSource('US Consumer Price Index', latest.date, status),
-      ...(yields ? [createMarketSource('US Treasury yields', yields.date, status)] : []),
-    ],
-    followUps: [MARKET_QUESTIONS.rates, MARKET_QUESTIONS.inflationLesson],
-  };
-}
-
 /** The maturity that an answer to `question` quotes. */
 export function selectYieldPoint(
   points: YieldPoint[],
@@ -238,11 +170,4 @@ function describeYieldChange(
   const earlierPct = earlier?.[field];
   if (!earlier || earlier === history.at(-1) || typeof earlierPct !== 'number') return null;
   return `It is ${compareRates(yieldPct, earlierPct, 2)} on ${formatCalendarDate(earlier.date, 'monthDayYear')}.`;
-}
-
-/** `up from 4.10%` */
-function compareRates(ratePct: number, earlierPct: number, fractionDigits: number): string {
-  const earlierText = formatPct(earlierPct, fractionDigits);
-  if (formatPct(ratePct, fractionDigits) === earlierText) return 'the same as';
-  return `${ratePct > earlierPct ? 'up' : 'down'} from ${earlierText}`;
 }

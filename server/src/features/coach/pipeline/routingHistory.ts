@@ -5,7 +5,6 @@ import type { ThreadHistory } from '../threads/threadHistory';
 import type { RoutedQuestion } from '../understanding/question';
 import type { QuestionRouter } from '../understanding/questionRouter';
 import type { Topic } from '../understanding/topics';
-import type { PreparedAnswer } from './prepareAnswer';
 import { getDirectAnswer } from './repeatedAnswers';
 
 /** The question names no security, and the answer singles one out. */
@@ -53,16 +52,4 @@ function findListedSymbols(message: string, card: CoachCard | undefined): string
   if (!LISTED_STOCK_REFERENCE_PATTERN.test(message)) return [];
   const index = ORDINALS.findIndex((ordinal) => message.toLowerCase().includes(ordinal));
   return compact([symbols[Math.max(index, 0)]]);
-}
-
-/** A lesson's calculator answers "what if I save 150 a month?", so later turns continue a calculation. */
-export function applyAnsweredRoute(
-  question: RoutedQuestion,
-  { answeredQuestions }: PreparedAnswer,
-): RoutedQuestion {
-  const card = answeredQuestions.find((answered) => answered.question === question)?.result
-    .cards[0];
-  return question.intent === 'lesson' && card?.type === 'calculator'
-    ? { ...question, intent: 'calculation', topic: card.calculator }
-    : question;
 }
