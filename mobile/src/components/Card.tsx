@@ -6,6 +6,7 @@ import { colors, radii, spacing } from '@/theme/tokens';
 import { Row } from './Flex';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+import { useHasLargeText } from './useHasLargeText';
 
 type CardProps = {
   children?: ReactNode;
@@ -31,11 +32,12 @@ export function Card({
   style,
   testID,
 }: CardProps): ReactElement {
+  const hasLargeText = useHasLargeText();
   const content = (
     <>
       {hasCoachEdge && <View style={styles.coachEdge} />}
       {title !== undefined && (
-        <Row justify="space-between">
+        <Row justify="space-between" isWrapping={hasLargeText}>
           <Text role="heading" variant="subheading" style={styles.title}>
             {title}
           </Text>

@@ -11,6 +11,9 @@ import { colors, radii, spacing } from '@/theme/tokens';
 type Tab = { routeName: string; label: string; icon: IconName; activeIcon: IconName };
 type TabItemProps = { tab: Tab; isActive: boolean; badgeCount: number; onPress: () => void };
 
+/** Above this, the five labels touch on a 320-point screen. */
+const MAX_LABEL_FONT_SCALE = 1.1;
+
 export const TABS: readonly Tab[] = [
   { routeName: 'index', label: 'Home', icon: 'home', activeIcon: 'homeFilled' },
   { routeName: 'portfolio', label: 'Portfolio', icon: 'pieChart', activeIcon: 'pieChartFilled' },
@@ -68,6 +71,7 @@ function TabItem({ tab, isActive, badgeCount, onPress }: TabItemProps): ReactEle
         color={isActive ? 'text' : 'textSecondary'}
         numberOfLines={1}
         adjustsFontSizeToFit
+        maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}
         style={styles.label}
       >
         {tab.label}

@@ -1,5 +1,5 @@
 import type { PlanStep } from '@keelson/core/api/coach-cards/planningCards';
-import { formatExactPct, formatExactUsd } from '@keelson/core/formatting/numbers';
+import { formatExactPct, formatExactUsd, formatUsd } from '@keelson/core/formatting/numbers';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -15,6 +15,8 @@ import { sizes, spacing } from '@/theme/tokens';
 import { PurchaseSheet } from './PurchaseSheet';
 
 type PlanStepRowProps = { step: PlanStep; number: number };
+
+const MIN_WHOLE_DOLLAR_TRADE = 100;
 
 const LESSON_SLUGS = {
   save_cash: 'emergency-fund',
@@ -44,7 +46,7 @@ export function PlanStepRow({ step, number }: PlanStepRowProps): ReactElement {
             <Row gap="none">
               {step.amount !== null && (
                 <Text variant="bodyStrong" isTabular>
-                  {formatExactUsd(step.amount)}
+                  {formatStepAmount(action, step.amount)}
                 </Text>
               )}
               <Icon name="chevronRight" size={18} />
@@ -68,6 +70,14 @@ export function PlanStepRow({ step, number }: PlanStepRowProps): ReactElement {
       )}
     </View>
   );
+}
+
+/** Selling a whole position gives an amount with cents, which would stand out in the column. */
+function formatStepAmount(action: PlanStep['action'], amount: string): string {
+  const isTrade = action === 'buy' || action === 'sell';
+  return isTrade && Number(amount) >= MIN_WHOLE_DOLLAR_TRADE
+    ? formatUsd(amount, 0)
+    : formatExactUsd(amount);
 }
 
 const styles = StyleSheet.create({
