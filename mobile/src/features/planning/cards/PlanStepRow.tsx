@@ -8,6 +8,7 @@ import { Icon } from '@/components/Icon';
 import { StepNumber } from '@/components/StepNumber';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
+import { useHasLargeText } from '@/components/useHasLargeText';
 import { openLesson } from '@/features/lessons/openLesson';
 import { openTicker } from '@/features/market/marketRoutes';
 import { sizes, spacing } from '@/theme/tokens';
@@ -26,6 +27,7 @@ const LESSON_SLUGS = {
 
 export function PlanStepRow({ step, number }: PlanStepRowProps): ReactElement {
   const [isSheetVisible, setIsSheetVisible] = useState(false);
+  const hasLargeText = useHasLargeText();
   const { action, symbol = '', expense_ratio_pct } = step;
 
   function openStep(): void {
@@ -39,8 +41,8 @@ export function PlanStepRow({ step, number }: PlanStepRowProps): ReactElement {
       <Touchable style={styles.row} onPress={openStep}>
         <StepNumber number={number} />
         <Column gap="none" flex={1}>
-          <Row align="flex-start" gap="xs">
-            <Text variant="bodyStrong" style={styles.title}>
+          <Row align="flex-start" gap="xs" isWrapping={hasLargeText}>
+            <Text variant="bodyStrong" style={hasLargeText ? styles.fullWidthTitle : styles.title}>
               {step.title}
             </Text>
             <Row gap="none">
@@ -90,4 +92,5 @@ const styles = StyleSheet.create({
     marginRight: -spacing.xs,
   },
   title: { flex: 1 },
+  fullWidthTitle: { width: '100%' },
 });
