@@ -3,7 +3,7 @@ import { compact, intersection, maxBy } from 'es-toolkit';
 
 import type { Exchange } from '../../../providers/coach-model/coachModel';
 import { splitWords } from '../../../text/words';
-import { extractTerms, listContentTerms } from '../../lessons/retrieval/followUpTerms';
+import { listContentTerms } from '../../lessons/retrieval/terms';
 import type { ThreadHistory } from '../threads/threadHistory';
 import { createTextResult } from '../tools/commonResults';
 import type { ToolResult } from '../tools/tool';
@@ -114,7 +114,7 @@ function findAskedSentence(message: string, answer: string): string | undefined 
 }
 
 function listKeyTerms(text: string): string[] {
-  return [...listContentTerms(extractTerms(splitWords(text))), ...(text.match(/\b\d\d\b/g) ?? [])];
+  return [...listContentTerms(splitWords(text)), ...(text.match(/\b\d\d\b/g) ?? [])];
 }
 
 export function getDirectAnswer(text: string): string {

@@ -19,7 +19,7 @@ const SELECTING_TOPICS: Topic[] = [
 ];
 
 const ORDINALS = ['first', 'second', 'third'];
-const LISTED_STOCK_REFERENCE_PATTERN =
+const SINGULAR_REFERENCE_PATTERN =
   /\b(?:it|that(?: one| company| stock)?\W*$|that (?:one|company|stock)|(?:first|second|third|top) one)\b/i;
 
 /** Returns the earlier questions, so that "it" after "What is my worst performer?" is the answer. */
@@ -35,8 +35,14 @@ export async function createRoutingHistory(
   const listedSymbols = findListedSymbols(message, lastTurn.cards[0]);
   if (listedSymbols.length > 0)
     return questions.with(-1, { ...lastTurn.question, symbols: listedSymbols });
-  if (!SELECTING_TOPICS.includes(lastTurn.question.topic)) return questions;
-  const { symbols } = await parseText(getDirectAnswer(exchanges.at(-1)?.answer ?? ''));
+  const { topic } = lastTurn.question;
+  const refersToSector = topic === 'sectors' && SINGULAR_REFERENCE_PATTERN.test(message);
+  if (!refersToSector && !SELECTING_TOPICS.includes(topic)) return questions;
+
+  const { symbols, proxySymbols } = await parseText(
+    getDirectAnswer(exchanges.at(-1)?.answer ?? ''),
+  );
+  if (refersToSector) return questions.with(-1, { ...lastTurn.question, proxySymbols });
   return symbols.length === 1 ? questions.with(-1, { ...lastTurn.question, symbols }) : questions;
 }
 
@@ -49,7 +55,7 @@ function findListedSymbols(message: string, card: CoachCard | undefined): string
     [];
   const symbols = rows.map(({ symbol }) => symbol);
   if (/\b(?:those|these)\b/i.test(message)) return compact(symbols.slice(0, ORDINALS.length));
-  if (!LISTED_STOCK_REFERENCE_PATTERN.test(message)) return [];
+  if (!SINGULAR_REFERENCE_PATTERN.test(message)) return [];
   const index = ORDINALS.findIndex((ordinal) => message.toLowerCase().includes(ordinal));
   return compact([symbols[Math.max(index, 0)]]);
 }

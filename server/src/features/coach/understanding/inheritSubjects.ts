@@ -4,7 +4,7 @@ import { difference, intersection, pick, uniq } from 'es-toolkit';
 import { countSubjects } from './continuedQuestion';
 import { getPrecedingYear } from './parsing/lookback';
 import type { LookbackPeriod, ParsedQuestion, RoutedQuestion } from './question';
-import { namesPresentTime } from './references';
+import { hasReference, namesPresentTime } from './references';
 import { countFunds, countSecurities, isSecurityRoute } from './routeSubjects';
 import type { Route } from './topics';
 
@@ -78,6 +78,10 @@ function inheritSecurities(
     isSameRequest ||
     // "What is it at today?" after a lesson on gold.
     (route.topic === 'summary' && previous.intent === 'lesson') ||
+    // "Do I have any of that?" after a sector's move.
+    (route.topic === 'sectors' &&
+      previous.topic === 'sectors' &&
+      hasReference(question.text.toLowerCase())) ||
     ['rationale', 'dividend_income', 'concentration'].includes(route.topic);
   // The symbol of an earlier movers question is only the stock that led its answer.
   if (!takesSubject || hasOwnSubject || route.topic === 'movers') return {};

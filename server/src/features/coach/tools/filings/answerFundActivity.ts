@@ -1,28 +1,24 @@
 import { escapeMarkdown } from '@keelson/core/formatting/markdown';
 import { formatCountWithNoun } from '@keelson/core/formatting/text';
-import { compact, pick, uniqBy } from 'es-toolkit';
+import { uniqBy } from 'es-toolkit';
 
-import type { FundOverview } from '../../../funds/service';
 import type { RoutedQuestion } from '../../understanding/question';
 import { createTextResult, reportUnknownSymbols } from '../commonResults';
-import { listContinuedQuestions } from '../continuedQuestions';
-import type { ToolContext, ToolResult, Turn } from '../tool';
+import type { ToolContext, ToolResult } from '../tool';
 import { answerFund } from './answerFund';
 import { answerFundHolders } from './answerFundHolders';
 import { answerFundTrends } from './answerFundTrends';
+import { resolveFunds, resolveSubjects, switchToListedFund } from './fundSubjects';
 import { FILING_CAVEAT, joinNames, LESSON_FOLLOW_UP, TREND_FOLLOW_UPS } from './fundWording';
 import { isAboutOwnHoldings } from './questionScope';
 
 type Question = RoutedQuestion<'fund_activity'>;
 
-const MAX_SUBJECT_COUNT = 3;
 const FUNDS_LINK = '[Funds](/community?section=funds)';
 
 const FILING_CARD_TYPES = ['fund_positions', 'fund_holders', 'fund_trends'];
 
-const OTHER_HOLDERS_PATTERN = /\b(who|anyone|anybody) else\b/i;
 const FUND_LIST_PATTERN = /\b(you|we|app|i) (track|follow|cover)\b|whose portfolios/i;
-const RANKING_REQUEST_PATTERN = /\bwhat\b|which (?:stocks?|compan)|popular/i;
 const POLITICIAN_PATTERN = /politician|congress|senat|lawmaker|president|pelosi/i;
 /** Tells a question about funds in general from one about an investor whom we do not track. */
 const ALL_FUNDS_PATTERN =
@@ -32,30 +28,12 @@ export async function answerFundActivity(
   routed: Question,
   context: ToolContext,
 ): Promise<ToolResult> {
-  const question = resolveFunds(routed, context.history);
+  const question = resolveFunds(await switchToListedFund(routed, context), context.history);
   const result = await answerQuestion({ ...question, topic: selectTopic(question) }, context);
   const isCaveatRepeated = context.history.some(({ cards }) =>
     cards.some(({ type }) => FILING_CARD_TYPES.includes(type)),
   );
   return isCaveatRepeated ? { ...result, text: removeCaveat(result.text) } : result;
-}
-
-/** "Who else?" means every fund, "that fund" the top holder, and "he" the last one named. */
-function resolveFunds(question: Question, history: Turn[]): Question {
-  const { text, fundIds, untrackedFundNames } = question;
-  if (OTHER_HOLDERS_PATTERN.test(text)) return { ...question, fundIds: [], untrackedFundNames: [] };
-  const [card] = history.at(-1)?.cards ?? [];
-  const [holder] = card?.type === 'fund_holders' ? card.holders : [];
-  if (holder && /\bthat fund\b|\bthe first one\b/i.test(text))
-    return { ...question, fundIds: [holder.fund.id], symbols: [] };
-  if (fundIds.length + untrackedFundNames.length > 0 || !/\b(?:s?he|his|her|him)\b/i.test(text))
-    return question;
-  const lastFundTurn = history.findLast(
-    (turn) => turn.question.fundIds.length + turn.question.untrackedFundNames.length > 0,
-  );
-  return lastFundTurn
-    ? { ...question, ...pick(lastFundTurn.question, ['fundIds', 'untrackedFundNames']) }
-    : question;
 }
 
 async function answerQuestion(question: Question, context: ToolContext): Promise<ToolResult> {
@@ -120,41 +98,6 @@ function reportUntrackedFund(name: string): ToolResult {
     `**We don’t track ${escapeMarkdown(name)}, so I have no filings to go on.** The investors we do follow are listed under ${FUNDS_LINK}. Name one of them, or ask what they bought as a group.`,
     TREND_FOLLOW_UPS,
   );
-}
-
-/** "Berkshire" names both a fund and a stock. It is the stock only in "who owns Berkshire?". */
-async function resolveSubjects(
-  question: Question,
-  { funds, market }: ToolContext,
-): Promise<{ overviews: FundOverview[]; symbols: string[] }> {
-  const { fundIds, symbols, topic } = question;
-  const namedSymbols = symbols.slice(0, MAX_SUBJECT_COUNT);
-  const instruments = await market.getInstruments(namedSymbols);
-  const overviews = compact(
-    await Promise.all(fundIds.slice(0, MAX_SUBJECT_COUNT).map(funds.getFundOverview)),
-  );
-  const otherSymbols = namedSymbols.filter(
-    (symbol) => !overviews.some(({ cik }) => Number(cik) === Number(instruments.get(symbol)?.cik)),
-  );
-  if (otherSymbols.length > 0) return { overviews, symbols: otherSymbols };
-  const earlierSymbols = listEarlierSymbols(question).filter(
-    (symbol) => !namedSymbols.includes(symbol),
-  );
-  const isAboutFundStock =
-    topic === 'holders' && namedSymbols.length > 0 && earlierSymbols.length === 0;
-  return isAboutFundStock
-    ? { overviews: [], symbols: namedSymbols }
-    : { overviews, symbols: earlierSymbols };
-}
-
-/** "Who sold?" and "does Ackman own it?" are about the stock of the question before. */
-function listEarlierSymbols({ text, fundIds, previous }: Question): string[] {
-  const refersBack =
-    !RANKING_REQUEST_PATTERN.test(text) &&
-    (fundIds.length === 0 || /\b(?:it|that|them|those|either)\b/i.test(text));
-  const earlier =
-    previous && listContinuedQuestions(previous).findLast(({ symbols }) => symbols.length > 0);
-  return refersBack && earlier ? earlier.symbols.slice(0, MAX_SUBJECT_COUNT) : [];
 }
 
 /** Joins one result per subject, with the caveat and the follow-ups of the last alone. */

@@ -146,7 +146,7 @@ function describeCompanies(valuations: Valuation[], question: Question): Answer 
   const ranking = question.topic === 'financials' && compareFinancials(valuations, question.text);
   const headlines = ranking ? [ranking] : answers.map((answer) => answer.headline);
   return {
-    text: `${joinSentences(`**${headlines.slice(0, MAX_CARD_COUNT).join(' ')}**`, ...headlines.slice(MAX_CARD_COUNT))}\n\nEach figure comes from that company’s latest annual report, and their years can end in different months.`,
+    text: `${joinSentences(`**${headlines.slice(0, MAX_CARD_COUNT).join(' ')}**`, ...headlines.slice(MAX_CARD_COUNT))}\n\nEach figure draws on that company’s latest annual report, and their years can end in different months.`,
     cards: compact(answers.map((answer) => answer.card)).slice(0, MAX_CARD_COUNT),
   };
 }

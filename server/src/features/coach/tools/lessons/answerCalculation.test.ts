@@ -1,6 +1,7 @@
 import { expect, test } from 'vitest';
 
 import { askCoach, getDirectAnswer } from '../../../../../../test/support/coachClient';
+import { answerRoutedThread } from '../../../../../../test/support/routedThread';
 import { setUpTestServer } from '../../../../../../test/support/setUpTestServer';
 
 const server = await setUpTestServer();
@@ -190,9 +191,10 @@ test('a follow-up about interest leads with the interest', async () => {
 });
 
 test('a corrected rate does not replace the down payment', async () => {
-  const answer = await askInSequence(
-    'mortgage on a 450k house with 20% down',
-    'actually the rate is 5.9',
+  const answer = await answerRoutedThread(
+    server,
+    'calculation loan_payment | mortgage on a 450k house with 20% down',
+    '+ calculation loan_payment | actually the rate is 5.9',
   );
 
   expect(getDirectAnswer(answer)).toContain('$360,000 at 5.9%');

@@ -2,13 +2,14 @@ import { MARKET_SYMBOL } from '@keelson/core/market/benchmarks';
 
 import type { RoutedQuestion } from '../../understanding/question';
 import { answerValuation } from '../filings/answerValuation';
+import { namesRankedMetric } from '../filings/compareFinancials';
 import { METHOD_PATTERN } from '../filings/describeIntrinsicValue';
 import type { ToolContext, ToolResult } from '../tool';
 import { compareSecurities } from './compareSecurities';
 import { describePerformance } from './describePerformance';
 import { loadMarketRequest, loadSubjects, reportMissingSubject } from './marketRequest';
 
-const FINANCIALS_PATTERN = /profitable|revenue|margins?\b|\bsales\b|growing/i;
+const FINANCIALS_PATTERN = /profitable|revenue|margins?\b|\bsales\b/i;
 
 export async function answerComparison(
   question: RoutedQuestion<'comparison'>,
@@ -47,6 +48,7 @@ export async function answerComparison(
 
 /** The text that asks about company results. "What about Amazon?" keeps that of the question before. */
 function findFinancialsText({ text, topic, symbols, previous }: RoutedQuestion): string | null {
+  if (namesRankedMetric(text)) return text;
   if (topic !== 'overview') return null;
   if (FINANCIALS_PATTERN.test(text)) return text;
   return previous && symbols.length > previous.symbols.length ? findFinancialsText(previous) : null;

@@ -4,7 +4,7 @@ import type { ToolContext, ToolResult } from '../tool';
 import { answerForIndex, isAboutOneIndex } from './answerMarketOverview';
 import { describeHeadlines } from './describeHeadlines';
 import { describeMarket } from './describeMarket';
-import { describeSplits } from './describeSplits';
+import { describeSplits, SPLIT_PATTERN } from './describeSplits';
 import { explainMove } from './explainMove';
 import { MARKET_QUESTIONS } from './followUps';
 import { loadMarketRequest, reportMissingSubject } from './marketRequest';
@@ -43,7 +43,7 @@ export async function answerNews(
   }
   const [subject, ...otherSubjects] = request.subjects;
   if (!subject) return reportMissingSubject(request);
-  if (!asksCause && /\bsplit/i.test(question.text))
+  if (!asksCause && SPLIT_PATTERN.test(question.text))
     return answerEachSubject(request, describeSplits);
   return asksCause
     ? answerEachSubject(request, explainMove)

@@ -9,6 +9,7 @@ import { describeProfile } from './describeProfile';
 import { describeRange } from './describeRange';
 import { describeReturnRange } from './describeReturnRange';
 import { describeRisk } from './describeRisk';
+import { describeSplits, SPLIT_PATTERN } from './describeSplits';
 import { loadMarketRequest, type MarketRequest, reportMissingSubject } from './marketRequest';
 import { answerEachSubject, type SubjectAnswer } from './marketResult';
 
@@ -42,6 +43,9 @@ export async function describeSecurities(
 ): Promise<ToolResult> {
   const [subject] = request.subjects;
   if (!subject) return reportMissingSubject(request);
+  const { text, amounts } = request.question;
+  if (SPLIT_PATTERN.test(text) && amounts.length === 0)
+    return answerEachSubject(request, describeSplits);
   const topic = routedTopic === 'price' ? refinePriceTopic(request.question) : routedTopic;
   const comparisonTopic = request.subjects.length > 1 && COMPARISON_TOPICS[topic];
   return comparisonTopic

@@ -15,11 +15,9 @@ import { FUND_FEE_SOURCE, markSampleData } from '../sources';
 import type { Figure, Source, ToolResult } from '../tool';
 import { describeComparison } from './comparisonVerdicts';
 import { listSecurityQuestions } from './followUps';
+import { findOwnLookback, getAnswerPeriod, getDefaultLookback } from './marketPeriods';
 import {
   findAskedAmount,
-  findOwnLookback,
-  getAnswerPeriod,
-  getDefaultLookback,
   type MarketRequest,
   reportUnavailable,
   type Subject,

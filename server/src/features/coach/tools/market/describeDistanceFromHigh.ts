@@ -5,12 +5,8 @@ import { measureDistanceFromHigh } from '@keelson/core/market/priceStatistics';
 import { type Fact, stateFacts } from '../askedFacts';
 import type { ToolResult } from '../tool';
 import { MARKET_QUESTIONS } from './followUps';
-import {
-  getDefaultLookback,
-  type MarketRequest,
-  reportUnavailable,
-  type Subject,
-} from './marketRequest';
+import { getDefaultLookback } from './marketPeriods';
+import { type MarketRequest, reportUnavailable, type Subject } from './marketRequest';
 import { buildPricedResult } from './marketResult';
 import { buildPeriodCard, loadHistory, loadPerformance } from './securityParts';
 

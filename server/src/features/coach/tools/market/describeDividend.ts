@@ -14,12 +14,8 @@ import { createMarketSource } from '../sources';
 import type { ToolResult } from '../tool';
 import { createDividendGrowthFact, loadPayoutFact, loadYieldRatingFact } from './dividendFacts';
 import { listSecurityQuestions, MARKET_QUESTIONS } from './followUps';
-import {
-  getDefaultLookback,
-  type MarketRequest,
-  reportUnavailable,
-  type Subject,
-} from './marketRequest';
+import { getDefaultLookback } from './marketPeriods';
+import { type MarketRequest, reportUnavailable, type Subject } from './marketRequest';
 import { buildPricedResult } from './marketResult';
 import { formatUnsignedUsd, formatLead, getYesOrNoPrefix } from './marketWording';
 import {
@@ -66,6 +62,11 @@ export async function describeDividend(
   const facts: Fact[] = [
     payoutFact,
     ratingFact,
+    {
+      cue: /how (?:long|many years) (?:has|have)|since when|streak/,
+      isCueRequired: true,
+      text: 'My records cover five years at most, so I can’t say when its dividend began.',
+    },
     createDividendGrowthFact(dividends, status.current_date),
     {
       text: `${confirmation ? confirmation + fullName : 'It'} paid ${formatUsd(annualDividend)} a share over the past year, a yield of ${formatPct(yieldPct, 2)}.`,

@@ -19,15 +19,10 @@ import {
   type RankedSector,
   rankSectors,
 } from './marketBrief';
-import { getAnswerPeriod, type MarketRequest, type Subject } from './marketRequest';
+import { getAnswerPeriod } from './marketPeriods';
+import type { MarketRequest, Subject } from './marketRequest';
 import { buildPricedResult } from './marketResult';
-import {
-  contradictsMove,
-  describeMove,
-  describeMoveSize,
-  findMentionedDirection,
-  formatLead,
-} from './marketWording';
+import { contradictsMove, describeMove, describeMoveSize, formatLead } from './marketWording';
 import { summarizePortfolioImpact } from './portfolioImpact';
 import { describeProxy, loadMoveSize } from './securityParts';
 

@@ -7,7 +7,8 @@ import { combineFreshness } from '@keelson/core/market/freshness';
 import { listFigures } from '../figures';
 import type { ToolResult } from '../tool';
 import { listSecurityQuestions, MARKET_QUESTIONS } from './followUps';
-import { getSessionPeriod, type MarketRequest, reportUnavailable } from './marketRequest';
+import { getSessionPeriod } from './marketPeriods';
+import { type MarketRequest, reportUnavailable } from './marketRequest';
 import { buildPricedResult } from './marketResult';
 import { findMentionedDirection, formatLead } from './marketWording';
 

@@ -18,14 +18,8 @@ import { listFigures } from '../figures';
 import type { ToolResult } from '../tool';
 import { describePrice } from './describePrice';
 import { listSecurityQuestions } from './followUps';
-import {
-  findAskedAmount,
-  getAnswerPeriod,
-  getDefaultLookback,
-  loadSubjects,
-  type MarketRequest,
-  type Subject,
-} from './marketRequest';
+import { getAnswerPeriod, getDefaultLookback } from './marketPeriods';
+import { findAskedAmount, loadSubjects, type MarketRequest, type Subject } from './marketRequest';
 import { buildPricedResult } from './marketResult';
 import { describeMove, describeReturn, formatUnsignedUsd, formatLead } from './marketWording';
 import {

@@ -13,7 +13,8 @@ import { type Fact, stateFacts } from '../askedFacts';
 import { listFigures } from '../figures';
 import type { ToolResult } from '../tool';
 import { listSecurityQuestions, MARKET_QUESTIONS } from './followUps';
-import { getSessionPeriod, type MarketRequest, type Subject } from './marketRequest';
+import { getSessionPeriod } from './marketPeriods';
+import type { MarketRequest, Subject } from './marketRequest';
 import { buildPricedResult } from './marketResult';
 import {
   describeMove,
@@ -159,7 +160,10 @@ function describePrices(request: MarketRequest, firstSubject: Subject): Promise<
   const moves = subjects.map(
     ({ name, quote }) => `${name} ${describeMove(quote.change_pct, isOver)}`,
   );
-  const prices = subjects.map(({ symbol, quote }) => `${formatUsd(quote.price)} for ${symbol}`);
+  const [shareCount = 1] = request.question.shareCounts;
+  const costs = subjects.map(
+    ({ symbol, quote }) => `${formatUsd(new Decimal(quote.price).times(shareCount))} for ${symbol}`,
+  );
   const positions = subjects.flatMap(({ symbol, holding }) =>
     holding?.value
       ? `${formatUnsignedUsd(holding.value)} of ${symbol}${holding.gain_pct === null ? '' : ` (${formatSignedPct(holding.gain_pct)} on cost)`}`
@@ -170,7 +174,10 @@ function describePrices(request: MarketRequest, firstSubject: Subject): Promise<
     freshness,
     sentences: stateFacts(request.question, [
       { text: `${capitalizeFirst(joinList(moves))} ${label}.` },
-      { cue: /price|cost|quote/, text: `A share costs ${joinList(prices)}.` },
+      {
+        cue: /price|cost|quote|shares/,
+        text: `${shareCount === 1 ? 'A share costs' : `${formatQuantity(shareCount)} shares cost`} ${joinList(costs)}.`,
+      },
     ]),
     personalNote: positions.length > 0 && `You hold ${joinList(positions)}.`,
     cards: [{ type: 'quote_list', title: 'Prices', freshness, items: subjects.map(buildListItem) }],

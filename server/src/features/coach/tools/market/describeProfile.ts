@@ -12,12 +12,8 @@ import { rateFundFee } from '../lessons/figure-verdicts/rateVerdicts';
 import { FUND_FEE_SOURCE } from '../sources';
 import type { ToolResult } from '../tool';
 import { listSecurityQuestions } from './followUps';
-import {
-  getDefaultLookback,
-  getSessionPeriod,
-  type MarketRequest,
-  type Subject,
-} from './marketRequest';
+import { getDefaultLookback, getSessionPeriod } from './marketPeriods';
+import type { MarketRequest, Subject } from './marketRequest';
 import { buildPricedResult } from './marketResult';
 import { describeMove, formatUnsignedUsd } from './marketWording';
 import {

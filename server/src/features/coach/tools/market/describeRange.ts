@@ -7,12 +7,8 @@ import type { ToolResult } from '../tool';
 import { describeMissingPeriod, describeOwnGain } from './describePerformance';
 import { describePrice } from './describePrice';
 import { listSecurityQuestions } from './followUps';
-import {
-  findOwnLookback,
-  getDefaultLookback,
-  type MarketRequest,
-  type Subject,
-} from './marketRequest';
+import { findOwnLookback, getDefaultLookback } from './marketPeriods';
+import type { MarketRequest, Subject } from './marketRequest';
 import { buildPricedResult } from './marketResult';
 import { buildPeriodCard, getCoveredLabel, loadPerformance } from './securityParts';
 

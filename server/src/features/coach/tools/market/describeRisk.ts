@@ -14,13 +14,8 @@ import {
   loadMarketPerformance,
 } from './describePerformance';
 import { listSecurityQuestions } from './followUps';
-import {
-  findAskedAmount,
-  findOwnLookback,
-  getDefaultLookback,
-  type MarketRequest,
-  type Subject,
-} from './marketRequest';
+import { findOwnLookback, getDefaultLookback } from './marketPeriods';
+import { findAskedAmount, type MarketRequest, type Subject } from './marketRequest';
 import { buildPricedResult } from './marketResult';
 import { formatUnsignedUsd } from './marketWording';
 import {

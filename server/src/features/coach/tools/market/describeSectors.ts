@@ -13,12 +13,8 @@ import {
   type RankedSector,
   rankSectors,
 } from './marketBrief';
-import {
-  getAnswerPeriod,
-  type MarketRequest,
-  reportUnavailable,
-  type Subject,
-} from './marketRequest';
+import { getAnswerPeriod } from './marketPeriods';
+import { type MarketRequest, reportUnavailable, type Subject } from './marketRequest';
 import { buildPricedResult } from './marketResult';
 import { describeMove, findMentionedDirection, formatLead } from './marketWording';
 

@@ -7,6 +7,8 @@ import { buildPricedResult } from './marketResult';
 import { formatLead } from './marketWording';
 import { loadSessionCard } from './securityParts';
 
+export const SPLIT_PATTERN = /\bsplit/i;
+
 export async function describeSplits(
   request: MarketRequest,
   subject: Subject,

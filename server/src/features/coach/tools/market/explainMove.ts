@@ -19,13 +19,8 @@ import type { ToolResult } from '../tool';
 import { describePerformance } from './describePerformance';
 import { listSecurityQuestions, MARKET_QUESTIONS } from './followUps';
 import { CARD_HEADLINE_COUNT, citeHeadline, listHeadlineSources } from './headlineParts';
-import {
-  type AnswerPeriod,
-  getAnswerPeriod,
-  getDefaultLookback,
-  type MarketRequest,
-  type Subject,
-} from './marketRequest';
+import { type AnswerPeriod, getAnswerPeriod, getDefaultLookback } from './marketPeriods';
+import type { MarketRequest, Subject } from './marketRequest';
 import { buildPricedResult } from './marketResult';
 import {
   contradictsMove,

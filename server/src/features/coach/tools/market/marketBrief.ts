@@ -6,7 +6,8 @@ import { type Sector, SECTOR_LABELS } from '@keelson/core/market/sectors';
 
 import { listFigures } from '../figures';
 import type { Figure } from '../tool';
-import type { AnswerPeriod, MarketRequest, Subject } from './marketRequest';
+import type { AnswerPeriod } from './marketPeriods';
+import type { MarketRequest, Subject } from './marketRequest';
 
 const SECOND_INDEX_SYMBOL = 'QQQ';
 

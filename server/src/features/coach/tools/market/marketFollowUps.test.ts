@@ -61,3 +61,37 @@ test('"why is it down?" after the worst holding is about the loss since purchase
 
   expect(getDirectAnswer(answer)).toMatch(/is down [\d.]+% on what you paid/);
 });
+
+test.each([
+  ['comparison overview | which is bigger', 'leads on stock market value'],
+  ['comparison return | which one makes more profit', 'leads on profit:'],
+  ['comparison valuation | which has more revenue', 'leads on revenue:'],
+  ['quote price | what would 300 shares cost', '300 shares cost'],
+])('after two companies, "%s" gets "%s"', async (followUp, expectedText) => {
+  const answer = await answerRoutedThread(
+    server,
+    'comparison overview | AAPL or MSFT',
+    `+ ${followUp}`,
+  );
+
+  expect(getDirectAnswer(answer)).toContain(expectedText);
+});
+
+test('"that" after a ranking of sectors is the sector that the answer named', async () => {
+  const answer = await answerRoutedThreadAs(server, await server.signIn('mid-career'), [
+    'market_overview sectors | which sector did worst this week',
+    '+ portfolio_analysis sectors | do I have any of that',
+  ]);
+
+  expect(getDirectAnswer(answer)).toMatch(/energy/i);
+});
+
+test('"what about Berkshire?" after a fund asks the same of that fund', async () => {
+  const answer = await answerRoutedThread(
+    server,
+    'fund_activity holders | does bridgewater own apple',
+    '+ fund_activity holders | what about berkshire',
+  );
+
+  expect(getDirectAnswer(answer)).toMatch(/^Berkshire Hathaway .* of Apple/);
+});

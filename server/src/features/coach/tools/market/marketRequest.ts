@@ -2,13 +2,10 @@ import type { Instrument, MarketStatus, Quote } from '@keelson/core/api/market';
 import { escapeMarkdown } from '@keelson/core/formatting/markdown';
 import { joinList, joinSentences } from '@keelson/core/formatting/text';
 import { findBenchmark } from '@keelson/core/market/benchmarks';
-import { describeTradingDate } from '@keelson/core/market/freshness';
-import { getRangePeriod, type Period } from '@keelson/core/market/performance';
-import { getNextTradingDate } from '@keelson/core/market/tradingCalendar';
 import type { InvestorHolding } from '@keelson/core/planning/investor';
-import { difference, isEqual, uniq } from 'es-toolkit';
+import { difference, uniq } from 'es-toolkit';
 
-import type { LookbackPeriod, RoutedQuestion } from '../../understanding/question';
+import type { RoutedQuestion } from '../../understanding/question';
 import { createTextResult, reportUnknownSymbols } from '../commonResults';
 import type { ToolContext, ToolResult } from '../tool';
 import { MARKET_QUESTIONS } from './followUps';
@@ -38,14 +35,6 @@ export type MarketRequest = ToolContext & {
   unpricedSymbols: string[];
 };
 
-/** A null `period` is the latest session. `note` explains why the asked period was replaced. */
-export type AnswerPeriod = {
-  period: Period | null;
-  label: string;
-  isOver: boolean;
-  note: string | null;
-};
-
 export async function loadMarketRequest(
   routedQuestion: RoutedQuestion,
   context: ToolContext,
@@ -70,16 +59,6 @@ function listOwnProxySymbols({
   const leavesComparison =
     intent !== 'comparison' && symbols.length > 0 && previous?.symbols.length;
   return leavesComparison ? difference(proxySymbols, previous.proxySymbols) : proxySymbols;
-}
-
-/** The question's period, unless it is inherited from a question on another topic. */
-export function findOwnLookback({
-  lookback,
-  topic,
-  previous,
-}: RoutedQuestion): LookbackPeriod | null {
-  if (!previous || !isEqual(lookback, previous.lookback)) return lookback;
-  return previous.topic === topic ? findOwnLookback(previous) : null;
 }
 
 /** The lump sum of the question, or of the question on the same topic that it continues. */
@@ -118,35 +97,6 @@ export async function loadSubjects(
   });
 }
 
-export function getSessionPeriod(
-  { status }: MarketRequest,
-  quote: Pick<Quote, 'trading_date'>,
-): AnswerPeriod {
-  const label = describeTradingDate(quote.trading_date, status.current_date);
-  return {
-    period: null,
-    label,
-    isOver: !status.is_open || quote.trading_date < status.current_date,
-    note: null,
-  };
-}
-
-export function getAnswerPeriod(
-  request: MarketRequest,
-  quote: Pick<Quote, 'trading_date'>,
-): AnswerPeriod {
-  const { lookback } = request.question;
-  if (!lookback) return getSessionPeriod(request, quote);
-  const firstDate = getNextTradingDate(lookback.baseDate);
-  if (firstDate > quote.trading_date || firstDate > (lookback.endDate ?? firstDate)) {
-    return {
-      ...getSessionPeriod(request, quote),
-      note: `I have no trading to report ${lookback.label}, so this is the latest day.`,
-    };
-  }
-  return { period: lookback, label: lookback.label, isOver: lookback.endDate !== null, note: null };
-}
-
 /** Names what the question asked about but the answer leaves out. */
 export function describeOmissions({ question, unpricedSymbols }: MarketRequest): string {
   return joinSentences(
@@ -179,11 +129,4 @@ export function reportMissingSubject({ question, unpricedSymbols }: MarketReques
     '**Which stock or fund do you mean?** I didn’t recognize one in your question. Give me its ticker or its name, such as AAPL or Apple. I cover stocks and ETFs listed in the US, so I have no prices for private companies, mutual funds or most cryptocurrencies.',
     followUps,
   );
-}
-
-export function getDefaultLookback({ status }: MarketRequest, range: '1Y' | '5Y'): LookbackPeriod {
-  return {
-    ...getRangePeriod(range, status.current_date),
-    label: range === '1Y' ? 'over the past year' : 'over the past 5 years',
-  };
 }

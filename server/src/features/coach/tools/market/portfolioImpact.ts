@@ -8,7 +8,8 @@ import {
 import { measurePerformance, type Period } from '@keelson/core/market/performance';
 import type { InvestorHolding } from '@keelson/core/planning/investor';
 
-import type { AnswerPeriod, MarketRequest } from './marketRequest';
+import type { AnswerPeriod } from './marketPeriods';
+import type { MarketRequest } from './marketRequest';
 import { formatUnsignedUsd } from './marketWording';
 
 const NAMED_CONTRIBUTION_COUNT = 3;

@@ -15,7 +15,8 @@ import type { PriceHistory } from '@keelson/core/market/priceHistory';
 import { measureMoveSize } from '@keelson/core/market/priceStatistics';
 import type { InvestorHolding } from '@keelson/core/planning/investor';
 
-import { getSessionPeriod, type MarketRequest, type Subject } from './marketRequest';
+import { getSessionPeriod } from './marketPeriods';
+import type { MarketRequest, Subject } from './marketRequest';
 import { formatUnsignedUsd } from './marketWording';
 
 const MAX_CARD_POINT_COUNT = 90;

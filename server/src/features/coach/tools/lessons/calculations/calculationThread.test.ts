@@ -50,6 +50,11 @@ test.each([
 
 test.each([
   [GROWTH, 'inflation | after inflation?', "$116,322 in today's dollars"],
+  [
+    'safe_withdrawal | what income does 700k give',
+    'break_even | what if it drops 30% first',
+    '$490,000 pays',
+  ],
   [GROWTH, 'fee_drag | with a 1% fee', '7% less a 1% fee becomes $200,903'],
   [GROWTH, 'safe_withdrawal | what income would that give me', '$243,994 pays $9,760 a year'],
   [
@@ -171,4 +176,20 @@ test('Treasury bills earn the current 3-month yield', async () => {
   const { text } = await calculateInThread('compound_growth | what would 10k earn in t-bills');
 
   expect(text).toContain(`$10,000 at ${Number(three_month_pct.toFixed(2))}%`);
+});
+
+test('hourly pay leads with the cadence that was asked for', async () => {
+  const answer = await calculateInThread('percentage_gain | 22 an hour, whats that monthly');
+
+  expect(getDirectAnswer(answer)).toBe('$22 an hour is $3,813 a month.');
+});
+
+test('a question on the saving from an extra payment leads with the saving', async () => {
+  const answer = await calculateInThread(
+    CARD,
+    'debt_payoff | what if i add 100',
+    'breakdown | how much interest does that save',
+  );
+
+  expect(getDirectAnswer(answer)).toMatch(/^An extra \$100 a month saves/);
 });

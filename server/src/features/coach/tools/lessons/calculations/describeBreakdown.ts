@@ -18,6 +18,7 @@ const ASSUMPTION_PATTERN =
   /assum|\bwhat (?:return|rate|inflation)|realistic|optimistic|did you (?:pick|use)|rule you/;
 const DIFFERENCE_PATTERN =
   /differen|\bsav(?:e|ed|ings)\b|\b(?:more|less|extra|cut|cheaper|gap|avoid|faster|sooner|longer)\b|worth it/;
+const SAVING_PATTERN = /\bsaves?\b/;
 const PARTS_PATTERN =
   /how much|what (?:share|part)|percent of|total|altogether|overall|interest|split|break|compound|deposits|contributions|gains|profit/;
 const DOUBT_PATTERN =
@@ -51,6 +52,8 @@ export function describeBreakdown(
   }
   if (caveat && EXCLUSION_PATTERN.test(text)) return emphasizeFirst(caveat, reason);
   if (comparison && DIFFERENCE_PATTERN.test(text)) return emphasizeFirst(comparison, plainWorking);
+  if (SAVING_PATTERN.test(text) && SAVING_PATTERN.test(answer))
+    return emphasizeFirst(answer, reason);
   if (reason && PARTS_PATTERN.test(text))
     return emphasizeFirst(reason, splitSentences(plainWorking)[0]?.trim());
   return DOUBT_PATTERN.test(text) ? emphasizeFirst('The math holds up.', plainWorking) : working;

@@ -14,6 +14,7 @@ import { emergencyFundSolver } from './solvers/emergencyFundSolver';
 import { feeDragSolver } from './solvers/feeDragSolver';
 import { growthSolver } from './solvers/growthSolver';
 import { inflationSolver } from './solvers/inflationSolver';
+import { INITIAL_LOSS_SLOT } from './solvers/initialLoss';
 import { refinanceSolver } from './solvers/refinanceSolver';
 import { breakEvenSolver, percentageGainSolver } from './solvers/returnSolvers';
 import { savingsTargetSolver } from './solvers/savingsTargetSolver';
@@ -133,6 +134,9 @@ export function selectSolver(
   // "Refinance at 6?" changes the rate of the debt under discussion.
   if (solver === refinanceSolver && previousSolver === debtSolver) return debtSolver;
   if (!previousSolver || solver.cue.test(text)) return solver;
+  // "What if it drops 30% first?" asks for the same result after a loss, not for the recovery.
+  if (solver === breakEvenSolver && previousSolver.slots.includes(INITIAL_LOSS_SLOT))
+    return previousSolver;
   const isFragment = text.split(' ').length <= MAX_FRAGMENT_WORD_COUNT;
   return isFragment || SOLVERS_WITHOUT_TOPIC.includes(previousSolver) ? previousSolver : solver;
 }

@@ -113,17 +113,15 @@ async function quoteLesson(
   };
 }
 
-/** A common mistake is a sentence fragment, and a definition is too short to stand alone. */
+/** A definition is too short to stand alone. */
 function addContext(passage: LessonPassage, lesson: Lesson): LessonPassage[] {
-  const { commonMistake, definitions, answers, paragraphs } = splitIntoPassages(lesson);
-  if (passage.id === commonMistake.id) {
-    return [{ ...passage, text: `Here is a common mistake. ${passage.text}` }];
-  }
+  const { definitions, answers, paragraphs } = splitIntoPassages(lesson);
   const term = definitions.find(({ id }) => id === passage.id)?.term.toLowerCase();
   if (!term) return [passage];
+  const mentionsTerm = (text: string): boolean => text.toLowerCase().includes(term);
   const elaboration =
-    paragraphs.find(({ text }) => text.toLowerCase().includes(term)) ??
-    answers.find(({ text }) => text.toLowerCase().includes(term));
+    paragraphs.find(({ text }) => mentionsTerm(text)) ??
+    (mentionsTerm(lesson.title) ? paragraphs[0] : answers.find(({ text }) => mentionsTerm(text)));
   return compact([
     passage,
     elaboration && { ...elaboration, text: removeLeadingDefinition(elaboration.text, term) },

@@ -177,15 +177,19 @@ function solveEmployerMatch({ inputs, assumeValue }: CalculationRequest): Calcul
   };
 }
 
-function solveHourlyPay({ inputs, assumeValue }: CalculationRequest): Calculation {
+function solveHourlyPay({ inputs, texts, assumeValue }: CalculationRequest): Calculation {
   const { hourlyPay = 0 } = inputs;
   const weeklyHours =
     inputs.weeklyHours ??
     assumeValue(FULL_TIME_WEEKLY_HOURS, `${FULL_TIME_WEEKLY_HOURS} hours a week`);
   const monthlySalary = convertToMonthly(hourlyPay * weeklyHours, 'weekly');
+  // In "30 hours a week", the cadence is not that of the result.
+  const cadence =
+    findNamedCadence(...texts.map((text) => text.replace(/\b(?:hours|hrs) \w+ week/, ''))) ??
+    'yearly';
   return {
-    answer: `${formatExactUsd(hourlyPay)} an hour is ${formatInCadence(monthlySalary, 'yearly')}.`,
-    reason: `It comes to ${formatInCadence(monthlySalary)}.`,
+    answer: `${formatExactUsd(hourlyPay)} an hour is ${formatInCadence(monthlySalary, cadence)}.`,
+    reason: `It comes to ${formatInCadence(monthlySalary, cadence === 'yearly' ? 'monthly' : 'yearly')}.`,
     caveat: 'That is before tax, with all 52 weeks paid.',
     card: createBarsCard('Pay before tax', formatInCadence(monthlySalary, 'yearly'), {
       'A week': hourlyPay * weeklyHours,
