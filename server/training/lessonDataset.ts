@@ -13,6 +13,7 @@ import { splitWords } from '../src/text/words';
 import { type LabelledTurn, loadConversationTurns } from './conversations';
 import { type Dataset, sampleItem, type TextCase } from './dataset';
 import { type LessonWording, loadLessons, loadLessonWordings } from './lessonWordings';
+import { addPleasantry } from './pleasantries';
 
 /** An answer has its passage's vocabulary, but is not worded as a question. */
 const ANSWER_WEIGHT = 0.7;
@@ -22,7 +23,11 @@ const UNCOVERED_WEIGHT = 3;
 
 export function createLessonDataset(): Dataset {
   const wordingCases = loadLessonWordings().map((wording, index) =>
-    createCase(splitWords(wording.text), wording, sampleSalience(wording, index)),
+    createCase(
+      splitWords(addPleasantry(wording.text, index)),
+      wording,
+      sampleSalience(wording, index),
+    ),
   );
   const conversationCases = loadConversationTurns().flatMap(({ turn: { text, slug }, history }) =>
     slug
@@ -33,10 +38,10 @@ export function createLessonDataset(): Dataset {
     cases: [...wordingCases, ...conversationCases, ...loadLessons().flatMap(listLessonTextCases)],
     settings: {
       hiddenSize: 192,
-      epochCount: 7,
-      learningRates: { embeddings: 0.5, outputs: 0.02 },
+      epochCount: 6,
+      learningRates: { embeddings: 0.4, outputs: 0.02 },
       featureDropoutRate: 0.2,
-      hiddenDropoutRate: 0.25,
+      hiddenDropoutRate: 0.2,
       minPairCount: 6,
     },
   };

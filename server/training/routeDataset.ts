@@ -20,6 +20,7 @@ import {
 } from './conversations';
 import { type Dataset, sampleItem, type TextCase } from './dataset';
 import { loadLessons, loadLessonWordings } from './lessonWordings';
+import { addPleasantry } from './pleasantries';
 
 /** Lesson wordings outnumber the examples of all other routes, and would otherwise attract them. */
 const LESSON_WORDING_WEIGHT = 0.2;
@@ -46,8 +47,8 @@ export function createRouteDataset(): Dataset {
     return { turn, history: (isSubjectChange && sampleItem(histories, index)) || [] };
   }
 
-  function createCase({ turn, history }: TurnInContext, weight: number): TextCase {
-    const words = splitExample(turn.text);
+  function createCase({ turn, history }: TurnInContext, index: number): TextCase {
+    const words = splitExample(addPleasantry(turn.text, index));
     const lessonSlug = history.findLast(({ slug }) => slug)?.slug ?? undefined;
     const labels: Record<RouteOutputName, string | null> = {
       route: formatRoute(turn),
@@ -59,7 +60,7 @@ export function createRouteDataset(): Dataset {
       words,
       features: extractRouteFeatures(words, { history, lessonSlug }),
       labels,
-      weight,
+      weight: turn.distress ? DISTRESS_WEIGHT : 1,
     };
   }
 
@@ -74,15 +75,13 @@ export function createRouteDataset(): Dataset {
   });
   return {
     cases: [
-      ...[...conversationTurns, ...exampleTurns, ...loadReplyTurns(histories)].map((entry) =>
-        createCase(entry, entry.turn.distress ? DISTRESS_WEIGHT : 1),
-      ),
-      ...lessonTurns.map((entry) => createCase(entry, LESSON_WORDING_WEIGHT)),
+      ...[...conversationTurns, ...exampleTurns, ...loadReplyTurns(histories)].map(createCase),
+      ...lessonTurns.map(createCase).map((entry) => ({ ...entry, weight: LESSON_WORDING_WEIGHT })),
     ],
     settings: {
       hiddenSize: 128,
-      epochCount: 8,
-      learningRates: { embeddings: 1, outputs: 0.01 },
+      epochCount: 7,
+      learningRates: { embeddings: 0.6, outputs: 0.015 },
       featureDropoutRate: 0.25,
       hiddenDropoutRate: 0.1,
       minPairCount: 6,

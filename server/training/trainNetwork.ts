@@ -34,7 +34,7 @@ export type TrainingSettings = {
 type RandomSource = () => number;
 
 const SEED = 1;
-const INITIAL_WEIGHT_RANGES = { embeddings: 0.02, outputs: 0.5 };
+const INITIAL_WEIGHT_RANGES = { embeddings: 0.02, outputs: 0.7 };
 
 /** Stochastic gradient descent on cross-entropy. Equal arguments give an equal network. */
 export function trainNetwork(cases: TrainingCase[], settings: TrainingSettings): Network<string> {

@@ -38,14 +38,16 @@ export function getModelPath(name: ModelName): string {
   return path.join(MODELS_DIRECTORY, `${name}.bin`);
 }
 
+/** The spelling corrector leaves `extraWords` as they are, although no training text has them. */
 export function loadTextClassifier<OutputName extends string>(
   name: ModelName,
+  extraWords: string[] = [],
 ): TextClassifier<OutputName> {
   const { network, vocabulary }: TrainedModel<OutputName> = deserialize(
     readFileSync(getModelPath(name)),
   );
   return {
-    correctSpelling: createSpellingCorrector(vocabulary),
+    correctSpelling: createSpellingCorrector([...vocabulary, ...extraWords]),
     listLabels: (outputName) => network.outputs[outputName].labels,
     classifyFeatures(features) {
       const activations = computeActivations(encodeFeatures(features, network), network);

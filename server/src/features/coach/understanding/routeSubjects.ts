@@ -6,6 +6,7 @@ import type { Topic } from './topics';
 export type IntentAndTopic = { intent: Intent; topic: Topic };
 
 const SECURITY_INTENTS: Intent[] = ['quote', 'news', 'valuation', 'comparison'];
+const PERSONAL_INTENTS: Intent[] = ['suggestion', 'goal_projection', 'portfolio_analysis'];
 const SECURITY_TOPICS: Topic[] = ['buy_security', 'sell_security', 'position', 'holders'];
 
 const INTERRUPTING_TOPICS: Topic[] = ['rationale', 'assumptions', 'situation_update', 'breakdown'];
@@ -20,13 +21,9 @@ export function isSmallTalk({ intent }: Pick<IntentAndTopic, 'intent'>): boolean
   return intent === 'greeting' || intent === 'out_of_scope';
 }
 
-export function isPlanningRoute({ intent }: Pick<IntentAndTopic, 'intent'>): boolean {
-  return intent === 'suggestion' || intent === 'goal_projection';
-}
-
 /** True for a route whose answer is about the user's own plan, goals or holdings. */
-export function isPersonalRoute(route: Pick<IntentAndTopic, 'intent'>): boolean {
-  return isPlanningRoute(route) || route.intent === 'portfolio_analysis';
+export function isPersonalRoute({ intent }: Pick<IntentAndTopic, 'intent'>): boolean {
+  return PERSONAL_INTENTS.includes(intent);
 }
 
 /** The request that "what about 10k?" would repeat. `history` is oldest first. */

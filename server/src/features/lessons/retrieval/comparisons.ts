@@ -7,7 +7,8 @@ import type { RankedLesson, RetrievalIndexes } from './lessonRanking';
 import type { LessonMatch } from './lessonRetriever';
 import { listSubjectStems } from './lessonVocabulary';
 
-const SEARCHED_LESSON_COUNT = 5;
+/** A less likely lesson is about something else, even if one of its titles names both sides. */
+const MIN_LESSON_PROBABILITY = 0.01;
 
 /** For "X vs Y", returns the passage that compares the two, or else a definition of each side. */
 export function findComparison(
@@ -16,7 +17,9 @@ export function findComparison(
   indexes: RetrievalIndexes,
 ): LessonMatch | { sides: [LessonMatch, LessonMatch] } | null {
   const concepts = findComparedConcepts(words, indexes);
-  const passages = lessons.slice(0, SEARCHED_LESSON_COUNT).flatMap((lesson) => lesson.passages);
+  const passages = lessons
+    .filter(({ probability }) => probability >= MIN_LESSON_PROBABILITY)
+    .flatMap((lesson) => lesson.passages);
   const [best] = passages;
   if (!concepts || !best) return null;
 

@@ -3,7 +3,7 @@ import { once } from 'es-toolkit';
 import { createFeatures, type Features } from '../../../text/classifier/network';
 import { loadTextClassifier } from '../../../text/classifier/textClassifier';
 import { listAdjacentPairs, stemWord } from '../../../text/words';
-import { listSynonymGroups } from './followUpTerms';
+import { listSynonymGroups } from './terms';
 import { isSubjectWord } from './lessonVocabulary';
 
 /** How strongly each recently discussed lesson bears on the next message, from 0 to 1. */

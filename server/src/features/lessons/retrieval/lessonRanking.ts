@@ -41,7 +41,7 @@ export type LessonRanking = {
 const RANKED_LESSON_COUNT = 12;
 
 /** What a lesson gains for each point of BM25 score or salience, and for defining the sole concept. */
-const LOG_ODDS = { keywordScore: 3, salience: 1.5, soleConcept: 3 };
+const LOG_ODDS = { keywordScore: 3, salience: 1.5, soleConcept: 5 };
 
 export function createRetrievalIndexes(lessons: readonly RetrievableLesson[]): RetrievalIndexes {
   const matchByLabel = indexPassages(lessons);

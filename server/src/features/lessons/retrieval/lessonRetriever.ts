@@ -3,7 +3,7 @@ import { isEmptyObject, memoize, uniqBy } from 'es-toolkit';
 import { splitWords } from '../../../text/words';
 import { findComparison } from './comparisons';
 import type { Concept } from './conceptIndex';
-import { listSynonymGroups } from './followUpTerms';
+import { listSynonymGroups } from './terms';
 import { loadLessonModel, type SalienceBySlug } from './lessonModel';
 import {
   createRetrievalIndexes,

@@ -6,8 +6,9 @@ import type { RetrievableLesson } from './lessonRetriever';
 
 /** Words that ask for an explanation and say nothing about its subject. */
 const REQUEST_WORDS = new Set(
-  `concept confused confusing define definition describe eli5 explain explained explanation mean meaning means meant
-  plain simply teach tell understand understanding wondering`.split(/\s+/),
+  `basically bro concept confused confusing curious define definition describe dude dumb eli5 explain
+  explained explanation hmm honestly mean meaning means meant plain question silly simply sorry
+  stupid tbh teach tell um understand understanding wondering yo`.split(/\s+/),
 );
 
 /** The names of a lesson's subject: its title, aliases and terms. */

@@ -31,14 +31,17 @@ const FIGURE_PLACEHOLDERS = ['{amount}', '{payment}', '{rate}', '{duration}', '{
 /** A couple asks the same things as one person. */
 const SINGULAR_BY_PRONOUN = new Map(Object.entries({ we: 'i', our: 'my', ours: 'mine' }));
 
-export const loadRouteModel = once(() => loadTextClassifier<RouteOutputName>('routes'));
-
 const loadWordClasses = once(() => {
   const wordsByClass = readContentYaml('coach/word-classes.yaml', z.record(z.string(), z.string()));
-  return Object.entries(wordsByClass).map(([name, words]) => ({
-    name,
-    stems: new Set(splitWords(words).map(stemWord)),
-  }));
+  return Object.entries(wordsByClass).map(([name, text]) => {
+    const words = splitWords(text);
+    return { name, words, stems: new Set(words.map(stemWord)) };
+  });
+});
+
+export const loadRouteModel = once(() => {
+  const classWords = loadWordClasses().flatMap(({ words }) => words);
+  return loadTextClassifier<RouteOutputName>('routes', classWords);
 });
 
 /** `maskedWords` have placeholders for names and figures. */

@@ -1,4 +1,4 @@
-# How the words of a follow-up are compared. Inflected forms match too.
+# How the words of two questions are compared. Inflected forms match too.
 
 # The words and phrases of a group mean the same, and none of them names a subject.
 synonyms:

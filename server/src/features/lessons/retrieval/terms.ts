@@ -5,9 +5,8 @@ import { commaListSchema, readContentYaml } from '../../../text/contentFiles';
 import { splitWords, stemWord } from '../../../text/words';
 import { isSubjectWord } from './lessonVocabulary';
 
-// A term is a stem or the name of a synonym group. Its first character gives its kind.
-const MARKS = { synonym: '#', light: '-', function: '~' };
-const WEIGHT_BY_MARK = { [MARKS.light]: 0.35, [MARKS.function]: 0.08 };
+/** A term is a stem, or this mark and the name of a synonym group. */
+const SYNONYM_MARK = '#';
 
 const MAX_PHRASE_WORD_COUNT = 3;
 const AGE_OR_RATE_PATTERN = /^\d{1,2}$/;
@@ -21,7 +20,7 @@ const IGNORED_WORDS = new Set(
 
 const loadVocabulary = once(() => {
   const { synonyms, light_words } = readContentYaml(
-    'coach/follow-ups/words.yaml',
+    'coach/synonyms.yaml',
     z.object({ synonyms: z.record(z.string(), commaListSchema), light_words: z.string() }),
   );
   return {
@@ -34,33 +33,24 @@ const loadVocabulary = once(() => {
   };
 });
 
-export function extractTerms(allWords: string[]): string[] {
-  const words = allWords
-    .filter((word) => !IGNORED_WORDS.has(word))
-    .map((word) => word.replace(AGE_OR_RATE_PATTERN, 'number'));
+/** Returns the terms that say what `allWords` ask about. */
+export function listContentTerms(allWords: string[]): string[] {
+  const words = allWords.filter((word) => !IGNORED_WORDS.has(word));
   const terms: string[] = [];
   let nextIndex = 0;
   for (const [index, word] of words.entries()) {
     if (index < nextIndex) continue;
     const synonym = findLeadingSynonym(words.slice(index, index + MAX_PHRASE_WORD_COUNT));
-    terms.push(synonym ? MARKS.synonym + synonym.group : markStem(word));
+    if (synonym) terms.push(SYNONYM_MARK + synonym.group);
+    else if (isContentWord(word)) terms.push(stemWord(word));
     nextIndex = index + (synonym?.wordCount ?? 1);
   }
   return uniq(terms);
 }
 
-export function getTermWeight(term: string): number {
-  return WEIGHT_BY_MARK[term.charAt(0)] ?? 1;
-}
-
-/** The terms that say what is asked. */
-export function listContentTerms(terms: string[]): string[] {
-  return terms.filter((term) => getTermWeight(term) === 1);
-}
-
 /** The synonym groups that `words` use: "catch" and "drawback" both give the same one. */
 export function listSynonymGroups(words: string[]): string[] {
-  return extractTerms(words).filter((term) => term.startsWith(MARKS.synonym));
+  return listContentTerms(words).filter((term) => term.startsWith(SYNONYM_MARK));
 }
 
 /** Matches the longest phrase at the start of `words`. */
@@ -70,10 +60,9 @@ function findLeadingSynonym(words: string[]): { group: string; wordCount: number
   return group ? { group, wordCount: words.length } : findLeadingSynonym(words.slice(0, -1));
 }
 
-function markStem(word: string): string {
-  const stem = stemWord(word);
-  if (loadVocabulary().lightStems.has(stem)) return MARKS.light + stem;
-  return isSubjectWord(word) ? stem : MARKS.function + stem;
+function isContentWord(word: string): boolean {
+  const isLight = AGE_OR_RATE_PATTERN.test(word) || loadVocabulary().lightStems.has(stemWord(word));
+  return isSubjectWord(word) && !isLight;
 }
 
 function joinStems(words: string[]): string {
