@@ -26,8 +26,12 @@ export const ASSUMED_APR_PCT: Record<DebtType, number> = {
 export const STARTER_FUND_MONTHS = 1;
 export const EMERGENCY_FUND_MONTHS = { steadyIncome: 3, variableIncome: 6 };
 
-/** Of take-home pay. Our conversion of the lenders' guide of 28% of gross income. */
-export const MAX_HOUSING_SHARE_OF_INCOME_PCT = 35;
+/** The part of a salary before tax that is paid out. */
+export const ASSUMED_TAKE_HOME_PCT = 80;
+
+/** Of take-home pay. They equal the common guides of 28% and 10% of pay before tax. */
+export const MAX_SHARE_OF_INCOME_PCT = { home: 35, car: 12.5 };
+export const ASSUMED_DOWN_PAYMENT_PCT = 20;
 
 // Vanguard, Best Practices for Portfolio Rebalancing (2010); second-hand.
 export const DRIFT_THRESHOLD_PCT = 5;

@@ -26,6 +26,7 @@ export type AnalysisAnswer = {
 };
 
 export const RUNNER_UP_PATTERN = /\b(?:second|runner|next|after that|number two)\b/i;
+export const WHY_PATTERN = /^(?:but |and )?(?:why|how come)(?: is that| though)?\W*$/i;
 
 const MAX_NAMED_SYMBOL_COUNT = 5;
 

@@ -15,7 +15,7 @@ import type { Topic } from '../../understanding/topics';
 import { createTextResult, reportUnknownSymbols, requestPortfolioAccess } from '../commonResults';
 import { answerCalculation } from '../lessons/answerCalculation';
 import { describePortfolioRisk } from '../planning/allocation/allocationComparison';
-import { continuesTopic, listQuestionChain } from '../planning/planningContext';
+import { continuesTopic, listLastSymbols } from '../planning/planningContext';
 import { findAskedDetail } from '../planning/wording/askedDetails';
 import { loadHoldingsSource, PROFILE_SOURCE } from '../sources';
 import type { Figure, ToolContext, ToolResult } from '../tool';
@@ -24,21 +24,19 @@ import {
   type AnalysisRequest,
   asksForJudgment,
   presentAssessment,
+  WHY_PATTERN,
 } from './analysisAnswer';
+import { answerDrawdown } from './drawdownAnswer';
 import { answerAllocation, answerSectors } from './exposureAnswers';
 import { listFollowUps, STARTING_QUESTIONS } from './followUps';
 import { answerConcentration, answerPosition } from './holdingAnswers';
 import { answerDividends, answerFees } from './incomeAnswers';
 import { answerCostBasis, answerHoldings } from './inventoryAnswers';
 import { answerBenchmark, answerPerformance, answerPerformer } from './performanceAnswers';
-import {
-  answerCorrelation,
-  answerDrawdown,
-  answerRiskiestHolding,
-  answerVolatility,
-} from './riskAnswers';
+import { answerCorrelation, answerRiskiestHolding, answerVolatility } from './riskAnswers';
 import { answerSituation } from './situationAnswer';
-import { answerStressLoss, describeSuggestedRisk } from './stressLossAnswer';
+import { answerStressLoss } from './stressLossAnswer';
+import { describeSuggestedRisk } from './suggestedRisk';
 import {
   answerDiversification,
   answerOverview,
@@ -84,6 +82,9 @@ const WHOLE_PORTFOLIO_TOPICS: readonly Topic[] = [
   'holdings',
   'cost_basis',
 ];
+
+const SECURITY_PRONOUN_PATTERN =
+  /\b(?:if|say) (?:it|that)\b(?! all)|\b(?:in|for|keep|has|did) it\b|\bit (?:drops|falls|do)\b|\bits (?:worst|biggest)\b/i;
 
 export async function answerPortfolioAnalysis(
   question: RoutedQuestion<'portfolio_analysis'>,
@@ -148,17 +149,15 @@ function selectText(
 function resolvePronoun(question: AnalysisRequest['question']): AnalysisRequest['question'] {
   const { topic, symbols, text } = question;
   const isAboutLastSecurity =
-    topic === 'stress_loss' &&
+    (topic === 'stress_loss' || topic === 'drawdown') &&
     symbols.length === 0 &&
-    /\b(?:if|say) (?:it|that)\b(?! all)|\b(?:in|for|keep) it\b|\bit (?:drops|falls|do)\b/i.test(
-      text,
-    );
-  const lastSymbols = listQuestionChain(question).find((link) => link.symbols.length > 0)?.symbols;
-  return isAboutLastSecurity && lastSymbols ? { ...question, symbols: lastSymbols } : question;
+    SECURITY_PRONOUN_PATTERN.test(text);
+  return isAboutLastSecurity ? { ...question, symbols: listLastSymbols(question) } : question;
 }
 
 function resolveTopic(question: AnalysisRequest['question']): Topic<'portfolio_analysis'> {
-  const { topic, symbols } = question;
+  const { topic, symbols, previous } = question;
+  if (previous?.topic === 'stress_loss' && WHY_PATTERN.test(question.text)) return 'stress_loss';
   if (symbols.length > 0 && WHOLE_PORTFOLIO_TOPICS.includes(topic)) return 'position';
   if (topic === 'position' && /\b(?:income|dividends?)\b/i.test(question.text)) return 'dividends';
   if (topic === 'holdings' && /(?<!to )\bsmallest\b/i.test(question.text)) return 'concentration';

@@ -10,7 +10,7 @@ import { describeRiskBand } from '@keelson/core/profile/labels';
 import { sumBy, union } from 'es-toolkit';
 
 import { continuesTopic } from '../planning/planningContext';
-import { leadWithAskedFact } from '../planning/wording/askedDetails';
+import { type Detail, leadWithAskedFact } from '../planning/wording/askedDetails';
 import {
   type AnalysisAnswer,
   type AnalysisRequest,
@@ -75,6 +75,7 @@ export function answerPosition(request: AnalysisRequest): AnalysisAnswer {
   }
   if (holdings.length === 1) {
     const facts = listPositionFacts(holding);
+    const isDescribed = continuesTopic(question) || question.previous?.topic === 'concentration';
     return {
       text: joinSentences(
         leadWithAskedFact(question.text, facts),
@@ -82,7 +83,7 @@ export function answerPosition(request: AnalysisRequest): AnalysisAnswer {
         absence,
       ),
       verdict: `**${describeSizeLimitStatus(request, holding)}**`,
-      details: continuesTopic(question) ? facts : [],
+      details: [describeCost(holding), ...(isDescribed ? facts : [])],
       card,
     };
   }
@@ -113,6 +114,16 @@ function listPositionFacts(holding: WeightedHolding): [RegExp, string][] {
       describeGain(holding),
     ],
     [/\b(?:shares?|worth|value|how (?:much|many))\b/i, describeShares(holding)],
+  ];
+}
+
+function describeCost(holding: WeightedHolding): Detail {
+  const { symbol, value, gain, gain_pct } = holding;
+  return [
+    /\bdid i (?:pay|spend|put in)\b|\bcost me\b/i,
+    gain_pct !== null &&
+      `You paid ${formatUsd(Number(value) - Number(gain), 0)} for your ${symbol}.`,
+    describeGain(holding),
   ];
 }
 

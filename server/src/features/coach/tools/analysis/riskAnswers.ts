@@ -1,18 +1,14 @@
 import { formatMetric } from '@keelson/core/analysis/formatMetric';
 import { describeWindowGaps, MAX_BAR_COUNT } from '@keelson/core/analysis/rules/assessment';
 import { assessCorrelation } from '@keelson/core/analysis/rules/correlation';
-import { assessDrawdown } from '@keelson/core/analysis/rules/drawdown';
 import { assessVolatility } from '@keelson/core/analysis/rules/volatility';
-import { formatCalendarDate } from '@keelson/core/formatting/dates';
 import { joinSentences } from '@keelson/core/formatting/text';
-import { findDrawdownPeriod } from '@keelson/core/risk/drawdownPeriod';
-import { calculateMaxDrawdown, calculateVolatility } from '@keelson/core/risk/riskStatistics';
+import { calculateVolatility } from '@keelson/core/risk/riskStatistics';
 import { orderBy } from 'es-toolkit';
 
 import {
   type AnalysisAnswer,
   type AnalysisRequest,
-  findSentence,
   presentAssessment,
   RUNNER_UP_PATTERN,
 } from './analysisAnswer';
@@ -74,34 +70,6 @@ export function answerRiskiestHolding(request: AnalysisRequest): AnalysisAnswer 
       metrics: [],
       chart: { kind: 'bars', format: 'pct', rows: rows.slice(0, MAX_BAR_COUNT) },
     },
-  };
-}
-
-export function answerDrawdown({ input }: AnalysisRequest): AnalysisAnswer {
-  const assessment = assessDrawdown(input);
-  const answer = presentAssessment('drawdown', assessment);
-  if (!input.returnWindow) return answer;
-  const { dates, portfolioReturns, benchmarkReturns } = input.returnWindow;
-  const { peakIndex, troughIndex, recoveryIndex } = findDrawdownPeriod(portfolioReturns);
-  const formatDate = (index: number): string =>
-    formatCalendarDate(dates[index] ?? '', 'monthDayYear');
-  const fall = `The fall ran from ${formatDate(peakIndex)} to ${formatDate(troughIndex)}.`;
-  const recovery =
-    recoveryIndex === null
-      ? 'Your mix has not regained that high yet.'
-      : `Your mix was back at its high by ${formatDate(recoveryIndex)}.`;
-  const isMilderThanMarket =
-    calculateMaxDrawdown(portfolioReturns) >= calculateMaxDrawdown(benchmarkReturns);
-  const method = 'That replays today’s holdings, not your own trades.';
-  return {
-    ...answer,
-    verdict: `**${isMilderThanMarket ? 'That is milder than the market’s.' : 'That is deeper than the market’s.'}** ${findSentence(assessment, /S&P/)} ${assessment.action.text}`,
-    details: [
-      [/\b(?:recover\w*|back|over|underwater)\b/i, recovery, method],
-      [/\b(?:when|dates?|how long|month|period|weeks)\b/i, fall, method],
-      [/\b(?:dollars|money|balance)\b/i, findSentence(assessment, /value/)],
-      [/\b(?:market|index|s&p)\b/i, findSentence(assessment, /S&P/), assessment.headline],
-    ],
   };
 }
 

@@ -13,7 +13,7 @@ import { answerInGeneral } from './generalAnswers';
 import { classifyAmounts } from './mentions/amountRoles';
 import { extractRepaidDebts } from './mentions/debtMentions';
 import { findHorizonYears, findNamedGoal } from './mentions/goalMentions';
-import { findTypedRequest } from './mentions/moneyRequest';
+import { findTypedRequest, sumDeductions } from './mentions/moneyRequest';
 import { listRequestedAllocations } from './mentions/requestedAllocation';
 import { suggestAccountType } from './money/suggestAccountType';
 import { suggestAffordability } from './money/suggestAffordability';
@@ -92,6 +92,8 @@ const TOPICS_THAT_NEED_PAY: readonly Topic[] = [
   'situation_update',
 ];
 
+const RETIREMENT_SPENDING_PATTERN = /\b(?:to retire|(?:month|year) in retirement)\b/i;
+
 export async function answerSuggestion(
   question: RoutedQuestion<'suggestion'>,
   context: ToolContext,
@@ -118,6 +120,12 @@ function answerTopic(
       { ...question, intent: 'goal_projection', topic: 'contribution_change' },
       context,
     );
+  // "Can I afford $5,000 a month in retirement?" is paid from savings, not from today's income.
+  if (topic === 'affordability' && RETIREMENT_SPENDING_PATTERN.test(question.text))
+    return projectQuestion(
+      { ...question, intent: 'goal_projection', topic: 'retirement_income' },
+      context,
+    );
   const proposesAllocation =
     TOPICS_OVERRULED_BY_ALLOCATION.includes(topic) &&
     listRequestedAllocations(question.text).length > 0;
@@ -137,6 +145,12 @@ function resolveTopic(
   );
   if (topic === 'raise_cash' && followsRebalancing && question.amounts.length === 0)
     return 'rebalance';
+  if (topic === 'debt_or_invest' && sumDeductions(question) > 0) return 'invest_amount';
+  if (
+    topic === 'buy_security' &&
+    /\bshould (?:i|we) (?:sell|trim)\b(?!.*\bbuy)/i.test(question.text)
+  )
+    return 'sell_security';
   if (topic === 'sell_security' && /\btax/i.test(question.text)) return 'sale_tax';
   if (
     topic === 'debt_or_invest' &&

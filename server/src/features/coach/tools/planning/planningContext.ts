@@ -29,6 +29,11 @@ export function listQuestionChain(question: RoutedQuestion): RoutedQuestion[] {
   return question.previous ? [question, ...listQuestionChain(question.previous)] : [question];
 }
 
+/** The securities that were named last in the chain of `question`. */
+export function listLastSymbols(question: RoutedQuestion): string[] {
+  return listQuestionChain(question).find(({ symbols }) => symbols.length > 0)?.symbols ?? [];
+}
+
 export function createPromptCards(fact: MissingFact | null, question: RoutedQuestion): CoachCard[] {
   return fact ? [{ type: 'situation_prompt', fact, question: question.text }] : [];
 }

@@ -4,7 +4,7 @@ import type { Investor } from '@keelson/core/planning/investor';
 
 import type { RoutedQuestion } from '../../../understanding/question';
 import { listContinuedQuestions } from '../../continuedQuestions';
-import { convertToMonthlyAmount } from '../../planning/mentions/amountRoles';
+import { convertToMonthlyAmount } from '../../planning/mentions/monthlyAmounts';
 import type { LessonNote } from '../personal-notes/lessonNote';
 import { assessDepositBalance, assessRothEligibility, assessTaxBracket } from './amountVerdicts';
 import {

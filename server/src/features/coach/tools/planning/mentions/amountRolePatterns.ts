@@ -1,7 +1,13 @@
+import type { Topic } from '../../../understanding/topics';
 import type { AmountRole } from './amountRoles';
 
+type RolePatterns = [AmountRole, RegExp][];
+
 /** The first match decides. `#` stands for the amount, and filler words are already removed. */
-export const ROLE_PATTERNS: [AmountRole, RegExp][] = [
+export const ROLE_PATTERNS: RolePatterns = [
+  ['partner_income', /\b(?:wife|husband|partner|spouse) (?:makes|earns|(?:brings|takes) home) #/],
+  ['irrelevant', /\b(?:wife|husband|partner|spouse) has # in\b/],
+  ['irrelevant', /\b(?:house|home|condo|car)(?: is|'s)? worth #|\bmax\w*(?: \S+){1,2} at #/],
   [
     'irrelevant',
     /\b(?:friend|he|she|they|mom|dad|brother|sister|someone)\b.* (?:has|owes|makes) #/,
@@ -12,7 +18,7 @@ export const ROLE_PATTERNS: [AmountRole, RegExp][] = [
   ],
   [
     'irrelevant',
-    /# (?:figures|minutes|kids|cards|funds|etfs|tickers|holdings|ideas|points)\b|\b(?:lives? to|who'?s) #/,
+    /# (?:figures|minutes|kids|trips|cards|funds|etfs|tickers|holdings|ideas|points)\b|\b(?:lives? to|who'?s) #/,
   ],
   [
     'pension',
@@ -38,7 +44,7 @@ export const ROLE_PATTERNS: [AmountRole, RegExp][] = [
   ],
   [
     'income',
-    /(?<!\b(?:can|do|could|to) )(?<!\b(?:can|do|could) i )\b(?:make|making|earn|earning|take home|bring home|get paid) #|\b(?:salary|income|pay)(?: (?:is|of)) #|# (?:salary|after tax)/,
+    /(?<!\b(?:can|do|could|to) )(?<!\b(?:can|do|could) i )\b(?:make|making|earn|earning|take home|bring home|get paid) #|\b(?:salary|income|pay)(?: (?:is|of)) #|\bif (?:i|we) (?:made|earned) #|# (?:salary|after tax|take[ -]home)/,
   ],
   [
     'expenses',
@@ -60,11 +66,37 @@ export const ROLE_PATTERNS: [AmountRole, RegExp][] = [
     'savings',
     /# (?:saved|(?:sitting )?(?:in )?(?:savings|bank|cash|checking))\b|\b(?:saved|savings(?: (?:is|are|of))?) #/,
   ],
-  ['subject', /^# (?:now|today|up front)$/],
+  ['subject', /^# (?:now|today|up front)$|^i (?:got|have) # should\b/],
 ];
 
+const TRADE_PATTERNS: RolePatterns = [
+  [
+    'share_price',
+    /\b(?:at|under|below|above|hits?|reach(?:es)?|(?:falls?|fell|drop\w*|dips?|crash\w*|go(?:es)?|went|gets|rises?|back)(?: up| down)? to) #(?! (?:of|worth))/,
+  ],
+  // A gain or a loss so far.
+  [
+    'irrelevant',
+    /\b(?:(?<!(?:pick|free|put) )up|(?<!put )down|made|gain of) #|# (?:gain|profit|loss)/,
+  ],
+];
+
+/** These take precedence over `ROLE_PATTERNS`. */
+export const ROLE_PATTERNS_BY_TOPIC: Partial<Record<Topic, RolePatterns>> = {
+  buy_security: TRADE_PATTERNS,
+  sell_security: TRADE_PATTERNS,
+  sale_tax: TRADE_PATTERNS,
+  stress_loss: TRADE_PATTERNS,
+  retirement_income: [['subject', /\bafford #/]],
+  affordability: [
+    ['income', /(?<!(?:live|retire) )\bon #(?:$| (?:income|pay|can|could|is)\b)/],
+    ['deduction', /# trade[ -]?in\b/],
+    ['subject', /\b(?:to|(?:can|could|should) (?:i|we)) spend #/],
+  ],
+};
+
 /** The figure that a question is about, which the next message may correct. */
-export const ROLES_BY_SUBJECT: [AmountRole, RegExp][] = [
+export const ROLES_BY_SUBJECT: RolePatterns = [
   ['pension', /\b(?:social security|pension)\b/i],
   ['investments', /\b(?:count|include|know about)\b.*\b(?:401|403|ira|work plan|accounts)/i],
   ['income', /\b(?:my income|salary|i earn)\b/i],

@@ -1,23 +1,29 @@
-import { Decimal } from '@keelson/core/math/decimal';
-
-import type {
-  AmountMention,
-  MentionContext,
-  RoutedQuestion,
-} from '../../../understanding/question';
+import type { AmountMention, RoutedQuestion } from '../../../understanding/question';
 import type { Topic } from '../../../understanding/topics';
 import { predictAmountRole, type PredictedRole } from './amountRoleModel';
-import { ROLE_PATTERNS, ROLES_BY_SUBJECT } from './amountRolePatterns';
+import { ROLE_PATTERNS, ROLE_PATTERNS_BY_TOPIC, ROLES_BY_SUBJECT } from './amountRolePatterns';
 import { readBareNumber } from './bareNumbers';
+import { getMentionPhrase } from './mentionPhrase';
+import { MIN_IMPLIED_YEARLY_AMOUNT } from './monthlyAmounts';
+import { relateAmounts } from './relatedAmounts';
 
-/** What a dollar amount in a message measures. `subject` is the amount that is asked about. */
-export type AmountRole = PredictedRole | 'contribution' | 'goal_target' | 'age';
+/**
+ * What a dollar amount in a message measures. `subject` is the amount that is asked about, and a
+ * `deduction` is subtracted from it.
+ */
+export type AmountRole =
+  | PredictedRole
+  | 'contribution'
+  | 'goal_target'
+  | 'age'
+  | 'deduction'
+  | 'partner_income'
+  | 'share_price';
 
 export type ClassifiedAmount = AmountMention & { role: AmountRole };
 
-/** In "I spend 48k", an amount this large with no stated period is yearly rather than monthly. */
-export const MIN_IMPLIED_YEARLY_AMOUNT = 20_000;
-
+const INCOME_ROLES: readonly AmountRole[] = ['income', 'partner_income'];
+const NON_RECURRING_ROLES: readonly AmountRole[] = ['goal_target', 'savings', 'share_price'];
 const PRICE_ROLES: readonly AmountRole[] = ['goal_target', 'irrelevant'];
 
 const FACT_TOPICS: readonly Topic[] = [
@@ -28,31 +34,23 @@ const FACT_TOPICS: readonly Topic[] = [
   'account_type',
 ];
 
+/** Beside another amount, a smaller number is a count, as in "two trips at 6,000". */
+const MIN_PRICE = 10;
+
 const ADULT_AGES = { min: 18, max: 90 };
 
-const PAYMENTS_PER_YEAR: Record<AmountMention['cadence'], number> = {
-  once: 12,
-  daily: 365,
-  weekly: 52,
-  biweekly: 26,
-  monthly: 12,
-  yearly: 1,
-};
-
-const PHRASE_BOUNDARY = /\b(?:and|but|or|plus|so|what|where|how|when)\b|[,;?]\s/;
-const FILLER_WORDS =
-  /\b(?:about|around|roughly|like|only|just|maybe|almost|nearly|already|still|currently|also|dollars|bucks|usd|a|an|the|my|our)\b/g;
-const LEADING_UNIT = /^(?:per |each |every )?(?:(?:month|mo|year|yr|week)(?:s|ly)?|percent)\b ?/;
-
 export function classifyAmounts(question: RoutedQuestion): ClassifiedAmount[] {
-  return question.amounts.map((amount) => {
-    const role = findRole(amount) ?? guessRole(amount, question);
+  const amounts = question.amounts.map((amount) => {
+    const role = findRole(amount, question) ?? guessRole(amount, question);
     // In "can I spend $6,000 on a trip?", the amount is a price rather than a fact about the user.
     const isPrice =
       isAboutSpending(question) &&
-      ((question.amounts.length === 1 && role !== 'income') || PRICE_ROLES.includes(role));
+      (question.amounts.length === 1
+        ? !INCOME_ROLES.includes(role)
+        : PRICE_ROLES.includes(role) && amount.value >= MIN_PRICE);
     return readBareNumber({ ...amount, role: isPrice ? 'subject' : role }, question);
   });
+  return relateAmounts(amounts, question);
 }
 
 export function isAboutSpending({ topic }: RoutedQuestion): boolean {
@@ -65,27 +63,9 @@ export function findLeadingAge(text: string): number | undefined {
   return digits ? Number(digits) : undefined;
 }
 
-/** The phrase around a figure, with `#` in its place: "i owe # on card". */
-export function getMentionPhrase({ precedingText, followingText }: MentionContext): string {
-  const preceding = removeFillerWords(precedingText.split(PHRASE_BOUNDARY).at(-1) ?? '');
-  const following = removeFillerWords(followingText.split(PHRASE_BOUNDARY)[0] ?? '');
-  return `${preceding} # ${following.replace(LEADING_UNIT, '')}`.trim();
-}
-
-/** A single amount is returned as it is. Any other becomes the same amount a month, in cents. */
-export function convertToMonthlyAmount({ value, cadence }: AmountMention): Decimal {
-  return new Decimal(value).times(PAYMENTS_PER_YEAR[cadence]).div(12).toDecimalPlaces(2);
-}
-
-/** For income or spending, where a large amount with no period is a year's. */
-export function convertToMonthlyIncome(amount: AmountMention): Decimal {
-  const isYearly = amount.cadence === 'once' && amount.value >= MIN_IMPLIED_YEARLY_AMOUNT;
-  return convertToMonthlyAmount(isYearly ? { ...amount, cadence: 'yearly' } : amount);
-}
-
-function findRole(amount: AmountMention): AmountRole | undefined {
+function findRole(amount: AmountMention, { topic }: RoutedQuestion): AmountRole | undefined {
   const phrase = getMentionPhrase(amount);
-  const match = ROLE_PATTERNS.find(
+  const match = [...(ROLE_PATTERNS_BY_TOPIC[topic] ?? []), ...ROLE_PATTERNS].find(
     ([role, pattern]) => isPossibleRole(role, amount) && pattern.test(phrase),
   );
   return match?.[0];
@@ -102,6 +82,8 @@ function guessRole(amount: AmountMention, question: RoutedQuestion): AmountRole 
     return 'debt';
   // Outside the topics that state facts, a sole amount is the one asked about.
   if (amounts.length === 1 && !FACT_TOPICS.includes(question.topic)) return 'subject';
+  const isSolePrice = amounts.every((other) => other === amount || other.value < MIN_PRICE);
+  if (isAboutSpending(question) && isSolePrice) return 'subject';
   const predictedRole = predictAmountRole(amount);
   if (predictedRole && predictedRole !== 'subject' && isPossibleRole(predictedRole, amount))
     return predictedRole;
@@ -128,11 +110,5 @@ function findCorrectedRole({ topic, amounts, previous }: RoutedQuestion): Amount
 }
 
 function isPossibleRole(role: AmountRole, { cadence }: AmountMention): boolean {
-  return cadence === 'once'
-    ? role !== 'contribution'
-    : role !== 'goal_target' && role !== 'savings';
-}
-
-function removeFillerWords(text: string): string {
-  return text.replace(/’/g, "'").replace(FILLER_WORDS, '').replace(/\s+/g, ' ').trim();
+  return cadence === 'once' ? role !== 'contribution' : !NON_RECURRING_ROLES.includes(role);
 }

@@ -5,14 +5,15 @@ import { ASSUMED_APR_PCT } from '@keelson/core/planning/thresholds';
 import { findMatchingDebt } from '@keelson/core/planning/typedFacts';
 
 import type { RoutedQuestion } from '../../../understanding/question';
-import { classifyAmounts, getMentionPhrase } from './amountRoles';
+import { classifyAmounts } from './amountRoles';
+import { getMentionPhrase } from './mentionPhrase';
 import { isBareRate } from './bareNumbers';
 
 const DEBT_TYPE_PATTERNS: [DebtType, RegExp][] = [
   ['credit_card', /\b(?:cards?|cc|visa|amex|mastercard)\b/i],
   ['student_loan', /\b(?:student|college|school) (?:loans?|debt)/i],
   ['car_loan', /\b(?:car|auto|truck)\b/i],
-  ['mortgage', /\b(?:mortgage|home loan|(?:on|off) (?:my |the )?house)\b/i],
+  ['mortgage', /\b(?:mortgage|home loan|(?:on|off) (?:my |the )?house|(?:house|home) is worth)\b/i],
 ];
 
 const NON_DEBT_RATE_PATTERN =
@@ -27,11 +28,16 @@ export function findDebtType(text: string): DebtType | undefined {
 }
 
 /** The rates of a message that may be a debt's APR, in order. */
-export function listDebtRatesPct({ rates, amounts }: RoutedQuestion): number[] {
-  if (rates.length === 0) return amounts.filter(isBareRate).map(({ value }) => value);
-  return rates
+export function listDebtRatesPct({ text, rates, amounts }: RoutedQuestion): number[] {
+  const ratesPct = rates
     .filter((rate) => !NON_DEBT_RATE_PATTERN.test(getMentionPhrase(rate)))
     .map((rate) => rate.valuePct);
+  if (/%|\bpercent\b/i.test(text)) return ratesPct;
+  // With no percent sign, the parser reads some of the rates as amounts.
+  const findIndex = (ratePct: number): number => text.search(new RegExp(` ${ratePct}\\b`));
+  return [...ratesPct, ...amounts.filter(isBareRate).map(({ value }) => value)].sort(
+    (first, second) => findIndex(first) - findIndex(second),
+  );
 }
 
 /** The debts that a message states; empty for "no debt", and undefined when it states nothing. */

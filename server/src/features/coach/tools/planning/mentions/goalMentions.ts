@@ -4,7 +4,8 @@ import type { Investor } from '@keelson/core/planning/investor';
 import { clamp } from 'es-toolkit';
 
 import type { DurationMention, RoutedQuestion } from '../../../understanding/question';
-import { classifyAmounts, findLeadingAge, getMentionPhrase } from './amountRoles';
+import { classifyAmounts, findLeadingAge } from './amountRoles';
+import { getMentionPhrase } from './mentionPhrase';
 
 const GOAL_PATTERNS: [Goal, RegExp][] = [
   [

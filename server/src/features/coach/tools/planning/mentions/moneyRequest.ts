@@ -7,17 +7,13 @@ import {
 import { listDatedGoals } from '@keelson/core/planning/goals';
 import type { Investor } from '@keelson/core/planning/investor';
 import type { MoneyRequest } from '@keelson/core/planning/moneyPlan';
-import { takeWhile } from 'es-toolkit';
+import { sumBy, takeWhile } from 'es-toolkit';
 
 import type { AmountMention, RoutedQuestion } from '../../../understanding/question';
 import type { Topic } from '../../../understanding/topics';
 import { listQuestionChain } from '../planningContext';
-import {
-  type AmountRole,
-  classifyAmounts,
-  convertToMonthlyAmount,
-  isAboutSpending,
-} from './amountRoles';
+import { type AmountRole, classifyAmounts, isAboutSpending } from './amountRoles';
+import { convertToMonthlyAmount } from './monthlyAmounts';
 import { findHorizonYears, findNamedGoal } from './goalMentions';
 import { asksAboutSavings } from './threadFacts';
 
@@ -135,15 +131,27 @@ function narrowToClause(
   return findNamedGoal(clause) ? clause : question;
 }
 
+/** The amounts that `question` asks about. The first is net of the message's deductions. */
 export function listRequestedAmounts(question: RoutedQuestion): AmountMention[] {
   const amounts = classifyAmounts(question).filter((amount) => amount.value >= MIN_AMOUNT);
   const roles: AmountRole[] = asksAboutSavings(question)
     ? ['savings']
     : ['subject', 'contribution'];
-  return roles.flatMap((role) => amounts.filter((candidate) => candidate.role === role));
+  const deduction = sumDeductions(question);
+  return roles
+    .flatMap((role) => amounts.filter((candidate) => candidate.role === role))
+    .map((amount, index) =>
+      index === 0 && amount.value > deduction
+        ? { ...amount, value: amount.value - deduction }
+        : amount,
+    );
 }
 
-function convertToRequest(amount: AmountMention): MoneyRequest {
+export function sumDeductions(question: RoutedQuestion): number {
+  return sumBy(classifyAmounts(question), ({ role, value }) => (role === 'deduction' ? value : 0));
+}
+
+export function convertToRequest(amount: AmountMention): MoneyRequest {
   const cadence = amount.cadence === 'once' ? 'once' : 'monthly';
   return { amount: convertToMonthlyAmount(amount), cadence };
 }

@@ -1,6 +1,7 @@
 import type { Goal } from '@keelson/core/api/profile';
 import { type SituationUpdate, situationUpdateSchema } from '@keelson/core/api/situation';
 import type { Intent } from '@keelson/core/coach/intents';
+import type { Decimal } from '@keelson/core/math/decimal';
 import { getAge } from '@keelson/core/planning/accountTypes';
 import { estimateMonthlyExpenses } from '@keelson/core/planning/fundingNeeds';
 import { listDatedGoals } from '@keelson/core/planning/goals';
@@ -12,14 +13,9 @@ import { isUndefined, omitBy } from 'es-toolkit';
 import type { RoutedQuestion } from '../../../understanding/question';
 import type { Topic } from '../../../understanding/topics';
 import { listQuestionChain } from '../planningContext';
-import {
-  type AmountRole,
-  classifyAmounts,
-  convertToMonthlyAmount,
-  convertToMonthlyIncome,
-  getMentionPhrase,
-  isAboutSpending,
-} from './amountRoles';
+import { type AmountRole, classifyAmounts, isAboutSpending } from './amountRoles';
+import { getMentionPhrase } from './mentionPhrase';
+import { convertToMonthlyAmount, convertToMonthlyIncome } from './monthlyAmounts';
 import { extractDebts } from './debtMentions';
 import { findHorizonYears, findNamedGoal, findOwnAge, findTargetAge } from './goalMentions';
 
@@ -61,22 +57,27 @@ const COUNTRY_PATTERNS: Record<string, RegExp> = {
 
 /**
  * Returns `investor` with the facts typed in `questions`, oldest first and ending with the one
- * being answered. The facts of a "what if" hold for that question alone. Nothing is stored.
+ * being answered. Nothing is stored.
  */
 export function applyThreadFacts(
   investor: Investor,
   questions: readonly RoutedQuestion[],
 ): Investor {
-  return questions
-    .filter((question, index) => index === questions.length - 1 || !isHypothetical(question))
-    .reduce(
-      (current, question) =>
-        applyFacts(current, {
-          ...inferContribution(question, current),
-          ...extractFacts(question, current),
-        }),
-      investor,
-    );
+  return listFactQuestions(questions).reduce(
+    (current, question) =>
+      applyFacts(current, {
+        ...inferContribution(question, current),
+        ...extractFacts(question, current),
+      }),
+    investor,
+  );
+}
+
+/** The facts of a "what if" hold only while it is the last of `questions`. */
+export function listFactQuestions(questions: readonly RoutedQuestion[]): RoutedQuestion[] {
+  return questions.filter(
+    (question, index) => index === questions.length - 1 || !isHypothetical(question),
+  );
 }
 
 /** With no contribution on record, the "$400 a month" that a thread plans stands in for it. */
@@ -143,9 +144,9 @@ function extractAmountFacts(question: RoutedQuestion): SituationUpdate {
   const amounts = classifyAmounts(question);
   const findBalance = (role: AmountRole): string | undefined =>
     amounts.find((amount) => amount.role === role && amount.cadence === 'once')?.value.toFixed(2);
-  const findMonthlyAmount = (role: AmountRole): string | undefined => {
+  const findMonthlyAmount = (role: AmountRole): Decimal | undefined => {
     const amount = amounts.find((candidate) => candidate.role === role);
-    return amount && convertToMonthlyIncome(amount).toFixed();
+    return amount && convertToMonthlyIncome(amount);
   };
   // "I have $200k saved" means the goal's money in a projection, and cash anywhere else.
   const savings = asksAboutSavings(question) ? undefined : findBalance('savings');
@@ -153,11 +154,13 @@ function extractAmountFacts(question: RoutedQuestion): SituationUpdate {
     listQuestionChain(question).find(({ topic }) => topic !== 'situation_update')?.intent ===
     'goal_projection';
   return {
-    monthly_income: findMonthlyAmount('income'),
-    monthly_expenses: findMonthlyAmount('expenses'),
+    monthly_income: findMonthlyAmount('income')
+      ?.plus(findMonthlyAmount('partner_income') ?? 0)
+      .toFixed(),
+    monthly_expenses: findMonthlyAmount('expenses')?.toFixed(),
     monthly_contribution: /\bif\b/i.test(question.text)
       ? undefined
-      : findMonthlyAmount('contribution'),
+      : findMonthlyAmount('contribution')?.toFixed(),
     emergency_savings: findBalance('emergency_savings') ?? (isProjection ? undefined : savings),
     external_investment_value: findBalance('investments') ?? (isProjection ? savings : undefined),
   };

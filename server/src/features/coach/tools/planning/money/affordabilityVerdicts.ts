@@ -1,30 +1,30 @@
 import type { Situation } from '@keelson/core/api/situation';
 import { formatMonthCount } from '@keelson/core/calculators/calculatorFormatting';
-import { calculateLoan } from '@keelson/core/calculators/debt';
 import {
   formatApproximateUsd,
   formatExactPct,
   formatExactUsd,
 } from '@keelson/core/formatting/numbers';
-import { joinList, joinSentences, type OptionalSentence } from '@keelson/core/formatting/text';
+import { joinList, type OptionalSentence } from '@keelson/core/formatting/text';
 import { Decimal } from '@keelson/core/math/decimal';
 import {
   calculateSpareSavings,
   calculateUnassignedIncome,
   findExpenseFunding,
 } from '@keelson/core/planning/affordability';
+import {
+  calculateFinancedPrice,
+  calculatePaymentLimit,
+  type FinancedKind,
+  financePurchase,
+  type PurchaseLoan,
+} from '@keelson/core/planning/financing';
 import type { FundedGoal } from '@keelson/core/planning/goalProjection';
 import type { Investor } from '@keelson/core/planning/investor';
-import {
-  ASSUMED_APR_PCT,
-  MAX_HOUSING_SHARE_OF_INCOME_PCT,
-} from '@keelson/core/planning/thresholds';
+import { MAX_SHARE_OF_INCOME_PCT } from '@keelson/core/planning/thresholds';
 import { compact } from 'es-toolkit';
 
 import { describeNeeds, listCashNeeds } from '../wording/situationSentences';
-
-const ASSUMED_DOWN_PAYMENT_PCT = 20;
-const MORTGAGE_YEARS = 30;
 
 export type AffordabilityVerdict = {
   headline: string;
@@ -48,7 +48,7 @@ export function assessSingleExpense(amount: Decimal, investor: Investor): Afford
     case 'current_pay':
       return {
         headline: `Yes, ${cost} fits in what you have spare this month.`,
-        reason: needs && `It would do more for you going to your ${needs}, though.`,
+        reason: needs && `It would be better spent on your ${needs}, though.`,
       };
     case 'future_pay':
       return {
@@ -97,30 +97,39 @@ export function assessMonthlyExpense(
 }
 
 /** A housing payment replaces today's, so it is measured against income. */
-export function assessHousingPayment(
-  payment: Decimal | undefined,
-  { monthly_income }: Situation,
-): AffordabilityVerdict {
-  const limit = new Decimal(monthly_income ?? 0).times(MAX_HOUSING_SHARE_OF_INCOME_PCT).div(100);
-  const guide = `I would keep housing under about ${formatApproximateUsd(limit)} a month, ${MAX_HOUSING_SHARE_OF_INCOME_PCT}% of your take-home pay.`;
-  if (!payment) return { headline: guide };
+export function assessHousingPayment(payment: Decimal, situation: Situation): AffordabilityVerdict {
   const cost = `${formatExactUsd(payment)} a month`;
   return {
-    headline: payment.lte(limit) ? `Yes, ${cost} fits your income.` : `${cost} would be a stretch.`,
-    reason: guide,
+    headline: payment.lte(calculatePaymentLimit('home', situation))
+      ? `Yes, ${cost} fits your income.`
+      : `${cost} would be a stretch.`,
+    reason: describeIncomeGuide('home', situation),
   };
 }
 
-export function assessHomePrice(price: Decimal, situation: Situation): AffordabilityVerdict {
-  const downPayment = price.times(ASSUMED_DOWN_PAYMENT_PCT).div(100);
-  const { monthlyPayment } = calculateLoan({
-    amount: price.minus(downPayment).toNumber(),
-    apr_pct: ASSUMED_APR_PCT.mortgage,
-    years: MORTGAGE_YEARS,
-  });
-  const { headline, reason } = assessHousingPayment(new Decimal(monthlyPayment).round(), situation);
-  const basis = `That is the mortgage with ${formatApproximateUsd(downPayment)} down at ${formatExactPct(ASSUMED_APR_PCT.mortgage)}, before property tax and insurance.`;
-  return { headline, reason: joinSentences(basis, reason) };
+/** Answers "how much rent, house or car can I afford?". */
+export function describePaymentLimit(
+  kind: FinancedKind | 'rent',
+  situation: Situation,
+): AffordabilityVerdict {
+  if (kind === 'rent') return { headline: describeIncomeGuide('home', situation) };
+  const price = calculateFinancedPrice(kind, calculatePaymentLimit(kind, situation));
+  return {
+    headline: describeIncomeGuide(kind, situation),
+    reason: describeLoanTerms(price, financePurchase(kind, price)),
+  };
+}
+
+export function describeLoanTerms(
+  price: Decimal,
+  { downPayment, aprPct, years, monthlyPayment }: PurchaseLoan,
+): string {
+  return `A price of about ${formatApproximateUsd(price)} with ${formatApproximateUsd(downPayment)} down costs ${formatExactUsd(monthlyPayment)} a month at ${formatExactPct(aprPct)} over ${years} years, before tax and insurance.`;
+}
+
+function describeIncomeGuide(kind: FinancedKind, situation: Situation): string {
+  const limit = formatApproximateUsd(calculatePaymentLimit(kind, situation));
+  return `I would keep ${kind === 'car' ? 'car costs' : 'housing'} under about ${limit} a month, ${MAX_SHARE_OF_INCOME_PCT[kind]}% of your take-home pay.`;
 }
 
 export function describeSpendingRoom(situation: Situation): AffordabilityVerdict {

@@ -11,7 +11,9 @@ import { sumBy } from 'es-toolkit';
 import type { AmountMention, RoutedQuestion } from '../../../understanding/question';
 import type { ToolResult } from '../../tool';
 import { FOLLOW_UPS } from '../followUps';
-import { convertToMonthlyAmount, getMentionPhrase } from '../mentions/amountRoles';
+import { classifyAmounts } from '../mentions/amountRoles';
+import { getMentionPhrase } from '../mentions/mentionPhrase';
+import { convertToMonthlyAmount } from '../mentions/monthlyAmounts';
 import { getDefaultRequest, parseMoneyRequest } from '../mentions/moneyRequest';
 import { hasAnsweredTopic, type PlanningContext } from '../planningContext';
 import { loadYieldsPct } from '../trades/securityEvidence';
@@ -21,30 +23,22 @@ import { describeEmployerMatch, listCashPayments } from './planSentences';
 import { suggestMoneyPlan } from './suggestMoneyPlan';
 
 const EXAMPLE_BALANCE = 10_000;
+const MAX_REVISION_FACTOR = 5;
 const PAYOUT_QUESTION_PATTERN = /\bhow (?:much|big|short)\b|\b(?:that yield|payout|percent)\b|\d/i;
-const DESIRED_INCOME_PATTERN =
-  /\b(?:want|need|get|make|earn|generate|pays?(?: me)?) #|# (?:(?:in|of|from) )?(?:passive |dividend )?(?:income|dividends)/;
+const CONTRIBUTION_PATTERN =
+  /\b(?:invest\w*|sav\w+|add\w*|put\w*(?: \w+)?|contribut\w+|with|have|spare) #|# (?:to invest|into|spare)\b/;
 
 export async function suggestIncome(
   question: RoutedQuestion,
   context: PlanningContext,
 ): Promise<ToolResult> {
   const { investor } = context;
-  const desiredIncome = question.amounts.find(
-    (amount) => amount.cadence !== 'once' && DESIRED_INCOME_PATTERN.test(getMentionPhrase(amount)),
-  );
-  // In "monthly income from $300,000", the income is monthly and the balance is not.
-  const amounts = question.amounts
-    .filter((amount) => amount !== desiredIncome)
-    .map((amount): AmountMention =>
-      /\b(?:from|off) #$/.test(getMentionPhrase(amount)) && amount.followingText === ''
-        ? { ...amount, cadence: 'once' }
-        : amount,
-    );
+  const { desiredIncome, amounts } = parseIncomeAmounts(question);
   const isAboutPortfolio = amounts.length === 0 && /\bportfolio\b/i.test(question.text);
-  const request = isAboutPortfolio
-    ? getDefaultRequest(investor)
-    : parseMoneyRequest({ ...question, amounts }, investor);
+  const request =
+    isAboutPortfolio || (desiredIncome && amounts.length === 0)
+      ? getDefaultRequest(investor)
+      : parseMoneyRequest({ ...question, amounts }, investor);
   // Money that is needed within three years stays in Treasury bills, which pay income too.
   if (planMoney(investor, request).target.cash === 100) {
     return suggestMoneyPlan({ ...question, amounts }, context);
@@ -79,6 +73,39 @@ export async function suggestIncome(
     question,
     context,
   );
+}
+
+/** Separates the income that `question` asks for from its other amounts. */
+function parseIncomeAmounts(question: RoutedQuestion): {
+  desiredIncome?: AmountMention;
+  amounts: AmountMention[];
+} {
+  const { previous } = question;
+  const earlierIncome =
+    previous?.topic === 'income' ? parseIncomeAmounts(previous).desiredIncome : undefined;
+  const amounts = classifyAmounts(question).map((amount) => ({
+    ...amount,
+    cadence: resolveCadence(amount, earlierIncome),
+  }));
+  const desiredIncome = amounts.find((amount) => {
+    const phrase = getMentionPhrase(amount);
+    const isFact = amount.role === 'pension' || /^(?:i|we) (?:make|earn|\w+ home) #/.test(phrase);
+    return amount.cadence !== 'once' && !isFact && !CONTRIBUTION_PATTERN.test(phrase);
+  });
+  return { desiredIncome, amounts: amounts.filter((amount) => amount !== desiredIncome) };
+}
+
+function resolveCadence(
+  amount: AmountMention,
+  earlierIncome?: AmountMention,
+): AmountMention['cadence'] {
+  if (amount.followingText !== '') return amount.cadence;
+  const phrase = getMentionPhrase(amount);
+  // In "monthly income from $300,000", the income is monthly and the balance is not.
+  if (/\b(?:from|off) #$/.test(phrase)) return 'once';
+  // After "$2,000 a month", "what about 500?" is an income too.
+  const revisesIncome = earlierIncome && amount.value <= MAX_REVISION_FACTOR * earlierIncome.value;
+  return revisesIncome && amount.cadence === 'once' ? earlierIncome.cadence : amount.cadence;
 }
 
 /** Null unless every fund's yield is known. */

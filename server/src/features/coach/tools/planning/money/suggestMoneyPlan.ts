@@ -22,6 +22,7 @@ import {
   parseCombinedRequests,
   type ParsedMoneyRequest,
   parseMoneyRequest,
+  sumDeductions,
 } from '../mentions/moneyRequest';
 import { applyFacts, asksAboutSavings } from '../mentions/threadFacts';
 import type { PlanningContext } from '../planningContext';
@@ -66,7 +67,7 @@ export async function suggestMoneyPlan(
   const secondPlan = secondRequest && planMoney(laterInvestor, secondRequest);
   const plannedRequests = compact([request, secondRequest]);
   const laterStep = request.origin === 'question' ? undefined : findLaterRecommendation(investor);
-
+  const deduction = sumDeductions(question);
   const isFamiliar = hasShownPlan(context);
 
   const wording: PlanWording = {
@@ -75,8 +76,7 @@ export async function suggestMoneyPlan(
         ? describeBreakdown(plan)
         : describeHeadline(plan, request, question),
     reasons: [
-      secondPlan &&
-        `Then, for the ${formatRequestAmount(secondPlan.request)}: ${lowerFirst(describePlanHeadline(secondPlan, 'it'))}`,
+      secondPlan && describeBreakdown(secondPlan),
       describeDeficit(investor),
       plan.purchases.length > 0
         ? describePlanFit(plan, context)
@@ -97,6 +97,8 @@ export async function suggestMoneyPlan(
     notes: [
       listRequestedAmounts(question).length > plannedRequests.length &&
         `This covers the ${joinList(plannedRequests.map(formatRequestAmount))} only.`,
+      deduction > 0 &&
+        `I left out the ${formatExactUsd(deduction)} you need, so keep that in cash.`,
       isOnlySavings && 'I took this to be all of your savings.',
       request.origin !== 'question' && !isFamiliar && describeExcessSavings(investor),
     ],

@@ -12,7 +12,7 @@ import { buildLessonResult } from '../lessonResult';
 import { findTypedRequest, parseMoneyRequest } from '../mentions/moneyRequest';
 import { continuesTopic, type PlanningContext } from '../planningContext';
 import { listSalesInProgress } from '../trades/discussedSales';
-import { describeUnsoldRisk } from '../trades/saleSentences';
+import { describeUnsoldRisk } from '../trades/positionRisk';
 import { composeSuggestion } from '../wording/composeSuggestion';
 import { describePlanRisk } from '../wording/riskSentences';
 import { describePrerequisite } from '../wording/situationSentences';
@@ -109,18 +109,18 @@ function describeSchedule(plan: MoneyPlan | null, question: RoutedQuestion): str
   return `invest about ${formatApproximateUsd(total.div(installmentCount))} a month for ${installmentCount} months`;
 }
 
-function suggestSaleTiming(
+async function suggestSaleTiming(
   sales: readonly Sale[],
   question: RoutedQuestion,
   context: PlanningContext,
-): ToolResult {
+): Promise<ToolResult> {
   const text = composeSuggestion(
     {
       headline: 'Sell when you have decided to, instead of waiting for a better price.',
       reasons: [
         'Only tax is worth waiting for: shares held over a year are taxed less, and a big gain can be split over two years.',
       ],
-      risk: describeUnsoldRisk(sales),
+      risk: await describeUnsoldRisk(sales, context),
     },
     question,
     context,

@@ -2,12 +2,9 @@ import { MAX_AMOUNT } from '@keelson/core/api/situation';
 
 import type { RoutedQuestion } from '../../../understanding/question';
 import type { Topic } from '../../../understanding/topics';
-import {
-  type ClassifiedAmount,
-  convertToMonthlyAmount,
-  convertToMonthlyIncome,
-  getMentionPhrase,
-} from '../mentions/amountRoles';
+import { type ClassifiedAmount } from '../mentions/amountRoles';
+import { getMentionPhrase } from '../mentions/mentionPhrase';
+import { convertToMonthlyAmount, convertToMonthlyIncome } from '../mentions/monthlyAmounts';
 import type { ProjectionOverrides } from './projectionOverrides';
 
 /** Up to this, "what if I save $200 more?" means a month. Above it, the amount is a single one. */

@@ -23,7 +23,7 @@ import { explainProjection } from './explainProjection';
 import { describeRetirementIncome, explainRetirementIncome } from './explainRetirementIncome';
 import { type ProjectionFinding, selectFinding } from './projectionFindings';
 import { type ProjectionInputs, resolveProjectionInputs } from './projectionInputs';
-import { PAUSE_PATTERN } from './projectionOverrides';
+import { LATER_LUMP_SUM_PATTERN, PAUSE_PATTERN } from './projectionOverrides';
 import {
   describeDelay,
   describeFunding,
@@ -57,7 +57,7 @@ export function projectQuestion(
       sources: [RETURN_ASSUMPTIONS_SOURCE],
     };
   }
-  const inputs = resolveProjectionInputs(routedQuestion, investor);
+  const inputs = resolveProjectionInputs(routedQuestion, context);
   // "What if I take $3,000 a month?" changes a withdrawal, not a contribution.
   const isWithdrawal =
     routedQuestion.previous?.topic === 'retirement_income' &&
@@ -125,6 +125,8 @@ function describeFinding(
         describeRetirementIncome(projection, inputs, investor),
       PAUSE_PATTERN.test(question.text) &&
         'This shows stopping for good, so a pause would cost less.',
+      LATER_LUMP_SUM_PATTERN.test(question.text) &&
+        'This counts that money from today, so getting it later would help less.',
       ...(isContinued
         ? []
         : [describeDelay(projection), ...describeProjectionCaveats(inputs, investor)]),

@@ -15,6 +15,7 @@ import { TARGET_PROBABILITY_PCT } from '@keelson/core/planning/successProbabilit
 
 import type { RoutedQuestion } from '../../../understanding/question';
 import type { Topic } from '../../../understanding/topics';
+import { classifyAmounts } from '../mentions/amountRoles';
 import { listQuestionChain } from '../planningContext';
 import type { ProjectionInputs } from './projectionInputs';
 import { asksAboutPlanEffect } from './projectionOverrides';
@@ -97,7 +98,8 @@ export function selectFinding(
     !goal.monthlyContribution.eq(inputs.baseline.monthlyContribution);
   const asksAboutChange =
     topic === 'contribution_change' ||
-    (question.previous?.intent === 'goal_projection' && question.amounts.length > 0) ||
+    (question.previous?.intent === 'goal_projection' &&
+      classifyAmounts(question).some(({ role }) => role !== 'goal_target')) ||
     asksAboutPlanEffect(question);
   if (isFundingChanged && asksAboutChange) {
     const baseline = projectGoal(inputs.baseline, investor);

@@ -10,10 +10,14 @@ import { estimateRetirementTarget, getWithdrawalRule } from '@keelson/core/plann
 import { clamp, pick } from 'es-toolkit';
 
 import type { RoutedQuestion } from '../../../understanding/question';
+import type { Topic } from '../../../understanding/topics';
+import type { Turn } from '../../tool';
 import { applyFacts, extractFacts } from '../mentions/threadFacts';
+import type { PlanningContext } from '../planningContext';
 import { parseProjectionOverrides, type ProjectionOverrides } from './projectionOverrides';
 
 const DEFAULT_RETIREMENT_AGE = 65;
+const TOPICS_WITHOUT_TARGET: readonly Topic[] = ['retirement_income', 'future_value'];
 
 export type ProjectionInputs = {
   overrides: ProjectionOverrides;
@@ -32,9 +36,14 @@ export type ProjectionInputs = {
 
 export function resolveProjectionInputs(
   question: RoutedQuestion,
-  investor: Investor,
+  { investor, history }: PlanningContext,
 ): ProjectionInputs {
-  const overrides = parseProjectionOverrides(question, investor);
+  const typedOverrides = parseProjectionOverrides(question, investor);
+  const isAboutRetirement = (typedOverrides.goal ?? 'retirement') === 'retirement';
+  const overrides = {
+    ...(isAboutRetirement && findCalculatedTarget(question, history)),
+    ...typedOverrides,
+  };
   const isFutureValue = question.topic === 'future_value';
   const isAboutAllMoney =
     !overrides.goal &&
@@ -67,6 +76,20 @@ export function resolveProjectionInputs(
   const goal = applyFundingOverrides(baseline, overrides);
   const missingFact = findMissingInput(question, investor, { overrides, baseline, isDateAssumed });
   return { overrides, baseline, goal, spendingBasis, isDateAssumed, isAboutAllMoney, missingFact };
+}
+
+/** "Do I have enough?" after "how much do I need to retire?" means the balance just calculated. */
+function findCalculatedTarget(
+  question: RoutedQuestion,
+  history: readonly Turn[],
+): ProjectionOverrides {
+  const turn = history.findLast((earlier) => earlier.question.intent !== 'goal_projection');
+  const followsCalculation =
+    turn?.question.topic === 'safe_withdrawal' && !TOPICS_WITHOUT_TARGET.includes(question.topic);
+  const card = turn?.cards[0];
+  return followsCalculation && card?.type === 'calculator' && card.inputs.amount
+    ? { goal: 'retirement', targetAmount: Math.round(card.inputs.amount) }
+    : {};
 }
 
 /** All of the money follows the farthest goal. Otherwise the nearest goal with a target is meant. */

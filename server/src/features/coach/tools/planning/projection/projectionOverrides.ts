@@ -10,12 +10,9 @@ import { pick, sumBy, takeWhile } from 'es-toolkit';
 
 import type { RoutedQuestion } from '../../../understanding/question';
 import type { Topic } from '../../../understanding/topics';
-import {
-  classifyAmounts,
-  convertToMonthlyIncome,
-  getMentionPhrase,
-  isAboutSpending,
-} from '../mentions/amountRoles';
+import { classifyAmounts, isAboutSpending } from '../mentions/amountRoles';
+import { getMentionPhrase } from '../mentions/mentionPhrase';
+import { convertToMonthlyIncome } from '../mentions/monthlyAmounts';
 import { findHorizonYears, findNamedGoal, findTargetAge } from '../mentions/goalMentions';
 import { findTypedRequest, parseMoneyRequest } from '../mentions/moneyRequest';
 import { listQuestionChain } from '../planningContext';
@@ -29,6 +26,7 @@ const PLANNED_MONEY_TOPICS: Topic[] = ['future_value', 'assumptions', 'contribut
 const EXTRA_MONEY_PATTERN = /\b(?:extra|more|another|free[sd]?|raise|spare|no longer)\b/i;
 const ONE_YEAR_DELAY_PATTERN =
   /\b(?:(?:delay\b.* by|back|wait) a year|(?:another|an extra) year|a year (?:later|longer))\b/i;
+export const LATER_LUMP_SUM_PATTERN = /\b(?:inherit\w*|bonus|windfall)(?: \S+)? in \d/i;
 export const PAUSE_PATTERN =
   /\b(?:stop(?:ped)?|paused?) (?:saving|contributing|investing) for\b|\b(?:year|months?) (?:off from saving|pause)\b/i;
 
@@ -152,8 +150,8 @@ function findProjectedGoal(question: RoutedQuestion): Goal | undefined {
 }
 
 function parseDate(question: RoutedQuestion, currentYear: number): ProjectionOverrides {
-  // In "stop saving for a year", the duration is not the goal's.
-  if (PAUSE_PATTERN.test(question.text)) return {};
+  // In "stop saving for a year" or "a bonus in 2 years", the duration is not the goal's.
+  if (PAUSE_PATTERN.test(question.text) || LATER_LUMP_SUM_PATTERN.test(question.text)) return {};
   for (const duration of question.durations) {
     const phrase = getMentionPhrase(duration);
     const yearCount = Math.round(duration.monthCount / 12);

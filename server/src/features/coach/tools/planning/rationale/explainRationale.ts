@@ -13,7 +13,7 @@ import { describeExampleRisk } from '../allocation/allocationComparison';
 import { buildAllocationResult } from '../allocation/allocationResult';
 import { FOLLOW_UPS } from '../followUps';
 import { buildLessonResult } from '../lessonResult';
-import type { PlanningContext } from '../planningContext';
+import { listLastSymbols, type PlanningContext } from '../planningContext';
 import { composeSuggestion } from '../wording/composeSuggestion';
 import { describeAvoidedLoss } from '../wording/riskSentences';
 import { type Argument, listRationales } from './rationales';
@@ -55,7 +55,8 @@ export function explainRationale(question: RoutedQuestion, context: PlanningCont
     ? [compromise, explanation]
     : [explanation, compromise];
   const [headline, reason] = sequence[earlierQuestions.length] ?? CONCESSION;
-  const risk = describeRisk(subject, card, target, investor);
+  const risk =
+    describeHoldingRisk(subject, question, card, investor) ?? describeRisk(subject, card, target);
   const text = composeSuggestion({ headline, reasons: [reason], risk }, question, context);
   const followUps = [FOLLOW_UPS.onTrack, FOLLOW_UPS.laterSteps];
   return lessonSlug
@@ -89,20 +90,34 @@ function listEarlierChallenges(
     );
 }
 
+/** The loss of the holding that `subject` is about; null when it is about none. */
+function describeHoldingRisk(
+  subject: RationaleSubject,
+  question: RoutedQuestion,
+  card: CoachCard | undefined,
+  investor: Investor,
+): string | null {
+  const tradedSymbol =
+    card?.type === 'suitability' ? card.symbol : listOversizedHoldings(investor)[0]?.symbol;
+  const symbolsBySubject: Partial<Record<RationaleSubject, string>> = {
+    size_limit: tradedSymbol,
+    sale_order: tradedSymbol,
+    stress_loss: listLastSymbols(question)[0],
+  };
+  const holding = investor.portfolio.holdings.find(
+    ({ symbol }) => symbol === symbolsBySubject[subject],
+  );
+  return holding?.value
+    ? `A bad year that halved ${holding.symbol} would cost about ${formatApproximateUsd(Number(holding.value) / 2)}.`
+    : null;
+}
+
 /** The loss in a bad year that bears on `subject`. `card` is that of the explained answer. */
 function describeRisk(
   subject: RationaleSubject,
   card: CoachCard | undefined,
   target: Allocation,
-  investor: Investor,
 ): string {
-  const holding =
-    card?.type === 'suitability'
-      ? investor.portfolio.holdings.find(({ symbol }) => symbol === card.symbol)
-      : listOversizedHoldings(investor)[0];
-  if ((subject === 'size_limit' || subject === 'sale_order') && holding?.value) {
-    return `A bad year that halved ${holding.symbol} would cost about ${formatApproximateUsd(Number(holding.value) / 2)}.`;
-  }
   const firstAmount = card?.type === 'plan' && card.steps[0]?.amount;
   if (CASH_SUBJECTS.includes(subject) && firstAmount)
     return describeAvoidedLoss(new Decimal(firstAmount));

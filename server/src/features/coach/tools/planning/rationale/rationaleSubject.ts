@@ -32,6 +32,7 @@ export type RationaleSubject =
   | 'sale_order'
   | 'holding'
   | 'spending'
+  | 'stress_loss'
   | 'income';
 
 type SubjectPatterns = [RationaleSubject, RegExp][];
@@ -111,6 +112,8 @@ export function findRationaleSubject(
   const hasCostlyDebt = listHighInterestDebts(investor.situation).length > 0;
   if (namedSubject === 'debt' && cardSubject === 'savings' && hasCostlyDebt) return 'funding_order';
   if (namedSubject) return namedSubject;
+  const lastAnswer = history.findLast(({ question: { topic } }) => topic !== 'rationale');
+  if (lastAnswer?.question.topic === 'stress_loss') return 'stress_loss';
   const assetClass =
     turn?.question.topic.endsWith('allocation') && findDiscussedAssetClass(turn.question);
   if (assetClass === 'bonds' || assetClass === 'international_stocks') return assetClass;

@@ -181,6 +181,17 @@ export function listRationales(
       ],
       lessonSlug: 'concentration-risk',
     },
+    stress_loss: {
+      explanation: [
+        'That loss is a what-if, not a forecast: the money at stake times the fall.',
+        'Unless you name a fall, I halve a single holding, since even great companies have lost that much, and replay the worse of 2008 and 2022 for a mix.',
+      ],
+      compromise: [
+        'It may never happen, and a real fall could be milder or deeper.',
+        'The test is whether you could sit through that loss. If not, hold less of what falls most.',
+      ],
+      lessonSlug: 'volatility-and-drawdown',
+    },
     leverage: {
       explanation: [
         'Leverage and options can lose money even when you guess the direction right.',

@@ -5,10 +5,11 @@ import { createSale, type Sale } from '@keelson/core/planning/sales';
 import { assessSale } from '@keelson/core/planning/suitability';
 import { isEqual, sortBy } from 'es-toolkit';
 
-import type { RoutedQuestion } from '../../../understanding/question';
+import type { MentionContext, RoutedQuestion } from '../../../understanding/question';
 import { findLastRequest } from '../../../understanding/routeSubjects';
 import type { Topic } from '../../../understanding/topics';
 import type { Turn } from '../../tool';
+import { getMentionPhrase } from '../mentions/mentionPhrase';
 import { findTypedRequest } from '../mentions/moneyRequest';
 import type { PlanningContext } from '../planningContext';
 
@@ -22,6 +23,9 @@ const SALE_TOPICS: readonly Topic[] = [
 
 const LIQUIDATION_PATTERN =
   /\b(?:everything(?! that)|whole (?:portfolio|account)|liquidate|cash(?:ed)? out)\b/i;
+
+const KEPT_PATTERN = /\b(?:trim|cut|reduce|bring|sell)(?: \S+)?(?: down| back)? to #|\bkeep #$/;
+const SOLD_RATE_PATTERN = /\b(?:sell|sold|selling|trim)(?: \S+ by)? #/;
 
 const SALE_FRACTIONS: [RegExp, number][] = [
   [/\bhalf\b/i, 1 / 2],
@@ -60,16 +64,40 @@ export function listSalesInProgress(question: RoutedQuestion, context: PlanningC
   return followsSale ? listDiscussedSales({ ...question, text: '' }, context) : [];
 }
 
-/** The sale of `holding` whose size `question` gives in dollars, in shares or as a fraction. */
+/** The sale of `holding` whose size `question` gives, as what to sell or as what to keep. */
 export function findTypedSale(
   holding: InvestorHolding,
   question: RoutedQuestion,
 ): Sale | undefined {
-  const [, fraction] = SALE_FRACTIONS.find(([pattern]) => pattern.test(question.text)) ?? [];
-  const amount =
-    findTradeRequest(question, holding.price)?.amount ??
-    (fraction && new Decimal(holding.value ?? 0).times(fraction));
-  return amount && holding.value ? createSale(holding, amount) : undefined;
+  if (!holding.value) return undefined;
+  const value = new Decimal(holding.value);
+  const keptAmount = findKeptAmount(holding, question);
+  const amount = keptAmount
+    ? value.minus(keptAmount)
+    : (findTradeRequest(question, holding.price)?.amount ??
+      value.times(findSoldFraction(question)));
+  return amount.gt(0) ? createSale(holding, amount) : undefined;
+}
+
+/** "Trim it to 10k" gives the value to keep, and "to 10%" its weight in the portfolio. */
+function findKeptAmount(
+  { value, weight_pct }: InvestorHolding,
+  { amounts, rates }: RoutedQuestion,
+): Decimal | undefined {
+  const isKept = (mention: MentionContext): boolean => KEPT_PATTERN.test(getMentionPhrase(mention));
+  const amount = amounts.find(isKept);
+  if (amount) return new Decimal(amount.value);
+  const rate = rates.find(isKept);
+  return rate && weight_pct
+    ? new Decimal(value ?? 0).times(rate.valuePct).div(weight_pct)
+    : undefined;
+}
+
+/** 0 when `question` names no fraction or percentage of the holding. */
+function findSoldFraction({ text, rates }: RoutedQuestion): number {
+  const rate = rates.find((mention) => SOLD_RATE_PATTERN.test(getMentionPhrase(mention)));
+  if (rate) return rate.valuePct / 100;
+  return SALE_FRACTIONS.find(([pattern]) => pattern.test(text))?.[1] ?? 0;
 }
 
 /** The size of the trade, typed in dollars or in shares. */

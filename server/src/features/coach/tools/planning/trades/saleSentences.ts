@@ -1,13 +1,10 @@
 import { formatApproximateUsd } from '@keelson/core/formatting/numbers';
 import { joinList, type OptionalSentence } from '@keelson/core/formatting/text';
-import { applyAllocation, calculateCurrentAllocation } from '@keelson/core/planning/allocation';
-import { ALL_STOCKS } from '@keelson/core/planning/allocationTables';
 import { sumAmounts } from '@keelson/core/planning/fundingNeeds';
 import { describeSaleGain } from '@keelson/core/planning/planSteps';
 import { type Sale, sumEstimatedGains } from '@keelson/core/planning/sales';
 
 import type { Detail } from '../wording/askedDetails';
-import { describeStressLoss } from '../wording/riskSentences';
 
 const MAX_NAMED_SALE_COUNT = 3;
 
@@ -30,15 +27,4 @@ export function describeTaxableGain(sales: readonly Sale[]): OptionalSentence {
   return gain
     ? `Selling means ${describeSaleGain(gain)}.`
     : 'I can’t total the taxable gain, since a cost is missing.';
-}
-
-/** The loss in a bad year of the shares in `sales`, if they are kept. */
-export function describeUnsoldRisk(sales: readonly Sale[]): string {
-  const { allocation, classValues } = calculateCurrentAllocation(
-    sales.map(({ holding, amount }) => ({ ...holding, value: amount.toFixed() })),
-  );
-  return describeStressLoss(
-    'those shares, if kept,',
-    allocation ? classValues : applyAllocation(ALL_STOCKS, sumAmounts(sales)),
-  );
 }

@@ -17,7 +17,8 @@ import { buildPlanResult, type PlanWording } from '../money/planResult';
 import type { PlanningContext } from '../planningContext';
 import { composeSuggestion } from '../wording/composeSuggestion';
 import { listDiscussedSales } from './discussedSales';
-import { describeSales, describeUnsoldRisk, SHELTERED_SALE_DETAIL } from './saleSentences';
+import { describeUnsoldRisk } from './positionRisk';
+import { describeSales, SHELTERED_SALE_DETAIL } from './saleSentences';
 
 /** The federal rate that most people pay on shares held over a year. */
 const LONG_TERM_RATE_PCT = 15;
@@ -27,10 +28,10 @@ const SHORT_TERM_PATTERN =
   /\bshort[- ]term\b|\b(?:less than|under|till it.?s) a year\b|\bmonths\b|\bbracket\b|\bworst case\b/i;
 
 /** Estimates the US federal tax on the sale that the question names or that was just suggested. */
-export function suggestSaleTax(
+export async function suggestSaleTax(
   question: RoutedQuestion,
   context: PlanningContext,
-): ToolResult | Promise<ToolResult> {
+): Promise<ToolResult> {
   const { investor } = context;
   const sales = /\brebalanc/i.test(question.text)
     ? planRebalancing(investor, NO_NEW_MONEY).sales
@@ -41,7 +42,7 @@ export function suggestSaleTax(
   const plan = planMoney(investor, { amount: sumAmounts(sales).neg(), cadence: 'once' }, sales);
   const wording = {
     ...describeSaleTax(sales, gain, question, investor),
-    risk: describeUnsoldRisk(sales),
+    risk: await describeUnsoldRisk(sales, context),
   };
   const followUps = [FOLLOW_UPS.capitalGainsLesson, FOLLOW_UPS.rebalanceWithoutSales];
   return buildPlanResult({ plan, wording, title: 'If you sell', followUps }, question, context);
@@ -53,7 +54,7 @@ function describeSaleTax(
   { text, rates }: RoutedQuestion,
   investor: Investor,
 ): PlanWording {
-  const outcome = `Selling ${describeSales(sales)} means ${describeSaleGain(gain)}.`;
+  const outcome = `Selling ${describeSales(sales)} at today’s price means ${describeSaleGain(gain)}.`;
   if (!usesUsAccounts(investor))
     return { headline: outcome, reasons: ['I only know US tax rates, so check yours.'] };
 
@@ -80,6 +81,11 @@ function describeSaleTax(
         SHORT_TERM_PATTERN,
         `Held a year or less, the gain is taxed like pay: about ${formatTax(bracketPct)} in the ${formatExactPct(bracketPct)} bracket.`,
         `After a year the usual rate is ${LONG_TERM_RATE_PCT}%. I don’t have your purchase dates, but your broker does.`,
+      ],
+      [
+        /\b(?:don.?t want|rather not|hate)\b/i,
+        `Then keep it, and send new money and dividends elsewhere: that avoids about ${formatTax(LONG_TERM_RATE_PCT)} of tax.`,
+        'It is slower. Selling in stages across tax years is the middle way.',
       ],
       [
         /\b(?:lower|reduce|shrink|avoid|around|less tax|offset|cancel|split|two (?:tax )?years|stages|without)\b/i,

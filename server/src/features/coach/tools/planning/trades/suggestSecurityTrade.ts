@@ -19,13 +19,9 @@ import { hasAnsweredTopic, type PlanningContext } from '../planningContext';
 import { type Detail, findAskedDetail } from '../wording/askedDetails';
 import { citeProfile, composeSuggestion, type SuggestionParts } from '../wording/composeSuggestion';
 import { describeNeedSubject, describePrerequisite } from '../wording/situationSentences';
-import {
-  assessTrade,
-  describePositionRisk,
-  type TradeAssessment,
-  type TradeSide,
-} from './assessTrade';
+import { assessTrade, type TradeAssessment, type TradeSide } from './assessTrade';
 import { findTradeRequest, findTypedSale } from './discussedSales';
+import { describePositionRisk } from './positionRisk';
 import { describeSales, describeTaxableGain, SHELTERED_SALE_DETAIL } from './saleSentences';
 import { loadSecurityEvidence } from './securityEvidence';
 import type { VerdictWording } from './verdictSentences';
@@ -66,7 +62,7 @@ export async function suggestSecurityTrade(
     reasons: [...reasons, ...others.map(describeFurtherVerdict)],
     background: [side === 'buy' && isUnsuitable && describeBetterUse(plan, first)],
     details,
-    risk: describePositionRisk(first.evidence, investor, typedRequest),
+    risk: describePositionRisk(first.evidence, investor, typedRequest?.amount),
     // An unsuitable verdict already names what comes first.
     notes: [
       side === 'buy' && !isUnsuitable && describePrerequisite(context),
@@ -142,7 +138,7 @@ function listDetails({ card, reason, size, sale }: TradeAssessment, isRepeat: bo
     [/\b(?:pros|favor|upside)\b/i, describePoints('In its favor', card.points_for)],
     [/\b(?:cons|against|downsides?|catch)\b/i, describePoints('Against it', card.points_against)],
     [
-      /\b(?:in one go|at once|stages|spread|schedule|bit at a time)\b/i,
+      /\b(?:in one go|at once|stages|spread|schedule|gradually|bit at a time)\b/i,
       card.verdict === 'reduce' &&
         'Selling in stages is fine, and spreads the tax over more than one year.',
       'Fix the dates now, so that the price doesn’t decide for you.',
@@ -155,7 +151,7 @@ function describeBetterUse(plan: MoneyPlan, { headline }: TradeAssessment): Opti
   const [purchase] = plan.purchases;
   if (payment) {
     const subject = describeNeedSubject(payment.need);
-    return !headline.includes(subject) && `New money does more for you going to your ${subject}.`;
+    return !headline.includes(subject) && `New money is better spent on your ${subject}.`;
   }
   return (
     purchase &&

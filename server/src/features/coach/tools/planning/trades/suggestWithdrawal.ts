@@ -43,7 +43,8 @@ export function suggestWithdrawal(
       : describeSources(cashAmount, sales),
     reasons: [
       shortfall.gt(0) && 'If it can’t wait, ask for a payment plan before you borrow.',
-      sales.length > 0 && `I sell what is furthest over the target for ${citeProfile(context)}.`,
+      sales.length > 0 &&
+        `That trims what is furthest over the target for ${citeProfile(context)}.`,
     ],
     background: [
       cashAmount.lt(amount) &&

@@ -147,7 +147,7 @@ export function describeSaleVerdict(
   const { sale } = suitability;
   const { amount } = sale;
   const headline = `Consider selling about ${formatApproximateUsd(amount)} of ${symbol}.`;
-  const size = `Sell ${describeTradeSize(amount, holding.price)} of your ${formatQuantity(holding.quantity)}.`;
+  const size = `Trim ${symbol} by ${describeTradeSize(amount, holding.price)} of your ${formatQuantity(holding.quantity)}.`;
   switch (suitability.reason) {
     case 'short_horizon':
       return {

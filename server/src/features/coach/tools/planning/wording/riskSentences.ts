@@ -18,7 +18,7 @@ export function describeStressLoss(subject: string, classValues: ClassValues): s
 /** What `amount` avoids by going to cash or debt. */
 export function describeAvoidedLoss(amount: Decimal): string {
   return describeStressLoss(
-    `${formatApproximateUsd(amount)} put in stocks instead`,
+    `${formatApproximateUsd(amount)} in stocks, by comparison,`,
     applyAllocation(ALL_STOCKS, amount),
   );
 }
@@ -37,7 +37,7 @@ export function describeRiskChange(currentValues: ClassValues, newValues: ClassV
     calculateStressLoss(currentValues, 2008).loss,
   );
   return softensStockCrash
-    ? `That change softens a stock crash, but a rare bad year when bonds fall too could still cost about ${after}.`
+    ? `That change softens a stock crash, but a rare bad year when bonds fall too could still cost about ${after}, against ${before} today.`
     : `The loss in a bad year would rise from about ${before} to ${after}.`;
 }
 

@@ -21,6 +21,8 @@ export function describeAssumptions(
   { topic }: RoutedQuestion,
   context: PlanningContext,
 ): OptionalSentence {
+  // That answer sizes the fund, so it cannot assume that the fund is complete.
+  if (topic === 'emergency_fund') return null;
   const { situation } = context.investor;
   // A question about a debt is answered for that debt, not on the assumption that there is none.
   const assumptions = listFundingAssumptions(

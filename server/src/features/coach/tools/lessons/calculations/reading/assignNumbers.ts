@@ -1,7 +1,7 @@
 import { MONTHS_PER_YEAR } from '@keelson/core/math/timeUnits';
 import { clamp, sortBy, uniq } from 'es-toolkit';
 
-import { MIN_IMPLIED_YEARLY_AMOUNT } from '../../../planning/mentions/amountRoles';
+import { MIN_IMPLIED_YEARLY_AMOUNT } from '../../../planning/mentions/monthlyAmounts';
 import { convertToMonthly, type RecurringCadence } from './cadences';
 import type { InputCadences, Inputs, InputSlot, Unit } from './inputs';
 import type { TypedNumber } from './typedNumbers';

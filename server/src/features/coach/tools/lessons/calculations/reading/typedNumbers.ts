@@ -4,7 +4,7 @@ import { sortBy } from 'es-toolkit';
 import { type Figure, findFigures } from '../../../../understanding/parsing/figures';
 import { convertNumberWords } from '../../../../understanding/parsing/numberWords';
 import type { Span } from '../../../../understanding/parsing/tokens';
-import { getMentionPhrase } from '../../../planning/mentions/amountRoles';
+import { getMentionPhrase } from '../../../planning/mentions/mentionPhrase';
 import type { RecurringCadence } from './cadences';
 import type { Unit } from './inputs';
 
