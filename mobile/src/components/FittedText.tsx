@@ -12,6 +12,8 @@ type FittedTextProps = Pick<TextProps, 'color' | 'align' | 'role' | 'isTabular'>
   /** Follows the text, smaller and muted. */
   suffix?: string;
   maxFontScale?: number;
+  /** Wraps between words, and shrinks only until the longest word fits. */
+  isWrapping?: boolean;
 };
 
 const SUFFIX_SCALE = 0.6;
@@ -26,23 +28,35 @@ export function FittedText({
   children,
   suffix = '',
   maxFontScale = maxFontScales.compact,
+  isWrapping = false,
   ...textProps
 }: FittedTextProps): ReactElement {
   const { width, onLayout } = useLayoutSize();
   const fontScale = Math.min(useWindowDimensions().fontScale, maxFontScale);
-  const widthInEms = estimateWidthInEms(children) + estimateWidthInEms(suffix) * SUFFIX_SCALE;
+  const unbrokenSegments = isWrapping ? children.split(/[\s-]/) : [children];
+  const widthInEms =
+    Math.max(...unbrokenSegments.map(estimateWidthInEms)) +
+    estimateWidthInEms(suffix) * SUFFIX_SCALE;
   const fittingSize = width > 0 ? Math.floor(width / (widthInEms * fontScale)) : Infinity;
-  const { fontSize: fullSize, letterSpacing } = { letterSpacing: 0, ...textVariants[variant] };
+  const {
+    fontSize: fullSize,
+    letterSpacing,
+    lineHeight,
+  } = { letterSpacing: 0, ...textVariants[variant] };
   const fontSize = Math.min(fullSize, Math.max(fittingSize, MIN_FONT_SIZE / fontScale));
+  const sizeRatio = fontSize / fullSize;
 
   return (
     <View style={styles.container} onLayout={onLayout}>
       <Text
         {...textProps}
         variant={variant}
-        numberOfLines={1}
+        numberOfLines={isWrapping ? undefined : 1}
         maxFontSizeMultiplier={maxFontScale}
-        style={{ fontSize, letterSpacing: (letterSpacing * fontSize) / fullSize }}
+        style={[
+          { fontSize, letterSpacing: letterSpacing * sizeRatio },
+          isWrapping && { lineHeight: lineHeight * sizeRatio },
+        ]}
       >
         {children}
         {suffix !== '' && (

@@ -5,7 +5,6 @@ import { ScrollView, StyleSheet } from 'react-native';
 
 import { Avatar } from '@/components/Avatar';
 import { Card } from '@/components/Card';
-import { ChangeText } from '@/components/ChangeText';
 import { FittedText } from '@/components/FittedText';
 import { Column, Row } from '@/components/Flex';
 import { QueryView } from '@/components/QueryView';
@@ -18,6 +17,7 @@ import { radii, spacing } from '@/theme/tokens';
 import { openInvestor } from '../communityRoutes';
 import { useDiscoveredPortfolios } from '../hooks/communityQueries';
 import { FollowButton } from './FollowButton';
+import { OverallGain } from './OverallGain';
 import { SectorBar } from './SectorBar';
 
 type DiscoverCardProps = { portfolio: PortfolioSummary };
@@ -76,10 +76,7 @@ function DiscoverCard({ portfolio }: DiscoverCardProps): ReactElement {
           </Column>
         </Row>
         <Column gap="none">
-          <Row align="baseline" gap="xs">
-            <ChangeText variant="heading" weight="bold" pct={total_gain_pct} fractionDigits={0} />
-            <Text variant="caption">overall</Text>
-          </Row>
+          <OverallGain gainPct={total_gain_pct} />
           <Text variant="bodySmall" color="textBody" numberOfLines={1}>
             {describeTopHoldings(portfolio)}
           </Text>

@@ -7,16 +7,18 @@ import { StyleSheet } from 'react-native';
 import { Avatar } from '@/components/Avatar';
 import { Badge } from '@/components/Badge';
 import { Card } from '@/components/Card';
-import { ChangeText } from '@/components/ChangeText';
 import { FittedText } from '@/components/FittedText';
 import { Column, Row } from '@/components/Flex';
 import { InstrumentLogo } from '@/components/InstrumentLogo';
 import { Skeleton } from '@/components/Skeleton';
 import { CompactTextScale, Text } from '@/components/Text';
+import { useHasLargeText } from '@/components/useHasLargeText';
 import { useIsNarrow } from '@/components/useIsNarrow';
 import { colors, radii, sizes, spacing } from '@/theme/tokens';
+import { maxFontScales } from '@/theme/typography';
 
 import { openInvestor } from '../communityRoutes';
+import { OverallGain } from './OverallGain';
 import { SectorBar } from './SectorBar';
 
 type PortfolioCardProps = { portfolio: PortfolioSummary };
@@ -26,24 +28,23 @@ const TILE_LOGO_SIZE = 26;
 
 export function PortfolioCard({ portfolio }: PortfolioCardProps): ReactElement {
   const { handle, holding_count, total_gain_pct, allocation, top_holdings } = portfolio;
+  const isNarrow = useIsNarrow();
+  const hasLargeText = useHasLargeText();
+  const hasGain = total_gain_pct !== null;
   return (
     <Card onPress={() => openInvestor(handle)}>
-      <Row gap="md" isWrapping>
-        <Row gap="md" style={styles.identity}>
-          <Avatar name={handle} />
-          <Column gap="none" style={styles.identity}>
-            <Text variant="subheading">@{handle}</Text>
-            <Text variant="caption">{describeHoldingCount(holding_count)}</Text>
-          </Column>
-        </Row>
+      <Row gap="md">
+        {!hasLargeText && <Avatar name={handle} />}
+        <Column flex={1} gap="none">
+          <FittedText variant="subheading" maxFontScale={maxFontScales.regular}>
+            {`@${handle}`}
+          </FittedText>
+          <Text variant="caption">{describeHoldingCount(holding_count)}</Text>
+        </Column>
         {holding_count === null && <Badge icon="lock" label="Private" />}
-        {total_gain_pct !== null && (
-          <Column gap="none" align="flex-end" style={styles.gain}>
-            <ChangeText variant="heading" weight="bold" pct={total_gain_pct} fractionDigits={0} />
-            <Text variant="caption">overall</Text>
-          </Column>
-        )}
+        {hasGain && !isNarrow && <OverallGain gainPct={total_gain_pct} isStacked />}
       </Row>
+      {hasGain && isNarrow && <OverallGain gainPct={total_gain_pct} />}
       {allocation.length > 0 && <SectorBar allocation={allocation} />}
       {top_holdings.length > 0 && (
         <CompactTextScale>
@@ -107,9 +108,6 @@ function describeHoldingCount(holdingCount: number | null): string {
 }
 
 const styles = StyleSheet.create({
-  // The gain wraps to its own line before the handle loses any width.
-  identity: { flexShrink: 1 },
-  gain: { marginLeft: 'auto' },
   tile: {
     gap: 6,
     padding: spacing.sm,

@@ -4,12 +4,13 @@ import type { ReactElement } from 'react';
 import { Avatar } from '@/components/Avatar';
 import { Card } from '@/components/Card';
 import { Divider } from '@/components/Divider';
-import { Column, Row } from '@/components/Flex';
+import { Row } from '@/components/Flex';
 import { Footnote } from '@/components/Footnote';
 import { IconTile } from '@/components/IconTile';
-import { Text } from '@/components/Text';
+import { useHasLargeText } from '@/components/useHasLargeText';
 
 import type { ProfileForm } from '../hooks/useProfileForm';
+import { NameAndHandle } from './NameAndHandle';
 
 type IdentityPreviewProps = { form: ProfileForm };
 
@@ -19,23 +20,22 @@ export function IdentityPreview({ form }: IdentityPreviewProps): ReactElement {
   const values = useStore(form.api.store, (state) => state.values);
   const name = values.display_name.trim();
   const handle = values.handle ?? form.suggestedHandle;
+  const hasLargeText = useHasLargeText();
+  const avatar = name ? (
+    <Avatar name={name} size={AVATAR_SIZE} />
+  ) : (
+    <IconTile icon="person" tone="neutral" size={AVATAR_SIZE} />
+  );
 
   return (
     <Card>
       <Row gap="md">
-        {name ? (
-          <Avatar name={name} size={AVATAR_SIZE} />
-        ) : (
-          <IconTile icon="person" tone="neutral" size={AVATAR_SIZE} />
-        )}
-        <Column flex={1} gap="none">
-          <Text variant="heading" color={name ? 'text' : 'textSecondary'} numberOfLines={2}>
-            {name || 'This is you'}
-          </Text>
-          <Text variant="bodySmall" numberOfLines={1}>
-            {handle ? `@${handle}` : 'New to Keelson'}
-          </Text>
-        </Column>
+        {!hasLargeText && avatar}
+        <NameAndHandle
+          name={name || 'This is you'}
+          nameColor={name ? 'text' : 'textSecondary'}
+          handleText={handle ? `@${handle}` : 'New to Keelson'}
+        />
       </Row>
       <Divider />
       <Footnote icon="lock">

@@ -10,9 +10,10 @@ import { Column, Row } from '@/components/Flex';
 import { Icon } from '@/components/Icon';
 import { QueryView } from '@/components/QueryView';
 import { Skeleton } from '@/components/Skeleton';
-import { Text } from '@/components/Text';
+import { useHasLargeText } from '@/components/useHasLargeText';
 import { useIsNarrow } from '@/components/useIsNarrow';
 import { openSituationEditor } from '@/features/planning/planningRoutes';
+import { NameAndHandle } from '@/features/profile/components/NameAndHandle';
 import { RiskScoreCard } from '@/features/profile/components/RiskScoreCard';
 import { useProfile } from '@/features/profile/hooks/useProfile';
 import { radii } from '@/theme/tokens';
@@ -60,21 +61,15 @@ export function ProfileSettings(): ReactElement {
 
 function IdentityCard({ profile: { display_name, handle } }: ProfileProps): ReactElement {
   const isNarrow = useIsNarrow();
+  const hasLargeText = useHasLargeText();
   return (
     <Card
       accessibilityLabel={`${display_name}, @${handle}. Edit name and handle`}
       onPress={() => router.push('/settings/identity')}
     >
       <Row gap="md">
-        <Avatar name={display_name} size={isNarrow ? undefined : AVATAR_SIZE} />
-        <Column flex={1} gap="none">
-          <Text variant={isNarrow ? 'subheading' : 'heading'} numberOfLines={3}>
-            {display_name}
-          </Text>
-          <Text variant="bodySmall" numberOfLines={1}>
-            @{handle}
-          </Text>
-        </Column>
+        {!hasLargeText && <Avatar name={display_name} size={isNarrow ? undefined : AVATAR_SIZE} />}
+        <NameAndHandle name={display_name} handleText={`@${handle}`} />
         <Icon name="edit" size={20} color="primary" />
       </Row>
     </Card>
