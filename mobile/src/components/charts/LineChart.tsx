@@ -13,6 +13,7 @@ import { LinePlot, type LineSeries } from './LinePlot';
 import {
   clampIndex,
   createPlotScale,
+  findLabelPlacement,
   getValueDomain,
   projectPoints,
   type PlotScale,
@@ -37,7 +38,7 @@ type LineChartProps = {
   onScrub?: ScrubListener;
 };
 
-type GuidesProps = Pick<LineChartProps, 'referenceLine'> & {
+type GuidesProps = Pick<LineChartProps, 'series' | 'referenceLine'> & {
   bands: readonly Band[];
   scale: PlotScale;
   width: number;
@@ -48,8 +49,6 @@ type MarkersProps = Pick<LineChartProps, 'series'> & { scale: PlotScale; index: 
 const DOT_SIZE = 9;
 /** Room around the plot for the dot at an extreme value. */
 const PLOT_INSET = 6;
-/** At the largest text size, with its margin. */
-const MAX_LABEL_HEIGHT = 26;
 const NO_BANDS: readonly Band[] = [];
 
 export function LineChart({
@@ -90,6 +89,7 @@ export function LineChart({
           {width > 0 && (
             <View aria-hidden style={styles.plot}>
               <Guides
+                series={series}
                 bands={bands}
                 referenceLine={referenceLine}
                 scale={scale}
@@ -116,12 +116,16 @@ export function LineChart({
   );
 }
 
-function Guides({ bands, referenceLine, scale, width, height }: GuidesProps): ReactElement {
+function Guides({ series, bands, referenceLine, scale, width, height }: GuidesProps): ReactElement {
   const lineY = scale.getY(referenceLine?.value ?? 0);
+  const { edge, side } = findLabelPlacement(series[0]?.values ?? [], scale, lineY, [
+    -PLOT_INSET,
+    height - PLOT_INSET,
+  ]);
   const labelPosition =
-    lineY > MAX_LABEL_HEIGHT
-      ? { bottom: height - PLOT_INSET * 2 - lineY + spacing.xs }
-      : { top: lineY + spacing.xs };
+    side === 'above'
+      ? { [edge]: 0, bottom: height - PLOT_INSET * 2 - lineY + spacing.xs }
+      : { [edge]: 0, top: lineY + spacing.xs };
   return (
     <>
       <Svg width={width} height={height} style={styles.guides}>

@@ -7,7 +7,7 @@ import { renderScreen } from '../../../jest/renderScreen';
 import { BarChart } from './BarChart';
 import { DonutChart } from './DonutChart';
 import { LineChart } from './LineChart';
-import { createPlotScale, getValueDomain, projectPoints } from './plotGeometry';
+import { createPlotScale, findLabelPlacement, getValueDomain, projectPoints } from './plotGeometry';
 
 const EDGE_CASE_VALUES = [[], [5], [0, 0, 0], [null, null], [-3, null, 1e15]].map((values) => ({
   values,
@@ -27,6 +27,36 @@ test('points span the width and the height', () => {
   const scale = createPlotScale(3, getValueDomain(values), 100, 40);
   expect(projectPoints(values, scale)).toEqual(['0.0,40.0', '50.0,0.0', '100.0,20.0']);
 });
+
+test.each([
+  {
+    scenario: 'the series starts far below it',
+    values: [0, 40, 80],
+    lineY: 50,
+    edge: 'left',
+    side: 'above',
+  },
+  {
+    scenario: 'it is at the top of the plot',
+    values: [0, 50, 100],
+    lineY: 0,
+    edge: 'left',
+    side: 'below',
+  },
+  {
+    scenario: 'the series starts just above it',
+    values: [10, 50, 100],
+    lineY: 100,
+    edge: 'right',
+    side: 'above',
+  },
+])(
+  'a reference line is labelled $side, on the $edge, when $scenario',
+  ({ values, lineY, edge, side }) => {
+    const scale = createPlotScale(values.length, [0, 100], 300, 100);
+    expect(findLabelPlacement(values, scale, lineY, [0, 100])).toEqual({ edge, side });
+  },
+);
 
 test('a flat line is centred', () => {
   expect(createPlotScale(2, getValueDomain([7, 7]), 100, 40).getY(7)).toBe(20);

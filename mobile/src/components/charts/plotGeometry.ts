@@ -2,6 +2,19 @@ export type ChartValues = readonly (number | null)[];
 export type ValueDomain = [min: number, max: number];
 export type PlotScale = { getX: (index: number) => number; getY: (value: number) => number };
 
+export type LabelPlacement = { edge: 'left' | 'right'; side: 'above' | 'below' };
+
+/** In order of preference. */
+const LABEL_PLACEMENTS = [
+  { edge: 'left', side: 'above' },
+  { edge: 'left', side: 'below' },
+  { edge: 'right', side: 'above' },
+  { edge: 'right', side: 'below' },
+] as const satisfies LabelPlacement[];
+/** At the largest text size, with its margin. */
+const MAX_LABEL_HEIGHT = 26;
+const MAX_LABEL_WIDTH = 104;
+
 /** The range of `values`, widened when they are all equal so that a flat line is centred. */
 export function getValueDomain(values: ChartValues): ValueDomain {
   const numbers = values.filter((value) => value !== null);
@@ -29,6 +42,33 @@ export function projectPoints(values: ChartValues, scale: PlotScale): string[] {
   return values.flatMap((value, index) =>
     value === null ? [] : `${scale.getX(index).toFixed(1)},${scale.getY(value).toFixed(1)}`,
   );
+}
+
+/**
+ * Places the label of the horizontal line at `lineY` between `minY` and `maxY`, clear of the
+ * plotted `values` where possible.
+ */
+export function findLabelPlacement(
+  values: ChartValues,
+  scale: PlotScale,
+  lineY: number,
+  [minY, maxY]: [minY: number, maxY: number],
+): LabelPlacement {
+  const width = scale.getX(values.length - 1);
+
+  function isClearOfValues({ edge, side }: LabelPlacement): boolean {
+    return values.every((value, index) => {
+      if (value === null) return true;
+      const edgeDistance = edge === 'left' ? scale.getX(index) : width - scale.getX(index);
+      const lineDistance = side === 'above' ? lineY - scale.getY(value) : scale.getY(value) - lineY;
+      return edgeDistance > MAX_LABEL_WIDTH || lineDistance < 0 || lineDistance > MAX_LABEL_HEIGHT;
+    });
+  }
+
+  const placementsInBounds = LABEL_PLACEMENTS.filter(
+    ({ side }) => (side === 'above' ? lineY - minY : maxY - lineY) >= MAX_LABEL_HEIGHT,
+  );
+  return placementsInBounds.find(isClearOfValues) ?? placementsInBounds[0] ?? LABEL_PLACEMENTS[0];
 }
 
 export function clampIndex(index: number, itemCount: number): number {
