@@ -166,6 +166,7 @@ test('market cards in the chat', async ({ app, page, server, captureScreen }) =>
     dividend: 'Does SCHD pay a dividend?',
     forecast: 'Will the market go up next year?',
     move: 'Why did NVDA move today?',
+    news: 'NVDA headlines',
     comparison: 'Compare VTI and QQQ',
     'comparison-of-four': 'Compare AAPL, MSFT, GOOGL and VOO',
   })) {

@@ -84,7 +84,7 @@ export function OfflineView({ onRetry, isCompact = false }: OfflineViewProps): R
     <EmptyView
       illustration="offline"
       title="You’re offline"
-      message="This will load as soon as you’re connected again."
+      message="This will load once you’re back online."
       action={createRetryAction(onRetry)}
     />
   );

@@ -14,6 +14,7 @@ import {
   type TextStyle,
 } from 'react-native';
 
+import { applyNoBreakSpaces } from '@/formatting/noBreakSpaces';
 import { applySmartQuotes } from '@/formatting/smartQuotes';
 import { colors, type ColorName } from '@/theme/tokens';
 import {
@@ -84,7 +85,7 @@ export function Text({
           style,
         ]}
       >
-        {applySmartQuotesToChildren(children)}
+        {applyTypography(children)}
       </NativeText>
     </IsNestedContext>
   );
@@ -106,11 +107,11 @@ function getVariantStyle(variant: TextVariant, isShrinkable = false): TextStyle 
   return { ...fontStyle, paddingVertical, includeFontPadding: false };
 }
 
-function applySmartQuotesToChildren(children: ReactNode): ReactNode {
+function applyTypography(children: ReactNode): ReactNode {
   return Children.map(children, (child) => {
-    if (typeof child === 'string') return applySmartQuotes(child);
+    if (typeof child === 'string') return applyNoBreakSpaces(applySmartQuotes(child));
     const isFragment = isValidElement<{ children: ReactNode }>(child) && child.type === Fragment;
-    return isFragment ? applySmartQuotesToChildren(child.props.children) : child;
+    return isFragment ? applyTypography(child.props.children) : child;
   });
 }
 

@@ -60,7 +60,7 @@ function PortfolioContent({ portfolio, hasRefreshFailed }: PortfolioContentProps
       <EmptyView
         illustration="search"
         title="We can’t find this investor"
-        message="They may have changed their handle or left Keelson."
+        message="They may have changed their handle, or they may have left Keelson."
         action={{ label: 'Find investors', variant: 'secondary', onPress: returnToCommunity }}
       />
     );

@@ -53,7 +53,7 @@ export function TickerScreen(): ReactElement {
         <EmptyView
           illustration="search"
           title="No match"
-          message="No stock or ETF listed in the US has this ticker."
+          message="No US-listed stock or ETF has this ticker."
           action={{
             label: 'Search by name',
             icon: 'search',

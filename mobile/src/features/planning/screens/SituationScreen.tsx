@@ -13,9 +13,9 @@ import { StackHeader } from '@/components/StackHeader';
 import { Text } from '@/components/Text';
 import { showErrorToast, showToast } from '@/components/toast';
 import { useProfile } from '@/features/profile/hooks/useProfile';
-import { radii } from '@/theme/tokens';
 
 import { SituationSectionCard } from '../components/situation/SituationSectionCard';
+import { SituationSectionSkeleton } from '../components/situation/SituationSectionSkeleton';
 import { useSituation } from '../hooks/useSituation';
 import { useSituationForm } from '../hooks/useSituationForm';
 import { SITUATION_SECTIONS } from '../planningRoutes';
@@ -38,7 +38,7 @@ export function SituationScreen(): ReactElement {
           <>
             <Skeleton width="80%" />
             {SITUATION_SECTIONS.map((section, index) => (
-              <Skeleton key={section} height={index === 0 ? 280 : 74} radius={radii.card} />
+              <SituationSectionSkeleton key={section} fieldCount={index === 0 ? 2 : 0} />
             ))}
           </>
         }

@@ -93,7 +93,7 @@ export function MultiplesCoachCard({ card }: FilingCardProps<'multiples'>): Reac
           value={formatAbbreviatedUsd(multiples.market_cap)}
         />
       </TileGrid>
-      <Text variant="label">What you pay for $1 of yearly</Text>
+      <Text variant="label">What you pay for each $1 a year</Text>
       <BarList
         color="primary"
         bars={ratios.map(({ basis, ratio }) => ({
