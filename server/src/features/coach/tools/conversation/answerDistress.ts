@@ -63,7 +63,7 @@ const DISTRESS_ANSWERS: Record<DistressKind, Omit<ToolResult, 'figures'>> = {
       "**This could be a scam, so don't send money, codes or passwords.** Guaranteed returns, pressure to act fast and fees to withdraw are the classic signs.\n\n" +
       'If you already paid, call your bank now, keep every message and report it. ' +
       'If someone has your logins or personal details, change your passwords and freeze your credit, which is free. ' +
-      "It happens to careful people and it isn't your fault. Ignore anyone who offers to get it back for a fee.",
+      "It happens to careful people and it isn't your fault. Ignore anyone who offers to get your money back for a fee.",
     cards: [
       {
         type: 'support',

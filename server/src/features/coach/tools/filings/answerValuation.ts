@@ -5,7 +5,7 @@ import { joinList, joinSentences } from '@keelson/core/formatting/text';
 import { MARKET_SYMBOL } from '@keelson/core/market/benchmarks';
 import type { Investor } from '@keelson/core/planning/investor';
 import { VALUATION_LABEL_PHRASES } from '@keelson/core/valuation/labels';
-import { compact, isEqual } from 'es-toolkit';
+import { compact, isEqual, partition } from 'es-toolkit';
 
 import type { RoutedQuestion, SuggestedQuestion } from '../../understanding/question';
 import { createTextResult, reportUnknownSymbols, requestPortfolioAccess } from '../commonResults';
@@ -139,7 +139,7 @@ function describeCompany(
 }
 
 function describeCompanies(valuations: Valuation[], question: Question): Answer {
-  if (question.topic === 'intrinsic_value') return summarizeLabels(valuations);
+  if (question.topic === 'intrinsic_value') return summarizeLabels(valuations, question);
   const answers = valuations.map((valuation) =>
     TOPIC_DESCRIBERS[question.topic](valuation, question),
   );
@@ -151,8 +151,10 @@ function describeCompanies(valuations: Valuation[], question: Question): Answer 
   };
 }
 
-function summarizeLabels(valuations: Valuation[]): Answer {
-  const clauses = VALUATION_LABELS.flatMap((label) => {
+function summarizeLabels(valuations: Valuation[], { text }: Question): Answer {
+  // The label that the question names comes first.
+  const labels = partition(VALUATION_LABELS, (label) => text.toLowerCase().includes(label)).flat();
+  const [firstClause, ...otherClauses] = labels.flatMap((label) => {
     const names = valuations
       .filter((entry) => entry.label === label)
       .map(({ name }) => escapeMarkdown(name));
@@ -160,8 +162,12 @@ function summarizeLabels(valuations: Valuation[]): Answer {
     if (label === 'not_computable') return `I have no figure for ${joinList(names, 'or')}`;
     return `${joinList(names)} ${names.length === 1 ? 'is' : 'are'} ${VALUATION_LABEL_PHRASES[label]}`;
   });
+  const summary = joinSentences(
+    `**On our estimate, ${firstClause}.**`,
+    ...otherClauses.map((clause) => `${clause}.`),
+  );
   return {
-    text: `**On our estimate, ${clauses.join('; ')}.**\n\nEach estimate projects the company’s free cash flow at its past growth, up to 15% a year, so fast growers often come out overvalued. Use it as a reason to look closer, not as a signal to buy or sell.`,
+    text: `${summary}\n\nEach estimate projects the company’s free cash flow at its past growth, up to 15% a year, so fast growers often come out overvalued. Use it as a reason to look closer, not as a signal to buy or sell.`,
     cards: [{ type: 'valuation_list', valuations }],
   };
 }

@@ -113,11 +113,12 @@ export function describeTrades(fund: FundQuarter, topic: Topic<'fund_activity'>)
   ]);
   const hasBothSides = sides.length > 1;
   // Naming one stock on each side keeps the lead of a full summary short.
-  const actions = sides.map(({ verb, trades }) =>
-    trades.length > 0
-      ? `${verb} shares of ${joinNames(trades.slice(0, hasBothSides ? 1 : undefined))}`
-      : `${verb} nothing`,
-  );
+  const actions = sides.map(({ verb, trades }) => {
+    if (trades.length === 0) return `${verb} nothing`;
+    return hasBothSides && trades.length > 1
+      ? `${verb} ${joinNames(trades.slice(0, 1))} the most`
+      : `${verb} shares of ${joinNames(trades)}`;
+  });
   return {
     facts: [
       {

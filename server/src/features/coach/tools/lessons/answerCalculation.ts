@@ -1,5 +1,7 @@
+import { formatAmount } from '@keelson/core/calculators/calculatorFormatting';
+import { formatExactPct } from '@keelson/core/formatting/numbers';
 import { joinList, joinSentences } from '@keelson/core/formatting/text';
-import { compact, difference, uniq } from 'es-toolkit';
+import { compact, difference, partition, uniq } from 'es-toolkit';
 
 import type { RoutedQuestion, SuggestedQuestion } from '../../understanding/question';
 import { createTextResult } from '../commonResults';
@@ -9,6 +11,7 @@ import { type Calculation, InvalidInputError } from './calculations/calculation'
 import { type CalculationStep, isSolvable, solveThread } from './calculations/calculationThread';
 import { compareOutcomes } from './calculations/compareOutcomes';
 import { asksAboutResult, describeBreakdown } from './calculations/describeBreakdown';
+import type { TypedNumber } from './calculations/reading/typedNumbers';
 import { loadInvestorSource } from './investorSource';
 import { createLessonCard } from './lessonReferences';
 import { createLessonQuestion } from './teaching/lessonResult';
@@ -92,13 +95,20 @@ function describeResult(
   const details = alternative
     ? comparison
     : joinSentences(comparison, reason, isCaveatNew && caveat);
-  const unusedFigures = step.listUnusedFigures();
+  const [backgroundNumbers, unexplainedNumbers] = partition(
+    step.listUnusedNumbers(),
+    ({ role }) => role !== undefined,
+  );
   const newAssumptions = difference(listAssumptions(step), listAssumptions(step.previous));
   return compact([
-    // An unused figure usually means that the question was misread, so the result is not the lead.
-    unusedFigures.length > 0
-      ? `**I'm not sure where to put your ${joinList(unusedFigures)}.** Here is the rest: ${answer} If that isn't what you meant, ask again with a word for each figure.`
-      : joinSentences(`**${joinSentences(answer, alternative?.answer)}**`, details),
+    // An unexplained number usually means that the question was misread, so the result is not the lead.
+    unexplainedNumbers.length > 0
+      ? `**I'm not sure where to put your ${describeNumbers(unexplainedNumbers)}.** Here is the rest: ${answer} If that isn't what you meant, ask again with a word for each figure.`
+      : joinSentences(
+          `**${joinSentences(answer, alternative?.answer)}**`,
+          details,
+          backgroundNumbers.length > 0 && `I left out your ${describeNumbers(backgroundNumbers)}.`,
+        ),
     newAssumptions.length > 0 &&
       joinSentences(
         `I assumed ${joinList(newAssumptions)}.`,
@@ -106,6 +116,16 @@ function describeResult(
         step.marketInputs?.warning ?? 'You can tell me other figures.',
       ),
   ]).join('\n\n');
+}
+
+/** `$5,000 of income and 3%` */
+function describeNumbers(numbers: TypedNumber[]): string {
+  return joinList(
+    numbers.map(({ unit, value, role }) => {
+      if (unit === 'pct') return formatExactPct(value);
+      return role ? `${formatAmount(value)} of ${role}` : formatAmount(value);
+    }),
+  );
 }
 
 /** Compares the two cases of "A vs B" with each other, and a follow-up with the answer before. */

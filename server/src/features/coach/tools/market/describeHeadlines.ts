@@ -3,7 +3,12 @@ import { orderBy, uniqBy } from 'es-toolkit';
 
 import type { ToolResult, Turn } from '../tool';
 import { listSecurityQuestions, MARKET_QUESTIONS } from './followUps';
-import { CARD_HEADLINE_COUNT, citeHeadline, listHeadlineSources } from './headlineParts';
+import {
+  CARD_HEADLINE_COUNT,
+  citeHeadline,
+  listHeadlineSources,
+  quoteHeadline,
+} from './headlineParts';
 import { getSessionPeriod } from './marketPeriods';
 import type { MarketRequest, Subject } from './marketRequest';
 import { buildPricedResult } from './marketResult';
@@ -65,7 +70,7 @@ export async function describeHeadlines(
   const citation = headline && citeHeadline(headline, status);
   const presence = eventName
     ? `${match ? 'A' : 'No'} recent headline on ${topic} mentions ${eventName}`
-    : `${asksForMore ? 'An earlier' : 'The latest'} headline on ${topic} is ${citation}`;
+    : `${asksForMore ? 'An earlier' : 'The latest'} headline on ${topic} is ${headline && quoteHeadline(headline)}`;
   const limitation = describeLimitation(
     question.text,
     eventName,

@@ -100,7 +100,7 @@ export async function describeHours({
       ...stateFacts(question, facts),
       !status.is_open && 'An ordinary order placed while it is closed waits for the next open.',
       nextClosure &&
-        `${askedDate ? 'After that, the' : 'The'} next market holiday is ${nextClosure.name}, on ${formatCalendarDate(nextClosure.date, 'weekdayMonthDay')}.`,
+        `The next market holiday${askedDate ? ` after ${formatCalendarDate(askedDate, 'monthDay')}` : ''} is ${nextClosure.name}, on ${formatCalendarDate(nextClosure.date, 'weekdayMonthDay')}.`,
     ),
     figures: [],
     cards: [buildHoursCard(askedDate ?? status.current_date, holidays)],

@@ -12,17 +12,19 @@ export const CARD_HEADLINE_COUNT = 3;
 
 const RECENT_DAY_COUNT = 30;
 
+export function quoteHeadline({ title }: Headline): string {
+  return `“${escapeMarkdown(title)}”`;
+}
+
 /** `“Title” (Publisher, 9:40 AM ET)` */
-export function citeHeadline(
-  { title, publisher, published_at }: Headline,
-  { current_date }: MarketStatus,
-): string {
+export function citeHeadline(headline: Headline, { current_date }: MarketStatus): string {
+  const { publisher, published_at } = headline;
   const date = getNewYorkDate(new Date(published_at));
   const isRecent = countDaysBetween(date, current_date) <= RECENT_DAY_COUNT;
   const time = isRecent
     ? formatEasternTime(published_at, current_date)
     : formatCalendarDate(date, 'monthDayYear');
-  return `“${escapeMarkdown(title)}” (${escapeMarkdown(publisher)}, ${time})`;
+  return `${quoteHeadline(headline)} (${escapeMarkdown(publisher)}, ${time})`;
 }
 
 export function listHeadlineSources(

@@ -1,5 +1,5 @@
 import { formatExactPct, formatExactUsd } from '@keelson/core/formatting/numbers';
-import { joinSentences } from '@keelson/core/formatting/text';
+import { joinList, joinSentences } from '@keelson/core/formatting/text';
 import type { Investor } from '@keelson/core/planning/investor';
 import { ASSUMED_APR_PCT } from '@keelson/core/planning/thresholds';
 import { describeFacts } from '@keelson/core/planning/typedFacts';
@@ -7,6 +7,7 @@ import { describeFacts } from '@keelson/core/planning/typedFacts';
 import type { RoutedQuestion } from '../../understanding/question';
 import { findLastRequest } from '../../understanding/routeSubjects';
 import type { ToolResult } from '../tool';
+import { classifyAmounts } from './mentions/amountRoles';
 import { listDebtRatesPct } from './mentions/debtMentions';
 import { convertThreadToUsd } from './mentions/foreignAmounts';
 import { estimateTakeHomePay } from './mentions/takeHomePay';
@@ -22,7 +23,14 @@ export async function answerPersonally<Question extends RoutedQuestion>(
 ): Promise<ToolResult> {
   const { question, context, currencyNote } = await convertThreadToUsd(typedQuestion, typedContext);
   const result = await answer(question, applyTakeHomePay(question, context));
-  const text = joinSentences(result.text, currencyNote);
+  const interpretations = classifyAmounts(question).flatMap(
+    ({ interpretation }) => interpretation ?? [],
+  );
+  const text = joinSentences(
+    result.text,
+    interpretations.length > 0 && `I assumed ${joinList(interpretations)}.`,
+    currencyNote,
+  );
   const sources = [...(await loadInvestorSources(context)), ...result.sources];
   return addFactOffer({ ...result, text, sources }, question, context.investor);
 }

@@ -14,6 +14,7 @@ import { classifyAmounts } from './mentions/amountRoles';
 import { extractRepaidDebts } from './mentions/debtMentions';
 import { findHorizonYears, findNamedGoal } from './mentions/goalMentions';
 import { findTypedRequest, sumDeductions } from './mentions/moneyRequest';
+import { hasUnpricedBills, isAboutReceivedMoney } from './mentions/receivedMoney';
 import { listRequestedAllocations } from './mentions/requestedAllocation';
 import { suggestAccountType } from './money/suggestAccountType';
 import { suggestAffordability } from './money/suggestAffordability';
@@ -95,10 +96,17 @@ const TOPICS_THAT_NEED_PAY: readonly Topic[] = [
 const RETIREMENT_SPENDING_PATTERN = /\b(?:to retire|(?:month|year) in retirement)\b/i;
 
 export async function answerSuggestion(
-  question: RoutedQuestion<'suggestion'>,
+  routedQuestion: RoutedQuestion<'suggestion'>,
   context: ToolContext,
 ): Promise<ToolResult> {
   const { investor } = context;
+  // "I got 1,000 but have bills" asks how to use that money, not how to raise it.
+  const plansReceivedMoney =
+    isAboutReceivedMoney(routedQuestion) &&
+    (routedQuestion.topic === 'raise_cash' || hasUnpricedBills(routedQuestion));
+  const question: RoutedQuestion<'suggestion'> = plansReceivedMoney
+    ? { ...routedQuestion, topic: 'invest_amount' }
+    : routedQuestion;
   if (!investor) return answerInGeneral(question, context);
   return answerPersonally(question, { ...context, investor }, answerTopic);
 }
@@ -138,7 +146,11 @@ function resolveTopic(
   { investor }: PlanningContext,
 ): Topic<'suggestion'> {
   const { topic, symbols } = question;
-  if (topic === 'invest_amount' && /\bwhat (?:should|do|can) (?:i|we) sell\b/i.test(question.text))
+  if (
+    topic === 'invest_amount' &&
+    /\bwhat (?:should|do|can) (?:i|we) sell\b/i.test(question.text) &&
+    !isAboutReceivedMoney(question)
+  )
     return 'raise_cash';
   const followsRebalancing = listQuestionChain(question).some(
     (link) => link.topic === 'rebalance' || link.topic === 'reduce_risk',

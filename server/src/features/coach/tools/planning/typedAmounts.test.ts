@@ -157,3 +157,40 @@ describe('the target of a projection', () => {
     expect(headline).toContain('your chance of reaching $3,000,000');
   });
 });
+
+describe('an amount that is not typed in full', () => {
+  it('is multiplied by the count before "each"', async () => {
+    const { text } = await answerRoutedThread(
+      server,
+      'suggestion affordability | i take home 6000 and spend 4000, can i afford daycare for 2 kids at 1500 each',
+    );
+    expect(text).toContain('No, $3,000 a month is more than you have left');
+  });
+
+  it('is hourly when it is a small raise', async () => {
+    const { text } = await answerRoutedThread(
+      server,
+      'suggestion invest_amount | I got a 2 dollar raise, what should I do with it',
+    );
+    // 2 × 40 × 52 ÷ 12
+    expect(text).toContain('$346.67 a month');
+  });
+});
+
+describe('money that the user has received', () => {
+  it('goes to pending bills instead of being raised by a sale', async () => {
+    const { text } = await answerRoutedThread(
+      server,
+      'suggestion raise_cash | I got 1000 but have bills coming up',
+    );
+    expect(text).toMatch(/^\*\*Pay your bills first/);
+  });
+
+  it('reduces the amount to raise', async () => {
+    const { text } = await answerRoutedThread(
+      server,
+      'suggestion raise_cash | i have 1000 but need 2500 for bills',
+    );
+    expect(text).toContain('$1,500');
+  });
+});

@@ -61,8 +61,8 @@ export type Solver = {
   cue: RegExp;
   /** Follow-up topics that modify this calculation instead of starting another. */
   absorbedTopics?: readonly CalculationTopic[];
-  /** Rewrites numbers whose meaning depends on one another, before they are assigned. */
-  rewriteNumbers?: (numbers: TypedNumber[]) => TypedNumber[];
+  /** Rewrites numbers whose meaning depends on one another or on the thread's `texts`, before they are assigned. */
+  rewriteNumbers?: (numbers: TypedNumber[], texts: string[]) => TypedNumber[];
   /** Reads inputs that `text` states without a number. An undefined value clears an earlier one. */
   readWording?: (text: string, earlierInputs: Inputs) => Inputs;
   /** Selects this solver's inputs from the `facts` of a different solver. */

@@ -8,9 +8,10 @@ import type { CalculationTopic, Solver } from './calculation';
 import { loadMarketInputs, type MarketInputs } from './marketInputs';
 import { readQuotedInputs } from './quotedInputs';
 import type { Inputs } from './reading/inputs';
-import { readTypedNumbers, type TypedNumber } from './reading/typedNumbers';
+import { isAmount, readTypedNumbers, type TypedNumber } from './reading/typedNumbers';
 import { MAX_FRAGMENT_WORD_COUNT, selectSolver } from './selectSolver';
 import { type CalculationState, type SolvedMessage, solveMessage } from './solveMessage';
+import { PRICE_LIMIT_PATTERN } from './solvers/debtInputs';
 import { debtSolver } from './solvers/debtSolver';
 import { doublingTimeSolver } from './solvers/doublingTimeSolver';
 import { feeDragSolver } from './solvers/feeDragSolver';
@@ -98,7 +99,12 @@ async function solveStep(
     hasAmount && /market_overview|quote|comparison/.test(referredTurn?.question.intent ?? '');
   const previous = isFollowUp && !startsFromMarket ? lastStep : null;
 
-  const solver = selectSolver(question.topic, text, previous?.state.solver);
+  const routedSolver = selectSolver(question.topic, text, previous?.state.solver);
+  // After "how much house can I afford?", "what about on 150k a year?" gives the pay.
+  const earlierTexts = referredTurn ? [referredTurn.question.text] : (previous?.state.texts ?? []);
+  const continuesPriceLimit =
+    PRICE_LIMIT_PATTERN.test(earlierTexts.join(' ')) && !routedSolver.cue.test(text);
+  const solver = continuesPriceLimit ? debtSolver : routedSolver;
   let state = carryState(previous?.state, solver, text, hasAmount);
   if (state.texts.length === 0 && interruption?.cards.some(isCashCard))
     state = { ...state, isAboutCash: true };
@@ -113,10 +119,6 @@ async function solveStep(
 
 function normalizeText(text: string): string {
   return text.toLowerCase().replace(/[‘’]/g, "'").replace(/\s+/g, ' ').trim();
-}
-
-function isAmount({ unit, value }: TypedNumber): boolean {
-  return unit === 'usd' || (unit === null && value >= 100);
 }
 
 /** A short message without an amount, such as "with a 1% fee?", cannot stand alone. */

@@ -3,16 +3,17 @@ import { isScalingRequest } from './reading/scaledInput';
 import {
   averageCostSolver,
   employerMatchSolver,
-  hourlyPaySolver,
   percentageSolver,
   priceToEarningsSolver,
 } from './solvers/arithmeticSolvers';
+import { PRICE_LIMIT_PATTERN } from './solvers/debtInputs';
 import { debtSolver } from './solvers/debtSolver';
 import { dividendIncomeSolver } from './solvers/dividendIncomeSolver';
 import { doublingTimeSolver } from './solvers/doublingTimeSolver';
 import { emergencyFundSolver } from './solvers/emergencyFundSolver';
 import { feeDragSolver } from './solvers/feeDragSolver';
 import { growthSolver } from './solvers/growthSolver';
+import { hourlyPaySolver } from './solvers/hourlyPaySolver';
 import { inflationSolver } from './solvers/inflationSolver';
 import { INITIAL_LOSS_SLOT } from './solvers/initialLoss';
 import { refinanceSolver } from './solvers/refinanceSolver';
@@ -55,6 +56,24 @@ export const MAX_FRAGMENT_WORD_COUNT = 5;
 const OVERRIDES: { topics: CalculationTopic[]; pattern: RegExp; solver: Solver }[] = [
   { topics: ['safe_withdrawal'], pattern: /(?:%|percent) of/, solver: withdrawalSolver },
   { topics: ['fee_drag'], pattern: /(?:%|percent) of/, solver: feeDragSolver },
+  { topics: ['safe_withdrawal'], pattern: /\b(?:bps|basis points)\b/, solver: feeDragSolver },
+  {
+    topics: ['emergency_fund'],
+    pattern: /(?:[2-9]\d\dk|\dm|million)\b.*\blast\b/,
+    solver: withdrawalSolver,
+  },
+  {
+    topics: ['savings_target', 'emergency_fund'],
+    pattern:
+      /\d.*\bwhat(?:'?s that| is that| (?:do|will) (?:i|we) have) in \d+ years\b(?!.*\bmonth)/,
+    solver: growthSolver,
+  },
+  { topics: SAVING_TOPICS, pattern: /\bturned \S+ into\b/, solver: percentageGainSolver },
+  {
+    topics: ['savings_target'],
+    pattern: /\bsav\w+ (?:an? )?\d+% (?:down|of)\b|% down\b.*\bin \d+ (?:years|months)\b/,
+    solver: savingsTargetSolver,
+  },
   {
     topics: SAVING_TOPICS,
     pattern: /\b(?:tak(?:e|ing) out|withdraw\w*) \$?\d/,
@@ -101,7 +120,7 @@ const OVERRIDES: { topics: CalculationTopic[]; pattern: RegExp; solver: Solver }
   {
     topics: SAVING_TOPICS,
     pattern:
-      /^(?!.*\binvest).*\b(?:mortgage|loan|owe|borrow\w*|financing|year fixed|\d+[k%]? down(?! (?:in|by|payment))|trade[ -]?in|pay(?:ing)? off|how much (?:house|home|car))\b/,
+      /^(?!.*\binvest).*\b(?:mortgage|loan|owe|borrow\w*|financing|year fixed|\d+[k%]? down(?! (?:in|by|payment))|trade[ -]?in|pay(?:ing)? off|to clear(?=.*%)|years left on)\b/,
     solver: debtSolver,
   },
   {
@@ -125,6 +144,7 @@ export function selectSolver(
 ): Solver {
   if (previousSolver && (previousSolver.absorbedTopics?.includes(topic) || isScalingRequest(text)))
     return previousSolver;
+  if (PRICE_LIMIT_PATTERN.test(text)) return debtSolver;
   const override = OVERRIDES.find(
     ({ topics, pattern }) => topics.includes(topic) && pattern.test(text),
   );

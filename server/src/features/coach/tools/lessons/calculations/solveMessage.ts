@@ -1,5 +1,3 @@
-import { formatAmount } from '@keelson/core/calculators/calculatorFormatting';
-import { formatExactPct } from '@keelson/core/formatting/numbers';
 import { isEqual, omit } from 'es-toolkit';
 
 import type { ToolContext } from '../../tool';
@@ -7,7 +5,8 @@ import type { InvestorDataKind } from '../investorSource';
 import { type Calculation, InvalidInputError, type Solver } from './calculation';
 import { splitAlternatives } from './reading/alternatives';
 import { assignNumbers } from './reading/assignNumbers';
-import type { InputCadences, Inputs } from './reading/inputs';
+import { deriveWeeklyPay } from './reading/derivedAmounts';
+import { type InputCadences, type Inputs, SALARY_SLOT } from './reading/inputs';
 import { readScaledInput } from './reading/scaledInput';
 import { resolveYears } from './reading/timeInputs';
 import { readTypedNumbers, type TypedNumber } from './reading/typedNumbers';
@@ -36,8 +35,8 @@ type Solution = {
 export type SolvedMessage = Solution & {
   /** The second case of "A vs B". */
   alternative?: Calculation | InvalidInputError;
-  /** The formatted amounts and rates of the message that do not affect `result`. */
-  listUnusedFigures: () => string[];
+  /** The amounts and rates of the message that do not affect `result`. */
+  listUnusedNumbers: () => TypedNumber[];
 };
 
 type SolverContext = Pick<ToolContext, 'investor' | 'now'>;
@@ -49,12 +48,16 @@ export function solveMessage(
   context: SolverContext,
 ): SolvedMessage {
   const { solver } = state;
-  const typedNumbers = readTypedNumbers(text, context.now);
+  const messageNumbers = readTypedNumbers(text, context.now);
+  const needsMonthlyPay = solver.slots.includes(SALARY_SLOT);
+  const typedNumbers = needsMonthlyPay ? deriveWeeklyPay(messageNumbers) : messageNumbers;
   // The fee calculation compares two rates by itself.
   const [numbers, alternativeNumbers] =
     solver === feeDragSolver
       ? [typedNumbers]
-      : splitAlternatives(solver.rewriteNumbers?.(typedNumbers) ?? typedNumbers);
+      : splitAlternatives(
+          solver.rewriteNumbers?.(typedNumbers, [...state.texts, text]) ?? typedNumbers,
+        );
   const solveWith = (variant: TypedNumber[]): Solution =>
     solveNumbers(variant, text, state, context);
   const solution = solveWith(numbers);
@@ -67,6 +70,7 @@ export function solveMessage(
     const changed = solveWith(numbers.with(index, { ...number, value: number.value * 1.5 + 1 }));
     // Beside another amount, a salary is often background.
     const isSalary =
+      !number.role &&
       numbers.some((other) => other !== number && other.value >= 100) &&
       changed.state.inputs.monthlySalary !== solution.state.inputs.monthlySalary;
     return (
@@ -77,10 +81,7 @@ export function solveMessage(
   return {
     ...solution,
     alternative: alternativeNumbers && solveWith(alternativeNumbers).result,
-    listUnusedFigures: () =>
-      numbers
-        .filter(isUnused)
-        .map(({ unit, value }) => (unit === 'pct' ? formatExactPct(value) : formatAmount(value))),
+    listUnusedNumbers: () => numbers.filter(isUnused),
   };
 }
 
@@ -118,7 +119,7 @@ function solveNumbers(
     texts: [...earlier.texts, text],
   };
 
-  const assumptions: Assumption[] = [];
+  const assumptions: Assumption[] = typed.interpretations.map((description) => ({ description }));
   try {
     const result = solver.solve({
       ...state,

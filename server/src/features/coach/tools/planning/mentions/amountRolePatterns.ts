@@ -81,6 +81,10 @@ const TRADE_PATTERNS: RolePatterns = [
   ],
 ];
 
+/** Money that the user holds, unlike "I have a $1,000 bill". */
+export const RECEIVED_MONEY_PATTERN =
+  /\b(?:got|have|received|inherited|won) #(?:$| (?:from|back|bonus|refund|cash|spare|extra)\b)/;
+
 /** These take precedence over `ROLE_PATTERNS`. */
 export const ROLE_PATTERNS_BY_TOPIC: Partial<Record<Topic, RolePatterns>> = {
   buy_security: TRADE_PATTERNS,
@@ -88,6 +92,10 @@ export const ROLE_PATTERNS_BY_TOPIC: Partial<Record<Topic, RolePatterns>> = {
   sale_tax: TRADE_PATTERNS,
   stress_loss: TRADE_PATTERNS,
   retirement_income: [['subject', /\bafford #/]],
+  raise_cash: [
+    ['deduction', RECEIVED_MONEY_PATTERN],
+    ['subject', /# (?:(?:in|of) )?bills\b|\bbills(?: are| of)? #/],
+  ],
   affordability: [
     ['income', /(?<!(?:live|retire) )\bon #(?:$| (?:income|pay|can|could|is)\b)/],
     ['deduction', /# trade[ -]?in\b/],

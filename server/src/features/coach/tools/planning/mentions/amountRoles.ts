@@ -1,5 +1,6 @@
 import type { AmountMention, RoutedQuestion } from '../../../understanding/question';
 import type { Topic } from '../../../understanding/topics';
+import { findTotalAmount } from './amountMultiples';
 import { predictAmountRole, type PredictedRole } from './amountRoleModel';
 import { ROLE_PATTERNS, ROLE_PATTERNS_BY_TOPIC, ROLES_BY_SUBJECT } from './amountRolePatterns';
 import { readBareNumber } from './bareNumbers';
@@ -20,7 +21,11 @@ export type AmountRole =
   | 'partner_income'
   | 'share_price';
 
-export type ClassifiedAmount = AmountMention & { role: AmountRole };
+export type ClassifiedAmount = AmountMention & {
+  role: AmountRole;
+  /** How `value` was derived from the typed number. It completes "I assumed …". */
+  interpretation?: string;
+};
 
 const INCOME_ROLES: readonly AmountRole[] = ['income', 'partner_income'];
 const NON_RECURRING_ROLES: readonly AmountRole[] = ['goal_target', 'savings', 'share_price'];
@@ -48,7 +53,11 @@ export function classifyAmounts(question: RoutedQuestion): ClassifiedAmount[] {
       (question.amounts.length === 1
         ? !INCOME_ROLES.includes(role)
         : PRICE_ROLES.includes(role) && amount.value >= MIN_PRICE);
-    return readBareNumber({ ...amount, role: isPrice ? 'subject' : role }, question);
+    const totalAmount = findTotalAmount(amount, question.text);
+    return readBareNumber(
+      { ...amount, ...totalAmount, role: isPrice ? 'subject' : role },
+      question,
+    );
   });
   return relateAmounts(amounts, question);
 }

@@ -102,7 +102,7 @@ function findTypedCost(question: RoutedQuestion): MoneyRequest | undefined {
   if (!price) return undefined;
   const context = prices.length > 1 ? getMentionPhrase(price) : question.text;
   const request = convertToRequest(price);
-  return /(?<!down )\b(?:payment|rent)\b/i.test(context)
+  return /(?<!down )\b(?:payment|rent|daycare|childcare)\b/i.test(context)
     ? { ...request, cadence: 'monthly' }
     : request;
 }

@@ -5,6 +5,8 @@ import type { AmountMention } from '../../../understanding/question';
 /** In "I spend 48k", an amount this large with no stated period is yearly rather than monthly. */
 export const MIN_IMPLIED_YEARLY_AMOUNT = 20_000;
 
+export const FULL_TIME_WEEKLY_HOURS = 40;
+
 const PAYMENTS_PER_YEAR: Record<AmountMention['cadence'], number> = {
   once: 12,
   daily: 365,

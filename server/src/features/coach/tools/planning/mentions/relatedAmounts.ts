@@ -1,11 +1,15 @@
+import { formatExactUsd } from '@keelson/core/formatting/numbers';
+
 import type { RoutedQuestion } from '../../../understanding/question';
 import type { Topic } from '../../../understanding/topics';
 import type { AmountRole, ClassifiedAmount } from './amountRoles';
 import { getMentionPhrase } from './mentionPhrase';
-import { convertToMonthlyIncome } from './monthlyAmounts';
+import { convertToMonthlyIncome, FULL_TIME_WEEKLY_HOURS } from './monthlyAmounts';
 
 /** From this amount up, a raise with no stated period is yearly rather than monthly. */
 const MIN_YEARLY_RAISE = 1000;
+/** Up to this amount, it is hourly. */
+const MAX_HOURLY_RAISE = 20;
 
 const NEW_MONEY_TOPICS: readonly Topic[] = [
   'invest_amount',
@@ -14,10 +18,16 @@ const NEW_MONEY_TOPICS: readonly Topic[] = [
   'situation_update',
 ];
 const DIVISIBLE_ROLES: readonly AmountRole[] = ['subject', 'savings'];
-const DEDUCTIBLE_ROLES: readonly AmountRole[] = [...DIVISIBLE_ROLES, 'goal_target', 'irrelevant'];
+const DEDUCTIBLE_ROLES: readonly AmountRole[] = [
+  ...DIVISIBLE_ROLES,
+  'goal_target',
+  'expenses',
+  'irrelevant',
+];
 
-const RAISE_PATTERN = /# (?:pay )?raise\b|\braise of #/;
-const DEDUCTION_PATTERN = /\b(?:need|keep|hold back|set aside|reserve) #|# (?:\w+ )?bill\b/;
+const RAISE_PATTERN = /# (?:dollar |cent )?(?:(?:per )?hour )?(?:pay )?raise\b|\braise of #/;
+const DEDUCTION_PATTERN =
+  /\b(?:need|keep|hold back|set aside|reserve) #|# (?:\w+ )?bill\b|# (?:in|of) bills (?:due|to pay|coming)/;
 
 /** Corrects the roles of the amounts that describe new money only in relation to something else. */
 export function relateAmounts(
@@ -54,8 +64,20 @@ function readPayChange(
 /** "A 5k raise" recurs, although it states no period. */
 function readRaise(amount: ClassifiedAmount): ClassifiedAmount {
   if (amount.cadence !== 'once' || !RAISE_PATTERN.test(getMentionPhrase(amount))) return amount;
-  const cadence = amount.value >= MIN_YEARLY_RAISE ? 'yearly' : 'monthly';
-  return { ...amount, role: 'subject', cadence };
+  const value = amount.followingText.startsWith('cent') ? amount.value / 100 : amount.value;
+  const raise = `a raise of ${formatExactUsd(value)}`;
+  if (value <= MAX_HOURLY_RAISE) {
+    return {
+      ...amount,
+      role: 'subject',
+      value: value * FULL_TIME_WEEKLY_HOURS,
+      cadence: 'weekly',
+      interpretation: `${raise} an hour for ${FULL_TIME_WEEKLY_HOURS} hours a week, before tax`,
+    };
+  }
+  return value >= MIN_YEARLY_RAISE
+    ? { ...amount, role: 'subject', cadence: 'yearly', interpretation: `${raise} a year` }
+    : { ...amount, role: 'subject', cadence: 'monthly', interpretation: `${raise} a month` };
 }
 
 /** "I have 15k but need 5k for taxes". With a date, the smaller amount is a goal instead. */

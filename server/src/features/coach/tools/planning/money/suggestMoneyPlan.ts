@@ -24,6 +24,7 @@ import {
   parseMoneyRequest,
   sumDeductions,
 } from '../mentions/moneyRequest';
+import { hasUnpricedBills } from '../mentions/receivedMoney';
 import { applyFacts, asksAboutSavings } from '../mentions/threadFacts';
 import type { PlanningContext } from '../planningContext';
 import { SHARE_COUNT_QUESTION_PATTERN } from '../wording/askedDetails';
@@ -172,6 +173,8 @@ function describeHeadline(
   if (BEREAVEMENT_PATTERN.test(text)) {
     return `I’m sorry for your loss. There is no rush: insured savings will do for now. When you are ready, ${lowerFirst(headline)}`;
   }
+  if (request.origin === 'question' && hasUnpricedBills(question))
+    return `Pay your bills first. If they are already covered, ${lowerFirst(headline)}`;
   if (!READINESS_PATTERN.test(text)) return headline;
   return `${listCashPayments(plan).length > 0 ? 'Not quite yet.' : 'Yes.'} ${headline}`;
 }

@@ -1,7 +1,7 @@
 import type { GoalProjection } from '@keelson/core/api/planning';
 import { formatMonthCount } from '@keelson/core/calculators/calculatorFormatting';
 import { formatApproximateUsd, formatExactUsd } from '@keelson/core/formatting/numbers';
-import { joinList, type OptionalSentence } from '@keelson/core/formatting/text';
+import { joinList, joinSentences, type OptionalSentence } from '@keelson/core/formatting/text';
 import { fundGoals, projectGoal } from '@keelson/core/planning/goalProjection';
 import type { Investor } from '@keelson/core/planning/investor';
 import {
@@ -19,6 +19,8 @@ import type { ProjectionInputs } from './projectionInputs';
 const NOTABLE_DELAY_MONTHS = 4;
 /** Within this factor of the required contribution, a few dollars can move the probability a lot. */
 const MARGINAL_CONTRIBUTION_FACTOR = 1.05;
+/** Outcomes are narrow when the 90th percentile is within this factor of the 10th. */
+const NARROW_OUTCOME_FACTOR = 1.15;
 
 const PAY_PERIODS: [pattern: RegExp, period: string, paymentsPerYear: number][] = [
   [/\b(?:paycheck|two weeks|biweekly)\b/i, 'every two weeks', 26],
@@ -149,7 +151,23 @@ export function describeChangedOutcome(
     scenario.monthly_contribution === baseline.scenario.monthly_contribution
       ? 'You'
       : `At ${formatExactUsd(scenario.monthly_contribution)} a month, you`;
-  return `${subject} would typically end with about ${formatApproximateUsd(Math.abs(change))} ${change < 0 ? 'less' : 'more'}.`;
+  return joinSentences(
+    `${subject} would typically end with about ${formatApproximateUsd(Math.abs(change))} ${change < 0 ? 'less' : 'more'}.`,
+    describeSensitivity(baseline),
+  );
+}
+
+/** With narrow outcomes around the target, a few dollars a month move the probability a lot. */
+function describeSensitivity({ scenario, target_amount }: GoalProjection): OptionalSentence {
+  const lowOutcome = getFinalValue(scenario.percentile10);
+  const highOutcome = getFinalValue(scenario.percentile90);
+  const target = Number(target_amount);
+  return (
+    lowOutcome <= target &&
+    target <= highOutcome &&
+    highOutcome <= NARROW_OUTCOME_FACTOR * lowOutcome &&
+    'Your steady mix lands very near the goal, so small changes move the chance a lot.'
+  );
 }
 
 export function describeDelay({ scenario: { delay_months } }: GoalProjection): OptionalSentence {

@@ -13,7 +13,7 @@ import type { Sale } from '@keelson/core/planning/sales';
 import type { RoutedQuestion } from '../../../understanding/question';
 import type { ToolResult } from '../../tool';
 import { FOLLOW_UPS } from '../followUps';
-import { findTypedRequest } from '../mentions/moneyRequest';
+import { findTypedRequest, sumDeductions } from '../mentions/moneyRequest';
 import { buildPlanResult, type PlanWording } from '../money/planResult';
 import { buildEmergencyFundResult } from '../money/suggestEmergencyFund';
 import { continuesTopic, listQuestionChain, type PlanningContext } from '../planningContext';
@@ -36,6 +36,7 @@ export function suggestWithdrawal(
   const cashAmount = Decimal.min(calculateExcessSavings(situation, monthCount), typedAmount ?? 0);
   const sales = planWithdrawal(investor, amount.minus(cashAmount));
   const shortfall = amount.minus(cashAmount).minus(portfolio.total_value);
+  const heldAmount = sumDeductions(question);
 
   const wording: PlanWording = {
     headline: shortfall.gt(0)
@@ -63,6 +64,7 @@ export function suggestWithdrawal(
     ],
     notes: [
       describeTaxableGain(sales),
+      heldAmount > 0 && `That is after using the ${formatExactUsd(heldAmount)} you have.`,
       !typedAmount && `The ${formatExactUsd(amount)} is only an example.`,
     ],
   };

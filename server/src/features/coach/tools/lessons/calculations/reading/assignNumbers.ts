@@ -1,12 +1,18 @@
+import { formatAmount } from '@keelson/core/calculators/calculatorFormatting';
 import { MONTHS_PER_YEAR } from '@keelson/core/math/timeUnits';
 import { clamp, sortBy, uniq } from 'es-toolkit';
 
-import { MIN_IMPLIED_YEARLY_AMOUNT } from '../../../planning/mentions/monthlyAmounts';
-import { convertToMonthly, type RecurringCadence } from './cadences';
-import type { InputCadences, Inputs, InputSlot, Unit } from './inputs';
+import { convertToMonthly, inferCadence, type RecurringCadence } from './cadences';
+import type { InputCadences, InputName, Inputs, InputSlot, Unit } from './inputs';
+import type { StatedRole } from './statedRoles';
 import type { TypedNumber } from './typedNumbers';
 
 type TypedInputs = { inputs: Inputs; cadences: InputCadences };
+
+type Assignment = TypedInputs & {
+  /** How the ambiguous numbers were read. Each completes "I assumed …". */
+  interpretations: string[];
+};
 
 /** One reading of `number` as the value of `slot`. */
 type Candidate = {
@@ -28,9 +34,27 @@ const DEFAULT_RANGES: Record<Unit, readonly [number, number]> = {
 };
 const DEFAULT_MONTHLY_RANGE = [20, 40_000] as const;
 
+const SAVING_INPUTS: InputName[] = ['amount', 'monthlyAmount'];
+
+/** The inputs that an amount of each role cannot be. */
+const CONFLICTING_INPUTS: Record<StatedRole, InputName[]> = {
+  income: [
+    ...SAVING_INPUTS,
+    'targetAmount',
+    'monthlyExpenses',
+    'monthlyIncome',
+    'debtAmount',
+    'payment',
+  ],
+  spending: [...SAVING_INPUTS, 'debtAmount', 'payment'],
+  debt: [...SAVING_INPUTS, 'targetAmount', 'monthlyExpenses'],
+  'loan payments': SAVING_INPUTS,
+  savings: ['monthlyAmount', 'monthlyExpenses', 'monthlyIncome', 'payment'],
+};
+
 /** A rate of this kind never replaces a return or a yield. */
 const OTHER_RATE_PATTERN =
-  /# (?:tax(?:es)?|raises?)\b|\b(?:cut|down|up|raised?|increas\w+)(?: it)? by #/;
+  /# (?:tax(?:es)?|raises?)\b|\b(?:cut|down|up|raised?|increas\w+)(?: it)? by #|\b(?:month|week) (?:increasing|rising) #/;
 
 /** A candidate's score is the sum of the weights that apply to it. */
 const WEIGHTS = {
@@ -58,26 +82,35 @@ export function assignNumbers(
   numbers: readonly TypedNumber[],
   slots: readonly InputSlot[],
   earlier: TypedInputs,
-): TypedInputs {
+): Assignment {
   const candidates = slots
     .flatMap((slot) => numbers.flatMap((number) => listCandidates(number, slot, earlier)))
     .filter((candidate) => isAdmissible(candidate, earlier.inputs));
 
   const { inputs, cadences }: TypedInputs = { inputs: {}, cadences: {} };
+  const interpretations: string[] = [];
   const assignedNumbers = new Set<TypedNumber>();
   for (const candidate of sortBy(candidates, [(entry) => -scoreCandidate(entry, earlier)])) {
     const { number, slot, value, cadence } = candidate;
     const isFilled = inputs[slot.name] !== undefined;
-    const isAddend = slot.isSummed && (number.cadence !== undefined || isCued(candidate));
-    if (assignedNumbers.has(number) || (isFilled && !isAddend)) continue;
+    if (assignedNumbers.has(number) || (isFilled && !isAddend(candidate))) continue;
 
     const earlierValue = slot.isSummed && number.isIncrement ? earlier.inputs[slot.name] : 0;
     const baseValue = inputs[slot.name] ?? earlierValue ?? 0;
     inputs[slot.name] = baseValue + value;
     if (cadence) cadences[slot.name] = baseValue === 0 ? cadence : 'monthly';
     assignedNumbers.add(number);
+    if (number.interpretation) interpretations.push(number.interpretation);
+    if (isFilled && slot.unit === 'usd' && !(slot.isSummed && slot.cue?.test(number.phrase)))
+      interpretations.push(`that the ${formatAmount(number.value)} adds to the total`);
   }
-  return { inputs, cadences };
+  return { inputs, cadences, interpretations };
+}
+
+function isAddend(candidate: Candidate): boolean {
+  const { number, slot } = candidate;
+  if (slot.isSummed) return number.cadence !== undefined || isCued(candidate);
+  return matchesAddendCue(candidate);
 }
 
 function listCandidates(number: TypedNumber, slot: InputSlot, earlier: TypedInputs): Candidate[] {
@@ -113,7 +146,7 @@ function listMonthlyCandidates(
   candidate: Candidate,
   earlierCadence: RecurringCadence | undefined,
 ): Candidate[] {
-  const impliedCadence = candidate.value >= MIN_IMPLIED_YEARLY_AMOUNT ? 'yearly' : 'monthly';
+  const impliedCadence = inferCadence(candidate.value);
   const cadences: RecurringCadence[] = candidate.number.cadence
     ? [candidate.number.cadence]
     : uniq([earlierCadence ?? impliedCadence, impliedCadence]);
@@ -127,6 +160,7 @@ function listMonthlyCandidates(
 
 function isAdmissible(candidate: Candidate, earlierInputs: Inputs): boolean {
   const { number, slot, isRescaled } = candidate;
+  if (number.role && CONFLICTING_INPUTS[number.role].includes(slot.name)) return false;
   const hasEvidence = isCued(candidate) || scoreProximity(candidate, earlierInputs) > 0;
   if (OTHER_RATE_PATTERN.test(number.phrase) && number.unit === 'pct' && !number.rateChangeSign)
     return isCued(candidate);
@@ -165,8 +199,12 @@ function scoreProximity({ slot, value }: Candidate, earlierInputs: Inputs): numb
   return clamp(WEIGHTS.proximity - logDistance, -WEIGHTS.proximity, WEIGHTS.proximity);
 }
 
-function isCued({ number, slot }: Candidate): boolean {
-  return slot.cue?.test(number.phrase) ?? false;
+function isCued(candidate: Candidate): boolean {
+  return Boolean(candidate.slot.cue?.test(candidate.number.phrase)) || matchesAddendCue(candidate);
+}
+
+function matchesAddendCue({ number, slot }: Candidate): boolean {
+  return slot.addendCue?.test(number.phrase) ?? false;
 }
 
 function isInRange({ slot, value }: Candidate): boolean {

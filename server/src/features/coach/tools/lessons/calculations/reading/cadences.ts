@@ -1,9 +1,11 @@
 import { formatAmount } from '@keelson/core/calculators/calculatorFormatting';
 import { MONTHS_PER_YEAR } from '@keelson/core/math/timeUnits';
 
+import { MIN_IMPLIED_YEARLY_AMOUNT } from '../../../planning/mentions/monthlyAmounts';
+
 export type RecurringCadence = keyof typeof CADENCES;
 
-/** Biweekly comes first, since its pattern overlaps that of weekly. */
+/** Biweekly precedes weekly and semiannual precedes yearly, since their patterns overlap. */
 const CADENCES = {
   biweekly: {
     periodsPerYear: 26,
@@ -13,10 +15,20 @@ const CADENCES = {
   daily: { periodsPerYear: 365, phrase: 'a day', pattern: createPattern('day', 'daily') },
   weekly: { periodsPerYear: 52, phrase: 'a week', pattern: createPattern('week', 'weekly') },
   monthly: { periodsPerYear: 12, phrase: 'a month', pattern: createPattern('month', 'monthly') },
+  bimonthly: {
+    periodsPerYear: 6,
+    phrase: 'every two months',
+    pattern: /\bevery (?:2|two|other) months?/,
+  },
   quarterly: {
     periodsPerYear: 4,
     phrase: 'a quarter',
-    pattern: createPattern('quarter', 'quarterly'),
+    pattern: createPattern('quarter', 'quarterly|every (?:3|three) months'),
+  },
+  semiannual: {
+    periodsPerYear: 2,
+    phrase: 'twice a year',
+    pattern: /\b(?:every (?:6|six) months|twice (?:a|per) year)/,
   },
   yearly: {
     periodsPerYear: 1,
@@ -38,6 +50,17 @@ export function findNamedCadence(...texts: string[]): RecurringCadence | undefin
   return texts
     .map((text) => cadences.find((cadence) => CADENCES[cadence].pattern.test(text)))
     .findLast(Boolean);
+}
+
+/** The cadence that `text` starts with. */
+export function findLeadingCadence(text: string): RecurringCadence | undefined {
+  const cadences = Object.keys(CADENCES) as RecurringCadence[];
+  return cadences.find((cadence) => text.search(CADENCES[cadence].pattern) === 0);
+}
+
+/** The cadence of pay or spending that states none. */
+export function inferCadence(amount: number): RecurringCadence {
+  return amount >= MIN_IMPLIED_YEARLY_AMOUNT ? 'yearly' : 'monthly';
 }
 
 export function convertToMonthly(amount: number, cadence: RecurringCadence): number {

@@ -1,4 +1,5 @@
 import type { RecurringCadence } from './cadences';
+import { PARTNER_SALARY_PATTERN, SALARY_PATTERN } from './statedRoles';
 
 /** Solvers share these names, so that one calculation can continue from another. */
 export type InputName =
@@ -21,7 +22,9 @@ export type InputName =
   | 'endAge'
   // Pay and spending
   | 'monthlySalary'
+  | 'monthlyPartnerSalary'
   | 'hourlyPay'
+  | 'hourlyRaise'
   | 'weeklyHours'
   | 'contributionPct'
   | 'matchPct'
@@ -81,6 +84,8 @@ export type InputSlot = {
   isRequired?: boolean;
   /** Whether several numbers, and increments such as "plus 300", are added together. */
   isSummed?: boolean;
+  /** Like `cue`, and a number that matches is added to the slot's other number. */
+  addendCue?: RegExp;
   /** Whether "1% lower" changes the earlier rate by that much. */
   isAdjustable?: boolean;
   /** Whether "$3,400 a month" is read as $3,400. */
@@ -92,6 +97,17 @@ export const SALARY_SLOT: InputSlot = {
   unit: 'usd',
   isMonthly: true,
   range: [800, 200_000],
-  cue: /(?<!\b(?:will|would|do|can) )\b(?:i|we) (?:make|earn) #|\b(?:making|earning|(?:salary|income)(?: is| of)?|afford on) #|# (?:salary|income|paycheck)\b/,
+  cue: SALARY_PATTERN,
   isCueRequired: true,
 };
+
+/** The partner's slot comes first, since "my wife's salary is" matches both cues. */
+export const HOUSEHOLD_PAY_SLOTS: readonly InputSlot[] = [
+  { ...SALARY_SLOT, name: 'monthlyPartnerSalary', cue: PARTNER_SALARY_PATTERN },
+  SALARY_SLOT,
+];
+
+/** Dollars a month; 0 when no pay was typed. */
+export function sumHouseholdPay({ monthlySalary = 0, monthlyPartnerSalary = 0 }: Inputs): number {
+  return monthlySalary + monthlyPartnerSalary;
+}

@@ -55,7 +55,11 @@ export function resolveYears(
 ): number | undefined {
   const { years, addedYears = 0, removedYears = 0 } = latestInputs;
   if (addedYears + removedYears > 0)
-    return Math.abs((years ?? earlierFacts.years ?? 0) + addedYears - removedYears);
+    return Math.abs(
+      (years ?? latestInputs.contributionYears ?? earlierFacts.years ?? 0) +
+        addedYears -
+        removedYears,
+    );
   if (years !== undefined || (latestInputs.currentAge ?? latestInputs.endAge) === undefined)
     return years;
   const { currentAge = investorAge, endAge } = { ...earlierFacts, ...latestInputs };

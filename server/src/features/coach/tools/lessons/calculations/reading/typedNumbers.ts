@@ -1,17 +1,22 @@
+import { formatAmount } from '@keelson/core/calculators/calculatorFormatting';
 import { MONTHS_PER_YEAR } from '@keelson/core/math/timeUnits';
-import { sortBy } from 'es-toolkit';
+import { sortBy, sumBy } from 'es-toolkit';
 
 import { type Figure, findFigures } from '../../../../understanding/parsing/figures';
 import { convertNumberWords } from '../../../../understanding/parsing/numberWords';
 import type { Span } from '../../../../understanding/parsing/tokens';
+import { findTotalAmount, ITEM_COUNT_PATTERN } from '../../../planning/mentions/amountMultiples';
 import { getMentionPhrase } from '../../../planning/mentions/mentionPhrase';
-import type { RecurringCadence } from './cadences';
+import { findLeadingCadence, type RecurringCadence } from './cadences';
 import type { Unit } from './inputs';
+import { findStatedRole, type StatedRole } from './statedRoles';
 
 /** A number of a message, before it is assigned to an input. */
 export type TypedNumber = Reading & {
   /** The words around the number, with `#` in its place. */
   phrase: string;
+  /** Absent for a message's only amount, which is the subject of the calculation in any case. */
+  role?: StatedRole;
   /** Whether it adds to an earlier figure, as in "plus 300". */
   isIncrement: boolean;
   /** −1 for "drops by 1%" and 1 for "1% higher"; 0 when it does not change an earlier rate. */
@@ -27,11 +32,14 @@ type Reading = {
   /** False when `unit` is inferred from the words nearby, as for "at 7". */
   isUnitStated: boolean;
   cadence?: RecurringCadence;
+  /** How `value` was derived from the typed number. It completes "I assumed …". */
+  interpretation?: string;
 };
 
 /** Names and counts of things, whose numbers measure no input. */
 const NON_FIGURE_PATTERN =
-  /\bs ?(?:&|and|n)? ?p ?500|\b(?:nasdaq|russell)[ -]?\d{3,4}\b|\b12b-1|\b72 (?:divided by|over)|\b\d (?:of us|cards|kids|adults|people|funds|loans|thirds?)\b/g;
+  /\bs ?(?:&|and|n)? ?p ?500|\b(?:nasdaq|russell)[ -]?\d{3,4}\b|\b12b-1|\b72 (?:divided by|over)|\b\d thirds?\b|\b(?:score|fico)(?: is| of)? \d{3}\b|\b\d{3} (?:credit score|fico)/g;
+const ITEM_COUNTS_PATTERN = new RegExp(ITEM_COUNT_PATTERN, 'g');
 /** The numbers below 10 that `findFigures` omits for lack of a unit. */
 const SMALL_NUMBER_PATTERN = /(?<![\w.$/-]|every )(?:\d(?:\.\d+)?|\.\d+)(?![\w/]|\.\d)/g;
 const MONTH_NAMES = 'jan feb mar apr may jun jul aug sep oct nov dec'.split(' ');
@@ -49,7 +57,7 @@ const MAX_RATE_CHANGE_PCT = 3;
 
 /** In "the interest on $5,000 a month", the cadence belongs to the result. */
 const BALANCE_PATTERN =
-  /\b(?:pay|pays|earn|interest|yield|dividends) on #|\b(?:pull|take|withdraw|draw|get|make|income|dividends)(?: out)? (?:from|off|out of) #/;
+  /\b(?:pay|pays|earn|interest|yield|dividends|bps|points) on #|\b(?:pull|take|withdraw|draw|get|make|income|dividends)(?: out)? (?:from|off|out of) #/;
 /** So it does when a verb comes first, as in "what would $23,000 cost per month". */
 const RESULT_CADENCE_PATTERN =
   /^(?: (?:of|in) \w+| loan| car| mortgage)? (?:cost|run|be|generate|bring|yield|produce|support)\b/;
@@ -58,19 +66,24 @@ const MAX_RECURRING_AMOUNT = { yearly: 400_000, other: 40_000 };
 
 /** Finds the numbers of lower-case `message`, in order. */
 export function readTypedNumbers(message: string, now: Date): TypedNumber[] {
-  const text = convertNumberWords(message.replace(/\b(?:a )?half (?:a )?percent/, '0.5%')).replace(
-    NON_FIGURE_PATTERN,
-    '',
-  );
-  const figures = findFigures(text).map((figure) => ({
-    ...figure,
-    ...readFigure(figure, text, now),
-  }));
+  const text = convertNumberWords(message.replace(/\b(?:a )?half (?:a )?percent/, '0.5%'))
+    .replace(NON_FIGURE_PATTERN, '')
+    .replace(ITEM_COUNTS_PATTERN, '');
+  const allFigures = findFigures(text);
+  const figures = allFigures
+    .filter((figure) => !isRedundant(figure, allFigures))
+    .map((figure) => ({
+      ...figure,
+      ...readFigure(figure, text, now),
+      ...(figure.kind === 'amount' && (findTotalAmount(figure, message) ?? findHalfAmount(figure))),
+    }));
   const smallNumbers = findSmallNumbers(text).filter(
-    ({ start }) => !figures.some((figure) => figure.start <= start && start < figure.end),
+    ({ start }) => !allFigures.some((figure) => figure.start <= start && start < figure.end),
   );
   const numbers: (Span & Reading)[] = [...figures, ...smallNumbers, ...findDeadlines(text, now)];
-  return sortBy(numbers, ['start']).map(({ start, end, value, unit, isUnitStated, cadence }) => {
+  const hasSeveralAmounts = numbers.filter(isAmount).length > 1;
+  const typedNumbers = sortBy(numbers, ['start']).map((number): TypedNumber => {
+    const { start, end, value, unit, isUnitStated, cadence, interpretation } = number;
     const precedingText = text.slice(0, start);
     const followingText = text.slice(end).replace(/^ ?%/, '');
     const phrase = getMentionPhrase({
@@ -86,18 +99,53 @@ export function readTypedNumbers(message: string, now: Date): TypedNumber[] {
           ? undefined
           : cadence,
       phrase,
+      interpretation,
+      role:
+        hasSeveralAmounts && isAmount(number)
+          ? findStatedRole(phrase, cadence !== undefined)
+          : undefined,
       isIncrement: INCREMENT_PATTERN.test(precedingText) || /# (?:more|extra|too)\b/.test(phrase),
       rateChangeSign: value <= MAX_RATE_CHANGE_PCT ? findChangeSign(phrase) : 0,
       isAlternative: ALTERNATIVE_PATTERN.test(precedingText),
     };
   });
+  return removeItemizedSavings(typedNumbers);
+}
+
+export function isAmount({ unit, value }: Reading): boolean {
+  return unit === 'usd' || (unit === null && value >= 100);
+}
+
+/** "Every 6 months" is a cadence, and "the 12k" repeats an earlier amount. */
+function isRedundant({ kind, value, start, precedingText }: Figure, figures: Figure[]): boolean {
+  if (kind === 'duration') return /\bevery$/.test(precedingText);
+  return (
+    /\b(?:the|that)$/.test(precedingText) &&
+    figures.some((other) => other.start < start && other.kind === kind && other.value === value)
+  );
+}
+
+/** In "I have 100k, 60k in stocks and 40k in bonds", only the total counts. */
+function removeItemizedSavings(numbers: TypedNumber[]): TypedNumber[] {
+  const parts = numbers.filter(({ role }) => role === 'savings');
+  const otherNumbers = numbers.filter(({ role }) => role !== 'savings');
+  const total = sumBy(parts, ({ value }) => value);
+  return parts.length > 1 && otherNumbers.some(({ value }) => value === total)
+    ? otherNumbers
+    : numbers;
+}
+
+function findHalfAmount({ value, precedingText }: Figure): Partial<Reading> | undefined {
+  return /\bhalf (?:of|(?:of )?(?:my|our|the))$/.test(precedingText)
+    ? { value: value / 2, interpretation: `half of the ${formatAmount(value)}` }
+    : undefined;
 }
 
 function readFigure(
   figure: Figure,
   text: string,
   now: Date,
-): Required<Omit<Reading, 'cadence'>> & {
+): Reading & {
   cadence: RecurringCadence | undefined;
 } {
   const { value } = figure;
@@ -111,7 +159,13 @@ function readFigure(
         isUnitStated: /^ ?(?:%|per ?cent|bp|basis)/.test(followingText),
       };
     case 'age':
-      return { ...stated, unit: 'age', isUnitStated: /^[ -]?(?:years?|yrs?)/.test(followingText) };
+      return {
+        ...stated,
+        unit: 'age',
+        isUnitStated:
+          /^[ -]?(?:years?|yrs?)/.test(followingText) ||
+          /\bi(?:'?m| am)$/.test(figure.precedingText),
+      };
     case 'shares':
       return { ...stated, unit: 'count' };
     case 'duration':
@@ -124,6 +178,9 @@ function readFigure(
         ? { ...stated, unit: 'years', value: Math.max(Math.abs(value - now.getUTCFullYear()), 1) }
         : { ...stated, unit: null, isUnitStated: false };
     case 'amount': {
+      if (/^ (?:hours|hrs)\b/.test(followingText)) return { ...stated, unit: 'count' };
+      if (value < 40 && /^ (?:yield|apr|apy)\b/.test(followingText))
+        return { ...stated, unit: 'pct' };
       const cadence = readCadence(figure);
       const isUnitStated =
         cadence !== undefined ||
@@ -134,7 +191,9 @@ function readFigure(
   }
 }
 
-function readCadence({ cadence, value, precedingText }: Figure): RecurringCadence | undefined {
+function readCadence(figure: Figure): RecurringCadence | undefined {
+  const { value, precedingText, followingText } = figure;
+  const cadence = findLeadingCadence(followingText) ?? figure.cadence;
   // In "250k at 7 monthly", the number is a rate and the cadence belongs to the result.
   if (value < 20 && /(?:\d{3}|\dk) at$/.test(precedingText)) return undefined;
   const maximum = MAX_RECURRING_AMOUNT[cadence === 'yearly' ? 'yearly' : 'other'];
@@ -177,6 +236,8 @@ function inferUnit(value: number, phrase: string): Unit | null {
 }
 
 function findChangeSign(phrase: string): number {
+  // In "500 a month increasing 3%", it is the amount that changes.
+  if (/\b(?:month|week) \w+ing #/.test(phrase)) return 0;
   if (/\b(?:drop\w*|falls?|fell|down|lower)(?: by)? #|# (?:lower|less)\b/.test(phrase)) return -1;
   return /\b(?:rises?|rose|up|increas\w+)(?: by)? #|# (?:higher|more)\b/.test(phrase) ? 1 : 0;
 }

@@ -17,24 +17,22 @@ import {
   InvalidInputError,
   type Solver,
 } from '../calculation';
-import { convertToMonthly, findNamedCadence, formatInCadence } from '../reading/cadences';
+import { findNamedCadence, formatInCadence } from '../reading/cadences';
 import { SALARY_SLOT } from '../reading/inputs';
 import { createRateVariation } from './growthInputs';
 
 /** Captures the share count and the price of "10 shares at $100" or "10 more at 80". */
 const PURCHASE_PATTERN = /(\d+(?:\.\d+)?)(?: [a-z]+){0,4}? ?(?:at|@) ?\$?(\d+(?:\.\d+)?)/g;
 
-const FULL_TIME_WEEKLY_HOURS = 40;
-
 const ANY_AMOUNT = { unit: 'usd', range: [0, Infinity], ignoresCadence: true } as const;
 
 export const percentageSolver: Solver = {
   slots: [
-    { ...ANY_AMOUNT, name: 'whole', cue: /\b(?:of|on|off) #/ },
+    { ...ANY_AMOUNT, name: 'whole', cue: /\b(?:of|on|off|make|earn|(?:income|salary) is) #/ },
     { name: 'sharePct', unit: 'pct', range: [0, 100], cue: /# (?:tax|raise)/ },
     { ...ANY_AMOUNT, name: 'part', cue: /(?<!of )# (?:is|out of)\b|\bis #/, isCueRequired: true },
   ],
-  cue: /(?:%|percent) (?:of|off) (?:my |our |an? |the )?\$?\d(?!.*\b(?:years|yrs)\b)|\b(?:tax|tip|commission|load|transfer fee)\b.* on (?:\$?\d|th(?:e|at) (?:profit|gain))|\bwhat percent(?:age)? of\b|\d out of \$?\d/,
+  cue: /(?:%|percent) (?:of|off) (?:my |our |an? |the )?\$?\d(?!.*\b(?:years|yrs)\b)|\b(?:tax|tip|commission|load|transfer fee)\b.* on (?:\$?\d|th(?:e|at) (?:profit|gain))|\bwhat percent(?:age)? of\b|\b(?:make|earn) .*\bwhat percent(?:age)? is\b|\d out of \$?\d/,
   carryFacts: ({ startValue, endValue, shareCount = 1 }) =>
     startValue && endValue ? { whole: (endValue - startValue) * shareCount } : {},
   solve: solvePercentage,
@@ -60,21 +58,6 @@ export const employerMatchSolver: Solver = {
   ],
   cue: /^(?!.*\b(?:years|yrs|inflation|plus)\b)(?=.*(?:%|percent)).*(?:\bmatch|% up to \d)/,
   solve: solveEmployerMatch,
-};
-
-export const hourlyPaySolver: Solver = {
-  slots: [
-    { ...ANY_AMOUNT, name: 'hourlyPay', range: [5, 999] },
-    {
-      name: 'weeklyHours',
-      unit: 'count',
-      range: [1, 100],
-      cue: /# (?:hours|hrs)/,
-      isCueRequired: true,
-    },
-  ],
-  cue: /\d(?: dollars| bucks)? ?(?:an |per |\/)h(?:ou)?r\b(?!.*\b(?:sav|invest|afford))/,
-  solve: solveHourlyPay,
 };
 
 export const priceToEarningsSolver: Solver = {
@@ -174,31 +157,6 @@ function solveEmployerMatch({ inputs, assumeValue }: CalculationRequest): Calcul
     lessonSlug: 'employer-match',
     variations: [],
     facts: { ...inputs, monthlyAmount: match / MONTHS_PER_YEAR },
-  };
-}
-
-function solveHourlyPay({ inputs, texts, assumeValue }: CalculationRequest): Calculation {
-  const { hourlyPay = 0 } = inputs;
-  const weeklyHours =
-    inputs.weeklyHours ??
-    assumeValue(FULL_TIME_WEEKLY_HOURS, `${FULL_TIME_WEEKLY_HOURS} hours a week`);
-  const monthlySalary = convertToMonthly(hourlyPay * weeklyHours, 'weekly');
-  // In "30 hours a week", the cadence is not that of the result.
-  const cadence =
-    findNamedCadence(...texts.map((text) => text.replace(/\b(?:hours|hrs) \w+ week/, ''))) ??
-    'yearly';
-  return {
-    answer: `${formatExactUsd(hourlyPay)} an hour is ${formatInCadence(monthlySalary, cadence)}.`,
-    reason: `It comes to ${formatInCadence(monthlySalary, cadence === 'yearly' ? 'monthly' : 'yearly')}.`,
-    caveat: 'That is before tax, with all 52 weeks paid.',
-    card: createBarsCard('Pay before tax', formatInCadence(monthlySalary, 'yearly'), {
-      'A week': hourlyPay * weeklyHours,
-      'A month': monthlySalary,
-      'A year': monthlySalary * MONTHS_PER_YEAR,
-    }),
-    lessonSlug: 'budgeting',
-    variations: [],
-    facts: { hourlyPay, weeklyHours },
   };
 }
 

@@ -7,8 +7,11 @@ import { DEBT_PHRASES } from '@keelson/core/planning/labels';
 import { ASSUMED_APR_PCT, HIGH_INTEREST_APR_PCT } from '@keelson/core/planning/thresholds';
 import { sumBy } from 'es-toolkit';
 
+import { MIN_IMPLIED_YEARLY_AMOUNT } from '../../../planning/mentions/monthlyAmounts';
 import { assumeExampleAmount, type CalculationRequest, InvalidInputError } from '../calculation';
-import { type InputSlot, SALARY_SLOT } from '../reading/inputs';
+import { formatInCadence } from '../reading/cadences';
+import { HOUSEHOLD_PAY_SLOTS, type InputSlot, sumHouseholdPay } from '../reading/inputs';
+import { SALARY_PATTERN } from '../reading/statedRoles';
 import type { TypedNumber } from '../reading/typedNumbers';
 
 type DebtProfile = {
@@ -76,8 +79,12 @@ const PROFILES_BY_PATTERN: [RegExp, DebtProfile][] = [
 /** A loan of no stated type is taken for a mortgage from this amount. */
 const MIN_MORTGAGE_AMOUNT = 120_000;
 
+/** A question that asks what price or loan an income or a payment supports. */
+export const PRICE_LIMIT_PATTERN =
+  /\b(?:how (?:much|big|expensive)(?: of)?(?: a)?|what price) (?:house|home|car|mortgage|loan)\b(?! (?:interest|payment|insurance|debt|equity))/i;
+
 const DOWN_PAYMENT_CUE =
-  /# (?:(?:saved )?(?:for|as) )?(?:down|deposit|trade[ -]?in)|\b(?:down ?payment(?: of| is)?|put(?:ting)? down|trade(?:[ -]?in)?(?: of| is)?(?: worth)?) #/;
+  /# (?:(?:saved )?(?:for|as|to put) )?(?:down|deposit|trade[ -]?in)|\b(?:down ?payment(?: of| is)?|put(?:ting)? down|trade(?:[ -]?in)?(?: of| is)?(?: worth)?) #/;
 
 /** The usual guide is 28% of gross income for housing; this is the part left after tax and insurance. */
 const MORTGAGE_SHARE_OF_INCOME_PCT = 22;
@@ -87,7 +94,8 @@ export const DEBT_AMOUNT_SLOT: InputSlot = {
   name: 'debtAmount',
   unit: 'usd',
   range: [300, Infinity],
-  cue: /\b(?:owe|borrow\w*|off|on|carrying|balance(?: of| is)?) #(?<!afford on #)|# (?:loan|mortgage|balance|debt|off|left)\b/,
+  cue: /\b(?:owe|borrow\w*|off|on|carrying|balance(?: of| is)?) #(?<!afford on #)|# (?:loan|mortgage|card|balance|debt|off|left)\b/,
+  addendCue: /# on (?:another|other)\b/,
 };
 
 export const APR_SLOT: InputSlot = {
@@ -101,7 +109,7 @@ export const APR_SLOT: InputSlot = {
 export const TERM_SLOT: InputSlot = { name: 'years', unit: 'years', range: [1, 30] };
 
 export const DEBT_SLOTS: readonly InputSlot[] = [
-  SALARY_SLOT,
+  ...HOUSEHOLD_PAY_SLOTS,
   {
     name: 'monthlyEscrow',
     unit: 'usd',
@@ -128,7 +136,7 @@ export const DEBT_SLOTS: readonly InputSlot[] = [
   {
     name: 'lumpSumPayment',
     unit: 'usd',
-    cue: /\b(?:lump(?: sum)?(?: of)?|one time|refund(?: of)?|bonus(?: of)?) #|# (?:lump|refund|bonus|once|up ?front|right now|at it|toward)/,
+    cue: /\b(?:lump(?: sum)?(?: of)?|one time|refund(?: of)?|bonus(?: of)?) #|# (?:lump|refund|bonus|once|up ?front|right now|at it)|\b(?:put|throw|use)\w* # toward/,
     isCueRequired: true,
   },
   {
@@ -152,11 +160,31 @@ export const DEBT_SLOTS: readonly InputSlot[] = [
     unit: 'usd',
     isMonthly: true,
     range: [40, 14_999],
-    cue: /\b(?:(?<!to )pay|paying|paid|send|payments?(?: of| is| are)|(?<=\d.*)payment|minimum is|throw\w*) #|# payments?\b/,
+    cue: /\b(?:(?<!to )pay|paying|paid|send|payments?(?: of| is| are)|(?<=\d.*)payment|minimum is|throw\w*) #|# (?:payments?\b|toward)/,
   },
   APR_SLOT,
   TERM_SLOT,
 ];
+
+/** In a question about a price limit, "on 150k" is the pay and a car payment is not the mortgage's. */
+export function markBudgetAmounts(numbers: TypedNumber[], texts: string[]): TypedNumber[] {
+  const [question] = PRICE_LIMIT_PATTERN.exec(texts.join(' ')) ?? [];
+  if (!question) return numbers;
+  return numbers.map((number, index) => {
+    const { value, cadence, phrase } = number;
+    const isPay =
+      /\bon #$/.test(phrase) || (cadence === 'yearly' && /^(?:with |at )?#$/.test(phrase));
+    if (isPay && value >= MIN_IMPLIED_YEARLY_AMOUNT) return { ...number, phrase: '# salary' };
+    // "We make 95k and 60k"
+    const followsPay = SALARY_PATTERN.test(numbers[index - 1]?.phrase ?? '');
+    if (followsPay && value >= MIN_IMPLIED_YEARLY_AMOUNT && /^(?:(?:hers|his) is )?#$/.test(phrase))
+      return { ...number, phrase: 'partner makes #' };
+    const isOtherDebt =
+      !/car|loan/.test(question) &&
+      /# (?:\w+ )?(?:car|student|debt)\b|\bcar payment(?: \w+)? #/.test(phrase);
+    return isOtherDebt ? { ...number, phrase: '# in other', role: 'loan payments' } : number;
+  });
+}
 
 /** Merges "12k at 18% and 4k at 24%" into one balance at the balance-weighted rate. */
 export function combineDebts(numbers: TypedNumber[]): TypedNumber[] {
@@ -201,8 +229,8 @@ export function readDebtQuestion(request: CalculationRequest): DebtQuestion {
     !hasAmount &&
     payment !== undefined &&
     (inputs.payment === undefined ||
-      /\b(?:afford|borrow|how (?:much|big)(?: a)? (?:house|home|car|mortgage|loan))\b/.test(
-        request.texts.join(' '),
+      request.texts.some(
+        (text) => /\b(?:afford|borrow)\b/.test(text) || PRICE_LIMIT_PATTERN.test(text),
       ));
   const storedDebt =
     investor && !hasAmount && !isPrincipalUnknown
@@ -277,10 +305,11 @@ function assumeAffordablePayment(
   profile: DebtProfile,
   { inputs, assumeValue }: CalculationRequest,
 ): number | undefined {
-  if (!inputs.monthlySalary) return undefined;
+  const monthlyPay = sumHouseholdPay(inputs);
+  if (monthlyPay === 0) return undefined;
   const sharePct = getShareOfIncomePct(profile);
   return assumeValue(
-    calculatePercentageOf(sharePct, inputs.monthlySalary),
-    `a payment of ${formatExactPct(sharePct)} of your pay before tax`,
+    calculatePercentageOf(sharePct, monthlyPay),
+    `a payment of ${formatExactPct(sharePct)} of your pay (${formatInCadence(monthlyPay, 'yearly')} before tax)`,
   );
 }

@@ -29,6 +29,7 @@ import {
   DEBT_SLOTS,
   type DebtQuestion,
   getShareOfIncomePct,
+  markBudgetAmounts,
   readDebtQuestion,
 } from './debtInputs';
 import { createRateVariation } from './growthInputs';
@@ -40,7 +41,7 @@ const INTEREST_PATTERN = /\b(?:much|monthly|the|total) interest\b|^interest\b|\b
 export const debtSolver: Solver = {
   slots: DEBT_SLOTS,
   cue: /\bpay|\bowe|debt|loan|card|mortgage|financ|borrow|clear/,
-  rewriteNumbers: combineDebts,
+  rewriteNumbers: (numbers, texts) => combineDebts(markBudgetAmounts(numbers, texts)),
   readWording: (text) => ({
     ...(/\b(?:no|zero) interest|interest.free/.test(text) && { aprPct: 0 }),
     ...(/^(?:and |what about )?a year\W*$/.test(text) && { years: 1 }),

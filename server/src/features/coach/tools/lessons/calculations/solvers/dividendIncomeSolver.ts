@@ -29,6 +29,7 @@ export const dividendIncomeSolver: Solver = {
       name: 'amount',
       unit: 'usd',
       range: [500, Infinity],
+      addendCue: /^# in (?!dividends|income|passive)/,
       cue: /\b(?:have|invest\w*|put|from|with|on) #(?<!live on #)/,
     },
     {
@@ -51,7 +52,7 @@ export const dividendIncomeSolver: Solver = {
       name: 'sharePrice',
       unit: 'usd',
       range: [10, 5_000],
-      cue: /\b(?:costs?|paid|price(?: is| of)?|shares at|trad\w+ at) #/,
+      cue: /\b(?:costs?|paid|price(?: is| of)?|shares at|stock (?:is|at|is at)|trad\w+ at) #/,
       isCueRequired: true,
     },
   ],

@@ -17,13 +17,8 @@ import {
   validateInputs,
 } from '../calculation';
 import type { Inputs } from '../reading/inputs';
-import {
-  assumeReturnPct,
-  createRateVariation,
-  RETURN_SLOT,
-  SAVING_SLOTS,
-  TARGET_SLOT,
-} from './growthInputs';
+import { assumeReturnPct, createRateVariation } from './growthInputs';
+import { RETURN_SLOT, SAVING_SLOTS, TARGET_SLOT } from './savingSlots';
 import { savingsTargetSolver } from './savingsTargetSolver';
 
 const MULTIPLE_VERBS: Record<number, string> = { 2: 'double', 3: 'triple', 4: 'quadruple' };

@@ -24,18 +24,25 @@ import {
   validateInputs,
 } from '../calculation';
 import { formatInCadence } from '../reading/cadences';
+import { HOUSEHOLD_PAY_SLOTS, sumHouseholdPay } from '../reading/inputs';
+import { PARTNER_AMOUNT_PATTERN, SAVINGS_PATTERN } from '../reading/statedRoles';
+import type { TypedNumber } from '../reading/typedNumbers';
 
 const COVERAGE_PATTERN = /\b(?:last|cover(?:s|ed)?|carry|how (?:long|many months)|enough)\b/;
+const EXPENSE_CUE =
+  /\b(?:spend\w*|expenses|bills|costs?|live on|burn|cut to|rent|mortgage|food|groceries|car|utilities|insurance|daycare|childcare|else|other)(?: [a-z]+){0,2} #|\d (?:months? (?:of|at)|x|times) #|# times|# (?:[a-z]+ )?(?:expenses|spending|bills|rent|mortgage|food|groceries|utilities)/;
 
 export const emergencyFundSolver: Solver = {
   slots: [
+    ...HOUSEHOLD_PAY_SLOTS,
     {
       name: 'monthlyExpenses',
       unit: 'usd',
       isMonthly: true,
       isSummed: true,
+      addendCue: PARTNER_AMOUNT_PATTERN,
       range: [1_000, 14_999],
-      cue: /\b(?:spend\w*|expenses|bills|costs?|live on|burn|cut to|rent|mortgage|food|groceries|car|utilities|insurance|else|other)(?: [a-z]+){0,2} #|\d (?:months? (?:of|at)|x|times) #|# times|# (?:[a-z]+ )?(?:expenses|spending|bills|rent|mortgage|food|groceries|utilities)/,
+      cue: EXPENSE_CUE,
     },
     {
       name: 'monthlyAmount',
@@ -47,6 +54,7 @@ export const emergencyFundSolver: Solver = {
     {
       name: 'amount',
       unit: 'usd',
+      addendCue: SAVINGS_PATTERN,
       cue: /\b(?:have|got|saved|will|does|can|is) #(?! (?:\w+ )?(?:expenses|spending|bills)(?! \S*\d))(?<!\b(?:rent|stuff|spending|bones) is #)|# (?:saved|in savings|in hand|i have|cash|last|covers?|enough)/,
     },
     {
@@ -62,8 +70,20 @@ export const emergencyFundSolver: Solver = {
   cue: /emergency|cushion|buffer|rainy|expenses/,
   readWording: (text) =>
     /^(?:\w+ ){0,3}a (?:full |whole )?year\W*$/.test(text) ? { coverageMonths: 12 } : {},
+  rewriteNumbers: markSoleHousingCost,
   solve: solveEmergencyFund,
 };
+
+/** A fund for the rent alone is too small for most people, so the answer names that assumption. */
+function markSoleHousingCost(numbers: TypedNumber[], texts: string[]): TypedNumber[] {
+  const costs = numbers.filter(({ phrase }) => EXPENSE_CUE.test(phrase));
+  if (costs.length > 1 || texts.length > 1) return numbers;
+  return numbers.map((number) =>
+    costs.includes(number) && /\b(?:rent|mortgage)\b/.test(number.phrase)
+      ? { ...number, interpretation: 'that housing is your only cost' }
+      : number,
+  );
+}
 
 function solveEmergencyFund(request: CalculationRequest): Calculation {
   const { latestInputs, latestText, texts } = request;
@@ -113,21 +133,13 @@ function solveEmergencyFund(request: CalculationRequest): Calculation {
   };
 }
 
-function resolveInputs({
-  inputs: typed,
-  investor,
-  assumeValue,
-}: CalculationRequest): CalculatorInputs {
+function resolveInputs(request: CalculationRequest): CalculatorInputs {
+  const { inputs: typed, investor, assumeValue } = request;
   const situation = investor?.situation ?? UNKNOWN_SITUATION;
-  const storedExpenses = estimateMonthlyExpenses(situation).toNumber();
   const monthCount = getEmergencyFundMonthCount(situation);
   const storedSavings =
     typed.monthlyExpenses === undefined ? Number(situation.emergency_savings) : 0;
-  const expenses =
-    typed.monthlyExpenses ??
-    (situation.monthly_expenses === null
-      ? assumeValue(storedExpenses, `spending of ${formatAmount(storedExpenses)} a month`)
-      : assumeValue(storedExpenses, 'the spending you told me about', 'situation'));
+  const expenses = typed.monthlyExpenses ?? assumeExpenses(request);
   return validateInputs('emergency_fund', {
     monthly_expenses: Math.max(expenses - (typed.monthlyOtherIncome ?? 0), 0),
     coverage_months:
@@ -135,6 +147,16 @@ function resolveInputs({
     amount: typed.amount ?? storedSavings,
     monthly_amount: typed.monthlyAmount ?? 0,
   });
+}
+
+function assumeExpenses({ inputs, investor, assumeValue }: CalculationRequest): number {
+  const monthlyPay = sumHouseholdPay(inputs);
+  if (monthlyPay > 0) return assumeValue(monthlyPay, 'that you spend all of your pay');
+  const situation = investor?.situation ?? UNKNOWN_SITUATION;
+  const expenses = estimateMonthlyExpenses(situation).toNumber();
+  return situation.monthly_expenses === null
+    ? assumeValue(expenses, `spending of ${formatAmount(expenses)} a month`)
+    : assumeValue(expenses, 'the spending you told me about', 'situation');
 }
 
 function describeProgress(

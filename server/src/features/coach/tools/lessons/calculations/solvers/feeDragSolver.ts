@@ -15,20 +15,18 @@ import {
 } from '../calculation';
 import { findNamedCadence } from '../reading/cadences';
 import { TIME_SLOTS } from '../reading/timeInputs';
-import {
-  assumeReturnPct,
-  CONTRIBUTION_SLOT,
-  describeContributions,
-  FEE_SLOT,
-  RETURN_SLOT,
-  STARTING_AMOUNT_SLOT,
-} from './growthInputs';
+import { assumeReturnPct, describeContributions } from './growthInputs';
+import { CONTRIBUTION_SLOT, FEE_SLOT, RETURN_SLOT, STARTING_AMOUNT_SLOT } from './savingSlots';
 
 export const feeDragSolver: Solver = {
   slots: [
     STARTING_AMOUNT_SLOT,
     CONTRIBUTION_SLOT,
-    { ...FEE_SLOT, isCueRequired: false },
+    {
+      ...FEE_SLOT,
+      isCueRequired: false,
+      addendCue: /^funds(?: charge| cost| add)?(?: another)? #|# on top/,
+    },
     {
       ...FEE_SLOT,
       name: 'comparisonFeePct',

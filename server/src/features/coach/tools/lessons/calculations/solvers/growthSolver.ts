@@ -21,6 +21,7 @@ import {
   validateInputs,
 } from '../calculation';
 import { convertToMonthly, findNamedCadence, formatInCadence } from '../reading/cadences';
+import { deriveSurplus, markFurtherBalances } from '../reading/derivedAmounts';
 import type { Inputs } from '../reading/inputs';
 import {
   assumeReturnPct,
@@ -31,10 +32,8 @@ import {
   findMonthlyContribution,
   findSavingYears,
   listSavingFacts,
-  readSavingWording,
-  SAVING_SLOTS,
-  TARGET_SLOT,
 } from './growthInputs';
+import { readSavingWording, SAVING_SLOTS, TARGET_SLOT } from './savingSlots';
 import { applyInitialLoss, INITIAL_LOSS_SLOT } from './initialLoss';
 import { savingsTargetSolver } from './savingsTargetSolver';
 
@@ -53,7 +52,7 @@ export const growthSolver: Solver = {
     {
       name: 'contributionYears',
       unit: 'years',
-      cue: /\bstop\w*(?: \w+)? after #|\bfirst #/,
+      cue: /\bstop\w*(?: \w+)? after #|\bfirst #|# then (?:nothing|stop)/,
       isCueRequired: true,
     },
   ],
@@ -63,6 +62,7 @@ export const growthSolver: Solver = {
     ...readSavingWording(text),
     ...(REAL_VALUE_PATTERN.test(text) && { inflationPct }),
   }),
+  rewriteNumbers: (numbers) => deriveSurplus(markFurtherBalances(numbers)),
   carryFacts: carryGrowthFacts,
   solve: solveGrowth,
 };

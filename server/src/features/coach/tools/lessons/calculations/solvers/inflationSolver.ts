@@ -18,13 +18,10 @@ import {
   validateInputs,
 } from '../calculation';
 import { convertToMonthly, findNamedCadence } from '../reading/cadences';
+import { SAVINGS_PATTERN } from '../reading/statedRoles';
 import { TIME_SLOTS } from '../reading/timeInputs';
-import {
-  CONTRIBUTION_SLOT,
-  createRateVariation,
-  INFLATION_SLOT,
-  RETURN_SLOT,
-} from './growthInputs';
+import { createRateVariation } from './growthInputs';
+import { CONTRIBUTION_SLOT, INFLATION_SLOT, RETURN_SLOT } from './savingSlots';
 import { growthSolver } from './growthSolver';
 
 const DEFAULT_YEARS = 20;
@@ -39,10 +36,12 @@ export const inflationSolver: Solver = {
       isCueRequired: true,
       range: [20, 10_000],
     },
-    { name: 'amount', unit: 'usd', ignoresCadence: true },
+    { name: 'amount', unit: 'usd', ignoresCadence: true, addendCue: SAVINGS_PATTERN },
     {
       ...INFLATION_SLOT,
-      cue: new RegExp(`${INFLATION_SLOT.cue?.source}|\\b(?:up|increas\\w+) by #`),
+      cue: new RegExp(
+        `${INFLATION_SLOT.cue?.source}|\\b(?:up|increas\\w+) by #|\\b(?:increasing|rising) #`,
+      ),
       isCueRequired: false,
     },
     {

@@ -23,6 +23,7 @@ import {
   InvalidInputError,
   type Solver,
 } from '../calculation';
+import { derivePricesPerShare } from '../reading/derivedAmounts';
 import type { Inputs, InputSlot } from '../reading/inputs';
 import { assumeReturnPct } from './growthInputs';
 
@@ -39,6 +40,7 @@ const CHANGE_SLOTS: readonly InputSlot[] = [
     unit: 'usd',
     range: [0, Infinity],
     ignoresCadence: true,
+    addendCue: /\badded(?: another)? #/,
     cue: /\b(?:from|paid|cost|invested|put in|was|on|(?:bought|buy|got in|started)(?: \S+){0,5}? at|bought(?: [a-z]+){0,3}) #/,
   },
   {
@@ -88,6 +90,7 @@ export const percentageGainSolver: Solver = {
     },
   ],
   cue: /gain|loss|lose|lost|profit|percent|return|\bup\b|\bdown\b|cagr/,
+  rewriteNumbers: derivePricesPerShare,
   carryFacts: carryValues,
   solve: solvePercentageGain,
 };
@@ -106,7 +109,7 @@ export const breakEvenSolver: Solver = {
       name: 'gainPct',
       unit: 'pct',
       range: [0, 0],
-      cue: /\b(?:rises?|gains?|up) #/,
+      cue: /\b(?:rises?|rose|gains?|gained|up) #/,
       isCueRequired: true,
     },
   ],

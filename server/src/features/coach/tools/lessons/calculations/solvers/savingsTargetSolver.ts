@@ -27,6 +27,7 @@ import {
   validateInputs,
 } from '../calculation';
 import { findNamedCadence, formatInCadence } from '../reading/cadences';
+import { deriveDownPayment, deriveSurplus } from '../reading/derivedAmounts';
 import {
   assumeReturnPct,
   createRateVariation,
@@ -36,10 +37,8 @@ import {
   findMonthlyContribution,
   findSavingYears,
   listSavingFacts,
-  readSavingWording,
-  SAVING_SLOTS,
-  TARGET_SLOT,
 } from './growthInputs';
+import { readSavingWording, SAVING_SLOTS, TARGET_SLOT } from './savingSlots';
 
 type Solution = Pick<Calculation, 'answer' | 'reason' | 'outcomes'> & {
   /** The inputs with the unknown filled in. */
@@ -78,6 +77,7 @@ const LONG_TERM_YEARS = 30;
 export const savingsTargetSolver: Solver = {
   slots: [{ ...TARGET_SLOT, isRequired: true }, ...SAVING_SLOTS],
   cue: /reach|\bhit\b|get (?:there|that|to)|how (?:long|soon)|\bwhen\b|\bsave\b|savings|\bneed\b|to have|million|goal|monthly (?:for|to)|years (?:to|if)/,
+  rewriteNumbers: (numbers) => deriveSurplus(deriveDownPayment(numbers)),
   readWording: readSavingWording,
   carryFacts: (facts) => ({
     ...pick(facts, [

@@ -21,7 +21,9 @@ import {
   validateInputs,
 } from '../calculation';
 import { convertToMonthly, findNamedCadence, formatInCadence } from '../reading/cadences';
+import { deriveReplacedIncome } from '../reading/derivedAmounts';
 import type { Inputs } from '../reading/inputs';
+import { SAVINGS_PATTERN } from '../reading/statedRoles';
 import type { TypedNumber } from '../reading/typedNumbers';
 import { createRateVariation } from './growthInputs';
 import { applyInitialLoss, INITIAL_LOSS_SLOT } from './initialLoss';
@@ -31,7 +33,7 @@ const STANDARD_RATE_PCT = WITHDRAWAL_RATE_PCT.standardRetirement;
 const CAVEAT = `The income is before tax and rises with inflation. In US history, ${STANDARD_RATE_PCT}% a year from a 60% stock mix lasted 30 years in 65 of 69 periods, and 5% in only 50.`;
 
 const OTHER_INCOME_CUE =
-  /# (?:\w+ )?(?:social security|ss|pension)\b|\b(?:social security|ss|pension)(?: \w+){0,2} #/;
+  /# (?:\w+ )?(?:social security|ss|pension)\b|\b(?:social security|ss|pension|rental)(?: \w+){0,2} #|\b(?:wife|husband|partner|spouse) gets #/;
 
 export const withdrawalSolver: Solver = {
   slots: [
@@ -47,6 +49,7 @@ export const withdrawalSolver: Solver = {
       name: 'amount',
       unit: 'usd',
       range: [20_000, Infinity],
+      addendCue: SAVINGS_PATTERN,
       cue: /\b(?:from|have|saved|of) #|# (?:saved|last)\b/,
     },
     {
@@ -79,7 +82,7 @@ export const withdrawalSolver: Solver = {
       text,
     ) && { monthlyIncome: undefined }),
   }),
-  rewriteNumbers: markReturnRate,
+  rewriteNumbers: (numbers) => markReturnRate(deriveReplacedIncome(numbers)),
   carryFacts: carryBalance,
   solve: solveWithdrawal,
 };
@@ -87,10 +90,17 @@ export const withdrawalSolver: Solver = {
 /** Savings and spending together fix the withdrawal rate, so a rate beside them is the return. */
 function markReturnRate(numbers: TypedNumber[]): TypedNumber[] {
   const amounts = numbers.filter(
-    ({ value, phrase }) => value >= 100 && !OTHER_INCOME_CUE.test(phrase),
+    ({ value, phrase, role }) =>
+      value >= 100 && role !== 'income' && !OTHER_INCOME_CUE.test(phrase),
+  );
+  const hasSpending = amounts.some(
+    ({ role, phrase }) => role !== 'savings' && !/\bhave #/.test(phrase),
   );
   return numbers.map((number) =>
-    amounts.length > 1 && number.unit === 'pct' && !INITIAL_LOSS_SLOT.cue?.test(number.phrase)
+    amounts.length > 1 &&
+    hasSpending &&
+    number.unit === 'pct' &&
+    !INITIAL_LOSS_SLOT.cue?.test(number.phrase)
       ? { ...number, phrase: '# return' }
       : number,
   );
