@@ -5,6 +5,7 @@ import { compact, difference, partition, uniq } from 'es-toolkit';
 
 import type { RoutedQuestion, SuggestedQuestion } from '../../understanding/question';
 import { createTextResult } from '../commonResults';
+import { answerValuation } from '../filings/answerValuation';
 import { answerQuote } from '../market/answerQuote';
 import type { ToolContext, ToolResult } from '../tool';
 import { type Calculation, InvalidInputError } from './calculations/calculation';
@@ -36,6 +37,20 @@ export async function answerCalculation(
 ): Promise<ToolResult> {
   if (isAboutPastInvestment(question))
     return answerQuote({ ...question, intent: 'quote', topic: 'performance' }, context);
+  // After a valuation, "how did you get that?" asks for the valuation's method.
+  const lastQuestion = context.history.at(-1)?.question;
+  if (question.topic === 'breakdown' && lastQuestion?.topic === 'intrinsic_value') {
+    return answerValuation(
+      {
+        ...question,
+        intent: 'valuation',
+        topic: 'intrinsic_value',
+        symbols: lastQuestion.symbols,
+        previous: lastQuestion,
+      },
+      context,
+    );
+  }
 
   const step = await solveThread(question, context);
   if (!step) {

@@ -68,7 +68,7 @@ export async function describeInflation({
     {
       text:
         typeof billPct === 'number' &&
-        `Three-month Treasury bills pay ${formatPct(billPct, 2)}, which ${billPct >= latest.annual_pct ? 'keeps up before tax' : 'does not keep up'}.`,
+        `Three-month Treasury bills pay ${formatPct(billPct, 2)}, which ${billPct >= latest.annual_pct ? 'keeps up with inflation before tax' : 'does not keep up with inflation'}.`,
     },
   ];
   return {

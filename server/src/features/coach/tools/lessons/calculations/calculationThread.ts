@@ -11,11 +11,11 @@ import type { Inputs } from './reading/inputs';
 import { isAmount, readTypedNumbers, type TypedNumber } from './reading/typedNumbers';
 import { MAX_FRAGMENT_WORD_COUNT, selectSolver } from './selectSolver';
 import { type CalculationState, type SolvedMessage, solveMessage } from './solveMessage';
-import { PRICE_LIMIT_PATTERN } from './solvers/debtInputs';
 import { debtSolver } from './solvers/debtSolver';
 import { doublingTimeSolver } from './solvers/doublingTimeSolver';
 import { feeDragSolver } from './solvers/feeDragSolver';
 import { growthSolver } from './solvers/growthSolver';
+import { PRICE_LIMIT_PATTERN } from './solvers/priceLimit';
 import { savingsTargetSolver } from './solvers/savingsTargetSolver';
 
 type SolvableQuestion = RoutedQuestion<'calculation'> & { topic: CalculationTopic };

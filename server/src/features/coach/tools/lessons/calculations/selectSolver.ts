@@ -6,7 +6,6 @@ import {
   percentageSolver,
   priceToEarningsSolver,
 } from './solvers/arithmeticSolvers';
-import { PRICE_LIMIT_PATTERN } from './solvers/debtInputs';
 import { debtSolver } from './solvers/debtSolver';
 import { dividendIncomeSolver } from './solvers/dividendIncomeSolver';
 import { doublingTimeSolver } from './solvers/doublingTimeSolver';
@@ -16,6 +15,7 @@ import { growthSolver } from './solvers/growthSolver';
 import { hourlyPaySolver } from './solvers/hourlyPaySolver';
 import { inflationSolver } from './solvers/inflationSolver';
 import { INITIAL_LOSS_SLOT } from './solvers/initialLoss';
+import { PRICE_LIMIT_PATTERN } from './solvers/priceLimit';
 import { refinanceSolver } from './solvers/refinanceSolver';
 import { breakEvenSolver, percentageGainSolver } from './solvers/returnSolvers';
 import { savingsTargetSolver } from './solvers/savingsTargetSolver';

@@ -7,12 +7,11 @@ import { DEBT_PHRASES } from '@keelson/core/planning/labels';
 import { ASSUMED_APR_PCT, HIGH_INTEREST_APR_PCT } from '@keelson/core/planning/thresholds';
 import { sumBy } from 'es-toolkit';
 
-import { MIN_IMPLIED_YEARLY_AMOUNT } from '../../../planning/mentions/monthlyAmounts';
 import { assumeExampleAmount, type CalculationRequest, InvalidInputError } from '../calculation';
 import { formatInCadence } from '../reading/cadences';
 import { HOUSEHOLD_PAY_SLOTS, type InputSlot, sumHouseholdPay } from '../reading/inputs';
-import { SALARY_PATTERN } from '../reading/statedRoles';
 import type { TypedNumber } from '../reading/typedNumbers';
+import { PRICE_LIMIT_PATTERN } from './priceLimit';
 
 type DebtProfile = {
   type: DebtType;
@@ -78,10 +77,6 @@ const PROFILES_BY_PATTERN: [RegExp, DebtProfile][] = [
 
 /** A loan of no stated type is taken for a mortgage from this amount. */
 const MIN_MORTGAGE_AMOUNT = 120_000;
-
-/** A question that asks what price or loan an income or a payment supports. */
-export const PRICE_LIMIT_PATTERN =
-  /\b(?:how (?:much|big|expensive)(?: of)?(?: a)?|what price) (?:house|home|car|mortgage|loan)\b(?! (?:interest|payment|insurance|debt|equity))/i;
 
 const DOWN_PAYMENT_CUE =
   /# (?:(?:saved )?(?:for|as|to put) )?(?:down|deposit|trade[ -]?in)|\b(?:down ?payment(?: of| is)?|put(?:ting)? down|trade(?:[ -]?in)?(?: of| is)?(?: worth)?) #/;
@@ -165,26 +160,6 @@ export const DEBT_SLOTS: readonly InputSlot[] = [
   APR_SLOT,
   TERM_SLOT,
 ];
-
-/** In a question about a price limit, "on 150k" is the pay and a car payment is not the mortgage's. */
-export function markBudgetAmounts(numbers: TypedNumber[], texts: string[]): TypedNumber[] {
-  const [question] = PRICE_LIMIT_PATTERN.exec(texts.join(' ')) ?? [];
-  if (!question) return numbers;
-  return numbers.map((number, index) => {
-    const { value, cadence, phrase } = number;
-    const isPay =
-      /\bon #$/.test(phrase) || (cadence === 'yearly' && /^(?:with |at )?#$/.test(phrase));
-    if (isPay && value >= MIN_IMPLIED_YEARLY_AMOUNT) return { ...number, phrase: '# salary' };
-    // "We make 95k and 60k"
-    const followsPay = SALARY_PATTERN.test(numbers[index - 1]?.phrase ?? '');
-    if (followsPay && value >= MIN_IMPLIED_YEARLY_AMOUNT && /^(?:(?:hers|his) is )?#$/.test(phrase))
-      return { ...number, phrase: 'partner makes #' };
-    const isOtherDebt =
-      !/car|loan/.test(question) &&
-      /# (?:\w+ )?(?:car|student|debt)\b|\bcar payment(?: \w+)? #/.test(phrase);
-    return isOtherDebt ? { ...number, phrase: '# in other', role: 'loan payments' } : number;
-  });
-}
 
 /** Merges "12k at 18% and 4k at 24%" into one balance at the balance-weighted rate. */
 export function combineDebts(numbers: TypedNumber[]): TypedNumber[] {

@@ -29,10 +29,10 @@ import {
   DEBT_SLOTS,
   type DebtQuestion,
   getShareOfIncomePct,
-  markBudgetAmounts,
   readDebtQuestion,
 } from './debtInputs';
 import { createRateVariation } from './growthInputs';
+import { markBudgetAmounts } from './priceLimit';
 
 type Solution = Omit<Calculation, 'lessonSlug' | 'facts'> & { payment: number };
 
