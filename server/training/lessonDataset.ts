@@ -19,7 +19,7 @@ import { addPleasantry } from './pleasantries';
 const ANSWER_WEIGHT = 0.7;
 
 /** Uncovered questions are rarer in the training data than in use. */
-const UNCOVERED_WEIGHT = 3;
+const UNCOVERED_WEIGHT = 4;
 
 export function createLessonDataset(): Dataset {
   const wordingCases = loadLessonWordings().map((wording, index) =>

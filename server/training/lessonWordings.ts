@@ -6,6 +6,7 @@ import { loadCurriculum } from '../src/features/lessons/curriculum';
 import { UNCOVERED_LABEL } from '../src/features/lessons/retrieval/lessonModel';
 import { indexPassages } from '../src/features/lessons/retrieval/passages';
 import { readContentLines, readLabelledLines } from '../src/text/contentFiles';
+import { sampleItem } from './dataset';
 
 export type LessonWording = {
   text: string;
@@ -27,22 +28,30 @@ export function loadLessons(): Lesson[] {
 /** Returns the ways to ask for each passage, and the questions that no lesson answers. */
 export function loadLessonWordings(): LessonWording[] {
   const matchByLabel = indexPassages(loadLessons());
-  const headingSchema = z.enum(['summary', ...matchByLabel.keys()]);
+  const headingSchema = z.enum(['summary', 'general', ...matchByLabel.keys()]);
   const coveredWordings = loadLessons().flatMap(({ slug }) =>
     readLabelledLines(`coach/lesson-wordings/${slug}.txt`, headingSchema).map(
       ({ text, label }) => ({
         text,
         slug: matchByLabel.get(label)?.slug ?? slug,
-        passageLabel: label === 'summary' ? slug : label,
+        passageLabel: getPassageLabel(label, slug),
         precedingSlug: text.startsWith(FOLLOW_UP_MARK) ? slug : null,
       }),
     ),
   );
-  const uncoveredWordings = readContentLines('coach/uncovered-questions.txt').map((text) => ({
-    text,
-    slug: UNCOVERED_LABEL,
-    passageLabel: null,
-    precedingSlug: null,
-  }));
+  const uncoveredWordings = readContentLines('coach/uncovered-questions.txt').map(
+    (text, index) => ({
+      text,
+      slug: UNCOVERED_LABEL,
+      passageLabel: null,
+      precedingSlug:
+        (text.startsWith(FOLLOW_UP_MARK) && sampleItem(loadLessons(), index)?.slug) || null,
+    }),
+  );
   return [...coveredWordings, ...uncoveredWordings];
+}
+
+function getPassageLabel(heading: string, slug: string): string | null {
+  if (heading === 'general') return null;
+  return heading === 'summary' ? slug : heading;
 }

@@ -35,6 +35,10 @@ it.each(['how do i make apple crumble', 'what happens to my shares if robinhood 
   },
 );
 
+it('describes the coach when "why?" opens a thread', async () => {
+  expect((await routeThread('why?')).topic).toBe('capabilities');
+});
+
 describe('follow-ups', () => {
   it.each([
     ['is apple overvalued', 'and microsoft?', 'valuation', ['MSFT']],

@@ -20,6 +20,10 @@ export type RoutingContext = IntentClassifier & {
   today: string;
 };
 
+/** As a first message, this has no answer to ask about. */
+const BARE_WHY_PATTERN = /^\W*(?:but )?(?:why|how come)\W*$/i;
+const CAPABILITIES_ROUTE: Route = { intent: 'greeting', topic: 'capabilities' };
+
 /** Routes `text` as a single question. `history` is oldest first. */
 export function routeQuestion(
   text: string,
@@ -31,7 +35,10 @@ export function routeQuestion(
     history,
     lessonSlug,
   });
-  const route = routes[0] ?? EXPLANATION_ROUTE;
+  const route =
+    history.length === 0 && BARE_WHY_PATTERN.test(text)
+      ? CAPABILITIES_ROUTE
+      : (routes[0] ?? EXPLANATION_ROUTE);
 
   const mentions = maskedText.mentions.filter((mention) => isSubjectOfRoute(mention, route));
   const question = parseQuestion(text, { ...maskedText, mentions }, today);

@@ -38,7 +38,7 @@ export type LessonRanking = {
   keywordScore: number;
 };
 
-const RANKED_LESSON_COUNT = 12;
+const RANKED_LESSON_COUNT = 8;
 
 /** What a lesson gains for each point of BM25 score or salience, and for defining the sole concept. */
 const LOG_ODDS = { keywordScore: 3, salience: 1.5, soleConcept: 5 };

@@ -92,3 +92,7 @@ it.each([
 ])('searches for the incomplete or misspelled "%s"', (query, slug) => {
   expect(searchLessons(query)[0]).toBe(slug);
 });
+
+it('lists the related lessons after the best one', () => {
+  expect(searchLessons('divid')).toContain('dividend-yield');
+});

@@ -72,7 +72,7 @@ export const createLessonRetriever = memoize(
       retrieveLessons: (question, salienceBySlug = {}) =>
         retrieveLessons(splitWords(question).map(correctSpelling), salienceBySlug, indexes),
       findSubject: (message) => findSubject(splitWords(message), indexes),
-      searchLessons: createLessonSearch(lessons, indexes, correctSpelling),
+      searchLessons: createLessonSearch(lessons, indexes),
     };
   },
 );

@@ -1,17 +1,16 @@
-import { sortBy } from 'es-toolkit';
+import { sortBy, uniq } from 'es-toolkit';
 
-import type { SpellingCorrector } from '../../../text/spellingCorrector';
+import { createSpellingCorrector } from '../../../text/spellingCorrector';
 import { countOccurrences, splitWords } from '../../../text/words';
 import { rankLessons, type RetrievalIndexes } from './lessonRanking';
 import type { LessonRetriever, RetrievableLesson } from './lessonRetriever';
-import { isSubjectWord, listKeywords } from './lessonVocabulary';
+import { isSubjectWord, listKeywords, listSubjectStems } from './lessonVocabulary';
 
-const MIN_PROBABILITY = 0.002;
+const MIN_SCORE_RATIO = 0.3;
 
 export function createLessonSearch(
   lessons: readonly RetrievableLesson[],
   indexes: RetrievalIndexes,
-  correctSpelling: SpellingCorrector,
 ): LessonRetriever['searchLessons'] {
   const countByKeyword = countOccurrences(
     lessons.flatMap(listKeywords).flatMap(splitWords).filter(isSubjectWord),
@@ -19,6 +18,7 @@ export function createLessonSearch(
   const keywordsByFrequency = sortBy([...countByKeyword], [([, count]) => -count]).map(
     ([keyword]) => keyword,
   );
+  const correctSpelling = createSpellingCorrector(keywordsByFrequency);
 
   function completeWord(prefix: string): string {
     if (countByKeyword.has(prefix)) return prefix;
@@ -27,12 +27,21 @@ export function createLessonSearch(
 
   return (query) => {
     const typedWords = splitWords(query);
-    const words = [...typedWords.slice(0, -1), ...typedWords.slice(-1).map(completeWord)];
-    const { lessons, keywordScore } = rankLessons(words.map(correctSpelling), {}, indexes);
-    // The model ranks every lesson, even for a query that it knows no word of.
-    if (keywordScore === 0) return [];
-    return lessons
-      .filter(({ probability }) => probability >= MIN_PROBABILITY)
-      .map(({ slug }) => slug);
+    const words = [...typedWords.slice(0, -1), ...typedWords.slice(-1).map(completeWord)].map(
+      correctSpelling,
+    );
+    const scores = sortBy(
+      [...indexes.scoreLessons(listSubjectStems(words.join(' ')))],
+      [([, score]) => -score],
+    );
+    const bestScore = scores[0]?.[1];
+    if (bestScore === undefined) return [];
+
+    // The model picks the first lesson, but gives related ones almost no probability.
+    const modelSlugs = rankLessons(words, {}, indexes).lessons.map(({ slug }) => slug);
+    // The cap keeps related lessons in the list when the query is the exact name of one.
+    const minScore = MIN_SCORE_RATIO * Math.min(1, bestScore);
+    const keywordSlugs = scores.filter(([, score]) => score >= minScore).map(([slug]) => slug);
+    return uniq([...modelSlugs.slice(0, 1), ...keywordSlugs]);
   };
 }

@@ -1,5 +1,6 @@
 import { sortByProbability } from '../../../../lessons/retrieval/lessonRanking';
 import type { LessonMatch, LessonRetrieval } from '../../../../lessons/retrieval/lessonRetriever';
+import { hasReference } from '../../../understanding/references';
 import type { ToolContext } from '../../tool';
 import { listUsedPassageIds, locatePassage } from './passages';
 import { findThreadFocus } from './threadFocus';
@@ -37,7 +38,10 @@ export function retrieveInThread(
   if (namesOtherSubject && COMPARATIVE_PATTERN.test(message)) {
     return lessons.retrieveLessons(`${focus.subject} vs ${subject}`);
   }
-  if (!subject && best.probability < MIN_PASSAGE_PROBABILITY) {
+  const isUnanswered = retrieval.isCovered
+    ? best.probability < MIN_PASSAGE_PROBABILITY
+    : hasReference(message.toLowerCase());
+  if (!subject && isUnanswered) {
     const questions = candidates.filter(({ passage }) => passage.kind === 'question');
     return { choices: questions.map(({ passage }) => passage.heading) };
   }
