@@ -28,7 +28,12 @@ test('a wrapping FittedText shrinks when one word is wider than its parent', () 
   expect(measureFontSize('Ana Featherstonehaughs')).toBeLessThan(textVariants.heading.fontSize);
 });
 
-test('Text joins an index name with a no-break space', () => {
+test('Text lets a label that is only "S&P 500" wrap', () => {
+  renderScreen(<Text>S&P 500</Text>);
+  expect(screen.getByText(/500/).children).toEqual(['S&P 500']);
+});
+
+test('Text joins "S&P 500" in a sentence with a no-break space', () => {
   renderScreen(<Text>Ahead of the S&P 500</Text>);
   expect(screen.getByText(/Ahead/).children).toEqual(['Ahead of the S&P\u00A0500']);
 });
