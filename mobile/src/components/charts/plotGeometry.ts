@@ -45,8 +45,8 @@ export function projectPoints(values: ChartValues, scale: PlotScale): string[] {
 }
 
 /**
- * Places the label of the horizontal line at `lineY` between `minY` and `maxY`, clear of the
- * plotted `values` where possible.
+ * Places the label of the horizontal line at `lineY` between `minY` and `maxY`, where it covers
+ * the fewest of the plotted `values`.
  */
 export function findLabelPlacement(
   values: ChartValues,
@@ -56,19 +56,24 @@ export function findLabelPlacement(
 ): LabelPlacement {
   const width = scale.getX(values.length - 1);
 
-  function isClearOfValues({ edge, side }: LabelPlacement): boolean {
-    return values.every((value, index) => {
-      if (value === null) return true;
+  function countCoveredValues({ edge, side }: LabelPlacement): number {
+    return values.filter((value, index) => {
+      if (value === null) return false;
       const edgeDistance = edge === 'left' ? scale.getX(index) : width - scale.getX(index);
       const lineDistance = side === 'above' ? lineY - scale.getY(value) : scale.getY(value) - lineY;
-      return edgeDistance > MAX_LABEL_WIDTH || lineDistance < 0 || lineDistance > MAX_LABEL_HEIGHT;
-    });
+      return (
+        edgeDistance <= MAX_LABEL_WIDTH && lineDistance >= 0 && lineDistance <= MAX_LABEL_HEIGHT
+      );
+    }).length;
   }
 
   const placementsInBounds = LABEL_PLACEMENTS.filter(
     ({ side }) => (side === 'above' ? lineY - minY : maxY - lineY) >= MAX_LABEL_HEIGHT,
   );
-  return placementsInBounds.find(isClearOfValues) ?? placementsInBounds[0] ?? LABEL_PLACEMENTS[0];
+  const coveredCounts = placementsInBounds.map(countCoveredValues);
+  return (
+    placementsInBounds[coveredCounts.indexOf(Math.min(...coveredCounts))] ?? LABEL_PLACEMENTS[0]
+  );
 }
 
 export function clampIndex(index: number, itemCount: number): number {
