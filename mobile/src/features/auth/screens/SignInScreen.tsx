@@ -15,9 +15,9 @@ import { WelcomeArtwork } from '../components/WelcomeArtwork';
 import { useSignIn } from '../hooks/useSignIn';
 
 const HIGHLIGHTS = [
-  { icon: 'coach', tone: 'coach', text: 'Answers built on your goals, at any hour' },
-  { icon: 'pieChart', tone: 'primary', text: 'Your portfolio, tracked and explained' },
-  { icon: 'people', tone: 'gain', text: 'Ideas from friends and famous investors' },
+  { icon: 'coach', tone: 'coach', text: 'Answers built on your goals' },
+  { icon: 'pieChart', tone: 'primary', text: 'Your portfolio, in plain words' },
+  { icon: 'people', tone: 'gain', text: 'Ideas from other investors' },
 ] as const;
 
 export function SignInScreen(): ReactElement {
