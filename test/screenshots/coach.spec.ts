@@ -67,7 +67,7 @@ test('chat that does not load', async ({ app, page, network, captureScreen }) =>
 test('conversation cards', async ({ app, page, captureScreen }) => {
   await app.openAsNewUser('/chat/new?question=i think i got scammed');
   await page.getByText('Check it or report it').waitFor();
-  await captureScreen('chat-support');
+  await captureScreen('chat-support', { isFullHeight: true });
   await page.getByRole('switch', { name: 'Use my portfolio' }).tap();
   await submitQuestion(page, 'How diversified am I?');
   await page.getByText('Make it about you').waitFor();

@@ -135,7 +135,7 @@ const styles = StyleSheet.create({
     paddingVertical: 11,
   },
   // With large text, `trailing` moves to its own line unless it is a single icon.
-  wrappingRow: { flexWrap: 'wrap', justifyContent: 'flex-end', paddingBottom: spacing.xs },
+  wrappingRow: { flexWrap: 'wrap', justifyContent: 'flex-end', paddingBottom: spacing.sm },
   wideBody: { minWidth: '75%' },
   text: { flex: 1, gap: 1 },
   stackedValue: {

@@ -65,7 +65,7 @@ function PortfolioContent({ portfolio, hasRefreshFailed }: PortfolioContentProps
       />
     );
   }
-  const { handle, holdings } = portfolio;
+  const { holdings } = portfolio;
   if (holdings?.length) {
     return (
       <SharedHoldingList
@@ -84,7 +84,7 @@ function PortfolioContent({ portfolio, hasRefreshFailed }: PortfolioContentProps
         <EmptyView
           illustration="chart"
           title="No holdings yet"
-          message={`Weights and gains appear here once @${handle} adds a holding.`}
+          message="Weights and gains appear here as soon as they add their first holding."
         />
       )}
     </>

@@ -7,11 +7,12 @@ import {
 import type { CashFlowProjection } from '@keelson/core/valuation/discountedCashFlow';
 import { formatFractionAsPct } from '@keelson/core/valuation/labels';
 import { type ReactElement, useState } from 'react';
-import { View } from 'react-native';
 
 import { Card } from '@/components/Card';
+import { CardRows } from '@/components/CardRows';
 import { BarChart } from '@/components/charts/BarChart';
 import { Legend } from '@/components/charts/Legend';
+import { Divider } from '@/components/Divider';
 import { Text } from '@/components/Text';
 import { colors } from '@/theme/tokens';
 
@@ -26,8 +27,10 @@ export function CashFlowProjectionCard({
   return (
     <Card title="Projected cash flow">
       <ProjectionChart inputs={inputs} projection={projection} />
-      <View>
+      <Divider />
+      <CardRows>
         <FigureRow
+          isFirst
           title="Next ten years"
           explanation="The blue bars, added up."
           value={formatAbbreviatedUsd(projection.projectedValue)}
@@ -45,7 +48,7 @@ export function CashFlowProjectionCard({
           value={formatUsd(projection.valuePerShare)}
           term="Intrinsic value"
         />
-      </View>
+      </CardRows>
     </Card>
   );
 }

@@ -5,10 +5,22 @@ import { ListRow } from '@/components/ListRow';
 import { TERM_HINT } from '@/components/Term';
 import { openTerm } from '@/components/termStore';
 
-type FigureRowProps = { title: string; explanation: string; value: string; term: string };
+type FigureRowProps = {
+  title: string;
+  explanation: string;
+  value: string;
+  term: string;
+  isFirst?: boolean;
+};
 
 /** One figure of the model. Tapping it opens the definition of `term`. */
-export function FigureRow({ title, explanation, value, term }: FigureRowProps): ReactElement {
+export function FigureRow({
+  title,
+  explanation,
+  value,
+  term,
+  isFirst = false,
+}: FigureRowProps): ReactElement {
   return (
     <ListRow
       title={title}
@@ -16,7 +28,7 @@ export function FigureRow({ title, explanation, value, term }: FigureRowProps): 
       value={value}
       leading={<Icon name="info" size={18} />}
       maxLineCount={6}
-      hasDivider
+      hasDivider={!isFirst}
       accessibilityHint={TERM_HINT}
       onPress={() => openTerm(term)}
     />

@@ -3,9 +3,9 @@ import { formatCalendarDate } from '@keelson/core/formatting/dates';
 import { formatAbbreviated, formatAbbreviatedUsd } from '@keelson/core/formatting/numbers';
 import { describeGrowthBasis, formatFractionAsPct } from '@keelson/core/valuation/labels';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 
 import { Card } from '@/components/Card';
+import { CardRows } from '@/components/CardRows';
 
 import { FigureRow } from './FigureRow';
 
@@ -14,8 +14,9 @@ type InputsCardProps = { inputs: ValuationInputs };
 export function InputsCard({ inputs }: InputsCardProps): ReactElement {
   return (
     <Card title="Our inputs">
-      <View>
+      <CardRows>
         <FigureRow
+          isFirst
           title="Free cash flow"
           explanation={`Cash left after running the business, in the year to ${formatCalendarDate(inputs.latest_period_end, 'monthDayYear')}.`}
           value={formatAbbreviatedUsd(inputs.latest_fcf)}
@@ -39,7 +40,7 @@ export function InputsCard({ inputs }: InputsCardProps): ReactElement {
           value={formatAbbreviated(inputs.shares_out)}
           term="Stock"
         />
-      </View>
+      </CardRows>
     </Card>
   );
 }

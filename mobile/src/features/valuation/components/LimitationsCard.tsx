@@ -1,8 +1,8 @@
 import type { Valuation } from '@keelson/core/api/valuation';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 
 import { Card } from '@/components/Card';
+import { CardRows } from '@/components/CardRows';
 import type { IconName } from '@/components/Icon';
 import { IconTile } from '@/components/IconTile';
 import { ListRow } from '@/components/ListRow';
@@ -41,18 +41,18 @@ export function LimitationsCard({ sector }: LimitationsCardProps): ReactElement 
     sector === 'financials' ? [FINANCIAL_SECTOR_LIMITATION, ...LIMITATIONS] : LIMITATIONS;
   return (
     <Card title="What this leaves out">
-      <View>
-        {limitations.map(({ icon, title, explanation }) => (
+      <CardRows>
+        {limitations.map(({ icon, title, explanation }, index) => (
           <ListRow
             key={title}
             title={title}
             subtitle={explanation}
             leading={<IconTile icon={icon} tone="warning" />}
             maxLineCount={6}
-            hasDivider
+            hasDivider={index > 0}
           />
         ))}
-      </View>
+      </CardRows>
     </Card>
   );
 }
