@@ -40,6 +40,9 @@ export function shortenRepeatedAnswer(
     question.previous && RESEARCH_INTENTS.includes(question.intent) && result.cards.length > 0
       ? dropRepeatedSentences(result.text, exchanges.slice(-COMPARED_ANSWER_COUNT))
       : result.text;
+  const isLessonFollowUp = question.intent === 'lesson' && question.previous !== null;
+  if (isLessonFollowUp && isExcerptOf(lastExchange.answer, text))
+    return reportNoFurtherDetail(result);
   if (!lastExchange.answer.startsWith(text)) return { ...result, text };
   const isComputed = result.cards.some((card) => card.type !== 'support');
   if (!getDirectAnswer(result.text) || !isComputed) return result;
@@ -87,8 +90,6 @@ function rewordForFollowUp({ text, intent }: RoutedQuestion, result: ToolResult)
   const answer = result.text.replaceAll('**', '');
   const sentence = findAskedSentence(text, answer);
   if (sentence) return { ...result, text: `**${sentence}** ${REPHRASING_REQUEST}` };
-  if (intent === 'lesson')
-    return { ...result, text: `**The closest I have is what I just said.** ${answer}` };
   if (RESEARCH_INTENTS.includes(intent) || intent === 'calculation')
     return {
       ...result,
@@ -96,6 +97,19 @@ function rewordForFollowUp({ text, intent }: RoutedQuestion, result: ToolResult)
       text: `${getDirectAnswer(result.text)} I have nothing more specific than that. ${REPHRASING_REQUEST}`,
     };
   // The tool made no use of the follow-up's words, so its answer is to a different question.
+  return reportNoFurtherDetail(result);
+}
+
+/** Whether `answer` is one sentence that `rewordForFollowUp` extracted from `text`. */
+function isExcerptOf(answer: string, text: string): boolean {
+  const lead = getDirectAnswer(answer);
+  return (
+    answer.startsWith(`${lead} ${REPHRASING_REQUEST}`) &&
+    text.replaceAll('**', '').includes(lead.replaceAll('**', ''))
+  );
+}
+
+function reportNoFurtherDetail(result: ToolResult): ToolResult {
   return createTextResult(
     `**I don't have more on that than my last answer.** ${REPHRASING_REQUEST}`,
     result.followUps,

@@ -2,6 +2,7 @@ import type { CoachCard } from '@keelson/core/api/coach-cards/coachCard';
 import { compact } from 'es-toolkit';
 
 import type { ThreadHistory } from '../threads/threadHistory';
+import { findFeeQuestionSymbol } from '../tools/market/feeQuestionSymbol';
 import type { RoutedQuestion } from '../understanding/question';
 import type { QuestionRouter } from '../understanding/questionRouter';
 import type { Topic } from '../understanding/topics';
@@ -30,6 +31,8 @@ export async function createRoutingHistory(
 ): Promise<RoutedQuestion[]> {
   const questions = turns.map((turn) => turn.question);
   const lastTurn = turns.at(-1);
+  const feeSymbol = lastTurn && findFeeQuestionSymbol(lastTurn.question);
+  if (feeSymbol) return questions.with(-1, { ...lastTurn.question, symbols: [feeSymbol] });
   if (lastTurn?.question.symbols.length !== 0) return questions;
 
   const listedSymbols = findListedSymbols(message, lastTurn.cards[0]);

@@ -137,6 +137,11 @@ export function createThreadTitle(
 }
 
 function fillTemplate(question: RoutedQuestion, cards: CoachCard[]): string | undefined {
+  // No calculation topic covers an employer match, so the routed topic would misname the thread.
+  const citesMatchLesson = cards.some(
+    (card) => card.type === 'lesson' && card.slug === 'employer-match',
+  );
+  if (question.intent === 'calculation' && citesMatchLesson) return 'Employer match';
   const templates: Partial<Record<string, string>> = TITLE_TEMPLATES[question.intent];
   const template = templates[question.topic] ?? templates.default;
   const placeholder = template?.match(/\{\w+\}/)?.[0];

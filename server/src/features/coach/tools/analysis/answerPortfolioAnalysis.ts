@@ -13,6 +13,7 @@ import { describeInvestor } from '@keelson/core/profile/labels';
 import type { RoutedQuestion, SuggestedQuestion } from '../../understanding/question';
 import type { Topic } from '../../understanding/topics';
 import { createTextResult, reportUnknownSymbols, requestPortfolioAccess } from '../commonResults';
+import { answerFundActivity } from '../filings/answerFundActivity';
 import { answerCalculation } from '../lessons/answerCalculation';
 import { describePortfolioRisk } from '../planning/allocation/allocationComparison';
 import { continuesTopic, listLastSymbols } from '../planning/planningContext';
@@ -86,6 +87,8 @@ const WHOLE_PORTFOLIO_TOPICS: readonly Topic[] = [
 const SECURITY_PRONOUN_PATTERN =
   /\b(?:if|say) (?:it|that)\b(?! all)|\b(?:in|for|keep|has|did) it\b|\bit (?:drops|falls|do)\b|\bits (?:worst|biggest)\b/i;
 
+const COMMON_HOLDINGS_PATTERN = /\b(?:the same (?:stocks|ones|companies|holdings)|in common)\b/i;
+
 export async function answerPortfolioAnalysis(
   question: RoutedQuestion<'portfolio_analysis'>,
   context: ToolContext,
@@ -106,6 +109,17 @@ export async function answerPortfolioAnalysis(
       'Turn it on and I’ll check how your money is spread, how far it could fall and what it costs you.';
     return requestPortfolioAccess(question, offer, STARTING_QUESTIONS);
   }
+  // After an answer about a tracked fund, "the same stocks" are that fund's.
+  const fundIds = context.history.at(-1)?.question.fundIds ?? [];
+  if (
+    fundIds.length > 0 &&
+    question.symbols.length === 0 &&
+    COMMON_HOLDINGS_PATTERN.test(question.text)
+  )
+    return answerFundActivity(
+      { ...question, intent: 'fund_activity', topic: 'holdings', fundIds },
+      context,
+    );
   const suggestedRisk =
     question.topic === 'stress_loss' && describeSuggestedRisk(question, { ...context, investor });
   if (suggestedRisk) {

@@ -82,7 +82,10 @@ export function answerPosition(request: AnalysisRequest): AnalysisAnswer {
         describeSizeLimitStatus(request, holding),
         absence,
       ),
-      verdict: `**${describeSizeLimitStatus(request, holding)}**`,
+      verdict:
+        holding.group === 'broad_funds'
+          ? `**Its size alone is not a problem, because ${holding.symbol} spreads your money widely.** Your overall mix matters more.`
+          : `**${describeSizeLimitStatus(request, holding)}**`,
       details: [describeCost(holding), ...(isDescribed ? facts : [])],
       card,
     };

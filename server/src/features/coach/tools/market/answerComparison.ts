@@ -5,8 +5,10 @@ import { answerValuation } from '../filings/answerValuation';
 import { namesRankedMetric } from '../filings/compareFinancials';
 import { METHOD_PATTERN } from '../filings/describeIntrinsicValue';
 import type { ToolContext, ToolResult } from '../tool';
+import { answerQuote } from './answerQuote';
 import { compareSecurities } from './compareSecurities';
 import { describePerformance } from './describePerformance';
+import { findFeeQuestionSymbol } from './feeQuestionSymbol';
 import { loadMarketRequest, loadSubjects, reportMissingSubject } from './marketRequest';
 
 const FINANCIALS_PATTERN = /profitable|revenue|margins?\b|\bsales\b/i;
@@ -22,6 +24,12 @@ export async function answerComparison(
   ) {
     return answerValuation({ ...question, intent: 'valuation', topic: 'intrinsic_value' }, context);
   }
+  const feeSymbol = findFeeQuestionSymbol(question);
+  if (feeSymbol)
+    return answerQuote(
+      { ...question, intent: 'quote', topic: 'profile', symbols: [feeSymbol] },
+      context,
+    );
   const request = await loadMarketRequest(question, context);
   const stockCount = request.subjects.filter(
     ({ instrument }) => instrument.type === 'stock',

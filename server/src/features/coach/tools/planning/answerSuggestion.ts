@@ -12,7 +12,7 @@ import { answerPersonally } from './answerPersonally';
 import { answerInGeneral } from './generalAnswers';
 import { classifyAmounts } from './mentions/amountRoles';
 import { extractRepaidDebts } from './mentions/debtMentions';
-import { findHorizonYears, findNamedGoal } from './mentions/goalMentions';
+import { findHorizonYears, findNamedGoal, statesFutureGoal } from './mentions/goalMentions';
 import { findTypedRequest, sumDeductions } from './mentions/moneyRequest';
 import { hasUnpricedBills, isAboutReceivedMoney } from './mentions/receivedMoney';
 import { listRequestedAllocations } from './mentions/requestedAllocation';
@@ -134,6 +134,8 @@ function answerTopic(
       { ...question, intent: 'goal_projection', topic: 'retirement_income' },
       context,
     );
+  if (statesFutureGoal(question, context.investor.currentYear))
+    return projectQuestion({ ...question, intent: 'goal_projection', topic: 'on_track' }, context);
   const proposesAllocation =
     TOPICS_OVERRULED_BY_ALLOCATION.includes(topic) &&
     listRequestedAllocations(question.text).length > 0;

@@ -53,11 +53,22 @@ export async function explainQuestion(
   if ('choices' in retrieval) return reportUnansweredFollowUp(retrieval.choices);
 
   const { matches, isCovered, comparedSides } = retrieval;
+  const contrastingSide = comparedSides?.find(({ slug }) => contrastsNamedSides(slug, question));
+  if (contrastingSide) {
+    const lesson = lessons.getLesson(contrastingSide.slug);
+    return quoteLesson(lesson, [splitIntoPassages(lesson).summary], null, context);
+  }
   if (comparedSides) return compareConcepts(comparedSides, context);
   const [bestMatch] = matches;
   return bestMatch && isCovered
     ? quoteMatch(bestMatch, question, context)
     : offerNearestLessons(matches, context);
+}
+
+/** Whether `slug` has the form `roth-vs-traditional` and the question names both of its sides. */
+function contrastsNamedSides(slug: string, { text }: RoutedQuestion): boolean {
+  const sides = slug.split('-vs-');
+  return sides.length === 2 && sides.every((side) => text.toLowerCase().includes(side));
 }
 
 function quoteMatch(

@@ -16,6 +16,9 @@ const CANDIDATE_COUNT = 5;
 const COMPARATIVE_PATTERN =
   /\b(?:it|that|they|those) (?:\w+ ){0,2}(?:than|different from|compare|same as)\b|^(?:is|are|would)\b(?!.*\bor\b).*\b(?:better|safer|cheaper)\W*$/i;
 
+/** One lesson can give several age limits, so this question needs the thread's subject. */
+const BARE_AGE_QUESTION_PATTERN = /^(?:and )?(?:(?:at|from) )?(?:what|which) age\W*$/i;
+
 /** Returns the lesson questions to offer as `choices` when none is likely enough to be the one asked. */
 export function retrieveInThread(
   message: string,
@@ -23,7 +26,11 @@ export function retrieveInThread(
 ): LessonRetrieval | { choices: string[] } {
   const { lessons, history } = context;
   const focus = findThreadFocus(history, lessons);
-  const retrieval = lessons.retrieveLessons(message, focus.salienceBySlug);
+  const query =
+    focus.subject && BARE_AGE_QUESTION_PATTERN.test(message)
+      ? `${message} ${focus.subject}`
+      : message;
+  const retrieval = lessons.retrieveLessons(query, focus.salienceBySlug);
   const candidates = sortByProbability(
     retrieval.candidates.slice(0, CANDIDATE_COUNT).map((match) => ({
       ...match,

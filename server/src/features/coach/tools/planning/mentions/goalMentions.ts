@@ -23,6 +23,9 @@ const OWN_AGE_PATTERN = /\b(?:i'?m|i am|turned|turning|as)(?: age)? #|^(?:age )?
 const TARGET_AGE_PATTERN = /\b(?:at|by|until|till|about|before|when i'?m|time i'?m)(?: age)? #/;
 const HORIZON_PATTERN = /\b(?:in|within|for|next|over|after|to) #|# (?:from now|away|out|horizon)/;
 const NON_HORIZON_PATTERN = /# '?(?:of|worth|saved|ago|expenses|emergency)|\bbeen\b/;
+const SAVING_INTENTION_PATTERN =
+  /\b(?:(?:want|plan|planning|hope|hoping|like) to buy|sav(?:e|ing) (?:up )?for)\b/i;
+const SALE_PATTERN = /\b(?:sell|withdraw|cash out)\b/i;
 
 export function findNamedGoal({ text }: RoutedQuestion): Goal | undefined {
   return GOAL_PATTERNS.find(([, pattern]) => pattern.test(text))?.[0];
@@ -56,6 +59,17 @@ export function findHorizonYears(
   if (duration) return clamp(Math.floor(duration.monthCount / 12), 1, MAX_HORIZON_YEARS);
   if (futureYear) return Math.min(futureYear - currentYear, MAX_HORIZON_YEARS);
   return /\bnext (?:year|month|spring|summer|fall|winter)\b/i.test(question.text) ? 1 : undefined;
+}
+
+/** "I want to buy a house in 5 years and need 40k" states a goal, although routed as `raise_cash`. */
+export function statesFutureGoal(question: RoutedQuestion, currentYear: number): boolean {
+  return (
+    question.topic === 'raise_cash' &&
+    SAVING_INTENTION_PATTERN.test(question.text) &&
+    !SALE_PATTERN.test(question.text) &&
+    findNamedGoal(question) !== undefined &&
+    (findHorizonYears(question, currentYear) ?? 0) > 1
+  );
 }
 
 /** The age in "retire at 60" or "by the time I'm 50". */

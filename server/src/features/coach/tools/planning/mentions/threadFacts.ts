@@ -17,7 +17,13 @@ import { type AmountRole, classifyAmounts, isAboutSpending } from './amountRoles
 import { getMentionPhrase } from './mentionPhrase';
 import { convertToMonthlyAmount, convertToMonthlyIncome } from './monthlyAmounts';
 import { extractDebts } from './debtMentions';
-import { findHorizonYears, findNamedGoal, findOwnAge, findTargetAge } from './goalMentions';
+import {
+  findHorizonYears,
+  findNamedGoal,
+  findOwnAge,
+  findTargetAge,
+  statesFutureGoal,
+} from './goalMentions';
 
 /** In these topics, typed savings are a fact rather than the money to plan. */
 const SAVINGS_FACT_TOPICS: readonly Topic[] = [
@@ -201,14 +207,19 @@ function extractGoalTargets(
   if (ALREADY_RETIRED.test(question.text))
     return { retirement: { target_year: investor.currentYear } };
   const goal = findNamedGoal(question) ?? findGoalAwaitingYear(question, investor);
-  if (!goal || question.intent !== 'suggestion' || isAboutSpending(question)) return undefined;
+  if (!goal || question.intent !== 'suggestion') return undefined;
+  const isFutureGoal = statesFutureGoal(question, investor.currentYear);
+  if (isAboutSpending(question) && !isFutureGoal) return undefined;
   const age = findOwnAge(question) ?? getAge(investor);
   const targetAge = findTargetAge(question);
   const horizonYears =
     age && targetAge && targetAge > age
       ? targetAge - age
       : findHorizonYears(question, investor.currentYear);
-  const amount = classifyAmounts(question).find(({ role }) => role === 'goal_target');
+  const amount = classifyAmounts(question).find(
+    ({ role, cadence }) =>
+      role === 'goal_target' || (isFutureGoal && role === 'subject' && cadence === 'once'),
+  );
   if (!horizonYears && !amount) return undefined;
   return {
     [goal]: {

@@ -1,6 +1,7 @@
 import { listOversizedHoldings } from '@keelson/core/planning/positionLimits';
 
 import type { RoutedQuestion } from '../../../understanding/question';
+import { explainQuestion } from '../../lessons/teaching/explainQuestion';
 import type { ToolResult, Turn } from '../../tool';
 import { suggestFunds } from '../allocation/suggestFunds';
 import { suggestRebalancing } from '../allocation/suggestRebalancing';
@@ -10,8 +11,10 @@ import type { PlanningContext } from '../planningContext';
 import { suggestSecurityTrade } from './suggestSecurityTrade';
 
 const REFERENCE_PATTERN = /\b(?:it|both|them|each|(?:this|that|the \w+) one)\b/i;
+const COPY_TRADING_PATTERN = /\b(?:copy|mirror) (?:him|her|his|them|their)\b/i;
+const COPY_TRADING_QUESTION = 'Should I copy a superinvestor’s trades?';
 
-/** With no security to refer to, the question is about timing, funds or new money. */
+/** With no security to refer to, the question is about copy trading, timing, funds or new money. */
 export function suggestPurchase(
   question: RoutedQuestion,
   context: PlanningContext,
@@ -19,6 +22,11 @@ export function suggestPurchase(
   const { text, unknownSymbols } = question;
   const symbols = listTradeSymbols(question, context);
   if (symbols.length + unknownSymbols.length === 0) {
+    const followsFundActivity = context.history.some(
+      (turn) => turn.question.intent === 'fund_activity',
+    );
+    if (followsFundActivity && COPY_TRADING_PATTERN.test(text))
+      return explainQuestion({ ...question, text: COPY_TRADING_QUESTION }, context);
     if (context.history.at(-1)?.cards[0]?.type === 'plan') return suggestFunds(question, context);
     if (/\b(?:what|which|anything|something|stocks|funds)\b/i.test(text))
       return suggestMoneyPlan(question, context);
