@@ -93,12 +93,21 @@ function guessRole(amount: AmountMention, question: RoutedQuestion): AmountRole 
   if (amounts.length === 1 && !FACT_TOPICS.includes(question.topic)) return 'subject';
   const isSolePrice = amounts.every((other) => other === amount || other.value < MIN_PRICE);
   if (isAboutSpending(question) && isSolePrice) return 'subject';
+  const isYearlyAmount = cadence === 'yearly' && value >= MIN_IMPLIED_YEARLY_AMOUNT;
+  // In "I got a new job, 72k a year", the amount's own clause gives the model no evidence.
+  if (
+    isYearlyAmount &&
+    amounts.length === 1 &&
+    phrase === '#' &&
+    /\b(?:job|promotion|promoted)\b/i.test(text)
+  )
+    return 'income';
   const predictedRole = predictAmountRole(amount);
   if (predictedRole && predictedRole !== 'subject' && isPossibleRole(predictedRole, amount))
     return predictedRole;
   const correctedRole = findCorrectedRole(question);
   if (correctedRole) return correctedRole;
-  if (!predictedRole && cadence === 'yearly' && value >= MIN_IMPLIED_YEARLY_AMOUNT) return 'income';
+  if (!predictedRole && isYearlyAmount) return 'income';
 
   // "I'm a nurse, 41, with 15k saved"
   const isBareNumber = phrase === '#' && cadence === 'once' && !text.includes(`$${value}`);
