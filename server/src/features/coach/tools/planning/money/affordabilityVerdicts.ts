@@ -48,7 +48,7 @@ export function assessSingleExpense(amount: Decimal, investor: Investor): Afford
     case 'current_pay':
       return {
         headline: `Yes, ${cost} fits in what you have spare this month.`,
-        reason: needs && `It would be better spent on your ${needs}, though.`,
+        reason: needs && `It would do more good put toward your ${needs}, though.`,
       };
     case 'future_pay':
       return {

@@ -2,7 +2,7 @@ import { formatApproximateUsd } from '@keelson/core/formatting/numbers';
 import { sumAmounts } from '@keelson/core/planning/fundingNeeds';
 import { type MoneyPlan, planMoney } from '@keelson/core/planning/moneyPlan';
 import type { Sale } from '@keelson/core/planning/sales';
-import { clamp } from 'es-toolkit';
+import { clamp, uniq } from 'es-toolkit';
 
 import type { RoutedQuestion } from '../../../understanding/question';
 import type { ToolResult } from '../../tool';
@@ -40,7 +40,12 @@ export function suggestPurchaseTiming(
   const plan = planMoney(investor, request);
   const hasAmount = request.origin === 'question';
   const wording = describeTiming(hasAmount ? plan : null, question);
-  if (hasAmount && !isPlanned) return buildPlanResult({ plan, wording }, question, context);
+  if (hasAmount && !isPlanned) {
+    // The schedule covers only what is left to invest, so the answer says where the rest goes.
+    const split = plan.payments.length > 0 && describePlanHeadline(plan, 'it');
+    const reasons = uniq([split, ...(wording.reasons ?? [])]);
+    return buildPlanResult({ plan, wording: { ...wording, reasons } }, question, context);
+  }
 
   const risk = hasAmount ? describePlanRisk(plan) : describeExampleRisk(plan.target);
   const notes = [describePrerequisite(context)];

@@ -151,7 +151,7 @@ function describeBetterUse(plan: MoneyPlan, { headline }: TradeAssessment): Opti
   const [purchase] = plan.purchases;
   if (payment) {
     const subject = describeNeedSubject(payment.need);
-    return !headline.includes(subject) && `New money is better spent on your ${subject}.`;
+    return !headline.includes(subject) && `New money is better put toward your ${subject}.`;
   }
   return (
     purchase &&
