@@ -2,7 +2,7 @@ export type ChartValues = readonly (number | null)[];
 export type ValueDomain = [min: number, max: number];
 export type PlotScale = { getX: (index: number) => number; getY: (value: number) => number };
 
-export type LabelPlacement = { edge: 'left' | 'right'; side: 'above' | 'below' };
+export type PlotLabelLayout = { edge: 'left' | 'right'; side: 'above' | 'below' };
 
 /** In order of preference. */
 const LABEL_PLACEMENTS = [
@@ -10,7 +10,7 @@ const LABEL_PLACEMENTS = [
   { edge: 'left', side: 'below' },
   { edge: 'right', side: 'above' },
   { edge: 'right', side: 'below' },
-] as const satisfies LabelPlacement[];
+] as const satisfies PlotLabelLayout[];
 /** At the largest text size, with its margin. */
 const MAX_LABEL_HEIGHT = 26;
 const MAX_LABEL_WIDTH = 104;
@@ -53,10 +53,10 @@ export function findLabelPlacement(
   scale: PlotScale,
   lineY: number,
   [minY, maxY]: [minY: number, maxY: number],
-): LabelPlacement {
+): PlotLabelLayout {
   const width = scale.getX(values.length - 1);
 
-  function countCoveredValues({ edge, side }: LabelPlacement): number {
+  function countCoveredValues({ edge, side }: PlotLabelLayout): number {
     return values.filter((value, index) => {
       if (value === null) return false;
       const edgeDistance = edge === 'left' ? scale.getX(index) : width - scale.getX(index);
