@@ -6,7 +6,7 @@ import { failEndpoint, getRequests, stubEndpoint } from '../../../jest/fakeApi';
 import { router } from '../../../jest/fakeRouter';
 import { renderScreen, setOnline } from '../../../jest/renderScreen';
 import { IndexTilesSection } from './components/IndexTilesSection';
-import { getFreshnessLabel } from './marketStatusText';
+import { getFreshnessLabel } from './quoteFreshness';
 import { MarketsScreen } from './screens/MarketsScreen';
 import { ResearchScreen } from './screens/ResearchScreen';
 import { TickerScreen } from './screens/TickerScreen';

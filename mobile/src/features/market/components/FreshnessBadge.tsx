@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { useIsOnline } from '@/api/connectivity';
 import { Badge } from '@/components/Badge';
 
-import { getFreshnessLabel } from '../marketStatusText';
+import { getFreshnessLabel } from '../quoteFreshness';
 import { useMarketStatus } from '../hooks/useMarketStatus';
 
 type FreshnessBadgeProps = {
