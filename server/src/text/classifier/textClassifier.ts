@@ -64,13 +64,3 @@ export function loadTextClassifier<OutputName extends string>(
 export function getProbability({ labels, probabilities }: Distribution, label: string): number {
   return probabilities[labels.indexOf(label)] ?? 0;
 }
-
-/** Most likely first. */
-export function rankLabels({
-  labels,
-  probabilities,
-}: Distribution): { label: string; probability: number }[] {
-  return labels
-    .map((label, index) => ({ label, probability: probabilities[index] ?? 0 }))
-    .sort((first, second) => second.probability - first.probability);
-}

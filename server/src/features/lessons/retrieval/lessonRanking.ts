@@ -2,7 +2,7 @@ import { groupBy, sortBy, sumBy } from 'es-toolkit';
 
 import { getProbability } from '../../../text/classifier/textClassifier';
 import { stemWord } from '../../../text/words';
-import { type ConceptIndex, createConceptIndex } from './conceptIndex';
+import { type Concept, type ConceptIndex, createConceptIndex } from './conceptIndex';
 import { createLessonIndex, type LessonIndex } from './lessonIndex';
 import {
   extractLessonFeatures,
@@ -36,6 +36,8 @@ export type LessonRanking = {
   uncoveredProbability: number;
   /** The best BM25 score; 0 when no lesson has any of the question's subject words. */
   keywordScore: number;
+  /** The concept of a question that names nothing else. */
+  soleConcept: Concept | undefined;
 };
 
 const RANKED_LESSON_COUNT = 8;
@@ -96,6 +98,7 @@ export function rankLessons(
     lessons,
     uncoveredProbability: getProbability(outputs.lesson, UNCOVERED_LABEL),
     keywordScore: Math.max(0, ...keywordScoreBySlug.values()),
+    soleConcept,
   };
 }
 

@@ -82,7 +82,7 @@ function retrieveLessons(
   salienceBySlug: SalienceBySlug,
   indexes: RetrievalIndexes,
 ): LessonRetrieval {
-  const { lessons, uncoveredProbability, keywordScore } = rankLessons(
+  const { lessons, uncoveredProbability, keywordScore, soleConcept } = rankLessons(
     words,
     salienceBySlug,
     indexes,
@@ -95,7 +95,7 @@ function retrieveLessons(
   if (comparison && 'sides' in comparison) {
     return { ...createRetrieval(matches), comparedSides: comparison.sides };
   }
-  const exactMatch = comparison ?? findDefinition(indexes.findSoleConcept(words), matches[0]);
+  const exactMatch = comparison ?? findDefinition(soleConcept, matches[0]);
   if (exactMatch) return createRetrieval([exactMatch, ...matches]);
 
   const hasEvidence = keywordScore >= MIN_KEYWORD_SCORE || !isEmptyObject(salienceBySlug);

@@ -1,10 +1,6 @@
 import { memoize, sumBy } from 'es-toolkit';
 
-import {
-  type Distribution,
-  getProbability,
-  rankLabels,
-} from '../../../../text/classifier/textClassifier';
+import { type Distribution, getProbability } from '../../../../text/classifier/textClassifier';
 import { splitWords } from '../../../../text/words';
 import type { RetrievableLesson } from '../../../lessons/retrieval/lessonRetriever';
 import { DISTRESS_KINDS, type DistressKind } from '../question';
@@ -72,7 +68,8 @@ export const createIntentClassifier = memoize(
 function rankRoutes(outputs: RouteOutputs, { history }: ThreadContext): ScoredRoute[] {
   const request = findOpenRequest(history);
   const requestName = request && request.intent !== 'lesson' ? formatRoute(request) : null;
-  const routes = rankLabels(outputs.route).map(({ label, probability }) => {
+  const routes = outputs.route.labels.map((label) => {
+    const probability = getProbability(outputs.route, label);
     const route = parseRoute(label);
     const intentFactor = getProbability(outputs.intent, route.intent) ** EXPONENTS.intent;
     const requestFactor = label === requestName ? computeSameRequestFactor(outputs) : 1;
